@@ -1,0 +1,20 @@
+import * as Schema from "effect/Schema";
+
+import { Moment } from "../days";
+import { ClientId } from "../ids";
+import { Language } from "../languages";
+import { Email, Note, Phone, requiredText, TaxNumber } from "../text";
+
+export const Client = Schema.Struct({
+  id: ClientId,
+  name: requiredText(100),
+  phone: Phone,
+  email: Email,
+  address: Note,
+  notes: Note,
+  taxNumber: TaxNumber,
+  documentLanguage: Schema.NullOr(Language),
+  createdAt: Moment,
+  updatedAt: Moment,
+});
+export type Client = typeof Client.Type;

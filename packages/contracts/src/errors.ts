@@ -1,0 +1,85 @@
+import * as Data from "effect/Data";
+
+import type { BackupError } from "./backup/errors";
+import type { Entity } from "./entities";
+import type { Quantity } from "./numbers";
+import type { Problem } from "./problems";
+
+export class InvalidInput extends Data.TaggedError("InvalidInput")<{
+  readonly problems: ReadonlyArray<Problem>;
+}> {}
+
+export class RecordMissing extends Data.TaggedError("RecordMissing")<{ readonly entity: Entity }> {}
+
+/** The database or a file could not be read or written. */
+export class StorageFailed extends Data.TaggedError("StorageFailed")<{
+  readonly diskFull: boolean;
+  readonly cause: unknown;
+}> {}
+
+/** A worked-out amount or quantity is past what can be stored. */
+export class OverLimit extends Data.TaggedError("OverLimit")<{ readonly entity: Entity }> {}
+
+export class NumberTaken extends Data.TaggedError("NumberTaken")<{ readonly number: string }> {}
+
+export class ClientInUse extends Data.TaggedError("ClientInUse") {}
+
+export class JobClientLocked extends Data.TaggedError("JobClientLocked") {}
+
+export class JobOfAnotherClient extends Data.TaggedError("JobOfAnotherClient") {}
+
+export class InvoiceLocked extends Data.TaggedError("InvoiceLocked")<{ readonly number: string }> {}
+
+export class NoLines extends Data.TaggedError("NoLines") {}
+
+export class MoveRefused extends Data.TaggedError("MoveRefused")<{ readonly number: string }> {}
+
+/** `label` is the record's name, title, number or day. */
+export class DecimalsRefused extends Data.TaggedError("DecimalsRefused")<{
+  readonly reason: "digitsLost" | "totalChanges" | "overLimit";
+  readonly entity: Entity;
+  readonly label: string;
+}> {}
+
+export class NotEnoughStock extends Data.TaggedError("NotEnoughStock")<{
+  readonly unit: string;
+  readonly available: Quantity;
+  readonly short: Quantity;
+}> {}
+
+export class MaterialInUse extends Data.TaggedError("MaterialInUse") {}
+
+export class MaterialArchived extends Data.TaggedError("MaterialArchived") {}
+
+export class CategoryInUse extends Data.TaggedError("CategoryInUse") {}
+
+/** Every way that something the installer does can fail. */
+export type Failure =
+  | InvalidInput
+  | RecordMissing
+  | StorageFailed
+  | OverLimit
+  | NumberTaken
+  | ClientInUse
+  | JobClientLocked
+  | JobOfAnotherClient
+  | InvoiceLocked
+  | NoLines
+  | MoveRefused
+  | DecimalsRefused
+  | NotEnoughStock
+  | MaterialInUse
+  | MaterialArchived
+  | CategoryInUse
+  | BackupError;
+
+// SQLite, Android, iOS and browsers each have their own words for a full disk.
+const DISK_FULL = /disk is full|SQLITE_FULL|ENOSPC|no space|enough space|out of space|quota/i;
+
+export const storageFailed = (cause: unknown): StorageFailed => {
+  const inner = cause instanceof Error ? cause.cause : undefined;
+  return new StorageFailed({
+    diskFull: DISK_FULL.test(`${String(cause)} ${String(inner)}`),
+    cause,
+  });
+};

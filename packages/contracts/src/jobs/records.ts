@@ -1,0 +1,40 @@
+import * as Schema from "effect/Schema";
+
+import { Day, Moment } from "../days";
+import { ClientId, JobId } from "../ids";
+import { Money } from "../numbers";
+import { Note, requiredText } from "../text";
+
+export const JOB_TYPES = [
+  "window",
+  "door",
+  "facade",
+  "mirror",
+  "glassPartition",
+  "railing",
+  "slidingDoor",
+  "awning",
+  "skylight",
+  "showerEnclosure",
+] as const;
+export type JobType = (typeof JOB_TYPES)[number];
+
+export const JOB_STATUSES = ["pending", "inProgress", "completed", "cancelled"] as const;
+export type JobStatus = (typeof JOB_STATUSES)[number];
+
+export const Job = Schema.Struct({
+  id: JobId,
+  clientId: ClientId,
+  title: requiredText(120),
+  type: Schema.Literals(JOB_TYPES),
+  status: Schema.Literals(JOB_STATUSES),
+  siteAddress: Note,
+  scheduledDate: Schema.NullOr(Day),
+  completedAt: Schema.NullOr(Moment),
+  estimatedCost: Money,
+  actualCost: Schema.NullOr(Money),
+  notes: Note,
+  createdAt: Moment,
+  updatedAt: Moment,
+});
+export type Job = typeof Job.Type;

@@ -1,0 +1,70 @@
+import * as Result from "effect/Result";
+import * as Schema from "effect/Schema";
+import * as SchemaIssue from "effect/SchemaIssue";
+
+export const PROBLEM_CODES = [
+  "required",
+  "invalid",
+  "tooLong",
+  "tooMany",
+  "tooLarge",
+  "atMost",
+  "atLeast",
+  "under",
+  "negative",
+  "notPositive",
+  "notADay",
+  "notAnEmail",
+  "beforeIssueDate",
+  "inTheFuture",
+  "taken",
+] as const;
+export type ProblemCode = (typeof PROBLEM_CODES)[number];
+
+/** What is wrong with one field. `path` is dotted: `lines.2.quantity`. `limit` is at face value. */
+export type Problem = {
+  readonly path: string;
+  readonly code: ProblemCode;
+  readonly limit?: number;
+};
+
+export type Checked<Value> =
+  | { readonly ok: true; readonly value: Value }
+  | { readonly ok: false; readonly problems: ReadonlyArray<Problem> };
+
+/** A schema check that fails with a problem code. `at` names the field when it checks a struct. */
+export const rule = <Value>(
+  code: ProblemCode,
+  holds: (value: Value) => boolean,
+  { limit, at }: { readonly limit?: number; readonly at?: string } = {},
+): ReturnType<typeof Schema.makeFilter<Value>> => {
+  const issue = limit === undefined ? code : `${code}:${limit}`;
+  const failure = { path: at === undefined ? [] : [at], issue };
+  return Schema.makeFilter<Value>((value) => holds(value) || failure, undefined, true);
+};
+
+const flatten = SchemaIssue.makeFormatterStandardSchemaV1();
+
+const problemsOf = (issue: SchemaIssue.Issue): ReadonlyArray<Problem> =>
+  flatten(issue).issues.map(({ path = [], message }) => {
+    const [name, limit] = message.split(":");
+    const code = PROBLEM_CODES.find((known) => known === name);
+    const at = path.map(String).join(".");
+    // Without a rule of ours, the value was absent or of another type.
+    if (code === undefined) return { path: at, code: "required" };
+    return limit === undefined ? { path: at, code } : { path: at, code, limit: Number(limit) };
+  });
+
+/** Forms and services both call this, so that each input's rules are declared once. */
+export const check = <Shape extends Schema.ConstraintDecoder<unknown>>(
+  schema: Shape,
+  input: unknown,
+): Checked<Shape["Type"]> => {
+  const result = Schema.decodeUnknownResult(schema)(input, { errors: "all" });
+  return Result.isSuccess(result)
+    ? { ok: true, value: result.success }
+    : { ok: false, problems: problemsOf(result.failure.issue) };
+};
+
+/** A schema that yields `Value`, for code that passes one on without importing Effect. */
+export type Rules<Value> = Schema.ConstraintDecoder<Value>;

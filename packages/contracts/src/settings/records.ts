@@ -1,0 +1,68 @@
+import * as Schema from "effect/Schema";
+
+import { Moment } from "../days";
+import { Language } from "../languages";
+import { Percent, wholeNumber } from "../numbers";
+import { FileName } from "../photos/records";
+import { Measure } from "../stock/records";
+import { Email, Note, optionalText, Phone, requiredText, TaxNumber, trimmedText } from "../text";
+
+/** The id of the one settings record and of the one device record. */
+export const ONLY = "only";
+
+export const THEMES = ["light", "dark", "system"] as const;
+export type Theme = (typeof THEMES)[number];
+
+export const CURRENCY_DECIMALS = [0, 2, 3] as const;
+export type CurrencyDecimals = (typeof CURRENCY_DECIMALS)[number];
+export type Currency = { readonly symbol: string; readonly decimals: CurrencyDecimals };
+
+/** Whom a document is from or to. */
+export const Party = Schema.Struct({
+  name: optionalText(200),
+  address: Note,
+  phone: Phone,
+  email: Email,
+  taxNumber: TaxNumber,
+});
+export type Party = typeof Party.Type;
+
+export const Business = Schema.Struct({
+  ...Party.fields,
+  taxName: optionalText(40),
+  paymentInstructions: Note,
+});
+export type Business = typeof Business.Type;
+
+export const Prefix = trimmedText(20);
+export const Sequence = wholeNumber(1, 10 ** 12);
+
+export const Settings = Schema.Struct({
+  id: Schema.Literal(ONLY),
+  language: Language,
+  theme: Schema.Literals(THEMES),
+  currencySymbol: requiredText(8),
+  currencyDecimals: Schema.Literals(CURRENCY_DECIMALS),
+  defaultTaxPercent: Percent,
+  paymentTermsDays: wholeNumber(0, 3650),
+  invoicePrefix: Prefix,
+  nextInvoiceSeq: Sequence,
+  quotePrefix: Prefix,
+  nextQuoteSeq: Sequence,
+  // A list, since a prefix is the user's text and may be any object key.
+  highestSeq: Schema.Array(Schema.Struct({ prefix: Schema.String, sequence: Sequence })),
+  notifyLowStock: Schema.Boolean,
+  business: Business,
+});
+export type Settings = typeof Settings.Type;
+
+/** What belongs to this phone and stays out of a backup. */
+export const DeviceState = Schema.Struct({
+  id: Schema.Literal(ONLY),
+  photoFolder: FileName,
+  lastMeasure: Measure,
+  lastBackupAt: Schema.NullOr(Moment),
+  /** The first change that no backup holds. */
+  changedSince: Schema.NullOr(Moment),
+});
+export type DeviceState = typeof DeviceState.Type;

@@ -1,0 +1,13 @@
+import { priceOf, type Money } from "../numbers";
+import type { Material, MaterialUsage } from "./records";
+
+export const valueOf = (material: Pick<Material, "quantity" | "unitCost">): Money =>
+  priceOf(material.quantity, material.unitCost);
+
+export const costOf = (usage: Pick<MaterialUsage, "quantity" | "unitCostAtUse">): Money =>
+  priceOf(usage.quantity, usage.unitCostAtUse);
+
+/** An archived material is never low: nobody means to reorder it. */
+export const isLow = (
+  material: Pick<Material, "quantity" | "lowStockThreshold" | "archivedAt">,
+): boolean => material.archivedAt === null && material.quantity <= material.lowStockThreshold;

@@ -1,0 +1,48 @@
+import * as Schema from "effect/Schema";
+import * as SchemaGetter from "effect/SchemaGetter";
+
+import { rule } from "./problems";
+
+export const MAX_NOTE = 10_000;
+
+// SQLite cuts text at a NUL, and half a surrogate pair cannot be stored as UTF-8.
+const tidy = (text: string): string =>
+  text
+    .replaceAll("\0", "")
+    .replace(/\p{Cs}/gu, "\uFFFD")
+    .trim();
+
+// NFC joins at most four code points into one, and a code point is at most two units.
+const fits = (text: string, limit: number): boolean =>
+  text.length <= limit * 8 && Array.from(text.normalize("NFC")).length <= limit;
+
+/** Trimmed text, which may be empty. The limit counts code points after NFC. */
+export const trimmedText = (limit: number): Schema.Codec<string> =>
+  Schema.String.pipe(
+    Schema.decodeTo(Schema.String.check(rule("tooLong", (text) => fits(text, limit), { limit })), {
+      decode: SchemaGetter.transform(tidy),
+      encode: SchemaGetter.passthrough(),
+    }),
+  );
+
+export const requiredText = (limit: number): Schema.Codec<string> =>
+  trimmedText(limit).check(rule("required", (text) => /[^\s\p{Cf}]/u.test(text)));
+
+/** Blank text is stored as null. */
+export const optionalText = (limit: number): Schema.Codec<string | null> =>
+  Schema.NullOr(trimmedText(limit)).pipe(
+    Schema.decodeTo(Schema.NullOr(Schema.String), {
+      decode: SchemaGetter.transform((text) => (text === "" ? null : text)),
+      encode: SchemaGetter.passthrough(),
+    }),
+  );
+
+export const Note: Schema.Codec<string | null> = optionalText(MAX_NOTE);
+export const Phone: Schema.Codec<string | null> = optionalText(100);
+export const TaxNumber: Schema.Codec<string | null> = optionalText(100);
+
+/** Any stored address opens. Only what a form takes is held to the shape in `TypedEmail`. */
+export const Email: Schema.Codec<string | null> = optionalText(320);
+export const TypedEmail: Schema.Codec<string | null> = Email.check(
+  rule("notAnEmail", (text) => text === null || /^[^\s@]+@[^\s@]+$/.test(text.normalize("NFKC"))),
+);

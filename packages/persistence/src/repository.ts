@@ -1,0 +1,58 @@
+import type { Entity, Records } from "@panetally/contracts/entities";
+import type {
+  ClientInUse,
+  NumberTaken,
+  OverLimit,
+  StorageFailed,
+} from "@panetally/contracts/errors";
+import * as Context from "effect/Context";
+import type * as Effect from "effect/Effect";
+
+type Scalar = string | number | boolean | null;
+
+/** Fields that must all be equal. An empty match is every record. */
+export type Match<Kind extends Entity> = {
+  readonly [Field in keyof Records[Kind]]?: Extract<Records[Kind][Field], Scalar>;
+};
+
+/** The records that were first written after the one with the id `after`. */
+export type Slice<Kind extends Entity> = {
+  readonly limit: number;
+  readonly after?: Records[Kind]["id"];
+};
+
+export type Transaction = {
+  /** In the order in which the records were first written. */
+  readonly list: <Kind extends Entity>(
+    entity: Kind,
+    match: Match<Kind>,
+    slice?: Slice<Kind>,
+  ) => Effect.Effect<ReadonlyArray<Records[Kind]>, StorageFailed>;
+  readonly get: <Kind extends Entity>(
+    entity: Kind,
+    id: Records[Kind]["id"],
+  ) => Effect.Effect<Records[Kind] | undefined, StorageFailed>;
+  /** Inserts or replaces, by id. */
+  readonly save: <Kind extends Entity>(
+    entity: Kind,
+    records: ReadonlyArray<Records[Kind]>,
+  ) => Effect.Effect<void, StorageFailed | NumberTaken | OverLimit>;
+  readonly delete: <Kind extends Entity>(
+    entity: Kind,
+    match: Match<Kind>,
+  ) => Effect.Effect<void, StorageFailed | ClientInUse>;
+};
+
+export type CommitListener = (changed: ReadonlySet<Entity>) => void;
+
+export class Repository extends Context.Service<
+  Repository,
+  {
+    /** Commits when the work succeeds. Otherwise nothing changes. Transactions never overlap. */
+    readonly transact: <Value, Failure, Needs>(
+      work: (transaction: Transaction) => Effect.Effect<Value, Failure, Needs>,
+    ) => Effect.Effect<Value, Failure | StorageFailed, Needs>;
+    /** Calls back after each commit that wrote something. Returns the way to stop. */
+    readonly onCommit: (listener: CommitListener) => () => void;
+  }
+>()("Repository") {}

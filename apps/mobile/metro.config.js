@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require("expo/metro-config");
+
+const { version } = require("../../package.json");
+
+const config = getDefaultConfig(__dirname);
+
+// In the browser, expo-sqlite is a WebAssembly module.
+config.resolver.assetExts.push("wasm");
+
+// The browser build inlines the app config into a cached module, which would keep an old version.
+config.cacheVersion = `panetally-${version}`;
+
+module.exports = config;

@@ -1,4 +1,8 @@
+import { join } from "node:path";
+
 import { defineConfig } from "vite-plus";
+
+const MINUTE = 60_000;
 
 const generated = ["**/dist/**", "packages/db/migrations/**", "packages/db/src/migrations.ts"];
 
@@ -32,7 +36,34 @@ export default defineConfig({
     ],
   },
   test: {
-    include: ["packages/*/test/**/*.test.ts"],
-    testTimeout: 60_000,
+    projects: [
+      {
+        resolve: { alias: { "@": join(import.meta.dirname, "apps/mobile/src") } },
+        test: {
+          name: "unit",
+          include: ["{packages/*/test,dev,apps/mobile/test/unit}/**/*.test.ts"],
+          testTimeout: 2 * MINUTE,
+          hookTimeout: MINUTE,
+        },
+      },
+      {
+        test: {
+          name: "journeys",
+          include: ["apps/mobile/test/journeys/**/*.test.ts"],
+          globalSetup: "apps/mobile/test/lib/serve.ts",
+          testTimeout: 5 * MINUTE,
+          hookTimeout: MINUTE,
+          expect: { poll: { timeout: 20_000 } },
+        },
+      },
+      {
+        test: {
+          name: "release",
+          include: ["test/release/**/*.test.ts"],
+          testTimeout: 5 * MINUTE,
+          hookTimeout: 20 * MINUTE,
+        },
+      },
+    ],
   },
 });

@@ -1,0 +1,120 @@
+import { join } from "node:path";
+
+import type { Browser, BrowserContext, Locator, Page } from "playwright-core";
+
+const SCREENSHOTS = join(import.meta.dirname, "../../../../.cache/screenshots");
+const PATIENCE_MS = 20_000;
+
+// Screens behind the current one stay mounted, and are only marked as hidden.
+const ON_SCREEN = ':visible:not([aria-hidden="true"] *, [inert] *)';
+
+export type Device = {
+  readonly locale?: string;
+  readonly timeZone?: string;
+  readonly viewport?: { readonly width: number; readonly height: number };
+  readonly colorScheme?: "light" | "dark";
+  /** An ISO date and time, from which the clock runs on. */
+  readonly clock?: string;
+};
+
+type Text = string | RegExp;
+
+/** Formatted amounts hold no-break spaces, so any space matches any other. */
+function wholeText(text: string) {
+  const escaped = text.trim().replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");
+  return new RegExp(`^\\s*${escaped.replace(/\s+/g, "\\s+")}\\s*$`);
+}
+
+/** The browser build on a profile of its own, driven as a user would. */
+export class App {
+  /** Console errors, uncaught errors and requests that left the app's own files. */
+  readonly problems: string[] = [];
+
+  private constructor(
+    readonly context: BrowserContext,
+    public page: Page,
+    address: string,
+  ) {
+    context.on("weberror", (event) => this.problems.push(`Page error: ${event.error()}`));
+    context.on("console", (message) => {
+      if (message.type() === "error") this.problems.push(`Console error: ${message.text()}`);
+    });
+    context.on("request", (request) => {
+      const { protocol, origin, href } = new URL(request.url());
+      if (protocol.startsWith("http") && origin !== new URL(address).origin) {
+        this.problems.push(`Outside request: ${href}`);
+      }
+    });
+  }
+
+  static async install(browser: Browser, address: string, device: Device = {}) {
+    const context = await browser.newContext({
+      baseURL: address,
+      locale: device.locale ?? "en-US",
+      timezoneId: device.timeZone ?? "UTC",
+      viewport: device.viewport ?? { width: 390, height: 844 },
+      colorScheme: device.colorScheme ?? "light",
+    });
+    context.setDefaultTimeout(PATIENCE_MS);
+    if (device.clock) await context.clock.setSystemTime(device.clock);
+    return new App(context, await context.newPage(), address);
+  }
+
+  async open(path = "/") {
+    await this.page.goto(path);
+    await this.onScreen(this.page.locator("#root").getByText(/\S/)).first().waitFor();
+  }
+
+  async restart(path = "/") {
+    await this.page.close();
+    this.page = await this.context.newPage();
+    await this.open(path);
+  }
+
+  async back() {
+    await this.page.goBack();
+  }
+
+  id(testId: string, containing?: Text) {
+    return this.onScreen(this.page.getByTestId(testId)).filter({ hasText: containing });
+  }
+
+  async tap(testId: string, containing?: Text) {
+    await this.id(testId, containing).last().click();
+  }
+
+  async fill(testId: string, value: string) {
+    await this.id(testId).last().fill(value);
+  }
+
+  async pick(field: string, value: string) {
+    await this.tap(field);
+    await this.tap(`option-${value}`);
+  }
+
+  async expectText(testId: string, text: Text) {
+    const match = this.id(testId, typeof text === "string" ? wholeText(text) : text).first();
+    await match.waitFor().catch(async () => {
+      const found = JSON.stringify(await this.id(testId).allTextContents());
+      throw new Error(`Expected "${testId}" to read "${text}", but found ${found}.`);
+    });
+  }
+
+  async sees(text: Text) {
+    await this.onScreen(this.page.getByText(text)).first().waitFor();
+  }
+
+  async doesNotSee(text: Text) {
+    await this.onScreen(this.page.getByText(text)).first().waitFor({ state: "detached" });
+  }
+
+  async screenshot(name: string) {
+    const path = join(SCREENSHOTS, `${name.replace(/[^\w/]+/g, "-").slice(0, 120)}.png`);
+    await this.page.screenshot({ path, animations: "disabled" });
+    return path;
+  }
+
+  private onScreen(locator: Locator) {
+    return locator.and(this.page.locator(ON_SCREEN));
+  }
+}

@@ -1,0 +1,32 @@
+import { expect, test } from "vitest";
+
+import { localizerFor } from "./lib/localizer";
+
+const { format } = localizerFor("en-US");
+
+test.each([
+  [2160, "m2", "2.16 m²"],
+  [3000, "tube", "3 tubes"],
+  [1000, "tube", "1 tube"],
+  [-1000, "box", "-1 box"],
+  [1500, "sheet", "1.5 sheets"],
+  [2000, "hrs", "2 hrs"],
+  [2000, "constructor", "2 constructor"],
+  [2000, null, "2"],
+])("%d thousandths of %s read %s", (thousandths, unit, text) => {
+  expect(format.quantityOf(thousandths, unit)).toBe(text);
+});
+
+test("only built-in units are translated", () => {
+  expect(["ft2", "pallet"].map(format.unit)).toEqual(["ft²", "pallet"]);
+});
+
+test("a size row reads as on a cutting list", () => {
+  expect(format.sizeRow({ sides: [1200e6, 900e6], pieces: 2 }, "mm")).toBe("1200 × 900 mm × 2");
+  expect(format.sizeRow({ sides: [83_250_000], pieces: 3 }, "in")).toBe("83 1/4 in × 3");
+});
+
+test("a list takes the language's comma", () => {
+  expect(format.list(["A", "B"])).toBe("A, B");
+  expect(localizerFor("ja-JP").format.list(["A", "B"])).toBe("A、B");
+});

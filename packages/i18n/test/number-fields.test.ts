@@ -1,0 +1,132 @@
+import { LANGUAGES } from "@panetally/contracts/languages";
+import { HUNDRED_PERCENT, MAX_MONEY, MAX_QUANTITY } from "@panetally/contracts/numbers";
+import { CURRENCY_DECIMALS } from "@panetally/contracts/settings/records";
+import { MEASURES, SIDE_SCALE } from "@panetally/contracts/stock/records";
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
+
+import { createLocalizer } from "../src/localizer";
+import { regionCurrency } from "../src/regions";
+import cases from "./cases/typed-numbers.json";
+import { localizerFor } from "./lib/localizer";
+
+const { numbers } = localizerFor("en-US");
+
+describe("typed numbers", () => {
+  test.each(cases)("$text in $locale with $decimals decimals", (row) => {
+    const typed = localizerFor(row.locale, row.symbol, row.decimals).numbers.parse(
+      row.text,
+      "money",
+    );
+    expect(typed).toMatchObject(
+      row.error === undefined
+        ? { ok: true, value: Math.round(Number(row.value) * 10 ** row.decimals) }
+        : { ok: false, problem: row.error },
+    );
+  });
+
+  test.each([
+    ["  ", "$", null],
+    ["$.50", "$", 50],
+    ["Rs.500", "Rs", 50_000],
+    ["rm 12", "RM", 1200],
+    ["￥１２。５", "¥", 1250],
+    ["\u200E1’234.5", "$", 123_450],
+  ])("%j with the symbol %s", (text, symbol, value) => {
+    expect(localizerFor("en-US", symbol).numbers.parse(text, "money")).toEqual({ ok: true, value });
+  });
+
+  test.each([
+    ["$", "notANumber"],
+    ["-", "notANumber"],
+    ["5-", "notANumber"],
+    ["0,123,456", "notANumber"],
+    ["1,234.567,890", "notANumber"],
+    ["1,234,", "notANumber"],
+    ["1_000", "notANumber"],
+    ["1½", "notANumber"],
+    ["12²", "notANumber"],
+    ["-$5", "negative"],
+    ["$−5", "negative"],
+    ["1000000000000.01", "tooLarge"],
+  ])("%j is refused as %s", (text, problem) => {
+    expect(numbers.parse(text, "money")).toEqual({ ok: false, problem, readings: [] });
+  });
+
+  test("very long text is refused", () => {
+    expect(numbers.parse("9".repeat(5e6), "whole")).toMatchObject({ problem: "tooLarge" });
+    expect(numbers.parseSide("x".repeat(5e6), "in")).toMatchObject({ problem: "notANumber" });
+  });
+
+  test.each([
+    ["1.250", "money", [125, 125_000]],
+    ["1.255", "money", [125_500]],
+    ["1,250", "quantity", [1250, 1_250_000]],
+    ["8,875 %", "percent", [8875]],
+  ] as const)("%s as %s offers the readings that fit", (text, kind, readings) => {
+    expect(numbers.parse(text, kind)).toEqual({ ok: false, problem: "ambiguous", readings });
+  });
+});
+
+describe("a stored value", () => {
+  test("opens without grouping or needless zeros", () => {
+    const french = localizerFor("fr-FR").numbers;
+    expect(french.toField(123_450, "money")).toBe("1234,50");
+    expect(french.toField(123_400, "money")).toBe("1234");
+    expect(french.toField(2500, "quantity")).toBe("2,5");
+    expect(french.toField(0, "percent")).toBe("0");
+    expect(french.toField(null, "whole")).toBe("");
+  });
+
+  const regions = [
+    null,
+    ..."US GB IN FR CA CH TN ES MX AR PE 419 ID MY BN VN JP KR CN TW ZA DE SA EG NP".split(" "),
+  ];
+  const localizerWith = (symbol: fc.Arbitrary<string>) =>
+    fc
+      .record({
+        language: fc.constantFrom(...LANGUAGES),
+        region: fc.constantFrom(...regions),
+        currency: fc.record({ symbol, decimals: fc.constantFrom(...CURRENCY_DECIMALS) }),
+      })
+      .map(createLocalizer);
+  const anyLocalizer = localizerWith(fc.constantFrom("$", "S/.", "1", ".", ","));
+  const upTo = (max: number) =>
+    fc.oneof(fc.nat(Math.min(max, 999_999)), fc.integer({ min: 0, max }));
+  const seeded = { seed: 4, numRuns: 3000 };
+
+  test.each([
+    ["money", MAX_MONEY],
+    ["quantity", MAX_QUANTITY],
+    ["percent", HUNDRED_PERCENT],
+    ["whole", 10 ** 12],
+  ] as const)("of %s is unchanged by opening and saving it", (kind, max) => {
+    const property = fc.property(anyLocalizer, upTo(max), ({ numbers }, value) => {
+      expect(numbers.parse(numbers.toField(value, kind), kind)).toEqual({ ok: true, value });
+    });
+    fc.assert(property, seeded);
+  });
+
+  test.each(MEASURES)("of a side in %s is unchanged by opening and saving it", (measure) => {
+    const side = fc
+      .tuple(upTo(10 ** 7), fc.constantFrom(1, 1000, SIDE_SCALE / 64, 100_000))
+      .map(([steps, step]) => steps * step);
+    const property = fc.property(anyLocalizer, side, ({ numbers }, value) => {
+      const text = numbers.sideToField(value, measure);
+      expect(numbers.parseSide(text, measure)).toEqual({ ok: true, value });
+    });
+    fc.assert(property, seeded);
+  });
+
+  test("of money is unchanged by pasting it as it is shown", () => {
+    const symbol = fc.constantFrom(...regions.map((region) => regionCurrency(region).symbol));
+    const property = fc.property(
+      localizerWith(symbol),
+      upTo(MAX_MONEY),
+      ({ format, numbers }, value) => {
+        expect(numbers.parse(format.money(value), "money")).toEqual({ ok: true, value });
+      },
+    );
+    fc.assert(property, seeded);
+  });
+});

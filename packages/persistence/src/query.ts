@@ -1,6 +1,7 @@
 import type { Entity } from "@panetally/contracts/entities";
 import type { SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 
+/** Rows arrive as arrays, so raw SQL goes through `values`, never `all` or `get`. */
 export type Sql = SqliteRemoteDatabase;
 
 export type Query<Args, Result> = {

@@ -35,7 +35,8 @@ export const Business = Schema.Struct({
 export type Business = typeof Business.Type;
 
 export const Prefix = trimmedText(20);
-export const Sequence = wholeNumber(1, 10 ** 12);
+export const MAX_SEQUENCE: number = 10 ** 12;
+export const Sequence = wholeNumber(1, MAX_SEQUENCE);
 
 export const Settings = Schema.Struct({
   id: Schema.Literal(ONLY),

@@ -1,0 +1,38 @@
+import type { Language } from "../languages";
+import { ONLY, type Currency, type DeviceState, type Settings } from "./records";
+
+/** What the first launch takes from the device. */
+export type DeviceLocale = { readonly language: Language; readonly currency: Currency };
+
+export const firstSettings = ({ language, currency }: DeviceLocale): Settings => ({
+  id: ONLY,
+  language,
+  theme: "system",
+  currencySymbol: currency.symbol,
+  currencyDecimals: currency.decimals,
+  defaultTaxPercent: 0,
+  paymentTermsDays: 14,
+  invoicePrefix: "INV-",
+  nextInvoiceSeq: 1,
+  quotePrefix: "QUO-",
+  nextQuoteSeq: 1,
+  highestSeq: [],
+  notifyLowStock: false,
+  business: {
+    name: null,
+    address: null,
+    phone: null,
+    email: null,
+    taxNumber: null,
+    taxName: null,
+    paymentInstructions: null,
+  },
+});
+
+export const FIRST_DEVICE_STATE: DeviceState = {
+  id: ONLY,
+  photoFolder: "photos",
+  lastMeasure: "mm",
+  lastBackupAt: null,
+  changedSince: null,
+};

@@ -1,0 +1,137 @@
+import {
+  DISCOUNT_TYPES,
+  INVOICE_STATUSES,
+  QUOTE_STATUSES,
+} from "@panetally/contracts/billing/records";
+import type { ClientId, InvoiceId, JobId, LineId, QuoteId } from "@panetally/contracts/ids";
+import type { Business, Party } from "@panetally/contracts/settings/records";
+import type { Sizes } from "@panetally/contracts/stock/records";
+import { sql } from "drizzle-orm";
+import {
+  check,
+  index,
+  integer,
+  snakeCase,
+  text,
+  uniqueIndex,
+  type SQLiteColumn,
+} from "drizzle-orm/sqlite-core";
+
+import { identity, notNegative } from "../columns";
+import { clients } from "./clients";
+import { jobs } from "./jobs";
+
+const pricedDocument = () => ({
+  number: text().notNull().unique(),
+  issueDate: text().notNull(),
+  discountType: text({ enum: DISCOUNT_TYPES }).notNull(),
+  discountValue: integer().notNull(),
+  taxPercent: integer().notNull(),
+  /** After discount and before tax. */
+  taxable: integer().notNull(),
+  total: integer().notNull(),
+  note: text(),
+});
+
+export const quotes = snakeCase.table(
+  "quotes",
+  {
+    ...identity<QuoteId>(),
+    jobId: text()
+      .$type<JobId>()
+      .notNull()
+      .unique()
+      .references(() => jobs.id),
+    status: text({ enum: QUOTE_STATUSES }).notNull(),
+    validUntil: text().notNull(),
+    ...pricedDocument(),
+  },
+  (quote) => [
+    check("quote_figures", notNegative(quote.discountValue, quote.taxPercent, quote.total)),
+    check("quote_dates", sql`${quote.validUntil} >= ${quote.issueDate}`),
+  ],
+);
+
+export const invoices = snakeCase.table(
+  "invoices",
+  {
+    ...identity<InvoiceId>(),
+    clientId: text()
+      .$type<ClientId>()
+      .notNull()
+      .references(() => clients.id),
+    jobId: text()
+      .$type<JobId>()
+      .references(() => jobs.id),
+    /** The folded number. */
+    searchText: text().notNull(),
+    status: text({ enum: INVOICE_STATUSES }).notNull(),
+    isDeposit: integer({ mode: "boolean" }).notNull(),
+    dueDate: text().notNull(),
+    paidAt: text(),
+    lastPaidAt: text(),
+    ...pricedDocument(),
+    issuedBy: text({ mode: "json" }).$type<Business>(),
+    issuedTo: text({ mode: "json" }).$type<Party>(),
+  },
+  (invoice) => [
+    index("invoices_by_age").on(
+      invoice.issueDate,
+      invoice.seq,
+      invoice.searchText,
+      invoice.clientId,
+    ),
+    index("invoices_by_status").on(invoice.status, invoice.issueDate, invoice.seq, invoice.total),
+    index("invoices_by_payment").on(
+      invoice.status,
+      invoice.paidAt,
+      invoice.seq,
+      invoice.total,
+      invoice.clientId,
+    ),
+    index("invoices_by_client").on(invoice.clientId, invoice.issueDate),
+    index("invoices_by_client_and_status").on(
+      invoice.clientId,
+      invoice.status,
+      invoice.issueDate,
+      invoice.seq,
+      invoice.total,
+    ),
+    index("invoices_by_job").on(invoice.jobId, invoice.isDeposit, invoice.status),
+    check("invoice_figures", notNegative(invoice.discountValue, invoice.taxPercent, invoice.total)),
+    check("invoice_dates", sql`${invoice.dueDate} >= ${invoice.issueDate}`),
+    check(
+      "invoice_paid_on_a_day",
+      sql`${invoice.status} <> 'paid' or ${invoice.paidAt} is not null`,
+    ),
+  ],
+);
+
+const linesOf = (name: string, documentId: SQLiteColumn) =>
+  snakeCase.table(
+    name,
+    {
+      seq: integer().primaryKey(),
+      id: text().$type<LineId>().notNull(),
+      documentId: text()
+        .notNull()
+        .references(() => documentId, { onDelete: "cascade" }),
+      position: integer().notNull(),
+      quantity: integer().notNull(),
+      unit: text(),
+      unitPrice: integer().notNull(),
+      description: text().notNull(),
+      /** The folded description. */
+      searchText: text().notNull(),
+      sizes: text({ mode: "json" }).$type<Sizes>(),
+    },
+    (line) => [
+      uniqueIndex(`${name}_by_document`).on(line.documentId, line.position),
+      index(`${name}_by_age`).on(line.seq, line.searchText),
+      check(`${name}_figures`, sql`${line.quantity} > 0 and ${line.unitPrice} >= 0`),
+    ],
+  );
+
+export const quoteLines = linesOf("quote_lines", quotes.id);
+export const invoiceLines = linesOf("invoice_lines", invoices.id);
+export type LineTable = typeof invoiceLines;

@@ -1,0 +1,29 @@
+import type { ClientId } from "@panetally/contracts/ids";
+import { LANGUAGES } from "@panetally/contracts/languages";
+import { index, snakeCase, text } from "drizzle-orm/sqlite-core";
+
+import { identity } from "../columns";
+
+export const clients = snakeCase.table(
+  "clients",
+  {
+    ...identity<ClientId>(),
+    name: text().notNull(),
+    /** The folded name. */
+    sortText: text().notNull(),
+    /** The folded name, phone and email. */
+    searchText: text().notNull(),
+    phoneDigits: text().notNull(),
+    phone: text(),
+    email: text(),
+    taxNumber: text(),
+    documentLanguage: text({ enum: LANGUAGES }),
+    createdAt: text().notNull(),
+    updatedAt: text().notNull(),
+    address: text(),
+    notes: text(),
+  },
+  (client) => [
+    index("clients_by_name").on(client.sortText, client.id, client.searchText, client.phoneDigits),
+  ],
+);

@@ -1,0 +1,58 @@
+import type { ClientId, JobId, JobPhotoId } from "@panetally/contracts/ids";
+import { JOB_STATUSES, JOB_TYPES } from "@panetally/contracts/jobs/records";
+import { check, index, integer, snakeCase, text } from "drizzle-orm/sqlite-core";
+
+import { identity, notNegative } from "../columns";
+import { clients } from "./clients";
+
+export const jobs = snakeCase.table(
+  "jobs",
+  {
+    ...identity<JobId>(),
+    clientId: text()
+      .$type<ClientId>()
+      .notNull()
+      .references(() => clients.id),
+    title: text().notNull(),
+    /** The folded title. */
+    searchText: text().notNull(),
+    type: text({ enum: JOB_TYPES }).notNull(),
+    status: text({ enum: JOB_STATUSES }).notNull(),
+    scheduledDate: text(),
+    /** The day on which reports count the job. */
+    reportDay: text().notNull(),
+    completedAt: text(),
+    estimatedCost: integer().notNull(),
+    actualCost: integer(),
+    createdAt: text().notNull(),
+    updatedAt: text().notNull(),
+    siteAddress: text(),
+    notes: text(),
+  },
+  (job) => [
+    index("jobs_by_age").on(job.createdAt, job.seq, job.searchText, job.clientId),
+    index("jobs_by_status").on(job.status, job.createdAt),
+    index("jobs_by_type").on(job.type, job.createdAt),
+    index("jobs_by_type_and_status").on(job.type, job.status, job.createdAt),
+    index("jobs_by_client").on(job.clientId, job.createdAt),
+    index("jobs_by_schedule").on(job.status, job.scheduledDate),
+    index("jobs_by_report_day").on(job.reportDay, job.status, job.type),
+    index("job_ids_by_status").on(job.status, job.id),
+    check("job_costs", notNegative(job.estimatedCost, job.actualCost)),
+  ],
+);
+
+export const jobPhotos = snakeCase.table(
+  "job_photos",
+  {
+    ...identity<JobPhotoId>(),
+    jobId: text()
+      .$type<JobId>()
+      .notNull()
+      .references(() => jobs.id),
+    fileName: text().notNull().unique(),
+    takenAt: text().notNull(),
+    caption: text(),
+  },
+  (photo) => [index("photos_by_job").on(photo.jobId, photo.takenAt)],
+);

@@ -1,0 +1,36 @@
+import { LANGUAGES } from "@panetally/contracts/languages";
+import {
+  THEMES,
+  type Business,
+  type CurrencyDecimals,
+  type Settings,
+} from "@panetally/contracts/settings/records";
+import { MEASURES } from "@panetally/contracts/stock/records";
+import { integer, snakeCase, text } from "drizzle-orm/sqlite-core";
+
+import { identity } from "../columns";
+
+export const settings = snakeCase.table("settings", {
+  ...identity<Settings["id"]>(),
+  language: text({ enum: LANGUAGES }).notNull(),
+  theme: text({ enum: THEMES }).notNull(),
+  currencySymbol: text().notNull(),
+  currencyDecimals: integer().$type<CurrencyDecimals>().notNull(),
+  defaultTaxPercent: integer().notNull(),
+  paymentTermsDays: integer().notNull(),
+  invoicePrefix: text().notNull(),
+  nextInvoiceSeq: integer().notNull(),
+  quotePrefix: text().notNull(),
+  nextQuoteSeq: integer().notNull(),
+  highestSeq: text({ mode: "json" }).$type<Settings["highestSeq"]>().notNull(),
+  notifyLowStock: integer({ mode: "boolean" }).notNull(),
+  business: text({ mode: "json" }).$type<Business>().notNull(),
+});
+
+export const deviceState = snakeCase.table("device_state", {
+  ...identity<Settings["id"]>(),
+  photoFolder: text().notNull(),
+  lastMeasure: text({ enum: MEASURES }).notNull(),
+  lastBackupAt: text(),
+  changedSince: text(),
+});

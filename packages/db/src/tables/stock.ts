@@ -1,0 +1,97 @@
+import type {
+  JobId,
+  MaterialId,
+  MaterialUsageId,
+  StockAdjustmentId,
+} from "@panetally/contracts/ids";
+import { ADJUSTMENT_REASONS, type Sizes } from "@panetally/contracts/stock/records";
+import { sql } from "drizzle-orm";
+import { check, index, integer, snakeCase, text } from "drizzle-orm/sqlite-core";
+
+import { identity, notNegative } from "../columns";
+import { jobs } from "./jobs";
+
+export const materials = snakeCase.table(
+  "materials",
+  {
+    ...identity<MaterialId>(),
+    name: text().notNull(),
+    /** The folded name, which also gives the order. */
+    searchText: text().notNull(),
+    unit: text().notNull(),
+    quantity: integer().notNull(),
+    unitCost: integer().notNull(),
+    value: integer().notNull(),
+    lowStockThreshold: integer().notNull(),
+    isLow: integer({ mode: "boolean" }).notNull(),
+    archivedAt: text(),
+    updatedAt: text().notNull(),
+  },
+  (material) => [
+    index("materials_by_name").on(
+      material.archivedAt,
+      material.searchText,
+      material.seq,
+      material.value,
+    ),
+    index("materials_by_low").on(material.isLow, material.searchText),
+    check(
+      "material_figures",
+      notNegative(material.quantity, material.unitCost, material.lowStockThreshold),
+    ),
+  ],
+);
+
+export const materialUsages = snakeCase.table(
+  "material_usages",
+  {
+    ...identity<MaterialUsageId>(),
+    jobId: text()
+      .$type<JobId>()
+      .notNull()
+      .references(() => jobs.id),
+    materialId: text()
+      .$type<MaterialId>()
+      .notNull()
+      .references(() => materials.id),
+    quantity: integer().notNull(),
+    unitCostAtUse: integer().notNull(),
+    cost: integer().notNull(),
+    usedAt: text().notNull(),
+    sizes: text({ mode: "json" }).$type<Sizes>(),
+    note: text(),
+  },
+  (usage) => [
+    index("usages_by_job").on(usage.jobId, usage.usedAt, usage.seq, usage.cost),
+    index("usages_by_material").on(usage.materialId, usage.usedAt),
+    index("usages_by_age").on(usage.usedAt, usage.seq, usage.materialId),
+    check("usage_figures", sql`${usage.quantity} > 0 and ${usage.unitCostAtUse} >= 0`),
+  ],
+);
+
+export const stockAdjustments = snakeCase.table(
+  "stock_adjustments",
+  {
+    ...identity<StockAdjustmentId>(),
+    materialId: text()
+      .$type<MaterialId>()
+      .notNull()
+      .references(() => materials.id),
+    jobId: text()
+      .$type<JobId>()
+      .references(() => jobs.id),
+    delta: integer().notNull(),
+    reason: text({ enum: ADJUSTMENT_REASONS }).notNull(),
+    createdAt: text().notNull(),
+    note: text(),
+  },
+  (change) => [
+    index("adjustments_by_material").on(
+      change.materialId,
+      change.createdAt,
+      change.seq,
+      change.delta,
+    ),
+    index("adjustments_by_job").on(change.jobId),
+  ],
+);

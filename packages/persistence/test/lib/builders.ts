@@ -1,0 +1,128 @@
+import type { Line } from "@panetally/contracts/billing/records";
+import type { Entity, Records } from "@panetally/contracts/entities";
+
+const MOMENT = "2026-03-10T12:00:00.000Z";
+const DAY = "2026-03-10";
+
+/** The same UUIDs on every run. They are scattered, so that no test can lean on their order. */
+export const seededIds = (seed: number) => {
+  let count = 0;
+  const hex = (value: number, width: number) => value.toString(16).padStart(width, "0");
+  return <Id extends string>() =>
+    `${hex(Math.imul(++count, 0x9e3779b1) >>> 0, 8)}-${hex(seed, 4)}-4000-8000-${hex(count, 12)}` as Id;
+};
+
+export const anId = seededIds(0);
+
+let documents = 0;
+
+const builder =
+  <Kind extends Entity, Needed extends keyof Records[Kind] = never>(
+    defaults: () => Omit<Records[Kind], Needed | "id">,
+  ) =>
+  (fields?: Partial<Records[Kind]> & Pick<Records[Kind], Needed>) =>
+    ({ id: anId(), ...defaults(), ...fields }) as Records[Kind];
+
+export const aClient = builder<"client">(() => ({
+  name: "Ana Test",
+  phone: null,
+  email: null,
+  address: null,
+  notes: null,
+  taxNumber: null,
+  documentLanguage: null,
+  createdAt: MOMENT,
+  updatedAt: MOMENT,
+}));
+
+export const aJob = builder<"job", "clientId">(() => ({
+  title: "Kitchen window",
+  type: "window",
+  status: "pending",
+  siteAddress: null,
+  scheduledDate: null,
+  completedAt: null,
+  estimatedCost: 0,
+  actualCost: null,
+  notes: null,
+  createdAt: MOMENT,
+  updatedAt: MOMENT,
+}));
+
+/** One piece at 100.00. */
+export const aLine = (fields?: Partial<Line>): Line => ({
+  id: anId(),
+  description: "Tempered glass",
+  quantity: 1000,
+  unit: null,
+  unitPrice: 10_000,
+  sizes: null,
+  ...fields,
+});
+
+const aDocument = () => ({
+  number: `DOC-${++documents}`,
+  issueDate: DAY,
+  status: "draft" as const,
+  discountType: "none" as const,
+  discountValue: 0,
+  taxPercent: 0,
+  note: null,
+  lines: [aLine()],
+});
+
+export const aQuote = builder<"quote", "jobId">(() => ({
+  ...aDocument(),
+  validUntil: "2026-04-09",
+}));
+
+export const anInvoice = builder<"invoice", "clientId">(() => ({
+  ...aDocument(),
+  jobId: null,
+  dueDate: "2026-03-24",
+  isDeposit: false,
+  paidAt: null,
+  lastPaidAt: null,
+  issuedBy: null,
+  issuedTo: null,
+}));
+
+export const aPhoto = builder<"jobPhoto", "jobId">(() => ({
+  fileName: `${anId()}.jpg`,
+  caption: null,
+  takenAt: MOMENT,
+}));
+
+export const aMaterial = builder<"material">(() => ({
+  name: "Float glass 6 mm",
+  unit: "m2",
+  quantity: 0,
+  unitCost: 1000,
+  lowStockThreshold: 0,
+  archivedAt: null,
+  updatedAt: MOMENT,
+}));
+
+export const aUsage = builder<"materialUsage", "jobId" | "materialId">(() => ({
+  quantity: 1000,
+  unitCostAtUse: 1000,
+  note: null,
+  sizes: null,
+  usedAt: MOMENT,
+}));
+
+export const anAdjustment = builder<"stockAdjustment", "materialId" | "delta">(() => ({
+  jobId: null,
+  reason: "correction",
+  note: null,
+  createdAt: MOMENT,
+}));
+
+export const aCategory = builder<"expenseCategory">(() => ({ name: "Scaffolding" }));
+
+export const anExpense = builder<"expense", "categoryId">(() => ({
+  date: DAY,
+  amount: 1000,
+  jobId: null,
+  note: null,
+}));

@@ -1,0 +1,49 @@
+import Database from "better-sqlite3";
+
+import type { Connection, SqlValue } from "../../src/connection";
+import { openDatabase } from "../../src/open-database";
+import { faults } from "./faults";
+
+export type Statement = { sql: string; values: ReadonlyArray<SqlValue> };
+
+/** A connection to a file, or to memory, whose statements can be watched and made to fail. */
+export const sqliteConnection = (file = ":memory:") => {
+  const database = new Database(file);
+  const { pass, failAt, mend } = faults();
+  let log: Array<Statement> | undefined;
+
+  const admit = (sql: string, values: ReadonlyArray<SqlValue>) => {
+    log?.push({ sql, values });
+    pass();
+    return sql;
+  };
+
+  const connection: Connection = {
+    exec: async (sql) => void database.exec(admit(sql, [])),
+    run: async (sql, values) => void database.prepare(admit(sql, values)).run(values),
+    rows: async (sql, values) =>
+      database.prepare(admit(sql, values)).raw().all(values) as Array<Array<SqlValue>>,
+    close: async () => void database.close(),
+  };
+
+  return {
+    ...connection,
+    database,
+    failAt,
+    mend,
+    statementsOf: async (work: () => Promise<unknown>) => {
+      const statements: Array<Statement> = [];
+      log = statements;
+      await work();
+      log = undefined;
+      return statements;
+    },
+  };
+};
+
+export const openSqlite = async (file?: string) => {
+  const connection = sqliteConnection(file);
+  const opened = await openDatabase(connection);
+  if (opened.status !== "open") throw new Error("The database did not open", { cause: opened });
+  return { connection, repository: opened.repository, read: opened.read };
+};

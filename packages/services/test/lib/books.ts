@@ -1,0 +1,54 @@
+import type { Repository } from "@panetally/persistence/repository";
+import { seededIds } from "@panetally/persistence/test/builders";
+import { fakeFileStore } from "@panetally/persistence/test/fake-file-store";
+import { recordsIn } from "@panetally/persistence/test/repositories";
+import { openSqlite } from "@panetally/persistence/test/sqlite-connection";
+
+import type { Action } from "../../src/action";
+import { performWith } from "../../src/perform";
+import { prepareBooks } from "../../src/settings/prepare-books";
+
+/** A first launch in English and dollars, at local noon on 10 March 2026. */
+export const booksOn = async (repository: Repository["Service"]) => {
+  let time = new Date("2026-03-10T12:00");
+  const files = fakeFileStore();
+  const environment = { clock: () => time, uuid: seededIds(1) };
+  const perform = performWith({ repository, files, environment });
+
+  /** The value of an action that must succeed. */
+  const run = async <Value>(action: Action<Value>) => {
+    const outcome = await perform(action);
+    if (!outcome.ok) throw outcome.failure;
+    return outcome.value;
+  };
+
+  /** The failure of an action that must fail. */
+  const refusal = async (action: Action<unknown>) => {
+    const outcome = await perform(action);
+    if (outcome.ok) throw new Error("The action was not refused");
+    return outcome.failure;
+  };
+
+  /** Takes an ISO time, which is local unless it names its zone. */
+  const setClock = (to: string) => void (time = new Date(to));
+
+  await run(prepareBooks({ language: "en", currency: { symbol: "$", decimals: 2 } }));
+  return {
+    ...recordsIn(repository),
+    repository,
+    files,
+    environment,
+    perform,
+    run,
+    refusal,
+    setClock,
+  };
+};
+export type Books = Awaited<ReturnType<typeof booksOn>>;
+
+/** Books on SQLite also have `read` for queries, and a `connection` that can be made to fail. */
+export const sqliteBooks = async (file?: string) => {
+  const { repository, read, connection } = await openSqlite(file);
+  return { ...(await booksOn(repository)), read, connection };
+};
+export type SqliteBooks = Awaited<ReturnType<typeof sqliteBooks>>;

@@ -22,14 +22,12 @@ export type Localizer = LocalizerOptions & {
   readonly numbers: NumberFields;
 };
 
-const formatLocale = (language: Language, region: string | null): string => {
-  // Without its script, Chinese in Taiwan or Hong Kong would mean Traditional.
-  const written = language === "zh" ? "zh-Hans" : language;
-  return region === null ? written : `${written}-${region}`;
-};
+/** Chinese names its script, or it would mean Traditional on a device in Taiwan or Hong Kong. */
+export const languageTag = (language: Language): string =>
+  language === "zh" ? "zh-Hans" : language;
 
 const build = ({ language, region, currency }: LocalizerOptions): Localizer => {
-  const locale = formatLocale(language, region);
+  const locale = region === null ? languageTag(language) : `${languageTag(language)}-${region}`;
   const notation = notationOf(locale, currency);
   const numeric = createNumberFormats(notation);
   const i18n = createTranslator({ language, region, formatCount: numeric.count });

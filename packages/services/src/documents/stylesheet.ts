@@ -1,0 +1,96 @@
+import type { Language } from "@panetally/contracts/languages";
+import type { Paper } from "@panetally/i18n/regions";
+
+import type { Markup } from "./markup";
+import { PAGE_MARGIN } from "./paper";
+
+// Only fonts that a system has already: Apple's, then Android's and Linux's, then Windows's.
+const LATIN_FONTS = ["Helvetica Neue", "Roboto", "Noto Sans", "Segoe UI"];
+const SCRIPT_FONTS: Readonly<Partial<Record<Language, ReadonlyArray<string>>>> = {
+  zh: ["PingFang SC", "Noto Sans CJK SC", "Microsoft YaHei"],
+  ja: ["Hiragino Sans", "Noto Sans CJK JP", "Yu Gothic"],
+  ko: ["Apple SD Gothic Neo", "Noto Sans CJK KR", "Malgun Gothic"],
+  hi: ["Kohinoor Devanagari", "Noto Sans Devanagari", "Nirmala UI"],
+};
+
+const INK = "#262626";
+const GREY = "#686868";
+const HAIRLINE = "0.5pt solid #dcdcdc";
+const GREEN = "#007a55";
+
+const LAYOUT = `
+* { box-sizing: border-box; margin: 0; padding: 0; }
+html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
+body { color: ${INK}; font-size: 9.5pt; line-height: 1.5; font-variant-ligatures: no-common-ligatures; }
+body:lang(ko) { word-break: keep-all; }
+h1, h2, p, dt { white-space: pre-line; overflow-wrap: anywhere; }
+h2, th, .panes dt { color: ${GREY}; font-size: 8.5pt; font-weight: 400; }
+h2 { margin-bottom: 2pt; break-after: avoid; }
+dd, .figure { white-space: nowrap; font-variant-numeric: tabular-nums; }
+.name { font-size: 11pt; font-weight: 600; }
+.detail { color: ${GREY}; }
+
+header { display: flex; gap: 32pt; }
+.from { flex: 1; }
+.from .name { margin: 4pt 0; font-size: 15pt; line-height: 1.35; }
+.from .detail { font-size: 9pt; }
+.heading { max-width: 48%; text-align: right; }
+.heading p { font-size: 11pt; color: ${GREY}; }
+h1 { font-size: 23pt; font-weight: 400; line-height: 1.25; }
+
+.columns { display: flex; gap: 32pt; margin-top: 24pt; }
+.columns section { flex: 1; }
+.remarks { break-inside: avoid; }
+.remarks:empty { display: none; }
+
+.panes { display: flex; margin-top: 20pt; border: ${HAIRLINE}; break-inside: avoid; }
+.panes div { flex: auto; padding: 10pt 12pt; border-right: ${HAIRLINE}; }
+.panes dd { font-size: 10.5pt; line-height: 21pt; white-space: normal; }
+.panes .total { border: 0; background: #f5f5f5; text-align: right; }
+.panes .total dd { font-size: 15pt; font-weight: 600; white-space: nowrap; }
+.panes .paidAt + .total { background: #ebf5f1; }
+.panes .paidAt + .total * { color: ${GREEN}; }
+
+table { width: 100%; margin-top: 22pt; border-spacing: 0; }
+tr { break-inside: avoid; }
+th { padding-bottom: 5pt; border-bottom: 1pt solid ${INK}; text-align: left; }
+td { padding: 6.5pt 0; border-bottom: ${HAIRLINE}; vertical-align: baseline; }
+td:first-child { width: 100%; }
+td .detail { font-size: 8.5pt; }
+.figure { padding-left: 22pt; text-align: right; }
+.figure p { width: max-content; max-width: 90pt; margin-left: auto; }
+
+.totals { width: fit-content; min-width: calc(50% - 16pt); margin-left: auto; padding-top: 8pt; break-inside: avoid; break-before: avoid; }
+.totals div { display: flex; justify-content: space-between; gap: 22pt; padding: 2.5pt 0; }
+.totals dt { color: ${GREY}; }
+.totals .total { font-size: 12pt; font-weight: 600; }
+.totals .total dt { color: inherit; }
+.totals div + .total { margin-top: 6pt; padding-top: 7pt; border-top: 1pt solid ${INK}; }
+`;
+
+// Every character is written as its code, so that none can end the string or the style.
+const cssString = (text: string): string =>
+  `"${Array.from(text, (character) => `\\${character.codePointAt(0)?.toString(16)}`).join("")}"`;
+
+type PageSetup = {
+  readonly language: Language;
+  readonly paper: Paper;
+  /** Stands at the foot of every page, opposite its number. */
+  readonly footer: string;
+};
+
+export const stylesheet = ({ language, paper, footer }: PageSetup): Markup => {
+  const fonts = [...LATIN_FONTS, ...(SCRIPT_FONTS[language] ?? [])].map((font) => `"${font}"`);
+  const family = `font-family: ${fonts.join(", ")}, sans-serif;`;
+  // The empty top box takes the place of the date and title that a browser would print there.
+  return {
+    html: `<style>
+@page {
+  size: ${paper}; margin: ${PAGE_MARGIN}pt; ${family} font-size: 8pt; color: ${GREY};
+  @top-left { content: ""; }
+  @bottom-left { content: ${cssString(footer)}; }
+  @bottom-right { content: counter(page) " / " counter(pages); white-space: nowrap; }
+}
+body { ${family} }${LAYOUT}</style>`,
+  };
+};

@@ -6,6 +6,8 @@ import { markup, type Markup } from "./markup";
 import { stylesheet } from "./stylesheet";
 import type { DocumentView, Labelled, LineView, PartyView } from "./view";
 
+const SHORT_REMARK = 300;
+
 const detail = (text: string): Markup => markup`<p class="detail">${text}</p>`;
 
 const party = ({ name, details }: PartyView): Markup =>
@@ -34,7 +36,24 @@ const lineRow = (line: LineView): Markup => markup`
   <td class="figure">${line.amount}</td>
 </tr>`;
 
-const lineTable = ({ lines }: DocumentView, t: Translate): Markup => markup`
+// Beside the totals, short remarks never end up alone on a page. Long ones need its whole width.
+const fitsBesideTotals = ({ value }: Labelled): boolean => value.length <= SHORT_REMARK;
+
+const remarkBelow = (each: Labelled): Markup | null =>
+  fitsBesideTotals(each) ? null : markup`<div class="remark">${remark(each)}</div>`;
+
+// As the table's last row, the totals move to a new page whole and take a line with them.
+const closingRow = ({ remarks, breakdown, total }: DocumentView): Markup => markup`
+<tr class="closing">
+  <td colspan="4">
+    <div class="columns">
+      <aside>${remarks.filter(fitsBesideTotals).map(remark)}</aside>
+      <dl class="totals">${[...breakdown, total].map(entry)}</dl>
+    </div>
+  </td>
+</tr>`;
+
+const lineTable = (view: DocumentView, t: Translate): Markup => markup`
 <table>
   <thead>
     <tr>
@@ -44,7 +63,7 @@ const lineTable = ({ lines }: DocumentView, t: Translate): Markup => markup`
       <th class="figure">${t("document.amount")}</th>
     </tr>
   </thead>
-  <tbody>${lines.map(lineRow)}</tbody>
+  <tbody>${view.lines.map(lineRow)}${closingRow(view)}</tbody>
 </table>`;
 
 /** One self-contained HTML page: it loads nothing and runs nothing. */
@@ -70,7 +89,6 @@ export const documentPage = (
   <div class="columns">${section(view.toLabel, party(view.to))}${jobSection(view, t)}</div>
   <dl class="panes">${[...view.dates, { ...view.total, label: view.totalCaption }].map(entry)}</dl>
   ${lineTable(view, t)}
-  <dl class="totals">${[...view.breakdown, view.total].map(entry)}</dl>
-  <div class="columns remarks">${view.remarks.map(remark)}</div>
+  ${view.remarks.map(remarkBelow)}
 </body>
 </html>`;

@@ -21,7 +21,10 @@ const GREEN = "#007a55";
 const LAYOUT = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-body { color: ${INK}; font-size: 9.5pt; line-height: 1.5; font-variant-ligatures: no-common-ligatures; }
+body {
+  padding: 0 1pt; color: ${INK}; font-size: 9.5pt; line-height: 1.5;
+  font-variant-ligatures: no-common-ligatures;
+}
 body:lang(ko) { word-break: keep-all; }
 h1, h2, p, dt { white-space: pre-line; overflow-wrap: anywhere; }
 h2, th, .panes dt { color: ${GREY}; font-size: 8.5pt; font-weight: 400; }
@@ -30,18 +33,16 @@ dd, .figure { white-space: nowrap; font-variant-numeric: tabular-nums; }
 .name { font-size: 11pt; font-weight: 600; }
 .detail { color: ${GREY}; }
 
-header { display: flex; gap: 32pt; }
+header { display: flex; align-items: baseline; gap: 32pt; }
 .from { flex: 1; }
-.from .name { margin: 4pt 0; font-size: 15pt; line-height: 1.35; }
+.from .name { margin-bottom: 4pt; font-size: 15pt; line-height: 1.35; }
 .from .detail { font-size: 9pt; }
 .heading { max-width: 48%; text-align: right; }
 .heading p { font-size: 11pt; color: ${GREY}; }
 h1 { font-size: 23pt; font-weight: 400; line-height: 1.25; }
 
 .columns { display: flex; gap: 32pt; margin-top: 24pt; }
-.columns section { flex: 1; }
-.remarks { break-inside: avoid; }
-.remarks:empty { display: none; }
+.columns > section, aside { flex: 1; }
 
 .panes { display: flex; margin-top: 20pt; border: ${HAIRLINE}; break-inside: avoid; }
 .panes div { flex: auto; padding: 10pt 12pt; border-right: ${HAIRLINE}; }
@@ -54,13 +55,18 @@ h1 { font-size: 23pt; font-weight: 400; line-height: 1.25; }
 table { width: 100%; margin-top: 22pt; border-spacing: 0; }
 tr { break-inside: avoid; }
 th { padding-bottom: 5pt; border-bottom: 1pt solid ${INK}; text-align: left; }
-td { padding: 6.5pt 0; border-bottom: ${HAIRLINE}; vertical-align: baseline; }
+td { padding: 6pt 0; border-bottom: ${HAIRLINE}; vertical-align: baseline; }
 td:first-child { width: 100%; }
 td .detail { font-size: 8.5pt; }
 .figure { padding-left: 22pt; text-align: right; }
 .figure p { width: max-content; max-width: 90pt; margin-left: auto; }
 
-.totals { width: fit-content; min-width: calc(50% - 16pt); margin-left: auto; padding-top: 8pt; break-inside: avoid; break-before: avoid; }
+.closing { break-before: avoid; }
+.closing td { border: 0; }
+.closing .columns { margin-top: 4pt; }
+aside section { margin-top: 4pt; }
+aside section + section, .remark { margin-top: 12pt; }
+.totals { min-width: calc(50% - 16pt); max-width: 65%; }
 .totals div { display: flex; justify-content: space-between; gap: 22pt; padding: 2.5pt 0; }
 .totals dt { color: ${GREY}; }
 .totals .total { font-size: 12pt; font-weight: 600; }

@@ -1,0 +1,1 @@
+export { TabBar as default } from "@/features/shell/tab-bar";

@@ -1,0 +1,81 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useRef, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { RevealContext } from "@/components/form/field-frame";
+import { FormActions, type FormActionsProps } from "@/components/form/form-actions";
+import { useDiscard } from "@/components/form/use-discard";
+import { useChanged } from "@/components/form/use-field";
+import { Header, type HeaderProps } from "@/components/ui/screen";
+import { usePalette } from "@/theme/palette";
+import { GUTTER } from "@/theme/tokens";
+
+type FormScreenProps = HeaderProps & FormActionsProps & { readonly children: ReactNode };
+
+// Room under the focused field for its error or its suggestions.
+const CLEARANCE = 72;
+
+/** Fields that scroll, with Save held above the keyboard. */
+export function FormScreen({
+  title,
+  actions,
+  children,
+  ...formActions
+}: FormScreenProps): ReactNode {
+  const { screen, hairline } = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const navigation = useNavigation();
+  const discard = useDiscard(formActions.form);
+  usePreventRemove(useChanged(formActions.form), ({ data }) =>
+    discard(() => navigation.dispatch(data.action)),
+  );
+
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const content = useRef<View>(null);
+  const reveal = (view: View): void => {
+    if (content.current === null) return;
+    view.measureLayout(content.current, (_, top) =>
+      scroller.current?.scrollTo({ y: Math.max(0, top - CLEARANCE), animated: false }),
+    );
+  };
+
+  return (
+    <View style={styles.screen}>
+      <Header actions={actions} title={title} />
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        ref={scroller}
+      >
+        <View collapsable={false} ref={content} style={styles.fields}>
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </View>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: bottom }}
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottom)}
+        style={[
+          styles.footer,
+          { backgroundColor: screen, borderColor: hairline, paddingBottom: bottom + 12 },
+        ]}
+      >
+        <FormActions {...formActions} />
+      </KeyboardStickyView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: 16, paddingBottom: 32, paddingHorizontal: GUTTER, paddingTop: 8 },
+  footer: { borderTopWidth: 1, paddingHorizontal: GUTTER, paddingTop: 12 },
+  screen: { flex: 1 },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+
+import { TextField, type TextFieldProps } from "@/components/form/text-field";
+import { useProblem } from "@/components/form/use-field";
+import { Chip } from "@/components/ui/chip";
+import { Inline } from "@/components/ui/layout";
+import { Text } from "@/components/ui/text";
+import type { TypedKind } from "@/hooks/use-form";
+import { useLocalizer } from "@/hooks/use-localizer";
+
+type NumberFieldProps = Omit<TextFieldProps, "content" | "below"> & {
+  readonly kind: TypedKind;
+  /** Shown inside the field. Money and percentages have their own. */
+  readonly unit?: string;
+};
+
+/** Text that could be two numbers is not guessed at: each reading is offered for a tap. */
+export function NumberField({ kind, unit, ...props }: NumberFieldProps): ReactNode {
+  const { numbers, currency } = useLocalizer();
+  const readings = useProblem(props.field)?.readings ?? [];
+  const texts = readings.map((reading) =>
+    typeof kind === "string"
+      ? numbers.toField(reading, kind)
+      : numbers.sideToField(reading, kind.side),
+  );
+  const sign = unit ?? (kind === "money" ? currency.symbol : kind === "percent" && "%");
+  return (
+    <TextField
+      below={
+        texts.length === 0 ? null : (
+          <Inline>
+            {texts.map((text) => (
+              <Chip
+                key={text}
+                label={text}
+                onPress={() => props.field.set(text)}
+                testID="reading"
+              />
+            ))}
+          </Inline>
+        )
+      }
+      end={
+        sign ? (
+          <Text aria-hidden tone="neutral" variant="small">
+            {sign}
+          </Text>
+        ) : null
+      }
+      inputMode={typeof kind === "string" && numbers.decimals(kind) === 0 ? "numeric" : "decimal"}
+      selectTextOnFocus
+      {...props}
+    />
+  );
+}

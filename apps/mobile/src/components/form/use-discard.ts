@@ -1,0 +1,22 @@
+import { isChanged } from "@/components/form/form-state";
+import type { FieldPlace } from "@/components/form/use-field";
+import { confirm } from "@/components/ui/dialog";
+import { useLocalizer } from "@/hooks/use-localizer";
+
+/** Leaves a form, asking first if that would throw changes away. */
+export function useDiscard({ state }: FieldPlace): (leave: () => void) => void {
+  const { t } = useLocalizer();
+  return (leave) => {
+    if (!isChanged(state.get())) return leave();
+    confirm(
+      {
+        title: t("common.discardTitle"),
+        message: t("common.discardMessage"),
+        action: t("common.discard"),
+        dismiss: t("common.keepEditing"),
+        variant: "danger",
+      },
+      leave,
+    );
+  };
+}

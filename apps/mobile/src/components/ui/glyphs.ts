@@ -1,0 +1,98 @@
+import Add01Icon from "@hugeicons/core-free-icons/Add01Icon";
+import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon";
+import Archive02Icon from "@hugeicons/core-free-icons/Archive02Icon";
+import ArrowDown01Icon from "@hugeicons/core-free-icons/ArrowDown01Icon";
+import ArrowLeft01Icon from "@hugeicons/core-free-icons/ArrowLeft01Icon";
+import ArrowLeft02Icon from "@hugeicons/core-free-icons/ArrowLeft02Icon";
+import ArrowRight01Icon from "@hugeicons/core-free-icons/ArrowRight01Icon";
+import ArrowTurnBackwardIcon from "@hugeicons/core-free-icons/ArrowTurnBackwardIcon";
+import Calendar03Icon from "@hugeicons/core-free-icons/Calendar03Icon";
+import CallIcon from "@hugeicons/core-free-icons/CallIcon";
+import Camera01Icon from "@hugeicons/core-free-icons/Camera01Icon";
+import Cancel01Icon from "@hugeicons/core-free-icons/Cancel01Icon";
+import ChartHistogramIcon from "@hugeicons/core-free-icons/ChartHistogramIcon";
+import CheckmarkCircle02Icon from "@hugeicons/core-free-icons/CheckmarkCircle02Icon";
+import Clock01Icon from "@hugeicons/core-free-icons/Clock01Icon";
+import Coins01Icon from "@hugeicons/core-free-icons/Coins01Icon";
+import DashboardSquare01Icon from "@hugeicons/core-free-icons/DashboardSquare01Icon";
+import Delete02Icon from "@hugeicons/core-free-icons/Delete02Icon";
+import Download04Icon from "@hugeicons/core-free-icons/Download04Icon";
+import File02Icon from "@hugeicons/core-free-icons/File02Icon";
+import Globe02Icon from "@hugeicons/core-free-icons/Globe02Icon";
+import HashtagIcon from "@hugeicons/core-free-icons/HashtagIcon";
+import Image01Icon from "@hugeicons/core-free-icons/Image01Icon";
+import InformationCircleIcon from "@hugeicons/core-free-icons/InformationCircleIcon";
+import Invoice01Icon from "@hugeicons/core-free-icons/Invoice01Icon";
+import Location01Icon from "@hugeicons/core-free-icons/Location01Icon";
+import Mail01Icon from "@hugeicons/core-free-icons/Mail01Icon";
+import MinusSignIcon from "@hugeicons/core-free-icons/MinusSignIcon";
+import Moon02Icon from "@hugeicons/core-free-icons/Moon02Icon";
+import MoreHorizontalIcon from "@hugeicons/core-free-icons/MoreHorizontalIcon";
+import Notification03Icon from "@hugeicons/core-free-icons/Notification03Icon";
+import PackageIcon from "@hugeicons/core-free-icons/PackageIcon";
+import PencilEdit02Icon from "@hugeicons/core-free-icons/PencilEdit02Icon";
+import PercentIcon from "@hugeicons/core-free-icons/PercentIcon";
+import RulerIcon from "@hugeicons/core-free-icons/RulerIcon";
+import Search01Icon from "@hugeicons/core-free-icons/Search01Icon";
+import SentIcon from "@hugeicons/core-free-icons/SentIcon";
+import Settings01Icon from "@hugeicons/core-free-icons/Settings01Icon";
+import Share08Icon from "@hugeicons/core-free-icons/Share08Icon";
+import Store01Icon from "@hugeicons/core-free-icons/Store01Icon";
+import Tag01Icon from "@hugeicons/core-free-icons/Tag01Icon";
+import Tick02Icon from "@hugeicons/core-free-icons/Tick02Icon";
+import Upload04Icon from "@hugeicons/core-free-icons/Upload04Icon";
+import UserIcon from "@hugeicons/core-free-icons/UserIcon";
+import UserMultipleIcon from "@hugeicons/core-free-icons/UserMultipleIcon";
+import Wallet01Icon from "@hugeicons/core-free-icons/Wallet01Icon";
+import Wrench01Icon from "@hugeicons/core-free-icons/Wrench01Icon";
+
+// Imported one by one: the package's index would add every icon to the bundle.
+export const GLYPHS = {
+  add: Add01Icon,
+  alert: Alert02Icon,
+  archive: Archive02Icon,
+  back: ArrowLeft02Icon,
+  backup: Upload04Icon,
+  bell: Notification03Icon,
+  business: Store01Icon,
+  calendar: Calendar03Icon,
+  camera: Camera01Icon,
+  client: UserIcon,
+  clients: UserMultipleIcon,
+  clock: Clock01Icon,
+  close: Cancel01Icon,
+  dashboard: DashboardSquare01Icon,
+  delete: Delete02Icon,
+  down: ArrowDown01Icon,
+  edit: PencilEdit02Icon,
+  email: Mail01Icon,
+  expense: Wallet01Icon,
+  forward: ArrowRight01Icon,
+  info: InformationCircleIcon,
+  invoice: Invoice01Icon,
+  job: Wrench01Icon,
+  language: Globe02Icon,
+  minus: MinusSignIcon,
+  money: Coins01Icon,
+  more: MoreHorizontalIcon,
+  number: HashtagIcon,
+  paid: CheckmarkCircle02Icon,
+  percent: PercentIcon,
+  phone: CallIcon,
+  photo: Image01Icon,
+  place: Location01Icon,
+  previous: ArrowLeft01Icon,
+  quote: File02Icon,
+  report: ChartHistogramIcon,
+  restore: Download04Icon,
+  search: Search01Icon,
+  send: SentIcon,
+  settings: Settings01Icon,
+  share: Share08Icon,
+  sizes: RulerIcon,
+  stock: PackageIcon,
+  tag: Tag01Icon,
+  theme: Moon02Icon,
+  tick: Tick02Icon,
+  undo: ArrowTurnBackwardIcon,
+} as const;

@@ -1,0 +1,19 @@
+import { HugeiconsIcon } from "@hugeicons/react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { GLYPHS } from "@/components/ui/glyphs";
+import { useInk, type Ink } from "@/theme/palette";
+
+export type IconName = keyof typeof GLYPHS;
+
+type IconProps = { readonly name: IconName; readonly size?: 16 | 20 | 24; readonly tone?: Ink };
+
+export function Icon({ name, size = 20, tone = "default" }: IconProps): ReactNode {
+  const color = useInk(tone);
+  return (
+    <View aria-hidden>
+      <HugeiconsIcon color={color} icon={GLYPHS[name]} size={size} strokeWidth={1.7} />
+    </View>
+  );
+}

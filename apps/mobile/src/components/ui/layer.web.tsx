@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import { Modal } from "react-native";
+
+import type { LayerProps } from "./layer";
+
+/** The browser's modal keeps focus inside, and closes the topmost layer on Escape. */
+export function Layer({ label, covered, onDismiss, children }: LayerProps): ReactNode {
+  return (
+    <Modal aria-label={covered ? undefined : label} onRequestClose={onDismiss} transparent>
+      {children}
+    </Modal>
+  );
+}
+
+/** A popover is drawn in the browser's top layer, above the modals. */
+export function ToastLayer({ children }: Pick<LayerProps, "children">): ReactNode {
+  return (
+    <div
+      popover="manual"
+      ref={(element) => element?.showPopover()}
+      style={{ all: "unset", inset: 0, pointerEvents: "none", position: "fixed" }}
+    >
+      {children}
+    </div>
+  );
+}

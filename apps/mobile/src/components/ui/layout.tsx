@@ -1,0 +1,56 @@
+import { Children, type ReactNode } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
+
+import { textRoom } from "@/theme/fonts";
+import { usePalette } from "@/theme/palette";
+
+type GapProps = ViewProps & { readonly gap?: 0 | 4 | 8 | 12 | 16 | 24 };
+
+export function Column({ gap = 8, style, ...props }: GapProps): ReactNode {
+  return <View style={[{ gap }, style]} {...props} />;
+}
+
+/** Side by side, wrapping when there is no room. */
+export function Inline({ gap = 8, style, ...props }: GapProps): ReactNode {
+  return <View style={[styles.inline, { gap }, style]} {...props} />;
+}
+
+/** Equal shares of a line. Each takes a line of its own when it would be under `least` wide. */
+export function Shares({
+  least = 128,
+  gap = 12,
+  children,
+}: GapProps & { readonly least?: number }): ReactNode {
+  return (
+    <View style={[styles.shares, { gap }]}>
+      {Children.map(children, (child) =>
+        child ? <View style={[styles.share, { flexBasis: textRoom(least) }]}>{child}</View> : null,
+      )}
+    </View>
+  );
+}
+
+type SplitProps = { readonly children: ReactNode; readonly end: ReactNode };
+
+/** Words on the left and a figure on the right, which drops below them sooner than be cut. */
+export function Split({ children, end }: SplitProps): ReactNode {
+  return (
+    <View style={styles.split}>
+      <View style={[styles.share, { flexBasis: textRoom(96) }]}>{children}</View>
+      {end ? <View style={styles.end}>{end}</View> : null}
+    </View>
+  );
+}
+
+export function Divider(): ReactNode {
+  const { hairline } = usePalette();
+  return <View style={{ backgroundColor: hairline, height: 1 }} />;
+}
+
+const styles = StyleSheet.create({
+  end: { alignItems: "flex-end", gap: 4, marginStart: "auto", maxWidth: "100%" },
+  inline: { alignItems: "center", flexDirection: "row", flexWrap: "wrap" },
+  share: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  shares: { flexDirection: "row", flexWrap: "wrap" },
+  split: { alignItems: "center", columnGap: 12, flexDirection: "row", flexWrap: "wrap" },
+});

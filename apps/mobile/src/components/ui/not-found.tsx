@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { Loaded } from "@/components/ui/loaded";
+import { Screen } from "@/components/ui/screen";
+import { useLocalizer } from "@/hooks/use-localizer";
+import type { Reading } from "@/hooks/use-read";
+import { goBack } from "@/lib/go-back";
+
+export function NotFound({ backTo = "/dashboard" }: { readonly backTo?: string }): ReactNode {
+  const { t } = useLocalizer();
+  return (
+    <Screen title={t("common.appName")}>
+      <EmptyState
+        action={{ label: t("common.goBack"), onPress: () => goBack(backTo), variant: "filled" }}
+        icon="search"
+        message={t("common.notFoundHint")}
+        title={t("common.notFound")}
+      />
+    </Screen>
+  );
+}
+
+type FoundProps<Data> = {
+  readonly reading: Reading<Data | null>;
+  readonly backTo: string;
+  readonly children: (data: Data) => ReactNode;
+};
+
+/** The screen of one record, or "not found" for an id that does not exist. */
+export function Found<Data>({ reading, backTo, children }: FoundProps<Data>): ReactNode {
+  return (
+    <Loaded reading={reading}>
+      {(data) => (data === null ? <NotFound backTo={backTo} /> : children(data))}
+    </Loaded>
+  );
+}

@@ -1,0 +1,67 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { EmptyState, type EmptyStateProps } from "@/components/ui/empty-state";
+import { Divider } from "@/components/ui/layout";
+import { Loaded } from "@/components/ui/loaded";
+import { useLocalizer } from "@/hooks/use-localizer";
+import type { PagedReading } from "@/hooks/use-read";
+
+export type PagedListProps<Row> = {
+  readonly reading: PagedReading<Row>;
+  readonly renderRow: (row: Row) => ReactElement;
+  /** Scrolls away with the rows. */
+  readonly header?: ReactElement;
+  readonly empty: EmptyStateProps;
+  /** Given while a search or a filter narrows the list. No rows then means "nothing matches". */
+  readonly onShowAll?: () => void;
+};
+
+// Room for the floating button under the last row.
+const FOOT = 96;
+// A new first row has to show, not be scrolled past.
+const UNANCHORED = { disabled: true };
+
+export function PagedList<Row extends { readonly id: string }>({
+  reading,
+  renderRow,
+  header,
+  empty,
+  onShowAll,
+}: PagedListProps<Row>): ReactNode {
+  const { t } = useLocalizer();
+  const { bottom } = useSafeAreaInsets();
+  const list = useRef<FlashListRef<Row>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [reading.answers]);
+
+  const nothing: EmptyStateProps = onShowAll
+    ? {
+        icon: "search",
+        title: t("common.noMatches"),
+        message: t("common.noMatchesHint"),
+        action: { label: t("common.showAll"), onPress: onShowAll },
+      }
+    : empty;
+
+  return (
+    <FlashList
+      contentContainerStyle={{ paddingBottom: bottom + FOOT }}
+      data={reading.data}
+      ItemSeparatorComponent={Divider}
+      keyboardShouldPersistTaps="handled"
+      keyExtractor={(row) => row.id}
+      ListEmptyComponent={
+        <Loaded reading={reading}>
+          {() => (reading.current ? <EmptyState {...nothing} /> : null)}
+        </Loaded>
+      }
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={UNANCHORED}
+      onEndReached={reading.loadMore}
+      onEndReachedThreshold={1}
+      ref={list}
+      renderItem={({ item }) => renderRow(item)}
+    />
+  );
+}

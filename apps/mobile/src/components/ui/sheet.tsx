@@ -1,0 +1,120 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Easing } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Backdrop } from "@/components/ui/backdrop";
+import { IconButton } from "@/components/ui/button";
+import { Overlay } from "@/components/ui/overlay";
+import { Text } from "@/components/ui/text";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { usePalette } from "@/theme/palette";
+import { COLUMN_WIDTH, GUTTER, radii } from "@/theme/tokens";
+
+export type SheetProps = {
+  readonly title: string;
+  readonly onClose: () => void;
+  /** `padded` and `rows` are as tall as their content. `list` is tall, and its child scrolls itself. */
+  readonly variant?: "padded" | "rows" | "list";
+  /** Off while closing has to be asked about first. */
+  readonly swipeToClose?: boolean;
+  readonly children: ReactNode;
+};
+
+const SLIDE = { duration: 200, easing: Easing.out(Easing.cubic) };
+const TALL = ["100%"];
+
+/** Open for as long as it is mounted. */
+export function Sheet({
+  title,
+  onClose,
+  variant = "padded",
+  swipeToClose = true,
+  children,
+}: SheetProps): ReactNode {
+  const { t } = useLocalizer();
+  const { card, outline } = usePalette();
+  const { top, bottom } = useSafeAreaInsets();
+  const tall = variant === "list";
+  const head = (
+    <View style={styles.head}>
+      <Text aria-level={2} role="heading" style={styles.fill} variant="heading">
+        {title}
+      </Text>
+      <IconButton
+        icon="close"
+        label={t("common.close")}
+        onPress={onClose}
+        testID="close"
+        tone="neutral"
+      />
+    </View>
+  );
+  return (
+    <Overlay label={title} onDismiss={onClose}>
+      <Backdrop onPress={onClose} />
+      <View style={styles.column}>
+        <BottomSheet
+          accessibilityLabel={null}
+          accessibilityRole={null}
+          accessible={false}
+          animationConfigs={SLIDE}
+          backgroundComponent={null}
+          enableContentPanningGesture={false}
+          enableDynamicSizing={!tall}
+          enablePanDownToClose={swipeToClose}
+          handleComponent={() => (
+            <View style={styles.handle}>
+              <View style={[styles.grip, { backgroundColor: outline }]} />
+            </View>
+          )}
+          keyboardBehavior={tall ? "extend" : "interactive"}
+          keyboardBlurBehavior="restore"
+          onClose={onClose}
+          snapPoints={tall ? TALL : undefined}
+          style={[styles.sheet, { backgroundColor: card }]}
+          topInset={top + 40}
+        >
+          {tall ? (
+            <View style={styles.fill}>
+              {head}
+              {children}
+            </View>
+          ) : (
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              {head}
+              <View
+                style={[variant === "padded" && styles.padded, { paddingBottom: bottom + GUTTER }]}
+              >
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          )}
+        </BottomSheet>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    alignSelf: "center",
+    flex: 1,
+    maxWidth: COLUMN_WIDTH,
+    pointerEvents: "box-none",
+    width: "100%",
+  },
+  fill: { flex: 1 },
+  grip: { borderRadius: radii.round, height: 4, opacity: 0.5, width: 36 },
+  handle: { alignItems: "center", paddingVertical: 8 },
+  head: {
+    alignItems: "center",
+    flexDirection: "row",
+    paddingBottom: 8,
+    paddingEnd: 4,
+    paddingStart: GUTTER,
+  },
+  padded: { gap: 16, paddingHorizontal: GUTTER },
+  sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+});

@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
+
+import { useLocalizer } from "@/hooks/use-localizer";
+import { useInk, type Ink } from "@/theme/palette";
+import { useTypeStyle, type TextVariant } from "@/theme/typography";
+
+export type TextProps = NativeTextProps & { readonly variant?: TextVariant; readonly tone?: Ink };
+
+export function Text({
+  variant = "body",
+  tone = "default",
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const type = useTypeStyle(variant);
+  const color = useInk(tone);
+  return <NativeText style={[type, { color }, style]} {...props} />;
+}
+
+/** A number, in digits of equal width. It is never cut short. */
+export function Figure({ style, ...props }: TextProps): ReactNode {
+  return <Text style={[styles.figure, style]} {...props} />;
+}
+
+export function Amount({ value, ...props }: TextProps & { readonly value: number }): ReactNode {
+  const { format } = useLocalizer();
+  return <Figure {...props}>{format.money(value)}</Figure>;
+}
+
+const styles = StyleSheet.create({ figure: { fontVariant: ["tabular-nums"], maxWidth: "100%" } });

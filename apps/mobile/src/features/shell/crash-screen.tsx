@@ -1,0 +1,27 @@
+import { router, type ErrorBoundaryProps } from "expo-router";
+import type { ReactNode } from "react";
+
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Screen } from "@/components/ui/screen";
+import { useLocalizer } from "@/hooks/use-localizer";
+
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  const { t } = useLocalizer();
+  return (
+    <Screen title={t("common.appName")}>
+      <EmptyState
+        action={{ label: t("common.tryAgain"), onPress: () => void retry(), variant: "filled" }}
+        icon="alert"
+        message={t("common.crashedHint")}
+        testID="error"
+        title={t("common.crashed")}
+      />
+      <Button
+        label={t("common.toDashboard")}
+        onPress={() => router.dismissTo("/dashboard")}
+        variant="plain"
+      />
+    </Screen>
+  );
+}

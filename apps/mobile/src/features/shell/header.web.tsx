@@ -1,0 +1,43 @@
+import { usePathname, type NativeStackHeaderProps } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { IconButton } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { TABS } from "@/features/shell/tab-list";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { goBack } from "@/lib/go-back";
+import { GUTTER } from "@/theme/tokens";
+
+import type * as Phone from "./header";
+
+function PageHeader({ options, route }: NativeStackHeaderProps): ReactNode {
+  const { t } = useLocalizer();
+  const path = usePathname();
+  const tab = TABS.find(({ name }) => path.startsWith(`/${name}/`))?.name ?? "dashboard";
+  const isTab = route.name === "index";
+  return (
+    <View style={[styles.header, isTab && styles.tabHeader]}>
+      {isTab ? null : (
+        <IconButton
+          icon="back"
+          label={t("common.back")}
+          onPress={() => goBack(`/${tab}`)}
+          testID="back"
+        />
+      )}
+      <Text role="heading" style={styles.title} variant={isTab ? "title" : "heading"}>
+        {options.title}
+      </Text>
+      {options.headerRight?.({})}
+    </View>
+  );
+}
+
+export const drawHeader: typeof Phone.drawHeader = (props) => <PageHeader {...props} />;
+
+const styles = StyleSheet.create({
+  header: { alignItems: "center", flexDirection: "row", gap: 4, minHeight: 56, paddingStart: 4 },
+  tabHeader: { paddingStart: GUTTER },
+  title: { flex: 1 },
+});

@@ -1,0 +1,85 @@
+import type { Currency } from "@panetally/contracts/settings/records";
+import { deviceRegion } from "@panetally/i18n/device-locale";
+import { createLocalizer } from "@panetally/i18n/localizer";
+import { regionCurrency } from "@panetally/i18n/regions";
+import { useLocales } from "expo-localization";
+import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
+import { hide as hideSplash } from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useLayoutEffect, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useColorScheme } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import { ConfirmationHost } from "@/components/ui/dialog";
+import { OverlayHost } from "@/components/ui/overlay";
+import { ToastHost } from "@/components/ui/toast";
+import { LocalizerContext } from "@/hooks/use-localizer";
+import { rememberAppearance, type Appearance } from "@/lib/appearance";
+import { applySystemLook } from "@/lib/system-look";
+import { PaletteContext } from "@/theme/palette";
+import { COLUMN_WIDTH, palettes } from "@/theme/tokens";
+
+type LookProviderProps = Appearance & {
+  readonly currency?: Currency;
+  readonly children: ReactNode;
+};
+
+/** The language, the theme and the layers that every screen is drawn in. */
+export function LookProvider({
+  language,
+  theme,
+  currency,
+  children,
+}: LookProviderProps): ReactNode {
+  const region = deviceRegion(useLocales());
+  const localizer = createLocalizer({
+    language,
+    region,
+    currency: currency ?? regionCurrency(region),
+  });
+  const { t } = useTranslation(undefined, { i18n: localizer.i18n });
+  const deviceScheme = useColorScheme() === "dark" ? "dark" : "light";
+  const palette = palettes[theme === "system" ? deviceScheme : theme];
+
+  useLayoutEffect(() => applySystemLook({ language, theme }, palette), [language, theme, palette]);
+  useEffect(() => rememberAppearance({ language, theme }), [language, theme]);
+  useEffect(() => hideSplash(), []);
+
+  const base = palette.scheme === "dark" ? DarkTheme : DefaultTheme;
+  const colors = {
+    ...base.colors,
+    background: palette.screen,
+    border: palette.hairline,
+    card: palette.screen,
+    primary: palette.text,
+    text: palette.text,
+  };
+  return (
+    <LocalizerContext value={{ ...localizer, t }}>
+      <PaletteContext value={palette}>
+        <ThemeProvider value={{ ...base, colors }}>
+          <GestureHandlerRootView style={[styles.window, { backgroundColor: palette.screen }]}>
+            <KeyboardProvider>
+              <StatusBar style={palette.scheme === "dark" ? "light" : "dark"} />
+              <OverlayHost>
+                <SafeAreaView edges={["left", "right"]} role="main" style={styles.column}>
+                  {children}
+                </SafeAreaView>
+              </OverlayHost>
+              <ConfirmationHost />
+              <ToastHost />
+            </KeyboardProvider>
+          </GestureHandlerRootView>
+        </ThemeProvider>
+      </PaletteContext>
+    </LocalizerContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { alignSelf: "center", flex: 1, maxWidth: COLUMN_WIDTH, width: "100%" },
+  window: { flex: 1 },
+});

@@ -1,0 +1,30 @@
+import { reloadAppAsync } from "expo";
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import type { Obstacle } from "@/features/shell/startup";
+import { useLocalizer } from "@/hooks/use-localizer";
+
+/** Says why the books did not open. They are never wiped or replaced. */
+export function ObstacleScreen({ obstacle }: { readonly obstacle: Obstacle }): ReactNode {
+  const { t } = useLocalizer();
+  const retry = {
+    label: t("common.tryAgain"),
+    onPress: () => void reloadAppAsync(),
+    variant: "filled",
+  } as const;
+  return (
+    <ScrollView contentContainerStyle={styles.centre}>
+      <EmptyState
+        action={retry}
+        icon="alert"
+        message={t(`common.startup.${obstacle}Hint`)}
+        testID="error"
+        title={t(`common.startup.${obstacle}`)}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ centre: { flexGrow: 1, justifyContent: "center" } });

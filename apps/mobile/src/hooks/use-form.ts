@@ -1,0 +1,120 @@
+import { InvalidInput, type Failure } from "@panetally/contracts/errors";
+import { check, type Rules } from "@panetally/contracts/problems";
+import type { Measure } from "@panetally/contracts/stock/records";
+import type { Localizer } from "@panetally/i18n/localizer";
+import type { FieldProblem } from "@panetally/i18n/problem-text";
+import type { NumberKind } from "@panetally/i18n/typed-numbers";
+import type { Action } from "@panetally/services/action";
+import { useLayoutEffect, useState } from "react";
+
+import { createFields, topmost, valueAt, type Field } from "@/components/form/form-state";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { useWrite } from "@/hooks/use-write";
+import { createCell } from "@/lib/cell";
+
+export type TypedKind = NumberKind | { readonly side: Measure };
+
+/** The number typed at a dotted path: null when blank, and when unreadable, which marks the field. */
+export type ReadNumber = (path: string, kind: TypedKind) => number | null;
+
+type FormOptions<Values, Input, Saved> = {
+  /** What the fields hold at first, in their order on the screen. Numbers are text. */
+  readonly initial: Values;
+  readonly rules: Rules<Input>;
+  readonly toInput: (values: Values, number: ReadNumber) => Record<keyof NoInfer<Input>, unknown>;
+  /** Null for a form that hands its input on without storing anything. */
+  readonly save: ((input: Input) => Action<Saved>) | null;
+  readonly onSaved: (saved: NoInfer<Saved>) => void;
+};
+
+export type Form<Values, Saved = unknown> = Field<Values> & {
+  readonly pending: boolean;
+  /** Why the last save failed, when no one field is at fault. */
+  readonly failure: Failure | null;
+  /** A form saves once. `instead` replaces `onSaved`, for a second button. */
+  submit(instead?: (saved: Saved) => void): void;
+  /** Starts again, for "Save and add another". */
+  reset(values: Values): void;
+};
+
+type Reviewed<Input> = { readonly input?: Input; readonly problems: ReadonlyArray<FieldProblem> };
+
+function review<Values, Input>(
+  values: Values,
+  {
+    rules,
+    toInput,
+    numbers,
+  }: Pick<FormOptions<Values, Input, unknown>, "rules" | "toInput"> & Pick<Localizer, "numbers">,
+): Reviewed<Input> {
+  const unread: Array<FieldProblem> = [];
+  const number: ReadNumber = (path, kind) => {
+    const text = String(valueAt(values, path));
+    const typed =
+      typeof kind === "string" ? numbers.parse(text, kind) : numbers.parseSide(text, kind.side);
+    if (typed.ok) return typed.value;
+    const limit = numbers.decimals(typeof kind === "string" ? kind : "quantity");
+    unread.push({ path, code: typed.problem, limit, readings: typed.readings });
+    return null;
+  };
+  const checked = check(rules, toInput(values, number));
+  if (!checked.ok) return { problems: [...unread, ...checked.problems] };
+  return unread.length > 0 ? { problems: unread } : { input: checked.value, problems: [] };
+}
+
+export function useForm<Values, Input, Saved = Input>({
+  initial,
+  rules,
+  toInput,
+  save,
+  onSaved,
+}: FormOptions<Values, Input, Saved>): Form<Values, Saved> {
+  const { numbers } = useLocalizer();
+  const write = useWrite();
+  const [failure, setFailure] = useState<Failure | null>(null);
+  const [{ root, reviewer, closed }] = useState(() => {
+    const latest = createCell({ rules, toInput, numbers });
+    return {
+      root: createFields(initial, (values) => review(values, latest.get()).problems),
+      reviewer: latest,
+      closed: createCell(false),
+    };
+  });
+  useLayoutEffect(() => reviewer.set({ rules, toInput, numbers }));
+  const { state } = root;
+
+  const mark = (problems: ReadonlyArray<FieldProblem>): void => {
+    const sought = topmost(problems, root.get()) ?? null;
+    state.set({ ...state.get(), problems, sought });
+    if (sought === null) setFailure(new InvalidInput({ problems: [] }));
+  };
+
+  return {
+    ...root,
+    pending: write.pending,
+    failure,
+    submit: (instead) => {
+      // The screen stays tappable while it slides away after a save.
+      if (closed.get()) return;
+      setFailure(null);
+      const { input, problems } = review(root.get(), reviewer.get());
+      if (input === undefined) return mark(problems);
+      const finish = (saved: Saved): void => {
+        closed.set(true);
+        state.set({ ...state.get(), clean: root.get() });
+        (instead ?? onSaved)(saved);
+      };
+      if (save === null) return finish(input as Saved);
+      write.run(save(input), {
+        onDone: finish,
+        onFailure: (reason) =>
+          reason._tag === "InvalidInput" ? mark(reason.problems) : setFailure(reason),
+      });
+    },
+    reset: (values) => {
+      closed.set(false);
+      setFailure(null);
+      state.set({ values, clean: values, problems: [], sought: null });
+    },
+  };
+}

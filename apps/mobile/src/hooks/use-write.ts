@@ -1,0 +1,51 @@
+import type { Failure } from "@panetally/contracts/errors";
+import { describeFailure } from "@panetally/i18n/failure-text";
+import type { Action } from "@panetally/services/action";
+import { useRef, useState } from "react";
+
+import { toast } from "@/components/ui/toast";
+import { useBooks } from "@/hooks/use-books";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { signalOutcome } from "@/lib/haptics";
+
+export type WriteHandlers<Value> = {
+  /** Shown as a toast when the write succeeds. */
+  readonly done?: string;
+  readonly onDone?: (value: Value) => void;
+  /** Without one, the failure is shown as a toast. */
+  readonly onFailure?: (failure: Failure) => void;
+};
+
+export type Writer = {
+  readonly pending: boolean;
+  /** Ignored while an earlier write is pending. */
+  readonly run: <Value>(action: Action<Value>, handlers?: WriteHandlers<Value>) => void;
+};
+
+export function useWrite(): Writer {
+  const { perform } = useBooks();
+  const localizer = useLocalizer();
+  const [pending, setPending] = useState(false);
+  // State alone would let two taps in one frame through.
+  const busy = useRef(false);
+
+  const run: Writer["run"] = (action, { done, onDone, onFailure } = {}) => {
+    if (busy.current) return;
+    busy.current = true;
+    setPending(true);
+    void perform(action).then((outcome) => {
+      busy.current = false;
+      setPending(false);
+      signalOutcome(outcome.ok);
+      if (outcome.ok) {
+        if (done !== undefined) toast(done);
+        onDone?.(outcome.value);
+      } else if (onFailure) {
+        onFailure(outcome.failure);
+      } else {
+        toast(describeFailure(outcome.failure, localizer), "danger");
+      }
+    });
+  };
+  return { pending, run };
+}

@@ -1,0 +1,61 @@
+import type { Entity } from "@panetally/contracts/entities";
+import { ONLY, type Settings } from "@panetally/contracts/settings/records";
+import { deviceLanguage, deviceRegion } from "@panetally/i18n/device-locale";
+import { regionCurrency } from "@panetally/i18n/regions";
+import { openDatabase } from "@panetally/persistence/open-database";
+import type { Read } from "@panetally/persistence/query";
+import { existing, transact } from "@panetally/services/action";
+import { performWith, type Perform } from "@panetally/services/perform";
+import { prepareBooks } from "@panetally/services/settings/prepare-books";
+import { randomUUID } from "expo-crypto";
+import { getLocales } from "expo-localization";
+
+import { createCell, type Cell } from "@/lib/cell";
+import { connect } from "@/lib/database";
+import { fileStore } from "@/lib/files";
+
+const DATABASE_NAME = "panetally.db";
+
+export type Books = {
+  readonly read: Read;
+  readonly perform: Perform;
+  readonly settings: Cell<Settings>;
+  /** How many commits have touched each entity since the start. */
+  readonly commits: Cell<Partial<Record<Entity, number>>>;
+};
+
+export type Opened =
+  | { readonly status: "open"; readonly books: Books }
+  | { readonly status: "newer" | "unreadable" };
+
+export async function openBooks(): Promise<Opened> {
+  const opened = await openDatabase(await connect(DATABASE_NAME));
+  if (opened.status !== "open") return opened;
+  const { repository, read } = opened;
+
+  const environment = { clock: () => new Date(), uuid: randomUUID };
+  const perform = performWith({ repository, files: fileStore, environment });
+  const locales = getLocales();
+  const prepared = await perform(
+    prepareBooks({
+      language: deviceLanguage(locales),
+      currency: regionCurrency(deviceRegion(locales)),
+    }),
+  );
+  if (!prepared.ok) return { status: "unreadable" };
+
+  const settings = createCell(prepared.value);
+  const commits: Books["commits"] = createCell({});
+  repository.onCommit(async (changed) => {
+    if (changed.has("settings")) {
+      const stored = await perform(
+        transact((transaction) => existing(transaction, "settings", ONLY)),
+      );
+      if (stored.ok) settings.set(stored.value);
+    }
+    const counts = { ...commits.get() };
+    for (const entity of changed) counts[entity] = (counts[entity] ?? 0) + 1;
+    commits.set(counts);
+  });
+  return { status: "open", books: { read, perform, settings, commits } };
+}

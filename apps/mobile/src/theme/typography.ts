@@ -1,0 +1,40 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
+import type { FontSource } from "expo-font";
+
+import { useLocalizer } from "@/hooks/use-localizer";
+import { fontFamily, fontSize } from "@/theme/fonts";
+
+export const FONT_FILES: Record<string, FontSource> = { Inter_400Regular, Inter_500Medium };
+
+// Lines are about 1.5 high, which Devanagari needs.
+const SCALE = {
+  caption: { size: 12, line: 18, weight: "400" },
+  captionStrong: { size: 12, line: 18, weight: "500" },
+  small: { size: 14, line: 21, weight: "400" },
+  label: { size: 14, line: 21, weight: "500" },
+  body: { size: 16, line: 24, weight: "400" },
+  strong: { size: 16, line: 24, weight: "500" },
+  heading: { size: 18, line: 27, weight: "500" },
+  title: { size: 24, line: 34, weight: "500" },
+} as const;
+
+export type TextVariant = keyof typeof SCALE;
+
+export type TypeStyle = {
+  readonly fontFamily: string;
+  readonly fontSize: number;
+  readonly fontWeight: "400" | "500";
+  readonly lineHeight: number;
+};
+
+export function useTypeStyle(variant: TextVariant): TypeStyle {
+  const { language } = useLocalizer();
+  const { size, line, weight } = SCALE[variant];
+  return {
+    fontFamily: fontFamily(weight === "400" ? "Inter_400Regular" : "Inter_500Medium", language),
+    fontSize: fontSize(size),
+    fontWeight: weight,
+    lineHeight: fontSize(line),
+  };
+}

@@ -11,3 +11,6 @@ export const costOf = (usage: Pick<MaterialUsage, "quantity" | "unitCostAtUse">)
 export const isLow = (
   material: Pick<Material, "quantity" | "lowStockThreshold" | "archivedAt">,
 ): boolean => material.archivedAt === null && material.quantity <= material.lowStockThreshold;
+
+export const crossedThreshold = (before: Material, after: Material): boolean =>
+  before.quantity > before.lowStockThreshold && isLow(after);

@@ -1,0 +1,70 @@
+import * as Schema from "effect/Schema";
+
+import { JobId, MaterialId, MaterialUsageId } from "../ids";
+import { Money, PositiveQuantity, Quantity } from "../numbers";
+import { rule } from "../problems";
+import { Note } from "../text";
+import { Material, MaterialUsage, StockAdjustment, type AdjustmentReason } from "./records";
+
+export const MaterialRef = Schema.Struct({ id: MaterialId });
+export type MaterialRef = typeof MaterialRef.Type;
+
+export const NewMaterial = Schema.Struct({
+  name: Material.fields.name,
+  unit: Material.fields.unit,
+  quantity: Quantity,
+  unitCost: Money,
+  lowStockThreshold: Quantity,
+});
+export type NewMaterial = typeof NewMaterial.Type;
+
+export const MaterialEdit = Schema.Struct({
+  id: MaterialId,
+  ...NewMaterial.fields,
+  /** Null unless a new one was typed: stock may have moved while the form was open. */
+  quantity: Schema.NullOr(Quantity),
+});
+export type MaterialEdit = typeof MaterialEdit.Type;
+
+export const DIRECTIONS = ["add", "remove"] as const;
+export type Direction = (typeof DIRECTIONS)[number];
+
+/** A correction goes either way. */
+export const FIXED_DIRECTION: Readonly<Record<AdjustmentReason, Direction | null>> = {
+  purchase: "add",
+  usage: "remove",
+  correction: null,
+};
+
+export const StockChange = Schema.Struct({
+  materialId: MaterialId,
+  reason: StockAdjustment.fields.reason,
+  direction: Schema.Literals(DIRECTIONS),
+  /** The size of the change, whose sign is in `direction`. */
+  delta: PositiveQuantity,
+  /** A purchase may set a new unit cost. */
+  unitCost: Schema.NullOr(Money),
+  note: Note,
+}).check(
+  rule("invalid", ({ reason, direction }) => (FIXED_DIRECTION[reason] ?? direction) === direction, {
+    at: "direction",
+  }),
+  rule("invalid", ({ reason, unitCost }) => reason === "purchase" || unitCost === null, {
+    at: "unitCost",
+  }),
+);
+export type StockChange = typeof StockChange.Type;
+
+export const UsageRef = Schema.Struct({ id: MaterialUsageId });
+export type UsageRef = typeof UsageRef.Type;
+
+const amountUsed = { quantity: PositiveQuantity, sizes: MaterialUsage.fields.sizes, note: Note };
+
+export const NewUsage = Schema.Struct({ jobId: JobId, materialId: MaterialId, ...amountUsed });
+export type NewUsage = typeof NewUsage.Type;
+
+export const UsageEdit = Schema.Struct({ id: MaterialUsageId, ...amountUsed });
+export type UsageEdit = typeof UsageEdit.Type;
+
+export const UsagesOfJob = Schema.Struct({ jobId: JobId });
+export type UsagesOfJob = typeof UsagesOfJob.Type;

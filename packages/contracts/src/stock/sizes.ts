@@ -1,0 +1,34 @@
+import { divideHalfUp, THOUSANDTHS, type Quantity } from "../numbers";
+import { SIDE_SCALE, type Measure, type Sizes } from "./records";
+
+// Lengths are in tenths of a millimetre, in which an inch and a foot are both whole.
+const MEASURE_LENGTHS: Readonly<Record<Measure, bigint>> = { mm: 10n, cm: 100n, in: 254n };
+const METRE = 10_000n;
+const FOOT = 3048n;
+
+const MEASURED_UNITS = new Map<string | null, { readonly sides: 1 | 2; readonly length: bigint }>([
+  ["m2", { sides: 2, length: METRE }],
+  ["ft2", { sides: 2, length: FOOT }],
+  ["m", { sides: 1, length: METRE }],
+  ["ft", { sides: 1, length: FOOT }],
+]);
+
+/** Two for an area, one for a length, and null for a unit that is not measured. */
+export const sidesOf = (unit: string | null): 1 | 2 | null =>
+  MEASURED_UNITS.get(unit)?.sides ?? null;
+
+/** The rows summed exactly and rounded once, or null where they do not fit the unit. */
+export const quantityFromSizes = (
+  { measure, rows }: Sizes,
+  unit: string | null,
+): Quantity | null => {
+  const target = MEASURED_UNITS.get(unit);
+  if (target === undefined || rows.some(({ sides }) => sides.length !== target.sides)) return null;
+
+  const extents = rows.map(({ sides, pieces }) =>
+    sides.reduce((size, side) => size * BigInt(side) * MEASURE_LENGTHS[measure], BigInt(pieces)),
+  );
+  const total = extents.reduce((sum, extent) => sum + extent, 0n);
+  const edge = target.length * BigInt(SIDE_SCALE);
+  return divideHalfUp(total * BigInt(THOUSANDTHS), target.sides === 2 ? edge * edge : edge);
+};

@@ -1,0 +1,103 @@
+import type { MaterialId } from "@panetally/contracts/ids";
+import type { Money } from "@panetally/contracts/numbers";
+import type { Material } from "@panetally/contracts/stock/records";
+import { materials, materialUsages } from "@panetally/db/tables/stock";
+import { and, desc, eq, exists, isNotNull, isNull, max, sql } from "drizzle-orm";
+
+import type { PagedQuery, Query, Sql } from "../query";
+import { recordColumns } from "../sqlite/tables";
+import { contains, everyWord, exactSum } from "./fragments";
+
+export const MATERIAL_FILTERS = ["low", "archived"] as const;
+export type MaterialFilter = (typeof MATERIAL_FILTERS)[number];
+
+const CONDITIONS = {
+  current: isNull(materials.archivedAt),
+  low: eq(materials.isLow, true),
+  archived: isNotNull(materials.archivedAt),
+};
+
+const findMaterials = (db: Sql, among: keyof typeof CONDITIONS, search?: string) =>
+  db
+    .select(recordColumns(materials))
+    .from(materials)
+    .where(
+      and(
+        CONDITIONS[among],
+        everyWord(search, (word) => contains(materials.searchText, word)),
+      ),
+    );
+
+const ofThisMaterial = eq(materialUsages.materialId, materials.id);
+
+/** By name. Archived materials show only under their own filter. */
+export const materialList: PagedQuery<
+  { readonly search?: string; readonly filter?: MaterialFilter | null },
+  Material
+> = {
+  reads: ["material"],
+  run: (db, { search, filter, limit, offset }) =>
+    findMaterials(db, filter ?? "current", search)
+      .orderBy(materials.searchText, materials.seq)
+      .limit(limit)
+      .offset(offset),
+};
+
+/** The most recently used first, then those never used, by name. */
+export const materialChoices: PagedQuery<{ readonly search?: string }, Material> = {
+  reads: ["material", "materialUsage"],
+  run: (db, { search, limit, offset }) => {
+    const lastUsed = db
+      .select({ at: max(materialUsages.usedAt) })
+      .from(materialUsages)
+      .where(ofThisMaterial);
+    return findMaterials(db, "current", search)
+      .orderBy(desc(lastUsed), materials.searchText, materials.seq)
+      .limit(limit)
+      .offset(offset);
+  },
+};
+
+/** Every low material, for the list that goes to a supplier. */
+export const reorderList: Query<null, ReadonlyArray<Material>> = {
+  reads: ["material"],
+  run: (db) => findMaterials(db, "low").orderBy(materials.searchText, materials.seq),
+};
+
+export type MaterialDetail = Material & { readonly hasUsages: boolean };
+
+export const materialDetail: Query<{ readonly id: string }, MaterialDetail | null> = {
+  reads: ["material", "materialUsage"],
+  run: async (db, { id }) => {
+    const usages = db
+      .select({ one: sql`1` })
+      .from(materialUsages)
+      .where(ofThisMaterial);
+    const [material] = await db
+      .select({ ...recordColumns(materials), hasUsages: exists(usages).mapWith(Boolean) })
+      .from(materials)
+      .where(eq(materials.id, id as MaterialId));
+    return material ?? null;
+  },
+};
+
+export type StockFigures = {
+  readonly inventoryValue: Money;
+  readonly lowCount: number;
+  readonly archivedCount: number;
+};
+
+export const stockFigures: Query<null, StockFigures> = {
+  reads: ["material"],
+  run: async (db) => {
+    const [figures] = await db
+      .select({
+        inventoryValue: exactSum(materials.value),
+        lowCount: db.$count(materials, CONDITIONS.low),
+        archivedCount: db.$count(materials, CONDITIONS.archived),
+      })
+      .from(materials)
+      .where(CONDITIONS.current);
+    return figures!;
+  },
+};

@@ -1,0 +1,17 @@
+import { StockChange } from "@panetally/contracts/stock/inputs";
+
+import { service, type Service } from "../action";
+import { amendMaterial } from "./materials";
+import { moveStock, type StockNews } from "./move-stock";
+
+export const adjustStock: Service<StockChange, StockNews> = service(
+  StockChange,
+  function* ({ direction, delta, unitCost, ...change }, transaction) {
+    if (unitCost !== null) yield* amendMaterial(transaction, change.materialId, { unitCost });
+    return yield* moveStock(transaction, {
+      ...change,
+      jobId: null,
+      delta: direction === "add" ? delta : -delta,
+    });
+  },
+);

@@ -1,0 +1,15 @@
+import { ONLY } from "@panetally/contracts/settings/records";
+import type { Measure } from "@panetally/contracts/stock/records";
+import * as Effect from "effect/Effect";
+
+import { existing, transact, type Service } from "../action";
+
+export const rememberMeasure: Service<Measure> = (lastMeasure) =>
+  transact(
+    Effect.fnUntraced(function* (transaction) {
+      const device = yield* existing(transaction, "deviceState", ONLY);
+      if (device.lastMeasure !== lastMeasure) {
+        yield* transaction.save("deviceState", [{ ...device, lastMeasure }]);
+      }
+    }),
+  );

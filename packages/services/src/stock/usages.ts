@@ -1,0 +1,66 @@
+import { MaterialArchived } from "@panetally/contracts/errors";
+import type { MaterialUsageId } from "@panetally/contracts/ids";
+import { NewUsage, UsageEdit, UsageRef, UsagesOfJob } from "@panetally/contracts/stock/inputs";
+import type { Material, MaterialUsage } from "@panetally/contracts/stock/records";
+import { quantityFromSizes } from "@panetally/contracts/stock/sizes";
+import { totalCostOf } from "@panetally/contracts/stock/usage";
+import type { Transaction } from "@panetally/persistence/repository";
+import * as Effect from "effect/Effect";
+
+import { existing, refuse, service, type Service } from "../action";
+import { newId, now } from "../environment";
+import { moveStock, type StockNews } from "./move-stock";
+
+/** Saves the usage, and takes from stock whatever it holds beyond what was `alreadyTaken`. */
+const saveUsage = Effect.fnUntraced(function* (
+  transaction: Transaction,
+  usage: MaterialUsage,
+  { unit }: Material,
+  alreadyTaken: number,
+) {
+  const { materialId, jobId, quantity, sizes, note } = usage;
+  if (sizes !== null && quantityFromSizes(sizes, unit) !== quantity) {
+    yield* refuse({ path: "quantity", code: "invalid" });
+  }
+  const delta = alreadyTaken - quantity;
+  const news = yield* moveStock(transaction, { materialId, jobId, delta, reason: "usage", note });
+  yield* transaction.save("materialUsage", [usage]);
+  return news;
+});
+
+export const logUsage: Service<NewUsage, StockNews> = service(
+  NewUsage,
+  function* (input, transaction) {
+    yield* existing(transaction, "job", input.jobId);
+    const material = yield* existing(transaction, "material", input.materialId);
+    if (material.archivedAt !== null) yield* new MaterialArchived();
+    const id = yield* newId<MaterialUsageId>();
+    const usage = { ...input, id, unitCostAtUse: material.unitCost, usedAt: yield* now };
+    return yield* saveUsage(transaction, usage, material, 0);
+  },
+);
+
+/** The usage keeps the unit cost of its moment, and stock moves by the difference. */
+export const updateUsage: Service<UsageEdit, StockNews> = service(
+  UsageEdit,
+  function* (edit, transaction) {
+    const usage = yield* existing(transaction, "materialUsage", edit.id);
+    const material = yield* existing(transaction, "material", usage.materialId);
+    return yield* saveUsage(transaction, { ...usage, ...edit }, material, usage.quantity);
+  },
+);
+
+export const deleteUsage: Service<UsageRef> = service(UsageRef, function* ({ id }, transaction) {
+  const { materialId, jobId, quantity: delta } = yield* existing(transaction, "materialUsage", id);
+  yield* moveStock(transaction, { materialId, jobId, delta, reason: "usage", note: null });
+  yield* transaction.delete("materialUsage", { id });
+});
+
+export const takeUsagesAsActualCost: Service<UsagesOfJob> = service(
+  UsagesOfJob,
+  function* ({ jobId }, transaction) {
+    const job = yield* existing(transaction, "job", jobId);
+    const actualCost = totalCostOf(yield* transaction.list("materialUsage", { jobId }));
+    yield* transaction.save("job", [{ ...job, actualCost, updatedAt: yield* now }]);
+  },
+);

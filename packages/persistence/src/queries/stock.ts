@@ -98,6 +98,6 @@ export const stockFigures: Query<null, StockFigures> = {
       })
       .from(materials)
       .where(CONDITIONS.current);
-    return figures!;
+    return figures ?? { inventoryValue: 0, lowCount: 0, archivedCount: 0 };
   },
 };

@@ -56,3 +56,9 @@ export const percentOf = (amount: Money, percent: Percent): Money =>
 /** A sum past 2^53 is no longer exact, but is far over the limit that every write checks. */
 export const sumOf = (amounts: ReadonlyArray<number>): number =>
   Number(amounts.reduce((sum, amount) => sum + BigInt(amount), 0n));
+
+/** For a sum that is shown and never stored: it fails rather than give a rounded figure. */
+export const exactly = (sum: number): number => {
+  if (!Number.isSafeInteger(sum)) throw new RangeError("A sum is too large to be exact");
+  return sum;
+};

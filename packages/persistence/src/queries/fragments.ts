@@ -1,17 +1,22 @@
 import type { Month } from "@panetally/contracts/days";
+import { exactly } from "@panetally/contracts/numbers";
 import { searchWords } from "@panetally/contracts/search";
 import { and, between, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
-import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
+import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 
-const exactly = (sum: unknown): number => {
-  const value = Number(sum);
-  if (!Number.isSafeInteger(value)) throw new RangeError("A sum is too large to be exact");
-  return value;
-};
+const readSum = (sum: unknown): number => exactly(Number(sum));
 
 /** Zero over no rows. Past 2^53 the read fails rather than show a rounded figure. */
 export const exactSum = (amount: SQLWrapper): SQL<number> =>
-  sql`coalesce(sum(${amount}), 0)`.mapWith(exactly);
+  sql`coalesce(sum(${amount}), 0)`.mapWith(readSum);
+
+/** `exactSum` as a subquery, for a statement that gathers several figures. */
+export const exactSumIn = (
+  table: SQLiteTable,
+  amount: SQLiteColumn,
+  where: SQL | undefined,
+): SQL<number> =>
+  sql`(select ${exactSum(amount)} from ${table} where ${where ?? sql`true`})`.mapWith(readSum);
 
 /** Unlike LIKE, this takes `%` and `_` as plain text. */
 export const contains = (foldedText: SQLWrapper, word: string): SQL =>
@@ -31,3 +36,13 @@ export const filterBy = (
 
 export const inMonth = (day: SQLiteColumn, month: Month): SQL =>
   between(day, `${month}-01`, `${month}-31`);
+
+/** The row of a statement that always gives one, such as a sum or the settings. */
+export const onlyRow = async <Row>(statement: PromiseLike<ReadonlyArray<Row>>): Promise<Row> => {
+  const [row] = await statement;
+  if (row === undefined) throw new Error("A statement gave no row");
+  return row;
+};
+
+/** Takes any text, since an id in a screen's address may be anything. */
+export const hasId = (column: SQLiteColumn, id: string): SQL => eq(column, id);

@@ -24,6 +24,13 @@ export const withLines = async <Head extends { readonly id: string }>(
   return [...documents.values()];
 };
 
+export const linesOf = async (
+  db: Sql,
+  table: LineTable,
+  id: string,
+): Promise<ReadonlyArray<Line>> =>
+  (await withLines(db, table, [{ id }])).flatMap(({ lines }) => lines);
+
 /** Takes one batch of documents. */
 export const replaceLines = async (
   db: Sql,

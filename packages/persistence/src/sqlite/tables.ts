@@ -37,8 +37,8 @@ export type DocumentTables = {
 };
 
 export const DOCUMENT_TABLES: Readonly<Partial<Record<Entity, DocumentTables>>> = {
-  quote: { heads: quotes, lines: quoteLines },
   invoice: { heads: invoices, lines: invoiceLines },
+  quote: { heads: quotes, lines: quoteLines },
 };
 
 const STORAGE_ONLY = [

@@ -1,0 +1,81 @@
+import * as Schema from "effect/Schema";
+
+import { jobCostOf, type JobCosts } from "../jobs/margin";
+import type { Job } from "../jobs/records";
+import { HUNDRED_PERCENT, Percent, percentOf, sumOf, THOUSANDTHS, type Money } from "../numbers";
+import { rule, type Rules } from "../problems";
+import type { DocumentInput } from "./inputs";
+import type { Quote } from "./records";
+import { totalsOf } from "./totals";
+
+/** An invoice of the job, whatever its status. `taxable` is after discount and before tax. */
+type Billed = { readonly number: string; readonly taxable: Money };
+
+/** One line for a part of a quote. The amount is before tax, so that nothing is taxed twice. */
+type Share = { readonly quoteNumber: string; readonly amount: Money; readonly taxPercent: Percent };
+
+type Pricing = Pick<DocumentInput, "lines" | "discountType" | "discountValue" | "taxPercent">;
+
+/** What a job's new invoice starts with. It holds no wording: that is in the client's language. */
+export type InvoicePlan =
+  | ({ readonly kind: "quote" } & Pricing)
+  | ({ readonly kind: "deposit"; readonly percent: Percent } & Share)
+  | ({ readonly kind: "balance"; readonly invoiceNumbers: ReadonlyArray<string> } & Share)
+  | { readonly kind: "title"; readonly title: string; readonly costHint: Money };
+
+export const FIRST_DEPOSIT_PERCENT: Percent = HUNDRED_PERCENT / 2;
+
+// From what the invoices hold now, not from the percents asked for: any of them may be edited.
+const balanceOf = (quote: Quote, invoices: ReadonlyArray<Billed>): Money =>
+  Math.max(0, totalsOf(quote).taxable - sumOf(invoices.map(({ taxable }) => taxable)));
+
+const shareOf = (quote: Quote, amount: Money): Share => ({
+  quoteNumber: quote.number,
+  amount,
+  taxPercent: quote.taxPercent,
+});
+
+type JobBilling = {
+  readonly job: Pick<Job, "title"> & JobCosts;
+  readonly quote: Quote | null;
+  readonly invoices: ReadonlyArray<Billed>;
+};
+
+export const invoicePlanOf = ({ job, quote, invoices }: JobBilling): InvoicePlan => {
+  if (quote !== null) {
+    const { lines, discountType, discountValue, taxPercent } = quote;
+    if (invoices.length === 0)
+      return { kind: "quote", lines, discountType, discountValue, taxPercent };
+    const balance = balanceOf(quote, invoices);
+    const invoiceNumbers = invoices.map(({ number }) => number);
+    if (balance > 0) return { kind: "balance", invoiceNumbers, ...shareOf(quote, balance) };
+  }
+  return { kind: "title", title: job.title, costHint: jobCostOf(job) };
+};
+
+export const depositPlanOf = (
+  quote: Quote,
+  percent: Percent,
+): Extract<InvoicePlan, { kind: "deposit" }> => ({
+  kind: "deposit",
+  percent,
+  ...shareOf(quote, percentOf(totalsOf(quote).taxable, percent)),
+});
+
+/** A deposit leaves a balance: it is under 100%, or under the share that is not yet invoiced. */
+export const depositRules = (
+  quote: Quote,
+  invoices: ReadonlyArray<Billed>,
+): Rules<{ readonly percent: Percent }> => {
+  const { taxable } = totalsOf(quote);
+  const left =
+    taxable === 0
+      ? HUNDRED_PERCENT
+      : Number((BigInt(balanceOf(quote, invoices)) * BigInt(HUNDRED_PERCENT)) / BigInt(taxable));
+  return Schema.Struct({
+    percent: Percent.check(
+      rule("notPositive", (percent) => percent > 0),
+      rule("under", (percent) => percent < left, { limit: left / THOUSANDTHS }),
+    ),
+  });
+};

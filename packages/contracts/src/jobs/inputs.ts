@@ -1,0 +1,20 @@
+import * as Schema from "effect/Schema";
+import * as Struct from "effect/Struct";
+
+import { JobId } from "../ids";
+import { Money } from "../numbers";
+import { Job } from "./records";
+
+export const JobInput = Schema.Struct({
+  ...Struct.omit(Job.fields, ["completedAt", "createdAt", "updatedAt"]),
+  id: Schema.NullOr(JobId),
+  /** An empty estimate is stored as 0. */
+  estimatedCost: Schema.NullOr(Money),
+});
+export type JobInput = typeof JobInput.Type;
+
+export const JobStatusInput = Schema.Struct({ id: JobId, status: Job.fields.status });
+export type JobStatusInput = typeof JobStatusInput.Type;
+
+export const JobDeletionInput = Schema.Struct({ id: JobId, returnMaterials: Schema.Boolean });
+export type JobDeletionInput = typeof JobDeletionInput.Type;

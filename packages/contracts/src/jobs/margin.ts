@@ -1,0 +1,42 @@
+import { exactly, sumOf, type Money } from "../numbers";
+import { isPaidUp, type InvoiceStanding } from "./next-step";
+import type { Job } from "./records";
+
+export type JobCosts = Pick<Job, "estimatedCost" | "actualCost">;
+
+type MarginFacts = {
+  readonly job: JobCosts;
+  readonly quote: { readonly total: Money } | null;
+  readonly invoices: ReadonlyArray<InvoiceStanding & { readonly total: Money }>;
+  readonly expensesTotal: Money;
+};
+
+export type Margin = {
+  readonly revenue: Money;
+  readonly cost: Money;
+  readonly expenses: Money;
+  readonly margin: Money;
+  /** Until the job is paid, a margin below zero is not yet a loss. */
+  readonly isFinal: boolean;
+  /** What the quote's total would give, until the job is paid. */
+  readonly quotedMargin: Money | null;
+};
+
+/** What the job costs the installer. An actual cost of 0 counts. */
+export const jobCostOf = (job: JobCosts): Money => job.actualCost ?? job.estimatedCost;
+
+export const marginOf = ({ job, quote, invoices, expensesTotal }: MarginFacts): Margin => {
+  const paid = invoices.filter(({ status }) => status === "paid");
+  const revenue = exactly(sumOf(paid.map(({ total }) => total)));
+  const cost = jobCostOf(job);
+  const outlay = exactly(cost + expensesTotal);
+  const isFinal = isPaidUp(invoices);
+  return {
+    revenue,
+    cost,
+    expenses: expensesTotal,
+    margin: revenue - outlay,
+    isFinal,
+    quotedMargin: isFinal || quote === null ? null : quote.total - outlay,
+  };
+};

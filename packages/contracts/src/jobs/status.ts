@@ -1,0 +1,12 @@
+import type { Moment } from "../days";
+import type { Job, JobStatus } from "./records";
+
+/** A job that stays completed keeps the moment at which it was first completed. */
+export const statusFields = (
+  status: JobStatus,
+  before: Pick<Job, "status" | "completedAt"> | undefined,
+  now: Moment,
+): Pick<Job, "status" | "completedAt" | "updatedAt"> => {
+  const earlier = before?.status === "completed" ? before.completedAt : null;
+  return { status, completedAt: status === "completed" ? (earlier ?? now) : null, updatedAt: now };
+};

@@ -1,0 +1,57 @@
+import type { Client } from "@panetally/contracts/clients/records";
+import type { Money } from "@panetally/contracts/numbers";
+import { bareDigits, looksLikePhone } from "@panetally/contracts/search";
+import { invoices } from "@panetally/db/tables/billing";
+import { clients } from "@panetally/db/tables/clients";
+import { jobs } from "@panetally/db/tables/jobs";
+import { and, or } from "drizzle-orm";
+
+import type { PagedQuery, Query } from "../query";
+import { recordColumns } from "../sqlite/tables";
+import { IS_OWED, IS_PAID } from "./conditions";
+import { contains, everyWord, exactSumIn, hasId } from "./fragments";
+
+const isFound = (word: string) =>
+  or(
+    contains(clients.searchText, word),
+    looksLikePhone(word) ? contains(clients.phoneDigits, bareDigits(word)) : undefined,
+  );
+
+/** By name. A row is the whole client, since a picker's caller needs its address and language. */
+export const clientList: PagedQuery<{ readonly search?: string }, Client> = {
+  reads: ["client"],
+  run: (db, { search, limit, offset }) =>
+    db
+      .select(recordColumns(clients))
+      .from(clients)
+      .where(everyWord(search, isFound))
+      .orderBy(clients.sortText, clients.id)
+      .limit(limit)
+      .offset(offset),
+};
+
+export type ClientDetail = {
+  readonly client: Client;
+  readonly revenue: Money;
+  readonly owed: Money;
+  readonly jobCount: number;
+  readonly invoiceCount: number;
+};
+
+export const clientDetail: Query<{ readonly id: string }, ClientDetail | null> = {
+  reads: ["client", "job", "invoice"],
+  run: async (db, { id }) => {
+    const billed = hasId(invoices.clientId, id);
+    const [detail] = await db
+      .select({
+        client: recordColumns(clients),
+        revenue: exactSumIn(invoices, invoices.total, and(billed, IS_PAID)),
+        owed: exactSumIn(invoices, invoices.total, and(billed, IS_OWED)),
+        jobCount: db.$count(jobs, hasId(jobs.clientId, id)),
+        invoiceCount: db.$count(invoices, billed),
+      })
+      .from(clients)
+      .where(hasId(clients.id, id));
+    return detail ?? null;
+  },
+};

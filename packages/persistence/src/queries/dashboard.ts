@@ -1,0 +1,53 @@
+import { monthOf, type Day } from "@panetally/contracts/days";
+import type { JobStatus } from "@panetally/contracts/jobs/records";
+import type { Money } from "@panetally/contracts/numbers";
+import { invoices } from "@panetally/db/tables/billing";
+import { clients } from "@panetally/db/tables/clients";
+import { expenses } from "@panetally/db/tables/expenses";
+import { jobs } from "@panetally/db/tables/jobs";
+import { materials } from "@panetally/db/tables/stock";
+import { eq, sql } from "drizzle-orm";
+
+import type { Query } from "../query";
+import { IS_OWED, NOT_INVOICED_IDS, paidIn } from "./conditions";
+import { exactSumIn, onlyRow } from "./fragments";
+
+export type DashboardFigures = {
+  readonly jobCounts: Readonly<Record<JobStatus, number>>;
+  readonly revenueThisMonth: Money;
+  readonly owed: Money;
+  readonly overdueCount: number;
+  readonly lowStockCount: number;
+  readonly notInvoicedCount: number;
+  readonly hasData: boolean;
+};
+
+// Every other record that a user makes hangs on a client or a material.
+const HAS_DATA = sql
+  .join(
+    [clients, materials, expenses].map((table) => sql`exists (select 1 from ${table})`),
+    sql` or `,
+  )
+  .mapWith(Boolean);
+
+export const dashboardFigures: Query<{ readonly today: Day }, DashboardFigures> = {
+  reads: ["client", "job", "invoice", "material", "expense"],
+  run: (db, { today }) => {
+    const jobCount = (status: JobStatus) => db.$count(jobs, eq(jobs.status, status));
+    const figures = db.select({
+      jobCounts: {
+        pending: jobCount("pending"),
+        inProgress: jobCount("inProgress"),
+        completed: jobCount("completed"),
+        cancelled: jobCount("cancelled"),
+      },
+      revenueThisMonth: exactSumIn(invoices, invoices.total, paidIn(monthOf(today))),
+      owed: exactSumIn(invoices, invoices.total, IS_OWED),
+      overdueCount: db.$count(invoices, eq(invoices.status, "overdue")),
+      lowStockCount: db.$count(materials, eq(materials.isLow, true)),
+      notInvoicedCount: db.$count(NOT_INVOICED_IDS),
+      hasData: HAS_DATA,
+    });
+    return onlyRow(figures.from(sql`(select 1)`));
+  },
+};

@@ -1,0 +1,79 @@
+import type { Invoice, InvoiceStatus } from "@panetally/contracts/billing/records";
+import type { Month } from "@panetally/contracts/days";
+import type { Money } from "@panetally/contracts/numbers";
+import { invoices } from "@panetally/db/tables/billing";
+import { clients } from "@panetally/db/tables/clients";
+import { and, desc, eq, getColumns } from "drizzle-orm";
+import * as Struct from "effect/Struct";
+
+import type { PagedQuery, Query, Sql } from "../query";
+import { foundWithClient, IS_OWED, paidIn } from "./conditions";
+import { exactSum, filterBy, hasId, onlyRow } from "./fragments";
+
+const ROW_FIELDS = [
+  "id",
+  "number",
+  "clientId",
+  "status",
+  "isDeposit",
+  "issueDate",
+  "dueDate",
+  "paidAt",
+  "lastPaidAt",
+] as const;
+
+export type InvoiceRow = Pick<Invoice, (typeof ROW_FIELDS)[number]> & {
+  readonly clientName: string;
+  /** After discount and before tax. */
+  readonly taxable: Money;
+  readonly total: Money;
+};
+
+export type InvoiceFilter = {
+  readonly search?: string;
+  /** `unpaid` is sent and overdue together. */
+  readonly status?: InvoiceStatus | "unpaid" | null;
+  readonly paidMonth?: Month | null;
+  readonly clientId?: string | null;
+};
+
+const invoiceRows = (db: Sql) =>
+  db
+    .select({
+      ...Struct.pick(getColumns(invoices), [...ROW_FIELDS, "taxable", "total"]),
+      clientName: clients.name,
+    })
+    .from(invoices)
+    .innerJoin(clients, eq(clients.id, invoices.clientId));
+
+const passing = ({ search, status, paidMonth, clientId }: InvoiceFilter) =>
+  and(
+    status === "unpaid" ? IS_OWED : filterBy(invoices.status, status),
+    paidMonth ? paidIn(paidMonth) : undefined,
+    filterBy(invoices.clientId, clientId),
+    foundWithClient(invoices, search),
+  );
+
+/** Newest first: by the day of issue, or by the day of payment for one month's payments. */
+export const invoiceList: PagedQuery<InvoiceFilter, InvoiceRow> = {
+  reads: ["invoice", "client"],
+  run: (db, { limit, offset, ...filter }) =>
+    invoiceRows(db)
+      .where(passing(filter))
+      .orderBy(desc(filter.paidMonth ? invoices.paidAt : invoices.issueDate), desc(invoices.seq))
+      .limit(limit)
+      .offset(offset),
+};
+
+/** What is owed on the invoices that pass the filter. */
+export const totalOwed: Query<InvoiceFilter, Money> = {
+  reads: ["invoice", "client"],
+  run: async (db, filter) => {
+    const sum = db.select({ owed: exactSum(invoices.total) }).from(invoices);
+    return (await onlyRow(sum.where(and(IS_OWED, passing(filter))))).owed;
+  },
+};
+
+/** Oldest first. */
+export const invoicesOfJob = (db: Sql, jobId: string): Promise<ReadonlyArray<InvoiceRow>> =>
+  invoiceRows(db).where(hasId(invoices.jobId, jobId)).orderBy(invoices.issueDate, invoices.seq);

@@ -1,0 +1,54 @@
+import type { Quote } from "@panetally/contracts/billing/records";
+import type { Client } from "@panetally/contracts/clients/records";
+import type { Job } from "@panetally/contracts/jobs/records";
+import type { Money } from "@panetally/contracts/numbers";
+import { quoteLines, quotes } from "@panetally/db/tables/billing";
+import { clients } from "@panetally/db/tables/clients";
+import { expenses } from "@panetally/db/tables/expenses";
+import { jobs } from "@panetally/db/tables/jobs";
+import { materialUsages } from "@panetally/db/tables/stock";
+import { eq } from "drizzle-orm";
+
+import type { Query } from "../query";
+import { linesOf } from "../sqlite/lines";
+import { recordColumns } from "../sqlite/tables";
+import { exactSumIn, hasId } from "./fragments";
+import { invoicesOfJob, type InvoiceRow } from "./invoices";
+
+/** This is all that the rules for the next step, the stages, the margin and a new invoice take. */
+export type JobDetail = {
+  readonly job: Job;
+  readonly client: Client;
+  readonly quote: (Quote & { readonly total: Money }) | null;
+  readonly invoices: ReadonlyArray<InvoiceRow>;
+  readonly expensesTotal: Money;
+  readonly usagesTotal: Money;
+};
+
+export const jobDetail: Query<{ readonly id: string }, JobDetail | null> = {
+  reads: ["job", "client", "quote", "invoice", "expense", "materialUsage"],
+  run: async (db, { id }) => {
+    const [found] = await db
+      .select({
+        job: recordColumns(jobs),
+        client: recordColumns(clients),
+        quote: { ...recordColumns(quotes), total: quotes.total },
+        expensesTotal: exactSumIn(expenses, expenses.amount, hasId(expenses.jobId, id)),
+        usagesTotal: exactSumIn(
+          materialUsages,
+          materialUsages.cost,
+          hasId(materialUsages.jobId, id),
+        ),
+      })
+      .from(jobs)
+      .innerJoin(clients, eq(clients.id, jobs.clientId))
+      .leftJoin(quotes, eq(quotes.jobId, jobs.id))
+      .where(hasId(jobs.id, id));
+    if (found === undefined) return null;
+    const quote = found.quote && {
+      ...found.quote,
+      lines: await linesOf(db, quoteLines, found.quote.id),
+    };
+    return { ...found, quote, invoices: await invoicesOfJob(db, id) };
+  },
+};

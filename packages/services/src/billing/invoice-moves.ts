@@ -1,0 +1,82 @@
+import { InvoiceRef, PaymentInput } from "@panetally/contracts/billing/inputs";
+import {
+  allows,
+  unpaidStatus,
+  type InvoiceMove,
+} from "@panetally/contracts/billing/invoice-status";
+import { frozenDetails } from "@panetally/contracts/billing/parties";
+import type { Invoice } from "@panetally/contracts/billing/records";
+import { MoveRefused } from "@panetally/contracts/errors";
+import type { InvoiceId } from "@panetally/contracts/ids";
+import { ONLY } from "@panetally/contracts/settings/records";
+import type { Transaction } from "@panetally/persistence/repository";
+import * as Effect from "effect/Effect";
+
+import { existing, refuse, service, transact, type Action, type Service } from "../action";
+import { today } from "../environment";
+import { requireLines } from "./lines";
+
+/** The invoice as it goes to the client today: owed, and with the present details frozen. */
+export const issued = (transaction: Transaction, invoice: Invoice): Action<Invoice> =>
+  Effect.gen(function* () {
+    const client = yield* existing(transaction, "client", invoice.clientId);
+    const { business } = yield* existing(transaction, "settings", ONLY);
+    const status = unpaidStatus(invoice.dueDate, yield* today);
+    const sent = { ...invoice, ...frozenDetails(client, business), status };
+    yield* requireLines(sent);
+    return sent;
+  });
+
+const readyTo = Effect.fnUntraced(function* (
+  move: InvoiceMove,
+  transaction: Transaction,
+  id: InvoiceId,
+) {
+  const invoice = yield* existing(transaction, "invoice", id);
+  return allows(invoice, move) ? invoice : yield* new MoveRefused({ number: invoice.number });
+});
+
+export const markInvoiceSent: Service<InvoiceRef, Invoice> = service(
+  InvoiceRef,
+  function* ({ id }, transaction) {
+    const sent = yield* issued(transaction, yield* readyTo("send", transaction, id));
+    yield* transaction.save("invoice", [sent]);
+    return sent;
+  },
+);
+
+/** A draft is sent and paid in the one transaction. */
+export const markInvoicePaid: Service<PaymentInput, Invoice> = service(
+  PaymentInput,
+  function* ({ id, paidAt }, transaction) {
+    if (paidAt > (yield* today)) return yield* refuse({ path: "paidAt", code: "inTheFuture" });
+    const before = yield* readyTo("pay", transaction, id);
+    const sent = before.status === "draft" ? yield* issued(transaction, before) : before;
+    const paid: Invoice = { ...sent, status: "paid", paidAt };
+    yield* transaction.save("invoice", [paid]);
+    return paid;
+  },
+);
+
+export const revertInvoice: Service<InvoiceRef, Invoice> = service(
+  InvoiceRef,
+  function* ({ id }, transaction) {
+    const paid = yield* readyTo("revert", transaction, id);
+    const status = unpaidStatus(paid.dueDate, yield* today);
+    const unpaid = { ...paid, status, paidAt: null, lastPaidAt: paid.paidAt };
+    yield* transaction.save("invoice", [unpaid]);
+    return unpaid;
+  },
+);
+
+/** Reads only the sent invoices, whose number the payment terms bound however old the books are. */
+export const refreshOverdue = (): Action =>
+  transact(
+    Effect.fnUntraced(function* (transaction) {
+      const day = yield* today;
+      const late = (yield* transaction.list("invoice", { status: "sent" }))
+        .map((invoice) => ({ ...invoice, status: unpaidStatus(invoice.dueDate, day) }))
+        .filter(({ status }) => status === "overdue");
+      yield* transaction.save("invoice", late);
+    }),
+  );

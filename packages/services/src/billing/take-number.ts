@@ -1,0 +1,29 @@
+import {
+  afterGiving,
+  documentNumber,
+  freeSequence,
+  SERIES,
+  type DocumentKind,
+} from "@panetally/contracts/billing/numbering";
+import { ONLY } from "@panetally/contracts/settings/records";
+import type { Transaction } from "@panetally/persistence/repository";
+import * as Effect from "effect/Effect";
+
+import { existing, type Action } from "../action";
+
+/** Runs in the transaction of the first save, so that a save which fails uses no number. */
+export const takeNumber = (transaction: Transaction, kind: DocumentKind): Action<string> =>
+  Effect.gen(function* () {
+    const settings = yield* existing(transaction, "settings", ONLY);
+    const prefix = settings[SERIES[kind].prefix];
+    const holders = (sequence: number) =>
+      transaction.list(kind, { number: documentNumber(prefix, sequence) });
+
+    // A number made under another prefix, or brought in by a restore, can still be in the way.
+    let sequence = freeSequence(settings.highestSeq, prefix, settings[SERIES[kind].next]);
+    while ((yield* holders(sequence)).length > 0) {
+      sequence = freeSequence(settings.highestSeq, prefix, sequence + 1);
+    }
+    yield* transaction.save("settings", [afterGiving(settings, prefix, sequence)]);
+    return documentNumber(prefix, sequence);
+  });

@@ -1,0 +1,47 @@
+import type { JobId } from "@panetally/contracts/ids";
+import { JobDeletionInput } from "@panetally/contracts/jobs/inputs";
+import { ONLY } from "@panetally/contracts/settings/records";
+import { FileStore } from "@panetally/persistence/file-store";
+import type { Transaction } from "@panetally/persistence/repository";
+import * as Effect from "effect/Effect";
+
+import { existing, service, type Service } from "../action";
+import { moveStock } from "../stock/move-stock";
+
+const returnToStock = Effect.fnUntraced(function* (transaction: Transaction, jobId: JobId) {
+  for (const { materialId, quantity } of yield* transaction.list("materialUsage", { jobId })) {
+    yield* moveStock(transaction, {
+      materialId,
+      delta: quantity,
+      reason: "usage",
+      jobId: null,
+      note: null,
+    });
+  }
+});
+
+/** Returns the places of the job's photo files. */
+const deleteRecords = service(JobDeletionInput, function* ({ id, returnMaterials }, transaction) {
+  yield* existing(transaction, "job", id);
+  const { photoFolder } = yield* existing(transaction, "deviceState", ONLY);
+  const photos = yield* transaction.list("jobPhoto", { jobId: id });
+  if (returnMaterials) yield* returnToStock(transaction, id);
+
+  for (const entity of ["expense", "stockAdjustment", "invoice"] as const) {
+    const linked = yield* transaction.list(entity, { jobId: id });
+    const unlinked = linked.map((record) => ({ ...record, jobId: null }));
+    yield* transaction.save(entity, unlinked);
+  }
+  for (const entity of ["quote", "jobPhoto", "materialUsage"] as const) {
+    yield* transaction.delete(entity, { jobId: id });
+  }
+  yield* transaction.delete("job", { id });
+  return photos.map(({ fileName }) => ({ folder: photoFolder, name: fileName }));
+});
+
+export const deleteJob: Service<JobDeletionInput> = Effect.fnUntraced(function* (input) {
+  const photoFiles = yield* deleteRecords(input);
+  const files = yield* FileStore;
+  // The job is gone by now, so a file that stays behind is no failure to report.
+  for (const place of photoFiles) yield* Effect.ignore(files.remove(place));
+});

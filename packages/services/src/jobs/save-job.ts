@@ -1,0 +1,27 @@
+import { JobClientLocked } from "@panetally/contracts/errors";
+import type { JobId } from "@panetally/contracts/ids";
+import { JobInput } from "@panetally/contracts/jobs/inputs";
+import type { Job } from "@panetally/contracts/jobs/records";
+import { statusFields } from "@panetally/contracts/jobs/status";
+
+import { existing, service, type Service } from "../action";
+import { newId, now } from "../environment";
+
+export const saveJob: Service<JobInput, Job> = service(JobInput, function* (input, transaction) {
+  const before = input.id === null ? undefined : yield* existing(transaction, "job", input.id);
+  yield* existing(transaction, "client", input.clientId);
+  if (before !== undefined && before.clientId !== input.clientId) {
+    const invoices = yield* transaction.list("invoice", { jobId: before.id }, { limit: 1 });
+    if (invoices.length > 0) return yield* new JobClientLocked();
+  }
+  const moment = yield* now;
+  const job = {
+    ...input,
+    ...statusFields(input.status, before, moment),
+    id: input.id ?? (yield* newId<JobId>()),
+    estimatedCost: input.estimatedCost ?? 0,
+    createdAt: before?.createdAt ?? moment,
+  };
+  yield* transaction.save("job", [job]);
+  return job;
+});

@@ -1,0 +1,48 @@
+import { localDay } from "@panetally/contracts/days";
+import type { Records } from "@panetally/contracts/entities";
+import { DecimalsRefused } from "@panetally/contracts/errors";
+import {
+  atFaceValue,
+  MONEY_ENTITIES,
+  type DecimalsChange,
+  type MoneyEntity,
+} from "@panetally/contracts/settings/face-value";
+import type { Transaction } from "@panetally/persistence/repository";
+import { withinLimits } from "@panetally/persistence/rows";
+import * as Effect from "effect/Effect";
+
+import type { Action } from "../action";
+
+const PAGE = 1000;
+
+const labelOf = (record: Records[MoneyEntity]): string => {
+  if ("number" in record) return record.number;
+  if ("title" in record) return record.title;
+  if ("name" in record) return record.name;
+  return "date" in record ? record.date : localDay(new Date(record.usedAt));
+};
+
+const convert = (
+  entity: MoneyEntity,
+  record: Records[MoneyEntity],
+  change: DecimalsChange,
+): Action<Records[MoneyEntity]> => {
+  const converted = atFaceValue(entity, record, change);
+  if (typeof converted !== "string" && withinLimits(entity, converted))
+    return Effect.succeed(converted);
+  const reason = typeof converted === "string" ? converted : "overLimit";
+  return Effect.fail(new DecimalsRefused({ reason, entity, label: labelOf(record) }));
+};
+
+/** Keeps every typed amount at its face value, a page of records at a time. */
+export const convertAmounts = (transaction: Transaction, change: DecimalsChange): Action =>
+  Effect.gen(function* () {
+    for (const entity of MONEY_ENTITIES) {
+      let page: ReadonlyArray<Records[MoneyEntity]> = [];
+      do {
+        page = yield* transaction.list(entity, {}, { limit: PAGE, after: page.at(-1)?.id });
+        const converted = yield* Effect.forEach(page, (record) => convert(entity, record, change));
+        yield* transaction.save(entity, converted);
+      } while (page.length === PAGE);
+    }
+  });

@@ -1,0 +1,62 @@
+import { highestUnder, SERIES } from "@panetally/contracts/billing/numbering";
+import {
+  AppearanceInput,
+  BusinessInput,
+  CurrencyInput,
+  NumberingInput,
+  TermsInput,
+} from "@panetally/contracts/settings/inputs";
+import { ONLY, type Settings } from "@panetally/contracts/settings/records";
+import type { Transaction } from "@panetally/persistence/repository";
+import * as Effect from "effect/Effect";
+
+import { decode, existing, refuse, service, transact, type Action, type Service } from "../action";
+import { convertAmounts } from "./convert-amounts";
+
+const amend = (transaction: Transaction, changes: Partial<Settings>): Action<Settings> =>
+  Effect.gen(function* () {
+    const settings = { ...(yield* existing(transaction, "settings", ONLY)), ...changes };
+    yield* transaction.save("settings", [settings]);
+    return settings;
+  });
+
+export const updateAppearance: Service<AppearanceInput, Settings> = (input) =>
+  Effect.flatMap(decode(AppearanceInput, input), (changes) =>
+    transact((transaction) => amend(transaction, changes)),
+  );
+
+export const updateBusiness: Service<BusinessInput, Settings> = service(
+  BusinessInput,
+  function* (business, transaction) {
+    return yield* amend(transaction, { business });
+  },
+);
+
+export const updateTerms: Service<TermsInput, Settings> = service(
+  TermsInput,
+  function* (terms, transaction) {
+    return yield* amend(transaction, terms);
+  },
+);
+
+export const updateCurrency: Service<CurrencyInput, Settings> = service(
+  CurrencyInput,
+  function* (currency, transaction) {
+    const { currencyDecimals: from } = yield* existing(transaction, "settings", ONLY);
+    const to = currency.currencyDecimals;
+    if (from !== to) yield* convertAmounts(transaction, { from, to });
+    return yield* amend(transaction, currency);
+  },
+);
+
+export const updateNumbering: Service<NumberingInput, Settings> = service(
+  NumberingInput,
+  function* (numbering, transaction) {
+    const { highestSeq } = yield* existing(transaction, "settings", ONLY);
+    for (const { prefix, next } of Object.values(SERIES)) {
+      const limit = highestUnder(highestSeq, numbering[prefix]) + 1;
+      if (numbering[next] < limit) return yield* refuse({ path: next, code: "atLeast", limit });
+    }
+    return yield* amend(transaction, numbering);
+  },
+);

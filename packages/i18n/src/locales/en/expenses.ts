@@ -1,1 +1,32 @@
-export const expenses = {} as const;
+export const expenses = {
+  add: "Add expense",
+  new: "New expense",
+  edit: "Edit expense",
+  empty: "No expenses yet",
+  emptyHint: "Log fuel, tools and anything else you pay for.",
+  amount: "Amount",
+  category: "Category",
+  date: "Date",
+  month: "Month",
+  deleteTitle: "Delete this expense?",
+  deleteMessage: "{{amount}} for “{{category}}” on {{date}} will be deleted.",
+  deleted: "Expense deleted",
+  categories: {
+    title: "Categories",
+    new: "New category",
+    edit: "Edit category",
+    name: "Name",
+    empty: "No categories yet",
+    emptyHint: "Every expense belongs to a category.",
+    deleteTitle: "Delete “{{name}}”?",
+    deleted: "Category deleted",
+  },
+  seeded: {
+    materials: "Materials",
+    fuel: "Fuel",
+    tools: "Tools",
+    labour: "Labour",
+    rent: "Rent",
+    other: "Other",
+  },
+} as const;

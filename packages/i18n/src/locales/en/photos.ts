@@ -1,1 +1,27 @@
-export const photos = {} as const;
+export const photos = {
+  title: "Photos",
+  add: "Add photo",
+  camera: "Take a photo",
+  gallery: "Choose from gallery",
+  adding_one: "Adding {{count}} photo…",
+  adding_other: "Adding {{count}} photos…",
+  added_one: "{{count}} photo added",
+  added_other: "{{count}} photos added",
+  unreadable_one: "{{count}} file could not be read as a photo, and was not added.",
+  unreadable_other: "{{count}} files could not be read as photos, and were not added.",
+  failed: {
+    camera: "The camera gave no photo. Try again, or choose one from the gallery.",
+    gallery: "That could not be opened as a photo. Nothing was added. Choose photos only.",
+  },
+  deniedTitle: "Panetally cannot use the camera",
+  deniedMessage: "To take site photos, allow it in this device’s settings.",
+  openSettings: "Open settings",
+  takenAt: "Photo from {{moment}}",
+  previous: "Previous photo",
+  next: "Next photo",
+  caption: "Caption",
+  addCaption: "Add caption",
+  editCaption: "Edit caption",
+  deleteTitle: "Delete this photo?",
+  deleted: "Photo deleted",
+} as const;

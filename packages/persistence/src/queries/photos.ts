@@ -1,0 +1,26 @@
+import type { JobPhoto } from "@panetally/contracts/photos/records";
+import { jobPhotos } from "@panetally/db/tables/jobs";
+import { deviceState } from "@panetally/db/tables/settings";
+import { desc, sql } from "drizzle-orm";
+
+import type { PagedQuery } from "../query";
+import { recordColumns } from "../sqlite/tables";
+import { hasId } from "./fragments";
+
+export type PhotoRow = JobPhoto & { readonly folder: string };
+
+/** Newest first, so that a photo just added is on the first page. */
+export const photosOfJob: PagedQuery<{ readonly jobId: string }, PhotoRow> = {
+  reads: ["jobPhoto", "deviceState"],
+  run: (db, { jobId, limit, offset }) =>
+    db
+      .select({
+        ...recordColumns(jobPhotos),
+        folder: sql<string>`(select ${deviceState.photoFolder} from ${deviceState})`,
+      })
+      .from(jobPhotos)
+      .where(hasId(jobPhotos.jobId, jobId))
+      .orderBy(desc(jobPhotos.takenAt), desc(jobPhotos.seq))
+      .limit(limit)
+      .offset(offset),
+};

@@ -1,0 +1,61 @@
+import { expect, test } from "vitest";
+
+import {
+  categoryList,
+  expenseDetail,
+  expenseList,
+  expenseMonths,
+  expenseTotal,
+} from "../../src/queries/expenses";
+import { aCategory, aClient, aJob, anExpense } from "../lib/builders";
+import { recordsIn } from "../lib/repositories";
+import { openSqlite } from "../lib/sqlite-connection";
+
+const { repository, read } = await openSqlite();
+const { put } = recordsIn(repository);
+const job = await put("job", aJob({ clientId: (await put("client", aClient())).id }));
+const fuel = await put("expenseCategory", aCategory({ name: "fuel" }));
+const tools = await put("expenseCategory", aCategory({ name: "tools" }));
+const linked = await put(
+  "expense",
+  anExpense({ categoryId: fuel.id, date: "2026-03-31", amount: 1, jobId: job.id }),
+  anExpense({ categoryId: tools.id, date: "2026-03-01", amount: 20 }),
+  anExpense({ categoryId: fuel.id, date: "2026-04-01", amount: 300 }),
+  anExpense({ categoryId: fuel.id, date: "2019-12-31", amount: 4000 }),
+  anExpense({ categoryId: fuel.id, date: "2026-03-31", amount: 50_000 }),
+);
+
+test.each([
+  ["nothing", {}, [300, 50_000, 1, 20, 4000], 54_321],
+  ["a month", { month: "2026-03", categoryId: null }, [50_000, 1, 20], 50_021],
+  ["a category", { month: null, categoryId: tools.id }, [20], 20],
+  ["both", { month: "2026-03", categoryId: fuel.id }, [50_000, 1], 50_001],
+  ["a job", { jobId: job.id }, [1], 1],
+  ["an empty month", { month: "2026-02" }, [], 0],
+])("filtered by %s, the list and its total agree", async (_by, filter, amounts, total) => {
+  const rows = await read(expenseList, { ...filter, limit: 10, offset: 0 });
+  expect(rows.map(({ amount }) => amount)).toEqual(amounts);
+  expect(await read(expenseTotal, filter)).toBe(total);
+});
+
+test("a later page goes on from the one before", async () => {
+  expect(await read(expenseList, { limit: 2, offset: 2 })).toMatchObject([
+    { amount: 1, categoryName: "fuel", jobTitle: job.title },
+    { amount: 20, categoryName: "tools", jobTitle: null },
+  ]);
+});
+
+test("an expense is read with its category and job, and an unknown one is null", async () => {
+  const detail = await read(expenseDetail, { id: linked.id });
+  expect(detail).toEqual({ ...linked, categoryName: "fuel", jobTitle: job.title });
+  expect(await read(expenseDetail, { id: "nothing" })).toBeNull();
+});
+
+test("only the months that have expenses are offered, however old", async () => {
+  expect(await read(expenseMonths, null)).toEqual(["2026-04", "2026-03", "2019-12"]);
+  expect(await (await openSqlite()).read(expenseMonths, null)).toEqual([]);
+});
+
+test("every category is read", async () => {
+  expect(new Set(await read(categoryList, null))).toEqual(new Set([fuel, tools]));
+});

@@ -1,0 +1,88 @@
+import type { ClientId } from "@panetally/contracts/ids";
+import { MAX_MONEY } from "@panetally/contracts/numbers";
+import { expect, test } from "vitest";
+
+import { reportYears, yearReport } from "../../src/queries/reports";
+import { aClient, aJob, aLine, anInvoice } from "../lib/builders";
+import { recordsIn } from "../lib/repositories";
+import { openSqlite } from "../lib/sqlite-connection";
+
+const open = async () => {
+  const { repository, read } = await openSqlite();
+  const { put } = recordsIn(repository);
+  return { put, read, clientId: (await put("client", aClient())).id };
+};
+
+const paid = (clientId: ClientId, paidAt: string, unitPrice: number) =>
+  anInvoice({ clientId, status: "paid", paidAt, lines: [aLine({ unitPrice })] });
+
+test("revenue is the paid invoices, by the month of payment", async () => {
+  const { put, read, clientId } = await open();
+  await put(
+    "invoice",
+    paid(clientId, "2025-12-31", 1),
+    paid(clientId, "2026-01-01", 20),
+    paid(clientId, "2026-01-31", 300),
+    paid(clientId, "2026-12-31", 4000),
+    paid(clientId, "2027-01-01", 50_000),
+    anInvoice({ clientId, status: "sent", lastPaidAt: "2026-03-10" }),
+  );
+  expect(await read(yearReport, { year: 2026 })).toEqual({
+    year: 2026,
+    revenue: 4320,
+    monthlyRevenue: [320, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 4000],
+    jobsByType: [],
+    topClients: [{ clientId, name: "Ana Test", revenue: 4320 }],
+  });
+});
+
+test("the top clients are the five who paid most in that year", async () => {
+  const { put, read, clientId } = await open();
+  await put("invoice", paid(clientId, "2025-06-01", 9000));
+  for (const price of [300, 100, 600, 200, 500, 400]) {
+    const { id } = await put("client", aClient());
+    await put("invoice", paid(id, "2026-02-01", price), paid(id, "2026-09-01", 1));
+  }
+  const { topClients } = await read(yearReport, { year: 2026 });
+  expect(topClients.map(({ revenue }) => revenue)).toEqual([601, 501, 401, 301, 201]);
+});
+
+test("jobs count by their scheduled day, else the day they were made, unless cancelled", async () => {
+  const { put, read, clientId } = await open();
+  const createdAt = "2025-06-01T12:00:00.000Z";
+  await put(
+    "job",
+    aJob({ clientId, type: "door" }),
+    aJob({ clientId, type: "mirror", createdAt, scheduledDate: "2026-01-01" }),
+    aJob({ clientId, type: "mirror", status: "inProgress" }),
+    aJob({ clientId, type: "door", status: "cancelled" }),
+    aJob({ clientId, type: "facade", scheduledDate: "2027-01-01" }),
+    aJob({ clientId, type: "awning", createdAt }),
+  );
+  expect((await read(yearReport, { year: 2026 })).jobsByType).toEqual([
+    { type: "mirror", count: 2 },
+    { type: "door", count: 1 },
+  ]);
+});
+
+test("the years on offer are this one and those with payments or jobs", async () => {
+  const { put, read, clientId } = await open();
+  expect(await read(reportYears, { thisYear: 2026 })).toEqual([2026]);
+
+  await put("invoice", paid(clientId, "2019-01-01", 1), paid(clientId, "2026-01-01", 1));
+  await put(
+    "job",
+    aJob({ clientId, scheduledDate: "2027-02-01" }),
+    aJob({ clientId, scheduledDate: "2022-02-01", status: "cancelled" }),
+  );
+  expect(await read(reportYears, { thisYear: 2026 })).toEqual([2027, 2026, 2019]);
+});
+
+test("a year's total that cannot be exact fails, though each month's can", async () => {
+  const { put, read, clientId } = await open();
+  const huge = Array.from({ length: 99 }, (_, n) =>
+    paid(clientId, `2026-0${(n % 9) + 1}-01`, MAX_MONEY),
+  );
+  await put("invoice", ...huge);
+  await expect(read(yearReport, { year: 2026 })).rejects.toMatchObject({ _tag: "StorageFailed" });
+});

@@ -1,0 +1,41 @@
+import { anExpense } from "@panetally/persistence/test/builders";
+import { expect, test } from "vitest";
+
+import { deleteCategory, saveCategory } from "../../src/expenses/categories";
+import { deleteExpense } from "../../src/expenses/expenses";
+import { onEachRepository } from "../lib/suites";
+
+onEachRepository("expense categories", (open) => {
+  test("a category keeps its id when it is renamed, even by case alone", async () => {
+    const books = await open();
+    const { id } = await books.run(saveCategory({ id: null, name: "crane hire" }));
+    await books.run(saveCategory({ id, name: " Crane hire " }));
+    expect((await books.list("expenseCategory")).slice(6)).toEqual([{ id, name: "Crane hire" }]);
+  });
+
+  test.each([
+    [" ", "required"],
+    ["FUEL", "taken"],
+    ["Ｆｕｅｌ", "taken"],
+  ])("the name %j is refused", async (name, code) => {
+    const failure = await (await open()).refusal(saveCategory({ id: null, name }));
+    expect(failure).toMatchObject({ problems: [{ path: "name", code }] });
+  });
+
+  test("names that differ by an accent are two categories", async () => {
+    const books = await open();
+    for (const name of ["Thuê", "Thuế"]) await books.run(saveCategory({ id: null, name }));
+    expect(await books.list("expenseCategory")).toHaveLength(8);
+  });
+
+  test("a category can be deleted only once it has no expenses", async () => {
+    const books = await open();
+    const { id } = await books.run(saveCategory({ id: null, name: "Crane hire" }));
+    const expense = await books.put("expense", anExpense({ categoryId: id }));
+    expect(await books.refusal(deleteCategory({ id }))).toMatchObject({ _tag: "CategoryInUse" });
+
+    await books.run(deleteExpense({ id: expense.id }));
+    await books.run(deleteCategory({ id }));
+    expect(await books.get("expenseCategory", id)).toBeUndefined();
+  });
+});

@@ -1,0 +1,24 @@
+import { SEEDED_CATEGORIES } from "@panetally/contracts/expenses/records";
+import { LANGUAGES, type Language } from "@panetally/contracts/languages";
+import { createTranslator } from "@panetally/i18n/translator";
+import { expect, test } from "vitest";
+
+import { shownCategoryName, storedCategoryName } from "../../src/expenses/category-names";
+
+const translator = (language: Language) =>
+  createTranslator({ language, region: "MX", formatCount: String }).t;
+
+test.each(LANGUAGES)("a seeded name that is opened and saved in %s is unchanged", (language) => {
+  const t = translator(language);
+  const saved = SEEDED_CATEGORIES.map((name) => storedCategoryName(shownCategoryName(name, t), t));
+  expect(saved).toEqual(SEEDED_CATEGORIES);
+});
+
+test("a seeded name is translated", () => {
+  expect(shownCategoryName("fuel", translator("en"))).toBe("Fuel");
+});
+
+test.each(["FUEL", "constructor", "$t(common.save) {{y}}"])("%s stays as typed", (name) => {
+  const t = translator("en");
+  expect(shownCategoryName(storedCategoryName(name, t), t)).toBe(name);
+});

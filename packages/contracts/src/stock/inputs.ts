@@ -55,6 +55,9 @@ export const StockChange = Schema.Struct({
 );
 export type StockChange = typeof StockChange.Type;
 
+export const signed = ({ direction, delta }: Pick<StockChange, "direction" | "delta">): number =>
+  direction === "add" ? delta : -delta;
+
 export const UsageRef = Schema.Struct({ id: MaterialUsageId });
 export type UsageRef = typeof UsageRef.Type;
 
@@ -68,3 +71,8 @@ export type UsageEdit = typeof UsageEdit.Type;
 
 export const UsagesOfJob = Schema.Struct({ jobId: JobId });
 export type UsagesOfJob = typeof UsagesOfJob.Type;
+
+export const TypedUnit = Schema.Struct({ otherUnit: Material.fields.unit });
+
+/** Unlike a tax or a discount, a markup may pass 100%. */
+export const Markup = Schema.Struct({ markupPercent: Quantity });

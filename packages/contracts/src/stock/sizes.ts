@@ -32,3 +32,13 @@ export const quantityFromSizes = (
   const edge = target.length * BigInt(SIDE_SCALE);
   return divideHalfUp(total * BigInt(THOUSANDTHS), target.sides === 2 ? edge * edge : edge);
 };
+
+/** The marks between two inches on a tape: the eighths, then the rarer sixteenths. */
+export const TAPE_FRACTIONS: ReadonlyArray<number> = [
+  2, 4, 6, 8, 10, 12, 14, 1, 3, 5, 7, 9, 11, 13, 15,
+].map((sixteenths) => (sixteenths * SIDE_SCALE) / 16);
+
+export const fractionOf = (side: number): number => side % SIDE_SCALE;
+
+export const withFraction = (side: number, fraction: number): number =>
+  side - fractionOf(side) + fraction;

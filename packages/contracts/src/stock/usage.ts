@@ -1,7 +1,7 @@
 import type { Line } from "../billing/records";
 import { percentOf, sumOf, type Money, type Percent, type Quantity } from "../numbers";
 import type { Material, MaterialUsage } from "./records";
-import { costOf, isLow } from "./value";
+import { costOf, movedBy } from "./value";
 
 /** A usage with its material's name and unit. */
 export type NamedUsage = MaterialUsage & Pick<Material, "name" | "unit">;
@@ -9,14 +9,7 @@ export type NamedUsage = MaterialUsage & Pick<Material, "name" | "unit">;
 export const totalCostOf = (usages: ReadonlyArray<MaterialUsage>): Money =>
   sumOf(usages.map(costOf));
 
-export type UsageForecast = {
-  readonly cost: Money;
-  /** What the usage can draw on: the stock, and what it already holds when it is being edited. */
-  readonly available: Quantity;
-  readonly short: Quantity;
-  readonly left: Quantity;
-  readonly low: boolean;
-};
+type UsageForecast = { readonly cost: Money; readonly delta: number; readonly short: Quantity };
 
 /** What saving this quantity would do. A usage that is `edited` keeps its own unit cost. */
 export const forecastUsage = (
@@ -24,14 +17,11 @@ export const forecastUsage = (
   quantity: Quantity,
   edited: MaterialUsage | null,
 ): UsageForecast => {
-  const available = material.quantity + (edited?.quantity ?? 0);
-  const left = Math.max(available - quantity, 0);
+  const delta = (edited?.quantity ?? 0) - quantity;
   return {
     cost: costOf({ quantity, unitCostAtUse: edited?.unitCostAtUse ?? material.unitCost }),
-    available,
-    short: Math.max(quantity - available, 0),
-    left,
-    low: isLow({ ...material, quantity: left }),
+    delta,
+    short: Math.max(-movedBy(material, delta).quantity, 0),
   };
 };
 

@@ -12,5 +12,12 @@ export const isLow = (
   material: Pick<Material, "quantity" | "lowStockThreshold" | "archivedAt">,
 ): boolean => material.archivedAt === null && material.quantity <= material.lowStockThreshold;
 
+/** Stock that comes in brings an archived material back. Below zero, the move must be refused. */
+export const movedBy = (material: Material, delta: number): Material => ({
+  ...material,
+  quantity: material.quantity + delta,
+  archivedAt: delta > 0 ? null : material.archivedAt,
+});
+
 export const crossedThreshold = (before: Material, after: Material): boolean =>
   before.quantity > before.lowStockThreshold && isLow(after);

@@ -84,7 +84,6 @@ export const materialDetail: Query<{ readonly id: string }, MaterialDetail | nul
 export type StockFigures = {
   readonly inventoryValue: Money;
   readonly lowCount: number;
-  readonly archivedCount: number;
 };
 
 export const stockFigures: Query<null, StockFigures> = {
@@ -94,10 +93,9 @@ export const stockFigures: Query<null, StockFigures> = {
       .select({
         inventoryValue: exactSum(materials.value),
         lowCount: db.$count(materials, CONDITIONS.low),
-        archivedCount: db.$count(materials, CONDITIONS.archived),
       })
       .from(materials)
       .where(CONDITIONS.current);
-    return figures ?? { inventoryValue: 0, lowCount: 0, archivedCount: 0 };
+    return figures ?? { inventoryValue: 0, lowCount: 0 };
   },
 };

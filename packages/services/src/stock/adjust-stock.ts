@@ -1,4 +1,4 @@
-import { StockChange } from "@panetally/contracts/stock/inputs";
+import { signed, StockChange } from "@panetally/contracts/stock/inputs";
 
 import { service, type Service } from "../action";
 import { amendMaterial } from "./materials";
@@ -11,7 +11,7 @@ export const adjustStock: Service<StockChange, StockNews> = service(
     return yield* moveStock(transaction, {
       ...change,
       jobId: null,
-      delta: direction === "add" ? delta : -delta,
+      delta: signed({ direction, delta }),
     });
   },
 );

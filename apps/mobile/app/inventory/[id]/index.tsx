@@ -1,0 +1,1 @@
+export { MaterialScreen as default } from "@/features/inventory/material-screen";

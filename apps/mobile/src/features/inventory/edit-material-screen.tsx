@@ -1,0 +1,66 @@
+import { MaterialEdit } from "@panetally/contracts/stock/inputs";
+import { updateMaterial } from "@panetally/services/stock/materials";
+import { useEffect, useEffectEvent, type ReactNode } from "react";
+
+import { FormScreen } from "@/components/form/form-screen";
+import { toast } from "@/components/ui/toast";
+import { AdjustStockButton } from "@/features/inventory/adjust-stock";
+import {
+  MaterialFields,
+  materialFrom,
+  type TypedMaterial,
+} from "@/features/inventory/material-fields";
+import { RoutedMaterial, type MaterialProps } from "@/features/inventory/routed-material";
+import { useForm } from "@/hooks/use-form";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { goBack } from "@/lib/go-back";
+
+function EditMaterialForm({ material }: MaterialProps): ReactNode {
+  const { t, numbers } = useLocalizer();
+  const stored: TypedMaterial = {
+    name: material.name,
+    unit: material.unit,
+    quantity: numbers.toField(material.quantity, "quantity"),
+    unitCost: numbers.toField(material.unitCost, "money"),
+    lowStockThreshold: numbers.toField(material.lowStockThreshold, "quantity"),
+  };
+  const form = useForm({
+    initial: stored,
+    rules: MaterialEdit,
+    toInput: (values, number) => ({
+      ...materialFrom(values, number),
+      id: material.id,
+      // An emptied field is asked for again. Read as zero, it would write the stock off.
+      quantity:
+        values.quantity === stored.quantity ? null : (number("quantity", "quantity") ?? undefined),
+    }),
+    save: updateMaterial,
+    onSaved: () => {
+      toast(t("common.saved"));
+      goBack(`/inventory/${material.id}`);
+    },
+  });
+
+  // Stock and cost can move while the form is open, and saving must not put the old figures back.
+  const follow = useEffectEvent((figure: keyof TypedMaterial) => {
+    const typed = form.get();
+    form.reset(stored);
+    form.set({ ...typed, [figure]: stored[figure] });
+  });
+  useEffect(() => follow("quantity"), [material.quantity]);
+  useEffect(() => follow("unitCost"), [material.unitCost]);
+
+  return (
+    <FormScreen form={form} title={t("inventory.editMaterial")}>
+      <MaterialFields
+        form={form}
+        underQuantity={<AdjustStockButton material={material} />}
+        unitLocked={material.hasUsages}
+      />
+    </FormScreen>
+  );
+}
+
+export function EditMaterialScreen(): ReactNode {
+  return <RoutedMaterial page={EditMaterialForm} />;
+}

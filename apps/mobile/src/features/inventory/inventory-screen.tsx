@@ -1,0 +1,104 @@
+import type { Material } from "@panetally/contracts/stock/records";
+import { valueOf } from "@panetally/contracts/stock/value";
+import {
+  MATERIAL_FILTERS,
+  materialList,
+  stockFigures,
+  type MaterialFilter,
+} from "@panetally/persistence/queries/stock";
+import { router, useLocalSearchParams } from "expo-router";
+import { useState, type ReactNode } from "react";
+
+import { Chip } from "@/components/ui/chip";
+import { Inline } from "@/components/ui/layout";
+import { ListScreen } from "@/components/ui/list-screen";
+import { Loaded } from "@/components/ui/loaded";
+import { Row } from "@/components/ui/row";
+import { SearchField } from "@/components/ui/search-field";
+import { Amount } from "@/components/ui/text";
+import { Tiles } from "@/components/ui/tile";
+import { LowStockBanner } from "@/features/inventory/low-stock-banner";
+import { ReorderButton } from "@/features/inventory/reorder-button";
+import { StockBadge } from "@/features/inventory/stock-badge";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { usePagedRead, useRead } from "@/hooks/use-read";
+
+function MaterialRow({ material }: { readonly material: Material }): ReactNode {
+  const { t, format } = useLocalizer();
+  return (
+    <Row
+      details={[
+        t("inventory.quantityAtCost", {
+          quantity: format.quantityOf(material.quantity, material.unit),
+          cost: format.money(material.unitCost),
+        }),
+      ]}
+      end={
+        <>
+          <Amount value={valueOf(material)} />
+          <StockBadge material={material} />
+        </>
+      }
+      onPress={() => router.push(`/inventory/${material.id}`)}
+      testID="row"
+      title={material.name}
+      variant="record"
+    />
+  );
+}
+
+const showOnly = (filter?: MaterialFilter): void => router.setParams({ filter });
+
+export function InventoryScreen(): ReactNode {
+  const { t, format } = useLocalizer();
+  const params = useLocalSearchParams<{ filter?: string }>();
+  const filter = MATERIAL_FILTERS.find((known) => known === params.filter);
+  const [search, setSearch] = useState("");
+  const figures = useRead(stockFigures, null);
+  const materials = usePagedRead(materialList, { search, filter });
+  const lowCount = figures.data?.lowCount ?? 0;
+
+  const showAll = (): void => {
+    setSearch("");
+    showOnly();
+  };
+
+  return (
+    <ListScreen
+      add={{ label: t("inventory.newMaterial"), onPress: () => router.push("/inventory/new") }}
+      empty={{ icon: "stock", title: t("inventory.empty"), message: t("inventory.emptyHint") }}
+      onShowAll={search !== "" || filter ? showAll : undefined}
+      reading={materials}
+      renderRow={(material) => <MaterialRow material={material} />}
+      title={t("common.tabs.inventory")}
+    >
+      <Loaded reading={figures}>
+        {({ inventoryValue }) => (
+          <Tiles
+            tiles={[
+              {
+                name: "inventoryValue",
+                label: t("inventory.totalValue"),
+                value: format.money(inventoryValue),
+              },
+            ]}
+          />
+        )}
+      </Loaded>
+      {filter === "low" ? null : <LowStockBanner count={lowCount} />}
+      {filter === "low" && lowCount > 0 ? <ReorderButton /> : null}
+      <SearchField label={t("inventory.search")} onChange={setSearch} value={search} />
+      <Inline>
+        {MATERIAL_FILTERS.map((each) => (
+          <Chip
+            key={each}
+            label={t(`inventory.filter.${each}`)}
+            onClear={each === filter ? () => showOnly() : undefined}
+            onPress={() => showOnly(each === filter ? undefined : each)}
+            testID={`filter-${each}`}
+          />
+        ))}
+      </Inline>
+    </ListScreen>
+  );
+}

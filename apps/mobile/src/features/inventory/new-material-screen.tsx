@@ -1,0 +1,20 @@
+import type { ReactNode } from "react";
+
+import { FormScreen } from "@/components/form/form-screen";
+import { toast } from "@/components/ui/toast";
+import { MaterialFields, useNewMaterialForm } from "@/features/inventory/material-fields";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { goBack } from "@/lib/go-back";
+
+export function NewMaterialScreen(): ReactNode {
+  const { t } = useLocalizer();
+  const form = useNewMaterialForm("", () => {
+    toast(t("inventory.added"));
+    goBack("/inventory");
+  });
+  return (
+    <FormScreen form={form} title={t("inventory.newMaterial")}>
+      <MaterialFields form={form} />
+    </FormScreen>
+  );
+}

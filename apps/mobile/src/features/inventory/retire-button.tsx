@@ -1,0 +1,68 @@
+import { valueOf } from "@panetally/contracts/stock/value";
+import { archiveMaterial, deleteMaterial } from "@panetally/services/stock/materials";
+import type { ReactNode } from "react";
+
+import { IconButton } from "@/components/ui/button";
+import { confirm } from "@/components/ui/dialog";
+import type { MaterialProps } from "@/features/inventory/routed-material";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { useWrite } from "@/hooks/use-write";
+import { goBack } from "@/lib/go-back";
+
+/** Deletes a material that no job has used, and archives one that a job has. */
+export function RetireButton({ material }: MaterialProps): ReactNode {
+  const { t, format } = useLocalizer();
+  const write = useWrite();
+  const { id, name, quantity, unit } = material;
+
+  const askToDelete = (): void =>
+    confirm(
+      {
+        title: t("inventory.deleteTitle", { name }),
+        message: t("inventory.deleteMessage"),
+        action: t("common.delete"),
+        variant: "danger",
+      },
+      () =>
+        write.run(deleteMaterial({ id }), {
+          done: t("inventory.deleted"),
+          onDone: () => goBack("/inventory"),
+        }),
+    );
+
+  const askToArchive = (): void =>
+    confirm(
+      {
+        title: t("inventory.archive.title", { name }),
+        message:
+          quantity === 0
+            ? t("inventory.archive.message")
+            : t("inventory.archive.writeOff", {
+                quantity: format.quantityOf(quantity, unit),
+                value: format.money(valueOf(material)),
+              }),
+        action: t("inventory.archive.action"),
+        variant: "danger",
+      },
+      () => write.run(archiveMaterial({ id })),
+    );
+
+  if (!material.hasUsages) {
+    return (
+      <IconButton
+        icon="delete"
+        label={t("common.delete")}
+        onPress={askToDelete}
+        testID="action-delete"
+      />
+    );
+  }
+  return material.archivedAt === null ? (
+    <IconButton
+      icon="archive"
+      label={t("inventory.archive.action")}
+      onPress={askToArchive}
+      testID="action-archive"
+    />
+  ) : null;
+}

@@ -1,0 +1,22 @@
+import { materialDetail, type MaterialDetail } from "@panetally/persistence/queries/stock";
+import { useLocalSearchParams } from "expo-router";
+import type { ComponentType, ReactNode } from "react";
+
+import { Found } from "@/components/ui/not-found";
+import { useRead } from "@/hooks/use-read";
+
+export type MaterialProps = { readonly material: MaterialDetail };
+
+/** Shows a page for the material that the address names. */
+export function RoutedMaterial({
+  page: Page,
+}: {
+  readonly page: ComponentType<MaterialProps>;
+}): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Found backTo="/inventory" reading={useRead(materialDetail, { id })}>
+      {(material) => <Page material={material} />}
+    </Found>
+  );
+}

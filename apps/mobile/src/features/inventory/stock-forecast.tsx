@@ -1,0 +1,82 @@
+import type { Quantity } from "@panetally/contracts/numbers";
+import type { Material } from "@panetally/contracts/stock/records";
+import { movedBy } from "@panetally/contracts/stock/value";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import type { FormActionsProps } from "@/components/form/form-actions";
+import { Banner } from "@/components/ui/banner";
+import { Column, Inline, Split } from "@/components/ui/layout";
+import { Figure, Text } from "@/components/ui/text";
+import { StockBadge } from "@/features/inventory/stock-badge";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { usePalette } from "@/theme/palette";
+import { radii } from "@/theme/tokens";
+
+type ForecastLineProps = {
+  readonly name: string;
+  readonly label: string;
+  readonly value: string;
+  readonly badge?: ReactNode;
+};
+
+function ForecastLine({ name, label, value, badge }: ForecastLineProps): ReactNode {
+  return (
+    <Split
+      end={
+        <Inline style={styles.value}>
+          {badge}
+          <Figure testID={`figure-${name}`} variant="strong">
+            {value}
+          </Figure>
+        </Inline>
+      }
+    >
+      <Text tone="neutral" variant="small">
+        {label}
+      </Text>
+    </Split>
+  );
+}
+
+type StockForecastProps = {
+  readonly material: Material;
+  readonly delta: number;
+  /** What a usage that is being edited has taken already, and so counts as there to use. */
+  readonly held?: Quantity;
+  readonly first: ForecastLineProps;
+};
+
+/** What saving would leave in stock, or how much is missing. */
+export function StockForecast({ material, delta, held = 0, first }: StockForecastProps): ReactNode {
+  const { t, format } = useLocalizer();
+  const { quiet } = usePalette();
+  const after = movedBy(material, delta);
+  if (after.quantity < 0) {
+    const message = t("errors.notEnoughStock", {
+      available: format.quantityOf(material.quantity + held, material.unit),
+      short: format.quantityOf(-after.quantity, material.unit),
+    });
+    return <Banner message={message} testID="error" tone="danger" />;
+  }
+  return (
+    <Column gap={4} style={[styles.panel, { backgroundColor: quiet }]}>
+      <ForecastLine {...first} />
+      <ForecastLine
+        badge={<StockBadge material={after} />}
+        label={t("inventory.stockAfter")}
+        name="stockAfter"
+        value={format.quantityOf(after.quantity, after.unit)}
+      />
+    </Column>
+  );
+}
+
+/** The forecast already says that stock is short, and stops saying so once that is mended. */
+export const withoutShortage = (form: FormActionsProps["form"]): FormActionsProps["form"] =>
+  form.failure?._tag === "NotEnoughStock" ? { ...form, failure: null } : form;
+
+const styles = StyleSheet.create({
+  panel: { borderRadius: radii.control, padding: 12 },
+  value: { justifyContent: "flex-end", maxWidth: "100%" },
+});

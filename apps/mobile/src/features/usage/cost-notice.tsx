@@ -1,0 +1,56 @@
+import { jobCostOf, type JobCosts } from "@panetally/contracts/jobs/margin";
+import type { Job } from "@panetally/contracts/jobs/records";
+import type { Money } from "@panetally/contracts/numbers";
+import { takeUsagesAsActualCost } from "@panetally/services/stock/usages";
+import type { ReactNode } from "react";
+
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { confirm } from "@/components/ui/dialog";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { useWrite } from "@/hooks/use-write";
+
+export type CostedJob = Pick<Job, "id"> & JobCosts;
+
+type CostNoticeProps = { readonly job: CostedJob; readonly materialsTotal: Money };
+
+/** Says when the materials alone have passed the job's cost figure, and offers to mend it. */
+export function CostNotice({ job, materialsTotal }: CostNoticeProps): ReactNode {
+  const { t, format } = useLocalizer();
+  const write = useWrite();
+  if (materialsTotal <= jobCostOf(job)) return null;
+
+  const hasActualCost = job.actualCost !== null;
+  const cost = format.money(jobCostOf(job));
+  const total = format.money(materialsTotal);
+  const take = (): void =>
+    write.run(takeUsagesAsActualCost({ jobId: job.id }), {
+      done: t("inventory.jobCost.taken", { total }),
+    });
+  const askFirst = (): void =>
+    confirm(
+      {
+        title: t("inventory.jobCost.replaceTitle"),
+        message: t("inventory.jobCost.replaceMessage", { cost, total }),
+        action: t("inventory.jobCost.replace"),
+      },
+      take,
+    );
+
+  return (
+    <>
+      <Banner
+        message={t(
+          hasActualCost ? "inventory.jobCost.overActual" : "inventory.jobCost.overEstimate",
+          { cost },
+        )}
+        tone="warning"
+      />
+      <Button
+        label={t("inventory.jobCost.take")}
+        onPress={hasActualCost ? askFirst : take}
+        testID="action-takeAsActualCost"
+      />
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { totalCostOf, type NamedUsage } from "@panetally/contracts/stock/usage";
+import { costOf } from "@panetally/contracts/stock/value";
+import { jobUsages } from "@panetally/persistence/queries/usages";
+import { useState, type ReactNode } from "react";
+
+import { Rows, Section } from "@/components/ui/card";
+import { Loaded } from "@/components/ui/loaded";
+import { Row } from "@/components/ui/row";
+import { Amount } from "@/components/ui/text";
+import { sizesText } from "@/features/sizes/size-rows";
+import { CostNotice, type CostedJob } from "@/features/usage/cost-notice";
+import { UsageSheet } from "@/features/usage/usage-sheet";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { useRead } from "@/hooks/use-read";
+
+type UsageRowProps = { readonly usage: NamedUsage; readonly onPress: () => void };
+
+function UsageRow({ usage, onPress }: UsageRowProps): ReactNode {
+  const { t, format } = useLocalizer();
+  const amount = t("inventory.quantityAtCost", {
+    quantity: format.quantityOf(usage.quantity, usage.unit),
+    cost: format.money(usage.unitCostAtUse),
+  });
+  return (
+    <Row
+      details={[amount, usage.sizes && sizesText(usage.sizes, format), usage.note]}
+      end={<Amount value={costOf(usage)} />}
+      onPress={onPress}
+      testID="usage"
+      title={usage.name}
+      variant="record"
+    />
+  );
+}
+
+export function JobMaterials({ job }: { readonly job: CostedJob }): ReactNode {
+  const { t } = useLocalizer();
+  const reading = useRead(jobUsages, { jobId: job.id });
+  const [sheet, setSheet] = useState<{ readonly edited: NamedUsage | null }>();
+  const total = totalCostOf(reading.data ?? []);
+  return (
+    <Section title={t("inventory.usage.section")}>
+      <Loaded reading={reading}>
+        {(usages) => (
+          <Rows>
+            {usages.map((usage) => (
+              <UsageRow key={usage.id} onPress={() => setSheet({ edited: usage })} usage={usage} />
+            ))}
+            {usages.length > 0 ? (
+              <Row
+                end={<Amount testID="figure-materialsTotal" value={total} variant="strong" />}
+                title={t("common.total")}
+              />
+            ) : null}
+            <Row
+              icon="add"
+              onPress={() => setSheet({ edited: null })}
+              testID="action-addUsage"
+              title={t("inventory.usage.add")}
+              variant="action"
+            />
+          </Rows>
+        )}
+      </Loaded>
+      <CostNotice job={job} materialsTotal={total} />
+      {sheet ? (
+        <UsageSheet edited={sheet.edited} jobId={job.id} onClose={() => setSheet(undefined)} />
+      ) : null}
+    </Section>
+  );
+}

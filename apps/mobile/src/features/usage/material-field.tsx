@@ -1,0 +1,127 @@
+import type { MaterialId } from "@panetally/contracts/ids";
+import type { Material } from "@panetally/contracts/stock/records";
+import { materialChoices } from "@panetally/persistence/queries/stock";
+import { useState, type ReactNode } from "react";
+
+import { FormSheet } from "@/components/form/form-sheet";
+import type { Field } from "@/components/form/form-state";
+import { PickerField } from "@/components/form/picker-field";
+import { useValue } from "@/components/form/use-field";
+import { Rows } from "@/components/ui/card";
+import { Column } from "@/components/ui/layout";
+import { RecordSheet } from "@/components/ui/record-sheet";
+import { Row } from "@/components/ui/row";
+import { Figure } from "@/components/ui/text";
+import { MaterialFields, useNewMaterialForm } from "@/features/inventory/material-fields";
+import { StockBadge } from "@/features/inventory/stock-badge";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { usePagedRead, useRead } from "@/hooks/use-read";
+
+type PickProps = { readonly onPick: (material: Material) => void };
+type PickSheetProps = PickProps & { readonly onClose: () => void };
+
+const SHORTLIST = { limit: 4, offset: 0 };
+
+function InStock({ material }: { readonly material: Material }): ReactNode {
+  const { format } = useLocalizer();
+  return (
+    <>
+      <Figure tone="neutral" variant="small">
+        {format.quantityOf(material.quantity, material.unit)}
+      </Figure>
+      <StockBadge material={material} />
+    </>
+  );
+}
+
+function NewMaterialSheet({
+  name,
+  onPick,
+  onClose,
+}: PickSheetProps & { readonly name: string }): ReactNode {
+  const { t } = useLocalizer();
+  const form = useNewMaterialForm(name, onPick);
+  return (
+    <FormSheet form={form} onClose={onClose} title={t("inventory.newMaterial")}>
+      <MaterialFields form={form} />
+    </FormSheet>
+  );
+}
+
+function MaterialPicker({
+  chosenId,
+  onPick,
+  onClose,
+}: PickSheetProps & { readonly chosenId: MaterialId | null }): ReactNode {
+  const { t } = useLocalizer();
+  const [search, setSearch] = useState("");
+  const [adding, setAdding] = useState(false);
+  const reading = usePagedRead(materialChoices, { search });
+  if (adding)
+    return <NewMaterialSheet name={search} onClose={() => setAdding(false)} onPick={onPick} />;
+  return (
+    <RecordSheet
+      add={{ label: t("inventory.newMaterial"), onPress: () => setAdding(true) }}
+      chosenId={chosenId}
+      describe={(material) => ({ title: material.name, end: <InStock material={material} /> })}
+      empty={{ icon: "stock", title: t("inventory.empty") }}
+      onClose={onClose}
+      onPick={onPick}
+      onSearch={setSearch}
+      reading={reading}
+      search={search}
+      title={t("inventory.material")}
+    />
+  );
+}
+
+/** The top of the picker, one tap nearer. */
+function Shortlist({ onPick }: PickProps): ReactNode {
+  const { data: materials = [] } = useRead(materialChoices, SHORTLIST);
+  return materials.length === 0 ? null : (
+    <Rows>
+      {materials.map((material) => (
+        <Row
+          end={<InStock material={material} />}
+          key={material.id}
+          mark={null}
+          onPress={() => onPick(material)}
+          testID="recent-material"
+          title={material.name}
+        />
+      ))}
+    </Rows>
+  );
+}
+
+type MaterialFieldProps = PickProps & {
+  readonly field: Field<MaterialId | null>;
+  readonly name: string | undefined;
+};
+
+export function MaterialField({ field, name, onPick }: MaterialFieldProps): ReactNode {
+  const { t } = useLocalizer();
+  const chosenId = useValue(field);
+  return (
+    <Column>
+      <PickerField
+        field={field}
+        label={t("inventory.material")}
+        placeholder={t("inventory.search")}
+        shown={name}
+      >
+        {(close) => (
+          <MaterialPicker
+            chosenId={chosenId}
+            onClose={close}
+            onPick={(material) => {
+              close();
+              onPick(material);
+            }}
+          />
+        )}
+      </PickerField>
+      {chosenId === null ? <Shortlist onPick={onPick} /> : null}
+    </Column>
+  );
+}

@@ -1,0 +1,100 @@
+import type { Line } from "@panetally/contracts/billing/records";
+import type { JobId } from "@panetally/contracts/ids";
+import { priceOf, sumOf } from "@panetally/contracts/numbers";
+import { Markup } from "@panetally/contracts/stock/inputs";
+import { linesFromUsages, totalCostOf, type NamedUsage } from "@panetally/contracts/stock/usage";
+import { jobUsages } from "@panetally/persistence/queries/usages";
+import { useState, type ReactNode } from "react";
+
+import { FormSheet } from "@/components/form/form-sheet";
+import { NumberField } from "@/components/form/number-field";
+import { Button } from "@/components/ui/button";
+import { Rows } from "@/components/ui/card";
+import { Row } from "@/components/ui/row";
+import { Amount } from "@/components/ui/text";
+import { useTypedNumber } from "@/features/inventory/use-typed-number";
+import { useForm } from "@/hooks/use-form";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { useRead } from "@/hooks/use-read";
+
+type AddProps = { readonly onAdd: (lines: ReadonlyArray<Omit<Line, "id">>) => void };
+
+type MarkupSheetProps = AddProps & {
+  readonly usages: ReadonlyArray<NamedUsage>;
+  readonly onClose: () => void;
+};
+
+function MarkupSheet({ usages, onAdd, onClose }: MarkupSheetProps): ReactNode {
+  const { t, format } = useLocalizer();
+  const form = useForm({
+    initial: { markupPercent: "" },
+    rules: Markup,
+    toInput: (_, number) => ({ markupPercent: number("markupPercent", "percent") ?? 0 }),
+    save: null,
+    onSaved: ({ markupPercent }) => {
+      onClose();
+      onAdd(linesFromUsages(usages, markupPercent));
+    },
+  });
+  const lines = linesFromUsages(usages, useTypedNumber(form.at("markupPercent"), "percent"));
+  const total = sumOf(lines.map((line) => priceOf(line.quantity, line.unitPrice)));
+
+  return (
+    <FormSheet
+      form={form}
+      onClose={onClose}
+      saveLabel={t("inventory.bill.addLines", { count: lines.length })}
+      title={t("inventory.bill.title")}
+    >
+      <NumberField
+        field={form.at("markupPercent")}
+        hint={t("inventory.bill.markupHint", { cost: format.money(totalCostOf(usages)) })}
+        kind="percent"
+        label={t("inventory.bill.markup")}
+        placeholder="0"
+      />
+      <Rows>
+        {lines.map(({ description, quantity, unit, unitPrice }, index) => (
+          <Row
+            details={[
+              t("inventory.quantityAtCost", {
+                quantity: format.quantityOf(quantity, unit),
+                cost: format.money(unitPrice),
+              }),
+            ]}
+            end={<Amount value={priceOf(quantity, unitPrice)} />}
+            key={index}
+            title={description}
+          />
+        ))}
+        <Row
+          end={<Amount testID="figure-markedUp" value={total} variant="strong" />}
+          title={t("common.total")}
+          variant="record"
+        />
+      </Rows>
+    </FormSheet>
+  );
+}
+
+/** Turns the job's usages into invoice lines, at their cost plus a markup. */
+export function MaterialsUsedButton({
+  jobId,
+  onAdd,
+}: AddProps & { readonly jobId: JobId }): ReactNode {
+  const { t } = useLocalizer();
+  const { data: usages = [], current } = useRead(jobUsages, { jobId });
+  const [open, setOpen] = useState(false);
+  if (!current || usages.length === 0) return null;
+  return (
+    <>
+      <Button
+        icon="stock"
+        label={t("inventory.bill.title")}
+        onPress={() => setOpen(true)}
+        testID="action-addMaterialsUsed"
+      />
+      {open ? <MarkupSheet onAdd={onAdd} onClose={() => setOpen(false)} usages={usages} /> : null}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import type { JobId, MaterialId } from "@panetally/contracts/ids";
+import { NewUsage } from "@panetally/contracts/stock/inputs";
+import type { MaterialUsage, Sizes } from "@panetally/contracts/stock/records";
+import type { StockNews } from "@panetally/services/stock/move-stock";
+import { logUsage, updateUsage } from "@panetally/services/stock/usages";
+
+import { toast } from "@/components/ui/toast";
+import { useLowStockAlert } from "@/features/inventory/use-low-stock-alert";
+import { useForm, type Form } from "@/hooks/use-form";
+import { useLocalizer } from "@/hooks/use-localizer";
+
+type TypedUsage = {
+  readonly materialId: MaterialId | null;
+  readonly quantity: string;
+  readonly sizes: Sizes | null;
+  readonly note: string;
+};
+
+const BLANK: TypedUsage = { materialId: null, quantity: "", sizes: null, note: "" };
+
+type UsageForm = {
+  readonly form: Form<TypedUsage, StockNews>;
+  readonly saveAndAddAnother: () => void;
+};
+
+/** The form for a new usage, or for the one that is `edited`. */
+export function useUsageForm(
+  jobId: JobId,
+  edited: MaterialUsage | null,
+  onSaved: () => void,
+): UsageForm {
+  const { t, numbers } = useLocalizer();
+  const alertIfLow = useLowStockAlert();
+  const announceThen =
+    (next: () => void) =>
+    (news: StockNews): void => {
+      toast(t(edited ? "common.saved" : "inventory.usage.logged"));
+      alertIfLow(news);
+      next();
+    };
+  const form = useForm<TypedUsage, NewUsage, StockNews>({
+    initial: edited
+      ? {
+          materialId: edited.materialId,
+          quantity: numbers.toField(edited.quantity, "quantity"),
+          sizes: edited.sizes,
+          note: edited.note ?? "",
+        }
+      : BLANK,
+    rules: NewUsage,
+    toInput: (values, number) => ({ ...values, jobId, quantity: number("quantity", "quantity") }),
+    save: (usage) => (edited ? updateUsage({ ...usage, id: edited.id }) : logUsage(usage)),
+    onSaved: announceThen(onSaved),
+  });
+  return { form, saveAndAddAnother: () => form.submit(announceThen(() => form.reset(BLANK))) };
+}

@@ -1,7 +1,7 @@
-import { NOT_FROZEN, partiesOf, type Parties } from "@panetally/contracts/billing/parties";
 import type { Invoice, Quote } from "@panetally/contracts/billing/records";
 import type { Client } from "@panetally/contracts/clients/records";
 import type { Job } from "@panetally/contracts/jobs/records";
+import type { Settings } from "@panetally/contracts/settings/records";
 import { invoiceLines, invoices, quoteLines, quotes } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
 import { jobs } from "@panetally/db/tables/jobs";
@@ -16,13 +16,14 @@ import { hasId } from "./fragments";
 const CONTEXT = {
   client: recordColumns(clients),
   job: recordColumns(jobs),
-  business: settings.business,
+  settings: recordColumns(settings),
 };
 
-/** `client` is the client as they are now. `from` and `to` are what the document prints. */
-export type InvoiceDetail = Parties & {
+/** The records around a document, as they are now. */
+type Context = { readonly client: Client; readonly settings: Settings };
+
+export type InvoiceDetail = Context & {
   readonly invoice: Invoice;
-  readonly client: Client;
   readonly job: Job | null;
 };
 
@@ -37,15 +38,13 @@ export const invoiceDetail: Query<{ readonly id: string }, InvoiceDetail | null>
       .crossJoin(settings)
       .where(hasId(invoices.id, id));
     if (found === undefined) return null;
-    const { head, client, job, business } = found;
-    const invoice = { ...head, lines: await linesOf(db, invoiceLines, head.id) };
-    return { invoice, client, job, ...partiesOf(invoice, client, business) };
+    const { head, ...context } = found;
+    return { ...context, invoice: { ...head, lines: await linesOf(db, invoiceLines, head.id) } };
   },
 };
 
-export type QuoteDetail = Parties & {
+export type QuoteDetail = Context & {
   readonly quote: Quote;
-  readonly client: Client;
   readonly job: Job;
 };
 
@@ -60,8 +59,7 @@ export const quoteDetail: Query<{ readonly jobId: string }, QuoteDetail | null> 
       .crossJoin(settings)
       .where(hasId(quotes.jobId, jobId));
     if (found === undefined) return null;
-    const { head, client, job, business } = found;
-    const quote = { ...head, lines: await linesOf(db, quoteLines, head.id) };
-    return { quote, client, job, ...partiesOf(NOT_FROZEN, client, business) };
+    const { head, ...context } = found;
+    return { ...context, quote: { ...head, lines: await linesOf(db, quoteLines, head.id) } };
   },
 };

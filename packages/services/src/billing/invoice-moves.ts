@@ -1,10 +1,10 @@
+import { frozenDetails } from "@panetally/contracts/billing/frozen-details";
 import { InvoiceRef, PaymentInput } from "@panetally/contracts/billing/inputs";
 import {
   allows,
   unpaidStatus,
   type InvoiceMove,
 } from "@panetally/contracts/billing/invoice-status";
-import { frozenDetails } from "@panetally/contracts/billing/parties";
 import type { Invoice } from "@panetally/contracts/billing/records";
 import { MoveRefused } from "@panetally/contracts/errors";
 import type { InvoiceId } from "@panetally/contracts/ids";

@@ -1,6 +1,6 @@
+import { NOT_FROZEN } from "@panetally/contracts/billing/frozen-details";
 import { InvoiceInput, InvoiceRef } from "@panetally/contracts/billing/inputs";
 import { allows } from "@panetally/contracts/billing/invoice-status";
-import { NOT_FROZEN } from "@panetally/contracts/billing/parties";
 import type { Invoice } from "@panetally/contracts/billing/records";
 import { InvoiceLocked, JobOfAnotherClient } from "@panetally/contracts/errors";
 import type { InvoiceId } from "@panetally/contracts/ids";

@@ -1,12 +1,13 @@
 export const photos = {
   title: "Photos",
   add: "Add photo",
-  camera: "Take a photo",
-  gallery: "Choose from gallery",
+  source: { camera: "Take a photo", gallery: "Choose from gallery" },
   adding_one: "Adding {{count}} photo…",
   adding_other: "Adding {{count}} photos…",
   added_one: "{{count}} photo added",
   added_other: "{{count}} photos added",
+  notAdded_one: "{{count}} photo was not added. {{reason}}",
+  notAdded_other: "{{count}} photos were not added. {{reason}}",
   unreadable_one: "{{count}} file could not be read as a photo, and was not added.",
   unreadable_other: "{{count}} files could not be read as photos, and were not added.",
   failed: {

@@ -1,0 +1,68 @@
+import type { JobId } from "@panetally/contracts/ids";
+import { useState, type ReactNode } from "react";
+import { Linking } from "react-native";
+
+import { confirm } from "@/components/ui/dialog";
+import { Row } from "@/components/ui/row";
+import { Sheet } from "@/components/ui/sheet";
+import { Spinner } from "@/components/ui/spinner";
+import { toast } from "@/components/ui/toast";
+import { usePhotoIntake } from "@/features/photos/use-photo-intake";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { pickPhotos, type PhotoSource } from "@/lib/pick-photos";
+
+const SOURCES = [
+  { source: "camera", icon: "camera" },
+  { source: "gallery", icon: "photo" },
+] as const;
+
+export function AddPhotoRow({ jobId }: { readonly jobId: JobId }): ReactNode {
+  const { t } = useLocalizer();
+  const { waiting, takeIn } = usePhotoIntake();
+  const [choosing, setChoosing] = useState(false);
+
+  const addFrom = async (source: PhotoSource): Promise<void> => {
+    setChoosing(false);
+    const picked = await pickPhotos(source, jobId);
+    if (picked === "failed") return toast(t(`photos.failed.${source}`), "danger");
+    if (picked !== "denied") return takeIn(picked);
+    confirm(
+      {
+        title: t("photos.deniedTitle"),
+        message: t("photos.deniedMessage"),
+        action: t("photos.openSettings"),
+        dismiss: t("common.notNow"),
+      },
+      () => void Linking.openSettings(),
+    );
+  };
+
+  if (waiting > 0) {
+    const title = t("photos.adding", { count: waiting });
+    return <Row icon="camera" mark={<Spinner />} role="status" title={title} tone="neutral" />;
+  }
+  return (
+    <>
+      <Row
+        icon="camera"
+        onPress={() => setChoosing(true)}
+        testID="action-addPhoto"
+        title={t("photos.add")}
+        variant="action"
+      />
+      {choosing ? (
+        <Sheet onClose={() => setChoosing(false)} title={t("photos.add")} variant="rows">
+          {SOURCES.map(({ source, icon }) => (
+            <Row
+              icon={icon}
+              key={source}
+              onPress={() => void addFrom(source)}
+              testID={`option-${source}`}
+              title={t(`photos.source.${source}`)}
+            />
+          ))}
+        </Sheet>
+      ) : null}
+    </>
+  );
+}

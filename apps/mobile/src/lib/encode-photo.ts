@@ -1,0 +1,23 @@
+import { storedSize } from "@panetally/contracts/photos/size";
+import { ImageManipulator, SaveFormat, type ImageRef } from "expo-image-manipulator";
+
+import { takeBytes } from "@/lib/take-bytes";
+
+const QUALITY = 0.8;
+
+/** An upright JPEG made from the pixels alone, so that no GPS data comes with it. */
+export async function encodePhoto(uri: string): Promise<Uint8Array> {
+  const context = ImageManipulator.manipulate(uri);
+  let upright: ImageRef | undefined;
+  let fitted: ImageRef | undefined;
+  try {
+    // Measured after decoding, since a picker may give the size before rotation, or none.
+    upright = await context.renderAsync();
+    fitted = await context.resize(storedSize(upright)).renderAsync();
+    const saved = await fitted.saveAsync({ format: SaveFormat.JPEG, compress: QUALITY });
+    return await takeBytes(saved.uri);
+  } finally {
+    // A decoded photo holds tens of megabytes, which a batch cannot leave to the collector.
+    for (const held of [context, upright, fitted]) held?.release();
+  }
+}

@@ -1,9 +1,10 @@
 import type { Month } from "@panetally/contracts/days";
 import type { Expense, ExpenseCategory } from "@panetally/contracts/expenses/records";
+import type { Job } from "@panetally/contracts/jobs/records";
 import type { Money } from "@panetally/contracts/numbers";
 import { expenseCategories, expenses } from "@panetally/db/tables/expenses";
 import { jobs } from "@panetally/db/tables/jobs";
-import { and, desc, eq } from "drizzle-orm";
+import { and, desc, eq, exists } from "drizzle-orm";
 
 import type { PagedQuery, Query, Sql } from "../query";
 import { recordColumns } from "../sqlite/tables";
@@ -11,8 +12,8 @@ import { exactSum, filterBy, hasId, inMonth, onlyRow } from "./fragments";
 import { periodsOf } from "./periods";
 
 export type ExpenseRow = Expense & {
-  readonly categoryName: string;
-  readonly jobTitle: string | null;
+  readonly category: ExpenseCategory;
+  readonly job: Pick<Job, "id" | "title"> | null;
 };
 
 export type ExpenseFilter = {
@@ -25,8 +26,8 @@ const expenseRows = (db: Sql) =>
   db
     .select({
       ...recordColumns(expenses),
-      categoryName: expenseCategories.name,
-      jobTitle: jobs.title,
+      category: recordColumns(expenseCategories),
+      job: { id: jobs.id, title: jobs.title },
     })
     .from(expenses)
     .innerJoin(expenseCategories, eq(expenseCategories.id, expenses.categoryId))
@@ -72,8 +73,18 @@ export const expenseMonths: Query<unknown, ReadonlyArray<Month>> = {
   run: (db) => periodsOf(db, "month", { table: expenses, day: expenses.date }),
 };
 
+export type CategoryRow = ExpenseCategory & { readonly inUse: boolean };
+
 /** Unpaged: there are few, and they are searched and ordered by their translated names. */
-export const categoryList: Query<unknown, ReadonlyArray<ExpenseCategory>> = {
-  reads: ["expenseCategory"],
-  run: (db) => db.select(recordColumns(expenseCategories)).from(expenseCategories),
+export const categoryList: Query<unknown, ReadonlyArray<CategoryRow>> = {
+  reads: ["expenseCategory", "expense"],
+  run: (db) => {
+    const spent = db
+      .select({ seq: expenses.seq })
+      .from(expenses)
+      .where(eq(expenses.categoryId, expenseCategories.id));
+    return db
+      .select({ ...recordColumns(expenseCategories), inUse: exists(spent).mapWith(Boolean) })
+      .from(expenseCategories);
+  },
 };

@@ -40,14 +40,14 @@ test.each([
 
 test("a later page goes on from the one before", async () => {
   expect(await read(expenseList, { limit: 2, offset: 2 })).toMatchObject([
-    { amount: 1, categoryName: "fuel", jobTitle: job.title },
-    { amount: 20, categoryName: "tools", jobTitle: null },
+    { amount: 1, category: fuel, job: { id: job.id, title: job.title } },
+    { amount: 20, category: tools, job: null },
   ]);
 });
 
 test("an expense is read with its category and job, and an unknown one is null", async () => {
   const detail = await read(expenseDetail, { id: linked.id });
-  expect(detail).toEqual({ ...linked, categoryName: "fuel", jobTitle: job.title });
+  expect(detail).toEqual({ ...linked, category: fuel, job: { id: job.id, title: job.title } });
   expect(await read(expenseDetail, { id: "nothing" })).toBeNull();
 });
 
@@ -56,6 +56,13 @@ test("only the months that have expenses are offered, however old", async () => 
   expect(await (await openSqlite()).read(expenseMonths, null)).toEqual([]);
 });
 
-test("every category is read", async () => {
-  expect(new Set(await read(categoryList, null))).toEqual(new Set([fuel, tools]));
+test("each category says whether it has expenses", async () => {
+  const unused = await put("expenseCategory", aCategory());
+  expect(new Set(await read(categoryList, null))).toEqual(
+    new Set([
+      { ...fuel, inUse: true },
+      { ...tools, inUse: true },
+      { ...unused, inUse: false },
+    ]),
+  );
 });

@@ -1,4 +1,5 @@
-import { SEEDED_CATEGORIES } from "@panetally/contracts/expenses/records";
+import { SEEDED_CATEGORIES, type ExpenseCategory } from "@panetally/contracts/expenses/records";
+import { fold, searchWords } from "@panetally/contracts/search";
 import type { Translate } from "@panetally/i18n/translator";
 
 export const shownCategoryName = (stored: string, t: Translate): string => {
@@ -10,3 +11,17 @@ export const shownCategoryName = (stored: string, t: Translate): string => {
 export const storedCategoryName = (typed: string, t: Translate): string =>
   SEEDED_CATEGORIES.find((name) => shownCategoryName(name, t) === typed.trim().normalize("NFC")) ??
   typed;
+
+/** Searches and orders by the names as they are shown, which SQL does not know. */
+export const findCategories = <Category extends Pick<ExpenseCategory, "name">>(
+  categories: ReadonlyArray<Category>,
+  search: string,
+  t: Translate,
+): ReadonlyArray<Category> => {
+  const words = searchWords(search);
+  return categories
+    .map((category) => ({ category, text: fold(shownCategoryName(category.name, t)) }))
+    .filter(({ text }) => words.every((word) => text.includes(word)))
+    .sort((left, right) => Number(left.text > right.text) - Number(left.text < right.text))
+    .map(({ category }) => category);
+};

@@ -3,7 +3,11 @@ import { LANGUAGES, type Language } from "@panetally/contracts/languages";
 import { createTranslator } from "@panetally/i18n/translator";
 import { expect, test } from "vitest";
 
-import { shownCategoryName, storedCategoryName } from "../../src/expenses/category-names";
+import {
+  findCategories,
+  shownCategoryName,
+  storedCategoryName,
+} from "../../src/expenses/category-names";
 
 const translator = (language: Language) =>
   createTranslator({ language, region: "MX", formatCount: String }).t;
@@ -21,4 +25,14 @@ test("a seeded name is translated", () => {
 test.each(["FUEL", "constructor", "$t(common.save) {{y}}"])("%s stays as typed", (name) => {
   const t = translator("en");
   expect(shownCategoryName(storedCategoryName(name, t), t)).toBe(name);
+});
+
+test.each([
+  ["", ["Échafaudage", "fuel", "Van hire"]],
+  ["ECHA", ["Échafaudage"]],
+  ["hire van", ["Van hire"]],
+])("the search %j finds %j", (search, names) => {
+  const categories = [{ name: "Van hire" }, { name: "fuel" }, { name: "Échafaudage" }];
+  const found = findCategories(categories, search, translator("en"));
+  expect(found.map(({ name }) => name)).toEqual(names);
 });

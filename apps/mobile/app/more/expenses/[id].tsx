@@ -1,0 +1,1 @@
+export { EditExpenseScreen as default } from "@/features/expenses/expense-form-screens";

@@ -1,0 +1,55 @@
+import type { CategoryRow } from "@panetally/persistence/queries/expenses";
+import { shownCategoryName } from "@panetally/services/expenses/category-names";
+import { useState, type ReactNode } from "react";
+
+import { ListScreen } from "@/components/ui/list-screen";
+import { Row } from "@/components/ui/row";
+import { SearchField } from "@/components/ui/search-field";
+import { toast } from "@/components/ui/toast";
+import { CategorySheet } from "@/features/expenses/category-sheet";
+import { useCategories } from "@/features/expenses/use-categories";
+import { useLocalizer } from "@/hooks/use-localizer";
+
+export function CategoriesScreen(): ReactNode {
+  const { t } = useLocalizer();
+  const [search, setSearch] = useState("");
+  const [opened, setOpened] = useState<CategoryRow | "new" | null>(null);
+  const categories = useCategories(search);
+  return (
+    <>
+      <ListScreen
+        add={{ label: t("expenses.categories.new"), onPress: () => setOpened("new") }}
+        empty={{
+          icon: "tag",
+          title: t("expenses.categories.empty"),
+          message: t("expenses.categories.emptyHint"),
+        }}
+        onShowAll={search === "" ? undefined : () => setSearch("")}
+        reading={categories}
+        renderRow={(category) => (
+          <Row
+            onPress={() => setOpened(category)}
+            testID="row"
+            title={shownCategoryName(category.name, t)}
+            variant="record"
+          />
+        )}
+        title={t("expenses.categories.title")}
+      >
+        <SearchField label={t("common.search")} onChange={setSearch} value={search} />
+      </ListScreen>
+      {opened === null ? null : (
+        <CategorySheet
+          category={opened === "new" ? undefined : opened}
+          onClose={() => setOpened(null)}
+          onSaved={() => {
+            setOpened(null);
+            setSearch("");
+            toast(t("common.saved"));
+          }}
+          suggestedName={search}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { expenseDetail } from "@panetally/persistence/queries/expenses";
+import { jobDetail } from "@panetally/persistence/queries/job-detail";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { Loaded } from "@/components/ui/loaded";
+import { Found } from "@/components/ui/not-found";
+import { ExpenseForm } from "@/features/expenses/expense-form";
+import { useRead } from "@/hooks/use-read";
+
+export function NewExpenseScreen(): ReactNode {
+  const { jobId = "" } = useLocalSearchParams<{ jobId?: string }>();
+  const reading = useRead(jobDetail, { id: jobId });
+  return <Loaded reading={reading}>{(detail) => <ExpenseForm job={detail?.job ?? null} />}</Loaded>;
+}
+
+export function EditExpenseScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const reading = useRead(expenseDetail, { id });
+  return (
+    <Found backTo="/more/expenses" reading={reading}>
+      {(expense) => <ExpenseForm expense={expense} job={expense.job} />}
+    </Found>
+  );
+}

@@ -1,0 +1,114 @@
+import type { Day } from "@panetally/contracts/days";
+import { ExpenseInput } from "@panetally/contracts/expenses/inputs";
+import type { ExpenseCategory } from "@panetally/contracts/expenses/records";
+import type { Job } from "@panetally/contracts/jobs/records";
+import type { ExpenseRow } from "@panetally/persistence/queries/expenses";
+import { shownCategoryName } from "@panetally/services/expenses/category-names";
+import { deleteExpense, saveExpense } from "@panetally/services/expenses/expenses";
+import type { ReactNode } from "react";
+
+import { DayField } from "@/components/form/day-field";
+import { FormScreen } from "@/components/form/form-screen";
+import { NumberField } from "@/components/form/number-field";
+import { TextField } from "@/components/form/text-field";
+import { IconButton } from "@/components/ui/button";
+import { confirm } from "@/components/ui/dialog";
+import { toast } from "@/components/ui/toast";
+import { CategoryField } from "@/features/expenses/category-field";
+import { useForm } from "@/hooks/use-form";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { useToday } from "@/hooks/use-today";
+import { useWrite } from "@/hooks/use-write";
+import { goBack } from "@/lib/go-back";
+
+type Values = {
+  readonly amount: string;
+  readonly categoryId: ExpenseCategory | null;
+  readonly date: Day | null;
+  readonly jobId: Pick<Job, "id" | "title"> | null;
+  readonly note: string;
+};
+
+type DeleteExpenseProps = { readonly expense: ExpenseRow; readonly onDone: () => void };
+
+function DeleteExpense({
+  expense: { id, amount, category, date },
+  onDone,
+}: DeleteExpenseProps): ReactNode {
+  const { t, format } = useLocalizer();
+  const write = useWrite();
+  const ask = (): void =>
+    confirm(
+      {
+        title: t("expenses.deleteTitle"),
+        message: t("expenses.deleteMessage", {
+          amount: format.money(amount),
+          category: shownCategoryName(category.name, t),
+          date: format.day(date),
+        }),
+        action: t("common.delete"),
+        variant: "danger",
+      },
+      () => write.run(deleteExpense({ id }), { done: t("expenses.deleted"), onDone }),
+    );
+  return (
+    <IconButton icon="delete" label={t("common.delete")} onPress={ask} testID="action-delete" />
+  );
+}
+
+type ExpenseFormProps = {
+  /** Left out for a new expense. */
+  readonly expense?: ExpenseRow;
+  readonly job: Values["jobId"];
+};
+
+export function ExpenseForm({ expense, job }: ExpenseFormProps): ReactNode {
+  const { t, numbers } = useLocalizer();
+  const today = useToday();
+  const initial: Values = {
+    amount: expense ? numbers.toField(expense.amount, "money") : "",
+    categoryId: expense?.category ?? null,
+    date: expense?.date ?? today,
+    jobId: job,
+    note: expense?.note ?? "",
+  };
+  const form = useForm({
+    initial,
+    rules: ExpenseInput,
+    toInput: (values, number) => ({
+      ...values,
+      id: expense?.id ?? null,
+      amount: number("amount", "money"),
+      categoryId: values.categoryId?.id,
+      jobId: values.jobId?.id ?? null,
+    }),
+    save: saveExpense,
+    onSaved: () => {
+      toast(t("common.saved"));
+      goBack("/more/expenses");
+    },
+  });
+  const leaveDeleted = (): void => {
+    // Edits to an expense that is gone are not worth a question.
+    form.reset(form.get());
+    goBack("/more/expenses");
+  };
+
+  return (
+    <FormScreen
+      actions={expense && <DeleteExpense expense={expense} onDone={leaveDeleted} />}
+      form={form}
+      title={t(expense ? "expenses.edit" : "expenses.new")}
+    >
+      <NumberField
+        autoFocus={!expense}
+        field={form.at("amount")}
+        kind="money"
+        label={t("expenses.amount")}
+      />
+      <CategoryField field={form.at("categoryId")} />
+      <DayField field={form.at("date")} label={t("expenses.date")} />
+      <TextField content="lines" field={form.at("note")} label={t("common.note")} />
+    </FormScreen>
+  );
+}

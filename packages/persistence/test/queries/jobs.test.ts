@@ -1,0 +1,112 @@
+import { INVOICE_STATUSES } from "@panetally/contracts/billing/records";
+import { nextStepOf } from "@panetally/contracts/jobs/next-step";
+import { JOB_STATUSES } from "@panetally/contracts/jobs/records";
+import { expect, test } from "vitest";
+
+import { dashboardFigures } from "../../src/queries/dashboard";
+import { jobDetail } from "../../src/queries/job-detail";
+import { jobList, upcomingJobs } from "../../src/queries/jobs";
+import {
+  aCategory,
+  aClient,
+  aJob,
+  aMaterial,
+  anExpense,
+  anInvoice,
+  aQuote,
+  aUsage,
+} from "../lib/builders";
+import { queryable } from "../lib/queryable";
+
+const today = "2026-03-10";
+
+test("jobs are listed newest first, and the filters and the search combine", async () => {
+  const { put, column } = await queryable();
+  const { id: ana } = await put("client", aClient());
+  const { id: bo } = await put("client", aClient({ name: "Bo" }));
+  await put(
+    "job",
+    aJob({ clientId: ana, title: "Porch", type: "door", createdAt: "2026-04-01T00:00:00.000Z" }),
+    aJob({ clientId: ana, title: "Attic", status: "completed" }),
+    aJob({ clientId: bo, title: "Shop", type: "door", status: "completed" }),
+  );
+  for (const [filter, titles] of [
+    [{ status: null }, ["Porch", "Shop", "Attic"]],
+    [{ limit: 1, offset: 1 }, ["Shop"]],
+    [{ status: "completed" }, ["Shop", "Attic"]],
+    [{ status: "completed", type: "door" }, ["Shop"]],
+    [{ clientId: ana }, ["Porch", "Attic"]],
+    [{ search: "ana por" }, ["Porch"]],
+  ] as const) {
+    expect(await column("title", jobList, filter)).toEqual(titles);
+  }
+});
+
+test("completed, not invoiced is exactly the jobs whose next step is to create an invoice", async () => {
+  const { put, read, column } = await queryable();
+  const { id: clientId } = await put("client", aClient());
+  await put("invoice", anInvoice({ clientId }));
+  const kinds = INVOICE_STATUSES.flatMap((status) =>
+    [true, false].map((isDeposit) => ({ status, isDeposit })),
+  );
+  const mixes = [[], ...kinds.flatMap((one) => [[one], ...kinds.map((other) => [one, other])])];
+
+  const expected = [];
+  for (const status of JOB_STATUSES) {
+    for (const mix of mixes) {
+      const job = await put("job", aJob({ clientId, status }));
+      const invoices = mix.map((kind) =>
+        anInvoice({ clientId, jobId: job.id, paidAt: today, ...kind }),
+      );
+      await put("invoice", ...invoices);
+      if (nextStepOf({ job, quote: null, invoices })?.step === "createInvoice")
+        expected.unshift(job.id);
+    }
+  }
+  expect(await column("id", jobList, { notInvoiced: true })).toEqual(expected);
+  expect(await read(dashboardFigures, { today })).toMatchObject({ notInvoicedCount: 3 });
+});
+
+test("the upcoming jobs are the next five that are open, from today on", async () => {
+  const { put, read } = await queryable();
+  const { id: clientId } = await put("client", aClient());
+  for (const day of ["15", "09", "14", "10", "12", "11"]) {
+    const status = day === "11" ? "inProgress" : "pending";
+    await put("job", aJob({ clientId, title: day, status, scheduledDate: `2026-03-${day}` }));
+  }
+  await put(
+    "job",
+    aJob({ clientId }),
+    aJob({ clientId, status: "cancelled", scheduledDate: today }),
+  );
+  const upcoming = await read(upcomingJobs, { today });
+  expect(upcoming.map(({ title }) => title)).toEqual(["10", "11", "12", "14", "15"]);
+});
+
+test("a job's detail has what belongs to it and nothing of another's", async () => {
+  const { put, read } = await queryable();
+  const client = await put("client", aClient());
+  const bare = await put("job", aJob({ clientId: client.id }));
+  const { id: jobId } = await put("job", aJob({ clientId: client.id }));
+  const { id: categoryId } = await put("expenseCategory", aCategory());
+  const { id: materialId } = await put("material", aMaterial());
+  const quote = await put("quote", aQuote({ jobId, taxPercent: 8000 }));
+  const invoice = await put("invoice", anInvoice({ clientId: client.id, jobId, taxPercent: 5000 }));
+  await put(
+    "expense",
+    anExpense({ categoryId, jobId }),
+    anExpense({ categoryId, jobId }),
+    anExpense({ categoryId }),
+  );
+  await put("materialUsage", aUsage({ jobId, materialId, quantity: 2500 }));
+
+  expect(await read(jobDetail, { id: jobId })).toMatchObject({
+    quote: { ...quote, total: 10_800 },
+    invoices: [{ id: invoice.id, isDeposit: false, taxable: 10_000, total: 10_500 }],
+    expensesTotal: 2000,
+    usagesTotal: 2500,
+  });
+  const nothing = { quote: null, invoices: [], expensesTotal: 0, usagesTotal: 0 };
+  expect(await read(jobDetail, { id: bare.id })).toEqual({ job: bare, client, ...nothing });
+  expect(await read(jobDetail, { id: "nothing" })).toBeNull();
+});

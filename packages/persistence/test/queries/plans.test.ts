@@ -1,0 +1,67 @@
+import { expect, test } from "vitest";
+
+import { clientDetail, clientList } from "../../src/queries/clients";
+import { dashboardFigures } from "../../src/queries/dashboard";
+import { invoiceDetail, quoteDetail } from "../../src/queries/documents";
+import { invoiceList, totalOwed } from "../../src/queries/invoices";
+import { jobDetail } from "../../src/queries/job-detail";
+import { jobList, upcomingJobs } from "../../src/queries/jobs";
+import { lineSuggestions } from "../../src/queries/line-suggestions";
+import type { Query } from "../../src/query";
+import { aClient, aJob, anInvoice, aQuote } from "../lib/builders";
+import { queryable } from "../lib/queryable";
+
+const TABLE_SCAN = /^SCAN (?!settings)\w+$|AUTOMATIC/m;
+const SORT = /TEMP B-TREE/;
+
+const { put, read, connection } = await queryable();
+const { id: clientId } = await put("client", aClient());
+const { id: jobId } = await put("job", aJob({ clientId }));
+const { id: invoiceId } = await put("invoice", anInvoice({ clientId, jobId }));
+await put("quote", aQuote({ jobId }));
+
+const planOf = (query: Query<never, unknown>, args: object) =>
+  connection.planOf(() => read(query, { limit: 50, offset: 0, today: "2026-03-10", ...args } as never));
+
+test.each([
+  ["clients_by_name", { search: "ana 555" }, clientList],
+  ["jobs_by_age", {}, jobList],
+  ["jobs_by_age", { search: "ana" }, jobList],
+  ["jobs_by_status", { status: "completed" }, jobList],
+  ["jobs_by_type", { type: "door" }, jobList],
+  ["jobs_by_type_and_status", { type: "door", status: "pending" }, jobList],
+  ["jobs_by_client", { clientId }, jobList],
+  ["invoices_by_age", { search: "ana" }, invoiceList],
+  ["invoices_by_status", { status: "paid" }, invoiceList],
+  ["invoices_by_payment", { paidMonth: "2026-03" }, invoiceList],
+  ["invoices_by_client", { clientId }, invoiceList],
+] as const)("a page comes from %s with no sort: %j", async (index, args, query) => {
+  const plan = await planOf(query, args);
+  expect(plan).toMatch(new RegExp(`INDEX ${index}\\b`));
+  expect(plan).not.toMatch(TABLE_SCAN);
+  expect(plan).not.toMatch(SORT);
+});
+
+test.each([
+  ["a client", { id: clientId }, clientDetail],
+  ["a job", { id: jobId }, jobDetail],
+  ["a quote", { jobId }, quoteDetail],
+  ["an invoice", { id: invoiceId }, invoiceDetail],
+  ["the unpaid invoices", { status: "unpaid" }, invoiceList],
+  ["the total owed", {}, totalOwed],
+  ["the upcoming jobs", {}, upcomingJobs],
+] as const)("reading %s only seeks", async (_what, args, query) => {
+  const plan = await planOf(query, args);
+  expect(plan).toMatch(/^SEARCH/);
+  expect(plan).not.toMatch(/SCAN (?!settings)|AUTOMATIC/);
+});
+
+test("the dashboard reads indexes alone, and merges two for the jobs not invoiced", async () => {
+  const plan = await planOf(dashboardFigures, {});
+  expect(plan).toContain("MERGE (EXCEPT)");
+  for (const slow of [TABLE_SCAN, SORT, /USING INDEX/]) expect(plan).not.toMatch(slow);
+});
+
+test("suggestions need no sort, so their scan can stop early", async () => {
+  expect(await planOf(lineSuggestions, { search: "glass" })).not.toMatch(SORT);
+});

@@ -215,7 +215,6 @@ CREATE TABLE `stock_adjustments` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `invoice_lines_by_document` ON `invoice_lines` (`document_id`,`position`);--> statement-breakpoint
-CREATE INDEX `invoice_lines_by_age` ON `invoice_lines` (`seq`,`search_text`);--> statement-breakpoint
 CREATE INDEX `invoices_by_age` ON `invoices` (`issue_date`,`seq`,`search_text`,`client_id`);--> statement-breakpoint
 CREATE INDEX `invoices_by_status` ON `invoices` (`status`,`issue_date`,`seq`,`total`);--> statement-breakpoint
 CREATE INDEX `invoices_by_payment` ON `invoices` (`status`,`paid_at`,`seq`,`total`,`client_id`);--> statement-breakpoint
@@ -223,7 +222,6 @@ CREATE INDEX `invoices_by_client` ON `invoices` (`client_id`,`issue_date`);--> s
 CREATE INDEX `invoices_by_client_and_status` ON `invoices` (`client_id`,`status`,`issue_date`,`seq`,`total`);--> statement-breakpoint
 CREATE INDEX `invoices_by_job` ON `invoices` (`job_id`,`is_deposit`,`status`);--> statement-breakpoint
 CREATE UNIQUE INDEX `quote_lines_by_document` ON `quote_lines` (`document_id`,`position`);--> statement-breakpoint
-CREATE INDEX `quote_lines_by_age` ON `quote_lines` (`seq`,`search_text`);--> statement-breakpoint
 CREATE INDEX `clients_by_name` ON `clients` (`sort_text`,`id`,`search_text`,`phone_digits`);--> statement-breakpoint
 CREATE INDEX `expenses_by_date` ON `expenses` (`date`,`seq`,`amount`);--> statement-breakpoint
 CREATE INDEX `expenses_by_category` ON `expenses` (`category_id`,`date`,`seq`,`amount`);--> statement-breakpoint

@@ -127,7 +127,6 @@ const linesOf = (name: string, documentId: SQLiteColumn) =>
     },
     (line) => [
       uniqueIndex(`${name}_by_document`).on(line.documentId, line.position),
-      index(`${name}_by_age`).on(line.seq, line.searchText),
       check(`${name}_figures`, sql`${line.quantity} > 0 and ${line.unitPrice} >= 0`),
     ],
   );

@@ -4,7 +4,7 @@ import type { Connection, SqlValue } from "../../src/connection";
 import { openDatabase } from "../../src/open-database";
 import { faults } from "./faults";
 
-export type Statement = { sql: string; values: ReadonlyArray<SqlValue> };
+type Statement = { sql: string; values: ReadonlyArray<SqlValue> };
 
 /** A connection to a file, or to memory, whose statements can be watched and made to fail. */
 export const sqliteConnection = (file = ":memory:") => {
@@ -26,18 +26,28 @@ export const sqliteConnection = (file = ":memory:") => {
     close: async () => void database.close(),
   };
 
+  const statementsOf = async (work: () => Promise<unknown>) => {
+    const statements: Array<Statement> = [];
+    log = statements;
+    await work();
+    log = undefined;
+    return statements;
+  };
+
+  /** SQLite's plan for each statement that the work runs, one step to a line. */
+  const planOf = async (work: () => Promise<unknown>) =>
+    (await statementsOf(work))
+      .flatMap(({ sql, values }) => database.prepare(`explain query plan ${sql}`).all(values))
+      .map((step) => (step as { detail: string }).detail)
+      .join("\n");
+
   return {
     ...connection,
     database,
     failAt,
     mend,
-    statementsOf: async (work: () => Promise<unknown>) => {
-      const statements: Array<Statement> = [];
-      log = statements;
-      await work();
-      log = undefined;
-      return statements;
-    },
+    statementsOf,
+    planOf,
   };
 };
 

@@ -21,7 +21,9 @@ const { id: invoiceId } = await put("invoice", anInvoice({ clientId, jobId }));
 await put("quote", aQuote({ jobId }));
 
 const planOf = (query: Query<never, unknown>, args: object) =>
-  connection.planOf(() => read(query, { limit: 50, offset: 0, today: "2026-03-10", ...args } as never));
+  connection.planOf(() =>
+    read(query, { limit: 50, offset: 0, today: "2026-03-10", ...args } as never),
+  );
 
 test.each([
   ["clients_by_name", { search: "ana 555" }, clientList],

@@ -1,0 +1,45 @@
+import fc from "fast-check";
+import { expect, test } from "vitest";
+
+import { SIDE_SCALE, type Measure } from "../../src/stock/records";
+import { quantityFromSizes, withFraction } from "../../src/stock/sizes";
+import cases from "../cases/sizes.json";
+
+const sideOf = (text: string | number) => {
+  const [whole = 0, numerator = 0, denominator = 1] = String(text).split(/[ /]/).map(Number);
+  return Math.round((whole + numerator / denominator) * SIDE_SCALE);
+};
+
+const sizes = (measure: string, ...rows: Array<Array<string | number>>) => ({
+  measure: measure as Measure,
+  rows: rows.map((row) => ({ sides: row.slice(0, -1).map(sideOf), pieces: Number(row.at(-1)) })),
+});
+
+test.each(cases)("$rows in $typedIn make $quantity $unit", ({ unit, typedIn, rows, quantity }) => {
+  expect(quantityFromSizes(sizes(typedIn, ...rows), unit)).toBe(Math.round(quantity * 1000));
+});
+
+test("rows are summed before the one rounding", () => {
+  const sliver = [20, 20, 1];
+  expect(quantityFromSizes(sizes("mm", sliver), "m2")).toBe(0);
+  expect(quantityFromSizes(sizes("mm", sliver, sliver), "m2")).toBe(1);
+});
+
+test.each(["m", "ft", "sheet", "constructor", null])("an area does not fit %s", (unit) => {
+  expect(quantityFromSizes(sizes("mm", [1200, 900, 1]), unit)).toBeNull();
+});
+
+test("a pane is as large whichever measure it is taken in", () => {
+  const inches = fc.integer({ min: 1, max: 5000 });
+  const same = (width: number, height: number, pieces: number, unit: string) => {
+    const results = Object.entries({ in: 1, cm: 2.54, mm: 25.4 }).map(([measure, scale]) =>
+      quantityFromSizes(sizes(measure, [width * scale, height * scale, pieces]), unit),
+    );
+    expect(new Set(results).size).toBe(1);
+  };
+  fc.assert(fc.property(inches, inches, inches, fc.constantFrom("m2", "ft2"), same), { seed: 3 });
+});
+
+test("a fraction takes the place of the one before it", () => {
+  expect(withFraction(sideOf("35 3/8"), sideOf("0 1/2"))).toBe(sideOf("35 1/2"));
+});

@@ -1,12 +1,6 @@
 import { MAX_MONEY } from "@panetally/contracts/numbers";
 import type { CurrencyDecimals } from "@panetally/contracts/settings/records";
-import {
-  aCategory,
-  aLine,
-  aMaterial,
-  anExpense,
-  aUsage,
-} from "@panetally/persistence/test/builders";
+import { aCategory, aMaterial, anExpense, aUsage } from "@panetally/persistence/test/builders";
 import { expect, test } from "vitest";
 
 import { markInvoiceSent } from "../../src/billing/invoice-moves";

@@ -24,7 +24,7 @@ type FormOptions<Values, Input, Saved> = {
   readonly toInput: (values: Values, number: ReadNumber) => Record<keyof NoInfer<Input>, unknown>;
   /** Null for a form that hands its input on without storing anything. */
   readonly save: ((input: Input) => Action<Saved>) | null;
-  readonly onSaved: (saved: NoInfer<Saved>) => void;
+  readonly onSaved: (saved: NoInfer<Saved>, values: NoInfer<Values>) => void;
 };
 
 export type Form<Values, Saved = unknown> = Field<Values> & {
@@ -102,7 +102,7 @@ export function useForm<Values, Input, Saved = Input>({
       const finish = (saved: Saved): void => {
         closed.set(true);
         state.set({ ...state.get(), clean: root.get() });
-        (instead ?? onSaved)(saved);
+        (instead ?? onSaved)(saved, root.get());
       };
       if (save === null) return finish(input as Saved);
       write.run(save(input), {

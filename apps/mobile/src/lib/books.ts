@@ -1,10 +1,10 @@
 import type { Entity } from "@panetally/contracts/entities";
-import { ONLY, type Settings } from "@panetally/contracts/settings/records";
+import type { Settings } from "@panetally/contracts/settings/records";
 import { deviceLanguage, deviceRegion } from "@panetally/i18n/device-locale";
 import { regionCurrency } from "@panetally/i18n/regions";
 import { openDatabase } from "@panetally/persistence/open-database";
+import { currentSettings } from "@panetally/persistence/queries/settings";
 import type { Read } from "@panetally/persistence/query";
-import { existing, transact } from "@panetally/services/action";
 import { performWith, type Perform } from "@panetally/services/perform";
 import { prepareBooks } from "@panetally/services/settings/prepare-books";
 import { randomUUID } from "expo-crypto";
@@ -47,12 +47,7 @@ export async function openBooks(): Promise<Opened> {
   const settings = createCell(prepared.value);
   const commits: Books["commits"] = createCell({});
   repository.onCommit(async (changed) => {
-    if (changed.has("settings")) {
-      const stored = await perform(
-        transact((transaction) => existing(transaction, "settings", ONLY)),
-      );
-      if (stored.ok) settings.set(stored.value);
-    }
+    if (changed.has("settings")) settings.set(await read(currentSettings, null));
     const counts = { ...commits.get() };
     for (const entity of changed) counts[entity] = (counts[entity] ?? 0) + 1;
     commits.set(counts);

@@ -79,3 +79,13 @@ export const depositRules = (
     ),
   });
 };
+
+export const takesDeposit = (quote: Quote, invoices: ReadonlyArray<Billed>): boolean =>
+  quote.status !== "declined" && balanceOf(quote, invoices) > 0;
+
+export const sharePricing = ({ amount, taxPercent }: Share, description: string): Pricing => ({
+  lines: [{ description, quantity: THOUSANDTHS, unit: null, unitPrice: amount, sizes: null }],
+  discountType: "none",
+  discountValue: 0,
+  taxPercent,
+});

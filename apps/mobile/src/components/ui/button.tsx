@@ -18,6 +18,9 @@ export type ButtonProps = {
   readonly testID?: string;
 };
 
+/** For a button that brings its own behaviour. */
+export type ButtonLook = Omit<ButtonProps, "onPress" | "pending">;
+
 export function Button({
   label,
   variant = "outline",

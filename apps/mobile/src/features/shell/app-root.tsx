@@ -1,6 +1,9 @@
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { useSyncExternalStore, type ReactNode } from "react";
 
+import { useOverdueCheck } from "@/features/billing/invoices/use-overdue-check";
+import { useNotificationTaps } from "@/features/inventory/use-notification-taps";
+import { useInterruptedPhotos } from "@/features/photos/use-interrupted-photos";
 import { LookProvider } from "@/features/shell/look-provider";
 import { ObstacleScreen } from "@/features/shell/obstacle-screen";
 import { RootStack } from "@/features/shell/stacks";
@@ -11,6 +14,13 @@ import { useSettings } from "@/hooks/use-settings";
 void preventAutoHideAsync();
 const startup = startApp();
 
+function Screens(): ReactNode {
+  useOverdueCheck();
+  useNotificationTaps();
+  useInterruptedPhotos();
+  return <RootStack />;
+}
+
 function OpenApp(): ReactNode {
   const { language, theme, currencySymbol, currencyDecimals } = useSettings();
   return (
@@ -19,7 +29,7 @@ function OpenApp(): ReactNode {
       language={language}
       theme={theme}
     >
-      <RootStack />
+      <Screens />
     </LookProvider>
   );
 }

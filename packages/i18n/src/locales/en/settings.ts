@@ -1,1 +1,40 @@
-export const settings = {} as const;
+export const settings = {
+  app: "App",
+  language: "Language",
+  theme: "Theme",
+  themes: { light: "Light", dark: "Dark", system: "System" },
+  billing: "Quotes and invoices",
+  business: {
+    title: "Business details",
+    missing: "Not filled in yet",
+    name: "Business name",
+    taxName: "Name of the tax",
+    taxNameHint: "Printed in place of “Tax”, such as VAT or GST.",
+    paymentInstructions: "How clients pay you",
+    paymentHint: "Bank details or other instructions. Printed on quotes and invoices.",
+  },
+  currency: {
+    title: "Currency",
+    symbol: "Currency symbol",
+    decimals: "Decimal places",
+    decimalsHint: "Amounts keep their face value. Nothing is converted.",
+    example: "Example",
+  },
+  terms: {
+    title: "Tax and payment terms",
+    tax: "Default tax rate",
+    days: "Days to pay",
+    daysHint: "New invoices are due this many days after their issue date.",
+    summary_one: "{{tax}} tax, due in {{count}} day",
+    summary_other: "{{tax}} tax, due in {{count}} days",
+  },
+  numbering: {
+    title: "Numbering",
+    summary: "Next: {{quote}} and {{invoice}}",
+    invoicePrefix: "Invoice prefix",
+    quotePrefix: "Quote prefix",
+    nextInvoiceSeq: "Next invoice",
+    nextQuoteSeq: "Next quote",
+  },
+  version: "Panetally {{version}}",
+} as const;

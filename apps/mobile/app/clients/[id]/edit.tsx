@@ -1,0 +1,1 @@
+export { EditClientScreen as default } from "@/features/clients/edit-client-screen";

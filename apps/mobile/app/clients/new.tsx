@@ -1,0 +1,1 @@
+export { ClientForm as default } from "@/features/clients/client-form";

@@ -1,0 +1,1 @@
+export { EditJobScreen as default } from "@/features/jobs/job-form-screens";

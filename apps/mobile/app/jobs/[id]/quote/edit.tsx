@@ -1,0 +1,1 @@
+export { QuoteEditorScreen as default } from "@/features/billing/quotes/quote-editor-screen";

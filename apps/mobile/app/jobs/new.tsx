@@ -1,0 +1,1 @@
+export { NewJobScreen as default } from "@/features/jobs/job-form-screens";

@@ -1,0 +1,1 @@
+export { EditInvoiceScreen as default } from "@/features/billing/invoices/invoice-editor-screens";

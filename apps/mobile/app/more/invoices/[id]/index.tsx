@@ -1,0 +1,1 @@
+export { InvoiceScreen as default } from "@/features/billing/invoices/invoice-screen";

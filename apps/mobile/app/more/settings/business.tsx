@@ -1,0 +1,1 @@
+export { BusinessScreen as default } from "@/features/settings/business-screen";

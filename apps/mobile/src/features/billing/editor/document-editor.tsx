@@ -1,0 +1,83 @@
+import { isDay, type Day } from "@panetally/contracts/days";
+import { useState, type ReactNode } from "react";
+
+import { DayField } from "@/components/form/day-field";
+import { FormScreen } from "@/components/form/form-screen";
+import type { Field } from "@/components/form/form-state";
+import { TextField } from "@/components/form/text-field";
+import { Card, Section } from "@/components/ui/card";
+import { Shares } from "@/components/ui/layout";
+import { isUntouched, type DocumentValues } from "@/features/billing/editor/document-values";
+import { LinesEditor, type LinesEditorProps } from "@/features/billing/editor/lines-editor";
+import { LiveTotal, TotalsCard } from "@/features/billing/editor/totals-card";
+import type { Form } from "@/hooks/use-form";
+import { useLocalizer } from "@/hooks/use-localizer";
+
+type DocumentEditorProps = Omit<LinesEditorProps, "field"> & {
+  readonly form: Form<DocumentValues>;
+  readonly title: string;
+  /** The due or valid-until date, which follows the issue date until the user sets it. */
+  readonly lastDay: {
+    readonly field: Field<Day | null>;
+    readonly label: string;
+    readonly after: (issueDate: Day) => Day;
+  };
+  /** Shown above the lines. */
+  readonly children: ReactNode;
+};
+
+export function DocumentEditor({
+  form,
+  title,
+  lastDay,
+  children,
+  ...lineOptions
+}: DocumentEditorProps): ReactNode {
+  const { t } = useLocalizer();
+  const lines = form.at("lines");
+  const [follows, setFollows] = useState(() => {
+    const { issueDate } = form.get();
+    return issueDate !== null && lastDay.field.get() === lastDay.after(issueDate);
+  });
+
+  // A line that was added and left empty is not worth an error.
+  const submit = (): void => {
+    const written = lines.get().filter((line) => !isUntouched(line));
+    if (written.length > 0) lines.set(written);
+    form.submit();
+  };
+
+  return (
+    <FormScreen footer={<LiveTotal form={form} />} form={{ ...form, submit }} title={title}>
+      {children}
+      <LinesEditor field={lines} {...lineOptions} />
+      <Section title={t("billing.editor.adjustments")}>
+        <TotalsCard form={form} />
+      </Section>
+      <Section title={t("billing.editor.details")}>
+        <Card>
+          <Shares least={156}>
+            <DayField
+              field={form.at("issueDate")}
+              label={t("document.issueDate")}
+              onChange={(day) => {
+                if (follows && day !== null && isDay(day)) lastDay.field.set(lastDay.after(day));
+              }}
+            />
+            <DayField
+              field={lastDay.field}
+              label={lastDay.label}
+              onChange={() => setFollows(false)}
+            />
+          </Shares>
+          <TextField
+            content="lines"
+            field={form.at("note")}
+            hint={t("billing.editor.noteHint")}
+            label={t("document.note")}
+          />
+        </Card>
+      </Section>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,99 @@
+import type { LineInput } from "@panetally/contracts/billing/inputs";
+import { MAX_LINES } from "@panetally/contracts/billing/records";
+import type { JobId } from "@panetally/contracts/ids";
+import { useState, type ReactNode } from "react";
+
+import type { Field } from "@/components/form/form-state";
+import { usePicked } from "@/components/form/use-field";
+import { Button } from "@/components/ui/button";
+import { Section } from "@/components/ui/card";
+import { confirm } from "@/components/ui/dialog";
+import { toast } from "@/components/ui/toast";
+import {
+  isUntouched,
+  lineValues,
+  type LineValues,
+} from "@/features/billing/editor/document-values";
+import { LineCard } from "@/features/billing/editor/line-card";
+import { MaterialsUsedButton } from "@/features/usage/materials-used-button";
+import { useLocalizer } from "@/hooks/use-localizer";
+
+const MOST_OPEN = 6;
+
+export type LinesEditorProps = {
+  readonly field: Field<ReadonlyArray<LineValues>>;
+  /** The job whose materials can be added as lines. */
+  readonly materialsOf?: JobId;
+  /** Shown under the first line's price. */
+  readonly priceHint?: string;
+};
+
+export function LinesEditor({ field, materialsOf, priceHint }: LinesEditorProps): ReactNode {
+  const { t, format, numbers } = useLocalizer();
+  // Follows the keys alone, so that typing in a line does not draw the list again.
+  const keys = JSON.parse(
+    usePicked(field, (lines) => JSON.stringify(lines.map(({ key }) => key))),
+  ) as Array<number>;
+  const [nextKey, setNextKey] = useState(keys.length);
+  const [focusedKey, setFocusedKey] = useState<number | null>(null);
+  const resting = keys.length > MOST_OPEN ? "folded" : "open";
+
+  const append = (
+    kept: ReadonlyArray<LineValues>,
+    added: ReadonlyArray<Partial<LineInput>>,
+  ): void => {
+    if (kept.length + added.length > MAX_LINES) {
+      return toast(t("billing.editor.lineLimit", { limit: format.count(MAX_LINES) }), "danger");
+    }
+    setNextKey(nextKey + added.length);
+    field.set([...kept, ...added.map((line, index) => lineValues(line, nextKey + index, numbers))]);
+  };
+
+  const remove = ({ key, description }: LineValues): void => {
+    const drop = (): void => field.set(field.get().filter((line) => line.key !== key));
+    if (description.trim() === "") return drop();
+    confirm(
+      {
+        title: t("billing.editor.removeTitle", { description }),
+        action: t("billing.editor.remove"),
+        variant: "danger",
+      },
+      drop,
+    );
+  };
+
+  return (
+    <Section title={t("billing.editor.lines")}>
+      {keys.map((key, index) => (
+        <LineCard
+          field={field.at(index)}
+          key={key}
+          onRemove={remove}
+          position={index + 1}
+          priceHint={key === 0 ? priceHint : undefined}
+          start={key === focusedKey ? "focused" : resting}
+        />
+      ))}
+      <Button
+        icon="add"
+        label={t("billing.editor.addLine")}
+        onPress={() => {
+          setFocusedKey(nextKey);
+          append(field.get(), [{}]);
+        }}
+        testID="action-addLine"
+      />
+      {materialsOf ? (
+        <MaterialsUsedButton
+          jobId={materialsOf}
+          onAdd={(lines) =>
+            append(
+              field.get().filter((line) => !isUntouched(line)),
+              lines,
+            )
+          }
+        />
+      ) : null}
+    </Section>
+  );
+}

@@ -1,0 +1,78 @@
+import {
+  depositPlanOf,
+  depositRules,
+  invoicePlanOf,
+  type InvoicePlan,
+} from "@panetally/contracts/billing/invoice-plan";
+import { check } from "@panetally/contracts/problems";
+import { clientDetail } from "@panetally/persistence/queries/clients";
+import { invoiceDetail } from "@panetally/persistence/queries/documents";
+import { jobDetail, type JobDetail } from "@panetally/persistence/queries/job-detail";
+import { wordedPlan } from "@panetally/services/documents/worded-plan";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { Loaded } from "@/components/ui/loaded";
+import { Found } from "@/components/ui/not-found";
+import { InvoiceEditor } from "@/features/billing/invoices/invoice-editor";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { useRead } from "@/hooks/use-read";
+import { useRouteId } from "@/hooks/use-route-id";
+import { useSettings } from "@/hooks/use-settings";
+
+/** `deposit` is a percent in thousandths. */
+type Origin = { readonly jobId?: string; readonly clientId?: string; readonly deposit?: string };
+
+function planFor(detail: JobDetail, deposit: string | undefined): InvoicePlan {
+  const { quote, invoices } = detail;
+  const asked = quote && check(depositRules(quote, invoices), { percent: Number(deposit) });
+  return quote && asked?.ok ? depositPlanOf(quote, asked.value.percent) : invoicePlanOf(detail);
+}
+
+function InvoiceForJob({ jobId = "", deposit }: Origin): ReactNode {
+  const { t, format, region } = useLocalizer();
+  const settings = useSettings();
+  const reading = useRead(jobDetail, { id: jobId });
+  return (
+    <Found backTo="/jobs" reading={reading}>
+      {(detail) => {
+        const { client, job } = detail;
+        const plan = planFor(detail, deposit);
+        const cost = plan.kind === "title" ? plan.costHint : 0;
+        return (
+          <InvoiceEditor
+            client={client}
+            job={job}
+            priceHint={
+              cost > 0 ? t("billing.editor.costHint", { amount: format.money(cost) }) : undefined
+            }
+            start={wordedPlan(plan, { client, settings, region })}
+          />
+        );
+      }}
+    </Found>
+  );
+}
+
+function InvoiceForClient({ clientId = "" }: Origin): ReactNode {
+  const reading = useRead(clientDetail, { id: clientId });
+  return <Loaded reading={reading}>{(detail) => <InvoiceEditor client={detail?.client} />}</Loaded>;
+}
+
+export function NewInvoiceScreen(): ReactNode {
+  const origin = useLocalSearchParams<Origin>();
+  return origin.jobId === undefined ? (
+    <InvoiceForClient {...origin} />
+  ) : (
+    <InvoiceForJob {...origin} />
+  );
+}
+
+export function EditInvoiceScreen(): ReactNode {
+  const reading = useRead(invoiceDetail, { id: useRouteId() });
+  return (
+    <Found backTo="/more/invoices" reading={reading}>
+      {({ invoice, client, job }) => <InvoiceEditor client={client} job={job} start={invoice} />}
+    </Found>
+  );
+}

@@ -1,0 +1,82 @@
+import { INVOICE_STATUSES } from "@panetally/contracts/billing/records";
+import { monthOf } from "@panetally/contracts/days";
+import {
+  invoiceList,
+  totalOwed,
+  type InvoiceFilter,
+} from "@panetally/persistence/queries/invoices";
+import { router, useLocalSearchParams } from "expo-router";
+import { useState, type ReactNode } from "react";
+
+import { FilterChip } from "@/components/ui/chip";
+import { Inline } from "@/components/ui/layout";
+import { ListScreen } from "@/components/ui/list-screen";
+import { SearchField } from "@/components/ui/search-field";
+import { Tiles } from "@/components/ui/tile";
+import { InvoiceListRow } from "@/features/billing/invoices/invoice-row";
+import { useOverdueCheck } from "@/features/billing/invoices/use-overdue-check";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { usePagedRead, useRead } from "@/hooks/use-read";
+import { useToday } from "@/hooks/use-today";
+
+const VIEWS = ["unpaid", ...INVOICE_STATUSES, "paidThisMonth"] as const;
+type InvoiceView = (typeof VIEWS)[number];
+
+export const openInvoices = (view: InvoiceView): void =>
+  router.navigate(`/more/invoices?status=${view}`);
+
+export function InvoicesScreen(): ReactNode {
+  const { t, format } = useLocalizer();
+  const month = monthOf(useToday());
+  const asked = useLocalSearchParams<{ status?: string }>().status;
+  const [view, setView] = useState(VIEWS.find((known) => known === asked) ?? null);
+  const [search, setSearch] = useState("");
+  const filter: InvoiceFilter =
+    view === "paidThisMonth" ? { search, paidMonth: month } : { search, status: view };
+
+  useOverdueCheck();
+  const owed = useRead(totalOwed, {}).data;
+  const reading = usePagedRead(invoiceList, filter);
+  const showAll = (): void => {
+    setSearch("");
+    setView(null);
+  };
+
+  return (
+    <ListScreen
+      add={{
+        label: t("billing.invoices.add"),
+        onPress: () => router.navigate("/more/invoices/new"),
+      }}
+      empty={{
+        icon: "invoice",
+        title: t("billing.invoices.empty"),
+        message: t("billing.invoices.emptyHint"),
+      }}
+      onShowAll={search === "" && view === null ? undefined : showAll}
+      reading={reading}
+      renderRow={(invoice) => <InvoiceListRow invoice={invoice} />}
+      title={t("common.more.invoices")}
+    >
+      {owed === undefined ? null : (
+        <Tiles tiles={[{ name: "owed", label: t("dashboard.owed"), value: format.money(owed) }]} />
+      )}
+      <SearchField label={t("billing.invoices.search")} onChange={setSearch} value={search} />
+      <Inline>
+        <FilterChip
+          choices={VIEWS.map((value) => ({
+            value,
+            label:
+              value === "paidThisMonth"
+                ? t("dashboard.revenueThisMonth")
+                : t(`billing.invoices.statuses.${value}`),
+          }))}
+          label={t("jobs.status")}
+          onChange={setView}
+          testID="filter-status"
+          value={view}
+        />
+      </Inline>
+    </ListScreen>
+  );
+}

@@ -1,0 +1,60 @@
+import {
+  depositPlanOf,
+  depositRules,
+  FIRST_DEPOSIT_PERCENT,
+  sharePricing,
+} from "@panetally/contracts/billing/invoice-plan";
+import type { Quote } from "@panetally/contracts/billing/records";
+import { totalsOf } from "@panetally/contracts/billing/totals";
+import type { InvoiceRow } from "@panetally/persistence/queries/invoices";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { FormSheet } from "@/components/form/form-sheet";
+import { NumberField } from "@/components/form/number-field";
+import { useValue } from "@/components/form/use-field";
+import { SumLine } from "@/components/ui/sum-line";
+import { UNKNOWN_AMOUNT } from "@/features/billing/editor/live-totals";
+import { useForm } from "@/hooks/use-form";
+import { useLocalizer } from "@/hooks/use-localizer";
+
+type DepositSheetProps = {
+  readonly quote: Quote;
+  readonly invoices: ReadonlyArray<InvoiceRow>;
+  readonly onClose: () => void;
+};
+
+export function DepositSheet({ quote, invoices, onClose }: DepositSheetProps): ReactNode {
+  const { t, format, numbers } = useLocalizer();
+  const form = useForm({
+    initial: { percent: numbers.toField(FIRST_DEPOSIT_PERCENT, "percent") },
+    rules: depositRules(quote, invoices),
+    toInput: (_, number) => ({ percent: number("percent", "percent") }),
+    save: null,
+    onSaved: ({ percent }) => {
+      onClose();
+      router.navigate(`/more/invoices/new?jobId=${quote.jobId}&deposit=${percent}`);
+    },
+  });
+  const typed = numbers.parse(useValue(form.at("percent")), "percent");
+  const due =
+    typed.ok && typed.value !== null
+      ? totalsOf(sharePricing(depositPlanOf(quote, typed.value), "")).total
+      : null;
+  return (
+    <FormSheet
+      form={form}
+      onClose={onClose}
+      saveLabel={t("jobs.steps.createInvoice")}
+      title={t("billing.deposit.ask")}
+    >
+      <NumberField field={form.at("percent")} kind="percent" label={t("billing.deposit.percent")} />
+      <SumLine
+        label={t("billing.deposit.due")}
+        name="deposit"
+        value={due === null ? UNKNOWN_AMOUNT : format.money(due)}
+        variant="result"
+      />
+    </FormSheet>
+  );
+}

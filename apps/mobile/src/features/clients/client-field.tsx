@@ -1,0 +1,73 @@
+import type { Client } from "@panetally/contracts/clients/records";
+import { clientList } from "@panetally/persistence/queries/clients";
+import { useState, type ReactNode } from "react";
+
+import type { Field } from "@/components/form/form-state";
+import { PickerField } from "@/components/form/picker-field";
+import { useValue } from "@/components/form/use-field";
+import { RecordSheet } from "@/components/ui/record-sheet";
+import { NewClientSheet } from "@/features/clients/client-form";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { usePagedRead } from "@/hooks/use-read";
+
+export type PickedClient = Pick<Client, "id" | "name">;
+
+type ClientPickerProps = {
+  readonly chosenId: string | null;
+  readonly onPick: (client: Client) => void;
+  readonly onClose: () => void;
+};
+
+function ClientPicker(props: ClientPickerProps): ReactNode {
+  const { t } = useLocalizer();
+  const [search, setSearch] = useState("");
+  const [adding, setAdding] = useState(false);
+  const reading = usePagedRead(clientList, { search });
+  if (adding)
+    return <NewClientSheet name={search} onClose={() => setAdding(false)} onSaved={props.onPick} />;
+  return (
+    <RecordSheet
+      add={{ label: t("clients.add"), onPress: () => setAdding(true) }}
+      describe={({ name, phone, email }) => ({ title: name, details: [phone ?? email] })}
+      empty={{ icon: "clients", title: t("clients.empty") }}
+      onSearch={setSearch}
+      reading={reading}
+      search={search}
+      title={t("clients.one")}
+      {...props}
+    />
+  );
+}
+
+type ClientFieldProps = {
+  readonly field: Field<PickedClient | null>;
+  /** Why the client cannot change. */
+  readonly lockedBecause?: string;
+  readonly onPick: (client: Client) => void;
+};
+
+export function ClientField({ field, lockedBecause, onPick }: ClientFieldProps): ReactNode {
+  const { t } = useLocalizer();
+  const chosen = useValue(field);
+  return (
+    <PickerField
+      disabled={lockedBecause !== undefined}
+      field={field}
+      hint={lockedBecause}
+      label={t("clients.one")}
+      shown={chosen?.name}
+    >
+      {(close) => (
+        <ClientPicker
+          chosenId={chosen?.id ?? null}
+          onClose={close}
+          onPick={(client) => {
+            field.set(client);
+            onPick(client);
+            close();
+          }}
+        />
+      )}
+    </PickerField>
+  );
+}

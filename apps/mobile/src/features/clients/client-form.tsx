@@ -1,0 +1,82 @@
+import { ClientInput } from "@panetally/contracts/clients/inputs";
+import type { Client } from "@panetally/contracts/clients/records";
+import type { Language } from "@panetally/contracts/languages";
+import { saveClient } from "@panetally/services/clients/clients";
+import type { ReactNode } from "react";
+
+import { ChoiceField } from "@/components/form/choice-field";
+import { FormScreen } from "@/components/form/form-screen";
+import { FormSheet } from "@/components/form/form-sheet";
+import { TextField } from "@/components/form/text-field";
+import {
+  ContactFields,
+  contactValues,
+  type ContactValues,
+} from "@/features/clients/contact-fields";
+import { LANGUAGE_CHOICES } from "@/features/settings/language-choices";
+import { useForm, type Form } from "@/hooks/use-form";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { useShowSaved } from "@/hooks/use-show-saved";
+
+type ClientValues = ContactValues & {
+  readonly documentLanguage: Language | null;
+  readonly notes: string;
+};
+
+const useClientForm = (
+  client: Partial<Client>,
+  onSaved: (saved: Client) => void,
+): Form<ClientValues, Client> =>
+  useForm({
+    initial: {
+      ...contactValues(client),
+      documentLanguage: client.documentLanguage ?? null,
+      notes: client.notes ?? "",
+    },
+    rules: ClientInput,
+    toInput: (values) => ({ ...values, id: client.id ?? null }),
+    save: saveClient,
+    onSaved,
+  });
+
+export function ClientForm({ client }: { readonly client?: Client }): ReactNode {
+  const { t } = useLocalizer();
+  const showSaved = useShowSaved(client !== undefined);
+  const form = useClientForm(client ?? {}, ({ id }) => showSaved(`/clients/${id}`));
+  return (
+    <FormScreen form={form} title={t(client ? "clients.edit" : "clients.add")}>
+      <TextField
+        autoFocus={!client}
+        content="name"
+        field={form.at("name")}
+        label={t("clients.name")}
+      />
+      <ContactFields form={form} />
+      <TextField content="code" field={form.at("taxNumber")} label={t("clients.taxNumber")} />
+      <ChoiceField
+        choices={[{ value: null, label: t("clients.appLanguage") }, ...LANGUAGE_CHOICES]}
+        field={form.at("documentLanguage")}
+        label={t("clients.documentLanguage")}
+      />
+      <TextField content="lines" field={form.at("notes")} label={t("common.notes")} />
+    </FormScreen>
+  );
+}
+
+type NewClientSheetProps = {
+  readonly name: string;
+  readonly onSaved: (client: Client) => void;
+  readonly onClose: () => void;
+};
+
+/** Adds a client without leaving the form that needs one. */
+export function NewClientSheet({ name, onSaved, onClose }: NewClientSheetProps): ReactNode {
+  const { t } = useLocalizer();
+  const form = useClientForm({ name }, onSaved);
+  return (
+    <FormSheet form={form} onClose={onClose} title={t("clients.add")}>
+      <TextField content="name" field={form.at("name")} label={t("clients.name")} />
+      <ContactFields form={form} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ClientDetail } from "@panetally/persistence/queries/clients";
+import { invoiceList } from "@panetally/persistence/queries/invoices";
+import { jobList } from "@panetally/persistence/queries/jobs";
+import type { ReactNode } from "react";
+
+import { Section } from "@/components/ui/card";
+import { PagedRows } from "@/components/ui/paged-rows";
+import { InvoiceListRow } from "@/features/billing/invoices/invoice-row";
+import { JobListRow } from "@/features/jobs/job-row";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { usePagedRead } from "@/hooks/use-read";
+
+const PAGE = 10;
+
+type ClientHistoryProps = { readonly detail: ClientDetail; readonly onOpen?: () => void };
+
+export function ClientHistory({
+  detail: { client, jobCount, invoiceCount },
+  onOpen,
+}: ClientHistoryProps): ReactNode {
+  const { t } = useLocalizer();
+  const jobs = usePagedRead(jobList, { clientId: client.id }, PAGE);
+  const invoices = usePagedRead(invoiceList, { clientId: client.id }, PAGE);
+  return (
+    <>
+      {jobCount > 0 ? (
+        <Section title={t("common.tabs.jobs")}>
+          <PagedRows
+            reading={jobs}
+            renderRow={(job) => <JobListRow job={job} onOpen={onOpen} withClient={false} />}
+          />
+        </Section>
+      ) : null}
+      {invoiceCount > 0 ? (
+        <Section title={t("common.more.invoices")}>
+          <PagedRows
+            reading={invoices}
+            renderRow={(invoice) => (
+              <InvoiceListRow invoice={invoice} onOpen={onOpen} withClient={false} />
+            )}
+          />
+        </Section>
+      ) : null}
+    </>
+  );
+}

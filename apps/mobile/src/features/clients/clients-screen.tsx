@@ -1,0 +1,35 @@
+import { clientList } from "@panetally/persistence/queries/clients";
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+
+import { ListScreen } from "@/components/ui/list-screen";
+import { Row } from "@/components/ui/row";
+import { SearchField } from "@/components/ui/search-field";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { usePagedRead } from "@/hooks/use-read";
+
+export function ClientsScreen(): ReactNode {
+  const { t } = useLocalizer();
+  const [search, setSearch] = useState("");
+  const reading = usePagedRead(clientList, { search });
+  return (
+    <ListScreen
+      add={{ label: t("clients.add"), onPress: () => router.navigate("/clients/new") }}
+      empty={{ icon: "clients", title: t("clients.empty"), message: t("clients.emptyHint") }}
+      onShowAll={search === "" ? undefined : () => setSearch("")}
+      reading={reading}
+      renderRow={({ id, name, phone, email }) => (
+        <Row
+          details={[phone ?? email]}
+          onPress={() => router.navigate(`/clients/${id}`)}
+          testID="row"
+          title={name}
+          variant="record"
+        />
+      )}
+      title={t("common.tabs.clients")}
+    >
+      <SearchField label={t("clients.search")} onChange={setSearch} value={search} />
+    </ListScreen>
+  );
+}

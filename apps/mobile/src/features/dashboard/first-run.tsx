@@ -1,0 +1,39 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { Button } from "@/components/ui/button";
+import { Card, Rows } from "@/components/ui/card";
+import { Column, Shares } from "@/components/ui/layout";
+import { Text } from "@/components/ui/text";
+import { CurrencyRow } from "@/features/settings/currency-row";
+import { useLocalizer } from "@/hooks/use-localizer";
+
+export function FirstRun(): ReactNode {
+  const { t } = useLocalizer();
+  return (
+    <Card>
+      <Column gap={4}>
+        <Text variant="heading">{t("dashboard.welcome")}</Text>
+        <Text tone="neutral" variant="small">
+          {t("dashboard.welcomeHint")}
+        </Text>
+      </Column>
+      <Shares gap={8}>
+        <Button
+          label={t("jobs.add")}
+          onPress={() => router.navigate("/jobs/new")}
+          testID="action-addJob"
+          variant="filled"
+        />
+        <Button
+          label={t("clients.add")}
+          onPress={() => router.navigate("/clients/new")}
+          testID="action-addClient"
+        />
+      </Shares>
+      <Rows>
+        <CurrencyRow />
+      </Rows>
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import type { DashboardFigures } from "@panetally/persistence/queries/dashboard";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { Rows, Section } from "@/components/ui/card";
+import { Row } from "@/components/ui/row";
+import { Figure } from "@/components/ui/text";
+import { openInvoices } from "@/features/billing/invoices/invoices-screen";
+import { openJobs } from "@/features/jobs/job-filter";
+import { useLocalizer } from "@/hooks/use-localizer";
+
+const FOLLOW_UPS = [
+  {
+    name: "overdueCount",
+    label: "dashboard.overdue",
+    icon: "invoice",
+    tone: "danger",
+    open: () => openInvoices("overdue"),
+  },
+  {
+    name: "lowStockCount",
+    label: "dashboard.lowStock",
+    icon: "stock",
+    tone: "warning",
+    open: () => router.navigate("/inventory?filter=low"),
+  },
+  {
+    name: "notInvoicedCount",
+    label: "jobs.notInvoiced",
+    icon: "job",
+    tone: "info",
+    open: () => openJobs({ notInvoiced: true }),
+  },
+] as const;
+
+export function FollowUps({ figures }: { readonly figures: DashboardFigures }): ReactNode {
+  const { t, format } = useLocalizer();
+  return (
+    <Section title={t("dashboard.attention")}>
+      <Rows>
+        {FOLLOW_UPS.map(({ name, label, icon, tone, open }) => (
+          <Row
+            end={
+              <Figure
+                testID={`figure-${name}`}
+                tone={figures[name] > 0 ? tone : "neutral"}
+                variant="strong"
+              >
+                {format.count(figures[name])}
+              </Figure>
+            }
+            icon={icon}
+            key={name}
+            onPress={open}
+            title={t(label)}
+          />
+        ))}
+      </Rows>
+    </Section>
+  );
+}

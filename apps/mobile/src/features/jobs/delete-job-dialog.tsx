@@ -1,0 +1,66 @@
+import type { Job } from "@panetally/contracts/jobs/records";
+import { jobUsages } from "@panetally/persistence/queries/usages";
+import { deleteJob } from "@panetally/services/jobs/delete-job";
+import { useState, type ReactNode } from "react";
+
+import { Rows } from "@/components/ui/card";
+import { Dialog } from "@/components/ui/dialog";
+import { Row } from "@/components/ui/row";
+import { SwitchRow } from "@/components/ui/switch-row";
+import { Figure } from "@/components/ui/text";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { useRead } from "@/hooks/use-read";
+import { useWrite } from "@/hooks/use-write";
+import { goBack } from "@/lib/go-back";
+
+export function DeleteJobDialog({
+  job,
+  onClose,
+}: {
+  readonly job: Job;
+  readonly onClose: () => void;
+}): ReactNode {
+  const { t, format } = useLocalizer();
+  const write = useWrite();
+  const { data: usages = [], current } = useRead(jobUsages, { jobId: job.id });
+  const [returnMaterials, setReturnMaterials] = useState(true);
+  if (!current) return null;
+
+  const leave = (): void => {
+    onClose();
+    goBack("/jobs");
+  };
+  return (
+    <Dialog
+      action={t("common.delete")}
+      message={t("jobs.deleteMessage")}
+      onClose={onClose}
+      onConfirm={() =>
+        write.run(deleteJob({ id: job.id, returnMaterials }), {
+          done: t("jobs.deleted"),
+          onDone: leave,
+        })
+      }
+      title={t("jobs.deleteTitle", { title: job.title })}
+      variant="danger"
+    >
+      {usages.length === 0 ? null : (
+        <Rows>
+          {usages.map(({ id, name, quantity, unit }) => (
+            <Row
+              end={<Figure tone="neutral">{format.quantityOf(quantity, unit)}</Figure>}
+              key={id}
+              title={name}
+            />
+          ))}
+          <SwitchRow
+            onChange={setReturnMaterials}
+            testID="field-returnMaterials"
+            title={t("jobs.returnMaterials")}
+            value={returnMaterials}
+          />
+        </Rows>
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,72 @@
+import { takesDeposit } from "@panetally/contracts/billing/invoice-plan";
+import { nextStepOf } from "@panetally/contracts/jobs/next-step";
+import type { JobDetail } from "@panetally/persistence/queries/job-detail";
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+
+import { Rows, Section } from "@/components/ui/card";
+import { Row } from "@/components/ui/row";
+import { Amount } from "@/components/ui/text";
+import { InvoiceListRow } from "@/features/billing/invoices/invoice-row";
+import { DepositSheet } from "@/features/billing/quotes/deposit-sheet";
+import { QuoteBadge } from "@/features/billing/quotes/quote-badge";
+import { useLocalizer } from "@/hooks/use-localizer";
+
+export function JobDocuments({ detail }: { readonly detail: JobDetail }): ReactNode {
+  const { t } = useLocalizer();
+  const [asking, setAsking] = useState(false);
+  const { job, quote, invoices } = detail;
+  return (
+    <Section title={t("jobs.documents")}>
+      <Rows>
+        {quote ? (
+          <Row
+            details={[t("document.quote")]}
+            end={
+              <>
+                <Amount value={quote.total} variant="strong" />
+                <QuoteBadge quote={quote} />
+              </>
+            }
+            mark={null}
+            onPress={() => router.navigate(`/jobs/${job.id}/quote`)}
+            testID="row"
+            title={quote.number}
+            variant="record"
+          />
+        ) : null}
+        {invoices.map((invoice) => (
+          <InvoiceListRow invoice={invoice} key={invoice.id} withClient={false} />
+        ))}
+        {quote === null && nextStepOf(detail)?.step !== "writeQuote" ? (
+          <Row
+            icon="quote"
+            onPress={() => router.navigate(`/jobs/${job.id}/quote/edit`)}
+            testID="action-writeQuote"
+            title={t("jobs.steps.writeQuote")}
+            variant="action"
+          />
+        ) : null}
+        {quote && takesDeposit(quote, invoices) ? (
+          <Row
+            icon="percent"
+            onPress={() => setAsking(true)}
+            testID="action-askDeposit"
+            title={t("billing.deposit.ask")}
+            variant="action"
+          />
+        ) : null}
+        <Row
+          icon="add"
+          onPress={() => router.navigate(`/more/invoices/new?jobId=${job.id}`)}
+          testID="action-createInvoice"
+          title={t("jobs.steps.createInvoice")}
+          variant="action"
+        />
+      </Rows>
+      {asking && quote ? (
+        <DepositSheet invoices={invoices} onClose={() => setAsking(false)} quote={quote} />
+      ) : null}
+    </Section>
+  );
+}

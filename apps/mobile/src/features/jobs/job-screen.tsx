@@ -1,0 +1,61 @@
+import { jobDetail, type JobDetail } from "@panetally/persistence/queries/job-detail";
+import { useState, type ReactNode } from "react";
+
+import { Column } from "@/components/ui/layout";
+import { Found } from "@/components/ui/not-found";
+import { Notes } from "@/components/ui/notes";
+import { RecordActions } from "@/components/ui/record-actions";
+import { Screen } from "@/components/ui/screen";
+import { JobExpenses } from "@/features/expenses/job-expenses";
+import { DeleteJobDialog } from "@/features/jobs/delete-job-dialog";
+import { JobDocuments } from "@/features/jobs/job-documents";
+import { JobFacts } from "@/features/jobs/job-facts";
+import { JobMargin } from "@/features/jobs/job-margin";
+import { NextStepButton } from "@/features/jobs/next-step-button";
+import { StageStrip } from "@/features/jobs/stage-strip";
+import { JobPhotos } from "@/features/photos/job-photos";
+import { JobMaterials } from "@/features/usage/job-materials";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { useRead } from "@/hooks/use-read";
+import { useRouteId } from "@/hooks/use-route-id";
+
+function JobPage({ detail }: { readonly detail: JobDetail }): ReactNode {
+  const { t } = useLocalizer();
+  const [deleting, setDeleting] = useState(false);
+  const { job, client } = detail;
+  return (
+    <Screen
+      actions={
+        <RecordActions
+          deleteLabel={t("jobs.delete")}
+          editLabel={t("jobs.edit")}
+          editRoute={`/jobs/${job.id}/edit`}
+          onDelete={() => setDeleting(true)}
+        />
+      }
+      title={t("jobs.one")}
+    >
+      <JobFacts client={client} job={job} />
+      <Column gap={16}>
+        <StageStrip standing={detail} />
+        <NextStepButton detail={detail} />
+      </Column>
+      <JobDocuments detail={detail} />
+      <JobMargin detail={detail} />
+      <JobMaterials job={job} />
+      <JobExpenses jobId={job.id} />
+      <JobPhotos jobId={job.id} />
+      <Notes text={job.notes} />
+      {deleting ? <DeleteJobDialog job={job} onClose={() => setDeleting(false)} /> : null}
+    </Screen>
+  );
+}
+
+export function JobScreen(): ReactNode {
+  const reading = useRead(jobDetail, { id: useRouteId() });
+  return (
+    <Found backTo="/jobs" reading={reading}>
+      {(detail) => <JobPage detail={detail} />}
+    </Found>
+  );
+}

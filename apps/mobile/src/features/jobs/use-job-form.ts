@@ -1,0 +1,48 @@
+import type { Client } from "@panetally/contracts/clients/records";
+import { JobInput } from "@panetally/contracts/jobs/inputs";
+import type { Job } from "@panetally/contracts/jobs/records";
+import { saveJob } from "@panetally/services/jobs/save-job";
+
+import type { PickedClient } from "@/features/clients/client-field";
+import { useForm, type Form } from "@/hooks/use-form";
+import { useLocalizer } from "@/hooks/use-localizer";
+
+export type JobValues = Pick<Job, "title" | "type" | "status" | "scheduledDate"> &
+  Readonly<Record<"siteAddress" | "estimatedCost" | "actualCost" | "notes", string>> & {
+    readonly clientId: PickedClient | null;
+  };
+
+export type JobStart = {
+  readonly job?: Partial<Job>;
+  readonly client?: (PickedClient & Partial<Pick<Client, "address">>) | null;
+};
+
+export function useJobForm(
+  { job = {}, client = null }: JobStart,
+  onSaved: (saved: Job, values: JobValues) => void,
+): Form<JobValues, Job> {
+  const { numbers } = useLocalizer();
+  return useForm<JobValues, JobInput, Job>({
+    initial: {
+      title: job.title ?? "",
+      clientId: client,
+      type: job.type ?? "window",
+      status: job.status ?? "pending",
+      siteAddress: (job.id ? job.siteAddress : client?.address) ?? "",
+      scheduledDate: job.scheduledDate ?? null,
+      estimatedCost: numbers.toField(job.estimatedCost || null, "money"),
+      actualCost: numbers.toField(job.actualCost ?? null, "money"),
+      notes: job.notes ?? "",
+    },
+    rules: JobInput,
+    toInput: (values, number) => ({
+      ...values,
+      id: job.id ?? null,
+      clientId: values.clientId?.id,
+      estimatedCost: number("estimatedCost", "money"),
+      actualCost: number("actualCost", "money"),
+    }),
+    save: saveJob,
+    onSaved,
+  });
+}

@@ -1,0 +1,65 @@
+import { documentNumber, SERIES } from "@panetally/contracts/billing/numbering";
+import { NumberingInput } from "@panetally/contracts/settings/inputs";
+import { updateNumbering } from "@panetally/services/settings/update-settings";
+import type { ReactNode } from "react";
+
+import { FormSheet } from "@/components/form/form-sheet";
+import { NumberField } from "@/components/form/number-field";
+import { TextField } from "@/components/form/text-field";
+import { Shares } from "@/components/ui/layout";
+import { SettingRow, type SettingSheetProps } from "@/features/settings/setting-row";
+import { useForm } from "@/hooks/use-form";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { useSettings } from "@/hooks/use-settings";
+
+function NumberingSheet(sheet: SettingSheetProps): ReactNode {
+  const { t, numbers } = useLocalizer();
+  const { quotePrefix, nextQuoteSeq, invoicePrefix, nextInvoiceSeq } = useSettings();
+  const form = useForm({
+    initial: {
+      quotePrefix,
+      nextQuoteSeq: numbers.toField(nextQuoteSeq, "whole"),
+      invoicePrefix,
+      nextInvoiceSeq: numbers.toField(nextInvoiceSeq, "whole"),
+    },
+    rules: NumberingInput,
+    toInput: (values, number) => ({
+      ...values,
+      nextQuoteSeq: number("nextQuoteSeq", "whole"),
+      nextInvoiceSeq: number("nextInvoiceSeq", "whole"),
+    }),
+    save: updateNumbering,
+    onSaved: sheet.onClose,
+  });
+  return (
+    <FormSheet form={form} {...sheet}>
+      {[SERIES.quote, SERIES.invoice].map(({ prefix, next }) => (
+        <Shares key={prefix} least={160}>
+          <TextField
+            content="code"
+            field={form.at(prefix)}
+            label={t(`settings.numbering.${prefix}`)}
+          />
+          <NumberField field={form.at(next)} kind="whole" label={t(`settings.numbering.${next}`)} />
+        </Shares>
+      ))}
+    </FormSheet>
+  );
+}
+
+export function NumberingRow(): ReactNode {
+  const { t } = useLocalizer();
+  const settings = useSettings();
+  const quote = documentNumber(settings.quotePrefix, settings.nextQuoteSeq);
+  const invoice = documentNumber(settings.invoicePrefix, settings.nextInvoiceSeq);
+  return (
+    <SettingRow
+      icon="number"
+      testID="open-numbering"
+      title={t("settings.numbering.title")}
+      value={t("settings.numbering.summary", { quote, invoice })}
+    >
+      {(sheet) => <NumberingSheet {...sheet} />}
+    </SettingRow>
+  );
+}

@@ -1,0 +1,61 @@
+import { TermsInput } from "@panetally/contracts/settings/inputs";
+import { updateTerms } from "@panetally/services/settings/update-settings";
+import type { ReactNode } from "react";
+
+import { FormSheet } from "@/components/form/form-sheet";
+import { NumberField } from "@/components/form/number-field";
+import { SettingRow, type SettingSheetProps } from "@/features/settings/setting-row";
+import { useForm } from "@/hooks/use-form";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { useSettings } from "@/hooks/use-settings";
+
+function TermsSheet(sheet: SettingSheetProps): ReactNode {
+  const { t, numbers } = useLocalizer();
+  const { defaultTaxPercent, paymentTermsDays } = useSettings();
+  const form = useForm({
+    initial: {
+      defaultTaxPercent: numbers.toField(defaultTaxPercent, "percent"),
+      paymentTermsDays: numbers.toField(paymentTermsDays, "whole"),
+    },
+    rules: TermsInput,
+    toInput: (_, number) => ({
+      defaultTaxPercent: number("defaultTaxPercent", "percent") ?? 0,
+      paymentTermsDays: number("paymentTermsDays", "whole"),
+    }),
+    save: updateTerms,
+    onSaved: sheet.onClose,
+  });
+  return (
+    <FormSheet form={form} {...sheet}>
+      <NumberField
+        field={form.at("defaultTaxPercent")}
+        kind="percent"
+        label={t("settings.terms.tax")}
+      />
+      <NumberField
+        field={form.at("paymentTermsDays")}
+        hint={t("settings.terms.daysHint")}
+        kind="whole"
+        label={t("settings.terms.days")}
+      />
+    </FormSheet>
+  );
+}
+
+export function TermsRow(): ReactNode {
+  const { t, format } = useLocalizer();
+  const { defaultTaxPercent, paymentTermsDays } = useSettings();
+  return (
+    <SettingRow
+      icon="percent"
+      testID="open-terms"
+      title={t("settings.terms.title")}
+      value={t("settings.terms.summary", {
+        tax: format.percent(defaultTaxPercent),
+        count: paymentTermsDays,
+      })}
+    >
+      {(sheet) => <TermsSheet {...sheet} />}
+    </SettingRow>
+  );
+}

@@ -1,0 +1,3 @@
+import { useLocalSearchParams } from "expo-router";
+
+export const useRouteId = (): string => useLocalSearchParams<{ id: string }>().id;

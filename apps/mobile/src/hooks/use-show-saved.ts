@@ -1,0 +1,15 @@
+import { router } from "expo-router";
+
+import { toast } from "@/components/ui/toast";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { goBack } from "@/lib/go-back";
+
+/** Leaves a saved form: an edit goes back, and a new record's screen takes the form's place. */
+export function useShowSaved(wasEdit: boolean): (route: string) => void {
+  const { t } = useLocalizer();
+  return (route) => {
+    if (!wasEdit) return router.replace(route);
+    toast(t("common.saved"));
+    goBack(route);
+  };
+}

@@ -1,6 +1,7 @@
 import { isDay } from "@panetally/contracts/days";
 import type { Failure } from "@panetally/contracts/errors";
 
+import { describeBackupFailure } from "./backup-failure-text";
 import type { Localizer } from "./localizer";
 
 export function describeFailure(failure: Failure, localizer: Localizer): string {
@@ -44,6 +45,8 @@ export function describeFailure(failure: Failure, localizer: Localizer): string 
     case "CategoryInUse":
       return t("errors.categoryInUse");
     case "BackupRefused":
-      return t("errors.invalidInput");
+    case "BackupFaulty":
+    case "BackupCancelled":
+      return describeBackupFailure(failure, t);
   }
 }

@@ -1,0 +1,37 @@
+import { LISTED, type BusinessRecords, type Listed } from "@panetally/contracts/backup/format";
+import { pastGivenNumbers } from "@panetally/contracts/backup/sequences";
+import { sumOf } from "@panetally/contracts/numbers";
+import { ONLY } from "@panetally/contracts/settings/records";
+import type { Transaction } from "@panetally/persistence/repository";
+import * as Effect from "effect/Effect";
+
+import { existing, type Action } from "../action";
+import { RECORDS_PER_STEP, type Pace } from "./pace";
+
+/** Puts these records in the place of all that are stored. No number is ever given again. */
+export const replaceRecords = (
+  transaction: Transaction,
+  records: BusinessRecords,
+  pace: Pace,
+): Action =>
+  Effect.gen(function* () {
+    const { highestSeq } = yield* existing(transaction, "settings", ONLY);
+    yield* transaction.save("settings", [pastGivenNumbers(records, highestSeq)]);
+    for (const entity of [...LISTED].reverse()) {
+      yield* transaction.delete(entity, {});
+      yield* pace.reach(0);
+    }
+
+    const total = sumOf(LISTED.map((entity) => records.lists[entity].length));
+    let done = 0;
+    const saveList = Effect.fnUntraced(function* <Kind extends Listed>(entity: Kind) {
+      const list = records.lists[entity];
+      for (let start = 0; start < list.length; start += RECORDS_PER_STEP) {
+        const page = list.slice(start, start + RECORDS_PER_STEP);
+        yield* transaction.save(entity, page);
+        done += page.length;
+        yield* pace.reach(done / total);
+      }
+    });
+    for (const entity of LISTED) yield* saveList(entity);
+  });

@@ -1,0 +1,61 @@
+import { BackupRefused } from "@panetally/contracts/backup/errors";
+import { ONLY } from "@panetally/contracts/settings/records";
+import { FileStore } from "@panetally/persistence/file-store";
+import * as Effect from "effect/Effect";
+import * as Stream from "effect/Stream";
+
+import { existing, transact, type Action } from "../action";
+import { freshPhotoFolder, sweepLeftovers } from "./folders";
+import type { CheckedBackup } from "./inspect-backup";
+import { paceFor, type Pace, type Watch } from "./pace";
+import { forEachEntry } from "./read-archive";
+import { replaceRecords } from "./replace-records";
+import { writeFile } from "./write-file";
+
+const unpackPhotos = Effect.fnUntraced(function* (
+  { source, packedPhotos, keptPhotos }: CheckedBackup,
+  folder: string,
+  pace: Pace,
+) {
+  const awaited = new Map(packedPhotos);
+  if (awaited.size > 0) {
+    yield* forEachEntry(source, pace, (path, body) => {
+      const name = packedPhotos.get(path);
+      awaited.delete(path);
+      return name === undefined
+        ? Effect.void
+        : writeFile({ folder, name }, (append) => Stream.runForEach(body, append));
+    });
+  }
+  // The file has changed since it was checked.
+  if (awaited.size > 0) yield* new BackupRefused({ reason: "unreadable" });
+
+  const files = yield* FileStore;
+  for (const kept of keptPhotos) {
+    yield* writeFile({ folder, name: kept.name }, (append) =>
+      Effect.flatMap(files.read(kept), append),
+    );
+    yield* pace.reach(1);
+  }
+});
+
+/**
+ * The photos go into a new folder, and one transaction replaces the records and names that folder.
+ * Whenever the app dies, it has all of the old or all of the new, and the other folder is swept.
+ */
+export const restoreBackup = (backup: CheckedBackup, watch: Watch = {}): Action =>
+  Effect.gen(function* () {
+    const pace = paceFor(watch);
+    const photoShare = backup.lists.jobPhoto.length === 0 ? 0 : 0.4;
+    const photoFolder = yield* freshPhotoFolder;
+    yield* unpackPhotos(backup, photoFolder, pace.stage(0, photoShare));
+    yield* transact(
+      Effect.fnUntraced(function* (transaction) {
+        yield* replaceRecords(transaction, backup, pace.stage(photoShare, 1));
+        const device = yield* existing(transaction, "deviceState", ONLY);
+        yield* transaction.save("deviceState", [
+          { ...device, photoFolder, lastBackupAt: backup.exportedAt, changedSince: null },
+        ]);
+      }),
+    );
+  }).pipe(Effect.onExit(() => sweepLeftovers));

@@ -1,0 +1,58 @@
+import { LISTED, type Listed } from "@panetally/contracts/backup/format";
+import type { Moment } from "@panetally/contracts/days";
+import type { Records } from "@panetally/contracts/entities";
+import { ONLY } from "@panetally/contracts/settings/records";
+import { FileStore, type StoredFile } from "@panetally/persistence/file-store";
+import type { Transaction } from "@panetally/persistence/repository";
+import * as Arrays from "effect/Array";
+import * as Effect from "effect/Effect";
+import * as Order from "effect/Order";
+
+import { existing, transact, type Action } from "../action";
+import { now } from "../environment";
+import { RECORDS_PER_STEP, type Pace } from "./pace";
+import { dataWriter, type DataWriter } from "./write-data";
+
+type Snapshot = {
+  readonly exportedAt: Moment;
+  readonly data: ReadonlyArray<Uint8Array>;
+  readonly photoFolder: string;
+  /** Newest first. */
+  readonly photos: ReadonlyArray<StoredFile>;
+};
+
+const copyList = Effect.fnUntraced(function* <Kind extends Listed>(
+  transaction: Transaction,
+  entity: Kind,
+  writer: DataWriter,
+  step: ReturnType<Pace["reach"]>,
+) {
+  let page: ReadonlyArray<Records[Kind]> = [];
+  do {
+    page = yield* transaction.list(entity, {}, { limit: RECORDS_PER_STEP, after: page.at(-1)?.id });
+    writer.add(entity, page);
+    yield* step;
+  } while (page.length === RECORDS_PER_STEP);
+});
+
+/** Reads everything in one transaction, so that the records agree with each other. */
+export const takeSnapshot = (pace: Pace): Action<Snapshot> =>
+  transact(
+    Effect.fnUntraced(function* (transaction) {
+      const exportedAt = yield* now;
+      const writer = dataWriter(exportedAt, yield* existing(transaction, "settings", ONLY));
+      for (const [index, entity] of LISTED.entries()) {
+        yield* copyList(transaction, entity, writer, pace.reach(index / LISTED.length));
+      }
+
+      const { photoFolder } = yield* existing(transaction, "deviceState", ONLY);
+      const stored = yield* FileStore.use((files) => files.files(photoFolder));
+      const byName = new Map(stored.map((file) => [file.name, file]));
+      const photos = Arrays.sortWith(
+        yield* transaction.list("jobPhoto", {}),
+        ({ takenAt }) => takenAt,
+        Order.flip(Order.String),
+      ).flatMap(({ fileName }) => byName.get(fileName) ?? []);
+      return { exportedAt, data: writer.chunks(), photoFolder, photos };
+    }),
+  );

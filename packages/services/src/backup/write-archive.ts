@@ -1,0 +1,91 @@
+import type { BackupCancelled } from "@panetally/contracts/backup/errors";
+import { DATA_ENTRY, photoEntry } from "@panetally/contracts/backup/format";
+import type { Moment } from "@panetally/contracts/days";
+import { storageFailed, type StorageFailed } from "@panetally/contracts/errors";
+import { sumOf } from "@panetally/contracts/numbers";
+import type { FilePlace, FileStore, StoredFile } from "@panetally/persistence/file-store";
+import * as Effect from "effect/Effect";
+import * as Stream from "effect/Stream";
+import JSZip from "jszip";
+
+import type { Pace } from "./pace";
+import { writeFile } from "./write-file";
+
+type Entry = StoredFile & { readonly read: Effect.Effect<Uint8Array, StorageFailed> };
+
+export type ArchiveContents = {
+  readonly exportedAt: Moment;
+  readonly data: ReadonlyArray<Uint8Array>;
+  readonly photos: ReadonlyArray<Entry>;
+};
+
+export const lengthOf = (chunks: ReadonlyArray<Uint8Array>): number =>
+  sumOf(chunks.map(({ length }) => length));
+
+const joined = (chunks: ReadonlyArray<Uint8Array>) => Stream.mkUint8Array(Stream.fromArray(chunks));
+
+/**
+ * jszip wants every entry before it starts. It is given a promise of each, which is only kept at
+ * that entry's turn and is then let go, so that one photo is in memory at a time.
+ */
+const openZip = (names: ReadonlyArray<string>, date: Date) => {
+  const zip = new JSZip();
+  const promised = new Map<string, (bytes: Uint8Array) => void>();
+  for (const name of names) {
+    zip.file(name, new Promise<Uint8Array>((keep) => promised.set(name, keep)), {
+      date,
+      createFolders: false,
+      compression: name === DATA_ENTRY ? "DEFLATE" : "STORE",
+      compressionOptions: { level: 1 },
+    });
+  }
+
+  const output: Array<Uint8Array> = [];
+  const errors: Array<Error> = [];
+  const stream = zip
+    .generateInternalStream({ type: "uint8array", streamFiles: false })
+    .on("data", (chunk) => output.push(chunk))
+    .on("error", (error) => errors.push(error))
+    .resume();
+
+  // An entry comes out all at once, and the last one brings the ZIP's directory with it.
+  return Effect.fnUntraced(function* (name: string, bytes: Uint8Array, pace: Pace) {
+    promised.get(name)?.(bytes);
+    promised.delete(name);
+    while (output.length === 0) {
+      if (errors.length > 0) return yield* storageFailed(errors[0]);
+      yield* Effect.yieldNow;
+      if (pace.isFrameDue()) {
+        stream.pause();
+        yield* pace.reach(0);
+        stream.resume();
+      }
+    }
+    zip.remove(name);
+    return yield* joined(output.splice(0));
+  });
+};
+
+export const writeArchive = (
+  place: FilePlace,
+  { exportedAt, data, photos }: ArchiveContents,
+  pace: Pace,
+): Effect.Effect<void, StorageFailed | BackupCancelled, FileStore> =>
+  writeFile(
+    place,
+    Effect.fnUntraced(function* (append) {
+      const entries: ReadonlyArray<Entry> = [
+        { name: DATA_ENTRY, size: lengthOf(data), read: joined(data) },
+        ...photos.map((photo) => ({ ...photo, name: photoEntry(photo.name) })),
+      ];
+      const names = entries.map(({ name }) => name);
+      const pack = openZip(names, new Date(exportedAt));
+      const total = sumOf(entries.map(({ size }) => size));
+      let done = 0;
+      for (const { name, size, read } of entries) {
+        yield* append(yield* pack(name, yield* read, pace));
+        done += size;
+        yield* pace.reach(done / total);
+      }
+    }),
+  );

@@ -1,0 +1,71 @@
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+
+import { INVOICE_STATUSES, QUOTE_STATUSES } from "@panetally/contracts/billing/records";
+import { dashboardFigures } from "@panetally/persistence/queries/dashboard";
+import { inspectBackup } from "@panetally/services/backup/inspect-backup";
+import { restoreBackup } from "@panetally/services/backup/restore-backup";
+import { expect, onTestFinished, test } from "vitest";
+
+import { sqliteBooks } from "../../packages/services/test/lib/books";
+import { diskSource } from "../lib/disk";
+import { sampleBusiness } from "./business";
+import { writeSampleBackup } from "./write-backup";
+
+const today = "2026-03-01";
+const year = sampleBusiness({ jobs: 300, years: 1, today });
+
+test("the sample restores as it is, with work at every stage", async () => {
+  const folder = mkdtempSync(join(tmpdir(), "panetally-"));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  const path = join(folder, "sample.zip");
+  await writeSampleBackup(year, path);
+
+  const books = await sqliteBooks();
+  await books.run(restoreBackup(await books.run(inspectBackup(await diskSource(path)))));
+  expect(await books.snapshot()).toMatchObject({ ...year.lists, settings: [year.settings] });
+
+  const figures = await books.read(dashboardFigures, { today });
+  expect(figures).toMatchObject({
+    jobCounts: { pending: 7, inProgress: 2 },
+    overdueCount: 3,
+    lowStockCount: 3,
+    notInvoicedCount: 1,
+  });
+  expect(figures.revenueThisMonth).toBeGreaterThan(0);
+  expect(new Set(year.lists.quote.map(({ status }) => status))).toEqual(new Set(QUOTE_STATUSES));
+  expect(new Set(year.lists.invoice.map(({ status }) => status))).toEqual(
+    new Set(INVOICE_STATUSES),
+  );
+});
+
+test("nothing has happened after today, and stock was never below zero", () => {
+  const { invoice, expense, stockAdjustment } = year.lists;
+  const days = [
+    ...invoice.map(({ paidAt, issueDate }) => paidAt ?? issueDate),
+    ...expense.map(({ date }) => date),
+    ...stockAdjustment.map(({ createdAt }) => createdAt),
+  ];
+  expect(days.filter((day) => day > today)).toEqual([]);
+
+  const balances = new Map<string, number>();
+  for (const { materialId, delta } of stockAdjustment) {
+    balances.set(materialId, (balances.get(materialId) ?? 0) + delta);
+    expect(balances.get(materialId)).toBeGreaterThanOrEqual(0);
+  }
+});
+
+test.each([100, 10_000])("%i jobs keep the proportions", (jobs) => {
+  const { lists } = sampleBusiness({ jobs, years: 10, today });
+  const { client, job, invoice, material, materialUsage, expense } = lists;
+  expect(
+    [client, job, invoice, material, materialUsage, expense].map(({ length }) => length / jobs),
+  ).toEqual([0.2, 1, 1, 0.05, 4, 2]);
+});
+
+test("a seed decides the whole business", () => {
+  const size = { jobs: 40, years: 1, today };
+  expect(sampleBusiness(size)).toEqual(sampleBusiness(size));
+  expect(sampleBusiness({ ...size, seed: 2 })).not.toEqual(sampleBusiness(size));
+});

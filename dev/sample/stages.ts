@@ -1,0 +1,67 @@
+import type { InvoiceStatus, QuoteStatus } from "@panetally/contracts/billing/records";
+import type { JobStatus } from "@panetally/contracts/jobs/records";
+
+import { nth } from "./chance";
+
+/** How far a job has come. An invoice that is `sent` and late is stored as overdue. */
+export type Stage = {
+  readonly status: JobStatus;
+  readonly quote?: QuoteStatus;
+  readonly deposit?: InvoiceStatus;
+  readonly invoice?: InvoiceStatus;
+  /** Days since the job was entered. */
+  readonly age: number;
+  /** Days from then to the work. */
+  readonly lead?: number;
+};
+
+const QUOTED = { status: "completed", quote: "accepted", invoice: "paid", lead: 9 } as const;
+const WITH_DEPOSIT = { ...QUOTED, deposit: "paid", lead: 16 } as const;
+const REPAIR = { status: "completed", invoice: "paid", lead: 0 } as const;
+const LOST = { status: "cancelled", quote: "declined" } as const;
+
+const FINISHED = [QUOTED, REPAIR, QUOTED, QUOTED, LOST, QUOTED, QUOTED, REPAIR, QUOTED];
+
+/** However long the books are, this much work is open. */
+const OPEN: ReadonlyArray<Stage> = [
+  { age: 58, ...QUOTED, invoice: "sent" },
+  { age: 44, ...WITH_DEPOSIT, invoice: "sent" },
+  { age: 36, status: "pending", quote: "sent" },
+  { age: 27, ...QUOTED, invoice: "sent" },
+  { age: 24, ...WITH_DEPOSIT, invoice: "sent" },
+  { age: 17, ...QUOTED, invoice: "sent" },
+  { age: 15, status: "inProgress", quote: "accepted", deposit: "paid", lead: 15 },
+  { age: 13, ...QUOTED, invoice: "draft" },
+  { age: 12, status: "completed", quote: "accepted", lead: 10 },
+  { age: 11, status: "inProgress", quote: "accepted", lead: 10 },
+  { age: 9, status: "pending", quote: "accepted", deposit: "paid", lead: 10 },
+  { age: 8, status: "pending", quote: "accepted", deposit: "paid", lead: 11 },
+  { age: 6, status: "pending", quote: "accepted", deposit: "sent", lead: 14 },
+  { age: 4, status: "pending", quote: "sent" },
+  { age: 2, status: "pending", quote: "draft" },
+  { age: 1, status: "pending", lead: 3 },
+];
+
+const invoicesAt = ({ deposit, invoice }: Omit<Stage, "age">): number =>
+  Number(deposit !== undefined) + Number(invoice !== undefined);
+
+const finishedStage = (index: number, age: number, invoicesShort: number): Omit<Stage, "age"> => {
+  if (age <= QUOTED.lead) return REPAIR;
+  if (age <= WITH_DEPOSIT.lead) return QUOTED;
+  // A deposit makes up for a job with no invoice, so there are as many invoices as jobs.
+  return invoicesShort > 0 ? WITH_DEPOSIT : nth(FINISHED, index);
+};
+
+/** Oldest first. */
+export const stagesOf = (jobs: number, days: number): ReadonlyArray<Stage> => {
+  const open = OPEN.slice(0, jobs);
+  const count = jobs - open.length;
+  let invoicesShort = open.reduce((short, stage) => short + 1 - invoicesAt(stage), 0);
+  const finished = Array.from({ length: count }, (_, index) => {
+    const age = 1 + Math.floor((days * index) / count);
+    const stage = finishedStage(index, age, invoicesShort);
+    invoicesShort += 1 - invoicesAt(stage);
+    return { ...stage, age };
+  });
+  return [...finished, ...open].sort((one, other) => other.age - one.age);
+};

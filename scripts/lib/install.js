@@ -1,28 +1,44 @@
-import { run, succeeds } from "./shell.js";
+import { existsSync, readdirSync, rmSync } from "node:fs";
+import { join } from "node:path";
+
+import { MOBILE, ROOT, run, succeeds } from "./shell.js";
 
 const FONTS = "fonts-noto-cjk fonts-noto-core";
 
 /** @param {string} command */
 const holds = (command) => succeeds(command, { stdio: "ignore" });
 
+/** npm lays packages out first when it installs from git, and Bun's layout on top of that breaks. */
+function removeNpmLayout() {
+  if (!existsSync(join(ROOT, "node_modules/.package-lock.json"))) return;
+  const packages = readdirSync(join(ROOT, "packages")).map((name) => join(ROOT, "packages", name));
+  const trees = [MOBILE, ...packages, ROOT].map((folder) => join(folder, "node_modules"));
+  for (const tree of trees.filter(existsSync)) rmSync(tree, { recursive: true });
+}
+
 /**
  * Only `trustedDependencies` run their install scripts, so this needs no compiler.
  * @returns {void}
  */
 export function installPackages() {
+  removeNpmLayout();
   run("npx --yes bun@1.5.0 install --frozen-lockfile --no-summary", {
     env: { ...process.env, PANETALLY_INSTALLING: "1" },
   });
 }
 
 /**
- * Tests and dev tools use better-sqlite3. npm fetches its addon, or compiles it if it cannot.
+ * Only tests and dev tools use better-sqlite3, so its addon is fetched or compiled on their demand.
  * @returns {void}
  */
 export function installSqlite() {
   if (holds(`node -e "require('better-sqlite3')(':memory:')"`)) return;
   console.log("Building better-sqlite3, once. This can take two minutes.");
-  run("npm rebuild better-sqlite3");
+  run("npm run install", {
+    cwd: join(ROOT, "node_modules/better-sqlite3"),
+    env: { JOBS: "max", ...process.env },
+    stdio: ["ignore", "ignore", "inherit"],
+  });
 }
 
 /**

@@ -14,7 +14,7 @@ const tarball = join(home, `panetally-${version}.tgz`);
 const installed = join(home, "node_modules/panetally");
 let address: string;
 
-const panetally = (options: string) => outputOf(`npx --no -- panetally ${options}`, home);
+const panetally = (options: string) => outputOf(`npx --no --offline -- panetally ${options}`, home);
 
 beforeAll(async () => {
   await outputOf(`npm pack --ignore-scripts --pack-destination "${home}"`, ROOT);

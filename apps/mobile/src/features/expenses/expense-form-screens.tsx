@@ -7,6 +7,7 @@ import { Loaded } from "@/components/ui/loaded";
 import { Found } from "@/components/ui/not-found";
 import { ExpenseForm } from "@/features/expenses/expense-form";
 import { useRead } from "@/hooks/use-read";
+import { useRouteId } from "@/hooks/use-route-id";
 
 export function NewExpenseScreen(): ReactNode {
   const { jobId = "" } = useLocalSearchParams<{ jobId?: string }>();
@@ -15,8 +16,7 @@ export function NewExpenseScreen(): ReactNode {
 }
 
 export function EditExpenseScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const reading = useRead(expenseDetail, { id });
+  const reading = useRead(expenseDetail, { id: useRouteId() });
   return (
     <Found backTo="/more/expenses" reading={reading}>
       {(expense) => <ExpenseForm expense={expense} job={expense.job} />}

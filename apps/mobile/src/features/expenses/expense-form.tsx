@@ -1,7 +1,6 @@
 import type { Day } from "@panetally/contracts/days";
 import { ExpenseInput } from "@panetally/contracts/expenses/inputs";
 import type { ExpenseCategory } from "@panetally/contracts/expenses/records";
-import type { Job } from "@panetally/contracts/jobs/records";
 import type { ExpenseRow } from "@panetally/persistence/queries/expenses";
 import { shownCategoryName } from "@panetally/services/expenses/category-names";
 import { deleteExpense, saveExpense } from "@panetally/services/expenses/expenses";
@@ -15,6 +14,7 @@ import { IconButton } from "@/components/ui/button";
 import { confirm } from "@/components/ui/dialog";
 import { toast } from "@/components/ui/toast";
 import { CategoryField } from "@/features/expenses/category-field";
+import { JobField, type PickedJob } from "@/features/jobs/job-field";
 import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useToday } from "@/hooks/use-today";
@@ -25,7 +25,7 @@ type Values = {
   readonly amount: string;
   readonly categoryId: ExpenseCategory | null;
   readonly date: Day | null;
-  readonly jobId: Pick<Job, "id" | "title"> | null;
+  readonly jobId: PickedJob | null;
   readonly note: string;
 };
 
@@ -59,7 +59,7 @@ function DeleteExpense({
 type ExpenseFormProps = {
   /** Left out for a new expense. */
   readonly expense?: ExpenseRow;
-  readonly job: Values["jobId"];
+  readonly job: PickedJob | null;
 };
 
 export function ExpenseForm({ expense, job }: ExpenseFormProps): ReactNode {
@@ -69,7 +69,7 @@ export function ExpenseForm({ expense, job }: ExpenseFormProps): ReactNode {
     amount: expense ? numbers.toField(expense.amount, "money") : "",
     categoryId: expense?.category ?? null,
     date: expense?.date ?? today,
-    jobId: job,
+    jobId: job && { id: job.id, title: job.title },
     note: expense?.note ?? "",
   };
   const form = useForm({
@@ -98,7 +98,7 @@ export function ExpenseForm({ expense, job }: ExpenseFormProps): ReactNode {
     <FormScreen
       actions={expense && <DeleteExpense expense={expense} onDone={leaveDeleted} />}
       form={form}
-      title={t(expense ? "expenses.edit" : "expenses.new")}
+      title={t(expense ? "expenses.edit" : "expenses.add")}
     >
       <NumberField
         autoFocus={!expense}
@@ -108,6 +108,7 @@ export function ExpenseForm({ expense, job }: ExpenseFormProps): ReactNode {
       />
       <CategoryField field={form.at("categoryId")} />
       <DayField field={form.at("date")} label={t("expenses.date")} />
+      <JobField field={form.at("jobId")} />
       <TextField content="lines" field={form.at("note")} label={t("common.note")} />
     </FormScreen>
   );

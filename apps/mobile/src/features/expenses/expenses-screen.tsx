@@ -42,11 +42,11 @@ export function ExpensesScreen(): ReactNode {
         <IconButton
           icon="tag"
           label={t("expenses.categories.title")}
-          onPress={() => router.push("/more/expenses/categories")}
+          onPress={() => router.navigate("/more/expenses/categories")}
           testID="action-categories"
         />
       }
-      add={{ label: t("expenses.add"), onPress: () => router.push("/more/expenses/new") }}
+      add={{ label: t("expenses.add"), onPress: () => router.navigate("/more/expenses/new") }}
       empty={{ icon: "expense", title: t("expenses.empty"), message: t("expenses.emptyHint") }}
       onShowAll={categoryId || month ? () => setFilter(EVERYTHING) : undefined}
       reading={expenses}

@@ -21,7 +21,7 @@ export function JobExpenses({ jobId }: { readonly jobId: JobId }): ReactNode {
       >
         <Row
           icon="add"
-          onPress={() => router.push(`/more/expenses/new?jobId=${jobId}`)}
+          onPress={() => router.navigate(`/more/expenses/new?jobId=${jobId}`)}
           testID="action-addExpense"
           title={t("expenses.add")}
           variant="action"

@@ -14,7 +14,7 @@ export function useInterruptedPhotos(): void {
     const picked = await interruptedPick().catch(() => toast(t("photos.failed.camera"), "danger"));
     if (!picked) return;
     await takeIn(picked);
-    router.push(`/jobs/${picked.jobId}`);
+    router.navigate(`/jobs/${picked.jobId}`);
   });
   useEffect(() => void resume(), []);
 }

@@ -1,6 +1,5 @@
 export const expenses = {
   add: "Add expense",
-  new: "New expense",
   edit: "Edit expense",
   empty: "No expenses yet",
   emptyHint: "Log fuel, tools and anything else you pay for.",

@@ -5,6 +5,7 @@ import { regionCurrency } from "@panetally/i18n/regions";
 import { openDatabase } from "@panetally/persistence/open-database";
 import { currentSettings } from "@panetally/persistence/queries/settings";
 import type { Read } from "@panetally/persistence/query";
+import { sweepLeftovers } from "@panetally/services/backup/folders";
 import { performWith, type Perform } from "@panetally/services/perform";
 import { prepareBooks } from "@panetally/services/settings/prepare-books";
 import { randomUUID } from "expo-crypto";
@@ -12,9 +13,8 @@ import { getLocales } from "expo-localization";
 
 import { createCell, type Cell } from "@/lib/cell";
 import { connect } from "@/lib/database";
+import { databaseInUse, databaseName, FIRST_DATABASE, markInUse } from "@/lib/database-number";
 import { fileStore } from "@/lib/files";
-
-const DATABASE_NAME = "panetally.db";
 
 export type Books = {
   readonly read: Read;
@@ -28,10 +28,17 @@ export type Opened =
   | { readonly status: "open"; readonly books: Books }
   | { readonly status: "newer" | "unreadable" };
 
-export async function openBooks(): Promise<Opened> {
-  const opened = await openDatabase(await connect(DATABASE_NAME));
+export async function openNumbered(
+  number: number,
+  { mayBeNew }: { readonly mayBeNew: boolean },
+): Promise<Opened> {
+  const opened = await openDatabase(await connect(databaseName(number)));
   if (opened.status !== "open") return opened;
   const { repository, read } = opened;
+  // SQLite takes an emptied or missing file for a new one, which would hide the loss.
+  if (!mayBeNew && (await read(currentSettings, null).catch(() => null)) === null) {
+    return { status: "unreadable" };
+  }
 
   const environment = { clock: () => new Date(), uuid: randomUUID };
   const perform = performWith({ repository, files: fileStore, environment });
@@ -53,4 +60,13 @@ export async function openBooks(): Promise<Opened> {
     commits.set(counts);
   });
   return { status: "open", books: { read, perform, settings, commits } };
+}
+
+export async function openBooks(): Promise<Opened> {
+  const inUse = await databaseInUse();
+  const opened = await openNumbered(inUse ?? FIRST_DATABASE, { mayBeNew: inUse === null });
+  if (opened.status !== "open") return opened;
+  if (inUse === null) await markInUse(FIRST_DATABASE);
+  void opened.books.perform(sweepLeftovers);
+  return opened;
 }

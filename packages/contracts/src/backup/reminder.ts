@@ -1,6 +1,7 @@
-import { daysBetween, localDay, type Day, type Moment } from "../days";
+import { daysBetween, type Day } from "../days";
 
 const PATIENCE_DAYS = 14;
 
-export const isBackupDue = (changedSince: Moment | null, today: Day): boolean =>
-  changedSince !== null && daysBetween(localDay(new Date(changedSince)), today) >= PATIENCE_DAYS;
+/** `changedOn` is the day of the first change that no backup holds. */
+export const isBackupDue = (changedOn: Day, today: Day): boolean =>
+  daysBetween(changedOn, today) >= PATIENCE_DAYS;

@@ -1,16 +1,17 @@
 import { COUNTED, type RecordCounts } from "@panetally/contracts/backup/format";
 import type { DeviceState } from "@panetally/contracts/settings/records";
 import { deviceState } from "@panetally/db/tables/settings";
+import { sql } from "drizzle-orm";
 
 import type { Query } from "../query";
 import { TABLES } from "../sqlite/tables";
+import { onlyRow } from "./fragments";
 
 export const backupState: Query<null, Pick<DeviceState, "lastBackupAt" | "changedSince">> = {
   reads: ["deviceState"],
-  run: async (db) => {
+  run: (db) => {
     const { lastBackupAt, changedSince } = deviceState;
-    const [state] = await db.select({ lastBackupAt, changedSince }).from(deviceState);
-    return state ?? { lastBackupAt: null, changedSince: null };
+    return onlyRow(db.select({ lastBackupAt, changedSince }).from(deviceState));
   },
 };
 
@@ -23,4 +24,10 @@ export const recordCounts: Query<null, RecordCounts> = {
     const [counts] = await db.select(columns).from(deviceState);
     return counts as RecordCounts;
   },
+};
+
+/** Reads every page of the file, so it is only asked before a restore. */
+export const isSound: Query<null, boolean> = {
+  reads: [],
+  run: async (db) => (await db.values(sql`pragma quick_check(1)`))[0]?.[0] === "ok",
 };

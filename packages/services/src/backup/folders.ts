@@ -24,17 +24,10 @@ export const freshPhotoFolder: Action<string> = Effect.gen(function* () {
   return `${familyOf(yield* currentFolder)}.${yield* newId()}`;
 });
 
-/** For a database that is to take the place of one that could not be opened. */
-export const keepPhotosApart: Action = transact(
-  Effect.fnUntraced(function* (transaction) {
-    const device = yield* existing(transaction, "deviceState", ONLY);
-    if (device.photoFolder !== PHOTOS) return;
-    const photoFolder = `${PHOTOS}-${yield* newId()}`;
-    yield* transaction.save("deviceState", [{ ...device, photoFolder }]);
-  }),
-);
+export const folderApartFromFirst = (folder: string): Action<string> =>
+  Effect.map(newId(), (id) => (familyOf(folder) === PHOTOS ? `${PHOTOS}-${id}` : folder));
 
-export type DevicePhoto = FilePlace & StoredFile;
+type DevicePhoto = FilePlace & StoredFile;
 
 /** By file name, with those that an unreadable database left behind. */
 export const photosOnDevice: Action<ReadonlyMap<string, DevicePhoto>> = Effect.gen(function* () {

@@ -9,6 +9,7 @@ import { Loaded } from "@/components/ui/loaded";
 import { Row } from "@/components/ui/row";
 import { Screen } from "@/components/ui/screen";
 import { Tiles } from "@/components/ui/tile";
+import { BackupReminder } from "@/features/backup/backup-reminder";
 import { openInvoices } from "@/features/billing/invoices/invoices-screen";
 import { useOverdueCheck } from "@/features/billing/invoices/use-overdue-check";
 import { FirstRun } from "@/features/dashboard/first-run";
@@ -34,6 +35,7 @@ export function DashboardScreen(): ReactNode {
             {figures.hasData ? null : <FirstRun />}
             <Column>
               <LowStockBanner count={figures.lowStockCount} />
+              <BackupReminder />
               <Tiles
                 tiles={[
                   {

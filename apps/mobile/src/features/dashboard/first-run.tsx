@@ -5,6 +5,7 @@ import { Button } from "@/components/ui/button";
 import { Card, Rows } from "@/components/ui/card";
 import { Column, Shares } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
+import { RestoreButton } from "@/features/backup/restore-button";
 import { CurrencyRow } from "@/features/settings/currency-row";
 import { useLocalizer } from "@/hooks/use-localizer";
 
@@ -34,6 +35,7 @@ export function FirstRun(): ReactNode {
       <Rows>
         <CurrencyRow />
       </Rows>
+      <RestoreButton />
     </Card>
   );
 }

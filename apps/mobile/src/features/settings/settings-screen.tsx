@@ -11,6 +11,7 @@ import { ChoiceSheet } from "@/components/ui/choice-sheet";
 import { Row } from "@/components/ui/row";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
+import { BackupSection } from "@/features/backup/backup-section";
 import { NotificationSetting } from "@/features/inventory/notification-setting";
 import { CurrencyRow } from "@/features/settings/currency-row";
 import { LANGUAGE_CHOICES } from "@/features/settings/language-choices";
@@ -77,6 +78,7 @@ export function SettingsScreen(): ReactNode {
         </Rows>
       </Section>
       <NotificationSetting />
+      <BackupSection />
       <Text style={styles.version} testID="version" tone="neutral" variant="caption">
         {t("settings.version", { version: Constants.expoConfig?.version ?? "" })}
       </Text>

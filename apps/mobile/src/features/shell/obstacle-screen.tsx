@@ -1,8 +1,9 @@
 import { reloadAppAsync } from "expo";
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { EmptyState } from "@/components/ui/empty-state";
+import { RestoreButton } from "@/features/backup/restore-button";
 import type { Obstacle } from "@/features/shell/startup";
 import { useLocalizer } from "@/hooks/use-localizer";
 
@@ -23,8 +24,16 @@ export function ObstacleScreen({ obstacle }: { readonly obstacle: Obstacle }): R
         testID="error"
         title={t(`common.startup.${obstacle}`)}
       />
+      {obstacle === "unreadable" ? (
+        <View style={styles.restore}>
+          <RestoreButton />
+        </View>
+      ) : null}
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ centre: { flexGrow: 1, justifyContent: "center" } });
+const styles = StyleSheet.create({
+  centre: { flexGrow: 1, justifyContent: "center" },
+  restore: { marginTop: -32, paddingBottom: 48, paddingHorizontal: 24 },
+});

@@ -24,8 +24,9 @@ export const backup = {
   confirm: {
     title: "Restore this backup?",
     replaces: "Made on {{time}}. It replaces everything on this device. This cannot be undone.",
-    rescues: "Made on {{time}}. The records that could not be opened are kept on this device.",
+    rescues: "Made on {{time}}. The records that could not be read are kept on this device.",
     action: "Restore",
+    records: "Records",
     inBackup: "Backup",
     onDevice: "This device",
     lostPhotos_one:

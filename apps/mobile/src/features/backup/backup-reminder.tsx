@@ -1,0 +1,30 @@
+import { isBackupDue } from "@panetally/contracts/backup/reminder";
+import { localDay } from "@panetally/contracts/days";
+import { backupState } from "@panetally/persistence/queries/backup";
+import type { ReactNode } from "react";
+
+import { Banner } from "@/components/ui/banner";
+import { useBackup } from "@/features/backup/use-backup";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { useRead } from "@/hooks/use-read";
+import { useToday } from "@/hooks/use-today";
+
+export function BackupReminder(): ReactNode {
+  const { t, format } = useLocalizer();
+  const today = useToday();
+  const changedSince = useRead(backupState, null).data?.changedSince;
+  const backup = useBackup();
+  const changedOn = changedSince ? localDay(new Date(changedSince)) : null;
+  if (changedOn === null || !isBackupDue(changedOn, today)) return null;
+  return (
+    <>
+      <Banner
+        icon="backup"
+        message={t("backup.reminder", { day: format.day(changedOn) })}
+        onPress={backup.start}
+        testID="backup-reminder"
+      />
+      {backup.status}
+    </>
+  );
+}

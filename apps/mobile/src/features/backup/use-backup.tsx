@@ -1,0 +1,32 @@
+import { makeBackup, type PhotoRoom } from "@panetally/services/backup/make-backup";
+
+import { Dialog } from "@/components/ui/dialog";
+import { toast } from "@/components/ui/toast";
+import { useLongTask, type LongTask } from "@/features/backup/use-long-task";
+import { useBooks } from "@/hooks/use-books";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { shareZip } from "@/lib/share-zip";
+
+export function useBackup(): LongTask {
+  const { t, format } = useLocalizer();
+  const { perform } = useBooks();
+  return useLongTask(async ({ watch, ask }) => {
+    const acceptFewerPhotos = ({ fitting, total }: PhotoRoom): Promise<boolean> =>
+      ask((answers) => (
+        <Dialog
+          action={t("backup.fewerPhotos.action")}
+          message={t("backup.fewerPhotos.message", {
+            fitting: format.count(fitting),
+            total: format.count(total),
+          })}
+          title={t("backup.fewerPhotos.title")}
+          {...answers}
+        />
+      ));
+    const outcome = await perform(
+      makeBackup({ ...watch("backingUp"), acceptFewerPhotos, handOver: shareZip }),
+    );
+    if (outcome.ok) toast(t("backup.backedUp"));
+    return outcome;
+  });
+}

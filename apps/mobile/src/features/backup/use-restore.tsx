@@ -1,0 +1,44 @@
+import { inspectBackup } from "@panetally/services/backup/inspect-backup";
+import { restoreBackup } from "@panetally/services/backup/restore-backup";
+import type { BackupSource } from "@panetally/services/backup/source";
+import type { Outcome } from "@panetally/services/perform";
+import { use } from "react";
+
+import { RestoreDialog } from "@/features/backup/restore-dialog";
+import { useLongTask, type LongTask, type TaskScreen } from "@/features/backup/use-long-task";
+import { BooksContext } from "@/hooks/use-books";
+import type { Books } from "@/lib/books";
+import { pickFile } from "@/lib/pick-file";
+import { restartApp } from "@/lib/restart";
+import { restoreTargetFor } from "@/lib/restore-target";
+
+async function restoreFrom(
+  file: BackupSource,
+  books: Books | null,
+  { watch, ask }: TaskScreen,
+): Promise<Outcome<unknown> | null> {
+  const checking = watch("checking");
+  const { perform, counts, adopt } = await restoreTargetFor(books);
+  const checked = await perform(inspectBackup(file, checking));
+  if (!checked.ok) return checked;
+
+  const backup = checked.value;
+  if (!(await ask((answers) => <RestoreDialog backup={backup} onDevice={counts} {...answers} />))) {
+    return null;
+  }
+  const restored = await perform(restoreBackup(backup, watch("restoring")));
+  if (restored.ok) await adopt();
+  return restored;
+}
+
+/** Also works where the books did not open. */
+export function useRestore(): LongTask {
+  const books = use(BooksContext);
+  return useLongTask(async (screen) => {
+    const file = await pickFile();
+    if (file === null) return null;
+    const outcome = await restoreFrom(file, books, screen).finally(file.release);
+    if (outcome?.ok) await restartApp();
+    return outcome;
+  });
+}

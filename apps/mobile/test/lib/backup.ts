@@ -1,0 +1,42 @@
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+
+import { sampleBusiness, type SampleSize } from "../../../../dev/sample/business";
+import { writeSampleBackup } from "../../../../dev/sample/write-backup";
+import type { App } from "./app";
+
+const LONG_WORK_MS = 240_000;
+
+/** Picks a file, by its path or its bytes, on a screen that offers a restore. */
+export async function chooseBackup(app: App, file: string | Buffer) {
+  const [chooser] = await Promise.all([
+    app.page.waitForEvent("filechooser"),
+    app.tap("action-restore"),
+  ]);
+  await chooser.setFiles(
+    typeof file === "string" ? file : { name: "copy", mimeType: "text/plain", buffer: file },
+  );
+}
+
+/** Restores from a screen that offers it, or else from Settings. It ends on the Dashboard. */
+export async function restoreBackup(app: App, file: string | Buffer) {
+  if ((await app.id("action-restore").count()) === 0) await app.open("/more/settings");
+  await chooseBackup(app, file);
+  await app.id("confirm").waitFor({ timeout: LONG_WORK_MS });
+  await Promise.all([app.page.waitForEvent("load", { timeout: LONG_WORK_MS }), app.tap("confirm")]);
+  await app.id("figure-owed").waitFor();
+}
+
+/** Fills the app with a sample business, in English, and gives its records. */
+export async function restoreSample(app: App, size: SampleSize) {
+  const business = sampleBusiness(size);
+  const folder = mkdtempSync(join(tmpdir(), "panetally-"));
+  try {
+    await writeSampleBackup(business, join(folder, "sample.zip"), new Date(size.today));
+    await restoreBackup(app, join(folder, "sample.zip"));
+  } finally {
+    rmSync(folder, { recursive: true });
+  }
+  return business;
+}

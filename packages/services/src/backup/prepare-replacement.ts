@@ -1,0 +1,20 @@
+import { ONLY, type Settings } from "@panetally/contracts/settings/records";
+import * as Effect from "effect/Effect";
+
+import { existing, transact, type Action } from "../action";
+import { folderApartFromFirst } from "./folders";
+
+/**
+ * Readies a new database to be restored into, in the place of a damaged one whose file and photos
+ * are kept. `highestSeq` is what is still known of the numbers that the damaged one gave.
+ */
+export const prepareReplacement = (highestSeq: Settings["highestSeq"]): Action =>
+  transact(
+    Effect.fnUntraced(function* (transaction) {
+      const settings = yield* existing(transaction, "settings", ONLY);
+      const device = yield* existing(transaction, "deviceState", ONLY);
+      const photoFolder = yield* folderApartFromFirst(device.photoFolder);
+      yield* transaction.save("settings", [{ ...settings, highestSeq }]);
+      yield* transaction.save("deviceState", [{ ...device, photoFolder }]);
+    }),
+  );

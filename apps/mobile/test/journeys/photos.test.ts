@@ -1,0 +1,79 @@
+import { expect } from "vitest";
+
+import type { App } from "../lib/app";
+import { journey } from "../lib/journey";
+import { aCameraShot, addPhotos, aPicture, storedPhotos } from "../lib/photos";
+import { addClientAndJob } from "../lib/steps";
+
+/** The grid's photos, known by their widths, which an image has only once it is loaded. */
+const expectGrid = (app: App, widths: ReadonlyArray<number>) =>
+  expect
+    .poll(() =>
+      app
+        .id("photo")
+        .locator("img")
+        .evaluateAll((all: HTMLImageElement[]) => all.map((image) => image.naturalWidth)),
+    )
+    .toEqual(widths);
+
+journey("a camera's photo is kept upright, small and without its GPS data", async ({ app }) => {
+  const job = await addClientAndJob(app);
+  await addPhotos(app, "camera", [await aCameraShot(app)]);
+  await app.sees("1 photo added");
+
+  await app.restart(job);
+  await expectGrid(app, [1200]);
+  const corners = ["red", "red", "blue", "blue"];
+  expect(await storedPhotos(app)).toEqual([
+    { width: 1200, height: 1600, corners, isJpeg: true, hasExif: false },
+  ]);
+});
+
+journey("several photos are added at once, viewed, captioned and deleted", async ({ app }) => {
+  const job = await addClientAndJob(app);
+  await addPhotos(app, "gallery", [await aPicture(app, 400, 300), await aPicture(app, 2000, 500)]);
+  await app.sees("2 photos added");
+  await expectGrid(app, [1600, 400]);
+
+  await app.tap("photo");
+  await app.tap("action-edit");
+  await app.fill("field-caption", "<b>Before</b> {{y}}");
+  await app.tap("save");
+  await app.expectText("caption", "<b>Before</b> {{y}}");
+
+  await app.restart(job);
+  await app.page.getByRole("button", { name: "<b>Before</b> {{y}}" }).click();
+  await app.tap("action-previousPhoto");
+  await app.sees("Add caption");
+  await app.tap("action-delete");
+  await app.sees("Delete this photo?");
+  await app.tap("confirm");
+  await expectGrid(app, [400]);
+  await app.sees("Photo deleted");
+  expect(await storedPhotos(app)).toMatchObject([{ width: 400, height: 300, isJpeg: true }]);
+});
+
+journey("a file that is no photo gets an error, and good ones are kept", async ({ app }) => {
+  await addClientAndJob(app);
+  const buffer = Buffer.from("Measure twice.");
+  await addPhotos(app, "gallery", [{ name: "notes.txt", mimeType: "text/plain", buffer }]);
+  await app.expectText("error", /could not be opened as a photo/);
+
+  const renamed = { name: "notes.jpg", mimeType: "image/jpeg", buffer };
+  await addPhotos(app, "gallery", [renamed, await aPicture(app, 400, 300)]);
+  await app.expectText("error", "1 file could not be read as a photo, and was not added.");
+  await expectGrid(app, [400]);
+  expect(await storedPhotos(app)).toHaveLength(1);
+});
+
+journey("a job's photo files go with it, and another job's stay", async ({ app }) => {
+  for (const width of [400, 500]) {
+    await addClientAndJob(app);
+    await addPhotos(app, "gallery", [await aPicture(app, width, 300)]);
+    await expectGrid(app, [width]);
+  }
+  await app.tap("action-delete");
+  await app.tap("confirm");
+  await app.sees("Job deleted");
+  expect(await storedPhotos(app)).toMatchObject([{ width: 400 }]);
+});

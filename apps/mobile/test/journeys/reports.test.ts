@@ -1,0 +1,62 @@
+import { expect } from "vitest";
+
+import type { App } from "../lib/app";
+import { journey } from "../lib/journey";
+import { addClient, addClientAndJob, addInvoice, markPaid } from "../lib/steps";
+
+const IN_MARCH = { clock: "2026-03-10T12:00:00Z" };
+
+async function bePaid(app: App, client: string, amount: string, paidAt?: string) {
+  await app.open(client);
+  await addInvoice(app, amount);
+  await markPaid(app, paidAt);
+}
+
+journey(
+  "this month's bar sums a client's two invoices, and she is top",
+  IN_MARCH,
+  async ({ app }) => {
+    const [ana, abel] = [await addClient(app, "Ana Test"), await addClient(app, "Abel Roux")];
+    await bePaid(app, ana, "100");
+    await bePaid(app, ana, "250.50");
+    await bePaid(app, abel, "175.25", "2026-01-31");
+    await bePaid(app, abel, "900", "2025-11-30");
+
+    await app.open("/more/reports");
+    await app.expectText("figure-monthRevenue", "$350.50");
+    await app.expectText("figure-total", "$525.75");
+    expect(await app.id("row").allTextContents()).toEqual(["Ana Test$350.50", "Abel Roux$175.25"]);
+
+    const bar = (name?: string) => app.page.getByRole("radio", { name });
+    const heightOf = async (name: string) =>
+      (await bar(name).locator("rect").boundingBox())!.height;
+    expect(await bar().count()).toBe(12);
+    expect(await heightOf("March: $350.50")).toBe(2 * (await heightOf("January: $175.25")));
+
+    await bar("January").click();
+    await app.expectText("figure-monthRevenue", "$175.25");
+    await app.tap("action-nextMonth");
+    await app.expectText("figure-monthRevenue", "$0.00");
+
+    await app.pick("field-year", "2025");
+    await app.expectText("figure-total", "$900.00");
+    await app.expectText("figure-monthRevenue", "$900.00");
+    await app.tap("row", "Abel Roux");
+    await app.expectText("figure-clientRevenue", "$1,075.25");
+    await app.back();
+    await app.expectText("field-year", "2025");
+  },
+);
+
+journey(
+  "a year with nothing paid says so, and still counts its jobs",
+  IN_MARCH,
+  async ({ app }) => {
+    await addClientAndJob(app, "Balcony", { type: "slidingDoor" });
+    await addInvoice(app, "100");
+    await app.open("/more/reports");
+    await app.sees("No paid invoices in this period");
+    await app.sees("Sliding door");
+    await app.expectText("figure-slidingDoor", "1");
+  },
+);

@@ -3,10 +3,9 @@ import { photosOfJob, type PhotoRow } from "@panetally/persistence/queries/photo
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Rows, Section } from "@/components/ui/card";
-import { Loaded } from "@/components/ui/loaded";
+import { Section } from "@/components/ui/card";
+import { PagedRows } from "@/components/ui/paged-rows";
 import { Press } from "@/components/ui/press";
-import { Row } from "@/components/ui/row";
 import { AddPhotoRow } from "@/features/photos/add-photo-row";
 import { PhotoImage } from "@/features/photos/photo-image";
 import { PhotoViewer } from "@/features/photos/photo-viewer";
@@ -25,37 +24,23 @@ export function JobPhotos({ jobId }: { readonly jobId: JobId }): ReactNode {
     if (photo === photos.at(-1)) reading.loadMore();
   };
 
+  // The whole grid is one row of the card.
+  const rows = reading.data?.length ? [{ id: jobId }] : reading.data;
+  const grid = (
+    <View style={styles.grid}>
+      {photos.map((photo) => (
+        <Press key={photo.id} onPress={() => show(photo)} style={styles.cell} testID="photo">
+          <PhotoImage photo={photo} variant="square" />
+        </Press>
+      ))}
+    </View>
+  );
+
   return (
     <Section title={t("photos.title")}>
-      <Loaded reading={reading}>
-        {() => (
-          <Rows>
-            {photos.length === 0 ? null : (
-              <View style={styles.grid}>
-                {photos.map((photo) => (
-                  <Press
-                    key={photo.id}
-                    onPress={() => show(photo)}
-                    style={styles.cell}
-                    testID="photo"
-                  >
-                    <PhotoImage photo={photo} variant="square" />
-                  </Press>
-                ))}
-              </View>
-            )}
-            {reading.hasMore ? (
-              <Row
-                icon="down"
-                onPress={reading.loadMore}
-                title={t("common.showMore")}
-                variant="action"
-              />
-            ) : null}
-            <AddPhotoRow jobId={jobId} />
-          </Rows>
-        )}
-      </Loaded>
+      <PagedRows<{ id: string }> reading={{ ...reading, data: rows }} renderRow={() => grid}>
+        <AddPhotoRow jobId={jobId} />
+      </PagedRows>
       {shown ? (
         <PhotoViewer onClose={() => setShownId(null)} onShow={show} photos={photos} shown={shown} />
       ) : null}

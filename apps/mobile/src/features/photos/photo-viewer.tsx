@@ -17,7 +17,7 @@ import type { PhotoPagerProps } from "./photo-pager";
 
 /** On a phone the pager is a native modal that would cover a sheet or a dialog, so it makes way. */
 export function PhotoViewer(pager: Omit<PhotoPagerProps, "header" | "footer">): ReactNode {
-  const { shown, onClose } = pager;
+  const { photos, shown, onClose } = pager;
   const { t, format } = useLocalizer();
   const write = useWrite();
   const [task, setTask] = useState<"view" | "caption" | "delete">("view");
@@ -74,7 +74,8 @@ export function PhotoViewer(pager: Omit<PhotoPagerProps, "header" | "footer">): 
       </View>
     </ViewerBar>
   );
-  return <PhotoPager footer={footer} header={header} {...pager} />;
+  // A photo that arrives meanwhile shifts every page, so the pager starts again.
+  return <PhotoPager footer={footer} header={header} key={photos[0]?.id} {...pager} />;
 }
 
 const styles = StyleSheet.create({

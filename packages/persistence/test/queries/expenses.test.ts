@@ -8,11 +8,9 @@ import {
   expenseTotal,
 } from "../../src/queries/expenses";
 import { aCategory, aClient, aJob, anExpense } from "../lib/builders";
-import { recordsIn } from "../lib/repositories";
-import { openSqlite } from "../lib/sqlite-connection";
+import { queryable } from "../lib/queryable";
 
-const { repository, read } = await openSqlite();
-const { put } = recordsIn(repository);
+const { put, read, connection } = await queryable();
 const job = await put("job", aJob({ clientId: (await put("client", aClient())).id }));
 const fuel = await put("expenseCategory", aCategory({ name: "fuel" }));
 const tools = await put("expenseCategory", aCategory({ name: "tools" }));
@@ -53,7 +51,7 @@ test("an expense is read with its category and job, and an unknown one is null",
 
 test("only the months that have expenses are offered, however old", async () => {
   expect(await read(expenseMonths, null)).toEqual(["2026-04", "2026-03", "2019-12"]);
-  expect(await (await openSqlite()).read(expenseMonths, null)).toEqual([]);
+  expect(await (await queryable()).read(expenseMonths, null)).toEqual([]);
 });
 
 test("each category says whether it has expenses", async () => {
@@ -64,5 +62,21 @@ test("each category says whether it has expenses", async () => {
       { ...tools, inUse: true },
       { ...unused, inUse: false },
     ]),
+  );
+});
+
+test.each([
+  ["expenses_by_date", {}],
+  ["expenses_by_date", { month: "2026-03" }],
+  ["expenses_by_category", { month: "2026-03", categoryId: fuel.id }],
+  ["expenses_by_job", { jobId: job.id }],
+])("a page and its total come from %s with no sort: %j", async (index, filter) => {
+  const page = await connection.planOf(() =>
+    read(expenseList, { ...filter, limit: 30, offset: 0 }),
+  );
+  expect(page).toContain(`INDEX ${index}`);
+  expect(page).not.toContain("TEMP B-TREE");
+  expect(await connection.planOf(() => read(expenseTotal, filter))).toContain(
+    `COVERING INDEX ${index}`,
   );
 });

@@ -3,12 +3,10 @@ import { expect, test } from "vitest";
 
 import { photosOfJob } from "../../src/queries/photos";
 import { aClient, aJob, aPhoto } from "../lib/builders";
-import { recordsIn } from "../lib/repositories";
-import { openSqlite } from "../lib/sqlite-connection";
+import { queryable } from "../lib/queryable";
 
 test("a job's photos come newest first, by the page, with the folder in use", async () => {
-  const { repository, read } = await openSqlite();
-  const { put } = recordsIn(repository);
+  const { put, read } = await queryable();
   await put("deviceState", { ...FIRST_DEVICE_STATE, photoFolder: "restored" });
   const clientId = (await put("client", aClient())).id;
   const jobId = (await put("job", aJob({ clientId }))).id;

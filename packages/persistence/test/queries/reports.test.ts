@@ -4,12 +4,10 @@ import { expect, test } from "vitest";
 
 import { reportYears, yearReport } from "../../src/queries/reports";
 import { aClient, aJob, aLine, anInvoice } from "../lib/builders";
-import { recordsIn } from "../lib/repositories";
-import { openSqlite } from "../lib/sqlite-connection";
+import { queryable } from "../lib/queryable";
 
 const open = async () => {
-  const { repository, read } = await openSqlite();
-  const { put } = recordsIn(repository);
+  const { put, read } = await queryable();
   return { put, read, clientId: (await put("client", aClient())).id };
 };
 
@@ -85,4 +83,11 @@ test("a year's total that cannot be exact fails, though each month's can", async
   );
   await put("invoice", ...huge);
   await expect(read(yearReport, { year: 2026 })).rejects.toMatchObject({ _tag: "StorageFailed" });
+});
+
+test("a report reads only its own year, from indexes alone", async () => {
+  const { read, connection } = await queryable();
+  const plan = await connection.planOf(() => read(yearReport, { year: 2026 }));
+  const withinYear = expect.stringMatching(/^SEARCH .* COVERING INDEX .*>\? AND \w+<\?\)$/);
+  expect(plan.match(/^\w+ (invoices|jobs) .*/gm)).toEqual([withinYear, withinYear, withinYear]);
 });

@@ -1,0 +1,134 @@
+import type { Browser, Page } from "playwright-core";
+import { extractText, getDocumentProxy } from "unpdf";
+import { afterAll, beforeAll, expect, test } from "vitest";
+
+import { launchChromium } from "../../../../test/lib/chromium";
+import { PAGE_MARGIN, PAPER_SIZES } from "../../src/documents/paper";
+import { printableInvoice, printableQuote, type Printable } from "../../src/documents/printable";
+import { documentLine, HOSTILE_NAME, sources, withInvoice } from "../lib/document-sources";
+
+const PIXELS_PER_POINT = 96 / 72;
+
+let browser: Browser;
+let page: Page;
+
+beforeAll(async () => {
+  browser = await launchChromium();
+  const width = Math.round((PAPER_SIZES.A4.width - 2 * PAGE_MARGIN) * PIXELS_PER_POINT);
+  page = await browser.newPage({ viewport: { width, height: 1000 }, offline: true });
+});
+afterAll(() => browser.close());
+
+const print = async ({ html }: Printable) => {
+  await page.setContent(html);
+  const pdf = await getDocumentProxy(new Uint8Array(await page.pdf({ preferCSSPageSize: true })));
+  const { text } = await extractText(pdf);
+  const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
+  return { pages: text.map((each) => each.replace(/\s+/g, " ")), width, height };
+};
+
+const paneLines = (length: number) =>
+  Array.from({ length }, (_, index) =>
+    documentLine({ description: `Pane ${index + 1}\npolished` }),
+  );
+
+/** An invoice with `text` in every place that takes the user's words. */
+const filledWith = (text: string) => {
+  const party = { name: text, address: text, phone: text, email: text, taxNumber: text };
+  return {
+    ...withInvoice({
+      number: text.slice(0, 60),
+      note: text,
+      status: "paid",
+      paidAt: "2026-09-20",
+      lines: [documentLine({ description: text, unit: text.slice(0, 40), unitPrice: 4e13 })],
+      issuedTo: party,
+      issuedBy: { ...party, taxName: text.slice(0, 40), paymentInstructions: text },
+    }),
+    job: { title: text, siteAddress: text },
+  };
+};
+
+test("a 60-line invoice repeats the table's head and splits no row", async () => {
+  const { pages } = await print(printableInvoice(withInvoice({ lines: paneLines(60) })));
+  const wholeRow = /Pane (\d+) polished 1200 × 900 mm × 2 2\.16 m² £125\.00 £270\.00/g;
+  const rowsByPage = pages.map((text) =>
+    Array.from(text.matchAll(wholeRow), ([, pane]) => Number(pane)),
+  );
+
+  expect(pages.length).toBeGreaterThan(2);
+  expect(rowsByPage.flat()).toEqual(Array.from({ length: 60 }, (_, index) => index + 1));
+  for (const text of pages.filter((each) => each.includes("Pane"))) {
+    expect(text).toContain("Description Quantity Unit price Amount");
+  }
+  expect(pages[0]).toContain("Amount due £17,496.00");
+  expect(pages.join(" ")).toContain("Payment details Sort code 00-00-00 Account 12345678");
+});
+
+test.each([5, 6, 7, 8, 20])(
+  "the totals of %d lines stay together, under the last line",
+  async (count) => {
+    const { pages } = await print(printableInvoice(withInvoice({ lines: paneLines(count) })));
+    const last = pages.find((text) => text.includes(`Pane ${count} `));
+    expect(last).toMatch(/Subtotal .* Discount \(10%\) .* VAT \(20%\) .* Total £/);
+  },
+);
+
+test.each([
+  ["GB", "A4"],
+  ["US", "Letter"],
+] as const)("a quote in %s is one %s page", async (region, paper) => {
+  const quote = printableQuote({ ...sources, region });
+  const { pages, width, height } = await print(quote);
+  expect(quote).toMatchObject({ paper, fileName: "Quote-QUO-0003.pdf" });
+  expect({ width: Math.round(width), height: Math.round(height) }).toEqual(PAPER_SIZES[paper]);
+  expect(pages).toEqual([expect.stringContaining("Prepared for Maya Okafor 14 Orchard Lane")]);
+});
+
+test("the longest note is printed whole, after the totals", async () => {
+  const { pages } = await print(printableInvoice(withInvoice({ note: "term ".repeat(2000) })));
+  expect(pages[0]).toContain("Total £324.00 Note term");
+  expect(pages.join(" ").match(/term/g)).toHaveLength(2000);
+});
+
+test("a sent invoice prints the address that it was sent to", async () => {
+  const issuedTo = { ...sources.client, address: "1 Old Road" };
+  const { pages } = await print(printableInvoice(withInvoice({ issuedTo })));
+  expect(pages[0]).toContain("1 Old Road");
+  expect(pages[0]).not.toContain("Orchard Lane");
+});
+
+test("the client's document language comes before the app's", async () => {
+  const client = { ...sources.client, name: "ガラス工房 유리", documentLanguage: "ja" } as const;
+  const { pages } = await print(printableInvoice({ ...sources, client }));
+  expect(await page.locator("html").getAttribute("lang")).toBe("ja");
+  expect(pages[0]!.normalize("NFKC").replaceAll(" ", "")).toMatch(/ガラス工房유리.*2026年3月15日/);
+});
+
+test.each([HOSTILE_NAME, `"}</style></title><b>&amp;\\`])("%s stays text", async (text) => {
+  const { pages } = await print(printableInvoice(filledWith(text)));
+  expect(await page.locator("b").count()).toBe(0);
+  expect(await page.locator(".name").allInnerTexts()).toEqual([text, text, text]);
+  expect(await page.title()).toBe(`Invoice ${text}`);
+  expect(pages[0]).toContain(text.slice(-11));
+});
+
+test("unbroken text and the largest amounts stay inside the page", async () => {
+  await page.setContent(printableInvoice(filledWith("W".repeat(200))).html);
+  const overflowing = await page
+    .locator("body, body *")
+    .evaluateAll((all) =>
+      all.filter((each) => each.scrollWidth > each.clientWidth + 1).map((each) => each.tagName),
+    );
+  expect(overflowing).toEqual([]);
+});
+
+test.each([
+  ["INV-0007", "Invoice-INV-0007.pdf"],
+  ["2026/03/0007", "Invoice-2026-03-0007.pdf"],
+  ['../..\\:*?"<>|#%\u202E0007', "Invoice-0007.pdf"],
+  ["請求 बिल-0007", "Invoice-請求-बिल-0007.pdf"],
+  [`${"𠮷".repeat(56)}0007`, `${"𠮷".repeat(56)}0007.pdf`],
+])("invoice %s is saved as %s", (number, fileName) => {
+  expect(printableInvoice(withInvoice({ number })).fileName).toBe(fileName);
+});

@@ -1,5 +1,3 @@
-import { useNavigation } from "expo-router";
-import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import {
@@ -11,8 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RevealContext } from "@/components/form/field-frame";
 import { FormActions, type FormActionsProps } from "@/components/form/form-actions";
-import { useDiscard } from "@/components/form/use-discard";
-import { useChanged } from "@/components/form/use-field";
+import { useLeaveGuard } from "@/components/form/use-leave-guard";
 import { Header, type HeaderProps } from "@/components/ui/screen";
 import { usePalette } from "@/theme/palette";
 import { GUTTER } from "@/theme/tokens";
@@ -33,11 +30,7 @@ export function FormScreen({
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
 
-  const navigation = useNavigation();
-  const discard = useDiscard(formActions.form);
-  usePreventRemove(useChanged(formActions.form), ({ data }) =>
-    discard(() => navigation.dispatch(data.action)),
-  );
+  useLeaveGuard(formActions.form);
 
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   const content = useRef<View>(null);

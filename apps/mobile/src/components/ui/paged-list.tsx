@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { EmptyState, type EmptyStateProps } from "@/components/ui/empty-state";
 import { Divider } from "@/components/ui/layout";
+import { ListCell } from "@/components/ui/list-cell";
 import { Loaded } from "@/components/ui/loaded";
 import { useLocalizer } from "@/hooks/use-localizer";
 import type { PagedReading } from "@/hooks/use-read";
@@ -46,6 +47,7 @@ export function PagedList<Row extends { readonly id: string }>({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       contentContainerStyle={{ paddingBottom: bottom + FOOT }}
       data={reading.data}
       ItemSeparatorComponent={Divider}

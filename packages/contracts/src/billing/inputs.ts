@@ -37,8 +37,6 @@ export type QuoteRef = typeof QuoteRef.Type;
 export const QuoteStatusInput = Schema.Struct({
   id: QuoteId,
   status: Schema.Literals(["sent", "accepted", "declined"]),
-  /** Counts only with a decline. */
-  cancelJob: Schema.optional(Schema.Boolean),
 });
 export type QuoteStatusInput = typeof QuoteStatusInput.Type;
 

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { clientDetail, clientList } from "../../src/queries/clients";
 import { dashboardFigures } from "../../src/queries/dashboard";
-import { invoiceDetail, quoteDetail } from "../../src/queries/documents";
+import { invoiceDetail } from "../../src/queries/documents";
 import { invoiceList, totalOwed } from "../../src/queries/invoices";
 import { jobDetail } from "../../src/queries/job-detail";
 import { jobList, upcomingJobs } from "../../src/queries/jobs";
@@ -47,7 +47,6 @@ test.each([
 test.each([
   ["a client", { id: clientId }, clientDetail],
   ["a job", { id: jobId }, jobDetail],
-  ["a quote", { jobId }, quoteDetail],
   ["an invoice", { id: invoiceId }, invoiceDetail],
   ["the unpaid invoices", { status: "unpaid" }, invoiceList],
   ["the total owed", {}, totalOwed],

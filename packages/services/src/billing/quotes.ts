@@ -5,7 +5,6 @@ import type { QuoteId } from "@panetally/contracts/ids";
 
 import { existing, service, type Service } from "../action";
 import { newId } from "../environment";
-import { moveJob } from "../jobs/set-job-status";
 import { requireLines, withLineIds } from "./lines";
 import { takeNumber } from "./take-number";
 
@@ -31,13 +30,10 @@ export const saveQuote: Service<QuoteInput, Quote> = service(
 /** Any answer can follow any other: clients say yes on site, and they change their minds. */
 export const setQuoteStatus: Service<QuoteStatusInput, Quote> = service(
   QuoteStatusInput,
-  function* ({ id, status, cancelJob }, transaction) {
+  function* ({ id, status }, transaction) {
     const quote = { ...(yield* existing(transaction, "quote", id)), status };
     yield* requireLines(quote);
     yield* transaction.save("quote", [quote]);
-    if (status === "declined" && cancelJob === true) {
-      yield* moveJob(transaction, { id: quote.jobId, status: "cancelled" });
-    }
     return quote;
   },
 );

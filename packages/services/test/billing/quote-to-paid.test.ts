@@ -132,7 +132,7 @@ test("each write on the way changes nothing when any one of its statements fails
     refreshOverdue(),
     saveJob({ ...job, actualCost: 100 }),
     setJobStatus({ id: job.id, status: "completed" }),
-    setQuoteStatus({ id: quote.id, status: "declined", cancelJob: true }),
+    setQuoteStatus({ id: quote.id, status: "declined" }),
     saveInvoice({ ...invoice, lines: [aLine(), aLine()] }),
     markInvoicePaid({ id: invoice.id, paidAt }),
     updateCurrency({ currencySymbol: "¥", currencyDecimals: 0 }),

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Modal } from "react-native";
+import { Modal, StyleSheet, View } from "react-native";
 
 import type { LayerProps } from "./layer";
 
@@ -7,7 +7,9 @@ import type { LayerProps } from "./layer";
 export function Layer({ label, covered, onDismiss, children }: LayerProps): ReactNode {
   return (
     <Modal aria-label={covered ? undefined : label} onRequestClose={onDismiss} transparent>
-      {children}
+      <View style={styles.layer} tabIndex={-1}>
+        {children}
+      </View>
     </Modal>
   );
 }
@@ -24,3 +26,5 @@ export function ToastLayer({ children }: Pick<LayerProps, "children">): ReactNod
     </div>
   );
 }
+
+const styles = StyleSheet.create({ layer: { flex: 1, outlineStyle: "solid", outlineWidth: 0 } });

@@ -61,6 +61,9 @@ export function Sheet({
           accessible={false}
           animationConfigs={SLIDE}
           backgroundComponent={null}
+          // Unclipped, since a browser scrolls a clipped sheet towards whatever takes the focus.
+          detached
+          enableOverDrag={false}
           enableContentPanningGesture={false}
           enableDynamicSizing={!tall}
           enablePanDownToClose={swipeToClose}

@@ -16,16 +16,15 @@ export type Tile = {
   readonly onPress?: () => void;
 };
 
-const DIGIT_WIDTH = 15;
+const CHARACTER_WIDTH = { title: 14.5, heading: 11 };
 const PADDING = 34;
 
 /** Figures side by side. A long amount gives each a line of its own, so that none is cut. */
 export function Tiles({ tiles }: { readonly tiles: ReadonlyArray<Tile> }): ReactNode {
   const longest = Math.max(...tiles.map(({ value }) => value.length));
-  const share = [
-    styles.share,
-    { flexBasis: PADDING + textRoom(Math.max(96, (longest - 1) * DIGIT_WIDTH)) },
-  ];
+  const variant = longest <= (tiles.length === 1 ? 17 : 9) ? "title" : "heading";
+  const room = textRoom(Math.max(96, longest * CHARACTER_WIDTH[variant]));
+  const share = [styles.share, { flexBasis: PADDING + room }];
   return (
     <View style={styles.tiles}>
       {tiles.map(({ label, value, name, tone, onPress }) => {
@@ -34,11 +33,7 @@ export function Tiles({ tiles }: { readonly tiles: ReadonlyArray<Tile> }): React
             <Text tone="neutral" variant="small">
               {label}
             </Text>
-            <Figure
-              testID={`figure-${name}`}
-              tone={tone}
-              variant={longest > 17 ? "heading" : "title"}
-            >
+            <Figure testID={`figure-${name}`} tone={tone} variant={variant}>
               {value}
             </Figure>
           </Card>

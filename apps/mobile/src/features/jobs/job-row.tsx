@@ -28,12 +28,10 @@ type JobListRowProps = {
 
 export function JobListRow({ job, withClient = true, onOpen }: JobListRowProps): ReactNode {
   const { t, format } = useLocalizer();
+  const facts = [t(`jobs.types.${job.type}`), job.scheduledDate && format.day(job.scheduledDate)];
   return (
     <Row
-      details={[
-        withClient && job.clientName,
-        dotted(t(`jobs.types.${job.type}`), job.scheduledDate && format.day(job.scheduledDate)),
-      ]}
+      details={withClient ? [job.clientName, dotted(...facts)] : facts}
       end={<JobBadge status={job.status} />}
       mark={null}
       onPress={() => {

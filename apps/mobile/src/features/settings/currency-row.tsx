@@ -62,7 +62,10 @@ export function CurrencyRow(): ReactNode {
       icon="money"
       testID="open-currency"
       title={localizer.t("settings.currency.title")}
-      value={exampleIn(localizer)}
+      value={localizer.t("settings.currency.summary", {
+        symbol: localizer.currency.symbol,
+        example: exampleIn(localizer),
+      })}
     >
       {(sheet) => <CurrencySheet {...sheet} />}
     </SettingRow>

@@ -15,6 +15,7 @@ export const settings = {
   },
   currency: {
     title: "Currency",
+    summary: "{{symbol}}, as in {{example}}",
     symbol: "Currency symbol",
     decimals: "Decimal places",
     decimalsHint: "Amounts keep their face value. Nothing is converted.",

@@ -4,36 +4,52 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Row } from "@/components/ui/row";
-import { Figure } from "@/components/ui/text";
+import { Icon } from "@/components/ui/icon";
+import { Figure, Text } from "@/components/ui/text";
+import { LedgerRow } from "@/features/inventory/ledger-row";
 import { useLocalizer } from "@/hooks/use-localizer";
 
 type HistoryRowProps = { readonly entry: HistoryEntry; readonly unit: string };
 
 export function HistoryRow({ entry, unit }: HistoryRowProps): ReactNode {
   const { t, format } = useLocalizer();
-  const { reason, delta, jobId } = entry;
+  const { reason, delta, jobId, jobTitle, note } = entry;
   const cameIn = delta > 0;
   return (
-    <Row
-      details={[entry.jobTitle, entry.note, format.day(localDay(new Date(entry.createdAt)))]}
-      end={
-        <>
-          <Figure tone={cameIn ? "success" : "default"} variant="strong">
-            {`${cameIn ? "+" : "−"}${format.quantityOf(Math.abs(delta), unit)}`}
-          </Figure>
-          <Figure tone="neutral" variant="small">
-            {t("inventory.balance", { quantity: format.quantity(entry.balance) })}
-          </Figure>
-        </>
+    <LedgerRow
+      detail={format.day(localDay(new Date(entry.createdAt)))}
+      detailEnd={
+        <Figure tone="neutral" variant="small">
+          {t("inventory.balance", { quantity: format.quantity(entry.balance) })}
+        </Figure>
       }
-      // As wide as a chevron, so that the figures line up whether or not a row opens a job.
-      mark={jobId === null ? <View style={styles.gap} /> : undefined}
       onPress={jobId === null ? undefined : () => router.push(`/jobs/${jobId}`)}
       testID="row"
       title={t(`inventory.reason.${reason === "usage" && cameIn ? "returned" : reason}`)}
-    />
+      titleEnd={
+        <Figure tone={cameIn ? "success" : "default"} variant="strong">
+          {`${cameIn ? "+" : "−"}${format.quantityOf(Math.abs(delta), unit)}`}
+        </Figure>
+      }
+    >
+      {jobTitle ? (
+        <View style={styles.link}>
+          <Text style={styles.job} variant="small">
+            {jobTitle}
+          </Text>
+          <Icon name="forward" size={16} tone="neutral" />
+        </View>
+      ) : null}
+      {note ? (
+        <Text tone="neutral" variant="small">
+          {note}
+        </Text>
+      ) : null}
+    </LedgerRow>
   );
 }
 
-const styles = StyleSheet.create({ gap: { width: 16 } });
+const styles = StyleSheet.create({
+  job: { flexShrink: 1 },
+  link: { alignItems: "center", flexDirection: "row", gap: 4 },
+});

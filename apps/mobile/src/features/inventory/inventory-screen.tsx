@@ -1,5 +1,3 @@
-import type { Material } from "@panetally/contracts/stock/records";
-import { valueOf } from "@panetally/contracts/stock/value";
 import {
   MATERIAL_FILTERS,
   materialList,
@@ -13,39 +11,14 @@ import { Chip } from "@/components/ui/chip";
 import { Inline } from "@/components/ui/layout";
 import { ListScreen } from "@/components/ui/list-screen";
 import { Loaded } from "@/components/ui/loaded";
-import { Row } from "@/components/ui/row";
 import { SearchField } from "@/components/ui/search-field";
-import { Amount } from "@/components/ui/text";
 import { Tiles } from "@/components/ui/tile";
+import { PricedRow } from "@/features/inventory/ledger-row";
 import { LowStockBanner } from "@/features/inventory/low-stock-banner";
 import { ReorderButton } from "@/features/inventory/reorder-button";
 import { StockBadge } from "@/features/inventory/stock-badge";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedRead, useRead } from "@/hooks/use-read";
-
-function MaterialRow({ material }: { readonly material: Material }): ReactNode {
-  const { t, format } = useLocalizer();
-  return (
-    <Row
-      details={[
-        t("inventory.quantityAtCost", {
-          quantity: format.quantityOf(material.quantity, material.unit),
-          cost: format.money(material.unitCost),
-        }),
-      ]}
-      end={
-        <>
-          <Amount value={valueOf(material)} />
-          <StockBadge material={material} />
-        </>
-      }
-      onPress={() => router.push(`/inventory/${material.id}`)}
-      testID="row"
-      title={material.name}
-      variant="record"
-    />
-  );
-}
 
 const showOnly = (filter?: MaterialFilter): void => router.setParams({ filter });
 
@@ -69,7 +42,16 @@ export function InventoryScreen(): ReactNode {
       empty={{ icon: "stock", title: t("inventory.empty"), message: t("inventory.emptyHint") }}
       onShowAll={search !== "" || filter ? showAll : undefined}
       reading={materials}
-      renderRow={(material) => <MaterialRow material={material} />}
+      renderRow={(material) => (
+        <PricedRow
+          amount={material}
+          each={material.unitCost}
+          onPress={() => router.push(`/inventory/${material.id}`)}
+          testID="row"
+          title={material.name}
+          titleEnd={<StockBadge material={material} />}
+        />
+      )}
       title={t("common.tabs.inventory")}
     >
       <Loaded reading={figures}>

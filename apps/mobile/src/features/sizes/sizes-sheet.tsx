@@ -1,26 +1,20 @@
 import { check } from "@panetally/contracts/problems";
-import {
-  MAX_SIZE_ROWS,
-  MEASURES,
-  SizeRow,
-  Sizes,
-  type Measure,
-} from "@panetally/contracts/stock/records";
+import { MEASURES, SizeRow, Sizes, type Measure } from "@panetally/contracts/stock/records";
 import { quantityFromSizes, sidesOf } from "@panetally/contracts/stock/sizes";
 import type { NumberFields } from "@panetally/i18n/number-fields";
 import type { TypedNumber } from "@panetally/i18n/typed-numbers";
 import { lastMeasure } from "@panetally/persistence/queries/usages";
 import { rememberMeasure } from "@panetally/services/stock/remember-measure";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
 import { SegmentsField } from "@/components/form/choice-field";
 import { FormSheet } from "@/components/form/form-sheet";
 import type { Field } from "@/components/form/form-state";
 import { useValue } from "@/components/form/use-field";
-import { Button } from "@/components/ui/button";
 import { Split } from "@/components/ui/layout";
 import { Figure, Text } from "@/components/ui/text";
-import { SizeRowFields, type TypedRow } from "@/features/sizes/size-row-fields";
+import type { TypedRow } from "@/features/sizes/size-row-fields";
+import { SizeRowList } from "@/features/sizes/size-row-list";
 import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useRead } from "@/hooks/use-read";
@@ -89,8 +83,6 @@ function SizesForm({
     },
   });
   const typed = useValue(form);
-  const rows = form.at("rows");
-  const [activeRow, setActiveRow] = useState(0);
   const total = quantityFromSizes(finishedRows(typed, numbers), unit) ?? 0;
 
   return (
@@ -116,29 +108,7 @@ function SizesForm({
         field={form.at("measure")}
         label={t("inventory.sizes.measure")}
       />
-      {typed.rows.map((_, index) => (
-        <SizeRowFields
-          active={index === activeRow}
-          key={index}
-          measure={typed.measure}
-          onFocus={() => setActiveRow(index)}
-          onRemove={
-            typed.rows.length > 1
-              ? () => rows.set(typed.rows.filter((_, at) => at !== index))
-              : undefined
-          }
-          position={index + 1}
-          row={rows.at(index)}
-        />
-      ))}
-      {typed.rows.length < MAX_SIZE_ROWS ? (
-        <Button
-          icon="add"
-          label={t("inventory.sizes.add")}
-          onPress={() => rows.set([...typed.rows, blankRow])}
-          testID="action-addSize"
-        />
-      ) : null}
+      <SizeRowList blankRow={blankRow} measure={typed.measure} rows={form.at("rows")} />
     </FormSheet>
   );
 }

@@ -21,6 +21,8 @@ export function CostNotice({ job, materialsTotal }: CostNoticeProps): ReactNode 
   if (materialsTotal <= jobCostOf(job)) return null;
 
   const hasActualCost = job.actualCost !== null;
+  const overEstimate = job.estimatedCost === 0 ? "noCost" : "overEstimate";
+  const passed = hasActualCost ? "overActual" : overEstimate;
   const cost = format.money(jobCostOf(job));
   const total = format.money(materialsTotal);
   const take = (): void =>
@@ -39,13 +41,7 @@ export function CostNotice({ job, materialsTotal }: CostNoticeProps): ReactNode 
 
   return (
     <>
-      <Banner
-        message={t(
-          hasActualCost ? "inventory.jobCost.overActual" : "inventory.jobCost.overEstimate",
-          { cost },
-        )}
-        tone="warning"
-      />
+      <Banner message={t(`inventory.jobCost.${passed}`, { cost })} tone="warning" />
       <Button
         label={t("inventory.jobCost.take")}
         onPress={hasActualCost ? askFirst : take}

@@ -1,13 +1,13 @@
 import { totalCostOf, type NamedUsage } from "@panetally/contracts/stock/usage";
-import { costOf } from "@panetally/contracts/stock/value";
 import { jobUsages } from "@panetally/persistence/queries/usages";
 import { useState, type ReactNode } from "react";
 
 import { Rows, Section } from "@/components/ui/card";
 import { Loaded } from "@/components/ui/loaded";
 import { Row } from "@/components/ui/row";
-import { Amount } from "@/components/ui/text";
-import { sizesText } from "@/features/sizes/size-rows";
+import { Amount, Text } from "@/components/ui/text";
+import { PricedRow } from "@/features/inventory/ledger-row";
+import { SizeRows } from "@/features/sizes/size-rows";
 import { CostNotice, type CostedJob } from "@/features/usage/cost-notice";
 import { UsageSheet } from "@/features/usage/usage-sheet";
 import { useLocalizer } from "@/hooks/use-localizer";
@@ -16,20 +16,21 @@ import { useRead } from "@/hooks/use-read";
 type UsageRowProps = { readonly usage: NamedUsage; readonly onPress: () => void };
 
 function UsageRow({ usage, onPress }: UsageRowProps): ReactNode {
-  const { t, format } = useLocalizer();
-  const amount = t("inventory.quantityAtCost", {
-    quantity: format.quantityOf(usage.quantity, usage.unit),
-    cost: format.money(usage.unitCostAtUse),
-  });
   return (
-    <Row
-      details={[amount, usage.sizes && sizesText(usage.sizes, format), usage.note]}
-      end={<Amount value={costOf(usage)} />}
+    <PricedRow
+      amount={usage}
+      each={usage.unitCostAtUse}
       onPress={onPress}
       testID="usage"
       title={usage.name}
-      variant="record"
-    />
+    >
+      <SizeRows sizes={usage.sizes} />
+      {usage.note ? (
+        <Text tone="neutral" variant="caption">
+          {usage.note}
+        </Text>
+      ) : null}
+    </PricedRow>
   );
 }
 

@@ -12,6 +12,7 @@ import { Button } from "@/components/ui/button";
 import { Rows } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Amount } from "@/components/ui/text";
+import { PricedRow } from "@/features/inventory/ledger-row";
 import { useTypedNumber } from "@/features/inventory/use-typed-number";
 import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
@@ -54,18 +55,8 @@ function MarkupSheet({ usages, onAdd, onClose }: MarkupSheetProps): ReactNode {
         placeholder="0"
       />
       <Rows>
-        {lines.map(({ description, quantity, unit, unitPrice }, index) => (
-          <Row
-            details={[
-              t("inventory.quantityAtCost", {
-                quantity: format.quantityOf(quantity, unit),
-                cost: format.money(unitPrice),
-              }),
-            ]}
-            end={<Amount value={priceOf(quantity, unitPrice)} />}
-            key={index}
-            title={description}
-          />
+        {lines.map((line, index) => (
+          <PricedRow amount={line} each={line.unitPrice} key={index} title={line.description} />
         ))}
         <Row
           end={<Amount testID="figure-markedUp" value={total} variant="strong" />}

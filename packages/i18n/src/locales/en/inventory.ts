@@ -76,6 +76,7 @@ export const inventory = {
     returned: "Returned to stock",
   },
   jobCost: {
+    noCost: "This job has no cost yet, so its margin leaves these materials out.",
     overEstimate: "Materials have passed the estimated cost of {{cost}}.",
     overActual: "Materials have passed the actual cost of {{cost}}.",
     take: "Use total as actual cost",

@@ -11,18 +11,33 @@ import JSZip from "jszip";
 import type { Pace } from "./pace";
 import { writeFile } from "./write-file";
 
-type Entry = StoredFile & { readonly read: Effect.Effect<Uint8Array, StorageFailed> };
+type Photo = StoredFile & { readonly read: Effect.Effect<Uint8Array, StorageFailed> };
 
 export type ArchiveContents = {
   readonly exportedAt: Moment;
   readonly data: ReadonlyArray<Uint8Array>;
-  readonly photos: ReadonlyArray<Entry>;
+  readonly photos: ReadonlyArray<Photo>;
 };
 
 export const lengthOf = (chunks: ReadonlyArray<Uint8Array>): number =>
   sumOf(chunks.map(({ length }) => length));
 
-const joined = (chunks: ReadonlyArray<Uint8Array>) => Stream.mkUint8Array(Stream.fromArray(chunks));
+/**
+ * Joins chunks in one buffer that each call writes over. A fresh one for each photo would outlive
+ * its turn, since what an old promise has held is only freed by a full collection.
+ */
+const reusedBuffer = () => {
+  let buffer = new Uint8Array();
+  return (chunks: ReadonlyArray<Uint8Array>): Uint8Array => {
+    if (lengthOf(chunks) > buffer.length) buffer = new Uint8Array(lengthOf(chunks));
+    let end = 0;
+    for (const chunk of chunks) {
+      buffer.set(chunk, end);
+      end += chunk.length;
+    }
+    return buffer.subarray(0, end);
+  };
+};
 
 /**
  * jszip wants every entry before it starts. It is given a promise of each, which is only kept at
@@ -62,7 +77,7 @@ const openZip = (names: ReadonlyArray<string>, date: Date) => {
       }
     }
     zip.remove(name);
-    return yield* joined(output.splice(0));
+    return yield* Stream.mkUint8Array(Stream.fromArray(output.splice(0)));
   });
 };
 
@@ -74,16 +89,21 @@ export const writeArchive = (
   writeFile(
     place,
     Effect.fnUntraced(function* (append) {
-      const entries: ReadonlyArray<Entry> = [
-        { name: DATA_ENTRY, size: lengthOf(data), read: joined(data) },
-        ...photos.map((photo) => ({ ...photo, name: photoEntry(photo.name) })),
+      const entries = [
+        { name: DATA_ENTRY, size: lengthOf(data), chunks: Effect.succeed(data) },
+        ...photos.map(({ name, size, read }) => ({
+          name: photoEntry(name),
+          size,
+          chunks: Effect.all([read]),
+        })),
       ];
       const names = entries.map(({ name }) => name);
       const pack = openZip(names, new Date(exportedAt));
+      const join = reusedBuffer();
       const total = sumOf(entries.map(({ size }) => size));
       let done = 0;
-      for (const { name, size, read } of entries) {
-        yield* append(yield* pack(name, yield* read, pace));
+      for (const { name, size, chunks } of entries) {
+        yield* append(yield* pack(name, join(yield* chunks), pace));
         done += size;
         yield* pace.reach(done / total);
       }

@@ -4,40 +4,124 @@ import { join } from "node:path";
 import { expect } from "vitest";
 
 import type { App } from "../lib/app";
-import { chooseBackup, restoreBackup, restoreSample } from "../lib/backup";
+import {
+  chooseBackup,
+  expectSmallBusiness,
+  restoreBackup,
+  sampleBackup,
+  SMALL_BUSINESS,
+  SMALL_BUSINESS_DAY,
+} from "../lib/backup";
 import { journey } from "../lib/journey";
+import { addClient, addClientAndJob, addInvoice, markPaid } from "../lib/steps";
+import { clearAppData } from "../lib/storage";
 
-const SMALL_BUSINESS = join(
-  import.meta.dirname,
-  "../../../../packages/services/test/cases/small-business.zip",
-);
-const DEVICE = { clock: "2026-12-15T15:00:00Z", viewport: { width: 320, height: 640 } };
+const PICTURE = join(import.meta.dirname, "../../assets/icon.png");
 
-async function backUp(app: App, button = "action-backup") {
+async function backUp(app: App, button: string) {
   const [download] = await Promise.all([app.page.waitForEvent("download"), app.tap(button)]);
   await app.expectText("toast", "Backup made");
   return { name: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
 }
 
-async function expectSmallBusiness(app: App) {
-  await app.expectText("figure-revenueThisMonth", "$4,081.11");
-  await app.expectText("figure-owed", "$6,259.24");
-  await app.expectText("figure-completed", "35");
-  await app.expectText("figure-lowStockCount", "2");
-}
+journey(
+  "records and photos return after app data is cleared",
+  SMALL_BUSINESS_DAY,
+  async ({ app }) => {
+    const notes = 'Gate code 12\n"ring twice" 🪟';
+    const job = await addClientAndJob(app, "Kitchen window", { notes });
+    await app.tap("action-addPhoto");
+    const [gallery] = await Promise.all([
+      app.page.waitForEvent("filechooser"),
+      app.tap("option-gallery"),
+    ]);
+    await gallery.setFiles(PICTURE);
+    await app.id("photo").waitFor();
+    await addInvoice(app, "250");
+    await markPaid(app);
 
-journey("a first run restores a backup, and backs it up again", DEVICE, async ({ app }) => {
-  await app.open();
-  await app.id("action-restore").waitFor();
+    await app.open("/more/settings");
+    await app.sees("No backup yet");
+    const { name, bytes } = await backUp(app, "action-backup");
+    expect(name).toBe("panetally-2026-12-15.zip");
+    await app.sees("Last backup: Dec 15, 2026");
+    await app.screenshot("backup/made");
+
+    await clearAppData(app);
+    await app.open();
+    await app.expectText("figure-revenueThisMonth", "$0.00");
+    await app.screenshot("backup/first-run");
+    await restoreBackup(app, bytes);
+    await app.expectText("figure-revenueThisMonth", "$250.00");
+    await app.restart(job);
+    for (const text of ["Ana Test", "INV-0001", notes]) await app.sees(text);
+    const photo = app.id("photo").locator("img").first();
+    await photo.scrollIntoViewIfNeeded();
+    await expect
+      .poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth))
+      .toBe(1024);
+  },
+);
+
+journey("a corrupted file is refused and the data stays", SMALL_BUSINESS_DAY, async ({ app }) => {
   await restoreBackup(app, SMALL_BUSINESS);
-  await expectSmallBusiness(app);
   await app.open("/more/settings");
-  const { name, bytes } = await backUp(app);
-  expect(name).toBe("panetally-2026-12-15.zip");
-  await restoreSample(app, { jobs: 100, years: 1, today: "2026-12-15" });
-  await restoreBackup(app, bytes);
-  await expectSmallBusiness(app);
-  await app.open("/more/settings");
-  await chooseBackup(app, bytes.subarray(0, 9000));
+  const zip = readFileSync(SMALL_BUSINESS);
+  await chooseBackup(app, Buffer.from("Dear client"));
+  await app.expectText("error", /not a ZIP file/);
+  await chooseBackup(app, zip.subarray(0, 9000));
   await app.expectText("error", /its end is missing/);
+  await chooseBackup(app, Buffer.from(zip.with(20_000, zip[20_000]! ^ 1)));
+  await app.expectText("error", /records in this backup are damaged/);
+  await app.screenshot("backup/refused");
+  await app.restart();
+  await expectSmallBusiness(app);
 });
+
+journey(
+  "a restore can be declined, or cancelled halfway",
+  { ...SMALL_BUSINESS_DAY, colorScheme: "dark" },
+  async ({ app }) => {
+    const { zip } = await sampleBackup({ jobs: 2000, years: 2, today: "2026-12-01" });
+    await restoreBackup(app, SMALL_BUSINESS);
+    await app.open("/more/settings");
+    await chooseBackup(app, zip);
+    await app.sees("Made on Dec 1, 2026");
+    await app.expectText("onDevice-job", "40");
+    await app.expectText("inBackup-job", "2,000");
+    await app.screenshot("backup/confirmation");
+    await app.tap("cancel");
+
+    await chooseBackup(app, zip);
+    await app.tap("confirm");
+    const bar = app.page.getByRole("progressbar", { name: "Restoring" });
+    // By then the old records have been deleted inside the transaction.
+    await expect
+      .poll(async () => Number(await bar.getAttribute("aria-valuenow")))
+      .toBeGreaterThan(40);
+    await app.tap("cancel");
+    await bar.waitFor({ state: "detached" });
+    await app.restart();
+    await expectSmallBusiness(app);
+  },
+);
+
+journey(
+  "the Dashboard reminds after 14 days without a backup",
+  SMALL_BUSINESS_DAY,
+  async ({ app }) => {
+    const remindersOn = async (day: string) => {
+      await app.context.clock.setSystemTime(`${day}T08:00:00Z`);
+      await app.restart();
+      await app.sees("Nothing scheduled");
+      return () => app.id("backup-reminder").count();
+    };
+    await addClient(app, "Ana Test");
+    await expect.poll(await remindersOn("2026-12-28")).toBe(0);
+    await expect.poll(await remindersOn("2026-12-29")).toBe(1);
+    await app.sees("since Dec 15, 2026");
+    await app.screenshot("backup/reminder");
+    await backUp(app, "backup-reminder");
+    await app.doesNotSee("not backed up");
+  },
+);

@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from "node:fs";
+import { mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
@@ -28,15 +28,38 @@ export async function restoreBackup(app: App, file: string | Buffer) {
   await app.id("figure-owed").waitFor();
 }
 
-/** Fills the app with a sample business, in English, and gives its records. */
-export async function restoreSample(app: App, size: SampleSize) {
+export async function sampleBackup(size: SampleSize) {
   const business = sampleBusiness(size);
   const folder = mkdtempSync(join(tmpdir(), "panetally-"));
-  try {
-    await writeSampleBackup(business, join(folder, "sample.zip"), new Date(size.today));
-    await restoreBackup(app, join(folder, "sample.zip"));
-  } finally {
-    rmSync(folder, { recursive: true });
-  }
+  const path = join(folder, "sample.zip");
+  await writeSampleBackup(business, path, new Date(size.today));
+  const zip = readFileSync(path);
+  rmSync(folder, { recursive: true });
+  return { business, zip };
+}
+
+/** Fills the app with a sample business, in English, and gives its records. */
+export async function restoreSample(app: App, size: SampleSize) {
+  const { business, zip } = await sampleBackup(size);
+  await restoreBackup(app, zip);
   return business;
+}
+
+export const SMALL_BUSINESS = join(
+  import.meta.dirname,
+  "../../../../packages/services/test/cases/small-business.zip",
+);
+
+/** A small phone on the day that the small business's figures are for. */
+export const SMALL_BUSINESS_DAY = {
+  clock: "2026-12-15T15:00:00Z",
+  viewport: { width: 320, height: 640 },
+};
+
+export async function expectSmallBusiness(app: App) {
+  await app.expectText("figure-revenueThisMonth", "$4,081.11");
+  await app.expectText("figure-owed", "$6,259.24");
+  await app.expectText("figure-completed", "35");
+  await app.expectText("figure-overdueCount", "1");
+  await app.expectText("figure-lowStockCount", "2");
 }

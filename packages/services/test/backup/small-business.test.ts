@@ -1,0 +1,58 @@
+import { marginOf } from "@panetally/contracts/jobs/margin";
+import { backupState, isSound, recordCounts } from "@panetally/persistence/queries/backup";
+import { clientDetail } from "@panetally/persistence/queries/clients";
+import { dashboardFigures } from "@panetally/persistence/queries/dashboard";
+import { invoiceList } from "@panetally/persistence/queries/invoices";
+import { jobDetail } from "@panetally/persistence/queries/job-detail";
+import { yearReport } from "@panetally/persistence/queries/reports";
+import { stockFigures } from "@panetally/persistence/queries/stock";
+import { expect, test, vi } from "vitest";
+
+import { refreshOverdue } from "../../src/billing/invoice-moves";
+import expected from "../cases/small-business.expected.json";
+import { restoring, SMALL_BUSINESS } from "../lib/backups";
+import { sqliteBooks } from "../lib/books";
+
+vi.stubEnv("TZ", "UTC");
+const { today } = expected;
+const { read, run, list, setClock } = await sqliteBooks();
+setClock(`${today}T15:00`);
+await run(restoring(SMALL_BUSINESS));
+await run(refreshOverdue());
+
+const byId = async (entity: "client" | "job", figure: (id: string) => Promise<number>) =>
+  Object.fromEntries(
+    await Promise.all((await list(entity)).map(async ({ id }) => [id, await figure(id)])),
+  );
+
+test("the small business shows every expected figure", async () => {
+  const report = await read(yearReport, { year: 2026 });
+  const invoices = await read(invoiceList, { limit: 100, offset: 0 });
+  expect({
+    today,
+    ...(await read(dashboardFigures, { today })),
+    ...(await read(stockFigures, null)),
+    ...report,
+    jobsByType: Object.fromEntries(report.jobsByType.map(({ type, count }) => [type, count])),
+    invoiceTotals: Object.fromEntries(invoices.map(({ id, total }) => [id, total])),
+    clientRevenue: await byId("client", async (id) => (await read(clientDetail, { id }))!.revenue),
+    jobMargins: await byId("job", async (id) => marginOf((await read(jobDetail, { id }))!).margin),
+  }).toMatchObject(expected);
+});
+
+test("the device then counts what the file held", async () => {
+  expect(await read(recordCounts, null)).toEqual({
+    client: 10,
+    job: 40,
+    quote: 20,
+    invoice: 35,
+    material: 6,
+    expense: 80,
+    jobPhoto: 3,
+  });
+  expect(await read(backupState, null)).toEqual({
+    lastBackupAt: "2026-12-15T12:00:00.000Z",
+    changedSince: null,
+  });
+  expect(await read(isSound, null)).toBe(true);
+});

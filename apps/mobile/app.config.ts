@@ -58,6 +58,7 @@ const config: ExpoConfig = {
   plugins: [
     // A plugin listed earlier has the last word, so these stand before the ones that they amend.
     "./plugins/with-debug-internet",
+    "./plugins/with-ios-source-map",
     "./plugins/with-old-camera-storage",
     "./plugins/without-push",
     "expo-router",

@@ -13,6 +13,7 @@ const output = scratchFolder();
 const read = (path: string) => readFileSync(join(output, path));
 const readJson = (path: string) => JSON.parse(read(path).toString());
 
+// As in both release builds, the debug tables go to a source map and not into the bytecode.
 beforeAll(async () => {
   await outputOf(`expo export -p android -p ios --source-maps --output-dir "${output}"`, MOBILE);
 });

@@ -102,6 +102,12 @@ describe("the iOS project", () => {
     expect(new Set(lines).size).toBe(lines.length);
   });
 
+  test("writes a release's source map outside the app", () => {
+    expect(read("ios/Panetally.xcodeproj/project.pbxproj")).toContain(
+      'SOURCEMAP_FILE = "$(DERIVED_FILE_DIR)/main.jsbundle.map";',
+    );
+  });
+
   test("has no entitlement, for push or anything else", () => {
     expect(read("ios/Panetally/Panetally.entitlements")).not.toContain("<key>");
   });

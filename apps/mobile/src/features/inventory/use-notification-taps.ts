@@ -5,5 +5,8 @@ import { onNotificationTap } from "@/lib/notify";
 
 /** Opens a tapped notification's material. Call it once, where the root stack is mounted. */
 export function useNotificationTaps(): void {
-  useEffect(() => onNotificationTap((materialId) => router.push(`/inventory/${materialId}`)), []);
+  useEffect(
+    () => onNotificationTap((materialId) => router.navigate(`/inventory/${materialId}`)),
+    [],
+  );
 }

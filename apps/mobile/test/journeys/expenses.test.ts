@@ -44,7 +44,7 @@ journey("a linked expense shows on its job and reduces the margin", async ({ app
   await fillAll(app, { amount: "45.50", note: "Two trips" });
   await choose(app, "field-categoryId", "Fuel");
   await saveExpense(app);
-  await app.expectText("row", /Fuel.*Two trips.*\$45\.50/);
+  await app.expectText("row", /Fuel.*\$45\.50.*Two trips/);
   await app.expectText("figure-margin", "-$145.50");
 
   await app.restart(job);
@@ -100,7 +100,7 @@ journey("a bad expense is marked at its fields, and keeps what was typed", async
   await fillAll(app, { amount: "12,50" });
   await choose(app, "field-categoryId", "Tools");
   await saveExpense(app);
-  await app.expectText("row", /Tools.*Blades.*\$12\.50/);
+  await app.expectText("row", /Tools.*\$12\.50.*Blades/);
 
   await app.open("/more/expenses/nothing");
   await app.sees("Not found");

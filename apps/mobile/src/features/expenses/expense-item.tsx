@@ -3,8 +3,8 @@ import { shownCategoryName } from "@panetally/services/expenses/category-names";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { Row } from "@/components/ui/row";
-import { Amount } from "@/components/ui/text";
+import { Amount, Text } from "@/components/ui/text";
+import { LedgerRow } from "@/features/inventory/ledger-row";
 import { useLocalizer } from "@/hooks/use-localizer";
 
 type ExpenseItemProps = {
@@ -13,21 +13,25 @@ type ExpenseItemProps = {
   readonly place: "list" | "job";
 };
 
-/** A note can run to pages, and a row shows how it starts. */
-const opening = (note: string): string =>
-  note.replace(/\s+/g, " ").replace(/^(.{39} ?\S).{2,}/u, "$1…");
-
 export function ExpenseItem({ expense, place }: ExpenseItemProps): ReactNode {
   const { t, format } = useLocalizer();
   const { id, date, amount, note, category, job } = expense;
   return (
-    <Row
-      details={[format.day(date), place === "list" && job?.title, note && opening(note)]}
-      end={<Amount value={amount} />}
+    <LedgerRow
+      detail={format.day(date)}
+      detailEnd={null}
       onPress={() => router.navigate(`/more/expenses/${id}`)}
       testID="row"
       title={shownCategoryName(category.name, t)}
-      variant="record"
-    />
+      titleEnd={<Amount value={amount} />}
+    >
+      {[place === "list" && job?.title, note].map((line, index) =>
+        line ? (
+          <Text key={index} numberOfLines={3} tone="neutral" variant="small">
+            {line}
+          </Text>
+        ) : null,
+      )}
+    </LedgerRow>
   );
 }

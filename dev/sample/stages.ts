@@ -59,7 +59,7 @@ export const stagesOf = (jobs: number, days: number): ReadonlyArray<Stage> => {
   let invoicesShort = open.reduce((short, stage) => short + 1 - invoicesAt(stage), 0);
   const finished = Array.from({ length: count }, (_, index) => {
     const age = 1 + Math.floor((days * index) / count);
-    const stage = finishedStage(index, age, invoicesShort);
+    const stage = finishedStage(count - 1 - index, age, invoicesShort);
     invoicesShort += 1 - invoicesAt(stage);
     return { ...stage, age };
   });

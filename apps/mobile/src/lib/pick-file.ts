@@ -21,7 +21,11 @@ export async function pickFile(): Promise<PickedFile | null> {
       }
     },
     release: () => {
-      if (copy.exists) copy.delete();
+      try {
+        copy.delete();
+      } catch {
+        // The copy is in the cache, which the system clears, and a restore must not fail over it.
+      }
     },
   };
 }

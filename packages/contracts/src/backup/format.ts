@@ -40,6 +40,9 @@ export const LINE_LISTS = {
 
 export type Lists = { readonly [Kind in Listed]: ReadonlyArray<Records[Kind]> };
 
+export const recordsIn = (lists: Lists): number =>
+  LISTED.reduce((count, entity) => count + lists[entity].length, 0);
+
 /** Every record that a backup holds. */
 export type BusinessRecords = { readonly settings: Settings; readonly lists: Lists };
 

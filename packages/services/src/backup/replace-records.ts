@@ -1,6 +1,10 @@
-import { LISTED, type BusinessRecords, type Listed } from "@panetally/contracts/backup/format";
+import {
+  LISTED,
+  recordsIn,
+  type BusinessRecords,
+  type Listed,
+} from "@panetally/contracts/backup/format";
 import { pastGivenNumbers } from "@panetally/contracts/backup/sequences";
-import { sumOf } from "@panetally/contracts/numbers";
 import { ONLY } from "@panetally/contracts/settings/records";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
@@ -22,7 +26,7 @@ export const replaceRecords = (
       yield* pace.reach(0);
     }
 
-    const total = sumOf(LISTED.map((entity) => records.lists[entity].length));
+    const total = recordsIn(records.lists);
     let done = 0;
     const saveList = Effect.fnUntraced(function* <Kind extends Listed>(entity: Kind) {
       const list = records.lists[entity];

@@ -1,4 +1,5 @@
 import { BackupRefused } from "@panetally/contracts/backup/errors";
+import { recordsIn } from "@panetally/contracts/backup/format";
 import { ONLY } from "@panetally/contracts/settings/records";
 import { FileStore } from "@panetally/persistence/file-store";
 import * as Effect from "effect/Effect";
@@ -11,6 +12,9 @@ import { paceFor, type Pace, type Watch } from "./pace";
 import { forEachEntry } from "./read-archive";
 import { replaceRecords } from "./replace-records";
 import { writeFile } from "./write-file";
+
+// For the progress bar: a photo takes about as long as this many records.
+const PHOTO_WEIGHT = 50;
 
 const unpackPhotos = Effect.fnUntraced(function* (
   { source, packedPhotos, keptPhotos }: CheckedBackup,
@@ -46,7 +50,8 @@ const unpackPhotos = Effect.fnUntraced(function* (
 export const restoreBackup = (backup: CheckedBackup, watch: Watch = {}): Action =>
   Effect.gen(function* () {
     const pace = paceFor(watch);
-    const photoShare = backup.lists.jobPhoto.length === 0 ? 0 : 0.4;
+    const photoWork = backup.lists.jobPhoto.length * PHOTO_WEIGHT;
+    const photoShare = photoWork / Math.max(1, photoWork + recordsIn(backup.lists));
     const photoFolder = yield* freshPhotoFolder;
     yield* unpackPhotos(backup, photoFolder, pace.stage(0, photoShare));
     yield* transact(

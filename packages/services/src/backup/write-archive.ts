@@ -13,7 +13,7 @@ import { writeFile } from "./write-file";
 
 type Photo = StoredFile & { readonly read: Effect.Effect<Uint8Array, StorageFailed> };
 
-export type ArchiveContents = {
+type ArchiveContents = {
   readonly exportedAt: Moment;
   readonly data: ReadonlyArray<Uint8Array>;
   readonly photos: ReadonlyArray<Photo>;

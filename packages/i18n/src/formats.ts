@@ -37,9 +37,11 @@ export const createFormats = ({ language, notation, numeric, t }: FormatSources)
   quantityOf: (thousandths, unit) => {
     const quantity = numeric.quantity(thousandths);
     if (unit === null) return quantity;
-    return isBuiltIn(unit)
+    const text = isBuiltIn(unit)
       ? t(`units.quantity.${unit}`, { quantity, count: Math.abs(thousandths) / THOUSANDTHS })
       : t("units.typedUnit", { quantity, unit });
+    // A line never ends between a number and its unit.
+    return text.replace(" ", "\u00A0");
   },
   sizeRow: ({ sides, pieces }, measure) =>
     t("units.sizeRow", {

@@ -5,13 +5,13 @@ import { localizerFor } from "./lib/localizer";
 const { format } = localizerFor("en-US");
 
 test.each([
-  [2160, "m2", "2.16 m²"],
-  [3000, "tube", "3 tubes"],
-  [1000, "tube", "1 tube"],
-  [-1000, "box", "-1 box"],
-  [1500, "sheet", "1.5 sheets"],
-  [2000, "hrs", "2 hrs"],
-  [2000, "constructor", "2 constructor"],
+  [2160, "m2", "2.16\u00A0m²"],
+  [3000, "tube", "3\u00A0tubes"],
+  [1000, "tube", "1\u00A0tube"],
+  [-1000, "box", "-1\u00A0box"],
+  [1500, "sheet", "1.5\u00A0sheets"],
+  [2000, "hrs", "2\u00A0hrs"],
+  [2000, "constructor", "2\u00A0constructor"],
   [2000, null, "2"],
 ])("%d thousandths of %s read %s", (thousandths, unit, text) => {
   expect(format.quantityOf(thousandths, unit)).toBe(text);

@@ -13,6 +13,7 @@ export type Device = {
   readonly timeZone?: string;
   readonly viewport?: { readonly width: number; readonly height: number };
   readonly colorScheme?: "light" | "dark";
+  readonly reducedMotion?: "reduce";
   /** An ISO date and time, from which the clock runs on. */
   readonly clock?: string;
 };
@@ -53,6 +54,7 @@ export class App {
       locale: device.locale ?? "en-US",
       timezoneId: device.timeZone ?? "UTC",
       viewport: device.viewport ?? { width: 390, height: 844 },
+      reducedMotion: device.reducedMotion,
       colorScheme: device.colorScheme ?? "light",
     });
     context.setDefaultTimeout(PATIENCE_MS);
@@ -106,6 +108,29 @@ export class App {
 
   async doesNotSee(text: Text) {
     await this.onScreen(this.page.getByText(text)).first().waitFor({ state: "detached" });
+  }
+
+  /** Waits until the page has stopped changing. */
+  async settle() {
+    await this.page.evaluate(
+      () =>
+        new Promise<void>((settled) => {
+          let changed = true;
+          const observer = new MutationObserver(() => (changed = true));
+          observer.observe(document.body, {
+            attributes: true,
+            characterData: true,
+            childList: true,
+            subtree: true,
+          });
+          const timer = setInterval(() => {
+            if (changed) return (changed = false);
+            clearInterval(timer);
+            observer.disconnect();
+            settled();
+          }, 90);
+        }),
+    );
   }
 
   async screenshot(name: string) {

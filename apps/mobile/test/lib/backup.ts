@@ -38,10 +38,20 @@ export async function sampleBackup(size: SampleSize) {
   return { business, zip };
 }
 
+export async function sampleZip(business: ReturnType<typeof sampleBusiness>, today: string) {
+  const folder = mkdtempSync(join(tmpdir(), "panetally-"));
+  try {
+    await writeSampleBackup(business, join(folder, "sample.zip"), new Date(today));
+    return readFileSync(join(folder, "sample.zip"));
+  } finally {
+    rmSync(folder, { recursive: true });
+  }
+}
+
 /** Fills the app with a sample business, in English, and gives its records. */
 export async function restoreSample(app: App, size: SampleSize) {
-  const { business, zip } = await sampleBackup(size);
-  await restoreBackup(app, zip);
+  const business = sampleBusiness(size);
+  await restoreBackup(app, await sampleZip(business, size.today));
   return business;
 }
 

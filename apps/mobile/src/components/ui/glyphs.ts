@@ -1,6 +1,6 @@
 import Add01Icon from "@hugeicons/core-free-icons/Add01Icon";
 import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon";
-import Archive02Icon from "@hugeicons/core-free-icons/Archive02Icon";
+import ArchiveIcon from "@hugeicons/core-free-icons/ArchiveIcon";
 import ArrowDown01Icon from "@hugeicons/core-free-icons/ArrowDown01Icon";
 import ArrowLeft01Icon from "@hugeicons/core-free-icons/ArrowLeft01Icon";
 import ArrowLeft02Icon from "@hugeicons/core-free-icons/ArrowLeft02Icon";
@@ -50,7 +50,7 @@ import Wrench01Icon from "@hugeicons/core-free-icons/Wrench01Icon";
 export const GLYPHS = {
   add: Add01Icon,
   alert: Alert02Icon,
-  archive: Archive02Icon,
+  archive: ArchiveIcon,
   back: ArrowLeft02Icon,
   backup: Upload04Icon,
   bell: Notification03Icon,

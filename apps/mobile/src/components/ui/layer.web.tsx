@@ -1,13 +1,25 @@
-import type { ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { Modal, StyleSheet, View } from "react-native";
 
 import type { LayerProps } from "./layer";
 
 /** The browser's modal keeps focus inside, and closes the topmost layer on Escape. */
 export function Layer({ label, covered, onDismiss, children }: LayerProps): ReactNode {
+  const layer = useRef<View & HTMLElement>(null);
+  // The layer underneath holds on to the focus until this one shows.
+  const [shown, setShown] = useState(false);
+  useEffect(() => {
+    if (shown) layer.current?.querySelector<HTMLElement>("[id^=autofocus]")?.focus();
+  }, [shown]);
   return (
-    <Modal aria-label={covered ? undefined : label} onRequestClose={onDismiss} transparent>
-      <View style={styles.layer} tabIndex={-1}>
+    <Modal
+      aria-hidden={covered}
+      aria-label={label}
+      onRequestClose={onDismiss}
+      onShow={() => setShown(true)}
+      transparent
+    >
+      <View ref={layer} style={styles.layer} tabIndex={-1}>
         {children}
       </View>
     </Modal>

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useId, type ReactNode } from "react";
 import { TextInput, type TextStyle } from "react-native";
 
 import type { TextEntryProps } from "./text-entry";
@@ -10,5 +10,12 @@ const BARE: TextStyle = { outlineStyle: "solid", outlineWidth: 0 };
 const GROWING = { fieldSizing: "content" } as TextStyle;
 
 export function TextEntry({ style, ...props }: TextEntryProps): ReactNode {
-  return <TextInput style={[style, BARE, props.multiline && GROWING]} {...props} />;
+  const id = useId();
+  return (
+    <TextInput
+      id={props.autoFocus ? `autofocus${id}` : undefined}
+      style={[style, BARE, props.multiline && GROWING]}
+      {...props}
+    />
+  );
 }

@@ -9,6 +9,7 @@ import { Column } from "@/components/ui/layout";
 import { Figure, Text } from "@/components/ui/text";
 import type { Answers } from "@/features/backup/use-long-task";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { textRoom } from "@/theme/fonts";
 
 type RestoreDialogProps = Answers & {
   readonly backup: CheckedBackup;
@@ -70,7 +71,7 @@ export function RestoreDialog({ backup, onDevice, ...answers }: RestoreDialogPro
 }
 
 const styles = StyleSheet.create({
-  count: { flex: 3, textAlign: "right" },
-  name: { flex: 4 },
-  row: { alignItems: "flex-end", flexDirection: "row", gap: 8 },
+  count: { flexBasis: textRoom(56), flexGrow: 1, textAlign: "right" },
+  name: { flexBasis: textRoom(80), flexGrow: 1 },
+  row: { alignItems: "flex-end", columnGap: 8, flexDirection: "row", flexWrap: "wrap" },
 });

@@ -54,7 +54,7 @@ export function SharePdfButton({ subject, ...look }: SharePdfButtonProps): React
         : printableInvoice({ ...subject, settings, region }),
     )
       .then(status === "draft" ? offerMarkSent : null, () =>
-        toast(t("billing.shareFailed"), "danger"),
+        toast(t("common.shareFailed"), "danger"),
       )
       .finally(() => setPhase("resting"));
   };

@@ -3,8 +3,8 @@ import { shownCategoryName } from "@panetally/services/expenses/category-names";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
+import { LedgerRow } from "@/components/ui/ledger-row";
 import { Amount, Text } from "@/components/ui/text";
-import { LedgerRow } from "@/features/inventory/ledger-row";
 import { useLocalizer } from "@/hooks/use-localizer";
 
 type ExpenseItemProps = {

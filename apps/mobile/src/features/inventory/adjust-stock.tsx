@@ -19,13 +19,13 @@ import { FormSheet } from "@/components/form/form-sheet";
 import { NumberField } from "@/components/form/number-field";
 import { TextField } from "@/components/form/text-field";
 import { usePicked, useValue } from "@/components/form/use-field";
+import { useTypedNumber } from "@/components/form/use-typed-number";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Shares } from "@/components/ui/layout";
 import { toast } from "@/components/ui/toast";
 import { StockForecast, withoutShortage } from "@/features/inventory/stock-forecast";
 import { useLowStockAlert } from "@/features/inventory/use-low-stock-alert";
-import { useTypedNumber } from "@/features/inventory/use-typed-number";
 import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 

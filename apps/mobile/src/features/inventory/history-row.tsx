@@ -5,8 +5,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
+import { LedgerRow } from "@/components/ui/ledger-row";
 import { Figure, Text } from "@/components/ui/text";
-import { LedgerRow } from "@/features/inventory/ledger-row";
 import { useLocalizer } from "@/hooks/use-localizer";
 
 type HistoryRowProps = { readonly entry: HistoryEntry; readonly unit: string };

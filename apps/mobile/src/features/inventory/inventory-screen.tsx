@@ -9,11 +9,11 @@ import { useState, type ReactNode } from "react";
 
 import { Chip } from "@/components/ui/chip";
 import { Inline } from "@/components/ui/layout";
+import { PricedRow } from "@/components/ui/ledger-row";
 import { ListScreen } from "@/components/ui/list-screen";
 import { Loaded } from "@/components/ui/loaded";
 import { SearchField } from "@/components/ui/search-field";
 import { Tiles } from "@/components/ui/tile";
-import { PricedRow } from "@/features/inventory/ledger-row";
 import { LowStockBanner } from "@/features/inventory/low-stock-banner";
 import { ReorderButton } from "@/features/inventory/reorder-button";
 import { StockBadge } from "@/features/inventory/stock-badge";

@@ -2,12 +2,11 @@ import { reorderList } from "@panetally/persistence/queries/stock";
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/button";
-import { toast } from "@/components/ui/toast";
 import { useBooks } from "@/hooks/use-books";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
+import { useShareText, type Message } from "@/hooks/use-share-text";
 import { useToday } from "@/hooks/use-today";
-import { shareText } from "@/lib/share-text";
 
 /** Shares every low material as plain text, for ordering from a supplier. */
 export function ReorderButton(): ReactNode {
@@ -16,19 +15,21 @@ export function ReorderButton(): ReactNode {
   const { business } = useSettings();
   const title = t("inventory.reorder.title", { date: format.day(useToday()) });
 
-  const share = async (): Promise<void> => {
+  const shareText = useShareText();
+
+  const compose = async (): Promise<Message> => {
     const lines = (await read(reorderList, null)).map(({ name, quantity, unit }) =>
       t("inventory.reorder.line", { name, quantity: format.quantityOf(quantity, unit) }),
     );
     const text = [title, lines.join("\n"), business.name].filter(Boolean).join("\n\n");
-    if ((await shareText({ title, text })) === "copied") toast(t("inventory.reorder.copied"));
+    return { title, text };
   };
 
   return (
     <Button
       icon="share"
       label={t("inventory.reorder.share")}
-      onPress={() => void share().catch(() => toast(t("inventory.reorder.failed"), "danger"))}
+      onPress={() => shareText(compose())}
       testID="action-shareReorderList"
     />
   );

@@ -3,10 +3,10 @@ import { jobUsages } from "@panetally/persistence/queries/usages";
 import { useState, type ReactNode } from "react";
 
 import { Rows, Section } from "@/components/ui/card";
+import { PricedRow } from "@/components/ui/ledger-row";
 import { Loaded } from "@/components/ui/loaded";
 import { Row } from "@/components/ui/row";
 import { Amount, Text } from "@/components/ui/text";
-import { PricedRow } from "@/features/inventory/ledger-row";
 import { SizeRows } from "@/features/sizes/size-rows";
 import { CostNotice, type CostedJob } from "@/features/usage/cost-notice";
 import { UsageSheet } from "@/features/usage/usage-sheet";

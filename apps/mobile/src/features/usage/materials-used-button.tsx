@@ -8,12 +8,12 @@ import { useState, type ReactNode } from "react";
 
 import { FormSheet } from "@/components/form/form-sheet";
 import { NumberField } from "@/components/form/number-field";
+import { useTypedNumber } from "@/components/form/use-typed-number";
 import { Button } from "@/components/ui/button";
 import { Rows } from "@/components/ui/card";
+import { PricedRow } from "@/components/ui/ledger-row";
 import { Row } from "@/components/ui/row";
 import { Amount } from "@/components/ui/text";
-import { PricedRow } from "@/features/inventory/ledger-row";
-import { useTypedNumber } from "@/features/inventory/use-typed-number";
 import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useRead } from "@/hooks/use-read";

@@ -1,7 +1,5 @@
 export const billing = {
   sharePdf: "Share PDF",
-  shareFailed: "That could not be shared. Try again.",
-  copied: "Copied. Paste it into a message.",
   markSent: "Mark sent",
   markedSent: "Marked as sent",
   sentTitle: "Did you send {{number}}?",

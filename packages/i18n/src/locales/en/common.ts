@@ -38,6 +38,8 @@ export const common = {
   showAll: "Show all",
   tryAgain: "Try again",
   cannotUndo: "This cannot be undone.",
+  shareFailed: "That could not be shared. Try again.",
+  copied: "Copied. Paste it into a message.",
   labelled: "{{label}}: {{value}}",
   clearSearch: "Clear search",
   clearFilter: "Clear filter: {{filter}}",

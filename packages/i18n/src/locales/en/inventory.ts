@@ -62,8 +62,6 @@ export const inventory = {
     share: "Share reorder list",
     title: "Materials to reorder, {{date}}",
     line: "• {{name}} (in stock: {{quantity}})",
-    copied: "List copied",
-    failed: "The list could not be shared. Try again.",
   },
   usage: {
     section: "Materials",

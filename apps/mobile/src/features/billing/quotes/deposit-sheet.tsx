@@ -12,7 +12,7 @@ import type { ReactNode } from "react";
 
 import { FormSheet } from "@/components/form/form-sheet";
 import { NumberField } from "@/components/form/number-field";
-import { useValue } from "@/components/form/use-field";
+import { useTypedNumber } from "@/components/form/use-typed-number";
 import { SumLine } from "@/components/ui/sum-line";
 import { UNKNOWN_AMOUNT } from "@/features/billing/editor/live-totals";
 import { useForm } from "@/hooks/use-form";
@@ -36,11 +36,8 @@ export function DepositSheet({ quote, invoices, onClose }: DepositSheetProps): R
       router.navigate(`/more/invoices/new?jobId=${quote.jobId}&deposit=${percent}`);
     },
   });
-  const typed = numbers.parse(useValue(form.at("percent")), "percent");
-  const due =
-    typed.ok && typed.value !== null
-      ? totalsOf(sharePricing(depositPlanOf(quote, typed.value), "")).total
-      : null;
+  const percent = useTypedNumber(form.at("percent"), "percent");
+  const { total } = totalsOf(sharePricing(depositPlanOf(quote, percent), ""));
   return (
     <FormSheet
       form={form}
@@ -52,7 +49,7 @@ export function DepositSheet({ quote, invoices, onClose }: DepositSheetProps): R
       <SumLine
         label={t("billing.deposit.due")}
         name="deposit"
-        value={due === null ? UNKNOWN_AMOUNT : format.money(due)}
+        value={percent === 0 ? UNKNOWN_AMOUNT : format.money(total)}
         variant="result"
       />
     </FormSheet>

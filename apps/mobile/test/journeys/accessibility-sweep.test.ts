@@ -1,0 +1,48 @@
+import axe from "axe-core";
+
+import { journey } from "../lib/journey";
+import { LOCALES } from "../lib/locales";
+import { SMALL_PHONE, sweep } from "../lib/sweep/every-screen";
+import { layoutFaults } from "../lib/sweep/layout-faults";
+
+for (const colorScheme of ["light", "dark"] as const) {
+  journey(
+    `axe finds nothing serious in the ${colorScheme} theme`,
+    { ...SMALL_PHONE, colorScheme },
+    async ({ app }) => {
+      await app.context.addInitScript(axe.source);
+      await sweep(app, "en", async (screen) => {
+        if (colorScheme === "dark") await app.screenshot(`sweep/dark/${screen}`);
+        const { violations } = await app.page.evaluate<axe.AxeResults>(
+          "axe.run({ resultTypes: ['violations'] })",
+        );
+        return violations
+          .filter(({ impact }) => impact === "serious" || impact === "critical")
+          .map(
+            ({ id, nodes }) => `${id} ${nodes[0]!.failureSummary} ${nodes[0]!.html.slice(0, 200)}`,
+          );
+      });
+    },
+  );
+}
+
+for (const language of ["en", "fr"] as const) {
+  journey(
+    `every screen holds at 200% text size in ${language}`,
+    { ...SMALL_PHONE, locale: LOCALES[language] },
+    async ({ app }) => {
+      const browserSettings = await app.context.newCDPSession(app.page);
+      await browserSettings.send("Page.enable");
+      await browserSettings.send("Page.setFontSizes", { fontSizes: { standard: 32 } });
+      await sweep(app, language, async (screen) => {
+        await app.screenshot(`sweep/large-${language}/${screen}`);
+        const size = await app.page.evaluate(
+          () => getComputedStyle(document.documentElement).fontSize,
+        );
+        return size === "32px"
+          ? app.page.evaluate(layoutFaults, { enlarged: true })
+          : [`Text is ${size}`];
+      });
+    },
+  );
+}

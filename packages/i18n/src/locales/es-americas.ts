@@ -1,0 +1,84 @@
+import type { Overlay } from "../catalogue";
+
+export const spanishOfTheAmericas = (): Overlay<"es"> => ({
+  backup: { counted: { quote: "Cotizaciones" } },
+  billing: {
+    businessNameHint:
+      "Encabeza tus cotizaciones y facturas. Agrega tu dirección y tus datos de pago en Configuración.",
+    quotes: {
+      add: "Nueva cotización",
+      statuses: {
+        sent: "Enviada",
+        accepted: "Aceptada",
+        declined: "Rechazada",
+        expired: "Vencida",
+      },
+      accept: "Marcar como aceptada",
+      accepted: "Cotización aceptada",
+      decline: "Marcar como rechazada",
+      cancelJobHint: "La cotización fue rechazada. Si piensas modificarla, conserva el trabajo.",
+      delete: "Eliminar cotización",
+    },
+    deposit: {
+      line: "Anticipo del {{percent}} sobre la cotización {{quote}}",
+      balanceLine: "Saldo de la cotización {{quote}}, tras descontar {{invoices}}",
+    },
+  },
+  clients: {
+    taxNumber: "Identificación fiscal",
+    documentLanguage: "Idioma de cotizaciones y facturas",
+  },
+  common: { more: { reports: "Reportes" } },
+  document: {
+    quote: "Cotización",
+    quoteName: "Cotización {{number}}",
+    taxNumber: "Id. fiscal: {{number}}",
+    validUntil: "Válida hasta",
+    taxable: "Subtotal con descuento",
+  },
+  expenses: { amount: "Monto" },
+  inventory: {
+    nameExample: "Vidrio flotado claro 6 mm",
+    unitCost: "Costo unitario",
+    usage: { cost: "Costo" },
+    jobCost: {
+      noCost: "Este trabajo aún no tiene costo, así que su margen no cuenta estos materiales.",
+      overEstimate: "Los materiales superan el costo estimado de {{cost}}.",
+      overActual: "Los materiales superan el costo real de {{cost}}.",
+      take: "Usar el total como costo real",
+      taken: "Nuevo costo real: {{total}}",
+      replaceTitle: "¿Cambiar el costo real?",
+    },
+  },
+  jobs: {
+    emptyHint: "Agrega un trabajo para cotizarlo, darle seguimiento y facturarlo.",
+    estimatedCost: "Costo estimado",
+    actualCost: "Costo real",
+    costsHint: "Lo que te cuesta el trabajo. Lo que paga el cliente va en la cotización.",
+    types: {
+      glassPartition: "División de vidrio",
+      railing: "Barandal",
+      slidingDoor: "Puerta corrediza",
+      skylight: "Tragaluz",
+      showerEnclosure: "Mampara de baño",
+    },
+    stages: { quote: "Cotización" },
+    steps: {
+      writeQuote: "Hacer cotización",
+      sendQuote: "Enviar cotización",
+      reviseQuote: "Editar cotización",
+    },
+    documents: "Cotización y facturas",
+    margin: { title: "Costos y margen", quoted: "Al cobrar lo cotizado: {{amount}}" },
+    deleteMessage:
+      "Se eliminarán su cotización, sus fotos y sus materiales usados. Sus facturas y gastos se conservan.",
+  },
+  settings: {
+    billing: "Cotizaciones y facturas",
+    business: {
+      paymentHint:
+        "Tu cuenta bancaria u otras indicaciones. Se imprimen en cotizaciones y facturas.",
+    },
+    numbering: { quotePrefix: "Prefijo de cotización", nextQuoteSeq: "Próxima cotización" },
+  },
+});

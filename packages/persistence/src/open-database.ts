@@ -22,11 +22,14 @@ export type OpenResult =
 
 // A confirmed write must outlive a dead battery, and on iOS only fullfsync reaches the flash.
 // Where there is no WAL, as in a browser, SQLite keeps its rollback journal.
+// Large pages let a first sum over ten years read the file a quarter as often.
 const PRAGMAS = `
+  PRAGMA page_size = 16384;
   PRAGMA foreign_keys = ON;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA fullfsync = ON;
+  PRAGMA wal_autocheckpoint = 256;
   PRAGMA journal_size_limit = 4194304;
   PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -16384;

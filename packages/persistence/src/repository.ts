@@ -1,3 +1,4 @@
+import type { Day } from "@panetally/contracts/days";
 import type { Entity, Records } from "@panetally/contracts/entities";
 import type {
   ClientInUse,
@@ -10,9 +11,11 @@ import type * as Effect from "effect/Effect";
 
 type Scalar = string | number | boolean | null;
 
-/** Fields that must all be equal. An empty match is every record. */
+/** Fields that must all be equal, or for a day, be before one. An empty match is every record. */
 export type Match<Kind extends Entity> = {
-  readonly [Field in keyof Records[Kind]]?: Extract<Records[Kind][Field], Scalar>;
+  readonly [Field in keyof Records[Kind]]?:
+    | Extract<Records[Kind][Field], Scalar>
+    | { readonly before: Day };
 };
 
 /** The records that were first written after the one with the id `after`. */

@@ -84,6 +84,13 @@ describe.each(REPOSITORIES)("the records in the %s repository", (_name, openRepo
     expect(await list("invoice")).toEqual([loose, deposit]);
   });
 
+  test("are listed before a day, which is itself left out", async () => {
+    const { put, list, clientId } = await open();
+    const late = await put("invoice", anInvoice({ clientId, dueDate: "2026-03-31" }));
+    await put("invoice", anInvoice({ clientId, dueDate: "2026-04-01" }));
+    expect(await list("invoice", { dueDate: { before: "2026-04-01" } })).toEqual([late]);
+  });
+
   test("are saved by the thousand and paged in the order of writing", async () => {
     const { put, run, clientId } = await open();
     const invoices = Array.from({ length: 2100 }, () => anInvoice({ clientId }));

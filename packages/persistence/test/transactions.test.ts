@@ -75,7 +75,7 @@ test("a query never sees half of a transaction", async () => {
 test("a full disk is named as such, and the books work again once there is room", async () => {
   const { repository, connection } = await openSqlite();
   const { put, list } = recordsIn(repository);
-  const client = aClient({ notes: "x".repeat(10_000) });
+  const client = aClient({ notes: "窓".repeat(10_000) });
   connection.database.pragma("max_page_count = 1");
   await expect(put("client", client)).rejects.toMatchObject({
     _tag: "StorageFailed",

@@ -6,7 +6,7 @@ import {
 import type { ClientId, InvoiceId, JobId, LineId, QuoteId } from "@panetally/contracts/ids";
 import type { Business, Party } from "@panetally/contracts/settings/records";
 import type { Sizes } from "@panetally/contracts/stock/records";
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import {
   check,
   index,
@@ -52,6 +52,9 @@ export const quotes = snakeCase.table(
   ],
 );
 
+/** SQLite uses a partial index only for a query that has its very condition, with no bound value. */
+export const IS_NO_PAID_DEPOSIT: SQL = sql`(is_deposit = 0 or status <> 'paid')`;
+
 export const invoices = snakeCase.table(
   "invoices",
   {
@@ -81,7 +84,14 @@ export const invoices = snakeCase.table(
       invoice.searchText,
       invoice.clientId,
     ),
-    index("invoices_by_status").on(invoice.status, invoice.issueDate, invoice.seq, invoice.total),
+    index("invoices_by_status").on(
+      invoice.status,
+      invoice.issueDate,
+      invoice.seq,
+      invoice.searchText,
+      invoice.clientId,
+    ),
+    index("invoices_by_due_date").on(invoice.status, invoice.dueDate),
     index("invoices_by_payment").on(
       invoice.status,
       invoice.paidAt,
@@ -97,7 +107,8 @@ export const invoices = snakeCase.table(
       invoice.seq,
       invoice.total,
     ),
-    index("invoices_by_job").on(invoice.jobId, invoice.isDeposit, invoice.status),
+    index("invoices_by_job").on(invoice.jobId, invoice.issueDate),
+    index("invoiced_job_ids").on(invoice.jobId).where(IS_NO_PAID_DEPOSIT),
     check("invoice_figures", notNegative(invoice.discountValue, invoice.taxPercent, invoice.total)),
     check("invoice_dates", sql`${invoice.dueDate} >= ${invoice.issueDate}`),
     check(
@@ -127,6 +138,8 @@ const linesOf = (name: string, documentId: SQLiteColumn) =>
     },
     (line) => [
       uniqueIndex(`${name}_by_document`).on(line.documentId, line.position),
+      // A fifth of the table's size, for a search that has to pass over every line.
+      index(`${name}_by_age`).on(line.seq, line.searchText),
       check(`${name}_figures`, sql`${line.quantity} > 0 and ${line.unitPrice} >= 0`),
     ],
   );

@@ -30,8 +30,9 @@ export const jobs = snakeCase.table(
     notes: text(),
   },
   (job) => [
+    // These two hold what a search looks at, so that it reads no row that it does not find.
     index("jobs_by_age").on(job.createdAt, job.seq, job.searchText, job.clientId),
-    index("jobs_by_status").on(job.status, job.createdAt),
+    index("jobs_by_status").on(job.status, job.createdAt, job.seq, job.searchText, job.clientId),
     index("jobs_by_type").on(job.type, job.createdAt),
     index("jobs_by_type_and_status").on(job.type, job.status, job.createdAt),
     index("jobs_by_client").on(job.clientId, job.createdAt),

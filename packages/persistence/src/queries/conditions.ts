@@ -1,9 +1,9 @@
 import { UNPAID_STATUSES } from "@panetally/contracts/billing/invoice-status";
 import type { Month } from "@panetally/contracts/days";
-import { invoices } from "@panetally/db/tables/billing";
+import { invoices, IS_NO_PAID_DEPOSIT } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
 import { jobs } from "@panetally/db/tables/jobs";
-import { and, eq, inArray, ne, or, sql, type SQL } from "drizzle-orm";
+import { and, eq, inArray, or, sql, type SQL } from "drizzle-orm";
 
 import { contains, everyWord, inMonth } from "./fragments";
 
@@ -12,6 +12,10 @@ export const IS_OWED: SQL = inArray(invoices.status, UNPAID_STATUSES);
 
 export const paidIn = (month: Month): SQL | undefined =>
   and(IS_PAID, inMonth(invoices.paidAt, month));
+
+/** Unlike a join, this is looked up only for the rows of the page, not for those passed over. */
+export const clientNameOf = (table: typeof jobs | typeof invoices): SQL<string> =>
+  sql`(select ${clients.name} from ${clients} where ${eq(clients.id, table.clientId)})`;
 
 /** Each word is in the row's own text or in its client's name. */
 export const foundWithClient = (
@@ -32,7 +36,6 @@ export const foundWithClient = (
 export const NOT_INVOICED_IDS: SQL = sql`(
   select ${jobs.id} from ${jobs} where ${eq(jobs.status, "completed")}
   except
-  select ${invoices.jobId} from ${invoices}
-  where ${or(eq(invoices.isDeposit, false), ne(invoices.status, "paid"))}
+  select ${invoices.jobId} from ${invoices} where ${IS_NO_PAID_DEPOSIT}
   order by 1 limit -1
 )`;

@@ -2,12 +2,11 @@ import type { Invoice, InvoiceStatus } from "@panetally/contracts/billing/record
 import type { Month } from "@panetally/contracts/days";
 import type { Money } from "@panetally/contracts/numbers";
 import { invoices } from "@panetally/db/tables/billing";
-import { clients } from "@panetally/db/tables/clients";
-import { and, desc, eq, getColumns } from "drizzle-orm";
+import { and, desc, getColumns } from "drizzle-orm";
 import * as Struct from "effect/Struct";
 
 import type { PagedQuery, Query, Sql } from "../query";
-import { foundWithClient, IS_OWED, paidIn } from "./conditions";
+import { clientNameOf, foundWithClient, IS_OWED, paidIn } from "./conditions";
 import { exactSum, filterBy, hasId, onlyRow } from "./fragments";
 
 const ROW_FIELDS = [
@@ -41,10 +40,9 @@ const invoiceRows = (db: Sql) =>
   db
     .select({
       ...Struct.pick(getColumns(invoices), [...ROW_FIELDS, "taxable", "total"]),
-      clientName: clients.name,
+      clientName: clientNameOf(invoices),
     })
-    .from(invoices)
-    .innerJoin(clients, eq(clients.id, invoices.clientId));
+    .from(invoices);
 
 const passing = ({ search, status, paidMonth, clientId }: InvoiceFilter) =>
   and(

@@ -1,11 +1,10 @@
 import type { Day } from "@panetally/contracts/days";
 import type { Job, JobStatus, JobType } from "@panetally/contracts/jobs/records";
-import { clients } from "@panetally/db/tables/clients";
 import { jobs } from "@panetally/db/tables/jobs";
-import { and, desc, eq, gte, inArray } from "drizzle-orm";
+import { and, desc, gte, inArray } from "drizzle-orm";
 
 import type { PagedQuery, Query, Sql } from "../query";
-import { foundWithClient, NOT_INVOICED_IDS } from "./conditions";
+import { clientNameOf, foundWithClient, NOT_INVOICED_IDS } from "./conditions";
 import { filterBy } from "./fragments";
 
 const UPCOMING = 5;
@@ -35,10 +34,9 @@ const jobRows = (db: Sql) =>
       type: jobs.type,
       status: jobs.status,
       scheduledDate: jobs.scheduledDate,
-      clientName: clients.name,
+      clientName: clientNameOf(jobs),
     })
-    .from(jobs)
-    .innerJoin(clients, eq(clients.id, jobs.clientId));
+    .from(jobs);
 
 /** Newest first. */
 export const jobList: PagedQuery<JobFilter, JobRow> = {

@@ -1,5 +1,5 @@
 import type { Line } from "@panetally/contracts/billing/records";
-import { desc, eq } from "drizzle-orm";
+import { desc, eq, inArray } from "drizzle-orm";
 
 import type { Query, Sql } from "../query";
 import { DOCUMENT_TABLES, type DocumentTables } from "../sqlite/tables";
@@ -13,8 +13,14 @@ const MATCHES_READ = 200;
 
 export type LineSuggestion = Pick<Line, "description" | "unit" | "unitPrice">;
 
-const latestMatches = (db: Sql, { heads, lines }: DocumentTables, search: string) =>
-  db
+const latestMatches = (db: Sql, { heads, lines }: DocumentTables, search: string) => {
+  const latest = db
+    .select({ seq: lines.seq })
+    .from(lines)
+    .where(everyWord(search, (word) => contains(lines.searchText, word)))
+    .orderBy(desc(lines.seq))
+    .limit(MATCHES_READ);
+  return db
     .select({
       line: { description: lines.description, unit: lines.unit, unitPrice: lines.unitPrice },
       folded: lines.searchText,
@@ -22,9 +28,9 @@ const latestMatches = (db: Sql, { heads, lines }: DocumentTables, search: string
     })
     .from(lines)
     .innerJoin(heads, eq(heads.id, lines.documentId))
-    .where(everyWord(search, (word) => contains(lines.searchText, word)))
-    .orderBy(desc(lines.seq))
-    .limit(MATCHES_READ);
+    .where(inArray(lines.seq, latest))
+    .orderBy(desc(lines.seq));
+};
 
 /** Earlier descriptions that match, each once, with its last unit and price. Latest first. */
 export const lineSuggestions: Query<{ readonly search: string }, ReadonlyArray<LineSuggestion>> = {

@@ -3,7 +3,19 @@ import { ClientInUse, storageFailed, type StorageFailed } from "@panetally/contr
 import { invoices } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
 import { jobs } from "@panetally/db/tables/jobs";
-import { and, eq, exists, getColumns, gt, inArray, isNull, or, sql, type SQL } from "drizzle-orm";
+import {
+  and,
+  eq,
+  exists,
+  getColumns,
+  gt,
+  inArray,
+  isNull,
+  lt,
+  or,
+  sql,
+  type SQL,
+} from "drizzle-orm";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 import * as Effect from "effect/Effect";
 import * as Fields from "effect/Record";
@@ -27,7 +39,8 @@ const matching = (table: SQLiteTable, match: object): SQL | undefined =>
     ...Object.entries(match).map(([field, value]) => {
       const column = getColumns(table)[field];
       if (column === undefined) throw new Error(`No column holds ${field}`);
-      return value === null ? isNull(column) : eq(column, value);
+      if (value === null) return isNull(column);
+      return typeof value === "object" ? lt(column, value.before) : eq(column, value);
     }),
   );
 

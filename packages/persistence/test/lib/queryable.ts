@@ -7,7 +7,7 @@ import { openSqlite } from "./sqlite-connection";
 /** A database that holds only the settings. */
 export const queryable = async () => {
   const { repository, read, connection } = await openSqlite();
-  const { put } = recordsIn(repository);
+  const { put, list } = recordsIn(repository);
   const settings = await put(
     "settings",
     firstSettings({ language: "en", currency: { symbol: "$", decimals: 2 } }),
@@ -20,5 +20,5 @@ export const queryable = async () => {
     args: Args & Partial<Page>,
   ) => (await read(query, { limit: 1000, offset: 0, ...args })).map((row) => row[field]);
 
-  return { put, read, column, connection, settings };
+  return { put, list, read, column, connection, settings };
 };

@@ -69,14 +69,15 @@ export const revertInvoice: Service<InvoiceRef, Invoice> = service(
   },
 );
 
-/** Reads only the sent invoices, whose number the payment terms bound however old the books are. */
+/** Runs at each start and each look at the Dashboard, and most often reads no invoice at all. */
 export const refreshOverdue = (): Action =>
   transact(
     Effect.fnUntraced(function* (transaction) {
       const day = yield* today;
-      const late = (yield* transaction.list("invoice", { status: "sent" }))
-        .map((invoice) => ({ ...invoice, status: unpaidStatus(invoice.dueDate, day) }))
-        .filter(({ status }) => status === "overdue");
-      yield* transaction.save("invoice", late);
+      const late = yield* transaction.list("invoice", { status: "sent", dueDate: { before: day } });
+      yield* transaction.save(
+        "invoice",
+        late.map((invoice) => ({ ...invoice, status: unpaidStatus(invoice.dueDate, day) })),
+      );
     }),
   );

@@ -215,20 +215,24 @@ CREATE TABLE `stock_adjustments` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `invoice_lines_by_document` ON `invoice_lines` (`document_id`,`position`);--> statement-breakpoint
+CREATE INDEX `invoice_lines_by_age` ON `invoice_lines` (`seq`,`search_text`);--> statement-breakpoint
 CREATE INDEX `invoices_by_age` ON `invoices` (`issue_date`,`seq`,`search_text`,`client_id`);--> statement-breakpoint
-CREATE INDEX `invoices_by_status` ON `invoices` (`status`,`issue_date`,`seq`,`total`);--> statement-breakpoint
+CREATE INDEX `invoices_by_status` ON `invoices` (`status`,`issue_date`,`seq`,`search_text`,`client_id`);--> statement-breakpoint
+CREATE INDEX `invoices_by_due_date` ON `invoices` (`status`,`due_date`);--> statement-breakpoint
 CREATE INDEX `invoices_by_payment` ON `invoices` (`status`,`paid_at`,`seq`,`total`,`client_id`);--> statement-breakpoint
 CREATE INDEX `invoices_by_client` ON `invoices` (`client_id`,`issue_date`);--> statement-breakpoint
 CREATE INDEX `invoices_by_client_and_status` ON `invoices` (`client_id`,`status`,`issue_date`,`seq`,`total`);--> statement-breakpoint
-CREATE INDEX `invoices_by_job` ON `invoices` (`job_id`,`is_deposit`,`status`);--> statement-breakpoint
+CREATE INDEX `invoices_by_job` ON `invoices` (`job_id`,`issue_date`);--> statement-breakpoint
+CREATE INDEX `invoiced_job_ids` ON `invoices` (`job_id`) WHERE (is_deposit = 0 or status <> 'paid');--> statement-breakpoint
 CREATE UNIQUE INDEX `quote_lines_by_document` ON `quote_lines` (`document_id`,`position`);--> statement-breakpoint
+CREATE INDEX `quote_lines_by_age` ON `quote_lines` (`seq`,`search_text`);--> statement-breakpoint
 CREATE INDEX `clients_by_name` ON `clients` (`sort_text`,`id`,`search_text`,`phone_digits`);--> statement-breakpoint
 CREATE INDEX `expenses_by_date` ON `expenses` (`date`,`seq`,`amount`);--> statement-breakpoint
 CREATE INDEX `expenses_by_category` ON `expenses` (`category_id`,`date`,`seq`,`amount`);--> statement-breakpoint
 CREATE INDEX `expenses_by_job` ON `expenses` (`job_id`,`date`,`seq`,`amount`);--> statement-breakpoint
 CREATE INDEX `photos_by_job` ON `job_photos` (`job_id`,`taken_at`);--> statement-breakpoint
 CREATE INDEX `jobs_by_age` ON `jobs` (`created_at`,`seq`,`search_text`,`client_id`);--> statement-breakpoint
-CREATE INDEX `jobs_by_status` ON `jobs` (`status`,`created_at`);--> statement-breakpoint
+CREATE INDEX `jobs_by_status` ON `jobs` (`status`,`created_at`,`seq`,`search_text`,`client_id`);--> statement-breakpoint
 CREATE INDEX `jobs_by_type` ON `jobs` (`type`,`created_at`);--> statement-breakpoint
 CREATE INDEX `jobs_by_type_and_status` ON `jobs` (`type`,`status`,`created_at`);--> statement-breakpoint
 CREATE INDEX `jobs_by_client` ON `jobs` (`client_id`,`created_at`);--> statement-breakpoint

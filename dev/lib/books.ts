@@ -1,0 +1,60 @@
+import { randomUUID } from "node:crypto";
+import { mkdirSync } from "node:fs";
+import { rename } from "node:fs/promises";
+import { join } from "node:path";
+
+import type { Read } from "@panetally/persistence/query";
+import type { Repository } from "@panetally/persistence/repository";
+import { openSqlite } from "@panetally/persistence/test/sqlite-connection";
+import type { Action } from "@panetally/services/action";
+import { inspectBackup } from "@panetally/services/backup/inspect-backup";
+import { makeBackup } from "@panetally/services/backup/make-backup";
+import { restoreBackup } from "@panetally/services/backup/restore-backup";
+import type { Environment } from "@panetally/services/environment";
+import { performWith } from "@panetally/services/perform";
+import { prepareBooks } from "@panetally/services/settings/prepare-books";
+import type { Database } from "better-sqlite3";
+
+import { diskFileStore, diskSource } from "./disk";
+
+type Run = <Value>(action: Action<Value>) => Promise<Value>;
+
+export type DiskBooks = {
+  readonly database: Database;
+  readonly repository: Repository["Service"];
+  readonly read: Read;
+  /** Throws where the action fails. */
+  readonly run: Run;
+  readonly backUp: (zip: string) => Promise<void>;
+  readonly restore: (zip: string) => Promise<void>;
+};
+
+/** Starts as the app does, with the database and the files in a folder on this machine's disk. */
+export const booksIn = async (
+  folder: string,
+  environment: Environment["Service"] = { clock: () => new Date(), uuid: randomUUID },
+): Promise<DiskBooks> => {
+  mkdirSync(folder, { recursive: true });
+  const { connection, repository, read } = await openSqlite(join(folder, "panetally.db"));
+  const perform = performWith({ repository, files: diskFileStore(folder), environment });
+  const run: Run = async (action) => {
+    const outcome = await perform(action);
+    if (!outcome.ok) throw outcome.failure;
+    return outcome.value;
+  };
+  await run(prepareBooks({ language: "en", currency: { symbol: "$", decimals: 2 } }));
+  return {
+    database: connection.database,
+    repository,
+    read,
+    run,
+    backUp: (zip) =>
+      run(
+        makeBackup({
+          acceptFewerPhotos: async () => false,
+          handOver: (file) => rename(join(folder, file.folder, file.name), zip),
+        }),
+      ),
+    restore: async (zip) => run(restoreBackup(await run(inspectBackup(await diskSource(zip))))),
+  };
+};

@@ -1,0 +1,38 @@
+// Writes to a database until it is killed, and prints a line for each write that was confirmed.
+import { randomUUID } from "node:crypto";
+import { writeSync } from "node:fs";
+
+import { aLine, anInvoice } from "@panetally/persistence/test/builders";
+import { markInvoicePaid } from "@panetally/services/billing/invoice-moves";
+import { deleteInvoice, saveInvoice } from "@panetally/services/billing/invoices";
+import { adjustStock } from "@panetally/services/stock/adjust-stock";
+import { logUsage } from "@panetally/services/stock/usages";
+
+import { booksIn } from "../../dev/lib/books";
+
+const { folder, clientId, jobId, materialId, lineCount } = JSON.parse(process.argv[2]!);
+const { run } = await booksIn(folder);
+
+const confirm = (fact: string) => writeSync(1, `${fact}\n`);
+const lines = Array.from({ length: lineCount }, () => aLine());
+const invoice = { ...anInvoice({ clientId, jobId, lines }), id: null };
+const purchase = { materialId, reason: "purchase", direction: "add", unitCost: null } as const;
+
+for (;;) {
+  const note = randomUUID();
+  await run(adjustStock({ ...purchase, delta: 2000, note }));
+  confirm(`purchase ${note}`);
+  await run(logUsage({ jobId, materialId, quantity: 1500, sizes: null, note }));
+  confirm(`usage ${note}`);
+
+  const { id, number, issueDate } = await run(saveInvoice(invoice));
+  confirm(`invoice ${number}`);
+  await run(markInvoicePaid({ id, paidAt: issueDate }));
+  confirm(`paid ${number}`);
+
+  // No index guards the number of a deleted invoice.
+  const draft = await run(saveInvoice(invoice));
+  confirm(`draft ${draft.number}`);
+  await run(deleteInvoice(draft));
+  confirm(`deleted ${draft.number}`);
+}

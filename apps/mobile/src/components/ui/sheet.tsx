@@ -1,12 +1,14 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { KeyboardStickyView, useKeyboardState } from "react-native-keyboard-controller";
 import { Easing } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Backdrop } from "@/components/ui/backdrop";
 import { IconButton } from "@/components/ui/button";
 import { Overlay } from "@/components/ui/overlay";
+import { SheetScroller } from "@/components/ui/sheet-scroller";
 import { Text } from "@/components/ui/text";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePalette } from "@/theme/palette";
@@ -23,10 +25,9 @@ export type SheetProps = {
 };
 
 const SLIDE = { duration: 200, easing: Easing.out(Easing.cubic) };
-const TALL = ["100%"];
+const HEADROOM = 40;
 
-/** Open for as long as it is mounted. */
-export function Sheet({
+function Panel({
   title,
   onClose,
   variant = "padded",
@@ -36,6 +37,10 @@ export function Sheet({
   const { t } = useLocalizer();
   const { card, outline } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
+  const { height } = useSafeAreaFrame();
+  // The library's own keyboard handling misses a keyboard that was up before the sheet opened.
+  const keyboard = useKeyboardState((state) => state.height);
+  const room = keyboard > bottom ? height - top - HEADROOM - (keyboard - bottom) : undefined;
   const tall = variant === "list";
   const head = (
     <View style={styles.head}>
@@ -52,50 +57,56 @@ export function Sheet({
     </View>
   );
   return (
-    <Overlay label={title} onDismiss={onClose}>
-      <Backdrop onPress={onClose} />
-      <View style={styles.column}>
-        <BottomSheet
-          accessibilityLabel={null}
-          accessibilityRole={null}
-          accessible={false}
-          animationConfigs={SLIDE}
-          backgroundComponent={null}
-          // Unclipped, since a browser scrolls a clipped sheet towards whatever takes the focus.
-          detached
-          enableOverDrag={false}
-          enableContentPanningGesture={false}
-          enableDynamicSizing={!tall}
-          enablePanDownToClose={swipeToClose}
-          handleComponent={() => (
-            <View style={styles.handle}>
-              <View style={[styles.grip, { backgroundColor: outline }]} />
-            </View>
-          )}
-          keyboardBehavior={tall ? "extend" : "interactive"}
-          keyboardBlurBehavior="restore"
-          onClose={onClose}
-          snapPoints={tall ? TALL : undefined}
-          style={[styles.sheet, { backgroundColor: card }]}
-          topInset={top + 40}
-        >
-          {tall ? (
-            <View style={styles.fill}>
-              {head}
+    <KeyboardStickyView offset={{ opened: bottom }} pointerEvents="box-none" style={styles.column}>
+      <BottomSheet
+        accessibilityLabel={null}
+        accessibilityRole={null}
+        accessible={false}
+        animationConfigs={SLIDE}
+        backgroundComponent={null}
+        // Unclipped, since a browser scrolls a clipped sheet towards whatever takes the focus.
+        detached
+        enableOverDrag={false}
+        enableContentPanningGesture={false}
+        enableDynamicSizing={!tall}
+        enablePanDownToClose={swipeToClose}
+        handleComponent={() => (
+          <View style={styles.handle}>
+            <View style={[styles.grip, { backgroundColor: outline }]} />
+          </View>
+        )}
+        maxDynamicContentSize={room}
+        onClose={onClose}
+        snapPoints={tall ? [room ?? "100%"] : undefined}
+        style={[styles.sheet, { backgroundColor: card }]}
+        topInset={top + HEADROOM}
+      >
+        {tall ? (
+          <View style={styles.fill}>
+            {head}
+            {children}
+          </View>
+        ) : (
+          <SheetScroller typing={room !== undefined}>
+            {head}
+            <View
+              style={[variant === "padded" && styles.padded, { paddingBottom: bottom + GUTTER }]}
+            >
               {children}
             </View>
-          ) : (
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              {head}
-              <View
-                style={[variant === "padded" && styles.padded, { paddingBottom: bottom + GUTTER }]}
-              >
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          )}
-        </BottomSheet>
-      </View>
+          </SheetScroller>
+        )}
+      </BottomSheet>
+    </KeyboardStickyView>
+  );
+}
+
+/** Open for as long as it is mounted. The panel takes its insets from the window, not from a tab. */
+export function Sheet(props: SheetProps): ReactNode {
+  return (
+    <Overlay label={props.title} onDismiss={props.onClose}>
+      <Backdrop onPress={props.onClose} />
+      <Panel {...props} />
     </Overlay>
   );
 }
@@ -105,7 +116,6 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     flex: 1,
     maxWidth: COLUMN_WIDTH,
-    pointerEvents: "box-none",
     width: "100%",
   },
   fill: { flex: 1 },

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { EmptyState, type EmptyStateProps } from "@/components/ui/empty-state";
@@ -23,6 +24,8 @@ export type PagedListProps<Row> = {
 const FOOT = 96;
 // A new first row has to show, not be scrolled past.
 const UNANCHORED = { disabled: true };
+// A phone's keyboard lies over the last rows.
+const UNCOVER_ROWS = Platform.select({ native: "on-drag" as const });
 
 export function PagedList<Row extends { readonly id: string }>({
   reading,
@@ -51,6 +54,7 @@ export function PagedList<Row extends { readonly id: string }>({
       contentContainerStyle={{ paddingBottom: bottom + FOOT }}
       data={reading.data}
       ItemSeparatorComponent={Divider}
+      keyboardDismissMode={UNCOVER_ROWS}
       keyboardShouldPersistTaps="handled"
       keyExtractor={(row) => row.id}
       ListEmptyComponent={

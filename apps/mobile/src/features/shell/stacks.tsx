@@ -1,10 +1,15 @@
 import { Stack, type NativeStackNavigationOptions } from "expo-router";
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
+import { Platform } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { CrashScreen } from "@/features/shell/crash-screen";
 import { drawHeader } from "@/features/shell/header";
 import { usePalette } from "@/theme/palette";
 import { useTypeStyle } from "@/theme/typography";
+
+// Android's tab bar covers the system's bar, so a tab measures its own insets. On iOS the router does.
+const Insets = Platform.OS === "android" ? SafeAreaProvider : Fragment;
 
 function useScreenOptions(): NativeStackNavigationOptions {
   const { text } = usePalette();
@@ -24,9 +29,11 @@ function useScreenOptions(): NativeStackNavigationOptions {
 /** A tab's own stack holds one screen, and is there for its native header. */
 export function ScreenStack({ children }: { readonly children?: ReactNode }): ReactNode {
   return (
-    <Stack screenOptions={useScreenOptions()} unstable_screenErrorBoundary={CrashScreen}>
-      {children}
-    </Stack>
+    <Insets>
+      <Stack screenOptions={useScreenOptions()} unstable_screenErrorBoundary={CrashScreen}>
+        {children}
+      </Stack>
+    </Insets>
   );
 }
 

@@ -9,16 +9,18 @@ import { Platform } from "react-native";
 const NO_PAGE_MARGIN = "<style>@page { margin: 0; }</style>";
 
 export const sharePdf = async ({ html, fileName, paper }: Printable): Promise<void> => {
-  const { uri } = await printToFileAsync({
+  const { base64 } = await printToFileAsync({
+    base64: true,
     html: Platform.OS === "ios" ? html.replace("</head>", `${NO_PAGE_MARGIN}</head>`) : html,
     ...PAPER_SIZES[paper],
     margins: { top: PAGE_MARGIN, right: PAGE_MARGIN, bottom: PAGE_MARGIN, left: PAGE_MARGIN },
     // Android would otherwise print at the phone's own text size.
     textZoom: 100,
   });
-  // The printed file has a random name, and the client sees the name.
+  if (base64 === undefined) throw new Error("Nothing was printed");
+  // The printed file has a random name, and lies where Expo Go on Android may not read it.
   const named = new File(Paths.cache, fileName);
-  await new File(uri).move(named, { overwrite: true });
+  named.write(base64, { encoding: "base64" });
   await shareAsync(named.uri, {
     mimeType: "application/pdf",
     UTI: "com.adobe.pdf",

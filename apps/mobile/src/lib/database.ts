@@ -1,8 +1,10 @@
 import type { Connection, SqlValue } from "@panetally/persistence/connection";
 import { openDatabaseAsync } from "expo-sqlite";
+import { Platform } from "react-native";
 
 export async function connect(name: string): Promise<Connection> {
-  const database = await openDatabaseAsync(name);
+  // Android would share a connection opened twice, and close it when either holder is collected.
+  const database = await openDatabaseAsync(name, { useNewConnection: Platform.OS === "android" });
   return {
     exec: (sql) => database.execAsync(sql),
     run: async (sql, values) => {

@@ -18,6 +18,7 @@ const STEPS = {
   lint: "vp lint --deny-warnings",
   types: "turbo run check --continue --output-logs errors-only",
   unit: vitest("unit"),
+  phone: `cd apps/mobile && jest --json --outputFile "${REPORT}"`,
   build: "node scripts/build.js",
   journeys: vitest("journeys"),
   release: vitest("release"),

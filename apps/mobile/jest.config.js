@@ -1,0 +1,39 @@
+const { getAndroidPreset, getIOSPreset } = require("jest-expo/config");
+
+const SOURCE = "\\.[jt]sx?$";
+
+/** Compiles as Metro does: React Compiler on the project's own code, and on no library. */
+function project({ watchPlugins: _, ...preset }) {
+  const { [SOURCE]: script, ...assets } = preset.transform;
+  const babel = (caller) => [
+    "babel-jest",
+    {
+      presets: ["babel-preset-expo"],
+      caller: { ...script[1].caller, engine: "hermes", ...caller },
+    },
+  ];
+  return {
+    ...preset,
+    // Metro takes this build through the library's `browser` field.
+    moduleNameMapper: { ...preset.moduleNameMapper, "^jszip$": "jszip/dist/jszip.min.js" },
+    resolver: "<rootDir>/test/phone/lib/resolver.js",
+    roots: ["<rootDir>/test/phone"],
+    setupFiles: [...preset.setupFiles, "react-native-gesture-handler/jestSetup"],
+    transform: {
+      [`node_modules/.*${SOURCE}`]: babel({ isNodeModule: true }),
+      [SOURCE]: babel({ supportsReactCompiler: true }),
+      ...assets,
+    },
+    transformIgnorePatterns: [
+      "/node_modules/(?!@?react-native|@?expo|standard-navigation|@gorhom|@shopify|@formatjs|@hugeicons|react-freeze|nanoid|effect|drizzle-orm)",
+    ],
+  };
+}
+
+module.exports = {
+  projects: [getIOSPreset(), getAndroidPreset()].map(project),
+  // The first launch compiles the whole app.
+  testTimeout: 10 * 60_000,
+  // Each launch loads the app afresh, and Jest lets little of it go.
+  workerIdleMemoryLimit: "1GB",
+};

@@ -1,0 +1,1 @@
+export const isAndroid = process.env.EXPO_OS === "android";

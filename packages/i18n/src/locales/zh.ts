@@ -81,7 +81,7 @@ export const chinese = (): Catalogue<"zh"> => ({
     markedSent: "已标为已发送",
     sentTitle: "{{number}} 发出去了吗？",
     sentHint: "标为已发送，方便后续跟进。",
-    businessNameTitle: "您的商户叫什么名字？",
+    businessNameTitle: "请填写商户名称",
     businessNameHint: "将印在报价单和账单的顶部。地址和收款方式可在“设置”中填写。",
     editor: {
       lines: "明细",
@@ -95,7 +95,7 @@ export const chinese = (): Catalogue<"zh"> => ({
       costHint: "此工程的成本为 {{amount}}。",
       adjustments: "优惠和税费",
       discountTypes: { none: "无", percent: "按比例", fixed: "按金额" },
-      discountPercent: "减免比例",
+      discountPercent: "优惠比例",
       discountAmount: "优惠金额",
       taxPercent: "税率",
       tax: "税额",
@@ -165,7 +165,7 @@ export const chinese = (): Catalogue<"zh"> => ({
     edit: "编辑客户",
     search: "搜索名称、电话或邮箱",
     empty: "还没有客户",
-    emptyHint: "添加您服务的个人和单位。",
+    emptyHint: "添加您服务的个人和公司。",
     name: "客户名称",
     phone: "电话",
     email: "邮箱",
@@ -452,7 +452,7 @@ export const chinese = (): Catalogue<"zh"> => ({
       saveAndAdd: "保存并继续添加",
       logged: "用料已登记",
       deleteTitle: "从此工程中删除“{{name}}”？",
-      deleteMessage: "将退回库存 {{quantity}}。",
+      deleteMessage: "{{quantity}} 材料将退回库存。",
       returned: "已退回库存",
     },
     jobCost: {
@@ -462,7 +462,7 @@ export const chinese = (): Catalogue<"zh"> => ({
       take: "将合计设为实际成本",
       taken: "实际成本已改为 {{total}}",
       replaceTitle: "替换实际成本？",
-      replaceMessage: "将从 {{cost}} 改为 {{total}}。",
+      replaceMessage: "替换前：{{cost}}\n替换后：{{total}}",
       replace: "替换",
     },
     bill: {
@@ -476,8 +476,8 @@ export const chinese = (): Catalogue<"zh"> => ({
       enter: "输入尺寸",
       hint: "也可以点尺子图标，按尺寸计算。",
       measure: "尺寸单位",
-      width: "宽",
-      height: "高",
+      width: "宽度",
+      height: "高度",
       length: "长度",
       pieces: "件数",
       fractionOf: {
@@ -625,7 +625,7 @@ export const chinese = (): Catalogue<"zh"> => ({
     },
     currency: {
       title: "货币",
-      summary: "{{symbol}}，如 {{example}}",
+      summary: "{{symbol}}（如 {{example}}）",
       symbol: "货币符号",
       decimals: "小数位数",
       decimalsHint: "金额数值保持不变，不做任何换算。",
@@ -640,7 +640,7 @@ export const chinese = (): Catalogue<"zh"> => ({
     },
     numbering: {
       title: "单据编号",
-      summary: "下一个：{{quote}}、{{invoice}}",
+      summary: "下一个 {{quote}}、{{invoice}}",
       invoicePrefix: "账单前缀",
       quotePrefix: "报价单前缀",
       nextInvoiceSeq: "下一个账单号",

@@ -39,7 +39,7 @@ export const createTranslator = ({ language, region, formatCount }: TranslatorOp
     lng: overlay === undefined ? language : americas,
     fallbackLng: "en",
     resources: {
-      [language]: { translation: CATALOGUES[language]?.() ?? {} },
+      [language]: { translation: CATALOGUES[language]() },
       [americas]: { translation: overlay?.() ?? {} },
       en: { translation: english },
     },

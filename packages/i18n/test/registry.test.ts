@@ -3,13 +3,9 @@ import { describe, expect, test } from "vitest";
 import { english } from "../src/locales/en";
 import "../src/plural-rules";
 import { AMERICAS_OVERLAYS, CATALOGUES } from "../src/registry";
+import { flatten } from "./lib/flatten";
 
 const PLURAL_FORM = /_(one|many|other)$/;
-
-const flatten = (strings: object, prefix = ""): Array<[string, string]> =>
-  Object.entries(strings).flatMap(([key, value]) =>
-    typeof value === "string" ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
-  );
 
 const source = new Map(flatten(english));
 

@@ -1,3 +1,5 @@
+import { join } from "node:path";
+
 import type { Browser, Page } from "playwright-core";
 import { extractText, getDocumentProxy } from "unpdf";
 import { afterAll, beforeAll, expect, test } from "vitest";
@@ -7,6 +9,7 @@ import { PAGE_MARGIN, PAPER_SIZES } from "../../src/documents/paper";
 import { printableInvoice, printableQuote, type Printable } from "../../src/documents/printable";
 import { documentLine, HOSTILE_NAME, sources, withInvoice } from "../lib/document-sources";
 
+const KEPT = join(import.meta.dirname, "../../../../.cache/pdf");
 const PIXELS_PER_POINT = 96 / 72;
 
 let browser: Browser;
@@ -19,9 +22,11 @@ beforeAll(async () => {
 });
 afterAll(() => browser.close());
 
-const print = async ({ html }: Printable) => {
+const print = async ({ html }: Printable, path?: string) => {
   await page.setContent(html);
-  const pdf = await getDocumentProxy(new Uint8Array(await page.pdf({ preferCSSPageSize: true })));
+  const pdf = await getDocumentProxy(
+    new Uint8Array(await page.pdf({ path, preferCSSPageSize: true })),
+  );
   const { text } = await extractText(pdf);
   const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
   return { pages: text.map((each) => each.replace(/\s+/g, " ")), width, height };
@@ -104,6 +109,33 @@ test("the client's document language comes before the app's", async () => {
   expect(await page.locator("html").getAttribute("lang")).toBe("ja");
   expect(pages[0]!.normalize("NFKC").replaceAll(" ", "")).toMatch(/ガラス工房유리.*2026年3月15日/);
 });
+
+test.each([
+  ["en", "Invoice"],
+  ["zh", "账单"],
+  ["fr", "Facture"],
+  // A PDF holds बिल in the order of its glyphs, the vowel sign first.
+  ["hi", "बल"],
+  ["id", "Faktur"],
+  ["ja", "請求書"],
+  ["ko", "청구서"],
+  ["ms", "Invois"],
+  ["es", "Factura"],
+  ["vi", "Hóađơn"],
+] as const)(
+  "an invoice in %s is read back, with every script on its page",
+  async (documentLanguage, title) => {
+    const client = { ...sources.client, name: "Đức 玻璃 ガラス 유리 काम", documentLanguage };
+    const { pages } = await print(
+      printableInvoice({ ...sources, client }),
+      join(KEPT, `${documentLanguage}.pdf`),
+    );
+    expect(pages).toHaveLength(1);
+    const text = pages[0]!.normalize("NFKC").replaceAll(" ", "");
+    for (const part of [title, "INV-0007", "Đức玻璃ガラス유리काम"]) expect(text).toContain(part);
+    expect(text).toMatch(/324[.,]00/);
+  },
+);
 
 test.each([HOSTILE_NAME, `"}</style></title><b>&amp;\\`])("%s stays text", async (text) => {
   const { pages } = await print(printableInvoice(filledWith(text)));

@@ -12,8 +12,13 @@ const read = (rows: ReadonlyArray<Labelled>) => rows.map(({ label, value }) => `
 test("lines carry their sizes and units, and add up step by step to the total", () => {
   const { lines, breakdown, total } = viewOf();
   expect(lines).toMatchObject([
-    { sizes: ["1200 × 900 mm × 2"], quantity: "2.16\u00A0m²", unitPrice: "£125.00", amount: "£270.00" },
-    { sizes: [], quantity: "3 tubes", unitPrice: "£10.00", amount: "£30.00" },
+    {
+      sizes: ["1200 × 900 mm × 2"],
+      quantity: "2.16\u00A0m²",
+      unitPrice: "£125.00",
+      amount: "£270.00",
+    },
+    { sizes: [], quantity: "3\u00A0tubes", unitPrice: "£10.00", amount: "£30.00" },
   ]);
   expect(read([...breakdown, total])).toEqual([
     "Subtotal £300.00",

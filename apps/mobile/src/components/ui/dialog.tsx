@@ -42,23 +42,27 @@ export function Dialog({
     <Overlay label={title} onDismiss={onClose}>
       <Backdrop onPress={onClose} />
       <View style={styles.centre}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-          style={[styles.dialog, { backgroundColor: card }]}
-        >
-          <Column>
-            <Text aria-level={2} role="heading" variant="heading">
-              {title}
-            </Text>
-            {message ? <Text tone="neutral">{message}</Text> : null}
-          </Column>
-          {children}
-          <Shares gap={8} least={140}>
-            <Button label={dismiss ?? t("common.cancel")} onPress={onClose} testID="cancel" />
-            <Button label={action} onPress={onConfirm} testID="confirm" variant={variant} />
-          </Shares>
-        </ScrollView>
+        <View style={[styles.dialog, { backgroundColor: card }]}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+            tabIndex={0}
+          >
+            <Column>
+              <Text aria-level={2} role="heading" variant="heading">
+                {title}
+              </Text>
+              {message ? <Text tone="neutral">{message}</Text> : null}
+            </Column>
+            {children}
+          </ScrollView>
+          <View style={styles.answers}>
+            <Shares gap={8} least={140}>
+              <Button label={dismiss ?? t("common.cancel")} onPress={onClose} testID="cancel" />
+              <Button label={action} onPress={onConfirm} testID="confirm" variant={variant} />
+            </Shares>
+          </View>
+        </View>
       </View>
     </Overlay>
   );
@@ -87,6 +91,7 @@ export function ConfirmationHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  answers: { paddingBottom: 20, paddingHorizontal: 20 },
   centre: {
     alignItems: "center",
     flex: 1,
@@ -96,5 +101,5 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   content: { gap: 20, padding: 20 },
-  dialog: { borderRadius: radii.sheet, flexGrow: 0, maxWidth: 400, width: "100%" },
+  dialog: { borderRadius: radii.sheet, flexShrink: 1, maxWidth: 400, width: "100%" },
 });

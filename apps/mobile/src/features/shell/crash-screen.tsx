@@ -6,6 +6,9 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { useLocalizer } from "@/hooks/use-localizer";
 
+const toDashboard = (): void =>
+  router.canDismiss() ? router.dismissTo("/dashboard") : router.navigate("/dashboard");
+
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useLocalizer();
   return (
@@ -17,11 +20,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
         testID="error"
         title={t("common.crashed")}
       />
-      <Button
-        label={t("common.toDashboard")}
-        onPress={() => router.dismissTo("/dashboard")}
-        variant="plain"
-      />
+      <Button label={t("common.toDashboard")} onPress={toDashboard} variant="plain" />
     </Screen>
   );
 }

@@ -2,7 +2,8 @@ import { mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
-import { sampleBusiness, type SampleSize } from "../../../../dev/sample/business";
+import type { BusinessRecords } from "@panetally/contracts/backup/format";
+
 import { writeSampleBackup } from "../../../../dev/sample/write-backup";
 import type { App } from "./app";
 
@@ -38,7 +39,7 @@ export async function sampleBackup(size: SampleSize) {
   return { business, zip };
 }
 
-export async function sampleZip(business: ReturnType<typeof sampleBusiness>, today: string) {
+export async function sampleZip(business: BusinessRecords, today: string) {
   const folder = mkdtempSync(join(tmpdir(), "panetally-"));
   try {
     await writeSampleBackup(business, join(folder, "sample.zip"), new Date(today));
@@ -46,30 +47,4 @@ export async function sampleZip(business: ReturnType<typeof sampleBusiness>, tod
   } finally {
     rmSync(folder, { recursive: true });
   }
-}
-
-/** Fills the app with a sample business, in English, and gives its records. */
-export async function restoreSample(app: App, size: SampleSize) {
-  const business = sampleBusiness(size);
-  await restoreBackup(app, await sampleZip(business, size.today));
-  return business;
-}
-
-export const SMALL_BUSINESS = join(
-  import.meta.dirname,
-  "../../../../packages/services/test/cases/small-business.zip",
-);
-
-/** A small phone on the day that the small business's figures are for. */
-export const SMALL_BUSINESS_DAY = {
-  clock: "2026-12-15T15:00:00Z",
-  viewport: { width: 320, height: 640 },
-};
-
-export async function expectSmallBusiness(app: App) {
-  await app.expectText("figure-revenueThisMonth", "$4,081.11");
-  await app.expectText("figure-owed", "$6,259.24");
-  await app.expectText("figure-completed", "35");
-  await app.expectText("figure-overdueCount", "1");
-  await app.expectText("figure-lowStockCount", "2");
 }

@@ -6,12 +6,12 @@ import * as Effect from "effect/Effect";
 import * as Stream from "effect/Stream";
 
 import { existing, transact, type Action } from "../action";
+import { writeFile } from "../files";
 import { freshPhotoFolder, sweepLeftovers } from "./folders";
 import type { CheckedBackup } from "./inspect-backup";
 import { paceFor, type Pace, type Watch } from "./pace";
 import { forEachEntry } from "./read-archive";
 import { replaceRecords } from "./replace-records";
-import { writeFile } from "./write-file";
 
 // For the progress bar: a photo takes about as long as this many records.
 const PHOTO_WEIGHT = 50;

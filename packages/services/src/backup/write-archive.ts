@@ -8,8 +8,8 @@ import * as Effect from "effect/Effect";
 import * as Stream from "effect/Stream";
 import JSZip from "jszip";
 
+import { writeFile } from "../files";
 import type { Pace } from "./pace";
-import { writeFile } from "./write-file";
 
 type Photo = StoredFile & { readonly read: Effect.Effect<Uint8Array, StorageFailed> };
 

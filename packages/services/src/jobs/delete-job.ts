@@ -1,11 +1,11 @@
 import type { JobId } from "@panetally/contracts/ids";
 import { JobDeletionInput } from "@panetally/contracts/jobs/inputs";
 import { ONLY } from "@panetally/contracts/settings/records";
-import { FileStore } from "@panetally/persistence/file-store";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
 import { existing, service, type Service } from "../action";
+import { discardFile } from "../files";
 import { moveStock } from "../stock/move-stock";
 
 const returnToStock = Effect.fnUntraced(function* (transaction: Transaction, jobId: JobId) {
@@ -40,8 +40,5 @@ const deleteRecords = service(JobDeletionInput, function* ({ id, returnMaterials
 });
 
 export const deleteJob: Service<JobDeletionInput> = Effect.fnUntraced(function* (input) {
-  const photoFiles = yield* deleteRecords(input);
-  const files = yield* FileStore;
-  // The job is gone by now, so a file that stays behind is no failure to report.
-  for (const place of photoFiles) yield* Effect.ignore(files.remove(place));
+  for (const place of yield* deleteRecords(input)) yield* discardFile(place);
 });

@@ -2,29 +2,19 @@ import type { JobPhotoId } from "@panetally/contracts/ids";
 import { CaptionInput, PhotoInput, PhotoRef } from "@panetally/contracts/photos/inputs";
 import type { JobPhoto } from "@panetally/contracts/photos/records";
 import { ONLY } from "@panetally/contracts/settings/records";
-import { FileStore, type FilePlace } from "@panetally/persistence/file-store";
+import type { FilePlace } from "@panetally/persistence/file-store";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
 import { existing, service, type Action, type Service } from "../action";
 import { newId, now } from "../environment";
+import { discardFile, writeFile } from "../files";
 
 const placeOf = (transaction: Transaction, { fileName }: JobPhoto): Action<FilePlace> =>
   Effect.map(existing(transaction, "deviceState", ONLY), ({ photoFolder }) => ({
     folder: photoFolder,
     name: fileName,
   }));
-
-const writeFile = (place: FilePlace, bytes: Uint8Array): Action =>
-  Effect.acquireUseRelease(
-    FileStore.use((files) => files.create(place)),
-    (file) => file.append(bytes),
-    (file) => file.close,
-  );
-
-// No record names the file by now, so one that stays behind is no failure to report.
-const discardFile = (place: FilePlace): Effect.Effect<void, never, FileStore> =>
-  Effect.ignore(FileStore.use((files) => files.remove(place)));
 
 /** The file is written inside the transaction, so that a restore cannot change the folder meanwhile. */
 export const addPhoto: Service<PhotoInput, JobPhoto> = Effect.fnUntraced(function* (input) {
@@ -34,7 +24,7 @@ export const addPhoto: Service<PhotoInput, JobPhoto> = Effect.fnUntraced(functio
     const id = yield* newId<JobPhotoId>();
     const photo = { id, jobId, fileName: `${id}.jpg`, caption: null, takenAt: yield* now };
     place = yield* placeOf(transaction, photo);
-    yield* writeFile(place, jpeg);
+    yield* writeFile(place, (append) => append(jpeg));
     yield* transaction.save("jobPhoto", [photo]);
     return photo;
   });

@@ -15,3 +15,7 @@ export const writeFile = <Failure>(
       ),
     ),
   );
+
+/** For a file that no record names any more, so one that stays behind is no failure to report. */
+export const discardFile = (place: FilePlace): Effect.Effect<void, never, FileStore> =>
+  Effect.ignore(FileStore.use((files) => files.remove(place)));

@@ -21,7 +21,7 @@ export const spanishOfTheAmericas = (): Overlay<"es"> => ({
     },
     deposit: {
       line: "Anticipo del {{percent}} sobre la cotización {{quote}}",
-      balanceLine: "Saldo de la cotización {{quote}}, tras descontar {{invoices}}",
+      balanceLine: "Saldo de la cotización {{quote}} (ya facturado: {{invoices}})",
     },
   },
   clients: {

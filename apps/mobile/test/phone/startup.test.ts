@@ -67,3 +67,17 @@ phoneTest(
     await expectWindow("light");
   },
 );
+
+phoneTest("plurals are right without the engine's own rules", async (_, device) => {
+  device.boot();
+  const { createLocalizer } = require("@panetally/i18n/localizer");
+  const formsIn = (language: string, region: string) => {
+    const { t } = createLocalizer({ language, region, currency: { symbol: "$", decimals: 2 } });
+    return [0, 1, 2].map(
+      (count) => t("photos.added", { count, returnDetails: true }).exactUsedKey.split("_")[1],
+    );
+  };
+  expect(formsIn("fr", "CA")).toEqual(["one", "one", "other"]);
+  expect(formsIn("es", "MX")).toEqual(["other", "one", "other"]);
+  expect(formsIn("ja", "JP")).toEqual(["other", "other", "other"]);
+});

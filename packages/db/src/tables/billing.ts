@@ -83,15 +83,11 @@ export const invoices = snakeCase.table(
       invoice.seq,
       invoice.searchText,
       invoice.clientId,
-    ),
-    index("invoices_by_status").on(
       invoice.status,
-      invoice.issueDate,
-      invoice.seq,
-      invoice.searchText,
-      invoice.clientId,
     ),
-    index("invoices_by_due_date").on(invoice.status, invoice.dueDate),
+    // The narrowest that starts with the status, so that SQLite takes it for the unpaid list too.
+    index("invoices_by_status").on(invoice.status, invoice.issueDate),
+    index("invoices_by_due_date").on(invoice.status, invoice.dueDate, invoice.total),
     index("invoices_by_payment").on(
       invoice.status,
       invoice.paidAt,

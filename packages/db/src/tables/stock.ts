@@ -63,7 +63,7 @@ export const materialUsages = snakeCase.table(
   },
   (usage) => [
     index("usages_by_job").on(usage.jobId, usage.usedAt, usage.seq, usage.cost),
-    index("usages_by_material").on(usage.materialId, usage.usedAt),
+    index("usages_by_material").on(usage.materialId),
     index("usages_by_age").on(usage.usedAt, usage.seq, usage.materialId),
     check("usage_figures", sql`${usage.quantity} > 0 and ${usage.unitCostAtUse} >= 0`),
   ],

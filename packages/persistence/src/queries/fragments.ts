@@ -29,10 +29,8 @@ export const everyWord = (
 ): SQL | undefined => and(...searchWords(search ?? "").map(isFound));
 
 /** A filter that is left out, or null, lets every row through. */
-export const filterBy = (
-  column: SQLiteColumn,
-  value: string | null | undefined,
-): SQL | undefined => (value === undefined || value === null ? undefined : eq(column, value));
+export const filterBy = (column: SQLWrapper, value: string | null | undefined): SQL | undefined =>
+  value === undefined || value === null ? undefined : eq(column, value);
 
 export const inMonth = (day: SQLiteColumn, month: Month): SQL =>
   between(day, `${month}-01`, `${month}-31`);

@@ -2,7 +2,7 @@ import type { Invoice, InvoiceStatus } from "@panetally/contracts/billing/record
 import type { Month } from "@panetally/contracts/days";
 import type { Money } from "@panetally/contracts/numbers";
 import { invoices } from "@panetally/db/tables/billing";
-import { and, desc, getColumns } from "drizzle-orm";
+import { and, desc, getColumns, sql } from "drizzle-orm";
 import * as Struct from "effect/Struct";
 
 import type { PagedQuery, Query, Sql } from "../query";
@@ -44,9 +44,12 @@ const invoiceRows = (db: Sql) =>
     })
     .from(invoices);
 
+// The plus keeps SQLite on the index that holds the searched text, and so out of the table.
+const UNINDEXED_STATUS = sql`+${invoices.status}`;
+
 const passing = ({ search, status, paidMonth, clientId }: InvoiceFilter) =>
   and(
-    status === "unpaid" ? IS_OWED : filterBy(invoices.status, status),
+    status === "unpaid" ? IS_OWED : filterBy(search ? UNINDEXED_STATUS : invoices.status, status),
     paidMonth ? paidIn(paidMonth) : undefined,
     filterBy(invoices.clientId, clientId),
     foundWithClient(invoices, search),

@@ -43,16 +43,27 @@ export const materialList: PagedQuery<
       .offset(offset),
 };
 
-/** The most recently used first, then those never used, by name. */
+// Some fifty jobs' worth. Looking up each material's last use would read all over the usages.
+const RECENT_USAGES = 200;
+
+/** Those used recently, latest first, then the others by name. */
 export const materialChoices: PagedQuery<{ readonly search?: string }, Material> = {
   reads: ["material", "materialUsage"],
   run: (db, { search, limit, offset }) => {
-    const lastUsed = db
-      .select({ at: max(materialUsages.usedAt) })
+    const recent = db
+      .select({ materialId: materialUsages.materialId, usedAt: materialUsages.usedAt })
       .from(materialUsages)
-      .where(ofThisMaterial);
+      .orderBy(desc(materialUsages.usedAt))
+      .limit(RECENT_USAGES)
+      .as("recent");
+    const lastUse = db
+      .select({ materialId: recent.materialId, at: max(recent.usedAt).as("at") })
+      .from(recent)
+      .groupBy(recent.materialId)
+      .as("last_use");
     return findMaterials(db, "current", search)
-      .orderBy(desc(lastUsed), materials.searchText, materials.seq)
+      .leftJoin(lastUse, eq(lastUse.materialId, materials.id))
+      .orderBy(desc(lastUse.at), materials.searchText, materials.seq)
       .limit(limit)
       .offset(offset);
   },

@@ -7,6 +7,7 @@ import { invoiceList, totalOwed } from "../../src/queries/invoices";
 import { jobDetail } from "../../src/queries/job-detail";
 import { jobList, upcomingJobs } from "../../src/queries/jobs";
 import { lineSuggestions } from "../../src/queries/line-suggestions";
+import { materialChoices } from "../../src/queries/stock";
 import type { Query } from "../../src/query";
 import { aClient, aJob, anInvoice, aQuote } from "../lib/builders";
 import { queryable } from "../lib/queryable";
@@ -34,6 +35,7 @@ test.each([
   ["jobs_by_type_and_status", { type: "door", status: "pending" }, jobList],
   ["jobs_by_client", { clientId }, jobList],
   ["invoices_by_age", { search: "ana" }, invoiceList],
+  ["invoices_by_age", { search: "ana", status: "paid" }, invoiceList],
   ["invoices_by_status", { status: "paid" }, invoiceList],
   ["invoices_by_payment", { paidMonth: "2026-03" }, invoiceList],
   ["invoices_by_client", { clientId }, invoiceList],
@@ -48,7 +50,6 @@ test.each([
   ["a client", { id: clientId }, clientDetail],
   ["a job", { id: jobId }, jobDetail],
   ["an invoice", { id: invoiceId }, invoiceDetail],
-  ["the unpaid invoices", { status: "unpaid" }, invoiceList],
   ["the total owed", {}, totalOwed],
   ["the upcoming jobs", {}, upcomingJobs],
 ] as const)("reading %s only seeks", async (_what, args, query) => {
@@ -68,6 +69,15 @@ test("the dashboard reads indexes alone, and merges two for the jobs not invoice
 test("suggestions scan an index with no sort, so that they can stop early", async () => {
   const plan = await planOf(lineSuggestions, { search: "glass" });
   for (const slow of [TABLE_SCAN, SORT]) expect(plan).not.toMatch(slow);
+});
+
+test("the material picker reads only the latest usages, in one pass", async () => {
+  const steps = (await planOf(materialChoices, {})).match(/.* material_usages .*/g);
+  expect(steps).toEqual(["SCAN material_usages USING COVERING INDEX usages_by_age"]);
+});
+
+test("the unpaid list takes only the newest of each status", async () => {
+  expect(await planOf(invoiceList, { status: "unpaid" })).toContain("INDEX invoices_by_status ");
 });
 
 test("late invoices are found without reading those that are not due", async () => {

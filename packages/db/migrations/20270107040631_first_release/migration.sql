@@ -216,9 +216,9 @@ CREATE TABLE `stock_adjustments` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `invoice_lines_by_document` ON `invoice_lines` (`document_id`,`position`);--> statement-breakpoint
 CREATE INDEX `invoice_lines_by_age` ON `invoice_lines` (`seq`,`search_text`);--> statement-breakpoint
-CREATE INDEX `invoices_by_age` ON `invoices` (`issue_date`,`seq`,`search_text`,`client_id`);--> statement-breakpoint
-CREATE INDEX `invoices_by_status` ON `invoices` (`status`,`issue_date`,`seq`,`search_text`,`client_id`);--> statement-breakpoint
-CREATE INDEX `invoices_by_due_date` ON `invoices` (`status`,`due_date`);--> statement-breakpoint
+CREATE INDEX `invoices_by_age` ON `invoices` (`issue_date`,`seq`,`search_text`,`client_id`,`status`);--> statement-breakpoint
+CREATE INDEX `invoices_by_status` ON `invoices` (`status`,`issue_date`);--> statement-breakpoint
+CREATE INDEX `invoices_by_due_date` ON `invoices` (`status`,`due_date`,`total`);--> statement-breakpoint
 CREATE INDEX `invoices_by_payment` ON `invoices` (`status`,`paid_at`,`seq`,`total`,`client_id`);--> statement-breakpoint
 CREATE INDEX `invoices_by_client` ON `invoices` (`client_id`,`issue_date`);--> statement-breakpoint
 CREATE INDEX `invoices_by_client_and_status` ON `invoices` (`client_id`,`status`,`issue_date`,`seq`,`total`);--> statement-breakpoint
@@ -240,7 +240,7 @@ CREATE INDEX `jobs_by_schedule` ON `jobs` (`status`,`scheduled_date`);--> statem
 CREATE INDEX `jobs_by_report_day` ON `jobs` (`report_day`,`status`,`type`);--> statement-breakpoint
 CREATE INDEX `job_ids_by_status` ON `jobs` (`status`,`id`);--> statement-breakpoint
 CREATE INDEX `usages_by_job` ON `material_usages` (`job_id`,`used_at`,`seq`,`cost`);--> statement-breakpoint
-CREATE INDEX `usages_by_material` ON `material_usages` (`material_id`,`used_at`);--> statement-breakpoint
+CREATE INDEX `usages_by_material` ON `material_usages` (`material_id`);--> statement-breakpoint
 CREATE INDEX `usages_by_age` ON `material_usages` (`used_at`,`seq`,`material_id`);--> statement-breakpoint
 CREATE INDEX `materials_by_name` ON `materials` (`archived_at`,`search_text`,`seq`,`value`);--> statement-breakpoint
 CREATE INDEX `materials_by_low` ON `materials` (`is_low`,`search_text`);--> statement-breakpoint

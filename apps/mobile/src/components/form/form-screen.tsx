@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -18,6 +18,14 @@ type FormScreenProps = HeaderProps & FormActionsProps & { readonly children: Rea
 
 // Room under the focused field for its error or its suggestions.
 const CLEARANCE = 72;
+
+// Under an unbroken chain of flex columns, Chromium lays out every field again at each keystroke.
+const UNSTRETCHED = Platform.select({
+  web: {
+    style: { alignItems: "flex-start", flexDirection: "row" },
+    contentContainerStyle: { flex: 1 },
+  } as const,
+});
 
 /** Fields that scroll, with Save held above the keyboard. */
 export function FormScreen({
@@ -48,6 +56,7 @@ export function FormScreen({
         bottomOffset={footerHeight + CLEARANCE}
         keyboardShouldPersistTaps="handled"
         ref={scroller}
+        {...UNSTRETCHED}
       >
         <View collapsable={false} ref={content} style={styles.fields}>
           <RevealContext value={reveal}>{children}</RevealContext>

@@ -3,12 +3,13 @@ import { join } from "node:path";
 
 import { expect } from "vitest";
 
+import { sampleBusiness } from "../../../../dev/sample/business";
 import type { App } from "../lib/app";
 import {
   chooseBackup,
   expectSmallBusiness,
   restoreBackup,
-  sampleBackup,
+  sampleZip,
   SMALL_BUSINESS,
   SMALL_BUSINESS_DAY,
 } from "../lib/backup";
@@ -82,7 +83,8 @@ journey(
   "a restore can be declined, or cancelled halfway",
   { ...SMALL_BUSINESS_DAY, colorScheme: "dark" },
   async ({ app }) => {
-    const { zip } = await sampleBackup({ jobs: 2000, years: 2, today: "2026-12-01" });
+    const today = "2026-12-01";
+    const zip = await sampleZip(sampleBusiness({ jobs: 2000, years: 2, today }), today);
     await restoreBackup(app, SMALL_BUSINESS);
     await app.open("/more/settings");
     await chooseBackup(app, zip);

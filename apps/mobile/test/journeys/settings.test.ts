@@ -55,3 +55,21 @@ journey(
     await app.expectText("figure-owed", "€0.00");
   },
 );
+
+journey("a tap beside a sheet closes it, after asking about what was typed", async ({ app }) => {
+  const tapBeside = async () => {
+    await app.settle();
+    await app.page.mouse.click(195, 10);
+  };
+  await app.open("/more/settings");
+  await app.tap("open-terms");
+  await tapBeside();
+  await app.doesNotSee("Days to pay");
+
+  await app.tap("open-terms");
+  await fillAll(app, { paymentTermsDays: "30" });
+  await tapBeside();
+  await app.tap("cancel", "Keep editing");
+  await saveSheet(app);
+  await app.sees("due in 30 days");
+});

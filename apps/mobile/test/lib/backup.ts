@@ -29,16 +29,6 @@ export async function restoreBackup(app: App, file: string | Buffer) {
   await app.id("figure-owed").waitFor();
 }
 
-export async function sampleBackup(size: SampleSize) {
-  const business = sampleBusiness(size);
-  const folder = mkdtempSync(join(tmpdir(), "panetally-"));
-  const path = join(folder, "sample.zip");
-  await writeSampleBackup(business, path, new Date(size.today));
-  const zip = readFileSync(path);
-  rmSync(folder, { recursive: true });
-  return { business, zip };
-}
-
 export async function sampleZip(business: BusinessRecords, today: string) {
   const folder = mkdtempSync(join(tmpdir(), "panetally-"));
   try {
@@ -47,4 +37,23 @@ export async function sampleZip(business: BusinessRecords, today: string) {
   } finally {
     rmSync(folder, { recursive: true });
   }
+}
+
+export const SMALL_BUSINESS = join(
+  import.meta.dirname,
+  "../../../../packages/services/test/cases/small-business.zip",
+);
+
+/** A small phone on the day that the small business's figures are for. */
+export const SMALL_BUSINESS_DAY = {
+  clock: "2026-12-15T15:00:00Z",
+  viewport: { width: 320, height: 640 },
+};
+
+export async function expectSmallBusiness(app: App) {
+  await app.expectText("figure-revenueThisMonth", "$4,081.11");
+  await app.expectText("figure-owed", "$6,259.24");
+  await app.expectText("figure-completed", "35");
+  await app.expectText("figure-overdueCount", "1");
+  await app.expectText("figure-lowStockCount", "2");
 }

@@ -21,6 +21,12 @@
       #root {
         display: flex;
       }
+      :lang(ja) {
+        line-break: strict;
+      }
+      :lang(ko) {
+        word-break: keep-all;
+      }
     </style>
     <script>
       // The app mirrors these two settings here, so that the first frame already has them.

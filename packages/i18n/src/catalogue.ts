@@ -2,9 +2,10 @@ import type { Language } from "@panetally/contracts/languages";
 
 import type { english } from "./locales/en";
 
+// As in the bundled plural rules, which give Vietnamese a `one` form.
 type PluralForm<Code extends Language> = Code extends "es" | "fr"
   ? "one" | "many" | "other"
-  : Code extends "en" | "hi"
+  : Code extends "en" | "hi" | "vi"
     ? "one" | "other"
     : "other";
 

@@ -13,7 +13,15 @@ export type DateFormats = {
 };
 
 const MINUTE_MS = 60_000;
-const DAY_PARTS: Intl.DateTimeFormatOptions = { year: "numeric", month: "short", day: "numeric" };
+
+/** Vietnamese months are numbers, and its paperwork writes 28/09/2027. */
+const dayPartsOf = (locale: string): Intl.DateTimeFormatOptions =>
+  locale.startsWith("vi")
+    ? { year: "numeric", month: "2-digit", day: "2-digit" }
+    : { year: "numeric", month: "short", day: "numeric" };
+
+// A month is only ever a label, and Intl writes it as in the middle of a sentence.
+const asLabel = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 export const createDateFormats = (locale: string): DateFormats => {
   // A formatter keeps the zone it was built in, so each is fixed to UTC and given clock readings.
@@ -23,8 +31,8 @@ export const createDateFormats = (locale: string): DateFormats => {
     );
     return (time) => intl().format(time);
   };
-  const fullDay = formatter(DAY_PARTS);
-  const dayAndTime = formatter({ ...DAY_PARTS, hour: "numeric", minute: "2-digit" });
+  const fullDay = formatter(dayPartsOf(locale));
+  const dayAndTime = formatter({ ...dayPartsOf(locale), hour: "numeric", minute: "2-digit" });
   const monthAndYear = formatter({ year: "numeric", month: "long" });
   const yearAlone = formatter({ year: "numeric" });
   const monthAlone = {
@@ -39,8 +47,8 @@ export const createDateFormats = (locale: string): DateFormats => {
       const time = new Date(moment);
       return dayAndTime(time.getTime() - time.getTimezoneOffset() * MINUTE_MS);
     },
-    month: (month) => monthAndYear(Date.parse(`${month}-01`)),
-    monthName: (month, width) => monthAlone[width](Date.UTC(2000, month - 1)),
+    month: (month) => asLabel(monthAndYear(Date.parse(`${month}-01`))),
+    monthName: (month, width) => asLabel(monthAlone[width](Date.UTC(2000, month - 1))),
     year: (year) => yearAlone(Date.UTC(year, 0)),
   };
 };

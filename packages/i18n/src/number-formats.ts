@@ -30,6 +30,9 @@ export const notationOf = (locale: string, currency: Currency): Notation => ({
   currency,
 });
 
+// Yen, yuan and won, written as words, follow the digits in any language.
+const COUNTING_WORD = /^[円元원]$/;
+
 /**
  * Puts the symbol and the sign around the digits. The symbol is the user's own text, and iOS has
  * no `formatToParts`, so the places are read off one euro as the locale writes it.
@@ -45,8 +48,8 @@ const moneyPattern = (
     minimumFractionDigits: 0,
     maximumFractionDigits: 0,
   }).format(sign);
-  const [before = "", after = ""] = euro
-    .replace(/EUR(\s(?=1))?/, "€")
+  const local = euro.replace(/EUR(\s(?=1))?/, "€");
+  const [before = "", after = ""] = (COUNTING_WORD.test(currency.symbol) ? `${sign}€` : local)
     .split("1")
     .map((side) => side.replace("€", () => currency.symbol));
   // A code such as AED stands apart from its digits. Rp and RM do not.

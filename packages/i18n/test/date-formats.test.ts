@@ -26,8 +26,13 @@ test.each(["TH", "SA", "IR", "NP", "MM"])("the calendar is Gregorian in %s too",
   }
 });
 
+test("a Vietnamese day is in figures", () => {
+  expect(localizerFor("vi-VN").format.day("2027-09-08")).toBe("08/09/2027");
+});
+
 test("months and years are named in the language", () => {
-  expect(localizerFor("fr-FR").format.monthName(8, "long")).toBe("août");
+  expect(localizerFor("fr-FR").format.monthName(8, "long")).toBe("Août");
+  expect(localizerFor("vi-VN").format.month("2027-09")).toBe("Tháng 9 năm 2027");
   expect(localizerFor("ko-KR").format.monthName(12, "short")).toBe("12월");
   expect(format.monthName(1, "narrow")).toBe("J");
   expect(localizerFor("ja-JP").format.year(2026)).toBe("2026年");

@@ -17,6 +17,8 @@ test.each([
   { locale: "en-US", symbol: "$&1€", decimals: 0, minorUnits: 7, text: "$&1€7" },
   { locale: "en-AE", symbol: "AED", decimals: 2, minorUnits: 1250, text: "AED 12.50" },
   { locale: "fr-FR", symbol: "€", decimals: 2, minorUnits: -1250, text: "-12,50 €" },
+  { locale: "ja-JP", symbol: "円", decimals: 0, minorUnits: 12_800, text: "12,800円" },
+  { locale: "ko-KR", symbol: "원", decimals: 0, minorUnits: -5000, text: "-5,000원" },
   { locale: "es-AR", symbol: "$", decimals: 2, minorUnits: 1_234_550, text: "$ 12.345,50" },
 ])("$minorUnits in $locale is $text", ({ locale, symbol, decimals, minorUnits, text }) => {
   const { format } = localizerFor(locale, symbol, decimals);

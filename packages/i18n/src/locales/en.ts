@@ -284,6 +284,7 @@ export const english = {
     invoiceName: "Invoice {{number}}",
     quoteFor: "Prepared for",
     billTo: "Bill to",
+    recipient: "{{name}}",
     taxNumber: "Tax no. {{number}}",
     issueDate: "Issue date",
     dueDate: "Due date",

@@ -296,6 +296,7 @@ export const spanish = (): Catalogue<"es"> => ({
     invoiceName: "Factura {{number}}",
     quoteFor: "Cliente",
     billTo: "Facturar a",
+    recipient: "{{name}}",
     taxNumber: "NIF: {{number}}",
     issueDate: "Fecha de emisión",
     dueDate: "Vencimiento",

@@ -297,6 +297,7 @@ export const french = (): Catalogue<"fr"> => ({
     invoiceName: "Facture {{number}}",
     quoteFor: "À l’attention de",
     billTo: "Facturé à",
+    recipient: "{{name}}",
     taxNumber: "Id. fiscal : {{number}}",
     issueDate: "Date d’émission",
     dueDate: "Date d’échéance",

@@ -277,6 +277,7 @@ export const hindi = (): Catalogue<"hi"> => ({
     invoiceName: "बिल {{number}}",
     quoteFor: "ग्राहक",
     billTo: "ग्राहक",
+    recipient: "{{name}}",
     taxNumber: "टैक्स नं. {{number}}",
     issueDate: "तारीख",
     dueDate: "भुगतान की आखिरी तारीख",

@@ -287,6 +287,7 @@ export const indonesian = (): Catalogue<"id"> => ({
     invoiceName: "Faktur {{number}}",
     quoteFor: "Kepada Yth.",
     billTo: "Ditagihkan kepada",
+    recipient: "{{name}}",
     taxNumber: "NPWP: {{number}}",
     issueDate: "Tanggal terbit",
     dueDate: "Jatuh tempo",

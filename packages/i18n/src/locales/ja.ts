@@ -284,6 +284,7 @@ export const japanese = (): Catalogue<"ja"> => ({
     invoiceName: "請求書 {{number}}",
     quoteFor: "お見積先",
     billTo: "ご請求先",
+    recipient: "{{name}} 様",
     taxNumber: "登録番号：{{number}}",
     issueDate: "発行日",
     dueDate: "お支払期限",

@@ -277,6 +277,7 @@ export const korean = (): Catalogue<"ko"> => ({
     invoiceName: "청구서 {{number}}",
     quoteFor: "수신",
     billTo: "수신",
+    recipient: "{{name}} 귀하",
     taxNumber: "사업자등록번호 {{number}}",
     issueDate: "발행일",
     dueDate: "입금 기한",

@@ -290,6 +290,7 @@ export const malay = (): Catalogue<"ms"> => ({
     invoiceName: "Invois {{number}}",
     quoteFor: "Kepada",
     billTo: "Bil kepada",
+    recipient: "{{name}}",
     taxNumber: "No. cukai: {{number}}",
     issueDate: "Tarikh dikeluarkan",
     dueDate: "Tarikh akhir bayaran",

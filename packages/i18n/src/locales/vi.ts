@@ -1,7 +1,6 @@
 import type { Catalogue } from "../catalogue";
 
-/** The bundled plural rules give Vietnamese a `one` form, so it takes the same keys as English. */
-export const vietnamese = (): Catalogue<"en"> => ({
+export const vietnamese = (): Catalogue<"vi"> => ({
   backup: {
     title: "Sao lưu",
     backUp: "Sao lưu ngay",
@@ -287,6 +286,7 @@ export const vietnamese = (): Catalogue<"en"> => ({
     invoiceName: "Hóa đơn {{number}}",
     quoteFor: "Kính gửi",
     billTo: "Khách hàng",
+    recipient: "{{name}}",
     taxNumber: "MST: {{number}}",
     issueDate: "Ngày lập",
     dueDate: "Hạn thanh toán",

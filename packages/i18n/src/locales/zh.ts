@@ -273,6 +273,7 @@ export const chinese = (): Catalogue<"zh"> => ({
     invoiceName: "账单 {{number}}",
     quoteFor: "客户",
     billTo: "付款方",
+    recipient: "{{name}}",
     taxNumber: "税号：{{number}}",
     issueDate: "开单日期",
     dueDate: "付款期限",

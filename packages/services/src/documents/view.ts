@@ -123,10 +123,11 @@ const sharedView = (parts: Parts, localizer: Localizer): SharedView => {
   const { priced, business, recipient, job } = parts;
   const { t, format } = localizer;
   const totals = totalsOf(priced);
+  const addressee = recipient.name && t("document.recipient", { name: recipient.name });
   return {
     number: priced.number,
     from: partyView(business, localizer),
-    to: partyView(recipient, localizer),
+    to: partyView({ ...recipient, name: addressee }, localizer),
     job: job && {
       title: job.title,
       site: job.siteAddress === null ? null : t("document.site", { address: job.siteAddress }),

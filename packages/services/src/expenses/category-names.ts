@@ -12,7 +12,7 @@ export const storedCategoryName = (typed: string, t: Translate): string =>
   SEEDED_CATEGORIES.find((name) => shownCategoryName(name, t) === typed.trim().normalize("NFC")) ??
   typed;
 
-/** Searches and orders by the names as they are shown, which SQL does not know. */
+/** Searches and orders by the names as they are shown, which SQL does not know. "Other" is last. */
 export const findCategories = <Category extends Pick<ExpenseCategory, "name">>(
   categories: ReadonlyArray<Category>,
   search: string,
@@ -23,5 +23,6 @@ export const findCategories = <Category extends Pick<ExpenseCategory, "name">>(
     .map((category) => ({ category, text: fold(shownCategoryName(category.name, t)) }))
     .filter(({ text }) => words.every((word) => text.includes(word)))
     .sort((left, right) => Number(left.text > right.text) - Number(left.text < right.text))
-    .map(({ category }) => category);
+    .map(({ category }) => category)
+    .sort((left, right) => Number(left.name === "other") - Number(right.name === "other"));
 };

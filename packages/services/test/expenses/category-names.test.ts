@@ -28,11 +28,11 @@ test.each(["FUEL", "constructor", "$t(common.save) {{y}}"])("%s stays as typed",
 });
 
 test.each([
-  ["", ["Échafaudage", "fuel", "Van hire"]],
+  ["", ["Échafaudage", "fuel", "Van hire", "other"]],
   ["ECHA", ["Échafaudage"]],
   ["hire van", ["Van hire"]],
 ])("the search %j finds %j", (search, names) => {
-  const categories = [{ name: "Van hire" }, { name: "fuel" }, { name: "Échafaudage" }];
+  const categories = ["other", "Van hire", "fuel", "Échafaudage"].map((name) => ({ name }));
   const found = findCategories(categories, search, translator("en"));
   expect(found.map(({ name }) => name)).toEqual(names);
 });

@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/icon";
+import { SharedLineContext } from "@/components/ui/layout";
 import { Press } from "@/components/ui/press";
 import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
@@ -29,6 +30,7 @@ export function Button({
   ...props
 }: ButtonProps): ReactNode {
   const palette = usePalette();
+  const sharesLine = use(SharedLineContext);
   const { tone, ...paint } = (
     {
       filled: { tone: "inverse", backgroundColor: palette.text },
@@ -38,7 +40,7 @@ export function Button({
     } as const
   )[variant];
   return (
-    <Press aria-busy={pending} style={[styles.button, paint]} {...props}>
+    <Press aria-busy={pending} style={[styles.button, sharesLine && styles.tall, paint]} {...props}>
       {icon ? <Icon name={icon} tone={tone} /> : null}
       <Text style={styles.label} tone={tone} variant="strong">
         {label}
@@ -84,4 +86,5 @@ const styles = StyleSheet.create({
     width: minimum.touch,
   },
   label: { flexShrink: 1, textAlign: "center" },
+  tall: { flexGrow: 1 },
 });

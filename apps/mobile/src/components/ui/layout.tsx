@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from "react";
+import { Children, createContext, type Context, type ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { textRoom } from "@/theme/fonts";
@@ -15,6 +15,9 @@ export function Inline({ gap = 8, style, ...props }: GapProps): ReactNode {
   return <View style={[styles.inline, { gap }, style]} {...props} />;
 }
 
+/** Lets buttons that share a line take the height of the tallest. */
+export const SharedLineContext: Context<boolean> = createContext(false);
+
 /** Equal shares of a line. Each takes a line of its own when it would be under `least` wide. */
 export function Shares({
   least = 128,
@@ -23,20 +26,29 @@ export function Shares({
 }: GapProps & { readonly least?: number }): ReactNode {
   return (
     <View style={[styles.shares, { gap }]}>
-      {Children.map(children, (child) =>
-        child ? <View style={[styles.share, { flexBasis: textRoom(least) }]}>{child}</View> : null,
-      )}
+      <SharedLineContext value>
+        {" "}
+        {Children.map(children, (child) =>
+          child ? (
+            <View style={[styles.share, { flexBasis: textRoom(least) }]}>{child}</View>
+          ) : null,
+        )}
+      </SharedLineContext>
     </View>
   );
 }
 
-type SplitProps = { readonly children: ReactNode; readonly end: ReactNode };
+type SplitProps = {
+  readonly children: ReactNode;
+  readonly end: ReactNode;
+  readonly least?: number;
+};
 
-/** Words on the left and a figure on the right, which drops below them sooner than be cut. */
-export function Split({ children, end }: SplitProps): ReactNode {
+/** Words, and a figure to their right. It drops below them sooner than leave them under `least`. */
+export function Split({ children, end, least = 96 }: SplitProps): ReactNode {
   return (
     <View style={styles.split}>
-      <View style={[styles.share, { flexBasis: textRoom(96) }]}>{children}</View>
+      <View style={[styles.share, { flexBasis: textRoom(least) }]}>{children}</View>
       {end ? <View style={styles.end}>{end}</View> : null}
     </View>
   );

@@ -15,7 +15,9 @@ export function Text({
 }: TextProps): ReactNode {
   const type = useTypeStyle(variant);
   const color = useInk(tone);
-  return <NativeText style={[type, { color }, style]} {...props} />;
+  return (
+    <NativeText lineBreakStrategyIOS="hangul-word" style={[type, { color }, style]} {...props} />
+  );
 }
 
 /** A number, in digits of equal width. It is never cut short. */

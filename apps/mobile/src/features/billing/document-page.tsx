@@ -55,7 +55,7 @@ export function DocumentPage({ view }: { readonly view: DocumentView }): ReactNo
         </>
       ) : null}
       <Fact details={view.to.details} label={view.toLabel} value={view.to.name} />
-      <Shares least={112}>
+      <Shares least={136}>
         {view.dates.map(({ key, label, value }) => (
           <Fact key={key} label={label} testID={`figure-${key}`} value={value} />
         ))}

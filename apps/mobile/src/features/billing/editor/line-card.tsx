@@ -72,7 +72,7 @@ export const LineCard: (props: LineCardProps) => ReactNode = memo(function LineC
     <Card style={styles.card}>
       <View style={styles.head}>
         <View style={styles.summary}>
-          <Split end={amount}>
+          <Split end={amount} least={56}>
             <Text tone="neutral" variant="small">
               {t("billing.editor.line", place)}
             </Text>

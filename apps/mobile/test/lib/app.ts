@@ -12,6 +12,7 @@ export type Device = {
   readonly locale?: string;
   readonly timeZone?: string;
   readonly viewport?: { readonly width: number; readonly height: number };
+  readonly pixelRatio?: number;
   readonly colorScheme?: "light" | "dark";
   readonly reducedMotion?: "reduce";
   /** An ISO date and time, from which the clock runs on. */
@@ -54,6 +55,7 @@ export class App {
       locale: device.locale ?? "en-US",
       timezoneId: device.timeZone ?? "UTC",
       viewport: device.viewport ?? { width: 390, height: 844 },
+      deviceScaleFactor: device.pixelRatio,
       reducedMotion: device.reducedMotion,
       colorScheme: device.colorScheme ?? "light",
     });

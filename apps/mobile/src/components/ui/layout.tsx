@@ -27,7 +27,6 @@ export function Shares({
   return (
     <View style={[styles.shares, { gap }]}>
       <SharedLineContext value>
-        {" "}
         {Children.map(children, (child) =>
           child ? (
             <View style={[styles.share, { flexBasis: textRoom(least) }]}>{child}</View>

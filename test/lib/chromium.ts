@@ -34,6 +34,8 @@ export function chromiumOptions(): LaunchOptions {
       "--disable-gpu",
       "--disable-quic",
       "--disable-sync",
+      // Chromium calls its maker's services by itself, whatever the page does.
+      "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost",
     ],
   };
 }

@@ -126,7 +126,7 @@ journey("a category is made in the picker, renamed, and deleted once unused", as
   await app.expectText("error", "This category has expenses, and cannot be deleted.");
   await fillAll(app, { name: "Élévateur" });
   await saveSheet(app);
-  await expectRows(app, ["Élévateur", "Fuel", "Labour", "Materials", "Other", "Rent", "Tools"]);
+  await expectRows(app, ["Élévateur", "Fuel", "Labour", "Materials", "Rent", "Tools", "Other"]);
 
   await app.back();
   await app.tap("row", "Élévateur");
@@ -136,5 +136,5 @@ journey("a category is made in the picker, renamed, and deleted once unused", as
   await app.tap("row", "Élévateur");
   await app.tap("action-delete");
   await app.tap("confirm");
-  await expectRows(app, ["Fuel", "Labour", "Materials", "Other", "Rent", "Tools"]);
+  await expectRows(app, ["Fuel", "Labour", "Materials", "Rent", "Tools", "Other"]);
 });

@@ -52,7 +52,7 @@ export const booksIn = async (
       run(
         makeBackup({
           acceptFewerPhotos: async () => false,
-          handOver: (file) => rename(join(folder, file.folder, file.name), zip),
+          handOver: (file) => rename(join(folder, file.folder, file.name), zip).then(() => true),
         }),
       ),
     restore: async (zip) => run(restoreBackup(await run(inspectBackup(await diskSource(zip))))),

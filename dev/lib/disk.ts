@@ -2,8 +2,8 @@ import { existsSync } from "node:fs";
 import { mkdir, open, readdir, readFile, rm, stat, statfs } from "node:fs/promises";
 import { join } from "node:path";
 
+import { attempt } from "@panetally/contracts/errors";
 import type { FilePlace, FileStore } from "@panetally/persistence/file-store";
-import { attempt } from "@panetally/persistence/sqlite/records";
 import type { BackupSource } from "@panetally/services/backup/source";
 
 /** A FileStore in a folder that exists on this machine's disk. */

@@ -1,4 +1,5 @@
 import * as Data from "effect/Data";
+import * as Effect from "effect/Effect";
 
 import type { BackupError } from "./backup/errors";
 import type { Entity } from "./entities";
@@ -83,3 +84,9 @@ export const storageFailed = (cause: unknown): StorageFailed => {
     cause,
   });
 };
+
+/** Runs work on storage, and fails with whatever it throws. */
+export const attempt = <Value>(
+  work: () => Value | PromiseLike<Value>,
+): Effect.Effect<Value, StorageFailed> =>
+  Effect.tryPromise({ try: async () => work(), catch: storageFailed });

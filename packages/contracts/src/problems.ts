@@ -2,7 +2,7 @@ import * as Result from "effect/Result";
 import * as Schema from "effect/Schema";
 import * as SchemaIssue from "effect/SchemaIssue";
 
-export const PROBLEM_CODES = [
+const PROBLEM_CODES = [
   "required",
   "invalid",
   "tooLong",

@@ -3,7 +3,7 @@ import * as SchemaGetter from "effect/SchemaGetter";
 
 import { rule } from "./problems";
 
-export const MAX_NOTE = 10_000;
+const MAX_NOTE = 10_000;
 
 // SQLite cuts text at a NUL, and half a surrogate pair cannot be stored as UTF-8.
 const tidy = (text: string): string =>

@@ -1,3 +1,4 @@
+import { attempt } from "@panetally/contracts/errors";
 import { MIGRATIONS } from "@panetally/db/migrations";
 import { drizzle } from "drizzle-orm/sqlite-proxy";
 import * as Effect from "effect/Effect";
@@ -6,7 +7,7 @@ import * as Semaphore from "effect/Semaphore";
 import type { Connection, SqlValue } from "./connection";
 import type { Read } from "./query";
 import type { Repository } from "./repository";
-import { attempt, sqliteRecords } from "./sqlite/records";
+import { sqliteRecords } from "./sqlite/records";
 import { repositoryOver } from "./transactions";
 
 type Opened = {

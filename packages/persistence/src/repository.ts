@@ -11,11 +11,12 @@ import type * as Effect from "effect/Effect";
 
 type Scalar = string | number | boolean | null;
 
-/** Fields that must all be equal, or for a day, be before one. An empty match is every record. */
+/** Fields that must all be equal, or for a day, within a bound. An empty match is every record. */
 export type Match<Kind extends Entity> = {
   readonly [Field in keyof Records[Kind]]?:
     | Extract<Records[Kind][Field], Scalar>
-    | { readonly before: Day };
+    | { readonly before: Day }
+    | { readonly from: Day };
 };
 
 /** The records that were first written after the one with the id `after`. */

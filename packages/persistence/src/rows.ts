@@ -58,10 +58,7 @@ const DERIVE: { readonly [Kind in Entity]: (record: Records[Kind]) => Derived<Ki
       fits: storable(value, material.unitCost) && material.quantity <= MAX_QUANTITY,
     };
   },
-  materialUsage: (usage) => {
-    const cost = costOf(usage);
-    return { columns: { cost }, fits: storable(cost, usage.unitCostAtUse) };
-  },
+  materialUsage: (usage) => ({ columns: {}, fits: storable(costOf(usage), usage.unitCostAtUse) }),
   stockAdjustment: ({ delta }) => ({ columns: {}, fits: Math.abs(delta) <= MAX_QUANTITY }),
   expenseCategory: () => NOTHING,
   expense: ({ amount }) => ({ columns: {}, fits: storable(amount) }),

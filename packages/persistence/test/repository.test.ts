@@ -84,10 +84,11 @@ describe.each(REPOSITORIES)("the records in the %s repository", (_name, openRepo
     expect(await list("invoice")).toEqual([loose, deposit]);
   });
 
-  test("are listed before a day, which is itself left out", async () => {
+  test("are listed before a day, or from that day on", async () => {
     const { put, list, clientId } = await open();
     const late = await put("invoice", anInvoice({ clientId, dueDate: "2026-03-31" }));
-    await put("invoice", anInvoice({ clientId, dueDate: "2026-04-01" }));
+    const due = await put("invoice", anInvoice({ clientId, dueDate: "2026-04-01" }));
+    expect(await list("invoice", { dueDate: { from: "2026-04-01" } })).toEqual([due]);
     expect(await list("invoice", { dueDate: { before: "2026-04-01" } })).toEqual([late]);
   });
 

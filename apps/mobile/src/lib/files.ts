@@ -1,10 +1,6 @@
-import { storageFailed, type StorageFailed } from "@panetally/contracts/errors";
+import { attempt } from "@panetally/contracts/errors";
 import type { FilePlace, FileStore } from "@panetally/persistence/file-store";
-import * as Effect from "effect/Effect";
 import { Directory, File, Paths } from "expo-file-system";
-
-const attempt = <Value>(work: () => Value | Promise<Value>): Effect.Effect<Value, StorageFailed> =>
-  Effect.tryPromise({ try: async () => work(), catch: storageFailed });
 
 // Looked up on each use, since iOS moves the document folder when the app is updated.
 const folderAt = (folder: string): Directory => new Directory(Paths.document, "files", folder);

@@ -1,13 +1,10 @@
-import { storageFailed, type StorageFailed } from "@panetally/contracts/errors";
+import { attempt, type StorageFailed } from "@panetally/contracts/errors";
 import type { FilePlace } from "@panetally/persistence/file-store";
 import * as Effect from "effect/Effect";
 
 import type * as Phone from "./files";
 
 type Stored<Value> = Effect.Effect<Value, StorageFailed>;
-
-const attempt = <Value>(work: () => Promise<Value>): Stored<Value> =>
-  Effect.tryPromise({ try: work, catch: storageFailed });
 
 const unlessMissing = <Value>(work: () => Promise<Value>, whenMissing: Value): Stored<Value> =>
   attempt(() =>

@@ -5,25 +5,12 @@ import { Platform } from "react-native";
 
 type PickedFile = BackupSource & { readonly release: () => void };
 
-async function pickCopy(): Promise<File | null> {
-  // Android's picker copies on the main thread, and to a folder that Expo Go may not read.
-  const copyToCacheDirectory = Platform.OS !== "android";
-  const asset = (await getDocumentAsync({ type: "*/*", copyToCacheDirectory })).assets?.[0];
-  if (asset === undefined) return null;
-  const picked = new File(asset.uri);
-  if (copyToCacheDirectory) return picked;
+// Android's picker copies on the main thread, and to a folder that Expo Go may not read.
+const PICKER_COPIES = Platform.OS !== "android";
 
-  const copy = new File(Paths.cache, "picked-backup");
-  await picked.copy(copy, { overwrite: true });
-  // A provider that streams its file gives no length, and then nothing is copied.
-  if (copy.size === 0) copy.write(await picked.bytes());
-  return copy;
-}
-
-/** Any file can be picked, since a backup is judged by its content. Null if none was. */
-export async function pickFile(): Promise<PickedFile | null> {
-  const copy = await pickCopy();
-  if (copy === null) return null;
+async function openCopy(picked: File): Promise<PickedFile> {
+  const copy = PICKER_COPIES ? picked : new File(Paths.cache, "picked-backup");
+  if (!PICKER_COPIES) await picked.copy(copy, { overwrite: true });
   return {
     size: copy.size,
     read: async (offset, length) => {
@@ -43,4 +30,14 @@ export async function pickFile(): Promise<PickedFile | null> {
       }
     },
   };
+}
+
+/**
+ * Any file can be picked, since a backup is judged by its content. Gives the way to open it, which
+ * may take long, or null if none was picked.
+ */
+export async function pickFile(): Promise<(() => Promise<PickedFile>) | null> {
+  const { assets } = await getDocumentAsync({ type: "*/*", copyToCacheDirectory: PICKER_COPIES });
+  const asset = assets?.[0];
+  return asset === undefined ? null : () => openCopy(new File(asset.uri));
 }

@@ -3,11 +3,13 @@ import { shareAsync } from "expo-sharing";
 
 import { addressOf } from "@/lib/files";
 
-export async function shareZip(file: FilePlace): Promise<void> {
+/** A share sheet ends the same way whether the file was sent or the sheet was closed. */
+export async function shareZip(file: FilePlace): Promise<"offered" | "downloaded"> {
   const { uri } = await addressOf(file);
   await shareAsync(uri, {
     mimeType: "application/zip",
     UTI: "public.zip-archive",
     dialogTitle: file.name,
   });
+  return "offered";
 }

@@ -9,4 +9,5 @@ export const shareZip: typeof Phone.shareZip = async (file) => {
   const { uri, release } = await addressOf(file);
   Object.assign(document.createElement("a"), { href: uri, download: file.name }).click();
   setTimeout(release, ADDRESS_LIFE_MS);
+  return "downloaded";
 };

@@ -11,6 +11,11 @@ phoneTest("a picked backup is restored, and the app's own restores too", async (
 
   await openSettings(app);
   await app.tap("action-backup");
+  await app.tap("cancel", "Not yet");
+  await noLayerIsOpen(app);
+  await app.sees("No backup yet");
+  await app.tap("action-backup");
+  await app.tap("confirm", "Yes, saved");
   await app.id("toast", "Backup made");
   const backup = device.files.shared[0]!;
   expect(backup.name).toMatch(/^panetally-[\d-]+\.zip$/);
@@ -30,6 +35,11 @@ phoneTest(
     files.willPick("Measure twice.");
     await app.tap("action-restore");
     await app.id("error", /ZIP/);
+
+    // Android copies nothing from a provider that streams its file.
+    files.willPick("");
+    await app.tap("action-restore");
+    await app.id("error", /Save a copy on this device/);
     expect(system.reload).not.toHaveBeenCalled();
   },
 );

@@ -9,7 +9,7 @@ import { MAX_UNIT, Sizes } from "../stock/records";
 import { Note, optionalText, requiredText } from "../text";
 
 export const MAX_LINES = 500;
-export const MAX_DESCRIPTION = 1000;
+const MAX_DESCRIPTION = 1000;
 
 export const DISCOUNT_TYPES = ["none", "percent", "fixed"] as const;
 export type DiscountType = (typeof DISCOUNT_TYPES)[number];

@@ -2,9 +2,9 @@ import type { Language } from "../languages";
 import { ONLY, type Currency, type DeviceState, type Settings } from "./records";
 
 /** What the first launch takes from the device. */
-export type DeviceLocale = { readonly language: Language; readonly currency: Currency };
+export type LocalDefaults = { readonly language: Language; readonly currency: Currency };
 
-export const firstSettings = ({ language, currency }: DeviceLocale): Settings => ({
+export const firstSettings = ({ language, currency }: LocalDefaults): Settings => ({
   id: ONLY,
   language,
   theme: "system",

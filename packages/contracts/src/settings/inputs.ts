@@ -7,12 +7,12 @@ import { Business, Settings } from "./records";
 const { fields } = Settings;
 
 /** Each applies as soon as it is chosen, so any of them can come alone. */
-export const AppearanceInput = Schema.Struct({
+export const PreferencesInput = Schema.Struct({
   language: Schema.optionalKey(fields.language),
   theme: Schema.optionalKey(fields.theme),
   notifyLowStock: Schema.optionalKey(fields.notifyLowStock),
 });
-export type AppearanceInput = typeof AppearanceInput.Type;
+export type PreferencesInput = typeof PreferencesInput.Type;
 
 export const BusinessInput = Schema.Struct({ ...Business.fields, email: TypedEmail });
 export type BusinessInput = typeof BusinessInput.Type;

@@ -34,9 +34,9 @@ export const Business = Schema.Struct({
 });
 export type Business = typeof Business.Type;
 
-export const Prefix = trimmedText(20);
+const Prefix = trimmedText(20);
 export const MAX_SEQUENCE: number = 10 ** 12;
-export const Sequence = wholeNumber(1, MAX_SEQUENCE);
+const Sequence = wholeNumber(1, MAX_SEQUENCE);
 
 export const Settings = Schema.Struct({
   id: Schema.Literal(ONLY),

@@ -17,6 +17,12 @@ export const english = {
     },
     keepOpen: "Keep Panetally open until this is done.",
     cancelled: "Cancelled. Nothing was changed.",
+    kept: {
+      title: "Did you save the backup?",
+      message: "It protects you only once it is somewhere other than this device.",
+      action: "Yes, saved",
+      dismiss: "Not yet",
+    },
     fewerPhotos: {
       title: "Not all photos fit",
       message:
@@ -244,7 +250,8 @@ export const english = {
     notFound: "Not found",
     notFoundHint: "It may have been deleted.",
     readFailed: "This could not be loaded",
-    readFailedHint: "Your records have not been changed.",
+    readFailedHint:
+      "Your records have not been changed. If this keeps happening, restore a backup in Settings.",
     discardTitle: "Discard your changes?",
     discardMessage: "What you entered here has not been saved.",
     discard: "Discard",

@@ -18,6 +18,12 @@ export const spanish = (): Catalogue<"es"> => ({
     },
     keepOpen: "No cierres Panetally hasta que termine.",
     cancelled: "Cancelado. Todo sigue como estaba.",
+    kept: {
+      title: "¿Ya guardaste la copia?",
+      message: "Solo te protege si está fuera de este dispositivo.",
+      action: "Sí, ya está",
+      dismiss: "Todavía no",
+    },
     fewerPhotos: {
       title: "No caben todas las fotos",
       message:
@@ -257,7 +263,8 @@ export const spanish = (): Catalogue<"es"> => ({
     notFound: "No se encuentra",
     notFoundHint: "Puede que se haya eliminado.",
     readFailed: "No se pudo cargar",
-    readFailedHint: "Tus datos siguen como estaban.",
+    readFailedHint:
+      "Tus datos siguen como estaban. Si sigue pasando, restaura una copia en Configuración.",
     discardTitle: "¿Descartar los cambios?",
     discardMessage: "Todavía no están guardados.",
     discard: "Descartar",

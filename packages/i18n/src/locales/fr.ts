@@ -19,6 +19,12 @@ export const french = (): Catalogue<"fr"> => ({
     },
     keepOpen: "Ne fermez pas Panetally avant la fin.",
     cancelled: "Opération annulée. Rien n’a été modifié.",
+    kept: {
+      title: "Avez-vous enregistré la sauvegarde ?",
+      message: "Elle ne vous protège que si elle se trouve ailleurs que sur cet appareil.",
+      action: "Oui, c’est fait",
+      dismiss: "Pas encore",
+    },
     fewerPhotos: {
       title: "Trop de photos",
       message:
@@ -258,7 +264,8 @@ export const french = (): Catalogue<"fr"> => ({
     notFound: "Élément introuvable",
     notFoundHint: "Il a peut-être été supprimé.",
     readFailed: "Chargement impossible",
-    readFailedHint: "Vos données n’ont pas été modifiées.",
+    readFailedHint:
+      "Vos données n’ont pas été modifiées. Si cela persiste, restaurez une sauvegarde dans Réglages.",
     discardTitle: "Abandonner la saisie ?",
     discardMessage: "Vos modifications ne sont pas enregistrées.",
     discard: "Abandonner",

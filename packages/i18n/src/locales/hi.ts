@@ -18,6 +18,12 @@ export const hindi = (): Catalogue<"hi"> => ({
     },
     keepOpen: "पूरा होने तक Panetally खुला रखें।",
     cancelled: "रद्द कर दिया। कुछ नहीं बदला।",
+    kept: {
+      title: "क्या आपने बैकअप सेव कर लिया?",
+      message: "बैकअप तभी काम आएगा जब वह इस फ़ोन के अलावा कहीं और हो।",
+      action: "हाँ, कर लिया",
+      dismiss: "अभी नहीं",
+    },
     fewerPhotos: {
       title: "सारी फ़ोटो नहीं आ पाएँगी",
       message:
@@ -240,7 +246,7 @@ export const hindi = (): Catalogue<"hi"> => ({
     notFound: "नहीं मिला",
     notFoundHint: "शायद यह डिलीट हो चुका है।",
     readFailed: "लोड नहीं हो पाया",
-    readFailedHint: "आपका डेटा जैसा था, वैसा ही है।",
+    readFailedHint: "आपका डेटा जैसा था, वैसा ही है। बार-बार ऐसा हो तो सेटिंग में जाकर बैकअप रीस्टोर करें।",
     discardTitle: "बिना सेव किए छोड़ दें?",
     discardMessage: "आपने यहाँ जो भरा है, वह सेव नहीं हुआ है।",
     discard: "छोड़ दें",

@@ -18,6 +18,12 @@ export const indonesian = (): Catalogue<"id"> => ({
     },
     keepOpen: "Jangan tutup Panetally sampai selesai.",
     cancelled: "Dibatalkan. Tidak ada yang berubah.",
+    kept: {
+      title: "Cadangan sudah disimpan?",
+      message: "Cadangan baru aman setelah tersimpan di luar perangkat ini.",
+      action: "Sudah",
+      dismiss: "Belum",
+    },
     fewerPhotos: {
       title: "Tidak semua foto muat",
       message:
@@ -247,7 +253,8 @@ export const indonesian = (): Catalogue<"id"> => ({
     notFound: "Tidak ditemukan",
     notFoundHint: "Mungkin sudah dihapus.",
     readFailed: "Gagal memuat",
-    readFailedHint: "Data Anda tidak berubah.",
+    readFailedHint:
+      "Data Anda tidak berubah. Jika terus terjadi, pulihkan dari cadangan di Pengaturan.",
     discardTitle: "Buang perubahan?",
     discardMessage: "Isian Anda di sini belum disimpan.",
     discard: "Buang",

@@ -18,6 +18,12 @@ export const japanese = (): Catalogue<"ja"> => ({
     },
     keepOpen: "完了するまでPanetallyを閉じないでください。",
     cancelled: "キャンセルしました。データは変更されていません。",
+    kept: {
+      title: "バックアップを保存しましたか？",
+      message: "この端末以外の場所に保存して、はじめて備えになります。",
+      action: "保存した",
+      dismiss: "まだ",
+    },
     fewerPhotos: {
       title: "写真が入りきりません",
       message:
@@ -245,7 +251,8 @@ export const japanese = (): Catalogue<"ja"> => ({
     notFound: "見つかりません",
     notFoundHint: "削除された可能性があります。",
     readFailed: "読み込めませんでした",
-    readFailedHint: "データは変更されていません。",
+    readFailedHint:
+      "データは変更されていません。繰り返し起きる場合は、設定でバックアップから復元してください。",
     discardTitle: "変更を破棄しますか？",
     discardMessage: "入力内容は保存されていません。",
     discard: "破棄",

@@ -18,6 +18,12 @@ export const korean = (): Catalogue<"ko"> => ({
     },
     keepOpen: "끝날 때까지 Panetally를 닫지 마세요.",
     cancelled: "취소했습니다. 바뀐 내용은 없습니다.",
+    kept: {
+      title: "백업 파일을 저장했나요?",
+      message: "이 기기가 아닌 다른 곳에 저장해야 안전합니다.",
+      action: "저장했어요",
+      dismiss: "아직이에요",
+    },
     fewerPhotos: {
       title: "사진을 다 담을 수 없습니다",
       message:
@@ -239,7 +245,7 @@ export const korean = (): Catalogue<"ko"> => ({
     notFound: "찾을 수 없습니다",
     notFoundHint: "삭제된 항목일 수 있습니다.",
     readFailed: "불러오지 못했습니다",
-    readFailedHint: "저장된 데이터는 그대로입니다.",
+    readFailedHint: "저장된 데이터는 그대로입니다. 계속 이러면 설정에서 백업을 복원하세요.",
     discardTitle: "저장하지 않고 나갈까요?",
     discardMessage: "입력한 내용이 사라집니다.",
     discard: "나가기",

@@ -18,6 +18,12 @@ export const malay = (): Catalogue<"ms"> => ({
     },
     keepOpen: "Jangan tutup Panetally sehingga selesai.",
     cancelled: "Dibatalkan. Tiada perubahan dibuat.",
+    kept: {
+      title: "Sudah simpan sandaran?",
+      message: "Sandaran hanya selamat apabila disimpan di luar peranti ini.",
+      action: "Sudah",
+      dismiss: "Belum",
+    },
     fewerPhotos: {
       title: "Tidak semua gambar muat",
       message:
@@ -250,7 +256,7 @@ export const malay = (): Catalogue<"ms"> => ({
     notFound: "Tidak ditemui",
     notFoundHint: "Mungkin sudah dipadam.",
     readFailed: "Tidak dapat dimuatkan",
-    readFailedHint: "Rekod anda tidak berubah.",
+    readFailedHint: "Rekod anda tidak berubah. Jika ini berulang, pulihkan sandaran dalam Tetapan.",
     discardTitle: "Buang perubahan?",
     discardMessage: "Maklumat yang anda isi belum disimpan.",
     discard: "Buang",

@@ -18,6 +18,12 @@ export const vietnamese = (): Catalogue<"vi"> => ({
     },
     keepOpen: "Đừng đóng Panetally cho đến khi xong.",
     cancelled: "Đã hủy. Dữ liệu vẫn giữ nguyên.",
+    kept: {
+      title: "Bạn đã cất bản sao lưu chưa?",
+      message: "Bản sao lưu chỉ an toàn khi được cất ở nơi khác ngoài máy này.",
+      action: "Đã cất",
+      dismiss: "Chưa",
+    },
     fewerPhotos: {
       title: "Không đủ chỗ cho tất cả ảnh",
       message:
@@ -248,7 +254,8 @@ export const vietnamese = (): Catalogue<"vi"> => ({
     notFound: "Không tìm thấy",
     notFoundHint: "Mục này có thể đã bị xóa.",
     readFailed: "Không tải được",
-    readFailedHint: "Dữ liệu của bạn vẫn giữ nguyên.",
+    readFailedHint:
+      "Dữ liệu của bạn vẫn giữ nguyên. Nếu vẫn bị lỗi, hãy khôi phục bản sao lưu trong Cài đặt.",
     discardTitle: "Bỏ các thay đổi?",
     discardMessage: "Nội dung vừa nhập chưa được lưu.",
     discard: "Bỏ thay đổi",

@@ -18,6 +18,12 @@ export const chinese = (): Catalogue<"zh"> => ({
     },
     keepOpen: "完成前请不要退出 Panetally。",
     cancelled: "已取消，数据没有改动。",
+    kept: {
+      title: "备份保存好了吗？",
+      message: "备份存到本机以外的地方才算安全。",
+      action: "已保存",
+      dismiss: "还没有",
+    },
     fewerPhotos: {
       title: "无法备份全部照片",
       message:
@@ -236,7 +242,7 @@ export const chinese = (): Catalogue<"zh"> => ({
     notFound: "内容不存在",
     notFoundHint: "可能已被删除。",
     readFailed: "加载失败",
-    readFailedHint: "您的数据没有改动。",
+    readFailedHint: "您的数据没有改动。如果反复出现，请在“设置”中从备份恢复。",
     discardTitle: "放弃修改？",
     discardMessage: "您填写的内容还没有保存。",
     discard: "放弃",

@@ -19,7 +19,7 @@ export type InvoiceDetail = {
 };
 
 export const invoiceDetail: Query<{ readonly id: string }, InvoiceDetail | null> = {
-  reads: ["invoice", "client", "job", "settings"],
+  reads: ["invoice", "client", "job"],
   run: async (db, { id }) => {
     const [found] = await db
       .select({

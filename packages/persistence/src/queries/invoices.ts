@@ -66,12 +66,11 @@ export const invoiceList: PagedQuery<InvoiceFilter, InvoiceRow> = {
       .offset(offset),
 };
 
-/** What is owed on the invoices that pass the filter. */
-export const totalOwed: Query<InvoiceFilter, Money> = {
-  reads: ["invoice", "client"],
-  run: async (db, filter) => {
+export const totalOwed: Query<null, Money> = {
+  reads: ["invoice"],
+  run: async (db) => {
     const sum = db.select({ owed: exactSum(invoices.total) }).from(invoices);
-    return (await onlyRow(sum.where(and(IS_OWED, passing(filter))))).owed;
+    return (await onlyRow(sum.where(IS_OWED))).owed;
   },
 };
 

@@ -6,7 +6,6 @@ import { quoteLines, quotes } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
 import { expenses } from "@panetally/db/tables/expenses";
 import { jobs } from "@panetally/db/tables/jobs";
-import { materialUsages } from "@panetally/db/tables/stock";
 import { eq } from "drizzle-orm";
 
 import type { Query } from "../query";
@@ -22,11 +21,10 @@ export type JobDetail = {
   readonly quote: (Quote & { readonly total: Money }) | null;
   readonly invoices: ReadonlyArray<InvoiceRow>;
   readonly expensesTotal: Money;
-  readonly usagesTotal: Money;
 };
 
 export const jobDetail: Query<{ readonly id: string }, JobDetail | null> = {
-  reads: ["job", "client", "quote", "invoice", "expense", "materialUsage"],
+  reads: ["job", "client", "quote", "invoice", "expense"],
   run: async (db, { id }) => {
     const [found] = await db
       .select({
@@ -34,11 +32,6 @@ export const jobDetail: Query<{ readonly id: string }, JobDetail | null> = {
         client: recordColumns(clients),
         quote: { ...recordColumns(quotes), total: quotes.total },
         expensesTotal: exactSumIn(expenses, expenses.amount, hasId(expenses.jobId, id)),
-        usagesTotal: exactSumIn(
-          materialUsages,
-          materialUsages.cost,
-          hasId(materialUsages.jobId, id),
-        ),
       })
       .from(jobs)
       .innerJoin(clients, eq(clients.id, jobs.clientId))

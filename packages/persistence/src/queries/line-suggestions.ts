@@ -5,7 +5,7 @@ import type { Query, Sql } from "../query";
 import { DOCUMENT_TABLES, type DocumentTables } from "../sqlite/tables";
 import { contains, everyWord } from "./fragments";
 
-const SUGGESTIONS = 5;
+const SUGGESTIONS = 3;
 
 // The scan runs from the newest line and stops here, so a common word costs the same in any year.
 // A rare one is still found, however old.

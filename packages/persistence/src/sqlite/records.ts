@@ -1,5 +1,5 @@
 import type { Entity, Records } from "@panetally/contracts/entities";
-import { ClientInUse, storageFailed, type StorageFailed } from "@panetally/contracts/errors";
+import { attempt, ClientInUse } from "@panetally/contracts/errors";
 import { invoices } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
 import { jobs } from "@panetally/db/tables/jobs";
@@ -9,6 +9,7 @@ import {
   exists,
   getColumns,
   gt,
+  gte,
   inArray,
   isNull,
   lt,
@@ -30,17 +31,14 @@ import { DOCUMENT_TABLES, recordColumns, TABLES } from "./tables";
 
 type RecordTable = SQLiteTable & { readonly seq: SQLiteColumn; readonly id: SQLiteColumn };
 
-export const attempt = <Value>(
-  work: () => PromiseLike<Value>,
-): Effect.Effect<Value, StorageFailed> => Effect.tryPromise({ try: work, catch: storageFailed });
-
 const matching = (table: SQLiteTable, match: object): SQL | undefined =>
   and(
     ...Object.entries(match).map(([field, value]) => {
       const column = getColumns(table)[field];
       if (column === undefined) throw new Error(`No column holds ${field}`);
       if (value === null) return isNull(column);
-      return typeof value === "object" ? lt(column, value.before) : eq(column, value);
+      if (typeof value !== "object") return eq(column, value);
+      return "before" in value ? lt(column, value.before) : gte(column, value.from);
     }),
   );
 

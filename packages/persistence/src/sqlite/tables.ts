@@ -49,7 +49,6 @@ const STORAGE_ONLY = [
   "reportDay",
   "value",
   "isLow",
-  "cost",
   "taxable",
   "total",
   "documentId",

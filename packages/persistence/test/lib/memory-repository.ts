@@ -16,11 +16,11 @@ const REFERENCES = Object.entries<Entity>({
 const UNIQUE: Partial<Record<Entity, string>> = { quote: "jobId", jobPhoto: "fileName" };
 
 const matches = (record: object, match: object) =>
-  Object.entries(match).every(([field, value]) =>
-    value?.before
-      ? Reflect.get(record, field) < value.before
-      : Reflect.get(record, field) === value,
-  );
+  Object.entries(match).every(([field, value]) => {
+    const held = Reflect.get(record, field);
+    if (value?.before) return held < value.before;
+    return value?.from ? held >= value.from : held === value;
+  });
 
 const hasNegative = (record: object) =>
   Object.entries(record).some(

@@ -50,7 +50,7 @@ test.each([
   ["a client", { id: clientId }, clientDetail],
   ["a job", { id: jobId }, jobDetail],
   ["an invoice", { id: invoiceId }, invoiceDetail],
-  ["the total owed", {}, totalOwed],
+  ["the total owed", null, totalOwed],
   ["the upcoming jobs", {}, upcomingJobs],
 ] as const)("reading %s only seeks", async (_what, args, query) => {
   const plan = await planOf(query, args);

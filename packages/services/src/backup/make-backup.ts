@@ -1,7 +1,7 @@
 import { BackupCancelled, BackupRefused } from "@panetally/contracts/backup/errors";
 import { backupName, MAX_DATA_BYTES, MAX_ZIP_BYTES } from "@panetally/contracts/backup/format";
 import type { Moment } from "@panetally/contracts/days";
-import { storageFailed } from "@panetally/contracts/errors";
+import { attempt } from "@panetally/contracts/errors";
 import { ONLY } from "@panetally/contracts/settings/records";
 import { FileStore, type FilePlace } from "@panetally/persistence/file-store";
 import { Repository } from "@panetally/persistence/repository";
@@ -20,8 +20,8 @@ export type PhotoRoom = { readonly fitting: number; readonly total: number };
 type BackupRequest = Watch & {
   /** Asked before anything is written, and only where some photos would not fit. */
   readonly acceptFewerPhotos: (room: PhotoRoom) => Promise<boolean>;
-  /** Sends the file off the device. Only then does it count as a backup. */
-  readonly handOver: (file: FilePlace) => Promise<void>;
+  /** Says whether the file left the app. Only then does it count as a backup. */
+  readonly handOver: (file: FilePlace) => Promise<boolean>;
 };
 
 const writeBackup = Effect.fnUntraced(function* (file: FilePlace, request: BackupRequest) {
@@ -71,7 +71,7 @@ export const makeBackup = (request: BackupRequest): Action =>
     const changesMeanwhile = yield* watchChanges;
     const file = { folder: BACKUP_FOLDER, name: backupName(yield* today) };
     const lastBackupAt = yield* writeBackup(file, request);
-    yield* Effect.tryPromise({ try: () => request.handOver(file), catch: storageFailed });
+    if (!(yield* attempt(() => request.handOver(file)))) return yield* new BackupCancelled();
     yield* transact(
       Effect.fnUntraced(function* (transaction) {
         const device = yield* existing(transaction, "deviceState", ONLY);

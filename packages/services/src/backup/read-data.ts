@@ -10,7 +10,7 @@ import { readRecord, type RecordRules } from "@panetally/contracts/backup/read-r
 import { Invoice, Line, MAX_LINES, Quote } from "@panetally/contracts/billing/records";
 import { Client } from "@panetally/contracts/clients/records";
 import { Moment } from "@panetally/contracts/days";
-import { Expense, ExpenseCategory, SEEDED_CATEGORIES } from "@panetally/contracts/expenses/records";
+import { Expense, ExpenseCategory } from "@panetally/contracts/expenses/records";
 import { Job } from "@panetally/contracts/jobs/records";
 import { sumOf } from "@panetally/contracts/numbers";
 import { JobPhoto } from "@panetally/contracts/photos/records";
@@ -22,7 +22,7 @@ import { isObject } from "effect/Predicate";
 import * as Schema from "effect/Schema";
 
 import type { Action } from "../action";
-import { newId } from "../environment";
+import { firstCategories } from "../expenses/categories";
 import { requireUnique } from "./check-lists";
 import { RECORDS_PER_STEP, type Pace } from "./pace";
 
@@ -88,15 +88,12 @@ const listsIn = (file: Fields, pace: Pace) => {
 
 /** The lists that a file may leave out. Categories are only needed where there are expenses. */
 const withOptionalLists = Effect.fnUntraced(function* (file: Fields) {
-  const seeded = yield* Effect.forEach(SEEDED_CATEGORIES, (name) =>
-    Effect.map(newId(), (id) => ({ id, name })),
-  );
   const hasExpenses = Array.isArray(file.expenses) && file.expenses.length > 0;
   return {
     ...file,
     quotes: file.quotes ?? [],
     quoteLines: file.quoteLines ?? [],
-    expenseCategories: file.expenseCategories ?? (hasExpenses ? null : seeded),
+    expenseCategories: file.expenseCategories ?? (hasExpenses ? null : yield* firstCategories),
   };
 });
 

@@ -5,8 +5,10 @@ import {
   type Listed,
 } from "@panetally/contracts/backup/format";
 import { pastGivenNumbers } from "@panetally/contracts/backup/sequences";
+import type { Records } from "@panetally/contracts/entities";
 import { ONLY } from "@panetally/contracts/settings/records";
 import type { Transaction } from "@panetally/persistence/repository";
+import { chunksOf } from "effect/Array";
 import * as Effect from "effect/Effect";
 
 import { existing, type Action } from "../action";
@@ -29,9 +31,8 @@ export const replaceRecords = (
     const total = recordsIn(records.lists);
     let done = 0;
     const saveList = Effect.fnUntraced(function* <Kind extends Listed>(entity: Kind) {
-      const list = records.lists[entity];
-      for (let start = 0; start < list.length; start += RECORDS_PER_STEP) {
-        const page = list.slice(start, start + RECORDS_PER_STEP);
+      const list: ReadonlyArray<Records[Kind]> = records.lists[entity];
+      for (const page of chunksOf(list, RECORDS_PER_STEP)) {
         yield* transaction.save(entity, page);
         done += page.length;
         yield* pace.reach(done / total);

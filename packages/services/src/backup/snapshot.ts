@@ -1,17 +1,16 @@
-import { LISTED, type Listed } from "@panetally/contracts/backup/format";
+import { LISTED } from "@panetally/contracts/backup/format";
 import type { Moment } from "@panetally/contracts/days";
-import type { Records } from "@panetally/contracts/entities";
 import { ONLY } from "@panetally/contracts/settings/records";
 import { FileStore, type StoredFile } from "@panetally/persistence/file-store";
-import type { Transaction } from "@panetally/persistence/repository";
 import * as Arrays from "effect/Array";
 import * as Effect from "effect/Effect";
 import * as Order from "effect/Order";
 
 import { existing, transact, type Action } from "../action";
 import { now } from "../environment";
-import { RECORDS_PER_STEP, type Pace } from "./pace";
-import { dataWriter, type DataWriter } from "./write-data";
+import { forEachPage } from "../pages";
+import type { Pace } from "./pace";
+import { dataWriter } from "./write-data";
 
 type Snapshot = {
   readonly exportedAt: Moment;
@@ -21,20 +20,6 @@ type Snapshot = {
   readonly photos: ReadonlyArray<StoredFile>;
 };
 
-const copyList = Effect.fnUntraced(function* <Kind extends Listed>(
-  transaction: Transaction,
-  entity: Kind,
-  writer: DataWriter,
-  step: ReturnType<Pace["reach"]>,
-) {
-  let page: ReadonlyArray<Records[Kind]> = [];
-  do {
-    page = yield* transaction.list(entity, {}, { limit: RECORDS_PER_STEP, after: page.at(-1)?.id });
-    writer.add(entity, page);
-    yield* step;
-  } while (page.length === RECORDS_PER_STEP);
-});
-
 /** Reads everything in one transaction, so that the records agree with each other. */
 export const takeSnapshot = (pace: Pace): Action<Snapshot> =>
   transact(
@@ -42,7 +27,10 @@ export const takeSnapshot = (pace: Pace): Action<Snapshot> =>
       const exportedAt = yield* now;
       const writer = dataWriter(exportedAt, yield* existing(transaction, "settings", ONLY));
       for (const [index, entity] of LISTED.entries()) {
-        yield* copyList(transaction, entity, writer, pace.reach(index / LISTED.length));
+        yield* forEachPage(transaction, entity, (page) => {
+          writer.add(entity, page);
+          return pace.reach(index / LISTED.length);
+        });
       }
 
       const { photoFolder } = yield* existing(transaction, "deviceState", ONLY);

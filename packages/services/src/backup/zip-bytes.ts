@@ -25,6 +25,8 @@ const viewAt = (source: BackupSource, offset: number, length: number) =>
 
 /** The decoder never looks at the end of a ZIP, and so would not miss it. */
 const findDirectory = Effect.fnUntraced(function* (source: BackupSource) {
+  // A file that is still in the cloud, or that its provider only streams, arrives empty.
+  if (source.size === 0) return yield* new BackupRefused({ reason: "unreadable" });
   const first = source.size < 4 ? 0 : (yield* viewAt(source, 0, 4)).getUint32(0, true);
   if (first !== LOCAL.signature && first !== END.signature) {
     return yield* new BackupRefused({ reason: "notAZip" });

@@ -75,9 +75,17 @@ export const refreshOverdue = (): Action =>
     Effect.fnUntraced(function* (transaction) {
       const day = yield* today;
       const late = yield* transaction.list("invoice", { status: "sent", dueDate: { before: day } });
+      // The day can go back: a wrong clock is put right, or the phone travels west.
+      const early = yield* transaction.list("invoice", {
+        status: "overdue",
+        dueDate: { from: day },
+      });
       yield* transaction.save(
         "invoice",
-        late.map((invoice) => ({ ...invoice, status: unpaidStatus(invoice.dueDate, day) })),
+        [...late, ...early].map((invoice) => ({
+          ...invoice,
+          status: unpaidStatus(invoice.dueDate, day),
+        })),
       );
     }),
   );

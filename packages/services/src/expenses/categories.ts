@@ -1,10 +1,16 @@
 import { CategoryInUse } from "@panetally/contracts/errors";
 import { CategoryInput, CategoryRef } from "@panetally/contracts/expenses/inputs";
-import type { ExpenseCategory } from "@panetally/contracts/expenses/records";
+import { SEEDED_CATEGORIES, type ExpenseCategory } from "@panetally/contracts/expenses/records";
 import type { ExpenseCategoryId } from "@panetally/contracts/ids";
+import * as Effect from "effect/Effect";
 
-import { existing, refuse, service, type Service } from "../action";
+import { existing, refuse, service, type Action, type Service } from "../action";
 import { newId } from "../environment";
+
+export const firstCategories: Action<ReadonlyArray<ExpenseCategory>> = Effect.forEach(
+  SEEDED_CATEGORIES,
+  (name) => Effect.map(newId<ExpenseCategoryId>(), (id) => ({ id, name })),
+);
 
 // Accents count here, unlike in a search: in Vietnamese, thuê is rent and thuế is tax.
 const spelling = (name: string): string => name.normalize("NFKC").toLowerCase();

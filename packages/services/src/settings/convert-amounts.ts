@@ -12,8 +12,7 @@ import { withinLimits } from "@panetally/persistence/rows";
 import * as Effect from "effect/Effect";
 
 import type { Action } from "../action";
-
-const PAGE = 1000;
+import { forEachPage } from "../pages";
 
 const labelOf = (record: Records[MoneyEntity]): string => {
   if ("number" in record) return record.number;
@@ -34,15 +33,15 @@ const convert = (
   return Effect.fail(new DecimalsRefused({ reason, entity, label: labelOf(record) }));
 };
 
-/** Keeps every typed amount at its face value, a page of records at a time. */
+/** Keeps every typed amount at its face value. */
 export const convertAmounts = (transaction: Transaction, change: DecimalsChange): Action =>
   Effect.gen(function* () {
     for (const entity of MONEY_ENTITIES) {
-      let page: ReadonlyArray<Records[MoneyEntity]> = [];
-      do {
-        page = yield* transaction.list(entity, {}, { limit: PAGE, after: page.at(-1)?.id });
-        const converted = yield* Effect.forEach(page, (record) => convert(entity, record, change));
-        yield* transaction.save(entity, converted);
-      } while (page.length === PAGE);
+      yield* forEachPage(transaction, entity, (page) =>
+        Effect.flatMap(
+          Effect.forEach(page, (record) => convert(entity, record, change)),
+          (converted) => transaction.save(entity, converted),
+        ),
+      );
     }
   });

@@ -1,6 +1,6 @@
 import { highestUnder, SERIES } from "@panetally/contracts/billing/numbering";
 import {
-  AppearanceInput,
+  PreferencesInput,
   BusinessInput,
   CurrencyInput,
   NumberingInput,
@@ -20,8 +20,8 @@ const amend = (transaction: Transaction, changes: Partial<Settings>): Action<Set
     return settings;
   });
 
-export const updateAppearance: Service<AppearanceInput, Settings> = (input) =>
-  Effect.flatMap(decode(AppearanceInput, input), (changes) =>
+export const updatePreferences: Service<PreferencesInput, Settings> = (input) =>
+  Effect.flatMap(decode(PreferencesInput, input), (changes) =>
     transact((transaction) => amend(transaction, changes)),
   );
 

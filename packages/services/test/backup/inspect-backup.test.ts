@@ -50,7 +50,7 @@ const within = (folder: string) =>
   ENTRIES.map((entry) => ({ ...entry, name: folder + entry.name }));
 
 test.each<[string, () => Uint8Array, string]>([
-  ["an empty file", () => new Uint8Array(), "not a ZIP"],
+  ["an empty file", () => new Uint8Array(), "could not be read"],
   ["a photo", () => Buffer.from(PHOTO_ENTRIES[0]!.content), "not a ZIP"],
   ["half a file", () => SMALL_BUSINESS.subarray(0, 19_000), "its end is missing"],
   ["a file without its last byte", () => SMALL_BUSINESS.subarray(0, -1), "its end is missing"],

@@ -109,6 +109,7 @@ onEachRepository("making a backup", (open) => {
     await addClient(books);
     const before = await device(books);
     await books.refusal(backingUp({ handOver: () => Promise.reject(new Error("No share sheet")) }));
+    await books.refusal(backingUp({ handOver: async () => false }));
     expect(await device(books)).toEqual(before);
     await books.run(backingUp());
     expect(await device(books)).toMatchObject({
@@ -124,7 +125,7 @@ onEachRepository("making a backup", (open) => {
     books.setClock("2026-03-20T09:00Z");
     const handOver = () => {
       books.setClock("2026-03-20T09:05Z");
-      return addClient(books);
+      return addClient(books).then(() => true);
     };
     await books.run(backingUp({ handOver }));
     expect(await device(books)).toMatchObject({

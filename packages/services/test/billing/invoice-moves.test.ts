@@ -63,6 +63,19 @@ onEachRepository("an invoice's status", (open) => {
     });
   });
 
+  test("is sent again once a clock that ran ahead is put right", async () => {
+    const { run, get, setClock, newInvoice } = await withJob(open());
+    const sent = await run(markInvoiceSent(await run(newInvoice())));
+    for (const [day, status] of [
+      ["2031-01-01", "overdue"],
+      [sent.dueDate, "sent"],
+    ]) {
+      setClock(`${day}T12:00`);
+      await run(refreshOverdue());
+      expect(await get("invoice", sent.id)).toEqual({ ...sent, status });
+    }
+  });
+
   test("is checked with no write until one is due, and never asks for a backup", async () => {
     const { run, get, put, setClock, repository, newInvoice } = await withJob(open());
     await run(markInvoiceSent(await run(newInvoice())));

@@ -39,14 +39,17 @@ export const restoring = (zip: Uint8Array, watch?: Watch) =>
 type Request = Partial<Parameters<typeof makeBackup>[0]>;
 
 export const backingUp = (request: Request = {}) =>
-  makeBackup({ acceptFewerPhotos: async () => false, handOver: async () => {}, ...request });
+  makeBackup({ acceptFewerPhotos: async () => false, handOver: async () => true, ...request });
 
 export const backupOf = async (books: Books, request: Request = {}) => {
   let path = "";
   await books.run(
     backingUp({
       ...request,
-      handOver: async ({ folder, name }) => void (path = `${folder}/${name}`),
+      handOver: async ({ folder, name }) => {
+        path = `${folder}/${name}`;
+        return true;
+      },
     }),
   );
   return books.files.contents.get(path)!;

@@ -4,7 +4,7 @@ import { aCategory, aMaterial, anExpense, aUsage } from "@panetally/persistence/
 import { expect, test } from "vitest";
 
 import { markInvoiceSent } from "../../src/billing/invoice-moves";
-import { updateAppearance, updateCurrency, updateTerms } from "../../src/settings/update-settings";
+import { updatePreferences, updateCurrency, updateTerms } from "../../src/settings/update-settings";
 import { withJob } from "../lib/billing";
 import { onEachRepository } from "../lib/suites";
 
@@ -15,8 +15,8 @@ onEachRepository("settings", (open) => {
   test("change one section at a time, and appearance is no reason to back up", async () => {
     const { run, get } = await open();
     const before = await get("settings", "only");
-    await run(updateAppearance({ language: "ja" }));
-    await run(updateAppearance({ theme: "dark" }));
+    await run(updatePreferences({ language: "ja" }));
+    await run(updatePreferences({ theme: "dark" }));
     expect(await get("deviceState", "only")).toMatchObject({ changedSince: null });
     const terms = { defaultTaxPercent: 9975, paymentTermsDays: 0 };
     await run(updateTerms(terms));

@@ -8,7 +8,6 @@ import { Sheet } from "@/components/ui/sheet";
 export type Choice<Value> = {
   readonly value: Value;
   readonly label: string;
-  readonly detail?: string;
 };
 
 type OptionProps = Pick<RowProps, "title" | "details" | "end" | "onPress"> & {
@@ -50,7 +49,6 @@ export function ChoiceSheet<Value extends string | number | null>({
         {choices.map((choice) => (
           <Option
             chosen={choice.value === value}
-            details={[choice.detail]}
             key={String(choice.value)}
             onPress={() => {
               onClose();

@@ -1,6 +1,7 @@
-import { useId, useLayoutEffect, useSyncExternalStore, type ReactNode } from "react";
+import { useId, useLayoutEffect, useState, useSyncExternalStore, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { CrashRelay } from "@/components/ui/crash-relay";
 import { Layer } from "@/components/ui/layer";
 import { createCell } from "@/lib/cell";
 
@@ -19,11 +20,17 @@ const overlays = createCell<ReadonlyMap<string, OverlayProps>>(new Map());
  */
 export function Overlay(props: OverlayProps): ReactNode {
   const id = useId();
-  useLayoutEffect(() => overlays.set(new Map(overlays.get()).set(id, props)), [id, props]);
+  const [crash, setCrash] = useState<Error | null>(null);
+  useLayoutEffect(() => {
+    const children = <CrashRelay onCrash={setCrash}>{props.children}</CrashRelay>;
+    overlays.set(new Map(overlays.get()).set(id, { ...props, children }));
+  }, [id, props]);
   useLayoutEffect(
     () => () => overlays.set(new Map([...overlays.get()].filter(([key]) => key !== id))),
     [id],
   );
+  // The host is outside every screen, so the one that opened the overlay shows the way back.
+  if (crash !== null) throw crash;
   return null;
 }
 

@@ -1,3 +1,4 @@
+import type { FilePlace } from "@panetally/persistence/file-store";
 import { makeBackup, type PhotoRoom } from "@panetally/services/backup/make-backup";
 
 import { Dialog } from "@/components/ui/dialog";
@@ -23,8 +24,19 @@ export function useBackup(): LongTask {
           {...answers}
         />
       ));
+    const handOver = async (file: FilePlace): Promise<boolean> =>
+      (await shareZip(file)) === "downloaded" ||
+      ask((answers) => (
+        <Dialog
+          action={t("backup.kept.action")}
+          dismiss={t("backup.kept.dismiss")}
+          message={t("backup.kept.message")}
+          title={t("backup.kept.title")}
+          {...answers}
+        />
+      ));
     const outcome = await perform(
-      makeBackup({ ...watch("backingUp"), acceptFewerPhotos, handOver: shareZip }),
+      makeBackup({ ...watch("backingUp"), acceptFewerPhotos, handOver }),
     );
     if (outcome.ok) toast(t("backup.backedUp"));
     return outcome;

@@ -1,4 +1,5 @@
 import { inspectBackup } from "@panetally/services/backup/inspect-backup";
+import type { Watch } from "@panetally/services/backup/pace";
 import { restoreBackup } from "@panetally/services/backup/restore-backup";
 import type { BackupSource } from "@panetally/services/backup/source";
 import type { Outcome } from "@panetally/services/perform";
@@ -16,8 +17,8 @@ async function restoreFrom(
   file: BackupSource,
   books: Books | null,
   { watch, ask }: TaskScreen,
+  checking: Watch,
 ): Promise<Outcome<unknown> | null> {
-  const checking = watch("checking");
   const { perform, counts, adopt } = await restoreTargetFor(books);
   const checked = await perform(inspectBackup(file, checking));
   if (!checked.ok) return checked;
@@ -35,9 +36,11 @@ async function restoreFrom(
 export function useRestore(): LongTask {
   const books = use(BooksContext);
   return useLongTask(async (screen) => {
-    const file = await pickFile();
-    if (file === null) return null;
-    const outcome = await restoreFrom(file, books, screen).finally(file.release);
+    const open = await pickFile();
+    if (open === null) return null;
+    const checking = screen.watch("checking");
+    const file = await open();
+    const outcome = await restoreFrom(file, books, screen, checking).finally(file.release);
     if (outcome?.ok) await restartApp();
     return outcome;
   });

@@ -10,7 +10,7 @@ import { Row } from "@/components/ui/row";
 import { Screen } from "@/components/ui/screen";
 import { Tiles } from "@/components/ui/tile";
 import { BackupReminder } from "@/features/backup/backup-reminder";
-import { openInvoices } from "@/features/billing/invoices/invoices-screen";
+import { openInvoices } from "@/features/billing/invoices/invoice-views";
 import { useOverdueCheck } from "@/features/billing/invoices/use-overdue-check";
 import { FirstRun } from "@/features/dashboard/first-run";
 import { FollowUps } from "@/features/dashboard/follow-ups";

@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { Rows, Section } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Figure } from "@/components/ui/text";
-import { openInvoices } from "@/features/billing/invoices/invoices-screen";
+import { openInvoices } from "@/features/billing/invoices/invoice-views";
 import { openJobs } from "@/features/jobs/job-filter";
 import { useLocalizer } from "@/hooks/use-localizer";
 

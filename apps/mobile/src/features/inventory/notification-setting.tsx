@@ -1,4 +1,4 @@
-import { updateAppearance } from "@panetally/services/settings/update-settings";
+import { updatePreferences } from "@panetally/services/settings/update-settings";
 import { useEffect, useState, type ReactNode } from "react";
 import { AppState } from "react-native";
 
@@ -47,7 +47,7 @@ export function NotificationSetting(): ReactNode {
           details={[t("inventory.notify.settingHint")]}
           icon="bell"
           onChange={(on) => {
-            write.run(updateAppearance({ notifyLowStock: on }));
+            write.run(updatePreferences({ notifyLowStock: on }));
             if (on) ask();
           }}
           testID="field-notifyLowStock"

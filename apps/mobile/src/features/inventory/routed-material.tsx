@@ -1,9 +1,9 @@
 import { materialDetail, type MaterialDetail } from "@panetally/persistence/queries/stock";
-import { useLocalSearchParams } from "expo-router";
 import type { ComponentType, ReactNode } from "react";
 
 import { Found } from "@/components/ui/not-found";
 import { useRead } from "@/hooks/use-read";
+import { useRouteId } from "@/hooks/use-route-id";
 
 export type MaterialProps = { readonly material: MaterialDetail };
 
@@ -13,7 +13,7 @@ export function RoutedMaterial({
 }: {
   readonly page: ComponentType<MaterialProps>;
 }): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const id = useRouteId();
   return (
     <Found backTo="/inventory" reading={useRead(materialDetail, { id })}>
       {(material) => <Page material={material} />}

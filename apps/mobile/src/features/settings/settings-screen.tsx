@@ -1,6 +1,6 @@
 import { THEMES } from "@panetally/contracts/settings/records";
 import { LANGUAGE_NAMES } from "@panetally/i18n/device-locale";
-import { updateAppearance } from "@panetally/services/settings/update-settings";
+import { updatePreferences } from "@panetally/services/settings/update-settings";
 import Constants from "expo-constants";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -40,7 +40,7 @@ export function SettingsScreen(): ReactNode {
             {(sheet) => (
               <ChoiceSheet
                 choices={LANGUAGE_CHOICES}
-                onPick={(language) => write.run(updateAppearance({ language }))}
+                onPick={(language) => write.run(updatePreferences({ language }))}
                 value={settings.language}
                 {...sheet}
               />
@@ -55,7 +55,7 @@ export function SettingsScreen(): ReactNode {
             {(sheet) => (
               <ChoiceSheet
                 choices={themes}
-                onPick={(theme) => write.run(updateAppearance({ theme }))}
+                onPick={(theme) => write.run(updatePreferences({ theme }))}
                 value={settings.theme}
                 {...sheet}
               />

@@ -1,4 +1,3 @@
-import { reloadAppAsync } from "expo";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
@@ -6,13 +5,14 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { RestoreButton } from "@/features/backup/restore-button";
 import type { Obstacle } from "@/features/shell/startup";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { restartApp } from "@/lib/restart";
 
 /** Says why the books did not open. They are never wiped or replaced. */
 export function ObstacleScreen({ obstacle }: { readonly obstacle: Obstacle }): ReactNode {
   const { t } = useLocalizer();
   const retry = {
     label: t("common.tryAgain"),
-    onPress: () => void reloadAppAsync(),
+    onPress: () => void restartApp(),
     variant: "filled",
   } as const;
   return (

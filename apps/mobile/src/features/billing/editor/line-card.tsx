@@ -26,7 +26,7 @@ type LineCardProps = {
   /** `folded` is a row to tap, which keeps a long document quick to open and to scan. */
   readonly start: "folded" | "open" | "focused";
   readonly priceHint?: string;
-  readonly onRemove: (line: LineValues) => void;
+  readonly onRemove: (line: LineValues, name: string) => void;
 };
 
 export const LineCard: (props: LineCardProps) => ReactNode = memo(function LineCard({
@@ -81,7 +81,7 @@ export const LineCard: (props: LineCardProps) => ReactNode = memo(function LineC
         <IconButton
           icon="delete"
           label={t("billing.editor.removeLine", place)}
-          onPress={() => onRemove(field.get())}
+          onPress={() => onRemove(field.get(), t("billing.editor.line", place))}
           testID="action-removeLine"
           tone="neutral"
         />

@@ -12,8 +12,6 @@ import { Amount } from "@/components/ui/text";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useRead } from "@/hooks/use-read";
 
-const SHOWN = 3;
-
 type LineSuggestionsProps = {
   readonly description: Field<string>;
   readonly onPick: (line: LineSuggestion) => void;
@@ -26,7 +24,7 @@ export function LineSuggestions({ description, onPick }: LineSuggestionsProps): 
   if (data.length === 0) return null;
   return (
     <Rows>
-      {data.slice(0, SHOWN).map((line) => (
+      {data.map((line) => (
         <Row
           details={[line.unit && format.unit(line.unit)]}
           end={<Amount tone="neutral" value={line.unitPrice} variant="small" />}

@@ -49,12 +49,12 @@ export function LinesEditor({ field, materialsOf, priceHint }: LinesEditorProps)
     field.set([...kept, ...added.map((line, index) => lineValues(line, nextKey + index, numbers))]);
   };
 
-  const remove = ({ key, description }: LineValues): void => {
-    const drop = (): void => field.set(field.get().filter((line) => line.key !== key));
-    if (description.trim() === "") return drop();
+  const remove = (line: LineValues, name: string): void => {
+    const drop = (): void => field.set(field.get().filter(({ key }) => key !== line.key));
+    if (isUntouched(line)) return drop();
     confirm(
       {
-        title: t("billing.editor.removeTitle", { description }),
+        title: t("billing.editor.removeTitle", { description: line.description.trim() || name }),
         action: t("billing.editor.remove"),
         variant: "danger",
       },

@@ -1,4 +1,3 @@
-import { INVOICE_STATUSES } from "@panetally/contracts/billing/records";
 import { monthOf } from "@panetally/contracts/days";
 import {
   invoiceList,
@@ -14,28 +13,23 @@ import { ListScreen } from "@/components/ui/list-screen";
 import { SearchField } from "@/components/ui/search-field";
 import { Tiles } from "@/components/ui/tile";
 import { InvoiceListRow } from "@/features/billing/invoices/invoice-row";
+import { INVOICE_VIEWS } from "@/features/billing/invoices/invoice-views";
 import { useOverdueCheck } from "@/features/billing/invoices/use-overdue-check";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedRead, useRead } from "@/hooks/use-read";
 import { useToday } from "@/hooks/use-today";
 
-const VIEWS = ["unpaid", ...INVOICE_STATUSES, "paidThisMonth"] as const;
-type InvoiceView = (typeof VIEWS)[number];
-
-export const openInvoices = (view: InvoiceView): void =>
-  router.navigate(`/more/invoices?status=${view}`);
-
 export function InvoicesScreen(): ReactNode {
   const { t, format } = useLocalizer();
   const month = monthOf(useToday());
   const asked = useLocalSearchParams<{ status?: string }>().status;
-  const [view, setView] = useState(VIEWS.find((known) => known === asked) ?? null);
+  const [view, setView] = useState(INVOICE_VIEWS.find((known) => known === asked) ?? null);
   const [search, setSearch] = useState("");
   const filter: InvoiceFilter =
     view === "paidThisMonth" ? { search, paidMonth: month } : { search, status: view };
 
   useOverdueCheck();
-  const owed = useRead(totalOwed, {}).data;
+  const owed = useRead(totalOwed, null).data;
   const reading = usePagedRead(invoiceList, filter);
   const showAll = (): void => {
     setSearch("");
@@ -64,7 +58,7 @@ export function InvoicesScreen(): ReactNode {
       <SearchField label={t("billing.invoices.search")} onChange={setSearch} value={search} />
       <Inline>
         <FilterChip
-          choices={VIEWS.map((value) => ({
+          choices={INVOICE_VIEWS.map((value) => ({
             value,
             label:
               value === "paidThisMonth"

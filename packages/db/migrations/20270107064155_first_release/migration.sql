@@ -176,7 +176,6 @@ CREATE TABLE `material_usages` (
 	`material_id` text NOT NULL,
 	`quantity` integer NOT NULL,
 	`unit_cost_at_use` integer NOT NULL,
-	`cost` integer NOT NULL,
 	`used_at` text NOT NULL,
 	`sizes` text,
 	`note` text,
@@ -239,7 +238,7 @@ CREATE INDEX `jobs_by_client` ON `jobs` (`client_id`,`created_at`);--> statement
 CREATE INDEX `jobs_by_schedule` ON `jobs` (`status`,`scheduled_date`);--> statement-breakpoint
 CREATE INDEX `jobs_by_report_day` ON `jobs` (`report_day`,`status`,`type`);--> statement-breakpoint
 CREATE INDEX `job_ids_by_status` ON `jobs` (`status`,`id`);--> statement-breakpoint
-CREATE INDEX `usages_by_job` ON `material_usages` (`job_id`,`used_at`,`seq`,`cost`);--> statement-breakpoint
+CREATE INDEX `usages_by_job` ON `material_usages` (`job_id`,`used_at`,`seq`);--> statement-breakpoint
 CREATE INDEX `usages_by_material` ON `material_usages` (`material_id`);--> statement-breakpoint
 CREATE INDEX `usages_by_age` ON `material_usages` (`used_at`,`seq`,`material_id`);--> statement-breakpoint
 CREATE INDEX `materials_by_name` ON `materials` (`archived_at`,`search_text`,`seq`,`value`);--> statement-breakpoint

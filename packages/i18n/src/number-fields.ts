@@ -26,9 +26,18 @@ type KindRules = {
   readonly symbols: ReadonlyArray<string>;
 };
 
+// How an amount is written by hand, beside the sign that the app prints.
+const CURRENCY_WORDS = new Map([
+  ["¥", ["円", "元"]],
+  ["₩", ["원"]],
+  ["₫", ["đ"]],
+  ["₹", ["Rs"]],
+]);
+
 export const createNumberFields = ({ decimalMark, currency }: Notation): NumberFields => {
+  const words = CURRENCY_WORDS.get(currency.symbol.normalize("NFKC")) ?? [];
   const kinds: Readonly<Record<NumberKind, KindRules>> = {
-    money: { decimals: currency.decimals, limit: MAX_MONEY, symbols: [currency.symbol] },
+    money: { decimals: currency.decimals, limit: MAX_MONEY, symbols: [currency.symbol, ...words] },
     quantity: { decimals: QUANTITY_DECIMALS, limit: MAX_QUANTITY, symbols: [] },
     // A markup may pass 100%. A tax or a discount is held to 100 by its own rule.
     percent: { decimals: QUANTITY_DECIMALS, limit: 10 * HUNDRED_PERCENT, symbols: ["%"] },

@@ -72,7 +72,11 @@ export const readTyped = (
   }
   const text = plain(typed);
   if (text === "") return { ok: true, value: null };
-  const bare = symbols.map(plain).reduce(withoutSymbol, text);
+  // A price with no cents is often closed with a dash: 1.500,-
+  const bare = symbols
+    .map(plain)
+    .reduce(withoutSymbol, text)
+    .replace(/(\d)[.,]-$/, "$1");
   return /^-\D*\d/.test(bare) ? refused("negative") : read(bare);
 };
 
@@ -83,17 +87,23 @@ const scale = ({ whole, fraction }: Digits, { decimals, limit }: NumberField): T
     : within(limit, Number(whole + needed.padEnd(decimals, "0")));
 };
 
-const readTwoWay = (digits: Digits, mark: string, field: NumberField): TypedNumber => {
-  const asDecimal = scale(digits, field);
-  const asThousands = scale({ whole: digits.whole + digits.fraction, fraction: "" }, field);
-  const isDecimalMark = mark === field.decimalMark;
-  const takesThree = field.usualDecimals >= 3;
-  if (takesThree && isDecimalMark) return asDecimal;
-  if (field.usualDecimals === 0 || (!takesThree && !isDecimalMark)) return asThousands;
-  const readings = [asDecimal, asThousands].flatMap((reading) =>
+const asThousands = ({ whole, fraction }: Digits, field: NumberField): TypedNumber =>
+  scale({ whole: whole + fraction, fraction: "" }, field);
+
+const bothReadings = (digits: Digits, field: NumberField): TypedNumber => {
+  const readings = [scale(digits, field), asThousands(digits, field)].flatMap((reading) =>
     reading.ok && reading.value !== null ? [reading.value] : [],
   );
   return { ok: false, problem: "ambiguous", readings };
+};
+
+const readTwoWay = (digits: Digits, mark: string, field: NumberField): TypedNumber => {
+  const isDecimalMark = mark === field.decimalMark;
+  const takesThree = field.usualDecimals >= 3;
+  if (takesThree && isDecimalMark) return scale(digits, field);
+  if (field.usualDecimals === 0 || (!takesThree && !isDecimalMark))
+    return asThousands(digits, field);
+  return bothReadings(digits, field);
 };
 
 export const readDecimal = (bare: string, field: NumberField): TypedNumber => {
@@ -106,7 +116,11 @@ export const readDecimal = (bare: string, field: NumberField): TypedNumber => {
   const whole = grouped.replace(/\D/g, "");
   const wellGrouped = whole === grouped || GROUPED.test(grouped.replace(/['’.,]/g, " "));
   const mixesMarks = grouped.includes(".") && grouped.includes(",");
-  return wellGrouped && !mixesMarks && whole + fraction !== ""
-    ? scale({ whole, fraction }, field)
-    : refused("notANumber");
+  if (!wellGrouped || mixesMarks || whole + fraction === "") return refused("notANumber");
+
+  const read = scale({ whole, fraction }, field);
+  // The spare zeros of 1500.000 may be thousands with one mark left out.
+  const mayBeThousands =
+    /^[1-9]\d*$/.test(grouped) && fraction.length > field.decimals && fraction.length % 3 === 0;
+  return read.ok && mayBeThousands ? bothReadings({ whole, fraction }, field) : read;
 };

@@ -30,6 +30,9 @@ describe("typed numbers", () => {
     ["$.50", "$", 50],
     ["Rs.500", "Rs", 50_000],
     ["rm 12", "RM", 1200],
+    ["１２，５００円", "￥", 1_250_000],
+    ["Rs. 90", "₹", 9000],
+    ["Rp1.500.000,-", "Rp", 150_000_000],
     ["￥１２。５", "¥", 1250],
     ["\u200E1’234.5", "$", 123_450],
   ])("%j with the symbol %s", (text, symbol, value) => {
@@ -52,6 +55,18 @@ describe("typed numbers", () => {
   ])("%j is refused as %s", (text, problem) => {
     expect(numbers.parse(text, "money")).toEqual({ ok: false, problem, readings: [] });
   });
+
+  test.each([
+    ["1500.000", "id-ID", 0, [1500, 1_500_000]],
+    ["2.000000", "id-ID", 0, [2, 2_000_000]],
+    ["1250,500", "en-US", 2, [125_050, 125_050_000]],
+  ] as const)(
+    "%j in %s may be thousands with a mark left out",
+    (text, locale, decimals, readings) => {
+      const typed = localizerFor(locale, "$", decimals).numbers.parse(text, "money");
+      expect(typed).toEqual({ ok: false, problem: "ambiguous", readings });
+    },
+  );
 
   test("very long text is refused", () => {
     expect(numbers.parse("9".repeat(5e6), "whole")).toMatchObject({ problem: "tooLarge" });

@@ -1,5 +1,5 @@
 import { frozenDetails, NOT_FROZEN } from "@panetally/contracts/billing/frozen-details";
-import { depositPlanOf, FIRST_DEPOSIT_PERCENT } from "@panetally/contracts/billing/invoice-plan";
+import { depositPlanOf, offeredDeposit } from "@panetally/contracts/billing/invoice-plan";
 import { dueDateFor, unpaidStatus } from "@panetally/contracts/billing/invoice-status";
 import { documentNumber } from "@panetally/contracts/billing/numbering";
 import type {
@@ -79,7 +79,7 @@ const invoicesFor = (office: Office, work: Work, quote?: Quote): ReadonlyArray<U
     const copies = quote.lines.map((line) => ({ ...line, id: chance.id<LineId>() }));
     return onCompletion(copies).map((invoice) => ({ ...invoice, discountType, discountValue }));
   }
-  const { amount } = depositPlanOf(quote, FIRST_DEPOSIT_PERCENT);
+  const { amount } = depositPlanOf(quote, offeredDeposit(quote, []));
   const deposit = lineOf(chance, [`50% deposit on quote ${quote.number}`, amount]);
   const left = totalsOf(quote).taxable - amount;
   return [

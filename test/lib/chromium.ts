@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
 
-import { type Browser, chromium, type LaunchOptions } from "playwright-core";
+import { type Browser, chromium } from "playwright-core";
 
 const COMMANDS = ["chromium", "chromium-browser", "google-chrome", "google-chrome-stable"];
 
@@ -21,12 +21,12 @@ export function findChromium(): string | undefined {
   );
 }
 
-export function chromiumOptions(): LaunchOptions {
+export function launchChromium(): Promise<Browser> {
   const executablePath = findChromium();
   if (!executablePath) {
     throw new Error("Chromium was not found. Run `npm test` to install it, or set CHROMIUM_PATH.");
   }
-  return {
+  return chromium.launch({
     executablePath,
     args: [
       "--disable-background-networking",
@@ -37,9 +37,5 @@ export function chromiumOptions(): LaunchOptions {
       // Chromium calls its maker's services by itself, whatever the page does.
       "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost",
     ],
-  };
-}
-
-export function launchChromium(): Promise<Browser> {
-  return chromium.launch(chromiumOptions());
+  });
 }

@@ -18,6 +18,7 @@ const PROBLEM_CODES = [
   "beforeIssueDate",
   "inTheFuture",
   "taken",
+  "notMillimetres",
 ] as const;
 export type ProblemCode = (typeof PROBLEM_CODES)[number];
 

@@ -10,9 +10,10 @@ export type FieldProblem = Omit<Problem, "code"> & {
 };
 
 export const describeProblem = (
-  { code, limit = 0 }: FieldProblem,
+  { code, limit = 0, readings }: FieldProblem,
   { t, format }: Localizer,
-): string =>
-  code === "tooPrecise" && limit === 0
-    ? t("errors.field.notWhole")
-    : t(`errors.field.${code}`, { limit: format.count(limit) });
+): string => {
+  if (code === "tooPrecise" && limit === 0) return t("errors.field.notWhole");
+  if (readings?.length === 1) return t("errors.field.unsure");
+  return t(`errors.field.${code}`, { limit: format.count(limit) });
+};

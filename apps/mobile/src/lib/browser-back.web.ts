@@ -2,7 +2,8 @@ import type * as Phone from "./browser-back";
 
 /** The router follows the browser's Back button without asking the screen that it removes. */
 export const holdBrowserBack: typeof Phone.holdBrowserBack = (ask) => {
-  const release = (): void => window.navigation?.removeEventListener("navigate", hold);
+  const held = new AbortController();
+  const release = (): void => held.abort();
   function hold(event: NavigateEvent): void {
     if (event.navigationType !== "traverse" || !event.cancelable) return;
     event.preventDefault();
@@ -12,6 +13,10 @@ export const holdBrowserBack: typeof Phone.holdBrowserBack = (ask) => {
       window.navigation.traverseTo(key);
     });
   }
-  window.navigation?.addEventListener("navigate", hold);
+  window.navigation?.addEventListener("navigate", hold, { signal: held.signal });
+  // Before a reload or a closed tab, the browser asks in its own words.
+  window.addEventListener("beforeunload", (event) => event.preventDefault(), {
+    signal: held.signal,
+  });
   return release;
 };

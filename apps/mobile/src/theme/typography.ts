@@ -1,9 +1,11 @@
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
 import type { FontSource } from "expo-font";
+import { useWindowDimensions } from "react-native";
 
 import { useLocalizer } from "@/hooks/use-localizer";
-import { fontFamily, fontSize } from "@/theme/fonts";
+import { fontFamily, fontSize, textRoom } from "@/theme/fonts";
+import { COLUMN_WIDTH } from "@/theme/tokens";
 
 export const FONT_FILES: Record<string, FontSource> = { Inter_400Regular, Inter_500Medium };
 
@@ -37,4 +39,21 @@ export function useTypeStyle(variant: TextVariant): TypeStyle {
     fontWeight: weight,
     lineHeight: fontSize(line),
   };
+}
+
+/** About the width of that many digits, at the usual text size. */
+export const textWidth = (characters: number, variant: TextVariant): number =>
+  characters * SCALE[variant].size * 0.6;
+
+const HEADLINES = ["title", "heading", "strong", "label"] as const;
+
+/** Steps down from `largest` until the text fits one line of the screen, less `margins`. */
+export function useHeadlineVariant(
+  largest: "title" | "heading",
+  characters: number,
+  margins: number,
+): TextVariant {
+  const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - margins;
+  const fits = (variant: TextVariant): boolean => textRoom(textWidth(characters, variant)) <= room;
+  return HEADLINES.slice(HEADLINES.indexOf(largest)).find(fits) ?? "label";
 }

@@ -1,18 +1,28 @@
 import { expect } from "vitest";
 
+import type { App } from "../lib/app";
 import { journey } from "../lib/journey";
-import { addClient, addJob } from "../lib/steps";
+import { addClient, addInvoice, addJob } from "../lib/steps";
+
+const BROKEN = "This formatter is broken";
+
+function breakFormatter([name, message]: readonly ["DateTimeFormat" | "NumberFormat", string]) {
+  for (const method of ["format", "formatToParts"]) {
+    Object.defineProperty(Intl[name].prototype, method, {
+      get() {
+        throw new Error(message);
+      },
+    });
+  }
+}
+
+const otherProblems = (app: App) =>
+  app.problems.splice(0).filter((problem) => !problem.includes(BROKEN));
 
 journey("a screen that crashes shows a way back", async ({ app }) => {
   await addClient(app, "Ana Test");
   const job = await addJob(app, "Porch", { scheduledDate: "2020-03-15" });
-  await app.context.addInitScript(() => {
-    Object.defineProperty(Intl.DateTimeFormat.prototype, "format", {
-      get() {
-        throw new Error("No dates today");
-      },
-    });
-  });
+  await app.context.addInitScript(breakFormatter, ["DateTimeFormat", BROKEN] as const);
 
   for (const path of [job, "/jobs"]) {
     await app.open(path);
@@ -20,7 +30,17 @@ journey("a screen that crashes shows a way back", async ({ app }) => {
     await app.page.getByRole("button", { name: "Go to Dashboard" }).click();
     await app.expectText("figure-pending", "1");
   }
-  expect(app.problems.splice(0).filter((problem) => !problem.includes("No dates today"))).toEqual(
-    [],
-  );
+  expect(otherProblems(app)).toEqual([]);
+});
+
+journey("so does a sheet that crashes", async ({ app }) => {
+  await addClient(app, "Ana Test");
+  await addInvoice(app, "90");
+  await app.open("/more/settings");
+  await app.tap("open-currency");
+  await app.page.evaluate(breakFormatter, ["NumberFormat", BROKEN] as const);
+  await app.fill("field-currencySymbol", "€");
+  await app.sees("Something went wrong");
+  expect(await app.page.getByRole("dialog").count()).toBe(0);
+  expect(otherProblems(app)).toEqual([]);
 });

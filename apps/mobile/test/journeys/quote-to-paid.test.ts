@@ -51,11 +51,11 @@ journey("a quoted job goes from a fresh install to paid", async ({ app }) => {
   await takeStep(app, "Send quote");
   await app.tap("save");
   await app.expectText("error", "This is required.");
-  await fillAll(app, { name: "Sample Glass" });
+  await fillAll(app, { name: "Sample Glass", paymentInstructions: "Account 0000" });
   await app.tap("save");
   await app.sees("Did you send QUO-0001?");
   expect(await printedPage(app).textContent()).toMatch(
-    /Sample Glass.*Ana Test.*Double glazed unit.*\$429\.00/s,
+    /Sample Glass.*Ana Test.*Double glazed unit.*\$429\.00.*Account 0000/s,
   );
   await app.tap("confirm");
 

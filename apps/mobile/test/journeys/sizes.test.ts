@@ -8,6 +8,10 @@ journey("sizes make a usage's quantity and stay with it until one is typed", asy
   await addMaterialAndJob(app);
   await startUsage(app);
   await app.tap("action-sizes");
+  await fillAll(app, { width: "1.2", height: "900" });
+  await app.tap("save");
+  await app.expectText("error", "In mm, 1 m is 1000.");
+  await app.screenshot("sizes/metres");
   await app.tap("option-cm");
   await fillAll(app, { width: "120.5", height: "90" });
   await app.tap("action-addSize");

@@ -2,6 +2,7 @@ import * as Schema from "effect/Schema";
 
 import { jobCostOf, type JobCosts } from "../jobs/margin";
 import type { Job } from "../jobs/records";
+import { OPEN_STATUSES } from "../jobs/status";
 import { HUNDRED_PERCENT, Percent, percentOf, sumOf, THOUSANDTHS, type Money } from "../numbers";
 import { rule, type Rules } from "../problems";
 import type { DocumentInput } from "./inputs";
@@ -22,8 +23,6 @@ export type InvoicePlan =
   | ({ readonly kind: "deposit"; readonly percent: Percent } & Share)
   | ({ readonly kind: "balance"; readonly invoiceNumbers: ReadonlyArray<string> } & Share)
   | { readonly kind: "title"; readonly title: string; readonly costHint: Money };
-
-export const FIRST_DEPOSIT_PERCENT: Percent = HUNDRED_PERCENT / 2;
 
 // From what the invoices hold now, not from the percents asked for: any of them may be edited.
 const balanceOf = (quote: Quote, invoices: ReadonlyArray<Billed>): Money =>
@@ -62,16 +61,23 @@ export const depositPlanOf = (
   ...shareOf(quote, percentOf(totalsOf(quote).taxable, percent)),
 });
 
+const shareLeft = (quote: Quote, invoices: ReadonlyArray<Billed>): Percent => {
+  const { taxable } = totalsOf(quote);
+  return taxable === 0
+    ? HUNDRED_PERCENT
+    : Number((BigInt(balanceOf(quote, invoices)) * BigInt(HUNDRED_PERCENT)) / BigInt(taxable));
+};
+
+/** Half of what is not yet invoiced, in whole percents. */
+export const offeredDeposit = (quote: Quote, invoices: ReadonlyArray<Billed>): Percent =>
+  Math.round(shareLeft(quote, invoices) / 2 / THOUSANDTHS) * THOUSANDTHS;
+
 /** A deposit leaves a balance: it is under 100%, or under the share that is not yet invoiced. */
 export const depositRules = (
   quote: Quote,
   invoices: ReadonlyArray<Billed>,
 ): Rules<{ readonly percent: Percent }> => {
-  const { taxable } = totalsOf(quote);
-  const left =
-    taxable === 0
-      ? HUNDRED_PERCENT
-      : Number((BigInt(balanceOf(quote, invoices)) * BigInt(HUNDRED_PERCENT)) / BigInt(taxable));
+  const left = shareLeft(quote, invoices);
   return Schema.Struct({
     percent: Percent.check(
       rule("notPositive", (percent) => percent > 0),
@@ -80,8 +86,16 @@ export const depositRules = (
   });
 };
 
-export const takesDeposit = (quote: Quote, invoices: ReadonlyArray<Billed>): boolean =>
-  quote.status !== "declined" && balanceOf(quote, invoices) > 0;
+/** What an invoice for the rest of the quote would come to, with its tax. */
+export const uninvoicedOf = ({ quote, invoices }: Omit<JobBilling, "job">): Money =>
+  quote === null || quote.status === "declined"
+    ? 0
+    : totalsOf(sharePricing(shareOf(quote, balanceOf(quote, invoices)), "")).total;
+
+/** A deposit comes before the work is over. */
+export const takesDeposit = (
+  billing: Omit<JobBilling, "job"> & { readonly job: Pick<Job, "status"> },
+): boolean => OPEN_STATUSES.includes(billing.job.status) && uninvoicedOf(billing) > 0;
 
 export const sharePricing = ({ amount, taxPercent }: Share, description: string): Pricing => ({
   lines: [{ description, quantity: THOUSANDTHS, unit: null, unitPrice: amount, sizes: null }],

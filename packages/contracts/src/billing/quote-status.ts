@@ -17,3 +17,12 @@ export const shownQuoteStatus = (
 /** The client has not seen a new total, so it makes the quote a draft again. */
 export const statusAfterRevision = (before: Quote, revised: Priced): QuoteStatus =>
   totalsOf(before).total === totalsOf(revised).total ? before.status : "draft";
+
+/** A quote that ran out without being accepted is offered afresh when it is revised. */
+export const offeredQuoteDates = (
+  quote: Quote | null,
+  today: Day,
+): Pick<Quote, "issueDate" | "validUntil"> =>
+  quote === null || (quote.status !== "accepted" && quote.validUntil < today)
+    ? { issueDate: today, validUntil: validUntilFor(today) }
+    : quote;

@@ -1,6 +1,8 @@
 import type { Moment } from "../days";
 import type { Job, JobStatus } from "./records";
 
+export const OPEN_STATUSES: ReadonlyArray<Job["status"]> = ["pending", "inProgress"];
+
 /** A job that stays completed keeps the moment at which it was first completed. */
 export const statusFields = (
   status: JobStatus,

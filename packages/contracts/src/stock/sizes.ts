@@ -1,5 +1,8 @@
+import * as Schema from "effect/Schema";
+
 import { divideHalfUp, THOUSANDTHS, type Quantity } from "../numbers";
-import { SIDE_SCALE, type Measure, type Sizes } from "./records";
+import type { ProblemCode, Rules } from "../problems";
+import { SIDE_SCALE, Sizes, type Measure } from "./records";
 
 // Lengths are in tenths of a millimetre, in which an inch and a foot are both whole.
 const MEASURE_LENGTHS: Readonly<Record<Measure, bigint>> = { mm: 10n, cm: 100n, in: 254n };
@@ -32,6 +35,21 @@ export const quantityFromSizes = (
   const edge = target.length * BigInt(SIDE_SCALE);
   return divideHalfUp(total * BigInt(THOUSANDTHS), target.sides === 2 ? edge * edge : edge);
 };
+
+const LEAST_MILLIMETRES = 10;
+
+/** Nothing is cut to 2.4 mm: such a side was typed in metres. */
+export const SizesInput: Rules<Sizes> = Sizes.check(
+  Schema.makeFilter<Sizes>(({ measure, rows }) =>
+    rows.flatMap(({ sides }, row) =>
+      sides.flatMap((side, index) =>
+        measure === "mm" && side < LEAST_MILLIMETRES * SIDE_SCALE
+          ? [{ path: ["rows", row, "sides", index], issue: "notMillimetres" satisfies ProblemCode }]
+          : [],
+      ),
+    ),
+  ),
+);
 
 /** The marks between two inches on a tape: the eighths, then the rarer sixteenths. */
 export const TAPE_FRACTIONS: ReadonlyArray<number> = [

@@ -3,8 +3,7 @@ import type { Overlay } from "../catalogue";
 export const spanishOfTheAmericas = (): Overlay<"es"> => ({
   backup: { counted: { quote: "Cotizaciones" } },
   billing: {
-    businessNameHint:
-      "Encabeza tus cotizaciones y facturas. Agrega tu dirección y tus datos de pago en Configuración.",
+    businessNameHint: "Encabeza tus cotizaciones y facturas.",
     quotes: {
       add: "Nueva cotización",
       statuses: {

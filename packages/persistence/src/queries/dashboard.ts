@@ -17,6 +17,7 @@ export type DashboardFigures = {
   readonly revenueThisMonth: Money;
   readonly owed: Money;
   readonly overdueCount: number;
+  readonly draftCount: number;
   readonly lowStockCount: number;
   readonly notInvoicedCount: number;
   readonly hasData: boolean;
@@ -44,6 +45,7 @@ export const dashboardFigures: Query<{ readonly today: Day }, DashboardFigures> 
       revenueThisMonth: exactSumIn(invoices, invoices.total, paidIn(monthOf(today))),
       owed: exactSumIn(invoices, invoices.total, IS_OWED),
       overdueCount: db.$count(invoices, eq(invoices.status, "overdue")),
+      draftCount: db.$count(invoices, eq(invoices.status, "draft")),
       lowStockCount: db.$count(materials, eq(materials.isLow, true)),
       notInvoicedCount: db.$count(NOT_INVOICED_IDS),
       hasData: HAS_DATA,

@@ -66,11 +66,11 @@ export const invoiceList: PagedQuery<InvoiceFilter, InvoiceRow> = {
       .offset(offset),
 };
 
-export const totalOwed: Query<null, Money> = {
+export const invoicesTotal: Query<Pick<InvoiceFilter, "status" | "paidMonth">, Money> = {
   reads: ["invoice"],
-  run: async (db) => {
-    const sum = db.select({ owed: exactSum(invoices.total) }).from(invoices);
-    return (await onlyRow(sum.where(IS_OWED))).owed;
+  run: async (db, filter) => {
+    const sum = db.select({ total: exactSum(invoices.total) }).from(invoices);
+    return (await onlyRow(sum.where(passing(filter)))).total;
   },
 };
 

@@ -1,5 +1,6 @@
 import type { Day } from "@panetally/contracts/days";
 import type { Job, JobStatus, JobType } from "@panetally/contracts/jobs/records";
+import { OPEN_STATUSES } from "@panetally/contracts/jobs/status";
 import { jobs } from "@panetally/db/tables/jobs";
 import { and, desc, gte, inArray } from "drizzle-orm";
 
@@ -62,7 +63,7 @@ export const upcomingJobs: Query<{ readonly today: Day }, ReadonlyArray<JobRow>>
   reads: ["job", "client"],
   run: (db, { today }) =>
     jobRows(db)
-      .where(and(inArray(jobs.status, ["pending", "inProgress"]), gte(jobs.scheduledDate, today)))
+      .where(and(inArray(jobs.status, OPEN_STATUSES), gte(jobs.scheduledDate, today)))
       .orderBy(jobs.scheduledDate, jobs.seq)
       .limit(UPCOMING),
 };

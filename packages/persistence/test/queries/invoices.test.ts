@@ -1,7 +1,7 @@
 import type { Invoice } from "@panetally/contracts/billing/records";
 import { expect, test } from "vitest";
 
-import { invoiceList, totalOwed } from "../../src/queries/invoices";
+import { invoiceList, invoicesTotal } from "../../src/queries/invoices";
 import { aClient, anInvoice } from "../lib/builders";
 import { queryable } from "../lib/queryable";
 
@@ -30,6 +30,7 @@ test("invoices are listed newest first, and the total owed follows the filter", 
   ] as const) {
     expect(await column("number", invoiceList, filter)).toEqual(numbers.split(""));
   }
-  expect(await read(totalOwed, null)).toBe(20_000);
+  expect(await read(invoicesTotal, { status: "unpaid" })).toBe(20_000);
+  expect(await read(invoicesTotal, { paidMonth: "2026-04" })).toBe(10_000);
   expect(await column("number", invoiceList, { limit: 2, offset: 4 })).toEqual(["1", "5"]);
 });

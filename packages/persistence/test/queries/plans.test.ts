@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { clientDetail, clientList } from "../../src/queries/clients";
 import { dashboardFigures } from "../../src/queries/dashboard";
 import { invoiceDetail } from "../../src/queries/documents";
-import { invoiceList, totalOwed } from "../../src/queries/invoices";
+import { invoiceList, invoicesTotal } from "../../src/queries/invoices";
 import { jobDetail } from "../../src/queries/job-detail";
 import { jobList, upcomingJobs } from "../../src/queries/jobs";
 import { lineSuggestions } from "../../src/queries/line-suggestions";
@@ -50,7 +50,7 @@ test.each([
   ["a client", { id: clientId }, clientDetail],
   ["a job", { id: jobId }, jobDetail],
   ["an invoice", { id: invoiceId }, invoiceDetail],
-  ["the total owed", null, totalOwed],
+  ["the total owed", { status: "unpaid" }, invoicesTotal],
   ["the upcoming jobs", {}, upcomingJobs],
 ] as const)("reading %s only seeks", async (_what, args, query) => {
   const plan = await planOf(query, args);

@@ -97,6 +97,12 @@ const withOptionalLists = Effect.fnUntraced(function* (file: Fields) {
   };
 });
 
+/** A day of payment on an invoice that is not paid is what a revert leaves. */
+const withoutStalePayment = (invoice: Invoice): Invoice =>
+  invoice.status === "paid" || invoice.paidAt === null
+    ? invoice
+    : { ...invoice, paidAt: null, lastPaidAt: invoice.paidAt };
+
 /** The records in a parsed `data.json`, each held to its own rules. */
 export const readData = (
   json: unknown,
@@ -122,7 +128,7 @@ export const readData = (
       expenseCategory: yield* list(LIST_KEYS.expenseCategory, ExpenseCategory),
       expense: yield* list(LIST_KEYS.expense, Expense),
       quote: yield* documents("quote", Quote),
-      invoice: yield* documents("invoice", Invoice),
+      invoice: (yield* documents("invoice", Invoice)).map(withoutStalePayment),
     };
     return { exportedAt, settings, lists };
   });

@@ -119,11 +119,20 @@ const breakdownOf = (
   ].filter((step) => step !== false);
 };
 
+// Japanese and Korean give a company another honorific than a person.
+const COMPANY_FORM = /会社|회사|\([株有주]\)/;
+
+const addressed = (name: string, { t }: Localizer): string =>
+  t(
+    COMPANY_FORM.test(name.normalize("NFKC")) ? "document.companyRecipient" : "document.recipient",
+    { name },
+  );
+
 const sharedView = (parts: Parts, localizer: Localizer): SharedView => {
   const { priced, business, recipient, job } = parts;
   const { t, format } = localizer;
   const totals = totalsOf(priced);
-  const addressee = recipient.name && t("document.recipient", { name: recipient.name });
+  const addressee = recipient.name && addressed(recipient.name, localizer);
   return {
     number: priced.number,
     from: partyView(business, localizer),
@@ -141,7 +150,11 @@ const sharedView = (parts: Parts, localizer: Localizer): SharedView => {
       amount: format.money(priceOf(quantity, unitPrice)),
     })),
     breakdown: breakdownOf(parts, totals, localizer),
-    total: { key: "total", label: t("document.total"), value: format.money(totals.total) },
+    total: {
+      key: "total",
+      label: t(priced.taxPercent > 0 ? "document.totalWithTax" : "document.total"),
+      value: format.money(totals.total),
+    },
     remarks: [
       ...labelled("note", priced.note, localizer),
       ...labelled("payment", business.paymentInstructions, localizer),

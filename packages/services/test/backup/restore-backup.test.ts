@@ -155,3 +155,11 @@ test("the next start sweeps what a restore that died had unpacked", async () => 
   await books.run(sweepLeftovers);
   expect([await belongings(books), paths(books)]).toEqual(before);
 });
+
+test("a day of payment on an invoice that is not paid is kept as its last", async () => {
+  const books = await sqliteBooks();
+  const stale = { status: "sent", paidAt: "2026-01-09" };
+  await books.run(restoring(edited((data) => Object.assign(data.invoices[0], stale))));
+  const [invoice] = await books.list("invoice");
+  expect(invoice).toMatchObject({ status: "sent", paidAt: null, lastPaidAt: "2026-01-09" });
+});

@@ -56,6 +56,15 @@ test("a business that was not frozen is shown as it is now", () => {
   expect([view.from.name, view.to.name]).toEqual(["Harbour Glass & Aluminium", "Maya Bell"]);
 });
 
+test.each([
+  ["ja", "山田", "山田 様"],
+  ["ja", "㈱山田工務店", "㈱山田工務店 御中"],
+  ["ko", "주식회사 한빛", "주식회사 한빛 귀중"],
+] as const)("in %s, %s is addressed as %s", (documentLanguage, name, addressed) => {
+  const theirs = { ...sources, client: { ...sources.client, name, documentLanguage } };
+  expect(invoiceView(theirs, documentLocalizer(theirs)).to.name).toBe(addressed);
+});
+
 test("a paid invoice says when, and asks for nothing", () => {
   expect(viewOf().totalCaption).toBe("Amount due");
   const paid = viewOf({ status: "paid", paidAt: "2026-03-20", isDeposit: true });

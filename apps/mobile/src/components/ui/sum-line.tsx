@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Split } from "@/components/ui/layout";
-import { Figure, Text } from "@/components/ui/text";
+import { Figure, HeadlineFigure, Text } from "@/components/ui/text";
 import type { Ink } from "@/theme/palette";
 
 type SumLineProps = {
@@ -24,14 +24,9 @@ export function SumLine({
   tone,
 }: SumLineProps): ReactNode {
   const result = variant === "result";
+  const figure = { children: value, testID: name && `figure-${name}`, tone };
   return (
-    <Split
-      end={
-        <Figure testID={name && `figure-${name}`} tone={tone} variant={result ? "heading" : "body"}>
-          {value}
-        </Figure>
-      }
-    >
+    <Split end={result ? <HeadlineFigure variant="heading" {...figure} /> : <Figure {...figure} />}>
       <Text tone={result ? "default" : "neutral"} variant={result ? "strong" : "body"}>
         {label}
       </Text>

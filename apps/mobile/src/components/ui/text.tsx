@@ -3,7 +3,8 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useInk, type Ink } from "@/theme/palette";
-import { useTypeStyle, type TextVariant } from "@/theme/typography";
+import { GUTTER } from "@/theme/tokens";
+import { useHeadlineVariant, useTypeStyle, type TextVariant } from "@/theme/typography";
 
 export type TextProps = NativeTextProps & { readonly variant?: TextVariant; readonly tone?: Ink };
 
@@ -23,6 +24,18 @@ export function Text({
 /** A number, in digits of equal width. It is never cut short. */
 export function Figure({ style, ...props }: TextProps): ReactNode {
   return <Text style={[styles.figure, style]} {...props} />;
+}
+
+type HeadlineFigureProps = Omit<TextProps, "children" | "variant"> & {
+  readonly children: string;
+  readonly variant: "title" | "heading";
+};
+
+/** A large figure, made smaller where a card could not hold it on one line. */
+export function HeadlineFigure({ variant, ...props }: HeadlineFigureProps): ReactNode {
+  return (
+    <Figure variant={useHeadlineVariant(variant, props.children.length, 4 * GUTTER)} {...props} />
+  );
 }
 
 export function Amount({ value, ...props }: TextProps & { readonly value: number }): ReactNode {

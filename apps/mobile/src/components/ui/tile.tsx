@@ -6,6 +6,8 @@ import { Press } from "@/components/ui/press";
 import { Figure, Text } from "@/components/ui/text";
 import { textRoom } from "@/theme/fonts";
 import type { Ink } from "@/theme/palette";
+import { GUTTER } from "@/theme/tokens";
+import { textWidth, useHeadlineVariant } from "@/theme/typography";
 
 export type Tile = {
   readonly label: string;
@@ -16,14 +18,14 @@ export type Tile = {
   readonly onPress?: () => void;
 };
 
-const CHARACTER_WIDTH = { title: 14.5, heading: 11 };
 const PADDING = 34;
 
 /** Figures side by side. A long amount gives each a line of its own, so that none is cut. */
 export function Tiles({ tiles }: { readonly tiles: ReadonlyArray<Tile> }): ReactNode {
   const longest = Math.max(...tiles.map(({ value }) => value.length));
-  const variant = longest <= (tiles.length === 1 ? 17 : 9) ? "title" : "heading";
-  const room = textRoom(Math.max(96, longest * CHARACTER_WIDTH[variant]));
+  const largest = tiles.length === 1 || longest <= 9 ? "title" : "heading";
+  const variant = useHeadlineVariant(largest, longest, 2 * GUTTER + PADDING);
+  const room = textRoom(Math.max(96, textWidth(longest, variant)));
   const share = [styles.share, { flexBasis: PADDING + room }];
   return (
     <View style={styles.tiles}>

@@ -9,28 +9,39 @@ import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
 
-type BusinessNameSheetProps = {
+type BusinessSheetProps = {
   readonly onSaved: (settings: Settings) => void;
   readonly onClose: () => void;
 };
 
-export function BusinessNameSheet({ onSaved, onClose }: BusinessNameSheetProps): ReactNode {
+/** Asked before the first PDF, since a sent invoice keeps the details that it went out with. */
+export function BusinessSheet({ onSaved, onClose }: BusinessSheetProps): ReactNode {
   const { t } = useLocalizer();
   const { business } = useSettings();
   const form = useForm({
-    initial: { name: "" },
+    initial: {
+      name: "",
+      address: business.address ?? "",
+      paymentInstructions: business.paymentInstructions ?? "",
+    },
     rules: NamedBusiness,
-    toInput: ({ name }) => ({ ...business, name }),
+    toInput: (values) => ({ ...business, ...values }),
     save: updateBusiness,
     onSaved,
   });
   return (
-    <FormSheet form={form} onClose={onClose} title={t("billing.businessNameTitle")}>
+    <FormSheet form={form} onClose={onClose} title={t("settings.business.title")}>
       <TextField
         content="name"
         field={form.at("name")}
         hint={t("billing.businessNameHint")}
         label={t("settings.business.name")}
+      />
+      <TextField content="lines" field={form.at("address")} label={t("clients.address")} />
+      <TextField
+        content="lines"
+        field={form.at("paymentInstructions")}
+        label={t("settings.business.paymentInstructions")}
       />
     </FormSheet>
   );

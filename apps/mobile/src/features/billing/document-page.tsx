@@ -5,6 +5,7 @@ import { Card } from "@/components/ui/card";
 import { Column, Divider, Shares, Split } from "@/components/ui/layout";
 import { SumLine } from "@/components/ui/sum-line";
 import { Figure, Text } from "@/components/ui/text";
+import { textWidth } from "@/theme/typography";
 
 type FactProps = {
   readonly label?: string;
@@ -37,7 +38,10 @@ function PricedLine({ line }: { readonly line: LineView }): ReactNode {
   return (
     <Column gap={0}>
       <Fact details={line.sizes} value={line.description} />
-      <Split end={<Figure>{line.amount}</Figure>}>
+      <Split
+        end={<Figure>{line.amount}</Figure>}
+        least={Math.max(96, textWidth(line.unitPrice.length, "small"))}
+      >
         <Figure tone="neutral" variant="small">{`${line.quantity} × ${line.unitPrice}`}</Figure>
       </Split>
     </Column>

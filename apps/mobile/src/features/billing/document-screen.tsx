@@ -11,7 +11,7 @@ import { Column, Inline } from "@/components/ui/layout";
 import { RecordActions } from "@/components/ui/record-actions";
 import { Row } from "@/components/ui/row";
 import { Screen } from "@/components/ui/screen";
-import { Figure, Text } from "@/components/ui/text";
+import { HeadlineFigure, Text } from "@/components/ui/text";
 import { DocumentPage } from "@/features/billing/document-page";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useWrite } from "@/hooks/use-write";
@@ -76,7 +76,7 @@ export function DocumentScreen({
             </Text>
             {status}
           </Inline>
-          <Figure variant="title">{view.total.value}</Figure>
+          <HeadlineFigure variant="title">{view.total.value}</HeadlineFigure>
         </Column>
         <Column>{children}</Column>
       </Column>

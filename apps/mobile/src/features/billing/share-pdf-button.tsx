@@ -8,7 +8,7 @@ import { useState, type ReactNode } from "react";
 import { Button, type ButtonLook } from "@/components/ui/button";
 import { confirm } from "@/components/ui/dialog";
 import { toast } from "@/components/ui/toast";
-import { BusinessNameSheet } from "@/features/billing/business-name-sheet";
+import { BusinessSheet } from "@/features/billing/business-sheet";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
 import { useWrite } from "@/hooks/use-write";
@@ -69,7 +69,7 @@ export function SharePdfButton({ subject, ...look }: SharePdfButtonProps): React
     <>
       <Button onPress={start} pending={phase === "sharing"} {...look} />
       {phase === "naming" ? (
-        <BusinessNameSheet onClose={() => setPhase("resting")} onSaved={share} />
+        <BusinessSheet onClose={() => setPhase("resting")} onSaved={share} />
       ) : null}
     </>
   );

@@ -31,6 +31,13 @@ const FOLLOW_UPS = [
     tone: "info",
     open: () => openJobs({ notInvoiced: true }),
   },
+  {
+    name: "draftCount",
+    label: "dashboard.drafts",
+    icon: "edit",
+    tone: "info",
+    open: () => openInvoices("draft"),
+  },
 ] as const;
 
 export function FollowUps({ figures }: { readonly figures: DashboardFigures }): ReactNode {

@@ -1,4 +1,3 @@
-import type { Quantity } from "@panetally/contracts/numbers";
 import type { Material } from "@panetally/contracts/stock/records";
 import { movedBy } from "@panetally/contracts/stock/value";
 import type { ReactNode } from "react";
@@ -42,19 +41,17 @@ function ForecastLine({ name, label, value, badge }: ForecastLineProps): ReactNo
 type StockForecastProps = {
   readonly material: Material;
   readonly delta: number;
-  /** What a usage that is being edited has taken already, and so counts as there to use. */
-  readonly held?: Quantity;
   readonly first: ForecastLineProps;
 };
 
 /** What saving would leave in stock, or how much is missing. */
-export function StockForecast({ material, delta, held = 0, first }: StockForecastProps): ReactNode {
+export function StockForecast({ material, delta, first }: StockForecastProps): ReactNode {
   const { t, format } = useLocalizer();
   const { quiet } = usePalette();
   const after = movedBy(material, delta);
   if (after.quantity < 0) {
     const message = t("errors.notEnoughStock", {
-      available: format.quantityOf(material.quantity + held, material.unit),
+      available: format.quantityOf(material.quantity, material.unit),
       short: format.quantityOf(-after.quantity, material.unit),
     });
     return <Banner message={message} testID="error" tone="danger" />;

@@ -47,7 +47,7 @@ export function JobDocuments({ detail }: { readonly detail: JobDetail }): ReactN
             variant="action"
           />
         ) : null}
-        {quote && takesDeposit(quote, invoices) ? (
+        {quote && takesDeposit(detail) ? (
           <Row
             icon="percent"
             onPress={() => setAsking(true)}

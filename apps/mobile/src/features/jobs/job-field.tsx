@@ -57,8 +57,7 @@ type JobFieldProps = {
   readonly field: Field<PickedJob | null>;
   /** Offers only this client's jobs. */
   readonly client?: PickedClient | null;
-  /** Told whose job was picked. */
-  readonly onPick?: (client: PickedClient | null) => void;
+  readonly onPick?: JobPickerProps["onPick"];
 };
 
 /** An optional link to a job. */
@@ -80,7 +79,7 @@ export function JobField({ field, client = null, onPick }: JobFieldProps): React
           onClose={close}
           onPick={({ id, title }, owner) => {
             field.set({ id, title });
-            onPick?.(owner);
+            onPick?.({ id, title }, owner);
             close();
           }}
         />

@@ -11,11 +11,18 @@ export function JobMargin({ detail }: { readonly detail: JobDetail }): ReactNode
   const { t, format } = useLocalizer();
   const { estimatedCost, actualCost } = detail.job;
   const { revenue, cost, expenses, margin, isFinal, quotedMargin } = marginOf(detail);
+  const taxed = detail.invoices.some(
+    ({ status, taxable, total }) => status === "paid" && total > taxable,
+  );
   const finalTone = margin < 0 ? "danger" : "success";
   return (
     <Section title={t("jobs.margin.title")}>
       <Card>
-        <SumLine label={t("jobs.margin.revenue")} value={format.money(revenue)} />
+        <SumLine
+          label={t("jobs.margin.revenue")}
+          note={taxed ? t("jobs.margin.withTax") : undefined}
+          value={format.money(revenue)}
+        />
         <SumLine
           label={t(actualCost === null ? "jobs.estimatedCost" : "jobs.actualCost")}
           name="cost"

@@ -1,3 +1,4 @@
+import { uninvoicedOf } from "@panetally/contracts/billing/invoice-plan";
 import { nextStepOf } from "@panetally/contracts/jobs/next-step";
 import { invoiceDetail } from "@panetally/persistence/queries/documents";
 import type { JobDetail } from "@panetally/persistence/queries/job-detail";
@@ -24,16 +25,29 @@ function SendInvoiceButton({ id, ...look }: ButtonLook & { readonly id: string }
   );
 }
 
+const createInvoice = (jobId: string): void => router.navigate(`/more/invoices/new?jobId=${jobId}`);
+
+function FinishedBanner(detail: JobDetail): ReactNode {
+  const { t, format } = useLocalizer();
+  const left = uninvoicedOf(detail);
+  if (left === 0) return <Banner message={t("jobs.finished")} tone="success" />;
+  return (
+    <Banner
+      message={t("jobs.partlyInvoiced", { amount: format.money(left) })}
+      onPress={() => createInvoice(detail.job.id)}
+      testID="uninvoiced"
+      tone="info"
+    />
+  );
+}
+
 /** The job screen's one filled button. */
 export function NextStepButton({ detail }: { readonly detail: JobDetail }): ReactNode {
   const { t } = useLocalizer();
   const write = useWrite();
   const { job, client, quote } = detail;
   const next = nextStepOf(detail);
-  if (next === null)
-    return job.status === "completed" ? (
-      <Banner message={t("jobs.finished")} tone="success" />
-    ) : null;
+  if (next === null) return job.status === "completed" ? <FinishedBanner {...detail} /> : null;
 
   const look = {
     label: t(`jobs.steps.${next.step}`),
@@ -63,9 +77,7 @@ export function NextStepButton({ detail }: { readonly detail: JobDetail }): Reac
         />
       );
     case "createInvoice":
-      return (
-        <Button onPress={() => router.navigate(`/more/invoices/new?jobId=${job.id}`)} {...look} />
-      );
+      return <Button onPress={() => createInvoice(job.id)} {...look} />;
     case "sendInvoice":
       return <SendInvoiceButton id={next.invoice.id} {...look} />;
     case "markPaid":

@@ -8,14 +8,24 @@ import { TABS } from "@/features/shell/tab-list";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { goBack } from "@/lib/go-back";
 import { GUTTER } from "@/theme/tokens";
+import { useHeadlineVariant } from "@/theme/typography";
 
 import type * as Phone from "./header";
+
+// Back, and at most two actions.
+const BUTTONS_WIDTH = 160;
 
 function PageHeader({ options, route }: NativeStackHeaderProps): ReactNode {
   const { t } = useLocalizer();
   const path = usePathname();
   const tab = TABS.find(({ name }) => path.startsWith(`/${name}/`))?.name ?? "dashboard";
   const isTab = route.name === "index";
+  const longestWord = Math.max(...(options.title ?? "").split(" ").map(({ length }) => length));
+  const variant = useHeadlineVariant(
+    isTab ? "title" : "heading",
+    longestWord,
+    isTab ? 2 * GUTTER : BUTTONS_WIDTH,
+  );
   return (
     <View style={[styles.header, isTab && styles.tabHeader]}>
       {isTab ? null : (
@@ -26,7 +36,7 @@ function PageHeader({ options, route }: NativeStackHeaderProps): ReactNode {
           testID="back"
         />
       )}
-      <Text role="heading" style={styles.title} variant={isTab ? "title" : "heading"}>
+      <Text role="heading" style={styles.title} variant={variant}>
         {options.title}
       </Text>
       {options.headerRight?.({})}
@@ -39,5 +49,5 @@ export const drawHeader: typeof Phone.drawHeader = (props) => <PageHeader {...pr
 const styles = StyleSheet.create({
   header: { alignItems: "center", flexDirection: "row", gap: 4, minHeight: 56, paddingStart: 4 },
   tabHeader: { paddingStart: GUTTER },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

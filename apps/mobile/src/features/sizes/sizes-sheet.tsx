@@ -1,6 +1,6 @@
 import { check } from "@panetally/contracts/problems";
-import { MEASURES, SizeRow, Sizes, type Measure } from "@panetally/contracts/stock/records";
-import { quantityFromSizes, sidesOf } from "@panetally/contracts/stock/sizes";
+import { MEASURES, SizeRow, type Measure, type Sizes } from "@panetally/contracts/stock/records";
+import { quantityFromSizes, sidesOf, SizesInput } from "@panetally/contracts/stock/sizes";
 import type { NumberFields } from "@panetally/i18n/number-fields";
 import type { TypedNumber } from "@panetally/i18n/typed-numbers";
 import { lastMeasure } from "@panetally/persistence/queries/usages";
@@ -64,7 +64,7 @@ function SizesForm({
   const blankRow = { sides: sidesOf(unit) === 2 ? ["", ""] : [""], pieces: "1" };
   const form = useForm<TypedSizes, Sizes>({
     initial: earlier ? typedFrom(earlier, numbers) : { measure: usualMeasure, rows: [blankRow] },
-    rules: Sizes,
+    rules: SizesInput,
     toInput: ({ measure, rows }, number) => {
       // A last row that was added and never used is no reason to refuse the rest.
       const spare = rows.length > 1 && rows.at(-1)?.sides.every((side) => side === "");

@@ -147,7 +147,6 @@ export function UsageSheet({ jobId, edited, onClose }: UsageSheetProps): ReactNo
               label: t("inventory.usage.cost"),
               value: format.money(forecast.cost),
             }}
-            held={edited?.quantity}
             material={material}
           />
         ) : null}

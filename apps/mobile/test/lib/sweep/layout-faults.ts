@@ -6,9 +6,9 @@ export function layoutFaults({ enlarged }: { enlarged: boolean }) {
     [...top.querySelectorAll<Found>(selector)].filter((element) => element.checkVisibility());
   const outside = (inner: DOMRect, outer: DOMRect) =>
     inner.left < outer.left - 1 || inner.right > outer.right + 1;
-  // At twice the size, a long word or amount can be wider than the phone, and has to wrap.
+  // At twice the size, a long word can be wider than the phone, and has to wrap.
   const unbreakable = enlarged
-    ? /(?<![\d.,])\d[\d.,]{2,7}(?![\d.,])/g
+    ? /\d[\d.,\u202f]*\d/g
     : /\d[\d.,\u202f]*\d|(?<!\S)\p{sc=Latin}{2,}(?!\S)/gu;
 
   if (document.documentElement.scrollWidth > innerWidth) faults.add("The page scrolls sideways");

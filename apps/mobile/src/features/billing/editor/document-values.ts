@@ -48,17 +48,15 @@ export const lineValues = (
 export const isUntouched = ({ description, quantity, unitPrice, sizes }: LineValues): boolean =>
   description.trim() === "" && unitPrice.trim() === "" && quantity === "1" && sizes === null;
 
-export const documentValues = (
+export const pricingValues = (
   {
     lines = [{}],
     discountType = "none",
     discountValue,
     taxPercent,
-    issueDate,
-    note,
-  }: DocumentStart,
+  }: Omit<DocumentStart, "issueDate">,
   numbers: NumberFields,
-): DocumentValues => ({
+): Omit<DocumentValues, "issueDate" | "note"> => ({
   lines: lines.map((line, index) => lineValues(line, index, numbers)),
   discountType,
   discountValue:
@@ -66,8 +64,12 @@ export const documentValues = (
       ? ""
       : numbers.toField(discountValue ?? null, discountKind(discountType)),
   taxPercent: numbers.toField(taxPercent, "percent"),
-  issueDate,
-  note: note ?? "",
+});
+
+export const documentValues = (start: DocumentStart, numbers: NumberFields): DocumentValues => ({
+  ...pricingValues(start, numbers),
+  issueDate: start.issueDate,
+  note: start.note ?? "",
 });
 
 export const documentInput = (

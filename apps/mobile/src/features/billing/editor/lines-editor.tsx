@@ -34,19 +34,30 @@ export function LinesEditor({ field, materialsOf, priceHint }: LinesEditorProps)
   const keys = JSON.parse(
     usePicked(field, (lines) => JSON.stringify(lines.map(({ key }) => key))),
   ) as Array<number>;
-  const [nextKey, setNextKey] = useState(keys.length);
+  const [lastAdded, setLastAdded] = useState<ReadonlyArray<LineValues>>([]);
+  const [materialLines, setMaterialLines] = useState<ReadonlyArray<LineValues>>([]);
+  const nextKey = Math.max(0, ...keys, ...lastAdded.map(({ key }) => key)) + 1;
   const [focusedKey, setFocusedKey] = useState<number | null>(null);
   const resting = keys.length > MOST_OPEN ? "folded" : "open";
 
   const append = (
     kept: ReadonlyArray<LineValues>,
     added: ReadonlyArray<Partial<LineInput>>,
-  ): void => {
+  ): ReadonlyArray<LineValues> => {
     if (kept.length + added.length > MAX_LINES) {
-      return toast(t("billing.editor.lineLimit", { limit: format.count(MAX_LINES) }), "danger");
+      toast(t("billing.editor.lineLimit", { limit: format.count(MAX_LINES) }), "danger");
+      return [];
     }
-    setNextKey(nextKey + added.length);
-    field.set([...kept, ...added.map((line, index) => lineValues(line, nextKey + index, numbers))]);
+    const lines = added.map((line, index) => lineValues(line, nextKey + index, numbers));
+    setLastAdded(lines);
+    field.set([...kept, ...lines]);
+    return lines;
+  };
+
+  // Added again, as with another markup, they take the place of those that were left as they came.
+  const addMaterials = (added: ReadonlyArray<LineInput>): void => {
+    const kept = field.get().filter((line) => !isUntouched(line) && !materialLines.includes(line));
+    setMaterialLines([...materialLines, ...append(kept, added)]);
   };
 
   const remove = (line: LineValues, name: string): void => {
@@ -83,17 +94,7 @@ export function LinesEditor({ field, materialsOf, priceHint }: LinesEditorProps)
         }}
         testID="action-addLine"
       />
-      {materialsOf ? (
-        <MaterialsUsedButton
-          jobId={materialsOf}
-          onAdd={(lines) =>
-            append(
-              field.get().filter((line) => !isUntouched(line)),
-              lines,
-            )
-          }
-        />
-      ) : null}
+      {materialsOf ? <MaterialsUsedButton jobId={materialsOf} onAdd={addMaterials} /> : null}
     </Section>
   );
 }

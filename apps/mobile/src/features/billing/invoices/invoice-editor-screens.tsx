@@ -14,6 +14,7 @@ import type { ReactNode } from "react";
 
 import { Loaded } from "@/components/ui/loaded";
 import { Found } from "@/components/ui/not-found";
+import { alreadyInvoiced } from "@/features/billing/already-invoiced";
 import { InvoiceEditor } from "@/features/billing/invoices/invoice-editor";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useRead } from "@/hooks/use-read";
@@ -33,18 +34,21 @@ function InvoiceForJob({ jobId = "", deposit }: Origin): ReactNode {
   const { t, format, region } = useLocalizer();
   const settings = useSettings();
   const reading = useRead(jobDetail, { id: jobId });
+  const costHint = (cost: number): string | undefined =>
+    cost > 0 ? t("billing.editor.costHint", { amount: format.money(cost) }) : undefined;
   return (
     <Found backTo="/jobs" reading={reading}>
       {(detail) => {
         const { client, job } = detail;
         const plan = planFor(detail, deposit);
-        const cost = plan.kind === "title" ? plan.costHint : 0;
         return (
           <InvoiceEditor
             client={client}
             job={job}
             priceHint={
-              cost > 0 ? t("billing.editor.costHint", { amount: format.money(cost) }) : undefined
+              plan.kind === "title"
+                ? (alreadyInvoiced(detail.invoices, { t, format }) ?? costHint(plan.costHint))
+                : undefined
             }
             start={wordedPlan(plan, { client, settings, region })}
           />

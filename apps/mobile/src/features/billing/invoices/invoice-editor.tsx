@@ -13,6 +13,7 @@ import {
   type DocumentStart,
   type DocumentValues,
 } from "@/features/billing/editor/document-values";
+import { useQuotedLines } from "@/features/billing/invoices/use-quoted-lines";
 import { ClientField, type PickedClient } from "@/features/clients/client-field";
 import { JobField, type PickedJob } from "@/features/jobs/job-field";
 import { useForm } from "@/hooks/use-form";
@@ -67,6 +68,7 @@ export function InvoiceEditor({
     save: saveInvoice,
     onSaved: (saved) => showSaved(`/more/invoices/${saved.id}`),
   });
+  const fillFromQuote = useQuotedLines(form);
   const billed = useValue(form.at("clientId"));
   const linked = useValue(form.at("jobId"));
 
@@ -87,7 +89,10 @@ export function InvoiceEditor({
       <JobField
         client={billed}
         field={form.at("jobId")}
-        onPick={(owner) => form.at("clientId").set(owner)}
+        onPick={(picked, owner) => {
+          form.at("clientId").set(owner);
+          if (id === null) void fillFromQuote(picked.id);
+        }}
       />
     </DocumentEditor>
   );

@@ -1,7 +1,7 @@
 import { monthOf } from "@panetally/contracts/days";
 import {
   invoiceList,
-  totalOwed,
+  invoicesTotal,
   type InvoiceFilter,
 } from "@panetally/persistence/queries/invoices";
 import { router, useLocalSearchParams } from "expo-router";
@@ -29,7 +29,9 @@ export function InvoicesScreen(): ReactNode {
     view === "paidThisMonth" ? { search, paidMonth: month } : { search, status: view };
 
   useOverdueCheck();
-  const owed = useRead(totalOwed, null).data;
+  const { paidMonth } = filter;
+  const name = paidMonth ? "revenueThisMonth" : "owed";
+  const total = useRead(invoicesTotal, paidMonth ? { paidMonth } : { status: "unpaid" }).data;
   const reading = usePagedRead(invoiceList, filter);
   const showAll = (): void => {
     setSearch("");
@@ -52,8 +54,8 @@ export function InvoicesScreen(): ReactNode {
       renderRow={(invoice) => <InvoiceListRow invoice={invoice} />}
       title={t("common.more.invoices")}
     >
-      {owed === undefined ? null : (
-        <Tiles tiles={[{ name: "owed", label: t("dashboard.owed"), value: format.money(owed) }]} />
+      {total === undefined ? null : (
+        <Tiles tiles={[{ name, label: t(`dashboard.${name}`), value: format.money(total) }]} />
       )}
       <SearchField label={t("billing.invoices.search")} onChange={setSearch} value={search} />
       <Inline>

@@ -1,7 +1,7 @@
 import {
   depositPlanOf,
   depositRules,
-  FIRST_DEPOSIT_PERCENT,
+  offeredDeposit,
   sharePricing,
 } from "@panetally/contracts/billing/invoice-plan";
 import type { Quote } from "@panetally/contracts/billing/records";
@@ -14,6 +14,7 @@ import { FormSheet } from "@/components/form/form-sheet";
 import { NumberField } from "@/components/form/number-field";
 import { useTypedNumber } from "@/components/form/use-typed-number";
 import { SumLine } from "@/components/ui/sum-line";
+import { alreadyInvoiced } from "@/features/billing/already-invoiced";
 import { UNKNOWN_AMOUNT } from "@/features/billing/editor/live-totals";
 import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
@@ -27,7 +28,7 @@ type DepositSheetProps = {
 export function DepositSheet({ quote, invoices, onClose }: DepositSheetProps): ReactNode {
   const { t, format, numbers } = useLocalizer();
   const form = useForm({
-    initial: { percent: numbers.toField(FIRST_DEPOSIT_PERCENT, "percent") },
+    initial: { percent: numbers.toField(offeredDeposit(quote, invoices), "percent") },
     rules: depositRules(quote, invoices),
     toInput: (_, number) => ({ percent: number("percent", "percent") }),
     save: null,
@@ -45,7 +46,12 @@ export function DepositSheet({ quote, invoices, onClose }: DepositSheetProps): R
       saveLabel={t("jobs.steps.createInvoice")}
       title={t("billing.deposit.ask")}
     >
-      <NumberField field={form.at("percent")} kind="percent" label={t("billing.deposit.percent")} />
+      <NumberField
+        field={form.at("percent")}
+        hint={alreadyInvoiced(invoices, { t, format })}
+        kind="percent"
+        label={t("billing.deposit.percent")}
+      />
       <SumLine
         label={t("billing.deposit.due")}
         name="deposit"

@@ -1,5 +1,5 @@
 import { QuoteInput } from "@panetally/contracts/billing/inputs";
-import { validUntilFor } from "@panetally/contracts/billing/quote-status";
+import { offeredQuoteDates, validUntilFor } from "@panetally/contracts/billing/quote-status";
 import type { Quote } from "@panetally/contracts/billing/records";
 import type { Day } from "@panetally/contracts/days";
 import { jobDetail, type JobDetail } from "@panetally/persistence/queries/job-detail";
@@ -28,12 +28,12 @@ type QuoteValues = DocumentValues & { readonly validUntil: Day | null };
 function QuoteEditor({ job, client, quote }: JobDetail): ReactNode {
   const { t, numbers } = useLocalizer();
   const { defaultTaxPercent } = useSettings();
-  const today = useToday();
+  const { issueDate, validUntil } = offeredQuoteDates(quote, useToday());
   const showSaved = useShowSaved(quote !== null);
   const form = useForm<QuoteValues, QuoteInput, Quote>({
     initial: {
-      ...documentValues(quote ?? { issueDate: today, taxPercent: defaultTaxPercent }, numbers),
-      validUntil: quote?.validUntil ?? validUntilFor(today),
+      ...documentValues({ taxPercent: defaultTaxPercent, ...quote, issueDate }, numbers),
+      validUntil,
     },
     rules: QuoteInput,
     toInput: (values, number) => ({

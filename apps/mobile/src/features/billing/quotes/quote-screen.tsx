@@ -70,7 +70,7 @@ function QuotePage({
         ) : null}
         {status === "draft" || status === "declined" ? <Button {...accept} /> : null}
         {status === "declined" ? null : <Button {...decline} />}
-        {takesDeposit(quote, invoices) ? (
+        {takesDeposit({ job, quote, invoices }) ? (
           <Button
             label={t("billing.deposit.ask")}
             onPress={() => setAsking(true)}

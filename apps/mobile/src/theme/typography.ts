@@ -45,15 +45,16 @@ export function useTypeStyle(variant: TextVariant): TypeStyle {
 export const textWidth = (characters: number, variant: TextVariant): number =>
   characters * SCALE[variant].size * 0.6;
 
-const HEADLINES = ["title", "heading", "strong", "label"] as const;
+const LARGEST_FIRST = ["title", "heading", "strong", "label"] as const;
+export type FittedVariant = (typeof LARGEST_FIRST)[number];
 
 /** Steps down from `largest` until the text fits one line of the screen, less `margins`. */
-export function useHeadlineVariant(
-  largest: "title" | "heading",
+export function useFittingVariant(
+  largest: FittedVariant,
   characters: number,
   margins: number,
 ): TextVariant {
   const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - margins;
   const fits = (variant: TextVariant): boolean => textRoom(textWidth(characters, variant)) <= room;
-  return HEADLINES.slice(HEADLINES.indexOf(largest)).find(fits) ?? "label";
+  return LARGEST_FIRST.slice(LARGEST_FIRST.indexOf(largest)).find(fits) ?? "label";
 }

@@ -55,7 +55,7 @@ journey("a quoted job goes from a fresh install to paid", async ({ app }) => {
   await app.tap("save");
   await app.sees("Did you send QUO-0001?");
   expect(await printedPage(app).textContent()).toMatch(
-    /Sample Glass.*Ana Test.*Double glazed unit.*\$429\.00.*Account 0000/s,
+    /Sample Glass.*Ana Test.*Double glazed unit.*Account 0000.*\$429\.00/s,
   );
   await app.tap("confirm");
 

@@ -9,6 +9,7 @@ import {
   markPaid,
   saveInvoice,
   saveQuote,
+  saveSheet,
 } from "../lib/steps";
 
 /** Ends on the quote, which comes to $330.00, and returns the job's path. */

@@ -13,7 +13,7 @@ phoneTest("a picked backup is restored, and the app's own restores too", async (
   await app.tap("action-backup");
   await app.tap("cancel", "Not yet");
   await noLayerIsOpen(app);
-  await app.sees("No backup yet");
+  await app.sees(/Last backup: Dec 1[56], 2026/);
   await app.tap("action-backup");
   await app.tap("confirm", "Yes, saved");
   await app.id("toast", "Backup made");

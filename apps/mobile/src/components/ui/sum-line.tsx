@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Split } from "@/components/ui/layout";
-import { Figure, HeadlineFigure, Text } from "@/components/ui/text";
+import { Figure, FittedFigure, Text } from "@/components/ui/text";
 import type { Ink } from "@/theme/palette";
 
 type SumLineProps = {
@@ -26,7 +26,7 @@ export function SumLine({
   const result = variant === "result";
   const figure = { children: value, testID: name && `figure-${name}`, tone };
   return (
-    <Split end={result ? <HeadlineFigure variant="heading" {...figure} /> : <Figure {...figure} />}>
+    <Split end={result ? <FittedFigure variant="heading" {...figure} /> : <Figure {...figure} />}>
       <Text tone={result ? "default" : "neutral"} variant={result ? "strong" : "body"}>
         {label}
       </Text>

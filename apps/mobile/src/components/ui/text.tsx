@@ -4,7 +4,12 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useInk, type Ink } from "@/theme/palette";
 import { GUTTER } from "@/theme/tokens";
-import { useHeadlineVariant, useTypeStyle, type TextVariant } from "@/theme/typography";
+import {
+  useFittingVariant,
+  useTypeStyle,
+  type FittedVariant,
+  type TextVariant,
+} from "@/theme/typography";
 
 export type TextProps = NativeTextProps & { readonly variant?: TextVariant; readonly tone?: Ink };
 
@@ -26,15 +31,20 @@ export function Figure({ style, ...props }: TextProps): ReactNode {
   return <Text style={[styles.figure, style]} {...props} />;
 }
 
-type HeadlineFigureProps = Omit<TextProps, "children" | "variant"> & {
+type FittedFigureProps = Omit<TextProps, "children" | "variant"> & {
   readonly children: string;
-  readonly variant: "title" | "heading";
+  readonly variant: FittedVariant;
+  /** The width of what shares its line. */
+  readonly beside?: number;
 };
 
-/** A large figure, made smaller where a card could not hold it on one line. */
-export function HeadlineFigure({ variant, ...props }: HeadlineFigureProps): ReactNode {
+/** A prominent figure, made smaller where a card could not hold it on one line. */
+export function FittedFigure({ variant, beside = 0, ...props }: FittedFigureProps): ReactNode {
   return (
-    <Figure variant={useHeadlineVariant(variant, props.children.length, 4 * GUTTER)} {...props} />
+    <Figure
+      variant={useFittingVariant(variant, props.children.length, 4 * GUTTER + beside)}
+      {...props}
+    />
   );
 }
 

@@ -7,7 +7,7 @@ import { Figure, Text } from "@/components/ui/text";
 import { textRoom } from "@/theme/fonts";
 import type { Ink } from "@/theme/palette";
 import { GUTTER } from "@/theme/tokens";
-import { textWidth, useHeadlineVariant } from "@/theme/typography";
+import { textWidth, useFittingVariant } from "@/theme/typography";
 
 export type Tile = {
   readonly label: string;
@@ -24,7 +24,7 @@ const PADDING = 34;
 export function Tiles({ tiles }: { readonly tiles: ReadonlyArray<Tile> }): ReactNode {
   const longest = Math.max(...tiles.map(({ value }) => value.length));
   const largest = tiles.length === 1 || longest <= 9 ? "title" : "heading";
-  const variant = useHeadlineVariant(largest, longest, 2 * GUTTER + PADDING);
+  const variant = useFittingVariant(largest, longest, 2 * GUTTER + PADDING);
   const room = textRoom(Math.max(96, textWidth(longest, variant)));
   const share = [styles.share, { flexBasis: PADDING + room }];
   return (

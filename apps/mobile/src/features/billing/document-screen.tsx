@@ -11,7 +11,7 @@ import { Column, Inline } from "@/components/ui/layout";
 import { RecordActions } from "@/components/ui/record-actions";
 import { Row } from "@/components/ui/row";
 import { Screen } from "@/components/ui/screen";
-import { HeadlineFigure, Text } from "@/components/ui/text";
+import { FittedFigure, Text } from "@/components/ui/text";
 import { DocumentPage } from "@/features/billing/document-page";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useWrite } from "@/hooks/use-write";
@@ -76,7 +76,7 @@ export function DocumentScreen({
             </Text>
             {status}
           </Inline>
-          <HeadlineFigure variant="title">{view.total.value}</HeadlineFigure>
+          <FittedFigure variant="title">{view.total.value}</FittedFigure>
         </Column>
         <Column>{children}</Column>
       </Column>

@@ -11,7 +11,7 @@ import { Inline } from "@/components/ui/layout";
 import { Loaded } from "@/components/ui/loaded";
 import { Row } from "@/components/ui/row";
 import { Screen } from "@/components/ui/screen";
-import { Amount } from "@/components/ui/text";
+import { FittedFigure } from "@/components/ui/text";
 import { Tiles } from "@/components/ui/tile";
 import { JobMix } from "@/features/reports/job-mix";
 import { RevenueChart } from "@/features/reports/revenue-chart";
@@ -55,8 +55,9 @@ function Report({ report, thisMonth }: ReportProps): ReactNode {
           <Rows>
             {topClients.map((client) => (
               <Row
-                end={<Amount value={client.revenue} />}
+                end={<FittedFigure variant="strong">{format.money(client.revenue)}</FittedFigure>}
                 key={client.clientId}
+                mark={null}
                 onPress={() => router.navigate(`/clients/${client.clientId}`)}
                 testID="row"
                 title={client.name}

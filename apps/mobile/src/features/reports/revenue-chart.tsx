@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { HeadlineFigure, Text } from "@/components/ui/text";
+import { FittedFigure, Text } from "@/components/ui/text";
 import { MonthBar } from "@/features/reports/month-bar";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { GUTTER } from "@/theme/tokens";
@@ -27,9 +27,9 @@ export function RevenueChart({ amounts, thisMonth }: RevenueChartProps): ReactNo
           <Text tone="neutral" variant="small">
             {format.monthName(month, "long")}
           </Text>
-          <HeadlineFigure testID="figure-monthRevenue" variant="heading">
+          <FittedFigure testID="figure-monthRevenue" variant="heading">
             {format.money(amounts[month - 1] ?? 0)}
-          </HeadlineFigure>
+          </FittedFigure>
         </View>
         <View style={styles.arrows}>
           <IconButton

@@ -8,7 +8,7 @@ import { TABS } from "@/features/shell/tab-list";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { goBack } from "@/lib/go-back";
 import { GUTTER } from "@/theme/tokens";
-import { useHeadlineVariant } from "@/theme/typography";
+import { useFittingVariant } from "@/theme/typography";
 
 import type * as Phone from "./header";
 
@@ -21,7 +21,7 @@ function PageHeader({ options, route }: NativeStackHeaderProps): ReactNode {
   const tab = TABS.find(({ name }) => path.startsWith(`/${name}/`))?.name ?? "dashboard";
   const isTab = route.name === "index";
   const longestWord = Math.max(...(options.title ?? "").split(" ").map(({ length }) => length));
-  const variant = useHeadlineVariant(
+  const variant = useFittingVariant(
     isTab ? "title" : "heading",
     longestWord,
     isTab ? 2 * GUTTER : BUTTONS_WIDTH,

@@ -10,7 +10,7 @@ import { Card, Rows } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Shares, Split } from "@/components/ui/layout";
 import { Row } from "@/components/ui/row";
-import { Figure, Text } from "@/components/ui/text";
+import { FittedFigure, Text } from "@/components/ui/text";
 import type { LineValues } from "@/features/billing/editor/document-values";
 import { LineSuggestions } from "@/features/billing/editor/line-suggestions";
 import { liveLineAmount, shownAmount } from "@/features/billing/editor/live-totals";
@@ -44,9 +44,9 @@ export const LineCard: (props: LineCardProps) => ReactNode = memo(function LineC
   const [suggesting, setSuggesting] = useState(false);
   if (folded && sought) setFolded(false);
   const amount = (
-    <Figure testID="figure-lineAmount" variant="strong">
+    <FittedFigure beside={36} testID="figure-lineAmount" variant="strong">
       {shownAmount(liveLineAmount(line, numbers), localizer)}
-    </Figure>
+    </FittedFigure>
   );
 
   if (folded) {

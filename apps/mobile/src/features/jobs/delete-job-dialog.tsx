@@ -46,6 +46,12 @@ export function DeleteJobDialog({
     >
       {usages.length === 0 ? null : (
         <Rows>
+          <SwitchRow
+            onChange={setReturnMaterials}
+            testID="field-returnMaterials"
+            title={t("jobs.returnMaterials")}
+            value={returnMaterials}
+          />
           {usages.map(({ id, name, quantity, unit }) => (
             <Row
               end={<Figure tone="neutral">{format.quantityOf(quantity, unit)}</Figure>}
@@ -53,12 +59,6 @@ export function DeleteJobDialog({
               title={name}
             />
           ))}
-          <SwitchRow
-            onChange={setReturnMaterials}
-            testID="field-returnMaterials"
-            title={t("jobs.returnMaterials")}
-            value={returnMaterials}
-          />
         </Rows>
       )}
     </Dialog>

@@ -1,5 +1,7 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useIsFocused } from "expo-router";
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { Freeze } from "react-freeze";
 import { Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -26,6 +28,8 @@ const FOOT = 96;
 const UNANCHORED = { disabled: true };
 // A phone's keyboard lies over the last rows.
 const UNCOVER_ROWS = Platform.select({ native: "on-drag" as const });
+// A browser gives a covered screen no size. A list that measured itself then would lose its place.
+const FREEZES_WHEN_COVERED = Platform.OS === "web";
 
 export function PagedList<Row extends { readonly id: string }>({
   reading,
@@ -36,6 +40,7 @@ export function PagedList<Row extends { readonly id: string }>({
 }: PagedListProps<Row>): ReactNode {
   const { t } = useLocalizer();
   const { bottom } = useSafeAreaInsets();
+  const focused = useIsFocused();
   const list = useRef<FlashListRef<Row>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [reading.answers]);
 
@@ -49,25 +54,27 @@ export function PagedList<Row extends { readonly id: string }>({
     : empty;
 
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
-      contentContainerStyle={{ paddingBottom: bottom + FOOT }}
-      data={reading.data}
-      ItemSeparatorComponent={Divider}
-      keyboardDismissMode={UNCOVER_ROWS}
-      keyboardShouldPersistTaps="handled"
-      keyExtractor={(row) => row.id}
-      ListEmptyComponent={
-        <Loaded reading={reading}>
-          {() => (reading.current ? <EmptyState {...nothing} /> : null)}
-        </Loaded>
-      }
-      ListHeaderComponent={header}
-      maintainVisibleContentPosition={UNANCHORED}
-      onEndReached={reading.loadMore}
-      onEndReachedThreshold={1}
-      ref={list}
-      renderItem={({ item }) => renderRow(item)}
-    />
+    <Freeze freeze={FREEZES_WHEN_COVERED && !focused}>
+      <FlashList
+        CellRendererComponent={ListCell}
+        contentContainerStyle={{ paddingBottom: bottom + FOOT }}
+        data={reading.data}
+        ItemSeparatorComponent={Divider}
+        keyboardDismissMode={UNCOVER_ROWS}
+        keyboardShouldPersistTaps="handled"
+        keyExtractor={(row) => row.id}
+        ListEmptyComponent={
+          <Loaded reading={reading}>
+            {() => (reading.current ? <EmptyState {...nothing} /> : null)}
+          </Loaded>
+        }
+        ListHeaderComponent={header}
+        maintainVisibleContentPosition={UNANCHORED}
+        onEndReached={reading.loadMore}
+        onEndReachedThreshold={1}
+        ref={list}
+        renderItem={({ item }) => renderRow(item)}
+      />
+    </Freeze>
   );
 }

@@ -1,11 +1,10 @@
 import { localNoon } from "@panetally/contracts/days";
-import { reportYears, yearReport, type YearReport } from "@panetally/persistence/queries/reports";
+import { yearReport, type YearReport } from "@panetally/persistence/queries/reports";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import { Rows, Section } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
-import { ChoiceSheet } from "@/components/ui/choice-sheet";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Inline } from "@/components/ui/layout";
 import { Loaded } from "@/components/ui/loaded";
@@ -15,6 +14,7 @@ import { FittedFigure } from "@/components/ui/text";
 import { Tiles } from "@/components/ui/tile";
 import { JobMix } from "@/features/reports/job-mix";
 import { RevenueChart } from "@/features/reports/revenue-chart";
+import { YearSheet } from "@/features/reports/year-sheet";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useRead } from "@/hooks/use-read";
 import { useToday } from "@/hooks/use-today";
@@ -78,7 +78,6 @@ export function ReportsScreen(): ReactNode {
   const [year, setYear] = useState(thisYear);
   const [choosing, setChoosing] = useState(false);
   const reading = useRead(yearReport, { year });
-  const years = useRead(reportYears, { thisYear }).data ?? [thisYear];
   return (
     <Screen title={t("common.more.reports")}>
       <Inline>
@@ -99,11 +98,10 @@ export function ReportsScreen(): ReactNode {
         )}
       </Loaded>
       {choosing ? (
-        <ChoiceSheet
-          choices={years.map((value) => ({ value, label: format.year(value) }))}
+        <YearSheet
           onClose={() => setChoosing(false)}
           onPick={setYear}
-          title={t("reports.year")}
+          thisYear={thisYear}
           value={year}
         />
       ) : null}

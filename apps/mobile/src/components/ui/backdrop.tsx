@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { ignoreSecondTap } from "@/lib/double-tap";
 import { usePalette } from "@/theme/palette";
 
 /** Not a button: keyboards and screen readers close a layer by its own controls. */
@@ -9,7 +10,7 @@ export function Backdrop({ onPress }: { readonly onPress: () => void }): ReactNo
   return (
     <View
       aria-hidden
-      onResponderRelease={onPress}
+      onResponderRelease={ignoreSecondTap(onPress)}
       onStartShouldSetResponder={() => true}
       style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}
     />

@@ -54,6 +54,7 @@ type IconButtonProps = Pick<ButtonProps, "label" | "onPress" | "testID"> & {
   readonly icon: IconName;
   readonly tone?: Ink;
   readonly disabled?: boolean;
+  readonly repeatable?: boolean;
 };
 
 export function IconButton({ icon, label, tone, ...props }: IconButtonProps): ReactNode {

@@ -8,28 +8,33 @@ import {
 } from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 
+import { ignoreSecondTap } from "@/lib/double-tap";
+
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 export type PressProps = Omit<PressableProps, "style" | "children"> & {
   readonly children: ReactNode;
   readonly style?: StyleProp<ViewStyle>;
   readonly ref?: Ref<View>;
+  /** Calls `onPress` for both taps of a double tap. For steppers, such as a "next" arrow. */
+  readonly repeatable?: boolean;
 };
 
-/** Anything tappable. It shrinks under the thumb, or dims where motion is reduced. */
-export function Press({ style, ...props }: PressProps): ReactNode {
+/** Base of all tappable controls. Scales down while pressed, or dims if reduced motion is enabled. */
+export function Press({ style, onPress, repeatable = false, ...props }: PressProps): ReactNode {
   const [pressed, setPressed] = useState(false);
-  const still = useReducedMotion();
+  const reducedMotion = useReducedMotion();
   return (
     <AnimatedPressable
+      onPress={onPress && !repeatable ? ignoreSecondTap(onPress) : onPress}
       onPressIn={() => setPressed(true)}
       onPressOut={() => setPressed(false)}
       role="button"
       style={[
         style,
         {
-          opacity: props.disabled || (pressed && still) ? 0.55 : 1,
-          transform: [{ scale: pressed && !still ? 0.97 : 1 }],
+          opacity: props.disabled || (pressed && reducedMotion) ? 0.55 : 1,
+          transform: [{ scale: pressed && !reducedMotion ? 0.97 : 1 }],
           transitionDuration: 120,
           transitionProperty: "transform",
         },

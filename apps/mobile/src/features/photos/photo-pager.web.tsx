@@ -39,6 +39,7 @@ export function PhotoPager({
                     icon={icon}
                     label={t(`photos.${name}`)}
                     onPress={() => onShow(neighbour)}
+                    repeatable
                     testID={`action-${name}Photo`}
                   />
                 </View>

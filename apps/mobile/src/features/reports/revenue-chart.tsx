@@ -37,6 +37,7 @@ export function RevenueChart({ amounts, thisMonth }: RevenueChartProps): ReactNo
             icon="previous"
             label={t("reports.previousMonth")}
             onPress={() => setMonth(month - 1)}
+            repeatable
             testID="action-previousMonth"
             tone="neutral"
           />
@@ -45,6 +46,7 @@ export function RevenueChart({ amounts, thisMonth }: RevenueChartProps): ReactNo
             icon="forward"
             label={t("reports.nextMonth")}
             onPress={() => setMonth(month + 1)}
+            repeatable
             testID="action-nextMonth"
             tone="neutral"
           />

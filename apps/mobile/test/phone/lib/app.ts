@@ -10,6 +10,7 @@ import { isAndroid } from "./platform";
 const ROUTES = join(__dirname, "../../../app");
 // Counted in tries rather than in seconds, so that a busy machine gets longer.
 const TRIES = 500;
+const DEFAULT_TAP_INTERVAL_MS = 1000;
 
 type Text = string | RegExp;
 
@@ -46,6 +47,7 @@ function inSight(node: ReactTestInstance | string): ReactTestInstance[] {
 export class App {
   private library?: typeof Library;
   private root?: ReturnType<typeof Library.render>;
+  private tapTimestampMs = 0;
 
   constructor(private readonly device: Device) {}
 
@@ -115,11 +117,20 @@ export class App {
   }
 
   async tap(testId: string, text?: Text) {
-    this.library!.fireEvent.press(await this.id(testId, text));
+    this.tapElement(await this.id(testId, text));
   }
 
   async tapText(text: Text) {
-    this.library!.fireEvent.press(await this.sees(text));
+    this.tapElement(await this.sees(text));
+  }
+
+  /** `intervalMs` is the simulated time since the previous tap. All taps have the same coordinates. */
+  tapElement(element: ReactTestInstance, { intervalMs = DEFAULT_TAP_INTERVAL_MS } = {}) {
+    this.tapTimestampMs += intervalMs;
+    this.library!.fireEvent.press(element, {
+      nativeEvent: { pageX: 100, pageY: 300 },
+      timeStamp: this.tapTimestampMs,
+    });
   }
 
   async fill(fields: Record<string, string>) {

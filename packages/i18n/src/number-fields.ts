@@ -6,6 +6,7 @@ import {
 } from "@panetally/contracts/numbers";
 import type { Measure } from "@panetally/contracts/stock/records";
 
+import { parseInfixAmount } from "./infix-amounts";
 import type { Notation } from "./number-formats";
 import { digitsOf, joinDigits, withoutTrailingZeros } from "./scaled-digits";
 import { parseSide, writeSide } from "./sides";
@@ -48,7 +49,11 @@ export const createNumberFields = ({ decimalMark, currency }: Notation): NumberF
     parse: (text, kind) => {
       const { decimals, limit, symbols } = kinds[kind];
       const field = { decimalMark, decimals, usualDecimals: decimals, limit };
-      return readTyped(text, symbols, (bare) => readDecimal(bare, field));
+      return readTyped(text, symbols, (numericText) => {
+        const result = readDecimal(numericText, field);
+        if (result.ok || result.problem !== "notANumber" || kind !== "money") return result;
+        return parseInfixAmount(text, symbols, field) ?? result;
+      });
     },
     toField: (value, kind) => {
       if (value === null) return "";

@@ -38,7 +38,7 @@ export const refused = (problem: NumberProblem): TypedNumber => ({
 export const within = (limit: number, value: number): TypedNumber =>
   value > limit ? refused("tooLarge") : { ok: true, value };
 
-const plain = (text: string): string =>
+export const normalizeText = (text: string): string =>
   text
     // Without a space before it, normalizing would run the ⅜ of 35⅜ into the 35.
     .replace(/[¼-¾⅐-⅞]|[¹²³⁰⁴-⁹]+/g, " $&")
@@ -70,11 +70,11 @@ export const readTyped = (
   if (typed.length > MAX_LENGTH) {
     return refused(/^[\d.,]+$/.test(typed.slice(0, MAX_LENGTH)) ? "tooLarge" : "notANumber");
   }
-  const text = plain(typed);
+  const text = normalizeText(typed);
   if (text === "") return { ok: true, value: null };
   // A price with no cents is often closed with a dash: 1.500,-
   const bare = symbols
-    .map(plain)
+    .map(normalizeText)
     .reduce(withoutSymbol, text)
     .replace(/(\d)[.,]-$/, "$1");
   return /^-\D*\d/.test(bare) ? refused("negative") : read(bare);

@@ -83,6 +83,49 @@ describe("typed numbers", () => {
   });
 });
 
+describe("a currency symbol used as the decimal mark", () => {
+  const parseEuros = (text: string) => localizerFor("fr-FR", "€").numbers.parse(text, "money");
+
+  test.each([
+    ["12€50", "fr-FR", "€", 2, 1250],
+    ["12 € 50", "fr-FR", "€", 2, 1250],
+    ["0€05", "fr-FR", "€", 2, 5],
+    ["12€0", "fr-FR", "€", 2, 1200],
+    ["1\u202F250€50", "fr-FR", "€", 2, 125_050],
+    ["1.250€50", "es-ES", "€", 2, 125_050],
+    ["12$50", "fr-CA", "$", 2, 1250],
+    ["１２元５０", "zh-CN", "¥", 2, 1250],
+    ["12dt500", "fr-TN", "DT", 3, 12_500],
+  ])("%j is parsed in %s", (text, locale, symbol, decimals, expectedValue) => {
+    const result = localizerFor(locale, symbol, decimals).numbers.parse(text, "money");
+    expect(result).toEqual({ ok: true, value: expectedValue });
+  });
+
+  test("is ambiguous with fewer digits than the currency has decimals", () => {
+    expect(parseEuros("12€5")).toEqual({ ok: false, problem: "ambiguous", readings: [1205, 1250] });
+  });
+
+  test.each([
+    ["12€500", "tooPrecise"],
+    ["12,5€50", "notANumber"],
+    ["12$50", "notANumber"],
+    ["12€50€25", "notANumber"],
+    ["-12€50", "negative"],
+    ["1000000000000€01", "tooLarge"],
+  ])("%j is rejected as %s", (text, expectedProblem) => {
+    expect(parseEuros(text)).toEqual({ ok: false, problem: expectedProblem, readings: [] });
+  });
+
+  test.each(["12€ 50€", "€12 €50"])("does not merge the two amounts in %j", (text) => {
+    expect(parseEuros(text)).toMatchObject({ ok: false, problem: "notANumber" });
+  });
+
+  test("is rejected for a currency without decimals", () => {
+    const result = localizerFor("ja-JP", "¥", 0).numbers.parse("12円500", "money");
+    expect(result).toMatchObject({ ok: false, problem: "tooPrecise" });
+  });
+});
+
 describe("a stored value", () => {
   test("opens without grouping or needless zeros", () => {
     const french = localizerFor("fr-FR").numbers;

@@ -13,7 +13,7 @@ import * as Stream from "effect/Stream";
 import type { Action } from "../action";
 import type { Pace } from "./pace";
 import type { BackupSource } from "./source";
-import { zipBytes } from "./zip-bytes";
+import { streamZipBytes } from "./zip-stream";
 
 type Body = Stream.Stream<Uint8Array, BackupError>;
 
@@ -68,7 +68,7 @@ export const forEachEntry = (
       return yield* Stream.runDrain(body);
     });
 
-    return zipBytes(source, pace).pipe(
+    return streamZipBytes(source, pace).pipe(
       Stream.pipeThroughChannel(Zip.decode<BackupError>()),
       Stream.mapError(refusalFor("damaged")),
       Stream.runForEach(open),

@@ -8,8 +8,8 @@ export type BackupSource = {
   readonly read: (offset: number, length: number) => Promise<Uint8Array>;
 };
 
-/** Stops at the end of the file. */
-export const readPiece = (
+/** Returns fewer than `length` bytes if the file ends first. */
+export const readBytes = (
   source: BackupSource,
   offset: number,
   length: number,
@@ -18,3 +18,13 @@ export const readPiece = (
     try: () => source.read(offset, Math.min(length, source.size - offset)),
     catch: () => new BackupRefused({ reason: "unreadable" }),
   });
+
+export const readDataView = (
+  source: BackupSource,
+  offset: number,
+  length: number,
+): Effect.Effect<DataView, BackupRefused> =>
+  Effect.map(
+    readBytes(source, offset, length),
+    (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length),
+  );

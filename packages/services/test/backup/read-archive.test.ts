@@ -45,6 +45,13 @@ test.each<[string, Uint8Array]>([
   ["stored entries in another order", zipOf([...ENTRIES].reverse(), { stored: true })],
   ["data descriptors", zipOf([...folders, ...enclosed], { descriptors: true })],
   ["stored entries with descriptors", zipOf(ENTRIES, { stored: true, descriptors: true })],
+  [
+    "empty stored entries with descriptors",
+    zipOf([{ name: "photos/", content: "" }, ...ENTRIES, { name: ".nomedia", content: "" }], {
+      stored: true,
+      descriptors: true,
+    }),
+  ],
   ["backslashes", zipOf(renamed((name) => name.replaceAll("/", "\\"), [...folders, ...enclosed]))],
   ["a leading ./", zipOf(renamed((name) => `./${name}`))],
   [

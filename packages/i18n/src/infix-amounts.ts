@@ -21,17 +21,26 @@ export function parseInfixAmount(
   const match = INFIX_AMOUNT.exec(normalizeText(text));
   if (match === null) return null;
   const [, integerPart = "", symbol = "", fraction = ""] = match;
-  if (!symbols.map(normalizeText).includes(symbol.trim())) return null;
+  // `symbol` is not trimmed: with a space, `2 $50` may be a quantity followed by a price.
+  if (!symbols.map(normalizeText).includes(symbol)) return null;
+  if (integerPart.includes(".") && integerPart.includes(",")) return null;
   if (fraction.length > field.decimals) return refused("tooPrecise");
 
   const spaceGroupedInteger = integerPart.replace(/[.,]/g, " ");
   const parseWithFraction = (digits: string): TypedNumber =>
     readDecimal(`${spaceGroupedInteger}${field.decimalMark}${digits}`, field);
+  const isUnambiguous = fraction.length === field.decimals || Number(fraction) === 0;
+  if (isUnambiguous) return parseWithFraction(fraction);
 
-  // `12€5` can mean 12.05 or 12.50.
-  const lower = parseWithFraction(fraction.padStart(field.decimals, "0"));
-  const upper = parseWithFraction(fraction.padEnd(field.decimals, "0"));
-  if (!lower.ok || !upper.ok || lower.value === upper.value) return upper;
-  const readings = [lower.value, upper.value].filter((value) => value !== null);
+  // `fraction` is shorter than `field.decimals`: `12€5` can mean 12.05 or 12.50.
+  const paddedFractions = [
+    fraction.padStart(field.decimals, "0"),
+    fraction.padEnd(field.decimals, "0"),
+  ];
+  const readings: Array<number> = [];
+  for (const result of paddedFractions.map(parseWithFraction)) {
+    if (!result.ok || result.value === null) return result;
+    readings.push(result.value);
+  }
   return { ok: false, problem: "ambiguous", readings };
 }

@@ -61,23 +61,23 @@ const withoutSymbol = (text: string, symbol: string): string => {
   return text.endsWith(symbol) ? text.slice(0, -symbol.length).trim() : text;
 };
 
-/** Deals with blank text, other scripts, the symbols and the sign, and has `read` read the rest. */
+/** Normalizes `input`, strips `symbols`, rejects a negative sign and passes the rest to `parseNumber`. */
 export const readTyped = (
-  typed: string,
+  input: string,
   symbols: ReadonlyArray<string>,
-  read: (bare: string) => TypedNumber,
+  parseNumber: (numericText: string) => TypedNumber,
 ): TypedNumber => {
-  if (typed.length > MAX_LENGTH) {
-    return refused(/^[\d.,]+$/.test(typed.slice(0, MAX_LENGTH)) ? "tooLarge" : "notANumber");
+  if (input.length > MAX_LENGTH) {
+    return refused(/^[\d.,]+$/.test(input.slice(0, MAX_LENGTH)) ? "tooLarge" : "notANumber");
   }
-  const text = normalizeText(typed);
+  const text = normalizeText(input);
   if (text === "") return { ok: true, value: null };
   // A price with no cents is often closed with a dash: 1.500,-
-  const bare = symbols
+  const numericText = symbols
     .map(normalizeText)
     .reduce(withoutSymbol, text)
     .replace(/(\d)[.,]-$/, "$1");
-  return /^-\D*\d/.test(bare) ? refused("negative") : read(bare);
+  return /^-\D*\d/.test(numericText) ? refused("negative") : parseNumber(numericText);
 };
 
 const scale = ({ whole, fraction }: Digits, { decimals, limit }: NumberField): TypedNumber => {

@@ -88,11 +88,11 @@ describe("a currency symbol used as the decimal mark", () => {
 
   test.each([
     ["12€50", "fr-FR", "€", 2, 1250],
-    ["12 € 50", "fr-FR", "€", 2, 1250],
     ["0€05", "fr-FR", "€", 2, 5],
     ["12€0", "fr-FR", "€", 2, 1200],
     ["1\u202F250€50", "fr-FR", "€", 2, 125_050],
     ["1.250€50", "es-ES", "€", 2, 125_050],
+    ["1,250€50", "fr-FR", "€", 2, 125_050],
     ["12$50", "fr-CA", "$", 2, 1250],
     ["１２元５０", "zh-CN", "¥", 2, 1250],
     ["12dt500", "fr-TN", "DT", 3, 12_500],
@@ -108,6 +108,7 @@ describe("a currency symbol used as the decimal mark", () => {
   test.each([
     ["12€500", "tooPrecise"],
     ["12,5€50", "notANumber"],
+    ["1.250,000€50", "notANumber"],
     ["12$50", "notANumber"],
     ["12€50€25", "notANumber"],
     ["-12€50", "negative"],
@@ -116,9 +117,12 @@ describe("a currency symbol used as the decimal mark", () => {
     expect(parseEuros(text)).toEqual({ ok: false, problem: expectedProblem, readings: [] });
   });
 
-  test.each(["12€ 50€", "€12 €50"])("does not merge the two amounts in %j", (text) => {
-    expect(parseEuros(text)).toMatchObject({ ok: false, problem: "notANumber" });
-  });
+  test.each(["2 €50", "2 € 50", "12€ 50", "12€50€", "€12€50"])(
+    "does not merge the two numbers in %j",
+    (text) => {
+      expect(parseEuros(text)).toMatchObject({ ok: false, problem: "notANumber" });
+    },
+  );
 
   test("is rejected for a currency without decimals", () => {
     const result = localizerFor("ja-JP", "¥", 0).numbers.parse("12円500", "money");

@@ -1,8 +1,8 @@
 /** Maximum time between the two touch releases of a double tap. */
-export const DOUBLE_TAP_TIMEOUT_MS = 400;
+const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 /** Maximum distance between the two taps, in points. Less than half the minimum touch target. */
-export const DOUBLE_TAP_RADIUS = 20;
+const DOUBLE_TAP_RADIUS = 20;
 
 type Tap = { readonly x: number; readonly y: number; readonly timestampMs: number };
 
@@ -15,7 +15,7 @@ type PressEvent = {
 // Shared by all controls: the second tap hits whatever the first tap rendered at that position.
 let previousTap: Tap | null = null;
 
-/** Returns null for a keyboard or screen reader event, whose coordinates are missing or zero. */
+/** Returns null if the coordinates are missing or zero, as in a keyboard or TalkBack event. */
 function getTap({ nativeEvent, timeStamp }: PressEvent): Tap | null {
   const x = nativeEvent?.pageX ?? 0;
   const y = nativeEvent?.pageY ?? 0;
@@ -29,7 +29,10 @@ function isDoubleTap(first: Tap | null, second: Tap | null): boolean {
   return intervalMs <= DOUBLE_TAP_TIMEOUT_MS && distance <= DOUBLE_TAP_RADIUS;
 }
 
-/** Wraps `handler` so that it is not called for the second tap of a double tap. */
+/**
+ * Wraps `handler` so that it is not called for the second tap of a double tap.
+ * An ignored tap restarts the timeout, so a triple tap also calls `handler` once.
+ */
 export function ignoreSecondTap<Event extends PressEvent>(
   handler: (event: Event) => void,
 ): (event: Event) => void {

@@ -54,7 +54,7 @@ journey("a double tap on the chart's arrow advances two months", async ({ app })
   await addInvoice(app, "100");
   await markPaid(app);
   await app.open("/more/reports");
-  await app.tapElement(app.page.getByRole("radio", { name: "January" }));
+  await app.page.getByRole("radio", { name: "January" }).click();
 
   await doubleTapElement(app, app.id("action-nextMonth"));
 

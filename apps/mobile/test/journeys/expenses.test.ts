@@ -6,7 +6,7 @@ import { addClientAndJob, fillAll, saveSheet } from "../lib/steps";
 
 async function choose(app: App, picker: string, name: string) {
   await app.tap(picker);
-  await app.tapElement(app.page.getByRole("radio", { name }));
+  await app.page.getByRole("radio", { name }).click();
 }
 
 async function saveExpense(app: App) {
@@ -49,7 +49,7 @@ journey("a linked expense shows on its job and reduces the margin", async ({ app
 
   await app.restart(job);
   await app.tap("row", "Fuel");
-  await app.tapElement(app.page.getByRole("button", { name: "Clear: Job" }));
+  await app.page.getByRole("button", { name: "Clear: Job" }).click();
   await saveExpense(app);
   await app.expectText("figure-margin", "-$100.00");
 
@@ -77,7 +77,7 @@ journey("the list and its total follow the category and the month", async ({ app
 
   await app.pick("filter-month", "2019-12");
   await app.sees("Nothing matches");
-  await app.tapElement(app.page.getByRole("button", { name: "Show all" }));
+  await app.page.getByRole("button", { name: "Show all" }).click();
   await app.expectText("figure-total", "$321.00");
 
   // Deleting a month's last expense lifts that filter, and asks nothing about the edit.

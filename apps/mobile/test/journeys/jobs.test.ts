@@ -80,7 +80,7 @@ journey("an unknown address has a way back", async ({ app }) => {
   for (const path of ["/jobs/x", "/clients/x", "/inventory/x", "/more/invoices/x", "/nowhere"]) {
     await app.open(path);
     await app.sees("Not found");
-    await app.tapElement(app.page.getByRole("button", { name: "Go back" }));
+    await app.page.getByRole("button", { name: "Go back" }).click();
     await app.page.waitForURL(path === "/nowhere" ? "/dashboard" : path.replace("/x", ""));
   }
 });

@@ -42,7 +42,7 @@ journey("several photos are added at once, viewed, captioned and deleted", async
   await app.expectText("caption", "<b>Before</b> {{y}}");
 
   await app.restart(job);
-  await app.tapElement(app.page.getByRole("button", { name: "<b>Before</b> {{y}}" }));
+  await app.page.getByRole("button", { name: "<b>Before</b> {{y}}" }).click();
   await app.tap("action-previousPhoto");
   await app.sees("Add caption");
   await app.tap("action-delete");

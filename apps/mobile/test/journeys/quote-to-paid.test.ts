@@ -86,6 +86,7 @@ journey("a job with a deposit is billed in two equal parts", async ({ app }) => 
   await fillAll(app, { taxPercent: "20" });
   await saveQuote(app);
   await app.tap("action-acceptQuote");
+  await app.expectText("status", /Accepted/);
 
   await app.tap("action-askDeposit");
   await app.expectText("figure-deposit", "$540.00");

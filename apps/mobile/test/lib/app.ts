@@ -2,7 +2,7 @@ import { join } from "node:path";
 
 import type { Browser, BrowserContext, Locator, Page } from "playwright-core";
 
-import { DOUBLE_TAP_RADIUS, DOUBLE_TAP_TIMEOUT_MS } from "../../src/lib/double-tap";
+import { offsetClickTimestamps } from "./click-timestamps";
 
 const SCREENSHOTS = join(import.meta.dirname, "../../../../.cache/screenshots");
 const DEFAULT_TIMEOUT_MS = 20_000;
@@ -33,7 +33,6 @@ function wholeText(text: string) {
 export class App {
   /** Console errors, uncaught errors and requests that left the app's own files. */
   readonly problems: string[] = [];
-  private previousTap = { x: 0, y: 0, timestampMs: 0 };
 
   private constructor(
     readonly context: BrowserContext,
@@ -63,6 +62,7 @@ export class App {
       colorScheme: device.colorScheme ?? "light",
     });
     context.setDefaultTimeout(DEFAULT_TIMEOUT_MS);
+    await context.addInitScript(offsetClickTimestamps);
     if (device.clock) await context.clock.setSystemTime(device.clock);
     return new App(context, await context.newPage(), address);
   }
@@ -87,30 +87,7 @@ export class App {
   }
 
   async tap(testId: string, containing?: Text) {
-    await this.tapElement(this.id(testId, containing).last());
-  }
-
-  async tapElement(element: Locator) {
-    const center = await this.prepareTap(element);
-    await element.click();
-    this.previousTap = { ...center, timestampMs: Date.now() };
-  }
-
-  /**
-   * Returns the center of `element`. If the previous tap was near it, waits for the double-tap
-   * timeout first, because the app would ignore the tap otherwise.
-   */
-  async prepareTap(element: Locator) {
-    // hover() scrolls the element into view and waits until it is stationary.
-    await element.hover();
-    const box = (await element.boundingBox())!;
-    const center = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-    const distance = Math.hypot(center.x - this.previousTap.x, center.y - this.previousTap.y);
-    if (distance <= 2 * DOUBLE_TAP_RADIUS) {
-      const elapsedMs = Date.now() - this.previousTap.timestampMs;
-      await this.page.waitForTimeout(Math.max(0, DOUBLE_TAP_TIMEOUT_MS - elapsedMs));
-    }
-    return center;
+    await this.id(testId, containing).last().click();
   }
 
   async fill(testId: string, value: string) {

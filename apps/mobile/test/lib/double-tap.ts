@@ -9,11 +9,18 @@ const TAP_INTERVAL_SECONDS = 0.15;
  * explicit timestamps, so the interval does not depend on machine load.
  */
 export async function doubleTapElement(app: App, element: Locator) {
-  const center = await app.prepareTap(element);
+  await app.settle();
+  await element.scrollIntoViewIfNeeded();
+  const box = (await element.boundingBox())!;
+  const center = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   const devTools = await app.context.newCDPSession(app.page);
   const firstTimestamp = Date.now() / 1000;
-  for (const timestamp of [firstTimestamp, firstTimestamp + TAP_INTERVAL_SECONDS]) {
-    const event = { ...center, timestamp, button: "left", clickCount: 1 } as const;
+  const taps = [
+    { clickCount: 1, timestamp: firstTimestamp },
+    { clickCount: 2, timestamp: firstTimestamp + TAP_INTERVAL_SECONDS },
+  ];
+  for (const tap of taps) {
+    const event = { ...center, ...tap, button: "left" } as const;
     await devTools.send("Input.dispatchMouseEvent", { type: "mousePressed", ...event });
     await devTools.send("Input.dispatchMouseEvent", { type: "mouseReleased", ...event });
     await app.settle();

@@ -39,7 +39,7 @@ test("a triple tap is handled once", async () => {
 });
 
 test.each([
-  ["a screen reader", {}],
+  ["TalkBack", {}],
   ["the keyboard on a button", { pageX: 0, pageY: 0 }],
   ["the keyboard on a radio option", undefined],
 ])("consecutive events from %s are all handled", async (_source, nativeEvent) => {

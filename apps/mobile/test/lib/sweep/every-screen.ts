@@ -35,8 +35,11 @@ const tourOf = (app: App, inspect: (name: string) => Promise<void>) => {
       await see(name);
     },
     /** Opens a sheet or a dialog, and closes it again. */
-    peek: async (name: string, testId: string) => {
-      await see(name, testId);
+    inspectOverlay: async (name: string, testId: string) => {
+      await app.tap(testId);
+      // Some overlays open only after a database call returns.
+      await app.page.getByRole("dialog").last().waitFor();
+      await see(name);
       await dismiss();
     },
   };
@@ -65,46 +68,46 @@ async function restoring({ app, see }: Tour, { business }: Books) {
   await restoreBackup(app, zip);
 }
 
-async function clientsAndJobs({ see, visit, peek, dismiss }: Tour, books: Books) {
+async function clientsAndJobs({ see, visit, inspectOverlay, dismiss }: Tour, books: Books) {
   await see("dashboard");
   await see("clients", "tab-clients");
   await see("new-client", "add", "save");
   await see("jobs", "back", "tab-jobs");
-  await peek("job-status-filter", "filter-status");
-  await peek("job-type-filter", "filter-type");
+  await inspectOverlay("job-status-filter", "filter-status");
+  await inspectOverlay("job-type-filter", "filter-type");
   await see("new-job", "add");
   await see("client-picker", "field-clientId");
   await see("client-sheet", "add");
 
   await visit("client", books.client);
-  await peek("client-in-use", "action-delete");
+  await inspectOverlay("client-in-use", "action-delete");
   await see("edit-client", "action-edit");
 
   await visit("job", books.busyJob);
-  await peek("delete-job", "action-delete");
-  await peek("replace-cost", "action-takeAsActualCost");
-  await peek("photo-source", "action-addPhoto");
+  await inspectOverlay("delete-job", "action-delete");
+  await inspectOverlay("replace-cost", "action-takeAsActualCost");
+  await inspectOverlay("photo-source", "action-addPhoto");
   await see("photo-viewer", "photo");
-  await peek("caption", "action-edit");
-  await peek("delete-photo", "action-delete");
+  await inspectOverlay("caption", "action-edit");
+  await inspectOverlay("delete-photo", "action-delete");
   await dismiss();
   await see("edit-job", "action-edit");
 }
 
-async function billing({ app, see, visit, peek, dismiss }: Tour, books: Books) {
+async function billing({ app, see, visit, inspectOverlay, dismiss }: Tour, books: Books) {
   await visit("quoted-job", books.quotedJob);
-  await peek("answer", "action-next");
+  await inspectOverlay("answer", "action-next");
   await visit("quote", `${books.quotedJob}/quote`);
-  await peek("deposit", "action-askDeposit");
-  await peek("cancel-job", "action-declineQuote");
+  await inspectOverlay("deposit", "action-askDeposit");
+  await inspectOverlay("cancel-job", "action-declineQuote");
   await see("quote-editor", "action-edit", "option-fixed");
-  await peek("remove-line", "action-removeLine");
+  await inspectOverlay("remove-line", "action-removeLine");
   await fillAll(app, { note: "Frosted" });
   await see("discard", "back");
 
   await app.open(books.busyJob);
   await see("new-invoice", "action-createInvoice");
-  await peek("materials-used", "action-addMaterialsUsed");
+  await inspectOverlay("materials-used", "action-addMaterialsUsed");
   await see("job-picker", "field-jobId");
   await see("job-sheet", "add");
   await dismiss();
@@ -112,7 +115,7 @@ async function billing({ app, see, visit, peek, dismiss }: Tour, books: Books) {
   await visit("invoices", "/more/invoices");
   await see("invoice-filter", "filter-status");
   await visit("draft-invoice", books.invoice("draft"));
-  await peek("delete-invoice", "action-delete");
+  await inspectOverlay("delete-invoice", "action-delete");
   await see("invoice-editor", "action-edit");
   await visit("overdue-invoice", books.invoice("overdue"));
   await see("mark-paid", "action-markPaid");
@@ -120,7 +123,10 @@ async function billing({ app, see, visit, peek, dismiss }: Tour, books: Books) {
   await see("revert", "action-revert");
 }
 
-async function stock({ app, see, visit, peek, dismiss }: Tour, { busyJob, glass }: Books) {
+async function stock(
+  { app, see, visit, inspectOverlay, dismiss }: Tour,
+  { busyJob, glass }: Books,
+) {
   await visit("inventory", "/inventory");
   await see("low-stock", "low-banner");
   await see("new-material", "add");
@@ -128,38 +134,38 @@ async function stock({ app, see, visit, peek, dismiss }: Tour, { busyJob, glass 
   await see("other-unit", "action-otherUnit");
 
   await visit("material", `/inventory/${glass.id}`);
-  await peek("archive", "action-archive");
+  await inspectOverlay("archive", "action-archive");
   await see("adjust-stock", "action-adjustStock");
   await see("correct-stock", "option-correction");
   await visit("edit-material", `/inventory/${glass.id}/edit`);
 
   await app.open(busyJob);
   await see("edit-usage", "usage");
-  await peek("delete-usage", "action-delete");
+  await inspectOverlay("delete-usage", "action-delete");
   await dismiss();
   await see("usage", "action-addUsage");
   await see("material-picker", "field-materialId");
-  await peek("material-sheet", "add");
+  await inspectOverlay("material-sheet", "add");
   await app.fill("search", glass.name);
   await app.tap(`option-${glass.id}`);
   await fillAll(app, { quantity: "900" });
   await see("not-enough-stock");
-  await peek("purchase", "action-recordPurchase");
+  await inspectOverlay("purchase", "action-recordPurchase");
   await see("sizes", "action-sizes", "option-in", "action-addSize");
 }
 
-async function more({ app, see, visit, peek }: Tour, books: Books) {
+async function more({ app, see, visit, inspectOverlay }: Tour, books: Books) {
   await visit("expenses", "/more/expenses");
-  await peek("month-filter", "filter-month");
+  await inspectOverlay("month-filter", "filter-month");
   await see("categories", "action-categories");
-  await peek("category", "row");
+  await inspectOverlay("category", "row");
   await see("new-expense", "back", "add");
-  await peek("category-picker", "field-categoryId");
+  await inspectOverlay("category-picker", "field-categoryId");
   await see("edit-expense", "back", "row");
-  await peek("delete-expense", "action-delete");
+  await inspectOverlay("delete-expense", "action-delete");
 
   await visit("reports", "/more/reports");
-  await peek("years", "field-year");
+  await inspectOverlay("years", "field-year");
 
   await visit("settings", "/more/settings");
   for (const opener of [
@@ -169,7 +175,7 @@ async function more({ app, see, visit, peek }: Tour, books: Books) {
     "open-terms",
     "open-numbering",
   ]) {
-    await peek(opener.split("-")[1]!, opener);
+    await inspectOverlay(opener.split("-")[1]!, opener);
   }
   await see("business", "open-business");
   await fillAll(app, { name: "" });

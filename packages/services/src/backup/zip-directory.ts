@@ -30,7 +30,7 @@ export type CentralHeader = {
   readonly localHeaderOffset: number;
 };
 
-const validateFileStart = Effect.fnUntraced(function* (source: BackupSource) {
+const validateSignatureAndSize = Effect.fnUntraced(function* (source: BackupSource) {
   // The picker reports size 0 for a file that is not downloaded, or that its provider only streams.
   if (source.size === 0) yield* new BackupRefused({ reason: "unreadable" });
   const signature = source.size < 4 ? 0 : (yield* readDataView(source, 0, 4)).getUint32(0, true);
@@ -79,7 +79,7 @@ export const readCentralDirectory = (
   source: BackupSource,
 ): Effect.Effect<ReadonlyArray<CentralHeader>, BackupRefused> =>
   Effect.gen(function* () {
-    yield* validateFileStart(source);
+    yield* validateSignatureAndSize(source);
     const { offset, size } = yield* locateDirectory(source);
     const headers = parseCentralHeaders(yield* readDataView(source, offset, size));
     if (headers.length > MAX_ENTRIES) return yield* new BackupRefused({ reason: "tooLarge" });

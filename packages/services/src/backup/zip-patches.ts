@@ -9,6 +9,7 @@ const LOCAL_HEADER_LENGTH = 30;
 const LOCAL_HEADER_FIELDS = { flags: 6, sizes: 18, nameLength: 26, extraLength: 28 };
 const DESCRIPTOR_SIGNATURE = 0x08074b50;
 const SIGNATURE_LENGTH = 4;
+// The ZIP64 layout: a signature, a CRC and two 8-byte sizes.
 const MAX_DESCRIPTOR_LENGTH = 24;
 const DESCRIPTOR_FLAG = 8;
 const STORED_METHOD = 0;
@@ -56,6 +57,7 @@ const createDescriptorPatch = Effect.fnUntraced(function* (
 
   const descriptor = yield* readRange(source, offset, MAX_DESCRIPTOR_LENGTH);
   let length = descriptor.getUint32(0, true) === DESCRIPTOR_SIGNATURE ? SIGNATURE_LENGTH : 0;
+  // The sizes are 4 or 8 bytes wide. The first non-zero byte starts the next header's signature.
   while (length < MAX_DESCRIPTOR_LENGTH && descriptor.getUint8(length) === 0) length++;
   return { offset, length, replacement: new Uint8Array() };
 });

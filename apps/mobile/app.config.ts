@@ -57,10 +57,14 @@ const config: ExpoConfig = {
   web: { output: "single", favicon: "./assets/favicon.png" },
   plugins: [
     // A plugin listed earlier has the last word, so these stand before the ones that they amend.
+    "./plugins/with-build-number",
     "./plugins/with-debug-internet",
     "./plugins/with-ios-source-map",
     "./plugins/with-old-camera-storage",
+    "./plugins/with-text-advance-width",
     "./plugins/without-push",
+    // An app built with the iOS 27 SDK aborts at launch unless it adopts the UIScene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     "expo-router",
     ["expo-localization", { supportedLocales }],
     [

@@ -16,6 +16,11 @@ const list = (path: string) => readdirSync(join(app, path));
 const captures = (text: string, pattern: RegExp) => [...text.matchAll(pattern)].map((m) => m[1]!);
 const languageOf = (tag: string) => new Intl.Locale(tag).language;
 
+/** Two digits each for the minor version, the patch and the revision: 1.2.3 gives 1020300. */
+const BUILD_NUMBER = Number(
+  [...version.split("."), "0"].map((part) => part.padStart(2, "0")).join(""),
+);
+
 beforeAll(async () => {
   cpSync(join(ROOT, "package.json"), join(scratch, "package.json"));
   symlinkSync(join(ROOT, "node_modules"), join(scratch, "node_modules"), "junction");
@@ -35,6 +40,20 @@ describe("the Android project", () => {
     expect(read("android/app/build.gradle")).toContain("applicationId 'app.panetally'");
     expect(read("android/app/build.gradle")).toContain(`versionName "${version}"`);
     expect(read(`${RES}/values/strings.xml`)).toContain('name="app_name">Panetally<');
+  });
+
+  test("has a version code derived from the version", () => {
+    expect(read("android/app/build.gradle")).toContain(`versionCode ${BUILD_NUMBER}\n`);
+  });
+
+  test("breaks text lines by advance width, as React Native measures them", () => {
+    const styles = read(`${RES}/values/styles.xml`);
+    const [appTheme] = captures(styles, /<style name="AppTheme"(.*?)<\/style>/gs);
+    expect(appTheme).toContain('"android:useBoundsForWidth" tools:targetApi="35">false<');
+    expect(styles).toContain('xmlns:tools="http://schemas.android.com/tools"');
+    expect(styles).toContain('"postSplashScreenTheme">@style/AppTheme<');
+    // A night variant of AppTheme would replace the whole style.
+    expect(list(`${RES}/values-night`)).not.toContain("styles.xml");
   });
 
   test("strips the network, the microphone, push, overlays and storage from a release", () => {
@@ -84,6 +103,22 @@ describe("the iOS project", () => {
     expect(project).toMatch(/PRODUCT_BUNDLE_IDENTIFIER = "?app\.panetally"?;/);
     expect(info()).toContain("CFBundleDisplayName</key><string>Panetally<");
     expect(info()).toContain(`CFBundleShortVersionString</key><string>${version}<`);
+  });
+
+  test("has a build number derived from the version", () => {
+    expect(info()).toContain(`CFBundleVersion</key><string>${BUILD_NUMBER}<`);
+  });
+
+  test("declares a single scene with Expo's scene delegate", () => {
+    expect(info()).toContain("UIApplicationSupportsMultipleScenes</key><false/>");
+    expect(info()).toContain("UISceneDelegateClassName</key><string>EXExpoAppSceneDelegate<");
+  });
+
+  test("leaves the window and the start of React Native to the scene delegate", () => {
+    const appDelegate = read("ios/Panetally/AppDelegate.swift");
+    expect(appDelegate).toContain("AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider");
+    expect(appDelegate).toContain("reactNativeFactory = factory");
+    expect(appDelegate).not.toMatch(/UIWindow\(|startReactNative/);
   });
 
   test("asks for the camera and the photos alone, in each language's own words", () => {

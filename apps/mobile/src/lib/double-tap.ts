@@ -13,7 +13,7 @@ type PressEvent = {
 };
 
 // Shared by all controls: the second tap hits whatever the first tap rendered at that position.
-let previousTap: Tap | null = null;
+let lastAcceptedTap: Tap | null = null;
 
 /** Returns null if the coordinates are missing or zero, as in a keyboard or TalkBack event. */
 function getTap({ nativeEvent, timeStamp }: PressEvent): Tap | null {
@@ -30,16 +30,28 @@ function isDoubleTap(first: Tap | null, second: Tap | null): boolean {
 }
 
 /**
- * Wraps `handler` so that it is not called for the second tap of a double tap.
- * An ignored tap restarts the timeout, so a triple tap also calls `handler` once.
+ * Wraps `handler` so that it is called for every tap. The tap is still recorded, which protects
+ * whatever `handler` opens from the second tap.
  */
+export function acceptEveryTap<Event extends PressEvent>(
+  handler: (event: Event) => void,
+): (event: Event) => void {
+  return (event) => {
+    lastAcceptedTap = getTap(event);
+    handler(event);
+  };
+}
+
+/** Wraps `handler` so that it is not called for the second tap of a double tap. */
 export function ignoreSecondTap<Event extends PressEvent>(
   handler: (event: Event) => void,
 ): (event: Event) => void {
   return (event) => {
-    const tap = getTap(event);
-    const isSecondTap = isDoubleTap(previousTap, tap);
-    previousTap = tap;
-    if (!isSecondTap) handler(event);
+    if (!isDoubleTap(lastAcceptedTap, getTap(event))) acceptEveryTap(handler)(event);
   };
+}
+
+/** For a button that uncovers the user's next target at its own position. */
+export function allowNextTap(): void {
+  lastAcceptedTap = null;
 }

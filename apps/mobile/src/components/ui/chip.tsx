@@ -25,7 +25,12 @@ export function Chip({ label, onPress, onClear, opens, testID }: ChipProps): Rea
     <View
       style={[styles.chip, { backgroundColor: quiet, borderColor: onClear ? text : "transparent" }]}
     >
-      <Press onPress={onPress} style={[styles.part, onClear && styles.beforeClear]} testID={testID}>
+      <Press
+        onPress={onPress}
+        repeatable
+        style={[styles.part, onClear && styles.beforeClear]}
+        testID={testID}
+      >
         <Text style={styles.label} variant="label">
           {label}
         </Text>
@@ -35,6 +40,7 @@ export function Chip({ label, onPress, onClear, opens, testID }: ChipProps): Rea
         <Press
           aria-label={t("common.clearFilter", { filter: label })}
           onPress={onClear}
+          repeatable
           style={styles.clear}
           testID="clear-filter"
         >

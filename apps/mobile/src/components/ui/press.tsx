@@ -8,7 +8,7 @@ import {
 } from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 
-import { ignoreSecondTap } from "@/lib/double-tap";
+import { acceptEveryTap, ignoreSecondTap } from "@/lib/double-tap";
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -16,7 +16,7 @@ export type PressProps = Omit<PressableProps, "style" | "children"> & {
   readonly children: ReactNode;
   readonly style?: StyleProp<ViewStyle>;
   readonly ref?: Ref<View>;
-  /** Calls `onPress` for both taps of a double tap. For steppers, such as a "next" arrow. */
+  /** Calls `onPress` for both taps of a double tap. For Back, steppers and toggles. */
   readonly repeatable?: boolean;
 };
 
@@ -24,9 +24,10 @@ export type PressProps = Omit<PressableProps, "style" | "children"> & {
 export function Press({ style, onPress, repeatable = false, ...props }: PressProps): ReactNode {
   const [pressed, setPressed] = useState(false);
   const reducedMotion = useReducedMotion();
+  const guardTaps = repeatable ? acceptEveryTap : ignoreSecondTap;
   return (
     <AnimatedPressable
-      onPress={onPress && !repeatable ? ignoreSecondTap(onPress) : onPress}
+      onPress={onPress && guardTaps(onPress)}
       onPressIn={() => setPressed(true)}
       onPressOut={() => setPressed(false)}
       role="button"

@@ -8,7 +8,10 @@ import { Text } from "@/components/ui/text";
 import type { Ink } from "@/theme/palette";
 import { GUTTER, minimum } from "@/theme/tokens";
 
-export type RowProps = Pick<PressProps, "role" | "aria-checked" | "aria-label" | "testID"> & {
+export type RowProps = Pick<
+  PressProps,
+  "role" | "aria-checked" | "aria-label" | "repeatable" | "testID"
+> & {
   readonly title: string;
   /** Lines of secondary text. Empty ones are left out. */
   readonly details?: ReadonlyArray<string | null | undefined | false>;

@@ -38,6 +38,7 @@ export function Segments<Value extends string | number>({
             aria-checked={chosen}
             key={choice.value}
             onPress={() => onChange(choice.value)}
+            repeatable
             role="radio"
             style={[styles.segment, chosen && { backgroundColor: card, borderColor: text }]}
             testID={`option-${choice.value}`}

@@ -24,6 +24,7 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactNod
         </View>
       }
       onPress={() => onChange(!value)}
+      repeatable
       role="switch"
       {...row}
     />

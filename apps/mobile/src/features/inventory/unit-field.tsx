@@ -16,6 +16,7 @@ import { Row } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
 import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { allowNextTap } from "@/lib/double-tap";
 
 type UnitSheetProps = {
   readonly onPick: (unit: string | null) => void;
@@ -32,7 +33,10 @@ function OtherUnitSheet({ onPick, onClose }: UnitSheetProps): ReactNode {
     rules: TypedUnit,
     toInput: (values) => values,
     save: null,
-    onSaved: ({ otherUnit }) => onPick(builtIn(otherUnit) ?? otherUnit),
+    onSaved: ({ otherUnit }) => {
+      allowNextTap();
+      onPick(builtIn(otherUnit) ?? otherUnit);
+    },
   });
   return (
     <FormSheet

@@ -36,6 +36,7 @@ export function MonthBar({ month, amount, highest, chosen, onPress }: MonthBarPr
         value: format.money(amount),
       })}
       onPress={onPress}
+      repeatable
       role="radio"
       style={styles.column}
       testID={`bar-${month}`}

@@ -33,6 +33,7 @@ function PageHeader({ options, route }: NativeStackHeaderProps): ReactNode {
           icon="back"
           label={t("common.back")}
           onPress={() => goBack(`/${tab}`)}
+          repeatable
           testID="back"
         />
       )}

@@ -45,6 +45,7 @@ export function FractionKeys({ label, side }: FractionKeysProps): ReactNode {
               aria-checked={chosen}
               key={fraction}
               onPress={() => setFraction(chosen ? 0 : fraction)}
+              repeatable
               role="checkbox"
               style={[styles.key, { backgroundColor: quiet }, chosen && { borderColor: text }]}
               testID={`fraction-${written}`}

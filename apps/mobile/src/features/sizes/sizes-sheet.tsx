@@ -19,6 +19,7 @@ import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useRead } from "@/hooks/use-read";
 import { useWrite } from "@/hooks/use-write";
+import { allowNextTap } from "@/lib/double-tap";
 
 type TypedSizes = { readonly measure: Measure; readonly rows: ReadonlyArray<TypedRow> };
 
@@ -79,6 +80,7 @@ function SizesForm({
     save: null,
     onSaved: (sizes) => {
       write.run(rememberMeasure(sizes.measure));
+      allowNextTap();
       onEntered(sizes);
     },
   });

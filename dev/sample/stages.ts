@@ -1,5 +1,5 @@
 import type { InvoiceStatus, QuoteStatus } from "@panetally/contracts/billing/records";
-import type { JobStatus } from "@panetally/contracts/jobs/records";
+import type { JobStatus } from "@panetally/contracts/jobs/status";
 
 import { nth } from "./chance";
 

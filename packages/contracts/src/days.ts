@@ -1,7 +1,3 @@
-import * as Schema from "effect/Schema";
-
-import { rule } from "./problems";
-
 const DAY_MS = 86_400_000;
 
 // UTC is only a calendar to count on here: no time zone ever touches a day.
@@ -14,19 +10,12 @@ export const isDay = (text: string): boolean =>
   dayAt(startOf(text)) === text;
 
 /** A calendar day, `YYYY-MM-DD`. */
-export const Day = Schema.String.check(rule("notADay", isDay));
 export type Day = string;
 
 /** A calendar month, `YYYY-MM`. */
 export type Month = string;
 
 /** A UTC timestamp as `toISOString` writes it, so that moments sort as text. */
-export const Moment = Schema.String.check(
-  rule(
-    "notADay",
-    (text) => isDay(text.slice(0, 10)) && /^.{10}T([01]\d|2[0-3])(:[0-5]\d){2}\.\d{3}Z$/.test(text),
-  ),
-);
 export type Moment = string;
 
 export const addDays = (day: Day, count: number): Day => dayAt(startOf(day) + count * DAY_MS);

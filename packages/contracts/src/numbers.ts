@@ -1,7 +1,3 @@
-import * as Schema from "effect/Schema";
-
-import { rule } from "./problems";
-
 /** Quantities and percentages are integers of thousandths. */
 export const THOUSANDTHS = 1000;
 export const QUANTITY_DECIMALS = 3;
@@ -9,39 +5,14 @@ export const MAX_MONEY: number = 10 ** 14;
 export const MAX_QUANTITY: number = 10 ** 9 * THOUSANDTHS;
 export const HUNDRED_PERCENT: number = 100 * THOUSANDTHS;
 
-const whole = rule<number>("invalid", Number.isInteger);
-const positive = rule<number>("notPositive", (value) => value > 0);
-const withinQuantity = rule<number>("atMost", (value) => Math.abs(value) <= MAX_QUANTITY, {
-  limit: MAX_QUANTITY / THOUSANDTHS,
-});
-const Natural = Schema.Number.check(
-  whole,
-  rule("negative", (value) => value >= 0),
-);
-
 /** Minor units. */
-export const Money = Natural.check(rule("tooLarge", (value) => value <= MAX_MONEY));
 export type Money = number;
-export const PositiveMoney = Money.check(positive);
 
 /** Thousandths. */
-export const Quantity = Natural.check(withinQuantity);
 export type Quantity = number;
-export const PositiveQuantity = Quantity.check(positive);
-export const SignedQuantity = Schema.Number.check(whole, withinQuantity);
 
 /** Thousandths of a percent, from 0 to 100. */
-export const Percent = Natural.check(
-  rule("atMost", (value) => value <= HUNDRED_PERCENT, { limit: 100 }),
-);
 export type Percent = number;
-
-export const wholeNumber = (least: number, most: number): Schema.Number =>
-  Schema.Number.check(
-    whole,
-    rule("atLeast", (value) => value >= least, { limit: least }),
-    rule("atMost", (value) => value <= most, { limit: most }),
-  );
 
 /** Rounds half up. The dividend is at least zero. */
 export const divideHalfUp = (dividend: bigint, divisor: bigint): number =>

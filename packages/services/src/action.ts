@@ -6,7 +6,7 @@ import {
   type StorageFailed,
 } from "@panetally/contracts/errors";
 import { check, type Problem, type Rules } from "@panetally/contracts/problems";
-import { ONLY } from "@panetally/contracts/settings/records";
+import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import type { FileStore } from "@panetally/persistence/file-store";
 import { Repository, type Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
@@ -53,7 +53,7 @@ export const changeBooks = <Value>(
   transact(
     Effect.fnUntraced(function* (transaction) {
       const value = yield* work(transaction);
-      const device = yield* existing(transaction, "deviceState", ONLY);
+      const device = yield* existing(transaction, "deviceState", SINGLETON_ID);
       if (device.changedSince === null) {
         yield* transaction.save("deviceState", [{ ...device, changedSince: yield* now }]);
       }

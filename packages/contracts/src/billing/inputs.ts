@@ -1,7 +1,7 @@
 import * as Schema from "effect/Schema";
 import * as Struct from "effect/Struct";
 
-import { Day } from "../days";
+import { Day } from "../day-schemas";
 import { ClientId, InvoiceId, JobId, QuoteId } from "../ids";
 import {
   discountInRange,

@@ -1,8 +1,9 @@
 import * as Schema from "effect/Schema";
 
-import { Day } from "../days";
+import { Day } from "../day-schemas";
 import { ClientId, InvoiceId, JobId, LineId, QuoteId } from "../ids";
-import { HUNDRED_PERCENT, Money, Percent, PositiveQuantity } from "../numbers";
+import { Money, Percent, PositiveQuantity } from "../number-schemas";
+import { HUNDRED_PERCENT } from "../numbers";
 import { rule } from "../problems";
 import { Business, Party } from "../settings/records";
 import { MAX_UNIT, Sizes } from "../stock/records";

@@ -1,6 +1,6 @@
 import * as Schema from "effect/Schema";
 
-import { Moment } from "../days";
+import { Moment } from "../day-schemas";
 import { ClientId } from "../ids";
 import { Language } from "../languages";
 import { Email, Note, Phone, requiredText, TaxNumber } from "../text";

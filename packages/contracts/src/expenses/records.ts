@@ -1,8 +1,8 @@
 import * as Schema from "effect/Schema";
 
-import { Day } from "../days";
+import { Day } from "../day-schemas";
 import { ExpenseCategoryId, ExpenseId, JobId } from "../ids";
-import { PositiveMoney } from "../numbers";
+import { PositiveMoney } from "../number-schemas";
 import { Note, requiredText } from "../text";
 
 /** Stored under these names and shown translated. Any other name is shown as typed. */

@@ -2,7 +2,7 @@ import * as Schema from "effect/Schema";
 import * as Struct from "effect/Struct";
 
 import { JobId } from "../ids";
-import { Money } from "../numbers";
+import { Money } from "../number-schemas";
 import { Job } from "./records";
 
 export const JobInput = Schema.Struct({

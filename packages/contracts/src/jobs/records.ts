@@ -1,9 +1,10 @@
 import * as Schema from "effect/Schema";
 
-import { Day, Moment } from "../days";
+import { Day, Moment } from "../day-schemas";
 import { ClientId, JobId } from "../ids";
-import { Money } from "../numbers";
+import { Money } from "../number-schemas";
 import { Note, requiredText } from "../text";
+import { JOB_STATUSES } from "./status";
 
 export const JOB_TYPES = [
   "window",
@@ -18,9 +19,6 @@ export const JOB_TYPES = [
   "showerEnclosure",
 ] as const;
 export type JobType = (typeof JOB_TYPES)[number];
-
-export const JOB_STATUSES = ["pending", "inProgress", "completed", "cancelled"] as const;
-export type JobStatus = (typeof JOB_STATUSES)[number];
 
 export const Job = Schema.Struct({
   id: JobId,

@@ -1,14 +1,18 @@
 import type { Moment } from "../days";
-import type { Job, JobStatus } from "./records";
 
-export const OPEN_STATUSES: ReadonlyArray<Job["status"]> = ["pending", "inProgress"];
+export const JOB_STATUSES = ["pending", "inProgress", "completed", "cancelled"] as const;
+export type JobStatus = (typeof JOB_STATUSES)[number];
+
+export const OPEN_STATUSES: ReadonlyArray<JobStatus> = ["pending", "inProgress"];
+
+type JobCompletion = { readonly status: JobStatus; readonly completedAt: Moment | null };
 
 /** A job that stays completed keeps the moment at which it was first completed. */
 export const statusFields = (
   status: JobStatus,
-  before: Pick<Job, "status" | "completedAt"> | undefined,
+  before: JobCompletion | undefined,
   now: Moment,
-): Pick<Job, "status" | "completedAt" | "updatedAt"> => {
+): JobCompletion & { readonly updatedAt: Moment } => {
   const earlier = before?.status === "completed" ? before.completedAt : null;
   return { status, completedAt: status === "completed" ? (earlier ?? now) : null, updatedAt: now };
 };

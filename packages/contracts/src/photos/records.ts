@@ -1,6 +1,6 @@
 import * as Schema from "effect/Schema";
 
-import { Moment } from "../days";
+import { Moment } from "../day-schemas";
 import { JobId, JobPhotoId } from "../ids";
 import { rule } from "../problems";
 import { Note } from "../text";

@@ -1,11 +1,12 @@
 import type { Language } from "../languages";
-import { ONLY, type Currency, type DeviceState, type Settings } from "./records";
+import type { Currency, DeviceState, Settings } from "./records";
+import { SINGLETON_ID } from "./singleton-id";
 
 /** What the first launch takes from the device. */
 export type LocalDefaults = { readonly language: Language; readonly currency: Currency };
 
 export const firstSettings = ({ language, currency }: LocalDefaults): Settings => ({
-  id: ONLY,
+  id: SINGLETON_ID,
   language,
   theme: "system",
   currencySymbol: currency.symbol,
@@ -30,7 +31,7 @@ export const firstSettings = ({ language, currency }: LocalDefaults): Settings =
 });
 
 export const FIRST_DEVICE_STATE: DeviceState = {
-  id: ONLY,
+  id: SINGLETON_ID,
   photoFolder: "photos",
   lastMeasure: "mm",
   lastBackupAt: null,

@@ -1,14 +1,12 @@
 import * as Schema from "effect/Schema";
 
-import { Moment } from "../days";
+import { Moment } from "../day-schemas";
 import { Language } from "../languages";
-import { Percent, wholeNumber } from "../numbers";
+import { Percent, wholeNumber } from "../number-schemas";
 import { FileName } from "../photos/records";
 import { Measure } from "../stock/records";
 import { Email, Note, optionalText, Phone, requiredText, TaxNumber, trimmedText } from "../text";
-
-/** The id of the one settings record and of the one device record. */
-export const ONLY = "only";
+import { SINGLETON_ID } from "./singleton-id";
 
 export const THEMES = ["light", "dark", "system"] as const;
 export type Theme = (typeof THEMES)[number];
@@ -39,7 +37,7 @@ export const MAX_SEQUENCE: number = 10 ** 12;
 const Sequence = wholeNumber(1, MAX_SEQUENCE);
 
 export const Settings = Schema.Struct({
-  id: Schema.Literal(ONLY),
+  id: Schema.Literal(SINGLETON_ID),
   language: Language,
   theme: Schema.Literals(THEMES),
   currencySymbol: requiredText(8),
@@ -59,7 +57,7 @@ export type Settings = typeof Settings.Type;
 
 /** What belongs to this phone and stays out of a backup. */
 export const DeviceState = Schema.Struct({
-  id: Schema.Literal(ONLY),
+  id: Schema.Literal(SINGLETON_ID),
   photoFolder: FileName,
   lastMeasure: Measure,
   lastBackupAt: Schema.NullOr(Moment),

@@ -1,7 +1,7 @@
 import * as Schema from "effect/Schema";
 
 import { JobId, MaterialId, MaterialUsageId } from "../ids";
-import { Money, PositiveQuantity, Quantity } from "../numbers";
+import { Money, PositiveQuantity, Quantity } from "../number-schemas";
 import { rule } from "../problems";
 import { Note } from "../text";
 import { Material, MaterialUsage, StockAdjustment, type AdjustmentReason } from "./records";

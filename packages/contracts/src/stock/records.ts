@@ -1,8 +1,8 @@
 import * as Schema from "effect/Schema";
 
-import { Moment } from "../days";
+import { Moment } from "../day-schemas";
 import { JobId, MaterialId, MaterialUsageId, StockAdjustmentId } from "../ids";
-import { Money, PositiveQuantity, Quantity, SignedQuantity, wholeNumber } from "../numbers";
+import { Money, PositiveQuantity, Quantity, SignedQuantity, wholeNumber } from "../number-schemas";
 import { rule } from "../problems";
 import { Note, requiredText } from "../text";
 

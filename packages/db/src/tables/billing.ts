@@ -1,7 +1,7 @@
-import {
-  DISCOUNT_TYPES,
-  INVOICE_STATUSES,
-  QUOTE_STATUSES,
+import type {
+  DiscountType,
+  InvoiceStatus,
+  QuoteStatus,
 } from "@panetally/contracts/billing/records";
 import type { ClientId, InvoiceId, JobId, LineId, QuoteId } from "@panetally/contracts/ids";
 import type { Business, Party } from "@panetally/contracts/settings/records";
@@ -24,7 +24,7 @@ import { jobs } from "./jobs";
 const pricedDocument = () => ({
   number: text().notNull().unique(),
   issueDate: text().notNull(),
-  discountType: text({ enum: DISCOUNT_TYPES }).notNull(),
+  discountType: text().$type<DiscountType>().notNull(),
   discountValue: integer().notNull(),
   taxPercent: integer().notNull(),
   /** After discount and before tax. */
@@ -42,7 +42,7 @@ export const quotes = snakeCase.table(
       .notNull()
       .unique()
       .references(() => jobs.id),
-    status: text({ enum: QUOTE_STATUSES }).notNull(),
+    status: text().$type<QuoteStatus>().notNull(),
     validUntil: text().notNull(),
     ...pricedDocument(),
   },
@@ -68,7 +68,7 @@ export const invoices = snakeCase.table(
       .references(() => jobs.id),
     /** The folded number. */
     searchText: text().notNull(),
-    status: text({ enum: INVOICE_STATUSES }).notNull(),
+    status: text().$type<InvoiceStatus>().notNull(),
     isDeposit: integer({ mode: "boolean" }).notNull(),
     dueDate: text().notNull(),
     paidAt: text(),

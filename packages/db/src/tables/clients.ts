@@ -1,5 +1,5 @@
 import type { ClientId } from "@panetally/contracts/ids";
-import { LANGUAGES } from "@panetally/contracts/languages";
+import type { Language } from "@panetally/contracts/languages";
 import { index, snakeCase, text } from "drizzle-orm/sqlite-core";
 
 import { identity } from "../columns";
@@ -17,7 +17,7 @@ export const clients = snakeCase.table(
     phone: text(),
     email: text(),
     taxNumber: text(),
-    documentLanguage: text({ enum: LANGUAGES }),
+    documentLanguage: text().$type<Language>(),
     createdAt: text().notNull(),
     updatedAt: text().notNull(),
     address: text(),

@@ -1,5 +1,6 @@
 import type { ClientId, JobId, JobPhotoId } from "@panetally/contracts/ids";
-import { JOB_STATUSES, JOB_TYPES } from "@panetally/contracts/jobs/records";
+import type { JobType } from "@panetally/contracts/jobs/records";
+import type { JobStatus } from "@panetally/contracts/jobs/status";
 import { check, index, integer, snakeCase, text } from "drizzle-orm/sqlite-core";
 
 import { identity, notNegative } from "../columns";
@@ -16,8 +17,8 @@ export const jobs = snakeCase.table(
     title: text().notNull(),
     /** The folded title. */
     searchText: text().notNull(),
-    type: text({ enum: JOB_TYPES }).notNull(),
-    status: text({ enum: JOB_STATUSES }).notNull(),
+    type: text().$type<JobType>().notNull(),
+    status: text().$type<JobStatus>().notNull(),
     scheduledDate: text(),
     /** The day on which reports count the job. */
     reportDay: text().notNull(),

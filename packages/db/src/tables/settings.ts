@@ -1,19 +1,19 @@
-import { LANGUAGES } from "@panetally/contracts/languages";
-import {
-  THEMES,
-  type Business,
-  type CurrencyDecimals,
-  type Settings,
+import type { Language } from "@panetally/contracts/languages";
+import type {
+  Theme,
+  Business,
+  CurrencyDecimals,
+  Settings,
 } from "@panetally/contracts/settings/records";
-import { MEASURES } from "@panetally/contracts/stock/records";
+import type { Measure } from "@panetally/contracts/stock/records";
 import { integer, snakeCase, text } from "drizzle-orm/sqlite-core";
 
 import { identity } from "../columns";
 
 export const settings = snakeCase.table("settings", {
   ...identity<Settings["id"]>(),
-  language: text({ enum: LANGUAGES }).notNull(),
-  theme: text({ enum: THEMES }).notNull(),
+  language: text().$type<Language>().notNull(),
+  theme: text().$type<Theme>().notNull(),
   currencySymbol: text().notNull(),
   currencyDecimals: integer().$type<CurrencyDecimals>().notNull(),
   defaultTaxPercent: integer().notNull(),
@@ -30,7 +30,7 @@ export const settings = snakeCase.table("settings", {
 export const deviceState = snakeCase.table("device_state", {
   ...identity<Settings["id"]>(),
   photoFolder: text().notNull(),
-  lastMeasure: text({ enum: MEASURES }).notNull(),
+  lastMeasure: text().$type<Measure>().notNull(),
   lastBackupAt: text(),
   changedSince: text(),
 });

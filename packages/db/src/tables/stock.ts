@@ -4,7 +4,7 @@ import type {
   MaterialUsageId,
   StockAdjustmentId,
 } from "@panetally/contracts/ids";
-import { ADJUSTMENT_REASONS, type Sizes } from "@panetally/contracts/stock/records";
+import type { AdjustmentReason, Sizes } from "@panetally/contracts/stock/records";
 import { sql } from "drizzle-orm";
 import { check, index, integer, snakeCase, text } from "drizzle-orm/sqlite-core";
 
@@ -80,7 +80,7 @@ export const stockAdjustments = snakeCase.table(
       .$type<JobId>()
       .references(() => jobs.id),
     delta: integer().notNull(),
-    reason: text({ enum: ADJUSTMENT_REASONS }).notNull(),
+    reason: text().$type<AdjustmentReason>().notNull(),
     createdAt: text().notNull(),
     note: text(),
   },

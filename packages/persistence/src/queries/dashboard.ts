@@ -1,5 +1,5 @@
 import { monthOf, type Day } from "@panetally/contracts/days";
-import type { JobStatus } from "@panetally/contracts/jobs/records";
+import type { JobStatus } from "@panetally/contracts/jobs/status";
 import type { Money } from "@panetally/contracts/numbers";
 import { invoices } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";

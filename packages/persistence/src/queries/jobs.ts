@@ -1,5 +1,6 @@
 import type { Day } from "@panetally/contracts/days";
-import type { Job, JobStatus, JobType } from "@panetally/contracts/jobs/records";
+import type { Job, JobType } from "@panetally/contracts/jobs/records";
+import type { JobStatus } from "@panetally/contracts/jobs/status";
 import { OPEN_STATUSES } from "@panetally/contracts/jobs/status";
 import { jobs } from "@panetally/db/tables/jobs";
 import { and, desc, gte, inArray } from "drizzle-orm";

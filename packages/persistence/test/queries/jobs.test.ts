@@ -1,6 +1,6 @@
 import { INVOICE_STATUSES } from "@panetally/contracts/billing/records";
 import { nextStepOf } from "@panetally/contracts/jobs/next-step";
-import { JOB_STATUSES } from "@panetally/contracts/jobs/records";
+import { JOB_STATUSES } from "@panetally/contracts/jobs/status";
 import { expect, test } from "vitest";
 
 import { dashboardFigures } from "../../src/queries/dashboard";

@@ -1,7 +1,7 @@
 import { backupName } from "@panetally/contracts/backup/format";
 import { addDays } from "@panetally/contracts/days";
 import { FIRST_DEVICE_STATE } from "@panetally/contracts/settings/defaults";
-import { ONLY } from "@panetally/contracts/settings/records";
+import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import { FileStore, type FilePlace, type StoredFile } from "@panetally/persistence/file-store";
 import * as Effect from "effect/Effect";
 
@@ -17,7 +17,7 @@ const PHOTOS = FIRST_DEVICE_STATE.photoFolder;
 const familyOf = (folder: string): string => folder.replace(/\..*/, "");
 
 const currentFolder: Action<string> = transact((transaction) =>
-  Effect.map(existing(transaction, "deviceState", ONLY), ({ photoFolder }) => photoFolder),
+  Effect.map(existing(transaction, "deviceState", SINGLETON_ID), ({ photoFolder }) => photoFolder),
 );
 
 export const freshPhotoFolder: Action<string> = Effect.gen(function* () {

@@ -2,7 +2,7 @@ import { BackupCancelled, BackupRefused } from "@panetally/contracts/backup/erro
 import { backupName, MAX_DATA_BYTES, MAX_ZIP_BYTES } from "@panetally/contracts/backup/format";
 import type { Moment } from "@panetally/contracts/days";
 import { attempt } from "@panetally/contracts/errors";
-import { ONLY } from "@panetally/contracts/settings/records";
+import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import { FileStore, type FilePlace } from "@panetally/persistence/file-store";
 import { Repository } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
@@ -74,7 +74,7 @@ export const makeBackup = (request: BackupRequest): Action =>
     if (!(yield* attempt(() => request.handOver(file)))) return yield* new BackupCancelled();
     yield* transact(
       Effect.fnUntraced(function* (transaction) {
-        const device = yield* existing(transaction, "deviceState", ONLY);
+        const device = yield* existing(transaction, "deviceState", SINGLETON_ID);
         const changedSince = device.changedSince === null ? null : (changesMeanwhile[0] ?? null);
         yield* transaction.save("deviceState", [{ ...device, lastBackupAt, changedSince }]);
       }),

@@ -1,4 +1,5 @@
-import { ONLY, type Settings } from "@panetally/contracts/settings/records";
+import type { Settings } from "@panetally/contracts/settings/records";
+import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import * as Effect from "effect/Effect";
 
 import { existing, transact, type Action } from "../action";
@@ -11,8 +12,8 @@ import { folderApartFromFirst } from "./folders";
 export const prepareReplacement = (highestSeq: Settings["highestSeq"]): Action =>
   transact(
     Effect.fnUntraced(function* (transaction) {
-      const settings = yield* existing(transaction, "settings", ONLY);
-      const device = yield* existing(transaction, "deviceState", ONLY);
+      const settings = yield* existing(transaction, "settings", SINGLETON_ID);
+      const device = yield* existing(transaction, "deviceState", SINGLETON_ID);
       const photoFolder = yield* folderApartFromFirst(device.photoFolder);
       yield* transaction.save("settings", [{ ...settings, highestSeq }]);
       yield* transaction.save("deviceState", [{ ...device, photoFolder }]);

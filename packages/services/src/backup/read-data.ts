@@ -9,12 +9,13 @@ import {
 import { readRecord, type RecordRules } from "@panetally/contracts/backup/read-record";
 import { Invoice, Line, MAX_LINES, Quote } from "@panetally/contracts/billing/records";
 import { Client } from "@panetally/contracts/clients/records";
-import { Moment } from "@panetally/contracts/days";
+import { Moment } from "@panetally/contracts/day-schemas";
 import { Expense, ExpenseCategory } from "@panetally/contracts/expenses/records";
 import { Job } from "@panetally/contracts/jobs/records";
 import { sumOf } from "@panetally/contracts/numbers";
 import { JobPhoto } from "@panetally/contracts/photos/records";
-import { ONLY, Settings } from "@panetally/contracts/settings/records";
+import { Settings } from "@panetally/contracts/settings/records";
+import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import { Material, MaterialUsage, StockAdjustment } from "@panetally/contracts/stock/records";
 import type { SavedDocument } from "@panetally/persistence/rows";
 import * as Effect from "effect/Effect";
@@ -114,7 +115,9 @@ export const readData = (
       return yield* new BackupRefused({ reason: "newerVersion" });
     }
     const { exportedAt } = yield* read(Head, json, "");
-    const written = isObject(json.settings) ? { ...json.settings, id: ONLY } : json.settings;
+    const written = isObject(json.settings)
+      ? { ...json.settings, id: SINGLETON_ID }
+      : json.settings;
     const settings = yield* read(Settings, written, "settings");
 
     const { list, documents } = listsIn(yield* withOptionalLists(json), pace);

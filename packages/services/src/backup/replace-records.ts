@@ -6,7 +6,7 @@ import {
 } from "@panetally/contracts/backup/format";
 import { pastGivenNumbers } from "@panetally/contracts/backup/sequences";
 import type { Records } from "@panetally/contracts/entities";
-import { ONLY } from "@panetally/contracts/settings/records";
+import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import type { Transaction } from "@panetally/persistence/repository";
 import { chunksOf } from "effect/Array";
 import * as Effect from "effect/Effect";
@@ -21,7 +21,7 @@ export const replaceRecords = (
   pace: Pace,
 ): Action =>
   Effect.gen(function* () {
-    const { highestSeq } = yield* existing(transaction, "settings", ONLY);
+    const { highestSeq } = yield* existing(transaction, "settings", SINGLETON_ID);
     yield* transaction.save("settings", [pastGivenNumbers(records, highestSeq)]);
     for (const entity of [...LISTED].reverse()) {
       yield* transaction.delete(entity, {});

@@ -1,6 +1,6 @@
 import { BackupRefused } from "@panetally/contracts/backup/errors";
 import { recordsIn } from "@panetally/contracts/backup/format";
-import { ONLY } from "@panetally/contracts/settings/records";
+import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import { FileStore } from "@panetally/persistence/file-store";
 import * as Effect from "effect/Effect";
 import * as Stream from "effect/Stream";
@@ -57,7 +57,7 @@ export const restoreBackup = (backup: CheckedBackup, watch: Watch = {}): Action 
     yield* transact(
       Effect.fnUntraced(function* (transaction) {
         yield* replaceRecords(transaction, backup, pace.stage(photoShare, 1));
-        const device = yield* existing(transaction, "deviceState", ONLY);
+        const device = yield* existing(transaction, "deviceState", SINGLETON_ID);
         yield* transaction.save("deviceState", [
           { ...device, photoFolder, lastBackupAt: backup.exportedAt, changedSince: null },
         ]);

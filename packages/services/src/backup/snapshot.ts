@@ -1,6 +1,6 @@
 import { LISTED } from "@panetally/contracts/backup/format";
 import type { Moment } from "@panetally/contracts/days";
-import { ONLY } from "@panetally/contracts/settings/records";
+import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import { FileStore, type StoredFile } from "@panetally/persistence/file-store";
 import * as Arrays from "effect/Array";
 import * as Effect from "effect/Effect";
@@ -25,7 +25,7 @@ export const takeSnapshot = (pace: Pace): Action<Snapshot> =>
   transact(
     Effect.fnUntraced(function* (transaction) {
       const exportedAt = yield* now;
-      const writer = dataWriter(exportedAt, yield* existing(transaction, "settings", ONLY));
+      const writer = dataWriter(exportedAt, yield* existing(transaction, "settings", SINGLETON_ID));
       for (const [index, entity] of LISTED.entries()) {
         yield* forEachPage(transaction, entity, (page) => {
           writer.add(entity, page);
@@ -33,7 +33,7 @@ export const takeSnapshot = (pace: Pace): Action<Snapshot> =>
         });
       }
 
-      const { photoFolder } = yield* existing(transaction, "deviceState", ONLY);
+      const { photoFolder } = yield* existing(transaction, "deviceState", SINGLETON_ID);
       const stored = yield* FileStore.use((files) => files.files(photoFolder));
       const byName = new Map(stored.map((file) => [file.name, file]));
       const photos = Arrays.sortWith(

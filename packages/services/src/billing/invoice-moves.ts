@@ -8,7 +8,7 @@ import {
 import type { Invoice } from "@panetally/contracts/billing/records";
 import { MoveRefused } from "@panetally/contracts/errors";
 import type { InvoiceId } from "@panetally/contracts/ids";
-import { ONLY } from "@panetally/contracts/settings/records";
+import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
@@ -20,7 +20,7 @@ import { requireLines } from "./lines";
 export const issued = (transaction: Transaction, invoice: Invoice): Action<Invoice> =>
   Effect.gen(function* () {
     const client = yield* existing(transaction, "client", invoice.clientId);
-    const { business } = yield* existing(transaction, "settings", ONLY);
+    const { business } = yield* existing(transaction, "settings", SINGLETON_ID);
     const status = unpaidStatus(invoice.dueDate, yield* today);
     const sent = { ...invoice, ...frozenDetails(client, business), status };
     yield* requireLines(sent);

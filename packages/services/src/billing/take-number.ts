@@ -5,7 +5,7 @@ import {
   SERIES,
   type DocumentKind,
 } from "@panetally/contracts/billing/numbering";
-import { ONLY } from "@panetally/contracts/settings/records";
+import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
@@ -14,7 +14,7 @@ import { existing, type Action } from "../action";
 /** Runs in the transaction of the first save, so that a save which fails uses no number. */
 export const takeNumber = (transaction: Transaction, kind: DocumentKind): Action<string> =>
   Effect.gen(function* () {
-    const settings = yield* existing(transaction, "settings", ONLY);
+    const settings = yield* existing(transaction, "settings", SINGLETON_ID);
     const prefix = settings[SERIES[kind].prefix];
     const holders = (sequence: number) =>
       transaction.list(kind, { number: documentNumber(prefix, sequence) });

@@ -1,6 +1,6 @@
 import type { JobId } from "@panetally/contracts/ids";
 import { JobDeletionInput } from "@panetally/contracts/jobs/inputs";
-import { ONLY } from "@panetally/contracts/settings/records";
+import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
@@ -23,7 +23,7 @@ const returnToStock = Effect.fnUntraced(function* (transaction: Transaction, job
 /** Returns the places of the job's photo files. */
 const deleteRecords = service(JobDeletionInput, function* ({ id, returnMaterials }, transaction) {
   yield* existing(transaction, "job", id);
-  const { photoFolder } = yield* existing(transaction, "deviceState", ONLY);
+  const { photoFolder } = yield* existing(transaction, "deviceState", SINGLETON_ID);
   const photos = yield* transaction.list("jobPhoto", { jobId: id });
   if (returnMaterials) yield* returnToStock(transaction, id);
 

@@ -1,7 +1,7 @@
 import type { JobPhotoId } from "@panetally/contracts/ids";
 import { CaptionInput, PhotoInput, PhotoRef } from "@panetally/contracts/photos/inputs";
 import type { JobPhoto } from "@panetally/contracts/photos/records";
-import { ONLY } from "@panetally/contracts/settings/records";
+import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import type { FilePlace } from "@panetally/persistence/file-store";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
@@ -11,7 +11,7 @@ import { newId, now } from "../environment";
 import { discardFile, writeFile } from "../files";
 
 const placeOf = (transaction: Transaction, { fileName }: JobPhoto): Action<FilePlace> =>
-  Effect.map(existing(transaction, "deviceState", ONLY), ({ photoFolder }) => ({
+  Effect.map(existing(transaction, "deviceState", SINGLETON_ID), ({ photoFolder }) => ({
     folder: photoFolder,
     name: fileName,
   }));

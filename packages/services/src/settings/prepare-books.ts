@@ -3,7 +3,8 @@ import {
   firstSettings,
   type LocalDefaults,
 } from "@panetally/contracts/settings/defaults";
-import { ONLY, Settings } from "@panetally/contracts/settings/records";
+import { Settings } from "@panetally/contracts/settings/records";
+import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import * as Effect from "effect/Effect";
 
 import { decode, transact, type Action } from "../action";
@@ -13,7 +14,7 @@ import { firstCategories } from "../expenses/categories";
 export const prepareBooks = (locale: LocalDefaults): Action<Settings> =>
   transact(
     Effect.fnUntraced(function* (transaction) {
-      const stored = yield* transaction.get("settings", ONLY);
+      const stored = yield* transaction.get("settings", SINGLETON_ID);
       if (stored !== undefined) return stored;
 
       const settings = yield* decode(Settings, firstSettings(locale));

@@ -6,7 +6,8 @@ import {
   NumberingInput,
   TermsInput,
 } from "@panetally/contracts/settings/inputs";
-import { ONLY, type Settings } from "@panetally/contracts/settings/records";
+import type { Settings } from "@panetally/contracts/settings/records";
+import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
@@ -15,7 +16,7 @@ import { convertAmounts } from "./convert-amounts";
 
 const amend = (transaction: Transaction, changes: Partial<Settings>): Action<Settings> =>
   Effect.gen(function* () {
-    const settings = { ...(yield* existing(transaction, "settings", ONLY)), ...changes };
+    const settings = { ...(yield* existing(transaction, "settings", SINGLETON_ID)), ...changes };
     yield* transaction.save("settings", [settings]);
     return settings;
   });
@@ -42,7 +43,7 @@ export const updateTerms: Service<TermsInput, Settings> = service(
 export const updateCurrency: Service<CurrencyInput, Settings> = service(
   CurrencyInput,
   function* (currency, transaction) {
-    const { currencyDecimals: from } = yield* existing(transaction, "settings", ONLY);
+    const { currencyDecimals: from } = yield* existing(transaction, "settings", SINGLETON_ID);
     const to = currency.currencyDecimals;
     if (from !== to) yield* convertAmounts(transaction, { from, to });
     return yield* amend(transaction, currency);
@@ -52,7 +53,7 @@ export const updateCurrency: Service<CurrencyInput, Settings> = service(
 export const updateNumbering: Service<NumberingInput, Settings> = service(
   NumberingInput,
   function* (numbering, transaction) {
-    const { highestSeq } = yield* existing(transaction, "settings", ONLY);
+    const { highestSeq } = yield* existing(transaction, "settings", SINGLETON_ID);
     for (const { prefix, next } of Object.values(SERIES)) {
       const limit = highestUnder(highestSeq, numbering[prefix]) + 1;
       if (numbering[next] < limit) return yield* refuse({ path: next, code: "atLeast", limit });

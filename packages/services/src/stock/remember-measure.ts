@@ -1,4 +1,4 @@
-import { ONLY } from "@panetally/contracts/settings/records";
+import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import type { Measure } from "@panetally/contracts/stock/records";
 import * as Effect from "effect/Effect";
 
@@ -7,7 +7,7 @@ import { existing, transact, type Service } from "../action";
 export const rememberMeasure: Service<Measure> = (lastMeasure) =>
   transact(
     Effect.fnUntraced(function* (transaction) {
-      const device = yield* existing(transaction, "deviceState", ONLY);
+      const device = yield* existing(transaction, "deviceState", SINGLETON_ID);
       if (device.lastMeasure !== lastMeasure) {
         yield* transaction.save("deviceState", [{ ...device, lastMeasure }]);
       }

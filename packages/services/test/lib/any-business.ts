@@ -1,10 +1,12 @@
 import type { BusinessRecords } from "@panetally/contracts/backup/format";
 import { documentNumber } from "@panetally/contracts/billing/numbering";
 import { INVOICE_STATUSES, QUOTE_STATUSES } from "@panetally/contracts/billing/records";
-import { JOB_STATUSES, JOB_TYPES } from "@panetally/contracts/jobs/records";
+import { JOB_TYPES } from "@panetally/contracts/jobs/records";
+import { JOB_STATUSES } from "@panetally/contracts/jobs/status";
 import { LANGUAGES } from "@panetally/contracts/languages";
 import { HUNDRED_PERCENT, MAX_MONEY, MAX_QUANTITY } from "@panetally/contracts/numbers";
-import { CURRENCY_DECIMALS, ONLY, THEMES } from "@panetally/contracts/settings/records";
+import { CURRENCY_DECIMALS, THEMES } from "@panetally/contracts/settings/records";
+import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import { ADJUSTMENT_REASONS, MEASURES } from "@panetally/contracts/stock/records";
 import { seededIds } from "@panetally/persistence/test/builders";
 import fc from "fast-check";
@@ -183,7 +185,7 @@ export const anyBusiness = (generate: fc.GeneratorValue) => {
       notifyLowStock: fc.boolean(),
       business,
     }),
-    id: ONLY,
+    id: SINGLETON_ID,
     invoicePrefix,
     quotePrefix,
     highestSeq: [invoicePrefix, quotePrefix].map((prefix) => ({

@@ -1,4 +1,4 @@
-import { ONLY } from "@panetally/contracts/settings/records";
+import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import { aClient, aJob, anId } from "@panetally/persistence/test/builders";
 import { expect, test } from "vitest";
 
@@ -17,7 +17,7 @@ onEachRepository("photos", (open) => {
   test("a photo goes into the folder in use, and its record holds only the name", async () => {
     const books = await open();
     const jobId = await aJobIn(books);
-    const device = await books.get("deviceState", ONLY);
+    const device = await books.get("deviceState", SINGLETON_ID);
     await books.put("deviceState", { ...device!, photoFolder: "restored" });
 
     const photo = await books.run(addPhoto({ jobId, jpeg }));

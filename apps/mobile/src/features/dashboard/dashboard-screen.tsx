@@ -1,4 +1,4 @@
-import { JOB_STATUSES } from "@panetally/contracts/jobs/records";
+import { JOB_STATUSES } from "@panetally/contracts/jobs/status";
 import { dashboardFigures } from "@panetally/persistence/queries/dashboard";
 import { upcomingJobs } from "@panetally/persistence/queries/jobs";
 import type { ReactNode } from "react";

@@ -1,9 +1,5 @@
-import {
-  JOB_STATUSES,
-  JOB_TYPES,
-  type JobStatus,
-  type JobType,
-} from "@panetally/contracts/jobs/records";
+import { JOB_TYPES, type JobType } from "@panetally/contracts/jobs/records";
+import { JOB_STATUSES, type JobStatus } from "@panetally/contracts/jobs/status";
 import type { Translate } from "@panetally/i18n/translator";
 
 import type { Choice } from "@/components/ui/choice-sheet";

@@ -1,4 +1,4 @@
-import type { JobStatus } from "@panetally/contracts/jobs/records";
+import type { JobStatus } from "@panetally/contracts/jobs/status";
 import type { JobRow } from "@panetally/persistence/queries/jobs";
 import { router } from "expo-router";
 import type { ReactNode } from "react";

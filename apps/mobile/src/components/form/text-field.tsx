@@ -3,7 +3,7 @@ import type { TextInput } from "react-native";
 
 import { FieldFrame, type Labelled } from "@/components/form/field-frame";
 import type { Field } from "@/components/form/form-state";
-import { testIdOf, useProblem, useSought, useValue } from "@/components/form/use-field";
+import { testIdOf, useProblem, useSought } from "@/components/form/use-field";
 import { Input, type InputProps } from "@/components/ui/input";
 
 const KEYBOARDS = {
@@ -13,10 +13,10 @@ const KEYBOARDS = {
   code: { autoCapitalize: "characters", autoCorrect: false },
   phone: { inputMode: "tel" },
   email: { inputMode: "email", autoCapitalize: "none", autoCorrect: false },
-} as const satisfies Record<string, InputProps>;
+} as const satisfies Record<string, Partial<InputProps>>;
 
 export type TextFieldProps = Labelled &
-  Omit<InputProps, "value" | "invalid"> & {
+  Omit<InputProps, "valueStore" | "invalid"> & {
     readonly field: Field<string>;
     readonly content?: keyof typeof KEYBOARDS;
     readonly below?: ReactNode;
@@ -33,7 +33,6 @@ export function TextField({
   onChangeText,
   ...input
 }: TextFieldProps): ReactNode {
-  const value = useValue(field);
   const problem = useProblem(field);
   const sought = useSought(field);
   const entry = useRef<TextInput>(null);
@@ -57,7 +56,7 @@ export function TextField({
         }}
         ref={entry}
         testID={testIdOf(field)}
-        value={value}
+        valueStore={{ get: field.get, subscribe: field.state.subscribe }}
         {...KEYBOARDS[content]}
         {...input}
       />

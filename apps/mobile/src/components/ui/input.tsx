@@ -3,11 +3,20 @@ import { StyleSheet, View } from "react-native";
 
 import { useControlFrame } from "@/components/ui/control-frame";
 import { TextEntry, type TextEntryProps } from "@/components/ui/text-entry";
+import { useStoreValue, type ReadableStore } from "@/hooks/use-store";
 import { usePalette } from "@/theme/palette";
 import { minimum } from "@/theme/tokens";
 import { useTypeStyle } from "@/theme/typography";
 
-export type InputProps = Omit<TextEntryProps, "style" | "onFocus" | "onBlur" | "maxLength"> & {
+export type InputProps = Omit<
+  TextEntryProps,
+  "style" | "onFocus" | "onBlur" | "maxLength" | "value"
+> & {
+  /**
+   * A store instead of a `value` prop, which `Overlay` would deliver one commit late. `TextInput`
+   * writes a stale value back to the native view, and that ends an IME composition.
+   */
+  readonly valueStore: ReadableStore<string>;
   readonly invalid?: boolean;
   readonly start?: ReactNode;
   readonly end?: ReactNode;
@@ -15,7 +24,16 @@ export type InputProps = Omit<TextEntryProps, "style" | "onFocus" | "onBlur" | "
   readonly onBlur?: () => void;
 };
 
-export function Input({ invalid, start, end, onFocus, onBlur, ...props }: InputProps): ReactNode {
+export function Input({
+  valueStore,
+  invalid,
+  start,
+  end,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps): ReactNode {
+  const value = useStoreValue(valueStore);
   const [focused, setFocused] = useState(false);
   const frame = useControlFrame(invalid, focused);
   const { text, ink } = usePalette();
@@ -42,6 +60,7 @@ export function Input({ invalid, start, end, onFocus, onBlur, ...props }: InputP
           { color: text },
           props.multiline && { lineHeight, maxHeight: lineHeight * 9 },
         ]}
+        value={value}
         {...props}
       />
       {end}

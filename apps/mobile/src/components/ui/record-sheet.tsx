@@ -9,55 +9,74 @@ import { SearchField } from "@/components/ui/search-field";
 import { Sheet } from "@/components/ui/sheet";
 import { useLocalizer } from "@/hooks/use-localizer";
 import type { PagedReading } from "@/hooks/use-read";
+import { useStoreValue } from "@/hooks/use-store";
+import type { Cell } from "@/lib/cell";
 import { GUTTER } from "@/theme/tokens";
 
-type RecordSheetProps<Item> = {
+type RecordSheetProps = {
   readonly title: string;
-  readonly search: string;
-  readonly onSearch: (text: string) => void;
-  readonly reading: PagedReading<Item>;
-  readonly describe: (item: Item) => Pick<RowProps, "title" | "details" | "end">;
-  readonly chosenId: string | null;
-  readonly empty: EmptyStateProps;
+  readonly searchStore: Cell<string>;
   readonly add: { readonly label: string; readonly onPress: () => void };
-  readonly onPick: (item: Item) => void;
   readonly onClose: () => void;
+  /** Runs the search and renders `RecordOptions`, so that a keystroke does not re-render the sheet. */
+  readonly children: ReactNode;
 };
 
 /** A picker over stored records, with a search field and "New". */
-export function RecordSheet<Item extends { readonly id: string }>({
+export function RecordSheet({
   title,
-  search,
-  onSearch,
-  reading,
-  describe,
-  chosenId,
-  empty,
+  searchStore,
   add,
-  onPick,
   onClose,
-}: RecordSheetProps<Item>): ReactNode {
+  children,
+}: RecordSheetProps): ReactNode {
   const { t } = useLocalizer();
   return (
     <Sheet onClose={onClose} title={title} variant="list">
       <View style={styles.search}>
-        <SearchField label={t("common.search")} onChange={onSearch} value={search} />
+        <SearchField label={t("common.search")} store={searchStore} />
       </View>
       <Row icon="add" onPress={add.onPress} testID="add" title={add.label} variant="action" />
-      <PagedList
-        empty={empty}
-        onShowAll={search === "" ? undefined : () => onSearch("")}
-        reading={reading}
-        renderRow={(item) => (
-          <Option
-            chosen={item.id === chosenId}
-            onPress={() => onPick(item)}
-            value={item.id}
-            {...describe(item)}
-          />
-        )}
-      />
+      {children}
     </Sheet>
+  );
+}
+
+export type PickerOptionsProps<Item> = {
+  readonly searchStore: Cell<string>;
+  readonly chosenId: string | null;
+  readonly onPick: (item: Item) => void;
+};
+
+type RecordOptionsProps<Item> = PickerOptionsProps<Item> & {
+  readonly reading: PagedReading<Item>;
+  readonly describe: (item: Item) => Pick<RowProps, "title" | "details" | "end">;
+  readonly empty: EmptyStateProps;
+};
+
+export function RecordOptions<Item extends { readonly id: string }>({
+  searchStore,
+  reading,
+  describe,
+  chosenId,
+  empty,
+  onPick,
+}: RecordOptionsProps<Item>): ReactNode {
+  const search = useStoreValue(searchStore);
+  return (
+    <PagedList
+      empty={empty}
+      onShowAll={search === "" ? undefined : () => searchStore.set("")}
+      reading={reading}
+      renderRow={(item) => (
+        <Option
+          chosen={item.id === chosenId}
+          onPress={() => onPick(item)}
+          value={item.id}
+          {...describe(item)}
+        />
+      )}
+    />
   );
 }
 

@@ -1,44 +1,45 @@
-import type { ReactNode } from "react";
+import { useSyncExternalStore, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Input } from "@/components/ui/input";
 import { useLocalizer } from "@/hooks/use-localizer";
+import type { Cell } from "@/lib/cell";
 
 type SearchFieldProps = {
   /** Says what is searched: "Title or client". */
   readonly label: string;
-  readonly value: string;
-  readonly onChange: (text: string) => void;
+  readonly store: Cell<string>;
 };
 
-export function SearchField({ label, value, onChange }: SearchFieldProps): ReactNode {
+export function SearchField({ label, store }: SearchFieldProps): ReactNode {
   const { t } = useLocalizer();
+  const isEmpty = useSyncExternalStore(store.subscribe, () => store.get() === "");
   return (
     <Input
       aria-label={label}
       autoCapitalize="none"
       autoCorrect={false}
       end={
-        value === "" ? null : (
+        isEmpty ? null : (
           <View style={styles.clear}>
             <IconButton
               icon="close"
               label={t("common.clearSearch")}
-              onPress={() => onChange("")}
+              onPress={() => store.set("")}
               tone="neutral"
             />
           </View>
         )
       }
       enterKeyHint="search"
-      onChangeText={onChange}
+      onChangeText={store.set}
       placeholder={label}
       role="searchbox"
       start={<Icon name="search" tone="neutral" />}
       testID="search"
-      value={value}
+      valueStore={store}
     />
   );
 }

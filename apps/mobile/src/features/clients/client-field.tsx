@@ -5,12 +5,26 @@ import { useState, type ReactNode } from "react";
 import type { Field } from "@/components/form/form-state";
 import { PickerField } from "@/components/form/picker-field";
 import { useValue } from "@/components/form/use-field";
-import { RecordSheet } from "@/components/ui/record-sheet";
+import { RecordOptions, RecordSheet, type PickerOptionsProps } from "@/components/ui/record-sheet";
 import { NewClientSheet } from "@/features/clients/client-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedRead } from "@/hooks/use-read";
+import { useLocalStore, useStoreValue } from "@/hooks/use-store";
 
 export type PickedClient = Pick<Client, "id" | "name">;
+
+function ClientOptions(props: PickerOptionsProps<Client>): ReactNode {
+  const { t } = useLocalizer();
+  const reading = usePagedRead(clientList, { search: useStoreValue(props.searchStore) });
+  return (
+    <RecordOptions
+      describe={({ name, phone, email }) => ({ title: name, details: [phone ?? email] })}
+      empty={{ icon: "clients", title: t("clients.empty") }}
+      reading={reading}
+      {...props}
+    />
+  );
+}
 
 type ClientPickerProps = {
   readonly chosenId: string | null;
@@ -18,24 +32,23 @@ type ClientPickerProps = {
   readonly onClose: () => void;
 };
 
-function ClientPicker(props: ClientPickerProps): ReactNode {
+function ClientPicker({ chosenId, onPick, onClose }: ClientPickerProps): ReactNode {
   const { t } = useLocalizer();
-  const [search, setSearch] = useState("");
+  const searchStore = useLocalStore("");
   const [adding, setAdding] = useState(false);
-  const reading = usePagedRead(clientList, { search });
   if (adding)
-    return <NewClientSheet name={search} onClose={() => setAdding(false)} onSaved={props.onPick} />;
+    return (
+      <NewClientSheet name={searchStore.get()} onClose={() => setAdding(false)} onSaved={onPick} />
+    );
   return (
     <RecordSheet
       add={{ label: t("clients.add"), onPress: () => setAdding(true) }}
-      describe={({ name, phone, email }) => ({ title: name, details: [phone ?? email] })}
-      empty={{ icon: "clients", title: t("clients.empty") }}
-      onSearch={setSearch}
-      reading={reading}
-      search={search}
+      onClose={onClose}
+      searchStore={searchStore}
       title={t("clients.one")}
-      {...props}
-    />
+    >
+      <ClientOptions chosenId={chosenId} onPick={onPick} searchStore={searchStore} />
+    </RecordSheet>
   );
 }
 

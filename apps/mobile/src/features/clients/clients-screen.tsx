@@ -1,22 +1,24 @@
 import { clientList } from "@panetally/persistence/queries/clients";
 import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
 import { ListScreen } from "@/components/ui/list-screen";
 import { Row } from "@/components/ui/row";
 import { SearchField } from "@/components/ui/search-field";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedRead } from "@/hooks/use-read";
+import { useLocalStore, useStoreValue } from "@/hooks/use-store";
 
 export function ClientsScreen(): ReactNode {
   const { t } = useLocalizer();
-  const [search, setSearch] = useState("");
+  const searchStore = useLocalStore("");
+  const search = useStoreValue(searchStore);
   const reading = usePagedRead(clientList, { search });
   return (
     <ListScreen
       add={{ label: t("clients.add"), onPress: () => router.navigate("/clients/new") }}
       empty={{ icon: "clients", title: t("clients.empty"), message: t("clients.emptyHint") }}
-      onShowAll={search === "" ? undefined : () => setSearch("")}
+      onShowAll={search === "" ? undefined : () => searchStore.set("")}
       reading={reading}
       renderRow={({ id, name, phone, email }) => (
         <Row
@@ -29,7 +31,7 @@ export function ClientsScreen(): ReactNode {
       )}
       title={t("common.tabs.clients")}
     >
-      <SearchField label={t("clients.search")} onChange={setSearch} value={search} />
+      <SearchField label={t("clients.search")} store={searchStore} />
     </ListScreen>
   );
 }

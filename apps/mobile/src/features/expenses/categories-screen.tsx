@@ -9,10 +9,12 @@ import { toast } from "@/components/ui/toast";
 import { CategorySheet } from "@/features/expenses/category-sheet";
 import { useCategories } from "@/features/expenses/use-categories";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { useLocalStore, useStoreValue } from "@/hooks/use-store";
 
 export function CategoriesScreen(): ReactNode {
   const { t } = useLocalizer();
-  const [search, setSearch] = useState("");
+  const searchStore = useLocalStore("");
+  const search = useStoreValue(searchStore);
   const [opened, setOpened] = useState<CategoryRow | "new" | null>(null);
   const categories = useCategories(search);
   return (
@@ -24,7 +26,7 @@ export function CategoriesScreen(): ReactNode {
           title: t("expenses.categories.empty"),
           message: t("expenses.categories.emptyHint"),
         }}
-        onShowAll={search === "" ? undefined : () => setSearch("")}
+        onShowAll={search === "" ? undefined : () => searchStore.set("")}
         reading={categories}
         renderRow={(category) => (
           <Row
@@ -36,7 +38,7 @@ export function CategoriesScreen(): ReactNode {
         )}
         title={t("expenses.categories.title")}
       >
-        <SearchField label={t("common.search")} onChange={setSearch} value={search} />
+        <SearchField label={t("common.search")} store={searchStore} />
       </ListScreen>
       {opened === null ? null : (
         <CategorySheet
@@ -44,7 +46,7 @@ export function CategoriesScreen(): ReactNode {
           onClose={() => setOpened(null)}
           onSaved={() => {
             setOpened(null);
-            setSearch("");
+            searchStore.set("");
             toast(t("common.saved"));
           }}
           suggestedName={search}

@@ -5,40 +5,53 @@ import { useState, type ReactNode } from "react";
 import type { Field } from "@/components/form/form-state";
 import { PickerField } from "@/components/form/picker-field";
 import { useValue } from "@/components/form/use-field";
-import { RecordSheet } from "@/components/ui/record-sheet";
+import { RecordOptions, RecordSheet, type PickerOptionsProps } from "@/components/ui/record-sheet";
 import { CategorySheet } from "@/features/expenses/category-sheet";
 import { useCategories } from "@/features/expenses/use-categories";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { useLocalStore, useStoreValue } from "@/hooks/use-store";
 
 type CategoryFieldProps = { readonly field: Field<ExpenseCategory | null> };
+
+function CategoryOptions(props: PickerOptionsProps<ExpenseCategory>): ReactNode {
+  const { t } = useLocalizer();
+  const categories = useCategories(useStoreValue(props.searchStore));
+  return (
+    <RecordOptions
+      describe={({ name }) => ({ title: shownCategoryName(name, t) })}
+      empty={{ icon: "tag", title: t("expenses.categories.empty") }}
+      reading={categories}
+      {...props}
+    />
+  );
+}
 
 function CategoryPicker({
   field,
   onClose,
 }: CategoryFieldProps & { readonly onClose: () => void }): ReactNode {
   const { t } = useLocalizer();
-  const [search, setSearch] = useState("");
+  const searchStore = useLocalStore("");
   const [adding, setAdding] = useState(false);
-  const categories = useCategories(search);
   const pick = ({ id, name }: ExpenseCategory): void => {
     field.set({ id, name });
     onClose();
   };
   return adding ? (
-    <CategorySheet onClose={() => setAdding(false)} onSaved={pick} suggestedName={search} />
+    <CategorySheet
+      onClose={() => setAdding(false)}
+      onSaved={pick}
+      suggestedName={searchStore.get()}
+    />
   ) : (
     <RecordSheet
       add={{ label: t("expenses.categories.new"), onPress: () => setAdding(true) }}
-      chosenId={field.get()?.id ?? null}
-      describe={({ name }) => ({ title: shownCategoryName(name, t) })}
-      empty={{ icon: "tag", title: t("expenses.categories.empty") }}
       onClose={onClose}
-      onPick={pick}
-      onSearch={setSearch}
-      reading={categories}
-      search={search}
+      searchStore={searchStore}
       title={t("expenses.category")}
-    />
+    >
+      <CategoryOptions chosenId={field.get()?.id ?? null} onPick={pick} searchStore={searchStore} />
+    </RecordSheet>
   );
 }
 

@@ -5,7 +5,7 @@ import {
   type MaterialFilter,
 } from "@panetally/persistence/queries/stock";
 import { router, useLocalSearchParams } from "expo-router";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
 import { Chip } from "@/components/ui/chip";
 import { Inline } from "@/components/ui/layout";
@@ -19,6 +19,7 @@ import { ReorderButton } from "@/features/inventory/reorder-button";
 import { StockBadge } from "@/features/inventory/stock-badge";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedRead, useRead } from "@/hooks/use-read";
+import { useLocalStore, useStoreValue } from "@/hooks/use-store";
 
 const showOnly = (filter?: MaterialFilter): void => router.setParams({ filter });
 
@@ -26,13 +27,14 @@ export function InventoryScreen(): ReactNode {
   const { t, format } = useLocalizer();
   const params = useLocalSearchParams<{ filter?: string }>();
   const filter = MATERIAL_FILTERS.find((known) => known === params.filter);
-  const [search, setSearch] = useState("");
+  const searchStore = useLocalStore("");
+  const search = useStoreValue(searchStore);
   const figures = useRead(stockFigures, null);
   const materials = usePagedRead(materialList, { search, filter });
   const lowCount = figures.data?.lowCount ?? 0;
 
   const showAll = (): void => {
-    setSearch("");
+    searchStore.set("");
     showOnly();
   };
 
@@ -69,7 +71,7 @@ export function InventoryScreen(): ReactNode {
       </Loaded>
       {filter === "low" ? null : <LowStockBanner count={lowCount} />}
       {filter === "low" && lowCount > 0 ? <ReorderButton /> : null}
-      <SearchField label={t("inventory.search")} onChange={setSearch} value={search} />
+      <SearchField label={t("inventory.search")} store={searchStore} />
       <Inline>
         {MATERIAL_FILTERS.map((each) => (
           <Chip

@@ -1,18 +1,37 @@
 import type { Job } from "@panetally/contracts/jobs/records";
-import { jobList } from "@panetally/persistence/queries/jobs";
+import { jobList, type JobRow } from "@panetally/persistence/queries/jobs";
 import { useState, type ReactNode } from "react";
 
 import type { Field } from "@/components/form/form-state";
 import { PickerField } from "@/components/form/picker-field";
 import { useValue } from "@/components/form/use-field";
-import { RecordSheet } from "@/components/ui/record-sheet";
+import { RecordOptions, RecordSheet, type PickerOptionsProps } from "@/components/ui/record-sheet";
 import { dotted } from "@/components/ui/row";
 import type { PickedClient } from "@/features/clients/client-field";
 import { NewJobSheet } from "@/features/jobs/job-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedRead } from "@/hooks/use-read";
+import { useLocalStore, useStoreValue } from "@/hooks/use-store";
 
 export type PickedJob = Pick<Job, "id" | "title">;
+
+type JobOptionsProps = PickerOptionsProps<JobRow> & { readonly clientId: string | undefined };
+
+function JobOptions({ clientId, ...props }: JobOptionsProps): ReactNode {
+  const { t } = useLocalizer();
+  const reading = usePagedRead(jobList, { search: useStoreValue(props.searchStore), clientId });
+  return (
+    <RecordOptions
+      describe={({ title, clientName, status }) => ({
+        title,
+        details: [dotted(clientName, t(`jobs.statuses.${status}`))],
+      })}
+      empty={{ icon: "job", title: t("jobs.empty") }}
+      reading={reading}
+      {...props}
+    />
+  );
+}
 
 type JobPickerProps = {
   readonly client: PickedClient | null;
@@ -21,16 +40,15 @@ type JobPickerProps = {
   readonly onClose: () => void;
 };
 
-function JobPicker({ client, onPick, ...sheet }: JobPickerProps): ReactNode {
+function JobPicker({ client, chosenId, onPick, onClose }: JobPickerProps): ReactNode {
   const { t } = useLocalizer();
-  const [search, setSearch] = useState("");
+  const searchStore = useLocalStore("");
   const [adding, setAdding] = useState(false);
-  const reading = usePagedRead(jobList, { search, clientId: client?.id });
   if (adding)
     return (
       <NewJobSheet
         client={client}
-        job={{ title: search }}
+        job={{ title: searchStore.get() }}
         onClose={() => setAdding(false)}
         onSaved={onPick}
       />
@@ -38,18 +56,17 @@ function JobPicker({ client, onPick, ...sheet }: JobPickerProps): ReactNode {
   return (
     <RecordSheet
       add={{ label: t("jobs.add"), onPress: () => setAdding(true) }}
-      describe={({ title, clientName, status }) => ({
-        title,
-        details: [dotted(clientName, t(`jobs.statuses.${status}`))],
-      })}
-      empty={{ icon: "job", title: t("jobs.empty") }}
-      onPick={(job) => onPick(job, { id: job.clientId, name: job.clientName })}
-      onSearch={setSearch}
-      reading={reading}
-      search={search}
+      onClose={onClose}
+      searchStore={searchStore}
       title={t("jobs.one")}
-      {...sheet}
-    />
+    >
+      <JobOptions
+        chosenId={chosenId}
+        clientId={client?.id}
+        onPick={(job) => onPick(job, { id: job.clientId, name: job.clientName })}
+        searchStore={searchStore}
+      />
+    </RecordSheet>
   );
 }
 

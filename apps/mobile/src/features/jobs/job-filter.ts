@@ -3,10 +3,18 @@ import { router } from "expo-router";
 
 import { createCell, type Cell } from "@/lib/cell";
 
-/** Kept outside the Jobs tab, which stays mounted, so that a Dashboard tile can replace all of it. */
-export const jobFilter: Cell<JobFilter> = createCell({});
+export type JobChipFilter = Pick<JobFilter, "status" | "type" | "notInvoiced">;
 
-export function openJobs(filter: JobFilter): void {
-  jobFilter.set(filter);
+// Kept outside the Jobs tab, which stays mounted, so that a Dashboard tile can replace both.
+export const jobFilterStore: Cell<JobChipFilter> = createCell({});
+export const jobSearchStore: Cell<string> = createCell("");
+
+export function resetJobFilter(filter: JobChipFilter): void {
+  jobFilterStore.set(filter);
+  jobSearchStore.set("");
+}
+
+export function openJobs(filter: JobChipFilter): void {
+  resetJobFilter(filter);
   router.navigate("/jobs");
 }

@@ -9,13 +9,14 @@ import { PickerField } from "@/components/form/picker-field";
 import { useValue } from "@/components/form/use-field";
 import { Rows } from "@/components/ui/card";
 import { Column } from "@/components/ui/layout";
-import { RecordSheet } from "@/components/ui/record-sheet";
+import { RecordOptions, RecordSheet, type PickerOptionsProps } from "@/components/ui/record-sheet";
 import { Row } from "@/components/ui/row";
 import { Figure } from "@/components/ui/text";
 import { MaterialFields, useNewMaterialForm } from "@/features/inventory/material-fields";
 import { StockBadge } from "@/features/inventory/stock-badge";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedRead, useRead } from "@/hooks/use-read";
+import { useLocalStore, useStoreValue } from "@/hooks/use-store";
 
 type PickProps = { readonly onPick: (material: Material) => void };
 type PickSheetProps = PickProps & { readonly onClose: () => void };
@@ -48,30 +49,40 @@ function NewMaterialSheet({
   );
 }
 
+function MaterialOptions(props: PickerOptionsProps<Material>): ReactNode {
+  const { t } = useLocalizer();
+  const reading = usePagedRead(materialChoices, { search: useStoreValue(props.searchStore) });
+  return (
+    <RecordOptions
+      describe={(material) => ({ title: material.name, end: <InStock material={material} /> })}
+      empty={{ icon: "stock", title: t("inventory.empty") }}
+      reading={reading}
+      {...props}
+    />
+  );
+}
+
 function MaterialPicker({
   chosenId,
   onPick,
   onClose,
 }: PickSheetProps & { readonly chosenId: MaterialId | null }): ReactNode {
   const { t } = useLocalizer();
-  const [search, setSearch] = useState("");
+  const searchStore = useLocalStore("");
   const [adding, setAdding] = useState(false);
-  const reading = usePagedRead(materialChoices, { search });
   if (adding)
-    return <NewMaterialSheet name={search} onClose={() => setAdding(false)} onPick={onPick} />;
+    return (
+      <NewMaterialSheet name={searchStore.get()} onClose={() => setAdding(false)} onPick={onPick} />
+    );
   return (
     <RecordSheet
       add={{ label: t("inventory.newMaterial"), onPress: () => setAdding(true) }}
-      chosenId={chosenId}
-      describe={(material) => ({ title: material.name, end: <InStock material={material} /> })}
-      empty={{ icon: "stock", title: t("inventory.empty") }}
       onClose={onClose}
-      onPick={onPick}
-      onSearch={setSearch}
-      reading={reading}
-      search={search}
+      searchStore={searchStore}
       title={t("inventory.material")}
-    />
+    >
+      <MaterialOptions chosenId={chosenId} onPick={onPick} searchStore={searchStore} />
+    </RecordSheet>
   );
 }
 

@@ -5,6 +5,7 @@ import type { ReactTestInstance } from "react-test-renderer";
 
 import type { Device } from "./device";
 import { emit } from "./native/system";
+import type { NativeTextInput } from "./native/text-input";
 import { isAndroid } from "./platform";
 
 const ROUTES = join(__dirname, "../../../app");
@@ -133,9 +134,28 @@ export class App {
     });
   }
 
+  async findInput(testId: string): Promise<NativeTextInput> {
+    return (await this.id(testId)).parent!.instance;
+  }
+
+  /** Types at the current selection, one key at a time. */
+  async typeText(testId: string, text: string) {
+    for (const character of text) await this.composeText(testId, [character]);
+  }
+
+  /** Types through an input method: each stage replaces the previous one, and the last is committed. */
+  async composeText(testId: string, stages: readonly string[]) {
+    for (const [index, stage] of stages.entries()) {
+      const input = await this.findInput(testId);
+      this.library!.act(() => input.insertText(stage, { isComposing: index < stages.length - 1 }));
+    }
+  }
+
   async fill(fields: Record<string, string>) {
     for (const [name, value] of Object.entries(fields)) {
-      this.library!.fireEvent.changeText(await this.id(`field-${name}`), value);
+      const input = await this.findInput(`field-${name}`);
+      input.selectAll();
+      this.library!.act(() => input.insertText(value));
     }
   }
 

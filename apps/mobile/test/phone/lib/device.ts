@@ -4,6 +4,7 @@ import { notificationsStandIn } from "./native/notifications";
 import { photosStandIn } from "./native/photos";
 import { sqliteStandIn } from "./native/sqlite";
 import { systemStandIn } from "./native/system";
+import { createTextInputStandIn } from "./native/text-input";
 
 const RENDERER = "react-native/Libraries/ReactNative/RendererProxy";
 
@@ -14,19 +15,24 @@ export class Device {
   readonly photos = photosStandIn();
   readonly sqlite = sqliteStandIn();
   readonly system = systemStandIn();
+  readonly textInput = createTextInputStandIn();
 
   inExpoGo = false;
 
   /** Forgets every loaded module, and puts the stand-ins where a phone puts its native modules. */
   boot() {
-    const { files, notifications, photos, sqlite, system } = this;
+    const { files, notifications, photos, sqlite, system, textInput } = this;
     jest.resetModules();
     narrowToHermes();
     jest.dontMock("expo-modules-core");
     jest.dontMock("react-native/Libraries/Utilities/useColorScheme");
     jest.doMock("@react-native-async-storage/async-storage", () => system.storage);
     // The test renderer makes no native views, so it has no tags to give.
-    jest.doMock(RENDERER, () => ({ findNodeHandle: () => 1, dispatchCommand() {} }));
+    jest.doMock(RENDERER, () => ({
+      findNodeHandle: () => 1,
+      dispatchCommand: textInput.dispatchCommand,
+    }));
+    textInput.install();
     jest.doMock("expo/devtools", () => ({ getDevToolsPluginClientAsync: async () => null }));
 
     const { expo } = globalThis;

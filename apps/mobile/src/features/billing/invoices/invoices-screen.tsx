@@ -17,6 +17,7 @@ import { INVOICE_VIEWS } from "@/features/billing/invoices/invoice-views";
 import { useOverdueCheck } from "@/features/billing/invoices/use-overdue-check";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedRead, useRead } from "@/hooks/use-read";
+import { useLocalStore, useStoreValue } from "@/hooks/use-store";
 import { useToday } from "@/hooks/use-today";
 
 export function InvoicesScreen(): ReactNode {
@@ -24,7 +25,8 @@ export function InvoicesScreen(): ReactNode {
   const month = monthOf(useToday());
   const asked = useLocalSearchParams<{ status?: string }>().status;
   const [view, setView] = useState(INVOICE_VIEWS.find((known) => known === asked) ?? null);
-  const [search, setSearch] = useState("");
+  const searchStore = useLocalStore("");
+  const search = useStoreValue(searchStore);
   const filter: InvoiceFilter =
     view === "paidThisMonth" ? { search, paidMonth: month } : { search, status: view };
 
@@ -34,7 +36,7 @@ export function InvoicesScreen(): ReactNode {
   const total = useRead(invoicesTotal, paidMonth ? { paidMonth } : { status: "unpaid" }).data;
   const reading = usePagedRead(invoiceList, filter);
   const showAll = (): void => {
-    setSearch("");
+    searchStore.set("");
     setView(null);
   };
 
@@ -57,7 +59,7 @@ export function InvoicesScreen(): ReactNode {
       {total === undefined ? null : (
         <Tiles tiles={[{ name, label: t(`dashboard.${name}`), value: format.money(total) }]} />
       )}
-      <SearchField label={t("billing.invoices.search")} onChange={setSearch} value={search} />
+      <SearchField label={t("billing.invoices.search")} store={searchStore} />
       <Inline>
         <FilterChip
           choices={INVOICE_VIEWS.map((value) => ({

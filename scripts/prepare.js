@@ -4,7 +4,10 @@ import { run } from "./lib/shell.js";
 // Bun runs it after every install, which does not.
 const { PANETALLY_INSTALLING, npm_config_user_agent: client } = process.env;
 
-if (!PANETALLY_INSTALLING && !client?.startsWith("bun/")) {
+// npm 10 runs this for `npm pack --ignore-scripts` too.
+const isIgnored = process.env.npm_config_ignore_scripts === "true";
+
+if (!isIgnored && !PANETALLY_INSTALLING && !client?.startsWith("bun/")) {
   // Standard output is left to `npm pack`, for the name of its file.
   run("node scripts/build.js", { stdio: ["ignore", process.stderr, "inherit"] });
 }

@@ -14,6 +14,9 @@ const tarball = join(home, `panetally-${version}.tgz`);
 const installed = join(home, "node_modules/panetally");
 let address: string;
 
+const getBuildTime = () => statSync(join(ROOT, "apps/mobile/dist/index.html")).mtimeMs;
+const buildTimeBeforePacking = getBuildTime();
+
 const panetally = (options: string) => outputOf(`npx --no --offline -- panetally ${options}`, home);
 
 beforeAll(async () => {
@@ -26,6 +29,10 @@ beforeAll(async () => {
   expect(String(said)).toContain("Panetally is running at http://127.0.0.1:");
   address = String(said).match(/http:\S+/)![0];
   return () => server.kill();
+});
+
+test("packing with --ignore-scripts does not replace the build that the journeys read", () => {
+  expect(getBuildTime()).toBe(buildTimeBeforePacking);
 });
 
 test("the package holds the command and the browser build alone", () => {

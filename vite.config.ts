@@ -1,8 +1,15 @@
+import { availableParallelism } from "node:os";
 import { join } from "node:path";
 
 import { defineConfig } from "vite-plus";
 
 const MINUTE = 60_000;
+
+// These share a process, so that a worker imports Effect and Drizzle once. They must not alter globals.
+const SHARED_PROCESS_TESTS = "packages/{contracts,persistence,services}/test/**/*.test.ts";
+
+// Apart from the release tests, because they need neither SQLite nor the browser build.
+const BUNDLE_TESTS = "test/release/phone-bundles.test.ts";
 
 const generated = ["**/dist/**", "packages/db/migrations/**", "packages/db/src/migrations.ts"];
 
@@ -41,7 +48,18 @@ export default defineConfig({
         resolve: { alias: { "@": join(import.meta.dirname, "apps/mobile/src") } },
         test: {
           name: "unit",
-          include: ["{packages/*/test,dev,apps/mobile/test/unit}/**/*.test.ts"],
+          include: ["{packages/*/test,dev,scripts,apps/mobile/test/unit}/**/*.test.ts"],
+          exclude: [SHARED_PROCESS_TESTS],
+          testTimeout: 2 * MINUTE,
+          hookTimeout: MINUTE,
+        },
+      },
+      {
+        test: {
+          name: "unit-shared",
+          include: [SHARED_PROCESS_TESTS],
+          isolate: false,
+          setupFiles: "test/lib/reset-between-files.ts",
           testTimeout: 2 * MINUTE,
           hookTimeout: MINUTE,
         },
@@ -51,6 +69,12 @@ export default defineConfig({
           name: "journeys",
           include: ["apps/mobile/test/journeys/**/*.test.ts"],
           globalSetup: "apps/mobile/test/lib/serve.ts",
+          // A worker keeps one browser for all its files. Each journey has its own profile.
+          isolate: false,
+          // Seeding runs the services in Node, in the time zone that a device has by default.
+          env: { TZ: "UTC" },
+          maxWorkers: availableParallelism(),
+          maxConcurrency: availableParallelism(),
           testTimeout: 5 * MINUTE,
           hookTimeout: MINUTE,
           expect: { poll: { timeout: 20_000 } },
@@ -58,8 +82,17 @@ export default defineConfig({
       },
       {
         test: {
+          name: "bundles",
+          include: [BUNDLE_TESTS],
+          testTimeout: 5 * MINUTE,
+          hookTimeout: 20 * MINUTE,
+        },
+      },
+      {
+        test: {
           name: "release",
           include: ["test/release/**/*.test.ts"],
+          exclude: [BUNDLE_TESTS],
           testTimeout: 5 * MINUTE,
           hookTimeout: 20 * MINUTE,
         },

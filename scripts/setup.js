@@ -1,5 +1,11 @@
+// Installs what the arguments name, or everything.
 import { installBrowser, installPackages, installSqlite } from "./lib/install.js";
 
-installPackages();
-installSqlite();
-if (!process.argv.includes("--no-browser")) installBrowser();
+const names = process.argv.slice(2);
+
+/** @param {string} name */
+const isSelected = (name) => names.length === 0 || names.includes(name);
+
+if (isSelected("packages")) installPackages();
+if (isSelected("sqlite")) installSqlite();
+if (isSelected("browser")) installBrowser();

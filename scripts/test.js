@@ -1,59 +1,82 @@
-import { existsSync, mkdirSync, readFileSync, rmSync } from "node:fs";
-import { dirname, join } from "node:path";
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { closeSync, existsSync, mkdirSync, openSync, readFileSync, rmSync } from "node:fs";
+import { availableParallelism } from "node:os";
+import { join } from "node:path";
 
-import { ROOT, succeeds } from "./lib/shell.js";
+import { runTasks } from "./lib/schedule.js";
+import { ROOT } from "./lib/shell.js";
+import { getReportPath, OUTPUT_DIRECTORY, SETUP_STEPS, TEST_STEPS } from "./lib/test-steps.js";
 
-const REPORT = join(ROOT, ".cache/test-report.json");
+/** @typedef {import("./lib/test-steps.js").Step} Step */
 
-/** @param {string} project */
-const vitest = (project) =>
-  `vp test run --project ${project} --reporter default --reporter json --outputFile "${REPORT}"`;
+// Each step has workers of its own, so a few steps keep every core busy.
+const MAX_CONCURRENT_STEPS = availableParallelism() < 4 ? 2 : 3;
+
+/** @param {ReadonlyArray<string>} names All steps if empty. */
+function selectSteps(names) {
+  const knownNames = TEST_STEPS.map(({ name }) => name);
+  const unknownName = names.find((name) => !knownNames.includes(name));
+  if (unknownName) {
+    console.error(`There is no step "${unknownName}". The steps are: ${knownNames.join(", ")}.`);
+    process.exit(1);
+  }
+  const testSteps = TEST_STEPS.filter(({ name }) => names.length === 0 || names.includes(name));
+  const needs = testSteps.flatMap((step) => step.needs ?? []);
+  return [...SETUP_STEPS.filter(({ name }) => needs.includes(name)), ...testSteps];
+}
 
 /**
- * In order; `npm test -- lint unit` runs only those named. A step that writes a Jest-style report
- * counts each of its tests, and any other counts as one.
+ * Prints the step's output when it ends, so that concurrent steps do not interleave.
+ * @param {Step} step
  */
-const STEPS = {
-  format: "vp fmt --check",
-  lint: "vp lint --deny-warnings",
-  types: "turbo run check --continue --output-logs errors-only",
-  unit: vitest("unit"),
-  phone: `cd apps/mobile && jest --json --outputFile "${REPORT}"`,
-  build: "node scripts/build.js",
-  journeys: vitest("journeys"),
-  release: vitest("release"),
-};
+async function runCommand({ name, command }) {
+  const logPath = join(OUTPUT_DIRECTORY, `${name}.log`);
+  const log = openSync(logPath, "w");
+  console.log(`Started ${name}`);
+  const child = spawn(command, { cwd: ROOT, shell: true, stdio: ["ignore", log, log] });
+  const [exitCode] = await once(child, "exit");
+  closeSync(log);
+  const output = readFileSync(logPath, "utf8");
+  if (output) console.log(`\n== ${name} ==\n${output}`);
+  return exitCode === 0;
+}
 
-/** @param {string} command */
-function count(command) {
-  rmSync(REPORT, { force: true });
-  const ok = succeeds(command);
-  if (!existsSync(REPORT)) return { passed: Number(ok), failed: Number(!ok) };
-  const { numPassedTests, numTotalTests } = JSON.parse(readFileSync(REPORT, "utf8"));
+/**
+ * A step that writes a Jest-style report counts each of its tests, and any other counts as one.
+ * @param {Step} step
+ * @param {boolean} hasSucceeded
+ */
+function countTests(step, hasSucceeded) {
+  const commandFailures = hasSucceeded ? 0 : 1;
+  if (SETUP_STEPS.includes(step)) return { passed: 0, failed: commandFailures };
+  const reportPath = getReportPath(step.name);
+  if (!existsSync(reportPath)) return { passed: 1 - commandFailures, failed: commandFailures };
+  const { numPassedTests: passed, numTotalTests } = JSON.parse(readFileSync(reportPath, "utf8"));
   // A test that did not run counts as failed, and so does a runner that broke outside any test.
-  return { passed: numPassedTests, failed: Math.max(numTotalTests - numPassedTests, Number(!ok)) };
+  return { passed, failed: Math.max(numTotalTests - passed, commandFailures) };
 }
 
-const chosen = process.argv.slice(2);
-const unknown = chosen.find((name) => !Object.hasOwn(STEPS, name));
-if (unknown) {
-  console.error(`There is no step "${unknown}". The steps are: ${Object.keys(STEPS).join(", ")}.`);
-  process.exit(1);
-}
+const steps = selectSteps(process.argv.slice(2));
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 
-mkdirSync(dirname(REPORT), { recursive: true });
 const total = { passed: 0, failed: 0 };
 const summary = [];
-for (const [name, command] of Object.entries(STEPS)) {
-  if (chosen.length > 0 && !chosen.includes(name)) continue;
-  console.log(`\n== ${name} ==`);
-  const started = Date.now();
-  const { passed, failed } = count(command);
+const skippedSteps = await runTasks(steps, MAX_CONCURRENT_STEPS, async (step) => {
+  const startTime = Date.now();
+  rmSync(getReportPath(step.name), { force: true });
+  const { passed, failed } = countTests(step, await runCommand(step));
   total.passed += passed;
   total.failed += failed;
-  const seconds = Math.round((Date.now() - started) / 1000);
+  const seconds = Math.round((Date.now() - startTime) / 1000);
   const verdict = failed > 0 ? "FAIL" : "ok  ";
-  summary.push(`${verdict} ${name.padEnd(9)} ${passed} of ${passed + failed} in ${seconds} s`);
+  const result = SETUP_STEPS.includes(step) ? "setup" : `${passed} of ${passed + failed}`;
+  summary.push(`${verdict} ${step.name.padEnd(9)} ${result} in ${seconds} s`);
+  return failed === 0;
+});
+for (const { name, needs } of skippedSteps) {
+  total.failed += 1;
+  summary.push(`FAIL ${name.padEnd(9)} did not run: it needs ${needs?.join(", ")}`);
 }
 
 console.log(`\n${summary.join("\n")}\n\n${total.passed} passed, ${total.failed} failed`);

@@ -1,6 +1,7 @@
 // The README's pictures: the browser build at a phone's size, with the sample business.
 import { join } from "node:path";
 
+import { installIdleTracker } from "../../apps/mobile/test/lib/idle-tracker";
 import { inBrowser } from "../lib/browser";
 import { sampleBusiness } from "../sample/business";
 
@@ -11,11 +12,13 @@ await inBrowser(async (install) => {
   const business = sampleBusiness({ jobs: 300, years: 1, today: TODAY });
   const app = await install(business, { clock: `${TODAY}T09:00:00Z`, pixelRatio: 2 });
   const picture = async (name: string): Promise<void> => {
-    await app.settle();
+    await app.waitForIdle();
     await app.page.screenshot({ path: join(FOLDER, `${name}.png`) });
     console.log(`${name}.png`);
   };
 
+  await app.context.addInitScript(installIdleTracker);
+  await app.open();
   await picture("dashboard");
 
   await app.tap("figure-notInvoicedCount");

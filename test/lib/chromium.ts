@@ -11,31 +11,56 @@ const DESKTOP_INSTALLS = [
   "C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe",
 ];
 
+const ARGUMENTS = [
+  "--disable-background-networking",
+  "--disable-component-update",
+  "--disable-gpu",
+  "--disable-quic",
+  "--disable-sync",
+  // Chromium calls its maker's services by itself, whatever the page does.
+  "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost",
+];
+
+// A journey's page closes before optimized code repays its compilation, and no core is spare for GC.
+const SHORT_LIVED_PAGE_FLAGS = [
+  "--no-opt",
+  "--no-maglev",
+  "--single-threaded-gc",
+  "--min-semi-space-size=32",
+];
+
+function findOnPath(commands: ReadonlyArray<string>) {
+  const directories = (process.env.PATH ?? "").split(delimiter);
+  return commands
+    .flatMap((command) => directories.map((directory) => join(directory, command)))
+    .find(existsSync);
+}
+
 /** `CHROMIUM_PATH`, else the machine's Chromium or Chrome, else Playwright's own. */
 export function findChromium(): string | undefined {
-  const folders = (process.env.PATH ?? "").split(delimiter);
-  const onPath = COMMANDS.flatMap((command) => folders.map((folder) => join(folder, command)));
   return (
     process.env.CHROMIUM_PATH ||
-    [...onPath, ...DESKTOP_INSTALLS, chromium.executablePath()].find(existsSync)
+    findOnPath(COMMANDS) ||
+    [...DESKTOP_INSTALLS, chromium.executablePath()].find(existsSync)
   );
 }
 
-export function launchChromium(): Promise<Browser> {
+function requireChromium() {
   const executablePath = findChromium();
-  if (!executablePath) {
-    throw new Error("Chromium was not found. Run `npm test` to install it, or set CHROMIUM_PATH.");
-  }
+  if (executablePath) return executablePath;
+  throw new Error("Chromium was not found. Run `npm test` to install it, or set CHROMIUM_PATH.");
+}
+
+/** The browser as users run it, for measurements and printing. */
+export function launchChromium(): Promise<Browser> {
+  return chromium.launch({ executablePath: requireChromium(), args: ARGUMENTS });
+}
+
+/** Prefers the headless shell: the same engine, without a browser window for each profile. */
+export function launchJourneyChromium(): Promise<Browser> {
   return chromium.launch({
-    executablePath,
-    args: [
-      "--disable-background-networking",
-      "--disable-component-update",
-      "--disable-gpu",
-      "--disable-quic",
-      "--disable-sync",
-      // Chromium calls its maker's services by itself, whatever the page does.
-      "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost",
-    ],
+    executablePath:
+      process.env.CHROMIUM_PATH || findOnPath(["chromium-headless-shell"]) || requireChromium(),
+    args: [...ARGUMENTS, `--js-flags=${SHORT_LIVED_PAGE_FLAGS.join(" ")}`],
   });
 }

@@ -1,9 +1,25 @@
 import axe from "axe-core";
 
+import type { App } from "../lib/app";
 import { journey } from "../lib/journey";
 import { LOCALES } from "../lib/locales";
 import { SMALL_PHONE, sweep } from "../lib/sweep/every-screen";
 import { layoutFaults } from "../lib/sweep/layout-faults";
+
+async function findAxeFaults(app: App) {
+  const violations = await app.page.evaluate<axe.Result[]>(
+    "axe.run({ resultTypes: ['violations'] }).then((results) => results.violations)",
+  );
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .map(({ id, nodes }) => `${id} ${nodes[0]!.failureSummary} ${nodes[0]!.html.slice(0, 200)}`);
+}
+
+async function findLargeTextFaults(app: App) {
+  const size = await app.page.evaluate(() => getComputedStyle(document.documentElement).fontSize);
+  if (size !== "32px") return [`Text is ${size}`];
+  return app.page.evaluate(layoutFaults, { enlarged: true });
+}
 
 for (const colorScheme of ["light", "dark"] as const) {
   journey(
@@ -11,16 +27,10 @@ for (const colorScheme of ["light", "dark"] as const) {
     { ...SMALL_PHONE, colorScheme },
     async ({ app }) => {
       await app.context.addInitScript(axe.source);
-      await sweep(app, "en", async (screen) => {
-        if (colorScheme === "dark") await app.screenshot(`sweep/dark/${screen}`);
-        const { violations } = await app.page.evaluate<axe.AxeResults>(
-          "axe.run({ resultTypes: ['violations'] })",
-        );
-        return violations
-          .filter(({ impact }) => impact === "serious" || impact === "critical")
-          .map(
-            ({ id, nodes }) => `${id} ${nodes[0]!.failureSummary} ${nodes[0]!.html.slice(0, 200)}`,
-          );
+      await sweep(app, {
+        language: "en",
+        screenshotDirectory: colorScheme,
+        findFaults: () => findAxeFaults(app),
       });
     },
   );
@@ -34,14 +44,10 @@ for (const language of ["en", "fr"] as const) {
       const browserSettings = await app.context.newCDPSession(app.page);
       await browserSettings.send("Page.enable");
       await browserSettings.send("Page.setFontSizes", { fontSizes: { standard: 32 } });
-      await sweep(app, language, async (screen) => {
-        await app.screenshot(`sweep/large-${language}/${screen}`);
-        const size = await app.page.evaluate(
-          () => getComputedStyle(document.documentElement).fontSize,
-        );
-        return size === "32px"
-          ? app.page.evaluate(layoutFaults, { enlarged: true })
-          : [`Text is ${size}`];
+      await sweep(app, {
+        language,
+        screenshotDirectory: `large-${language}`,
+        findFaults: () => findLargeTextFaults(app),
       });
     },
   );

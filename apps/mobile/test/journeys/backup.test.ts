@@ -41,7 +41,7 @@ journey(
     await addInvoice(app, "250");
     await markPaid(app);
 
-    await app.open("/more/settings");
+    await app.navigate("/more/settings");
     await app.sees("No backup yet");
     const { name, bytes } = await backUp(app, "action-backup");
     expect(name).toBe("panetally-2026-12-15.zip");
@@ -66,7 +66,7 @@ journey(
 
 journey("a corrupted file is refused and the data stays", SMALL_BUSINESS_DAY, async ({ app }) => {
   await restoreBackup(app, SMALL_BUSINESS);
-  await app.open("/more/settings");
+  await app.navigate("/more/settings");
   const zip = readFileSync(SMALL_BUSINESS);
   await chooseBackup(app, Buffer.from("Dear client"));
   await app.expectText("error", /not a ZIP file/);
@@ -86,7 +86,7 @@ journey(
     const today = "2026-12-01";
     const zip = await sampleZip(sampleBusiness({ jobs: 2000, years: 2, today }), today);
     await restoreBackup(app, SMALL_BUSINESS);
-    await app.open("/more/settings");
+    await app.navigate("/more/settings");
     await chooseBackup(app, zip);
     await app.sees("Made on Dec 1, 2026");
     await app.expectText("onDevice-job", "40");
@@ -112,15 +112,16 @@ journey(
   "the Dashboard reminds after 14 days without a backup",
   SMALL_BUSINESS_DAY,
   async ({ app }) => {
-    const remindersOn = async (day: string) => {
+    const countRemindersOn = async (day: string) => {
       await app.context.clock.setSystemTime(`${day}T08:00:00Z`);
       await app.restart();
       await app.sees("Nothing scheduled");
-      return () => app.id("backup-reminder").count();
+      await app.waitForIdle();
+      return app.id("backup-reminder").count();
     };
     await addClient(app, "Ana Test");
-    await expect.poll(await remindersOn("2026-12-28")).toBe(0);
-    await expect.poll(await remindersOn("2026-12-29")).toBe(1);
+    expect(await countRemindersOn("2026-12-28")).toBe(0);
+    expect(await countRemindersOn("2026-12-29")).toBe(1);
     await app.sees("since Dec 15, 2026");
     await app.screenshot("backup/reminder");
     await backUp(app, "backup-reminder");

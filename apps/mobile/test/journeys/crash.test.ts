@@ -2,7 +2,7 @@ import { expect } from "vitest";
 
 import type { App } from "../lib/app";
 import { journey } from "../lib/journey";
-import { addClient, addInvoice, addJob } from "../lib/steps";
+import { seedRecords } from "../lib/seed";
 
 const BROKEN = "This formatter is broken";
 
@@ -20,11 +20,12 @@ const otherProblems = (app: App) =>
   app.problems.splice(0).filter((problem) => !problem.includes(BROKEN));
 
 journey("a screen that crashes shows a way back", async ({ app }) => {
-  await addClient(app, "Ana Test");
-  const job = await addJob(app, "Porch", { scheduledDate: "2020-03-15" });
+  const job = await seedRecords(app, async (seed) =>
+    seed.addJob(await seed.addClient(), { scheduledDate: "2020-03-15" }),
+  );
   await app.context.addInitScript(breakFormatter, ["DateTimeFormat", BROKEN] as const);
 
-  for (const path of [job, "/jobs"]) {
+  for (const path of [`/jobs/${job.id}`, "/jobs"]) {
     await app.open(path);
     await app.sees("Something went wrong");
     await app.page.getByRole("button", { name: "Go to Dashboard" }).click();
@@ -34,8 +35,9 @@ journey("a screen that crashes shows a way back", async ({ app }) => {
 });
 
 journey("so does a sheet that crashes", async ({ app }) => {
-  await addClient(app, "Ana Test");
-  await addInvoice(app, "90");
+  await seedRecords(app, async (seed) =>
+    seed.addInvoice(await seed.addClient(), { unitPrice: 90_00 }),
+  );
   await app.open("/more/settings");
   await app.tap("open-currency");
   await app.page.evaluate(breakFormatter, ["NumberFormat", BROKEN] as const);

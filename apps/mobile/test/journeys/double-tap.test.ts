@@ -2,22 +2,13 @@ import { expect } from "vitest";
 
 import { doubleTapElement } from "../lib/double-tap";
 import { journey } from "../lib/journey";
-import {
-  addClient,
-  addClientAndJob,
-  addInvoice,
-  fillAll,
-  fillLines,
-  markPaid,
-  saveQuote,
-} from "../lib/steps";
-import { addMaterialAndJob, startUsage } from "../lib/stock-steps";
+import { seedRecords } from "../lib/seed";
+import { startOnJob, startOnJobWithStock, startOnQuote } from "../lib/seeded-starts";
+import { fillAll } from "../lib/steps";
+import { startUsage } from "../lib/stock-steps";
 
 journey("a double tap on Accept does not decline the quote", async ({ app }) => {
-  await addClientAndJob(app);
-  await app.tap("action-next", "Write quote");
-  await fillLines(app, [["Sealed unit", "1", "150"]]);
-  await saveQuote(app);
+  await startOnQuote(app, { unitPrice: 150_00 });
   await app.tap("action-declineQuote");
   await app.tap("confirm");
 
@@ -27,7 +18,7 @@ journey("a double tap on Accept does not decline the quote", async ({ app }) => 
 });
 
 journey("a double tap on Remove deletes one size row", async ({ app }) => {
-  await addMaterialAndJob(app);
+  await startOnJobWithStock(app);
   await startUsage(app);
   await app.tap("action-sizes");
   await fillAll(app, { width: "100", height: "900" });
@@ -42,7 +33,7 @@ journey("a double tap on Remove deletes one size row", async ({ app }) => {
 });
 
 journey("a double tap does not close the sheet that it opens", async ({ app }) => {
-  await addClientAndJob(app);
+  await startOnJob(app);
 
   await doubleTapElement(app, app.id("field-status"));
 
@@ -50,9 +41,7 @@ journey("a double tap does not close the sheet that it opens", async ({ app }) =
 });
 
 journey("a double tap on the chart's arrow advances two months", async ({ app }) => {
-  await addClient(app, "Ana Test");
-  await addInvoice(app, "100");
-  await markPaid(app);
+  await seedRecords(app, async (seed) => seed.addPaidInvoice(await seed.addClient(), 100_00));
   await app.open("/more/reports");
   await app.page.getByRole("radio", { name: "January" }).click();
 
@@ -62,7 +51,7 @@ journey("a double tap on the chart's arrow advances two months", async ({ app })
 });
 
 journey("the Enter key activates a control", async ({ app }) => {
-  await addClientAndJob(app);
+  await startOnJob(app);
   await app.id("field-status").press("Enter");
 
   await app.id("option-inProgress").press("Enter");

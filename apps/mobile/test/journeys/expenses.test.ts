@@ -2,7 +2,8 @@ import { expect } from "vitest";
 
 import type { App } from "../lib/app";
 import { journey } from "../lib/journey";
-import { addClientAndJob, fillAll, saveSheet } from "../lib/steps";
+import { startOnJob } from "../lib/seeded-starts";
+import { fillAll, saveSheet } from "../lib/steps";
 
 async function choose(app: App, picker: string, name: string) {
   await app.tap(picker);
@@ -36,7 +37,7 @@ const expectRows = (app: App, parts: ReadonlyArray<string>) =>
     .toEqual(parts.map((part) => expect.stringContaining(part)));
 
 journey("a linked expense shows on its job and reduces the margin", async ({ app }) => {
-  const job = await addClientAndJob(app, "Kitchen window", { estimatedCost: "100" });
+  const job = await startOnJob(app, { estimatedCost: 100_00 });
   await app.expectText("figure-margin", "-$100.00");
 
   await app.tap("action-addExpense");
@@ -53,7 +54,7 @@ journey("a linked expense shows on its job and reduces the margin", async ({ app
   await saveExpense(app);
   await app.expectText("figure-margin", "-$100.00");
 
-  await app.open("/more/expenses");
+  await app.navigate("/more/expenses");
   await app.tap("row");
   await choose(app, "field-jobId", "Kitchen window");
   await saveExpense(app);
@@ -82,6 +83,7 @@ journey("the list and its total follow the category and the month", async ({ app
 
   // Deleting a month's last expense lifts that filter, and asks nothing about the edit.
   await app.pick("filter-month", "2019-12");
+  await expectRows(app, ["$300.00"]);
   await app.tap("row", "$300.00");
   await fillAll(app, { note: "Entered twice" });
   await app.tap("action-delete");

@@ -1,7 +1,8 @@
 import { expect } from "vitest";
 
 import { journey } from "../lib/journey";
-import { addClient, addClientAndJob, addInvoice, addJob, fillAll, markPaid } from "../lib/steps";
+import { startOnClient, startOnJob } from "../lib/seeded-starts";
+import { addInvoice, addJob, fillAll, markPaid, searchFor } from "../lib/steps";
 
 journey("a fresh install has no jobs and zero counts", async ({ app }) => {
   await app.open();
@@ -28,13 +29,15 @@ journey(
       expect
         .poll(async () => (await app.id("row").allTextContents()).map((row) => row.split("Đức")[0]))
         .toEqual(titles);
-    await addClient(app, "Đức Test");
+    await startOnClient(app, { name: "Đức Test" });
     await addJob(app, "Porch", { type: "door", scheduledDate: "2027-03-15" });
     await app.tap("back");
     await addJob(app, "Hall", { type: "mirror", status: "completed" });
 
-    await app.open("/jobs");
-    await app.fill("search", "duc");
+    await app.navigate("/jobs");
+    await searchFor(app, "zed");
+    await app.sees("Nothing matches");
+    await searchFor(app, "duc");
     await shows("Hall", "Porch");
     await app.pick("filter-type", "door");
     await shows("Porch");
@@ -56,7 +59,7 @@ journey(
 );
 
 journey("an actual cost of zero replaces the estimate in the margin", async ({ app }) => {
-  await addClientAndJob(app, "Porch", { estimatedCost: "70" });
+  await startOnJob(app, { estimatedCost: 70_00 });
   await app.expectText("figure-margin", "-$70.00");
   await app.tap("action-edit");
   await fillAll(app, { actualCost: "0" });
@@ -65,7 +68,8 @@ journey("an actual cost of zero replaces the estimate in the margin", async ({ a
 });
 
 journey("deleting a job keeps its paid invoice", async ({ app }) => {
-  await addClientAndJob(app, "Porch");
+  await startOnClient(app);
+  await addJob(app, "Porch");
   await addInvoice(app, "60");
   await markPaid(app);
   await app.tap("back");

@@ -82,8 +82,9 @@ journey(
       requestAnimationFrame(record);
     });`);
     await app.restart();
-    await app.sees("案件");
-    await app.settle();
+    await app.id("figure-owed").waitFor();
+    const frameCount = await app.page.evaluate<number>("drawn.length");
+    await app.page.waitForFunction(`drawn.length > ${frameCount}`);
     const frames = await app.page.evaluate<Array<{ ground: string; text: string }>>("drawn");
     expect(frames.at(-1)!.text).toContain("案件");
     expect(new Set(frames.map(({ ground }) => ground))).toEqual(new Set(["rgb(22, 22, 22)"]));

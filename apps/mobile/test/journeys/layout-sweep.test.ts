@@ -10,9 +10,10 @@ for (const language of LANGUAGES) {
     `every screen fits 320 px in ${language}`,
     { ...SMALL_PHONE, locale: LOCALES[language] },
     ({ app }) =>
-      sweep(app, language, async (screen) => {
-        await app.screenshot(`sweep/${language}/${screen}`);
-        return app.page.evaluate(layoutFaults, { enlarged: false });
+      sweep(app, {
+        language,
+        screenshotDirectory: language,
+        findFaults: () => app.page.evaluate(layoutFaults, { enlarged: false }),
       }),
   );
 }

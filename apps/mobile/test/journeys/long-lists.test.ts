@@ -9,7 +9,7 @@ const TODAY = "2026-12-15";
 const THUMB = { x: 120, y: 400 };
 
 const rowUnderThumb = async (app: App) => {
-  await app.settle();
+  await app.waitForIdle();
   return app.page.evaluate(
     ({ x, y }) => document.elementFromPoint(x, y)?.closest("[data-testid=row]")?.textContent,
     THUMB,
@@ -32,7 +32,7 @@ journey(
       await app.page.mouse.move(THUMB.x, THUMB.y);
       for (let swipe = 0; swipe < 6; swipe++) {
         await app.page.mouse.wheel(0, 600);
-        await app.settle();
+        await app.waitForIdle();
       }
       const reached = await rowUnderThumb(app);
       expect(reached).toMatch(/\w/);

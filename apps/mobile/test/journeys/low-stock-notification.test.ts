@@ -2,7 +2,8 @@ import { expect } from "vitest";
 
 import type { App } from "../lib/app";
 import { journey } from "../lib/journey";
-import { addMaterialAndJob, logUsage } from "../lib/stock-steps";
+import { startOnJobWithStock } from "../lib/seeded-starts";
+import { logUsage } from "../lib/stock-steps";
 
 declare const notices: Array<EventTarget & { title: string }>;
 
@@ -28,13 +29,14 @@ async function runLowAfterAnswering(app: App, answer: NotificationPermission) {
     Object.assign(window, { Notification, notices: [] });
   }, answer);
 
-  const job = await addMaterialAndJob(app);
-  await app.open("/more/settings");
+  const job = await startOnJobWithStock(app);
+  await app.navigate("/more/settings");
   await app.tap("field-notifyLowStock");
   await expect.poll(() => app.id("field-notifyLowStock").isChecked()).toBe(true);
   await app.open(job);
   await logUsage(app, "7");
   await logUsage(app, "1");
+  await app.waitForIdle();
   return app.page.evaluate(() => notices.map(({ title }) => title));
 }
 
@@ -46,7 +48,7 @@ journey("running low notifies once, and a tap opens the material", async ({ app 
 
 journey("with permission denied only the banner shows, and Settings says why", async ({ app }) => {
   expect(await runLowAfterAnswering(app, "denied")).toEqual([]);
-  await app.open("/dashboard");
+  await app.navigate("/dashboard");
   await app.expectText("low-banner", "1 material is low on stock");
   await app.open("/more/settings");
   await app.sees("Notifications are turned off for Panetally");

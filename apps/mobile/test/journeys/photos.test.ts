@@ -3,7 +3,8 @@ import { expect } from "vitest";
 import type { App } from "../lib/app";
 import { journey } from "../lib/journey";
 import { aCameraShot, addPhotos, aPicture, storedPhotos } from "../lib/photos";
-import { addClientAndJob } from "../lib/steps";
+import { seedRecords } from "../lib/seed";
+import { startOnJob } from "../lib/seeded-starts";
 
 /** The grid's photos, known by their widths, which an image has only once it is loaded. */
 const expectGrid = (app: App, widths: ReadonlyArray<number>) =>
@@ -17,7 +18,7 @@ const expectGrid = (app: App, widths: ReadonlyArray<number>) =>
     .toEqual(widths);
 
 journey("a camera's photo is kept upright, small and without its GPS data", async ({ app }) => {
-  const job = await addClientAndJob(app);
+  const job = await startOnJob(app);
   await addPhotos(app, "camera", [await aCameraShot(app)]);
   await app.sees("1 photo added");
 
@@ -30,7 +31,7 @@ journey("a camera's photo is kept upright, small and without its GPS data", asyn
 });
 
 journey("several photos are added at once, viewed, captioned and deleted", async ({ app }) => {
-  const job = await addClientAndJob(app);
+  const job = await startOnJob(app);
   await addPhotos(app, "gallery", [await aPicture(app, 400, 300), await aPicture(app, 2000, 500)]);
   await app.sees("2 photos added");
   await expectGrid(app, [1600, 400]);
@@ -54,7 +55,7 @@ journey("several photos are added at once, viewed, captioned and deleted", async
 });
 
 journey("a file that is no photo gets an error, and good ones are kept", async ({ app }) => {
-  await addClientAndJob(app);
+  await startOnJob(app);
   const buffer = Buffer.from("Measure twice.");
   await addPhotos(app, "gallery", [{ name: "notes.txt", mimeType: "text/plain", buffer }]);
   await app.expectText("error", /could not be opened as a photo/);
@@ -67,11 +68,17 @@ journey("a file that is no photo gets an error, and good ones are kept", async (
 });
 
 journey("a job's photo files go with it, and another job's stay", async ({ app }) => {
-  for (const width of [400, 500]) {
-    await addClientAndJob(app);
-    await addPhotos(app, "gallery", [await aPicture(app, width, 300)]);
-    await expectGrid(app, [width]);
-  }
+  const [keptJob, deletedJob] = await seedRecords(app, async (seed) => {
+    const client = await seed.addClient();
+    return [await seed.addJob(client), await seed.addJob(client)] as const;
+  });
+  await app.open(`/jobs/${keptJob.id}`);
+  await addPhotos(app, "gallery", [await aPicture(app, 400, 300)]);
+  await expectGrid(app, [400]);
+  await app.navigate(`/jobs/${deletedJob.id}`);
+  await addPhotos(app, "gallery", [await aPicture(app, 500, 300)]);
+  await expectGrid(app, [500]);
+
   await app.tap("action-delete");
   await app.tap("confirm");
   await app.sees("Job deleted");

@@ -2,6 +2,7 @@ import { expect } from "vitest";
 
 import type { App } from "../lib/app";
 import { journey } from "../lib/journey";
+import { startOnJob } from "../lib/seeded-starts";
 import {
   addClientAndJob,
   fillAll,
@@ -79,7 +80,7 @@ journey("a quoted job goes from a fresh install to paid", async ({ app }) => {
 });
 
 journey("a job with a deposit is billed in two equal parts", async ({ app }) => {
-  const job = await addClientAndJob(app);
+  const job = await startOnJob(app);
   await takeStep(app, "Write quote");
   await fillLines(app, [["Shop front", "1", "1,000.00"]]);
   await setDiscount(app, "percent", "10");
@@ -139,7 +140,7 @@ journey("a completed job with a quote is paid in four taps", async ({ app }) => 
 journey(
   "a declined quote offers to cancel the job, and a new total reopens it",
   async ({ app }) => {
-    await addClientAndJob(app);
+    await startOnJob(app);
     await takeStep(app, "Write quote");
     await fillLines(app, [["Skylight", "1", "900"]]);
     await saveQuote(app);

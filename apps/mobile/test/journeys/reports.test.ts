@@ -1,26 +1,22 @@
 import { expect } from "vitest";
 
-import type { App } from "../lib/app";
 import { journey } from "../lib/journey";
-import { addClient, addClientAndJob, addInvoice, markPaid } from "../lib/steps";
+import { seedRecords } from "../lib/seed";
 
 const IN_MARCH = { clock: "2026-03-10T12:00:00Z" };
-
-async function bePaid(app: App, client: string, amount: string, paidAt?: string) {
-  await app.open(client);
-  await addInvoice(app, amount);
-  await markPaid(app, paidAt);
-}
 
 journey(
   "this month's bar sums a client's two invoices, and she is top",
   IN_MARCH,
   async ({ app }) => {
-    const [ana, abel] = [await addClient(app, "Ana Test"), await addClient(app, "Abel Roux")];
-    await bePaid(app, ana, "100");
-    await bePaid(app, ana, "250.50");
-    await bePaid(app, abel, "175.25", "2026-01-31");
-    await bePaid(app, abel, "900", "2025-11-30");
+    await seedRecords(app, async (seed) => {
+      const ana = await seed.addClient({ name: "Ana Test" });
+      const abel = await seed.addClient({ name: "Abel Roux" });
+      await seed.addPaidInvoice(ana, 100_00);
+      await seed.addPaidInvoice(ana, 250_50);
+      await seed.addPaidInvoice(abel, 175_25, "2026-01-31");
+      await seed.addPaidInvoice(abel, 900_00, "2025-11-30");
+    });
 
     await app.open("/more/reports");
     await app.expectText("figure-monthRevenue", "$350.50");
@@ -52,8 +48,11 @@ journey(
   "a year with nothing paid says so, and still counts its jobs",
   IN_MARCH,
   async ({ app }) => {
-    await addClientAndJob(app, "Balcony", { type: "slidingDoor" });
-    await addInvoice(app, "100");
+    await seedRecords(app, async (seed) => {
+      const client = await seed.addClient();
+      const job = await seed.addJob(client, { type: "slidingDoor" });
+      await seed.addInvoice(client, { unitPrice: 100_00 }, { jobId: job.id });
+    });
     await app.open("/more/reports");
     await app.sees("No paid invoices in this period");
     await app.sees("Sliding door");

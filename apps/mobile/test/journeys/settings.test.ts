@@ -1,4 +1,5 @@
 import { journey } from "../lib/journey";
+import { startOnInvoice } from "../lib/seeded-starts";
 import { addClient, addInvoice, fillAll, saveSheet } from "../lib/steps";
 
 journey("new invoices follow the settings", { clock: "2027-05-10T12:00:00Z" }, async ({ app }) => {
@@ -21,7 +22,7 @@ journey("new invoices follow the settings", { clock: "2027-05-10T12:00:00Z" }, a
   await app.expectText("figure-total", "$225.00");
   for (const text of ["Sample Glass", "GST (12.5%)", "Account 0000"]) await app.sees(text);
 
-  await app.open("/more/settings");
+  await app.navigate("/more/settings");
   await app.tap("open-numbering");
   await fillAll(app, { nextInvoiceSeq: "41" });
   await app.tap("save");
@@ -29,9 +30,8 @@ journey("new invoices follow the settings", { clock: "2027-05-10T12:00:00Z" }, a
 });
 
 journey("amounts keep their face value when the decimals change", async ({ app }) => {
-  await addClient(app, "Ana Test");
-  const invoice = await addInvoice(app, "12.50");
-  await app.open("/more/settings");
+  const invoice = await startOnInvoice(app, { unitPrice: 12_50 });
+  await app.navigate("/more/settings");
   await app.tap("open-currency");
   await fillAll(app, { currencySymbol: "£" });
   await app.tap("option-0");
@@ -58,7 +58,7 @@ journey(
 
 journey("a tap beside a sheet closes it, after asking about what was typed", async ({ app }) => {
   const tapBeside = async () => {
-    await app.settle();
+    await app.waitForIdle();
     await app.page.mouse.click(195, 10);
   };
   await app.open("/more/settings");

@@ -2,36 +2,26 @@ import { expect } from "vitest";
 
 import type { App } from "../lib/app";
 import { journey } from "../lib/journey";
-import {
-  addClientAndJob,
-  fillAll,
-  fillLines,
-  markPaid,
-  saveInvoice,
-  saveQuote,
-  saveSheet,
-} from "../lib/steps";
+import { startOnJob, startOnQuote } from "../lib/seeded-starts";
+import { fillAll, fillLines, markPaid, saveInvoice, saveQuote, saveSheet } from "../lib/steps";
 
 /** Ends on the quote, which comes to $330.00, and returns the job's path. */
-async function addQuotedJob(app: App, fields: Record<string, string> = {}) {
-  const job = await addClientAndJob(app);
-  await app.tap("action-next", "Write quote");
-  await fillLines(app, [["Pane", "3", "100"]]);
-  await fillAll(app, { taxPercent: "10", ...fields });
-  await saveQuote(app);
-  return job;
+async function startOnTaxedQuote(app: App) {
+  const line = { quantity: 3000, unitPrice: 100_00 };
+  const quote = await startOnQuote(app, line, { taxPercent: 10_000 });
+  return quote.replace("/quote", "");
 }
 
 journey("an unsent invoice, and then the rest of its quote, stay in sight", async ({ app }) => {
-  const job = await addQuotedJob(app);
-  await app.open("/more/invoices/new");
+  const job = await startOnTaxedQuote(app);
+  await app.navigate("/more/invoices/new");
   await app.tap("field-jobId");
   await app.page.getByRole("radio", { name: /Kitchen window/ }).click();
   await app.expectText("figure-total", "$330.00");
   await fillAll(app, { quantity: "1" });
   await saveInvoice(app);
 
-  await app.open();
+  await app.navigate("/dashboard");
   await app.expectText("figure-draftCount", "1");
   await app.tap("figure-draftCount");
   await app.tap("row", "INV-0001");
@@ -39,7 +29,7 @@ journey("an unsent invoice, and then the rest of its quote, stay in sight", asyn
   await app.open("/more/invoices?status=paidThisMonth");
   await app.expectText("figure-revenueThisMonth", "$110.00");
 
-  await app.open(job);
+  await app.navigate(job);
   await app.tap("action-next", "Complete job");
   await app.expectText("uninvoiced", /\$220\.00 of the quote/);
   expect(await app.id("action-askDeposit").count()).toBe(0);
@@ -51,7 +41,11 @@ journey(
   "a quote that ran out is revised from today",
   { clock: "2026-06-10T12:00Z" },
   async ({ app }) => {
-    await addQuotedJob(app, { issueDate: "2026-03-01" });
+    await startOnJob(app);
+    await app.tap("action-next", "Write quote");
+    await fillLines(app, [["Pane", "3", "100"]]);
+    await fillAll(app, { issueDate: "2026-03-01" });
+    await saveQuote(app);
     await app.sees("Mar 31, 2026");
     await app.tap("action-edit");
     await fillAll(app, { unitPrice: "120" });
@@ -77,12 +71,12 @@ journey(
 );
 
 journey("a second deposit starts within what is left of the quote", async ({ app }) => {
-  const job = await addQuotedJob(app);
+  const job = await startOnTaxedQuote(app);
   await app.tap("action-askDeposit");
   await fillAll(app, { percent: "60" });
   await saveSheet(app);
   await saveInvoice(app);
-  await app.open(job);
+  await app.navigate(job);
   await app.tap("action-askDeposit");
   await app.sees("Already invoiced: $198.00");
   await app.expectText("figure-deposit", "$66.00");

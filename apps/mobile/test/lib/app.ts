@@ -5,10 +5,10 @@ import type { Browser, BrowserContext, Locator, Page } from "playwright-core";
 import { offsetClickTimestamps } from "./click-timestamps";
 
 const SCREENSHOTS = join(import.meta.dirname, "../../../../.cache/screenshots");
-const DEFAULT_TIMEOUT_MS = 20_000;
+export const DEFAULT_TIMEOUT_MS = 20_000;
 
 // Screens behind the current one stay mounted, and are only marked as hidden.
-const ON_SCREEN = ':visible:not([aria-hidden="true"] *, [inert] *)';
+const NOT_COVERED = 'xpath=self::*[not(ancestor::*[@aria-hidden="true" or @inert])]';
 
 export type Device = {
   readonly locale?: string;
@@ -22,6 +22,13 @@ export type Device = {
 };
 
 type Text = string | RegExp;
+
+declare global {
+  interface Window {
+    /** Defined by `installIdleTracker`. Rejects after `timeoutMs`, naming the pending work. */
+    waitForIdle: (timeoutMs: number) => Promise<void>;
+  }
+}
 
 /** Formatted amounts hold no-break spaces, so any space matches any other. */
 function wholeText(text: string) {
@@ -72,6 +79,21 @@ export class App {
     await this.onScreen(this.page.locator("#root").getByText(/\S/)).first().waitFor();
   }
 
+  /** Replaces the open screens with the one at `path`, as `open` does, but without a page load. */
+  async navigate(path: string) {
+    await this.waitForIdle();
+    await this.page.evaluate((url) => {
+      history.pushState(null, "", url);
+      dispatchEvent(new PopStateEvent("popstate"));
+    }, path);
+    await this.waitForIdle();
+    if ((await this.page.locator("[aria-modal]").count()) > 0) {
+      throw new Error(
+        `A dialog is open after navigating to ${path}. Answer it, or discard the form, first.`,
+      );
+    }
+  }
+
   async restart(path = "/") {
     await this.page.close();
     this.page = await this.context.newPage();
@@ -111,31 +133,15 @@ export class App {
     await this.onScreen(this.page.getByText(text)).first().waitFor();
   }
 
+  /** Waits for an idle page first, because any text is absent while its screen is loading. */
   async doesNotSee(text: Text) {
+    await this.waitForIdle();
     await this.onScreen(this.page.getByText(text)).first().waitFor({ state: "detached" });
   }
 
-  /** Waits until the page has stopped changing. */
-  async settle() {
-    await this.page.evaluate(
-      () =>
-        new Promise<void>((settled) => {
-          let changed = true;
-          const observer = new MutationObserver(() => (changed = true));
-          observer.observe(document.body, {
-            attributes: true,
-            characterData: true,
-            childList: true,
-            subtree: true,
-          });
-          const timer = setInterval(() => {
-            if (changed) return (changed = false);
-            clearInterval(timer);
-            observer.disconnect();
-            settled();
-          }, 90);
-        }),
-    );
+  /** Waits until no query, render or animation is pending. Requires `installIdleTracker`. */
+  async waitForIdle() {
+    await this.page.evaluate((timeoutMs) => window.waitForIdle(timeoutMs), DEFAULT_TIMEOUT_MS);
   }
 
   async screenshot(name: string) {
@@ -145,6 +151,6 @@ export class App {
   }
 
   private onScreen(locator: Locator) {
-    return locator.and(this.page.locator(ON_SCREEN));
+    return locator.filter({ visible: true }).locator(NOT_COVERED);
   }
 }

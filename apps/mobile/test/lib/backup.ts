@@ -20,13 +20,18 @@ export async function chooseBackup(app: App, file: string | Buffer) {
   );
 }
 
+/** Follows `chooseBackup`, and ends on the Dashboard. */
+export async function confirmRestore(app: App) {
+  await app.id("confirm").waitFor({ timeout: LONG_WORK_MS });
+  await Promise.all([app.page.waitForEvent("load", { timeout: LONG_WORK_MS }), app.tap("confirm")]);
+  await app.id("figure-owed").waitFor();
+}
+
 /** Restores from a screen that offers it, or else from Settings. It ends on the Dashboard. */
 export async function restoreBackup(app: App, file: string | Buffer) {
   if ((await app.id("action-restore").count()) === 0) await app.open("/more/settings");
   await chooseBackup(app, file);
-  await app.id("confirm").waitFor({ timeout: LONG_WORK_MS });
-  await Promise.all([app.page.waitForEvent("load", { timeout: LONG_WORK_MS }), app.tap("confirm")]);
-  await app.id("figure-owed").waitFor();
+  await confirmRestore(app);
 }
 
 export async function sampleZip(business: BusinessRecords, today: string) {

@@ -9,7 +9,7 @@ const TAP_INTERVAL_SECONDS = 0.15;
  * explicit timestamps, so the interval does not depend on machine load.
  */
 export async function doubleTapElement(app: App, element: Locator) {
-  await app.settle();
+  await app.waitForIdle();
   await element.scrollIntoViewIfNeeded();
   const box = (await element.boundingBox())!;
   const center = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
@@ -23,6 +23,6 @@ export async function doubleTapElement(app: App, element: Locator) {
     const event = { ...center, ...tap, button: "left" } as const;
     await devTools.send("Input.dispatchMouseEvent", { type: "mousePressed", ...event });
     await devTools.send("Input.dispatchMouseEvent", { type: "mouseReleased", ...event });
-    await app.settle();
+    await app.waitForIdle();
   }
 }

@@ -11,22 +11,26 @@
  *
  * The options (`Device`, and `timeout`) may be left out. `tap`, `fill` and `pick` take whole test
  * ids and act on the last match, as a sheet lies over its screen; `tap("row", "Élodie")` narrows by
- * text. `expectText` wants an element's whole text, and `sees` any part. All of them wait.
+ * text. `expectText` wants an element's whole text, and `sees` any part. All of them wait. Call
+ * `waitForIdle` before an assertion that the previous state of the screen would also pass.
+ *
+ * Records that a journey only needs to exist come from `seed.ts`, before the first `open`.
  *
  * A console error, an uncaught error or a request to another server fails the journey. Screenshots,
  * and one of each failure, go to `.cache/screenshots`. `PANETALLY_URL` names a running app to test.
  */
 import { expect, inject, test } from "vitest";
 
-import { launchChromium } from "../../../../test/lib/chromium";
+import { launchJourneyChromium } from "../../../../test/lib/chromium";
 import { App, type Device } from "./app";
+import { installIdleTracker } from "./idle-tracker";
 
-type Options = Device & { readonly timeout?: number };
+type Options = Device & { readonly timeout?: number; readonly concurrent?: boolean };
 type Steps = (context: { readonly app: App }) => Promise<void>;
 
 // oxlint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern.
-const browserTest = test.extend("browser", { scope: "file" }, async ({}, { onCleanup }) => {
-  const browser = await launchChromium();
+const browserTest = test.extend("browser", { scope: "worker" }, async ({}, { onCleanup }) => {
+  const browser = await launchJourneyChromium();
   onCleanup(() => browser.close());
   return browser;
 });
@@ -35,6 +39,7 @@ export function journey(name: string, ...rest: [Steps] | [Options, Steps]) {
   const [options, steps]: [Options, Steps] = rest.length === 1 ? [{}, ...rest] : rest;
   browserTest(
     name,
+    { timeout: options.timeout, concurrent: options.concurrent },
     async ({ browser, onTestFinished }) => {
       const app = await App.install(browser, inject("address"), options);
       onTestFinished(async ({ task }) => {
@@ -44,9 +49,9 @@ export function journey(name: string, ...rest: [Steps] | [Options, Steps]) {
         }
         await app.context.close();
       });
+      await app.context.addInitScript(installIdleTracker);
       await steps({ app });
       expect(app.problems).toEqual([]);
     },
-    options.timeout,
   );
 }

@@ -6,10 +6,63 @@ import type { App } from "./app";
 // The browser's SQLite keeps each file under a random name, behind a header that holds its path.
 const HEADER_BYTES = 4096;
 
+// After the path come SQLite's open flags and a checksum. These are the values that the library writes.
+const FLAGS_OFFSET = 512;
+const DATABASE_HEADER = createHeader("/panetally.db", "0000010682ba804a8d51c56b");
+const SPARE_FILE_HEADER = createHeader("", "00000000805fccfe37c0ceac");
+// The library creates its files once, and assigns the spare ones to journals and later databases.
+const SPARE_FILE_COUNT = 5;
+
 type Change = { readonly at: number; readonly bytes: ReadonlyArray<number> } | "empty";
 
+function createHeader(path: string, flagsAndChecksumHex: string) {
+  const header = Buffer.alloc(HEADER_BYTES);
+  header.write(path);
+  header.write(flagsAndChecksumHex, FLAGS_OFFSET, "hex");
+  return header;
+}
+
+/** Opens an empty page on the app's origin, from which its files are reachable. */
 async function closeApp(app: App) {
-  await app.page.goto("/metadata.json");
+  await app.page.route("/blank", (route) => route.fulfill({ contentType: "text/html" }), {
+    times: 1,
+  });
+  await app.page.goto("/blank");
+}
+
+/** Installs `database`, the bytes of an SQLite file, on a profile that has not run the app yet. */
+export async function writeDatabase(app: App, database: Buffer) {
+  if (app.page.url() !== "about:blank") {
+    throw new Error(`writeDatabase requires an unused profile, but ${app.page.url()} is open.`);
+  }
+  const files: Record<string, Buffer> = {
+    "expo-sqlite/database": Buffer.concat([DATABASE_HEADER, database]),
+    // With this marker the app reports a missing database instead of creating an empty one.
+    "files/databases/1": Buffer.alloc(0),
+  };
+  for (let index = 0; index < SPARE_FILE_COUNT; index++) {
+    files[`expo-sqlite/spare-${index}`] = SPARE_FILE_HEADER;
+  }
+  await closeApp(app);
+  // Playwright would serialize a Buffer one byte at a time.
+  await app.page.evaluate(
+    writeFiles,
+    Object.entries(files).map(([path, bytes]) => ({ path, base64: bytes.toString("base64") })),
+  );
+}
+
+/** Runs in the page. */
+async function writeFiles(files: ReadonlyArray<{ path: string; base64: string }>) {
+  for (const { path, base64 } of files) {
+    const segments = path.split("/");
+    let directory = await navigator.storage.getDirectory();
+    for (const name of segments.slice(0, -1)) {
+      directory = await directory.getDirectoryHandle(name, { create: true });
+    }
+    const file = await directory.getFileHandle(segments.at(-1)!, { create: true });
+    const { body } = await fetch(`data:;base64,${base64}`);
+    await body!.pipeTo(await file.createWritable());
+  }
 }
 
 /** The files stay locked for a moment after the app's page has gone. */

@@ -1,52 +1,27 @@
-import { readdirSync } from "node:fs";
-import { join } from "node:path";
-
 import type { Language } from "@panetally/contracts/languages";
 import { expect } from "vitest";
 
 import type { App } from "../app";
-import { chooseBackup, restoreBackup, sampleZip } from "../backup";
+import { chooseBackup, confirmRestore, sampleZip } from "../backup";
+import { getRoute, ROUTES } from "../routes";
 import { fillAll } from "../steps";
 import { largeBooks, TODAY } from "./large-books";
+import { createTour, type Tour } from "./tour";
 
 export const SMALL_PHONE = {
   viewport: { width: 320, height: 720 },
   clock: `${TODAY}T12:00:00Z`,
   reducedMotion: "reduce",
   timeout: 15 * 60_000,
+  concurrent: true,
 } as const;
 
 type Books = ReturnType<typeof largeBooks>;
-type Tour = ReturnType<typeof tourOf>;
 
-const tourOf = (app: App, inspect: (name: string) => Promise<void>) => {
-  const see = async (name: string, ...taps: string[]) => {
-    for (const testId of taps) await app.tap(testId);
-    await app.settle();
-    await inspect(name);
-  };
-  const dismiss = () => app.page.keyboard.press("Escape");
-  return {
-    app,
-    see,
-    dismiss,
-    visit: async (name: string, path: string) => {
-      await app.open(path);
-      await see(name);
-    },
-    /** Opens a sheet or a dialog, and closes it again. */
-    inspectOverlay: async (name: string, testId: string) => {
-      await app.tap(testId);
-      // Some overlays open only after a database call returns.
-      await app.page.getByRole("dialog").last().waitFor();
-      await see(name);
-      await dismiss();
-    },
-  };
-};
-
-async function emptyApp({ see, visit }: Tour) {
-  await visit("first-run", "/");
+async function emptyApp({ app, see, visit }: Tour) {
+  await app.open();
+  await app.id("figure-owed").waitFor();
+  await see("first-run");
   for (const tab of ["jobs", "clients", "inventory", "more"])
     await see(`empty-${tab}`, `tab-${tab}`);
   await see("empty-invoices", "open-invoices");
@@ -57,15 +32,14 @@ async function emptyApp({ see, visit }: Tour) {
 
 async function restoring({ app, see }: Tour, { business }: Books) {
   const zip = await sampleZip(business, TODAY);
-  await app.open("/more/settings");
+  await app.navigate("/more/settings");
   await chooseBackup(app, zip.subarray(0, 2000));
   await app.id("error").waitFor();
   await see("restore-refused");
   await chooseBackup(app, zip);
   await app.id("confirm").waitFor();
   await see("restore-confirmation");
-  await app.tap("cancel");
-  await restoreBackup(app, zip);
+  await confirmRestore(app);
 }
 
 async function clientsAndJobs({ see, visit, inspectOverlay, dismiss }: Tour, books: Books) {
@@ -104,8 +78,9 @@ async function billing({ app, see, visit, inspectOverlay, dismiss }: Tour, books
   await inspectOverlay("remove-line", "action-removeLine");
   await fillAll(app, { note: "Frosted" });
   await see("discard", "back");
+  await app.tap("confirm");
 
-  await app.open(books.busyJob);
+  await app.navigate(books.busyJob);
   await see("new-invoice", "action-createInvoice");
   await inspectOverlay("materials-used", "action-addMaterialsUsed");
   await see("job-picker", "field-jobId");
@@ -120,7 +95,7 @@ async function billing({ app, see, visit, inspectOverlay, dismiss }: Tour, books
   await visit("overdue-invoice", books.invoice("overdue"));
   await see("mark-paid", "action-markPaid");
   await visit("paid-invoice", books.invoice("paid"));
-  await see("revert", "action-revert");
+  await inspectOverlay("revert", "action-revert");
 }
 
 async function stock(
@@ -139,7 +114,7 @@ async function stock(
   await see("correct-stock", "option-correction");
   await visit("edit-material", `/inventory/${glass.id}/edit`);
 
-  await app.open(busyJob);
+  await app.navigate(busyJob);
   await see("edit-usage", "usage");
   await inspectOverlay("delete-usage", "action-delete");
   await dismiss();
@@ -147,8 +122,10 @@ async function stock(
   await see("material-picker", "field-materialId");
   await inspectOverlay("material-sheet", "add");
   await app.fill("search", glass.name);
+  await app.waitForIdle();
   await app.tap(`option-${glass.id}`);
   await fillAll(app, { quantity: "900" });
+  await app.id("action-recordPurchase").waitFor();
   await see("not-enough-stock");
   await inspectOverlay("purchase", "action-recordPurchase");
   await see("sizes", "action-sizes", "option-in", "action-addSize");
@@ -180,30 +157,33 @@ async function more({ app, see, visit, inspectOverlay }: Tour, books: Books) {
   await see("business", "open-business");
   await fillAll(app, { name: "" });
   await see("saved", "save");
-  await app.open(books.invoice("draft"));
+  await app.id("toast").waitFor({ state: "detached" });
+  await app.navigate(books.invoice("draft"));
   await see("business-name", "action-sharePdf");
 }
 
-const routes = readdirSync(join(import.meta.dirname, "../../../app"), { recursive: true })
-  .map((file) => `/${String(file).replaceAll("\\", "/")}`)
-  .filter((file) => /\/[^_+/][^/]*\.tsx$/.test(file) && file !== "/index.tsx")
-  .map((file) => file.replace(/\/\(\w+\)|\/index|\.tsx$/g, ""));
+type SweepOptions = {
+  readonly language: Language;
+  /** The subdirectory of `.cache/screenshots/sweep` that `SWEEP_SCREENSHOTS=1` fills. */
+  readonly screenshotDirectory: string;
+  readonly findFaults: () => Promise<string[]>;
+};
 
-/** Opens every screen and sheet. Fails on what `faultsOf` finds, and on a route that it missed. */
-export async function sweep(
-  app: App,
-  language: Language,
-  faultsOf: (screen: string) => Promise<string[]>,
-) {
+/** Opens every screen and sheet. Fails on what `findFaults` returns, and on a route that it missed. */
+export async function sweep(app: App, { language, screenshotDirectory, findFaults }: SweepOptions) {
   const faults: string[] = [];
-  const seen = new Set<string>();
-  const tour = tourOf(app, async (screen) => {
-    seen.add(new URL(app.page.url()).pathname.replace(/[\da-f-]{36}/, "[id]"));
-    faults.push(...(await faultsOf(screen)).map((fault) => `${screen}: ${fault}`));
+  const visitedRoutes = new Set<string>();
+  const tour = createTour(app, async (screen) => {
+    visitedRoutes.add(getRoute(app.page.url()));
+    const screenFaults = await findFaults();
+    faults.push(...screenFaults.map((fault) => `${screen}: ${fault}`));
+    if (screenFaults.length > 0 || process.env.SWEEP_SCREENSHOTS) {
+      await app.screenshot(`sweep/${screenshotDirectory}/${screen}`);
+    }
   });
   const books = largeBooks(language);
   for (const part of [emptyApp, restoring, clientsAndJobs, billing, stock, more])
     await part(tour, books);
   expect(faults).toEqual([]);
-  expect(routes.filter((route) => !seen.has(route))).toEqual([]);
+  expect(ROUTES.filter((route) => !visitedRoutes.has(route))).toEqual([]);
 }

@@ -1,0 +1,58 @@
+import { expect } from "vitest";
+
+import { journey } from "../lib/journey";
+import { getRoute, ROUTES } from "../lib/routes";
+import { seedRecords, type Seed } from "../lib/seed";
+
+/** Maps each path to a test id that its screen shows once loaded. */
+async function seedEveryRoute(seed: Seed) {
+  const client = await seed.addClient();
+  const job = await seed.addJob(client);
+  await seed.addQuote(job, { unitPrice: 100_00 });
+  await seed.addPaidInvoice(client, 100_00);
+  const invoice = await seed.addInvoice(client, { unitPrice: 100_00 });
+  const material = await seed.addMaterial();
+  const expense = await seed.addExpense();
+  return {
+    "/dashboard": "figure-revenueThisMonth",
+    "/jobs": "filter-type",
+    "/jobs/new": "field-title",
+    [`/jobs/${job.id}`]: "figure-margin",
+    [`/jobs/${job.id}/edit`]: "field-title",
+    [`/jobs/${job.id}/quote`]: "action-acceptQuote",
+    [`/jobs/${job.id}/quote/edit`]: "field-validUntil",
+    "/clients": "row",
+    "/clients/new": "field-phone",
+    [`/clients/${client.id}`]: "figure-clientRevenue",
+    [`/clients/${client.id}/edit`]: "field-phone",
+    "/inventory": "figure-inventoryValue",
+    "/inventory/new": "field-unitCost",
+    [`/inventory/${material.id}`]: "figure-quantity",
+    [`/inventory/${material.id}/edit`]: "field-unitCost",
+    "/more": "open-invoices",
+    "/more/invoices": "filter-status",
+    "/more/invoices/new": "field-dueDate",
+    [`/more/invoices/${invoice.id}`]: "action-markPaid",
+    [`/more/invoices/${invoice.id}/edit`]: "field-dueDate",
+    "/more/expenses": "filter-month",
+    "/more/expenses/new": "field-amount",
+    "/more/expenses/categories": "row",
+    [`/more/expenses/${expense.id}`]: "field-amount",
+    "/more/reports": "field-year",
+    "/more/settings": "field-language",
+    "/more/settings/business": "field-taxName",
+  };
+}
+
+journey("every route opens directly by its address", async ({ app }) => {
+  const testIdsByPath = await seedRecords(app, seedEveryRoute);
+
+  const openedRoutes = [];
+  for (const [path, testId] of Object.entries(testIdsByPath)) {
+    await app.open(path);
+    await app.id(testId).first().waitFor();
+    openedRoutes.push(getRoute(app.page.url()));
+  }
+
+  expect(openedRoutes.toSorted()).toEqual(ROUTES.toSorted());
+});

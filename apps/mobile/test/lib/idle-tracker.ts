@@ -1,0 +1,146 @@
+/**
+ * Runs in the page, before the app. Records each asynchronous operation that can still change the
+ * screen. The page is idle when none is pending after a layout.
+ */
+export function installIdleTracker() {
+  // Libraries defer layout and press handling with short timers. Long ones hide a toast, for example.
+  const MAX_TRACKED_DELAY_MS = 100;
+
+  const untrackedSetTimeout = window.setTimeout.bind(window);
+  const pendingOperations = new Set<string>();
+  const events = new EventTarget();
+  let lastOperationId = 0;
+
+  function finishOperation(name: string) {
+    pendingOperations.delete(name);
+    if (pendingOperations.size === 0) events.dispatchEvent(new Event("drain"));
+  }
+
+  /** Returns the function that finishes the operation. */
+  function startOperation(kind: string, id = ++lastOperationId) {
+    const name = `${kind} ${id}`;
+    pendingOperations.add(name);
+    return () => finishOperation(name);
+  }
+
+  function trackPromise(kind: string, promise: Promise<unknown>) {
+    const finish = startOperation(kind);
+    promise.then(finish, finish);
+  }
+
+  /** Calls `listener` after each call of `owner[method]` that does not throw. */
+  function spyOn<Result, Argument>(
+    owner: object,
+    method: string,
+    listener: (result: Result, firstArgument: Argument) => void,
+  ) {
+    const original = Reflect.get(owner, method);
+    Reflect.set(owner, method, function (this: unknown, ...args: [Argument]) {
+      const result = original.apply(this, args);
+      listener(result, args[0]);
+      return result;
+    });
+  }
+
+  /** The SQLite worker answers each request with a message that has the request's `id`. */
+  function trackWorkerRequests() {
+    spyOn(Worker.prototype, "postMessage", (_, request: { id: number }) =>
+      startOperation("worker request", request.id),
+    );
+    window.Worker = class extends Worker {
+      constructor(url: string | URL, options?: WorkerOptions) {
+        super(url, options);
+        this.addEventListener("message", ({ data }) =>
+          finishOperation(`worker request ${data.id}`),
+        );
+      }
+    };
+  }
+
+  /** React schedules a render by posting to `port2` of a channel. */
+  function trackChannelMessages() {
+    window.MessageChannel = class extends MessageChannel {
+      constructor() {
+        super();
+        const queue: Array<() => void> = [];
+        spyOn(this.port2, "postMessage", () => queue.push(startOperation("channel message")));
+        this.port1.addEventListener("message", () => queue.shift()?.());
+      }
+    };
+  }
+
+  function trackCallbacks(scheduleMethod: string, cancelMethod: string) {
+    const schedule = Reflect.get(window, scheduleMethod);
+    function scheduleTracked(callback: Function, delayMs = 0, ...callbackArgs: unknown[]) {
+      const runCallback = (...args: unknown[]) => {
+        try {
+          callback(...args);
+        } finally {
+          finishOperation(`${scheduleMethod} ${id}`);
+        }
+      };
+      const id: number = schedule(runCallback, delayMs, ...callbackArgs);
+      if (delayMs <= MAX_TRACKED_DELAY_MS) startOperation(scheduleMethod, id);
+      return id;
+    }
+    Reflect.set(window, scheduleMethod, scheduleTracked);
+    spyOn(window, cancelMethod, (_, id) => finishOperation(`${scheduleMethod} ${id}`));
+  }
+
+  function trackFileAccess() {
+    for (const [owner, method] of [
+      [StorageManager.prototype, "getDirectory"],
+      [FileSystemDirectoryHandle.prototype, "getDirectoryHandle"],
+      [FileSystemDirectoryHandle.prototype, "getFileHandle"],
+      [FileSystemFileHandle.prototype, "getFile"],
+    ] as const) {
+      spyOn(owner, method, (result: Promise<unknown>) => trackPromise(method, result));
+    }
+  }
+
+  /** Styles start these, so there is no call to intercept. A spinner counts until it is removed. */
+  function trackAnimationsAndFonts() {
+    for (const animation of document.getAnimations()) {
+      if (animation.playState === "running") trackPromise("animation", animation.finished);
+    }
+    if (document.fonts.status === "loading") trackPromise("font", document.fonts.ready);
+  }
+
+  /** A new observer is notified in the next frame, after the observers behind `onLayout`. */
+  function waitForLayout() {
+    return new Promise<void>((resolve) => {
+      new ResizeObserver((_, observer) => {
+        observer.disconnect();
+        resolve();
+      }).observe(document.documentElement);
+    });
+  }
+
+  async function waitUntilIdle() {
+    do {
+      if (pendingOperations.size > 0) {
+        await new Promise((resolve) => events.addEventListener("drain", resolve, { once: true }));
+      }
+      await waitForLayout();
+      trackAnimationsAndFonts();
+    } while (pendingOperations.size > 0);
+  }
+
+  // A new page starts at about:blank, which has no file system.
+  if (!isSecureContext) return;
+
+  trackWorkerRequests();
+  trackChannelMessages();
+  trackCallbacks("setTimeout", "clearTimeout");
+  trackCallbacks("requestAnimationFrame", "cancelAnimationFrame");
+  trackFileAccess();
+
+  window.waitForIdle = (timeoutMs) =>
+    new Promise((resolve, reject) => {
+      waitUntilIdle().then(resolve, reject);
+      untrackedSetTimeout(() => {
+        const names = [...pendingOperations].join(", ");
+        reject(new Error(`The page is not idle after ${timeoutMs} ms. Pending: ${names}.`));
+      }, timeoutMs);
+    });
+}

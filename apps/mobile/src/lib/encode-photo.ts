@@ -1,6 +1,7 @@
 import { storedSize } from "@panetally/contracts/photos/size";
 import { ImageManipulator, SaveFormat, type ImageRef } from "expo-image-manipulator";
 
+import { renderOnWhite } from "@/lib/render-on-white";
 import { takeBytes } from "@/lib/take-bytes";
 
 const QUALITY = 0.8;
@@ -13,7 +14,7 @@ export async function encodePhoto(uri: string): Promise<Uint8Array> {
   try {
     // Measured after decoding, since a picker may give the size before rotation, or none.
     upright = await context.renderAsync();
-    fitted = await context.resize(storedSize(upright)).renderAsync();
+    fitted = await renderOnWhite(context, storedSize(upright), uri);
     const saved = await fitted.saveAsync({ format: SaveFormat.JPEG, compress: QUALITY });
     return await takeBytes(saved.uri);
   } finally {

@@ -1,52 +1,77 @@
-import type { JobId } from "@panetally/contracts/ids";
-import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { JobId, JobPhotoId } from "@panetally/contracts/ids";
+import { randomUUID } from "expo-crypto";
 import {
-  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
   type ImagePickerResult,
 } from "expo-image-picker";
 
-export type PhotoSource = "camera" | "gallery";
-
-/** A cancelled picker gives no addresses. */
-export type PickedPhotos = { readonly jobId: JobId; readonly uris: ReadonlyArray<string> };
-
-// Android may kill the app while a picker is open, and keeps its result but not what it was for.
-const JOB_KEY = "panetally.photoJob";
+import {
+  updatePhotoJournal,
+  type PhotoSource,
+  type PickerRequest,
+  type QueuedPhoto,
+} from "@/lib/photo-journal";
+import { listPickerCache } from "@/lib/picker-cache";
+import { readTakenAt } from "@/lib/read-taken-at";
 
 // Up to Android 9 the camera asks for storage too, and fails with this code when that is refused.
 const isRefusal = (error: unknown): boolean =>
   error instanceof Error && "code" in error && error.code === "ERR_USER_REJECTED_PERMISSIONS";
 
-const picked = (jobId: JobId, { assets }: ImagePickerResult): PickedPhotos => ({
-  jobId,
-  uris: assets?.map(({ uri }) => uri) ?? [],
-});
+const listFileNames = (): ReadonlyArray<string> => listPickerCache().map(({ name }) => name);
 
-/** The gallery is the system's own picker, which needs no permission. */
-export async function pickPhotos(
-  source: PhotoSource,
+export function createQueuedPhotos(
   jobId: JobId,
-): Promise<PickedPhotos | "denied" | "failed"> {
+  { assets }: ImagePickerResult,
+): Promise<ReadonlyArray<QueuedPhoto>> {
+  return Promise.all(
+    (assets ?? []).map(async (asset) => ({
+      id: randomUUID() as JobPhotoId,
+      jobId,
+      uri: asset.uri,
+      takenAt: await readTakenAt(asset),
+      isResumed: false,
+    })),
+  );
+}
+
+async function runRequest(request: PickerRequest): Promise<ReadonlyArray<QueuedPhoto>> {
+  await updatePhotoJournal(({ requests, queue }) => ({
+    requests: [...requests, request],
+    knownFileNames: listFileNames(),
+    queue,
+  }));
+  let photos: ReadonlyArray<QueuedPhoto> = [];
   try {
-    await AsyncStorage.setItem(JOB_KEY, jobId);
-    if (source === "gallery") {
-      return picked(jobId, await launchImageLibraryAsync({ allowsMultipleSelection: true }));
-    }
-    const { granted } = await requestCameraPermissionsAsync();
-    return granted ? picked(jobId, await launchCameraAsync()) : "denied";
-  } catch (error) {
-    return isRefusal(error) ? "denied" : "failed";
+    const result =
+      request.source === "camera"
+        ? await launchCameraAsync()
+        : await launchImageLibraryAsync({ allowsMultipleSelection: true, exif: true });
+    photos = await createQueuedPhotos(request.jobId, result);
+    return photos;
+  } finally {
+    await updatePhotoJournal(({ requests, queue }) => ({
+      requests: requests.filter(({ id }) => id !== request.id),
+      knownFileNames: listFileNames(),
+      queue: [...queue, ...photos],
+    }));
   }
 }
 
-/** What a picker gave while the app was killed. It is handed over once. */
-export async function interruptedPick(): Promise<PickedPhotos | null> {
-  const result = await getPendingResultAsync();
-  if (result === null) return null;
-  if ("code" in result) throw new Error(result.message);
-  const jobId = await AsyncStorage.getItem(JOB_KEY);
-  return jobId === null ? null : picked(jobId as JobId, result);
+/**
+ * Returns the photos that it added to the journal's queue: none if the picker was cancelled. The
+ * gallery is the system's own picker, which needs no permission.
+ */
+export async function pickPhotos(
+  source: PhotoSource,
+  jobId: JobId,
+): Promise<ReadonlyArray<QueuedPhoto> | "denied" | "failed"> {
+  try {
+    if (source === "camera" && !(await requestCameraPermissionsAsync()).granted) return "denied";
+    return await runRequest({ id: randomUUID(), jobId, source });
+  } catch (error) {
+    return isRefusal(error) ? "denied" : "failed";
+  }
 }

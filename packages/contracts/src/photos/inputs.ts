@@ -1,9 +1,17 @@
 import * as Schema from "effect/Schema";
 
+import { Moment } from "../day-schemas";
 import { JobId, JobPhotoId } from "../ids";
 import { JobPhoto } from "./records";
 
-export const PhotoInput = Schema.Struct({ jobId: JobId, jpeg: Schema.Uint8Array });
+export const PhotoInput = Schema.Struct({
+  /** Makes the call idempotent: if a photo with this id exists, no other is added. */
+  id: Schema.optionalKey(JobPhotoId),
+  jobId: JobId,
+  jpeg: Schema.Uint8Array,
+  /** A missing or future value is replaced by the current time. */
+  takenAt: Schema.optionalKey(Schema.NullOr(Moment)),
+});
 export type PhotoInput = typeof PhotoInput.Type;
 
 export const CaptionInput = Schema.Struct({ id: JobPhotoId, caption: JobPhoto.fields.caption });

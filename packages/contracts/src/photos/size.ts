@@ -1,6 +1,6 @@
 const LONGEST_SIDE = 1600;
 
-type PixelSize = { readonly width: number; readonly height: number };
+export type PixelSize = { readonly width: number; readonly height: number };
 
 /** The size at which a picture is kept. A small one is never enlarged. */
 export const storedSize = ({ width, height }: PixelSize): PixelSize => {

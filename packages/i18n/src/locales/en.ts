@@ -624,6 +624,10 @@ export const english = {
     deniedTitle: "Panetally cannot use the camera",
     deniedMessage: "To take site photos, allow it in this device’s settings.",
     openSettings: "Open settings",
+    lostTitle: "Photos were not saved",
+    lostMessage:
+      "Panetally was closed while you were adding photos. Open the job and add the missing ones again.",
+    openJob: "Open job",
     takenAt: "Photo from {{moment}}",
     previous: "Previous photo",
     next: "Next photo",

@@ -649,6 +649,10 @@ export const spanish = (): Catalogue<"es"> => ({
     deniedTitle: "Panetally no puede usar la cámara",
     deniedMessage: "Para fotografiar la obra, dale permiso en los ajustes del sistema.",
     openSettings: "Abrir ajustes",
+    lostTitle: "Hay fotos sin guardar",
+    lostMessage:
+      "Panetally se cerró mientras agregabas fotos. Abre el trabajo y vuelve a agregar las que falten.",
+    openJob: "Abrir trabajo",
     takenAt: "Foto del {{moment}}",
     previous: "Foto anterior",
     next: "Foto siguiente",

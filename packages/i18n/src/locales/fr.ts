@@ -649,6 +649,10 @@ export const french = (): Catalogue<"fr"> => ({
     deniedTitle: "Panetally n’a pas accès à l’appareil photo",
     deniedMessage: "Pour photographier vos chantiers, autorisez l’accès dans les réglages système.",
     openSettings: "Ouvrir les réglages",
+    lostTitle: "Photos non enregistrées",
+    lostMessage:
+      "Panetally s’est fermé pendant l’ajout de photos. Ouvrez le chantier et ajoutez de nouveau celles qui manquent.",
+    openJob: "Ouvrir le chantier",
     takenAt: "Photo du {{moment}}",
     previous: "Photo précédente",
     next: "Photo suivante",

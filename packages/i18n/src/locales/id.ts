@@ -626,6 +626,10 @@ export const indonesian = (): Catalogue<"id"> => ({
     deniedTitle: "Panetally tidak bisa memakai kamera",
     deniedMessage: "Untuk memotret di lokasi, izinkan akses kamera di pengaturan perangkat.",
     openSettings: "Buka pengaturan",
+    lostTitle: "Foto belum tersimpan",
+    lostMessage:
+      "Panetally tertutup saat Anda menambahkan foto. Buka pekerjaannya, lalu tambahkan lagi foto yang belum ada.",
+    openJob: "Buka pekerjaan",
     takenAt: "Foto tanggal {{moment}}",
     previous: "Foto sebelumnya",
     next: "Foto berikutnya",

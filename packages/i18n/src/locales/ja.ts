@@ -614,6 +614,10 @@ export const japanese = (): Catalogue<"ja"> => ({
     deniedTitle: "カメラを使用できません",
     deniedMessage: "現場写真を撮るには、端末の設定でPanetallyにカメラの使用を許可してください。",
     openSettings: "設定を開く",
+    lostTitle: "写真を保存できませんでした",
+    lostMessage:
+      "写真の追加中にPanetallyが終了しました。案件を開き、足りない写真をもう一度追加してください。",
+    openJob: "案件を開く",
     takenAt: "{{moment}}の写真",
     previous: "前の写真",
     next: "次の写真",

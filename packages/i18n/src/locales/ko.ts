@@ -606,6 +606,10 @@ export const korean = (): Catalogue<"ko"> => ({
     deniedTitle: "카메라를 사용할 수 없습니다",
     deniedMessage: "현장 사진을 찍으려면 기기 설정에서 Panetally의 카메라 권한을 허용하세요.",
     openSettings: "설정 열기",
+    lostTitle: "사진이 저장되지 않았습니다",
+    lostMessage:
+      "사진을 추가하는 중에 Panetally가 종료되었습니다. 작업을 열어 빠진 사진을 다시 추가하세요.",
+    openJob: "작업 열기",
     takenAt: "{{moment}} 사진",
     previous: "이전 사진",
     next: "다음 사진",

@@ -632,6 +632,10 @@ export const malay = (): Catalogue<"ms"> => ({
     deniedTitle: "Panetally tidak dapat menggunakan kamera",
     deniedMessage: "Untuk mengambil gambar di tapak, benarkan akses kamera dalam tetapan peranti.",
     openSettings: "Buka tetapan",
+    lostTitle: "Gambar tidak disimpan",
+    lostMessage:
+      "Panetally tertutup semasa anda menambah gambar. Buka kerja itu dan tambah semula gambar yang tiada.",
+    openJob: "Buka kerja",
     takenAt: "Gambar pada {{moment}}",
     previous: "Gambar sebelumnya",
     next: "Gambar seterusnya",

@@ -628,6 +628,10 @@ export const vietnamese = (): Catalogue<"vi"> => ({
     deniedTitle: "Panetally chưa được dùng máy ảnh",
     deniedMessage: "Để chụp ảnh công trình, hãy cấp quyền trong cài đặt của máy.",
     openSettings: "Mở cài đặt",
+    lostTitle: "Ảnh chưa được lưu",
+    lostMessage:
+      "Panetally bị đóng khi bạn đang thêm ảnh. Hãy mở công trình và thêm lại những ảnh còn thiếu.",
+    openJob: "Mở công trình",
     takenAt: "Ảnh lúc {{moment}}",
     previous: "Ảnh trước",
     next: "Ảnh sau",

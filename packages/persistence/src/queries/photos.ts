@@ -9,7 +9,7 @@ import { hasId } from "./fragments";
 
 export type PhotoRow = JobPhoto & { readonly folder: string };
 
-/** Newest first, so that a photo just added is on the first page. */
+/** The most recently taken first. */
 export const photosOfJob: PagedQuery<{ readonly jobId: string }, PhotoRow> = {
   reads: ["jobPhoto", "deviceState"],
   run: (db, { jobId, limit, offset }) =>

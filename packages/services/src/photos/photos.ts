@@ -19,10 +19,15 @@ const placeOf = (transaction: Transaction, { fileName }: JobPhoto): Action<FileP
 /** The file is written inside the transaction, so that a restore cannot change the folder meanwhile. */
 export const addPhoto: Service<PhotoInput, JobPhoto> = Effect.fnUntraced(function* (input) {
   let place: FilePlace | undefined;
-  const store = service(PhotoInput, function* ({ jobId, jpeg }, transaction) {
+  const store = service(PhotoInput, function* ({ jobId, jpeg, ...options }, transaction) {
     yield* existing(transaction, "job", jobId);
-    const id = yield* newId<JobPhotoId>();
-    const photo = { id, jobId, fileName: `${id}.jpg`, caption: null, takenAt: yield* now };
+    const id = options.id ?? (yield* newId<JobPhotoId>());
+    const storedPhoto = yield* transaction.get("jobPhoto", id);
+    if (storedPhoto !== undefined) return storedPhoto;
+    const currentTime = yield* now;
+    const takenAt =
+      options.takenAt && options.takenAt < currentTime ? options.takenAt : currentTime;
+    const photo = { id, jobId, fileName: `${id}.jpg`, caption: null, takenAt };
     place = yield* placeOf(transaction, photo);
     yield* writeFile(place, (append) => append(jpeg));
     yield* transaction.save("jobPhoto", [photo]);

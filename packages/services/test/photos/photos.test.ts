@@ -1,3 +1,4 @@
+import type { JobPhotoId } from "@panetally/contracts/ids";
 import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import { aClient, aJob, anId } from "@panetally/persistence/test/builders";
 import { expect, test } from "vitest";
@@ -27,6 +28,35 @@ onEachRepository("photos", (open) => {
       { id: photo.id, jobId, fileName: `${photo.id}.jpg`, caption: null, takenAt },
     ]);
     expect([...books.files.contents]).toEqual([[`restored/${photo.id}.jpg`, jpeg]]);
+  });
+
+  test("a photo keeps the time at which it was taken", async () => {
+    const books = await open();
+    const takenAt = "2019-03-07T14:05:09.000Z";
+    await books.run(addPhoto({ jobId: await aJobIn(books), jpeg, takenAt }));
+    expect(await books.list("jobPhoto")).toMatchObject([{ takenAt }]);
+  });
+
+  test.each([null, "2999-01-01T00:00:00.000Z"])(
+    "takenAt %s becomes the current time",
+    async (takenAt) => {
+      const books = await open();
+      const photo = await books.run(addPhoto({ jobId: await aJobIn(books), jpeg, takenAt }));
+      expect(photo.takenAt).toBe(books.environment.clock().toISOString());
+    },
+  );
+
+  test("adding a photo with a stored id changes neither its record nor its file", async () => {
+    const books = await open();
+    const jobId = await aJobIn(books);
+    const id = anId<JobPhotoId>();
+    await books.run(addPhoto({ id, jobId, jpeg }));
+    await books.run(captionPhoto({ id, caption: "Cracked pane" }));
+
+    await books.run(addPhoto({ id, jobId, jpeg: new Uint8Array([0]) }));
+
+    expect(await books.list("jobPhoto")).toMatchObject([{ id, caption: "Cracked pane" }]);
+    expect([...books.files.contents]).toEqual([[`photos/${id}.jpg`, jpeg]]);
   });
 
   test("a job that is gone takes no photo", async () => {

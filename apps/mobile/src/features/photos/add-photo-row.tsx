@@ -9,7 +9,8 @@ import { Spinner } from "@/components/ui/spinner";
 import { toast } from "@/components/ui/toast";
 import { usePhotoIntake } from "@/features/photos/use-photo-intake";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { pickPhotos, type PhotoSource } from "@/lib/pick-photos";
+import type { PhotoSource } from "@/lib/photo-journal";
+import { pickPhotos } from "@/lib/pick-photos";
 
 const SOURCES = [
   { source: "camera", icon: "camera" },
@@ -18,14 +19,14 @@ const SOURCES = [
 
 export function AddPhotoRow({ jobId }: { readonly jobId: JobId }): ReactNode {
   const { t } = useLocalizer();
-  const { waiting, takeIn } = usePhotoIntake();
+  const { pendingCount, importPhotos } = usePhotoIntake();
   const [choosing, setChoosing] = useState(false);
 
   const addFrom = async (source: PhotoSource): Promise<void> => {
     setChoosing(false);
     const picked = await pickPhotos(source, jobId);
     if (picked === "failed") return toast(t(`photos.failed.${source}`), "danger");
-    if (picked !== "denied") return takeIn(picked);
+    if (picked !== "denied") return importPhotos(picked);
     confirm(
       {
         title: t("photos.deniedTitle"),
@@ -37,8 +38,8 @@ export function AddPhotoRow({ jobId }: { readonly jobId: JobId }): ReactNode {
     );
   };
 
-  if (waiting > 0) {
-    const title = t("photos.adding", { count: waiting });
+  if (pendingCount > 0) {
+    const title = t("photos.adding", { count: pendingCount });
     return <Row icon="camera" mark={<Spinner />} role="status" title={title} tone="neutral" />;
   }
   return (

@@ -1,5 +1,5 @@
 import type { PhotoRow } from "@panetally/persistence/queries/photos";
-import { Image } from "expo-image";
+import { Image, type ImageProps } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -13,9 +13,10 @@ type PhotoImageProps = {
   readonly photo: PhotoRow;
   /** Only `whole` is never cropped. */
   readonly variant: "square" | "strip" | "whole";
+  readonly onLoad?: ImageProps["onLoad"];
 };
 
-export function PhotoImage({ photo, variant }: PhotoImageProps): ReactNode {
+export function PhotoImage({ photo, variant, onLoad }: PhotoImageProps): ReactNode {
   const { t, format } = useLocalizer();
   const { quiet } = usePalette();
   const [uri] = useAddresses([photo]);
@@ -31,7 +32,10 @@ export function PhotoImage({ photo, variant }: PhotoImageProps): ReactNode {
       {uri === undefined ? null : (
         <Image
           accessibilityLabel=""
+          // A whole photo can be zoomed, so it keeps its full resolution.
+          allowDownscaling={!whole}
           contentFit={whole ? "contain" : "cover"}
+          onLoad={onLoad}
           source={{ uri }}
           style={StyleSheet.absoluteFill}
         />

@@ -1,45 +1,22 @@
-import type { PhotoRow } from "@panetally/persistence/queries/photos";
-import { StatusBar } from "expo-status-bar";
-import { useState, type ReactNode } from "react";
-import ImageViewing from "react-native-image-viewing";
+import type { ReactNode } from "react";
+import { Dimensions, Platform, useWindowDimensions } from "react-native";
 
-import { useAddresses } from "@/features/photos/use-addresses";
-import { palettes } from "@/theme/tokens";
+import { FixedSizePager } from "@/features/photos/fixed-size-pager";
+import { ResizablePager } from "@/features/photos/resizable-pager";
 
-export type PhotoPagerProps = {
-  readonly photos: ReadonlyArray<PhotoRow>;
-  readonly shown: PhotoRow;
-  readonly header: ReactNode;
-  readonly footer: ReactNode;
-  readonly onShow: (photo: PhotoRow) => void;
-  readonly onClose: () => void;
-};
+import type { PhotoPagerProps } from "./photo-pager.types";
 
-/** Full-screen photos, to swipe through and zoom. */
-export function PhotoPager({
-  photos,
-  shown,
-  header,
-  footer,
-  onShow,
-  onClose,
-}: PhotoPagerProps): ReactNode {
-  const uris = useAddresses(photos);
-  // The viewer starts afresh whenever it is given another index.
-  const [first] = useState(photos.indexOf(shown));
-  return (
-    <>
-      <StatusBar style="light" />
-      <ImageViewing
-        backgroundColor={palettes.dark.screen}
-        FooterComponent={() => footer}
-        HeaderComponent={() => header}
-        imageIndex={first}
-        images={uris.map((uri) => ({ uri }))}
-        onImageIndexChange={(index) => onShow(photos[index] ?? shown)}
-        onRequestClose={onClose}
-        visible={uris.length > 0}
-      />
-    </>
-  );
+const INITIAL_WINDOW = Dimensions.get("window");
+const IS_IPAD = Platform.OS === "ios" && Platform.isPad;
+
+/**
+ * react-native-image-viewing reads the screen's size once, when it is imported, and its modal is
+ * portrait-only on iOS. So it is used only in a full-width window that still has that size.
+ */
+export function PhotoPager(props: PhotoPagerProps): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const hasInitialSize = width === INITIAL_WINDOW.width && height === INITIAL_WINDOW.height;
+  const isFullWidth = width === Dimensions.get("screen").width;
+  if (hasInitialSize && isFullWidth && !IS_IPAD) return <FixedSizePager {...props} />;
+  return <ResizablePager {...props} />;
 }

@@ -8,7 +8,7 @@ import { useLocalizer } from "@/hooks/use-localizer";
 import { PaletteContext } from "@/theme/palette";
 import { palettes, radii } from "@/theme/tokens";
 
-import type { PhotoPagerProps } from "./photo-pager";
+import type { PhotoPagerProps } from "./photo-pager.types";
 
 const TURNS = [
   { name: "previous", icon: "previous", step: -1 },

@@ -8,18 +8,20 @@ import { Text } from "@/components/ui/text";
 import { CaptionSheet } from "@/features/photos/caption-sheet";
 import { PhotoImage } from "@/features/photos/photo-image";
 import { PhotoPager } from "@/features/photos/photo-pager";
+import { usePagerKey } from "@/features/photos/use-pager-key";
 import { ViewerBar } from "@/features/photos/viewer-bar";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useWrite } from "@/hooks/use-write";
 import { GUTTER } from "@/theme/tokens";
 
-import type { PhotoPagerProps } from "./photo-pager";
+import type { PhotoPagerProps } from "./photo-pager.types";
 
 /** On a phone the pager is a native modal that would cover a sheet or a dialog, so it makes way. */
 export function PhotoViewer(pager: Omit<PhotoPagerProps, "header" | "footer">): ReactNode {
   const { photos, shown, onClose } = pager;
   const { t, format } = useLocalizer();
   const write = useWrite();
+  const pagerKey = usePagerKey(photos);
   const [task, setTask] = useState<"view" | "caption" | "delete">("view");
   const view = (): void => setTask("view");
 
@@ -74,8 +76,8 @@ export function PhotoViewer(pager: Omit<PhotoPagerProps, "header" | "footer">): 
       </View>
     </ViewerBar>
   );
-  // A photo that arrives meanwhile shifts every page, so the pager starts again.
-  return <PhotoPager footer={footer} header={header} key={photos[0]?.id} {...pager} />;
+  // A photo that arrives meanwhile shifts the later pages, so the pager starts again.
+  return <PhotoPager footer={footer} header={header} key={pagerKey} {...pager} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,20 +1,33 @@
 import { router } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
-import { toast } from "@/components/ui/toast";
+import { confirm } from "@/components/ui/dialog";
 import { usePhotoIntake } from "@/features/photos/use-photo-intake";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { interruptedPick } from "@/lib/pick-photos";
+import { recoverPhotos } from "@/lib/recover-photos";
 
-/** When Android killed the app behind the camera, returns to the job and gives it its photo. */
+/** Finishes adding the photos that were under way when the app was killed, or reports their loss. */
 export function useInterruptedPhotos(): void {
   const { t } = useLocalizer();
-  const { takeIn } = usePhotoIntake();
-  const resume = useEffectEvent(async () => {
-    const picked = await interruptedPick().catch(() => toast(t("photos.failed.camera"), "danger"));
-    if (!picked) return;
-    await takeIn(picked);
-    router.navigate(`/jobs/${picked.jobId}`);
+  const { importPhotos } = usePhotoIntake();
+  const resumeImport = useEffectEvent(async () => {
+    // A failed recovery leaves the journal and the files as they are, for the next launch.
+    const recovery = await recoverPhotos().catch(() => null);
+    if (recovery === null) return;
+    const { photos, pickerJobId, lostJobId } = recovery;
+    if (photos.length > 0) await importPhotos(photos);
+    if (pickerJobId !== null) router.navigate(`/jobs/${pickerJobId}`);
+    if (lostJobId !== null) {
+      confirm(
+        {
+          title: t("photos.lostTitle"),
+          message: t("photos.lostMessage"),
+          action: t("photos.openJob"),
+          dismiss: t("common.notNow"),
+        },
+        () => router.navigate(`/jobs/${lostJobId}`),
+      );
+    }
   });
-  useEffect(() => void resume(), []);
+  useEffect(() => void resumeImport(), []);
 }

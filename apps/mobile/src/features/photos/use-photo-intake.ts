@@ -6,12 +6,12 @@ import { toast } from "@/components/ui/toast";
 import { useBooks } from "@/hooks/use-books";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { encodePhoto } from "@/lib/encode-photo";
-import type { PickedPhotos } from "@/lib/pick-photos";
+import { dequeuePhotos, type QueuedPhoto } from "@/lib/photo-journal";
 
 type PhotoIntake = {
   /** How many picked photos have yet to be stored. */
-  readonly waiting: number;
-  readonly takeIn: (picked: PickedPhotos) => Promise<void>;
+  readonly pendingCount: number;
+  readonly importPhotos: (photos: ReadonlyArray<QueuedPhoto>) => Promise<void>;
 };
 
 /** Stores photos one at a time, so that a large batch needs no more memory than one photo. */
@@ -19,25 +19,33 @@ export function usePhotoIntake(): PhotoIntake {
   const { perform } = useBooks();
   const localizer = useLocalizer();
   const { t } = localizer;
-  const [waiting, setWaiting] = useState(0);
+  const [pendingCount, setPendingCount] = useState(0);
 
-  const storeAll = async ({ jobId, uris }: PickedPhotos): Promise<void> => {
-    let added = 0;
-    for (const [index, uri] of uris.entries()) {
-      setWaiting(uris.length - index);
+  const storePhotos = async (photos: ReadonlyArray<QueuedPhoto>): Promise<void> => {
+    let addedCount = 0;
+    for (const [index, photo] of photos.entries()) {
+      const { id, jobId, uri, takenAt } = photo;
+      setPendingCount(photos.length - index);
       const jpeg = await encodePhoto(uri).catch(() => null);
       if (jpeg === null) continue;
-      const outcome = await perform(addPhoto({ jobId, jpeg }));
+      const outcome = await perform(addPhoto({ id, jobId, jpeg, takenAt }));
       if (!outcome.ok) {
         const reason = describeFailure(outcome.failure, localizer);
-        return toast(t("photos.notAdded", { count: uris.length - added, reason }), "danger");
+        return toast(t("photos.notAdded", { count: photos.length - addedCount, reason }), "danger");
       }
-      added += 1;
+      await dequeuePhotos([photo]);
+      addedCount += 1;
     }
-    const unreadable = uris.length - added;
-    if (unreadable > 0) toast(t("photos.unreadable", { count: unreadable }), "danger");
-    else if (added > 0) toast(t("photos.added", { count: added }));
+    const unreadableCount = photos.length - addedCount;
+    if (unreadableCount > 0) toast(t("photos.unreadable", { count: unreadableCount }), "danger");
+    else if (addedCount > 0) toast(t("photos.added", { count: addedCount }));
   };
 
-  return { waiting, takeIn: (picked) => storeAll(picked).finally(() => setWaiting(0)) };
+  const importPhotos = async (photos: ReadonlyArray<QueuedPhoto>): Promise<void> => {
+    await storePhotos(photos).finally(() => setPendingCount(0));
+    // A photo that was not stored leaves the queue only after its failure has been reported.
+    await dequeuePhotos(photos);
+  };
+
+  return { pendingCount, importPhotos };
 }

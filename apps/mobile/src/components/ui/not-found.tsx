@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Loaded } from "@/components/ui/loaded";
 import { Screen } from "@/components/ui/screen";
+import { useSkipDeletedRoute } from "@/hooks/use-deleted-routes";
 import { useLocalizer } from "@/hooks/use-localizer";
 import type { Reading } from "@/hooks/use-read";
 import { goBack } from "@/lib/go-back";
@@ -29,6 +30,8 @@ type FoundProps<Data> = {
 
 /** The screen of one record, or "not found" for an id that does not exist. */
 export function Found<Data>({ reading, backTo, children }: FoundProps<Data>): ReactNode {
+  const isDeleted = useSkipDeletedRoute(backTo);
+  if (isDeleted) return null;
   return (
     <Loaded reading={reading}>
       {(data) => (data === null ? <NotFound backTo={backTo} /> : children(data))}

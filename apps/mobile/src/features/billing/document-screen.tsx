@@ -13,15 +13,17 @@ import { Row } from "@/components/ui/row";
 import { Screen } from "@/components/ui/screen";
 import { FittedFigure, Text } from "@/components/ui/text";
 import { DocumentPage } from "@/features/billing/document-page";
+import { useLeaveDeleted } from "@/hooks/use-deleted-routes";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useWrite } from "@/hooks/use-write";
-import { goBack } from "@/lib/go-back";
+import type { RouteMatcher } from "@/lib/obsolete-routes";
 
 type Changes = {
   readonly editLabel: string;
   readonly editRoute: string;
   readonly deleteLabel: string;
   readonly deletion: Action;
+  readonly showsDocument: RouteMatcher;
   readonly afterDeletion: string;
 };
 
@@ -46,9 +48,10 @@ export function DocumentScreen({
 }: DocumentScreenProps): ReactNode {
   const { t } = useLocalizer();
   const write = useWrite();
+  const leaveDeleted = useLeaveDeleted();
   const { number } = view;
 
-  const remove = ({ deletion, afterDeletion }: Changes): void =>
+  const remove = ({ deletion, showsDocument, afterDeletion }: Changes): void =>
     confirm(
       {
         title: t("billing.deleteTitle", { number }),
@@ -59,7 +62,7 @@ export function DocumentScreen({
       () =>
         write.run(deletion, {
           done: t("billing.deleted", { number }),
-          onDone: () => goBack(afterDeletion),
+          onDone: () => leaveDeleted(showsDocument, afterDeletion),
         }),
     );
 

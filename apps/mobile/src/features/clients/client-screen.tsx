@@ -16,15 +16,17 @@ import { Text } from "@/components/ui/text";
 import { Tiles } from "@/components/ui/tile";
 import { ClientContact } from "@/features/clients/client-contact";
 import { ClientHistory } from "@/features/clients/client-history";
+import { useLeaveDeleted } from "@/hooks/use-deleted-routes";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useRead } from "@/hooks/use-read";
 import { useRouteId } from "@/hooks/use-route-id";
 import { useWrite } from "@/hooks/use-write";
-import { goBack } from "@/lib/go-back";
+import { matchRecordRoutes } from "@/lib/obsolete-routes";
 
 function ClientPage({ detail }: { readonly detail: ClientDetail }): ReactNode {
   const { t, format } = useLocalizer();
   const write = useWrite();
+  const leaveDeleted = useLeaveDeleted();
   const [blocked, setBlocked] = useState(false);
   const { client, revenue, owed, jobCount, invoiceCount } = detail;
   const { id, name } = client;
@@ -41,7 +43,7 @@ function ClientPage({ detail }: { readonly detail: ClientDetail }): ReactNode {
       () =>
         write.run(deleteClient({ id }), {
           done: t("clients.deleted"),
-          onDone: () => goBack("/clients"),
+          onDone: () => leaveDeleted(matchRecordRoutes(id), "/clients"),
         }),
     );
   };

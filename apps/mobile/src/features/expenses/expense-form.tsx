@@ -15,11 +15,13 @@ import { confirm } from "@/components/ui/dialog";
 import { toast } from "@/components/ui/toast";
 import { CategoryField } from "@/features/expenses/category-field";
 import { JobField, type PickedJob } from "@/features/jobs/job-field";
+import { useLeaveDeleted } from "@/hooks/use-deleted-routes";
 import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useToday } from "@/hooks/use-today";
 import { useWrite } from "@/hooks/use-write";
 import { goBack } from "@/lib/go-back";
+import { matchRecordRoutes } from "@/lib/obsolete-routes";
 
 type Values = {
   readonly amount: string;
@@ -88,15 +90,16 @@ export function ExpenseForm({ expense, job }: ExpenseFormProps): ReactNode {
       goBack("/more/expenses");
     },
   });
-  const leaveDeleted = (): void => {
+  const leaveDeleted = useLeaveDeleted();
+  const closeDeleted = ({ id }: ExpenseRow): void => {
     // Edits to an expense that is gone are not worth a question.
     form.reset(form.get());
-    goBack("/more/expenses");
+    leaveDeleted(matchRecordRoutes(id), "/more/expenses");
   };
 
   return (
     <FormScreen
-      actions={expense && <DeleteExpense expense={expense} onDone={leaveDeleted} />}
+      actions={expense && <DeleteExpense expense={expense} onDone={() => closeDeleted(expense)} />}
       form={form}
       title={t(expense ? "expenses.edit" : "expenses.add")}
     >

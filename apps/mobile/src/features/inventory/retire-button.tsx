@@ -5,14 +5,16 @@ import type { ReactNode } from "react";
 import { IconButton } from "@/components/ui/button";
 import { confirm } from "@/components/ui/dialog";
 import type { MaterialProps } from "@/features/inventory/routed-material";
+import { useLeaveDeleted } from "@/hooks/use-deleted-routes";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useWrite } from "@/hooks/use-write";
-import { goBack } from "@/lib/go-back";
+import { matchRecordRoutes } from "@/lib/obsolete-routes";
 
 /** Deletes a material that no job has used, and archives one that a job has. */
 export function RetireButton({ material }: MaterialProps): ReactNode {
   const { t, format } = useLocalizer();
   const write = useWrite();
+  const leaveDeleted = useLeaveDeleted();
   const { id, name, quantity, unit } = material;
 
   const askToDelete = (): void =>
@@ -26,7 +28,7 @@ export function RetireButton({ material }: MaterialProps): ReactNode {
       () =>
         write.run(deleteMaterial({ id }), {
           done: t("inventory.deleted"),
-          onDone: () => goBack("/inventory"),
+          onDone: () => leaveDeleted(matchRecordRoutes(id), "/inventory"),
         }),
     );
 

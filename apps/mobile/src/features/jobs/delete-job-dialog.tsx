@@ -8,10 +8,11 @@ import { Dialog } from "@/components/ui/dialog";
 import { Row } from "@/components/ui/row";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { Figure } from "@/components/ui/text";
+import { useLeaveDeleted } from "@/hooks/use-deleted-routes";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useRead } from "@/hooks/use-read";
 import { useWrite } from "@/hooks/use-write";
-import { goBack } from "@/lib/go-back";
+import { matchJobRoutes } from "@/lib/obsolete-routes";
 
 export function DeleteJobDialog({
   job,
@@ -22,13 +23,14 @@ export function DeleteJobDialog({
 }): ReactNode {
   const { t, format } = useLocalizer();
   const write = useWrite();
+  const leaveDeleted = useLeaveDeleted();
   const { data: usages = [], current } = useRead(jobUsages, { jobId: job.id });
   const [returnMaterials, setReturnMaterials] = useState(true);
   if (!current) return null;
 
   const leave = (): void => {
     onClose();
-    goBack("/jobs");
+    leaveDeleted(matchJobRoutes(job.id), "/jobs");
   };
   return (
     <Dialog

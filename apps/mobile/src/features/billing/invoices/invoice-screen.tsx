@@ -14,6 +14,7 @@ import { useRead } from "@/hooks/use-read";
 import { useRouteId } from "@/hooks/use-route-id";
 import { useSettings } from "@/hooks/use-settings";
 import { useToday } from "@/hooks/use-today";
+import { matchRecordRoutes } from "@/lib/obsolete-routes";
 
 function InvoicePage({ detail }: { readonly detail: InvoiceDetail }): ReactNode {
   const localizer = useLocalizer();
@@ -26,6 +27,7 @@ function InvoicePage({ detail }: { readonly detail: InvoiceDetail }): ReactNode 
     editRoute: `/more/invoices/${invoice.id}/edit`,
     deleteLabel: t("billing.invoices.delete"),
     deletion: deleteInvoice({ id: invoice.id }),
+    showsDocument: matchRecordRoutes(invoice.id),
     afterDeletion: "/more/invoices",
   };
   return (

@@ -18,6 +18,7 @@ import { useRead } from "@/hooks/use-read";
 import { useRouteId } from "@/hooks/use-route-id";
 import { useSettings } from "@/hooks/use-settings";
 import { useWrite } from "@/hooks/use-write";
+import { matchQuoteRoutes } from "@/lib/obsolete-routes";
 
 function QuotePage({
   quote,
@@ -49,6 +50,7 @@ function QuotePage({
         editRoute: `/jobs/${job.id}/quote/edit`,
         deleteLabel: t("billing.quotes.delete"),
         deletion: deleteQuote({ id }),
+        showsDocument: matchQuoteRoutes(job.id),
         afterDeletion: `/jobs/${job.id}`,
       }}
       client={client}

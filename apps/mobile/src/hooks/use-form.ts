@@ -101,20 +101,24 @@ export function useForm<Values, Input, Saved = Input>({
       if (input === undefined) return mark(problems);
       const finish = (saved: Saved): void => {
         closed.set(true);
-        state.set({ ...state.get(), clean: root.get() });
+        state.set({ ...state.get(), clean: root.get(), isSaving: false });
         (instead ?? onSaved)(saved, root.get());
       };
       if (save === null) return finish(input as Saved);
+      state.set({ ...state.get(), isSaving: true });
       write.run(save(input), {
         onDone: finish,
-        onFailure: (reason) =>
-          reason._tag === "InvalidInput" ? mark(reason.problems) : setFailure(reason),
+        onFailure: (reason) => {
+          state.set({ ...state.get(), isSaving: false });
+          if (reason._tag === "InvalidInput") mark(reason.problems);
+          else setFailure(reason);
+        },
       });
     },
     reset: (values) => {
       closed.set(false);
       setFailure(null);
-      state.set({ values, clean: values, problems: [], sought: null });
+      state.set({ values, clean: values, problems: [], sought: null, isSaving: false });
     },
   };
 }

@@ -4,8 +4,11 @@ import type * as Phone from "./browser-back";
 export const holdBrowserBack: typeof Phone.holdBrowserBack = (ask) => {
   const held = new AbortController();
   const release = (): void => held.abort();
+  const formEntryKey = window.navigation?.currentEntry?.key;
   function hold(event: NavigateEvent): void {
     if (event.navigationType !== "traverse" || !event.cancelable) return;
+    // A notification can open another screen on top of the form.
+    if (window.navigation.currentEntry?.key !== formEntryKey) return;
     event.preventDefault();
     const { key } = event.destination;
     ask(() => {

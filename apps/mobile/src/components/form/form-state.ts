@@ -9,6 +9,7 @@ export type FormSnapshot = {
   readonly problems: ReadonlyArray<FieldProblem>;
   /** The problem whose field should come into view. */
   readonly sought: FieldProblem | null;
+  readonly isSaving: boolean;
 };
 
 /** One place in a form's values. Each field follows only its own, so a keystroke draws one field. */
@@ -72,6 +73,7 @@ export function createFields<Values>(
     clean: initial,
     problems: [],
     sought: null,
+    isSaving: false,
   });
   const fields = new Map<string, unknown>();
 

@@ -7,6 +7,8 @@ import { useLocalizer } from "@/hooks/use-localizer";
 export function useDiscard({ state }: FieldPlace): (leave: () => void) => void {
   const { t } = useLocalizer();
   return (leave) => {
+    // A save that succeeds closes the form, and one that fails has to show its error there.
+    if (state.get().isSaving) return;
     if (!isChanged(state.get())) return leave();
     confirm(
       {

@@ -26,8 +26,9 @@ export const useSought = ({ path, state }: FieldPlace): FieldProblem | null =>
     return sought !== null && `${sought.path}.`.startsWith(`${path}.`) ? sought : null;
   });
 
-export const useChanged = ({ state }: FieldPlace): boolean =>
-  useSyncExternalStore(state.subscribe, () => isChanged(state.get()));
+/** Whether the form has changes, or a save whose outcome is not known yet. */
+export const useIsUnsaved = ({ state }: FieldPlace): boolean =>
+  useSyncExternalStore(state.subscribe, () => state.get().isSaving || isChanged(state.get()));
 
 export const testIdOf = ({ path }: FieldPlace): string =>
   `field-${path.slice(path.lastIndexOf(".") + 1)}`;

@@ -1,18 +1,31 @@
 import { useNavigation } from "expo-router";
-import { usePreventRemove } from "expo-router/react-navigation";
-import { useEffectEvent, useLayoutEffect } from "react";
+import { usePreventRemove, useRoute } from "expo-router/react-navigation";
+import { useEffect, useEffectEvent } from "react";
 
 import { useDiscard } from "@/components/form/use-discard";
-import { useChanged, type FieldPlace } from "@/components/form/use-field";
+import { useIsUnsaved, type FieldPlace } from "@/components/form/use-field";
+import { isRouteDeleted } from "@/hooks/use-deleted-routes";
 import { holdBrowserBack } from "@/lib/browser-back";
 
-/** Asks before any way back takes a changed form's screen away. */
+/** Guards an unsaved form against a browser's Back button, which bypasses screens and overlays. */
+export function useBrowserBackGuard(form: FieldPlace): void {
+  const isUnsaved = useIsUnsaved(form);
+  const discard = useEffectEvent(useDiscard(form));
+  useEffect(
+    () => (isUnsaved ? holdBrowserBack((leave) => discard(leave)) : undefined),
+    [isUnsaved],
+  );
+}
+
+/** Guards an unsaved form's screen against every way back. */
 export function useLeaveGuard(form: FieldPlace): void {
   const navigation = useNavigation();
-  const changed = useChanged(form);
+  const route = useRoute();
   const discard = useDiscard(form);
-  usePreventRemove(changed, ({ data }) => discard(() => navigation.dispatch(data.action)));
-
-  const ask = useEffectEvent(discard);
-  useLayoutEffect(() => (changed ? holdBrowserBack((leave) => ask(leave)) : undefined), [changed]);
+  usePreventRemove(useIsUnsaved(form), ({ data }) => {
+    const leave = (): void => navigation.dispatch(data.action);
+    if (isRouteDeleted(route.key)) leave();
+    else discard(leave);
+  });
+  useBrowserBackGuard(form);
 }

@@ -1,5 +1,6 @@
 import { useSyncExternalStore, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Backdrop } from "@/components/ui/backdrop";
 import { Button } from "@/components/ui/button";
@@ -8,6 +9,7 @@ import { Overlay } from "@/components/ui/overlay";
 import { Text } from "@/components/ui/text";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { createCell } from "@/lib/cell";
+import { HEADER_HEIGHT } from "@/theme/header-height";
 import { usePalette } from "@/theme/palette";
 import { GUTTER, radii } from "@/theme/tokens";
 
@@ -16,7 +18,8 @@ export type Question = {
   readonly message?: string;
   /** The confirming button's words. */
   readonly action: string;
-  readonly dismiss?: string;
+  /** The label of the cancelling button. Null omits that button. */
+  readonly dismiss?: string | null;
   readonly variant?: "filled" | "danger";
 };
 
@@ -25,6 +28,18 @@ type DialogProps = Question & {
   readonly onClose: () => void;
   readonly children?: ReactNode;
 };
+
+/** Centres a dialog in the safe area, below the header, where a toast may be. */
+export function DialogArea({ children }: { readonly children: ReactNode }): ReactNode {
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const padding = {
+    paddingBottom: bottom + GUTTER,
+    paddingLeft: left + GUTTER,
+    paddingRight: right + GUTTER,
+    paddingTop: top + HEADER_HEIGHT,
+  };
+  return <View style={[styles.centre, padding]}>{children}</View>;
+}
 
 export function Dialog({
   title,
@@ -41,7 +56,7 @@ export function Dialog({
   return (
     <Overlay label={title} onDismiss={onClose}>
       <Backdrop onPress={onClose} />
-      <View style={styles.centre}>
+      <DialogArea>
         <View style={[styles.dialog, { backgroundColor: card }]}>
           <ScrollView
             alwaysBounceVertical={false}
@@ -58,32 +73,35 @@ export function Dialog({
           </ScrollView>
           <View style={styles.answers}>
             <Shares gap={8} least={140}>
-              <Button label={dismiss ?? t("common.cancel")} onPress={onClose} testID="cancel" />
+              {dismiss === null ? null : (
+                <Button label={dismiss ?? t("common.cancel")} onPress={onClose} testID="cancel" />
+              )}
               <Button label={action} onPress={onConfirm} testID="confirm" variant={variant} />
             </Shares>
           </View>
         </View>
-      </View>
+      </DialogArea>
     </Overlay>
   );
 }
 
 const asked = createCell<(Question & { readonly onConfirm: () => void }) | null>(null);
 
-/** Asks before something is done. */
+/** Asks before something is done. The question is cancelled if another screen comes to the front. */
 export const confirm = (question: Question, onConfirm: () => void): void =>
   asked.set({ ...question, onConfirm });
+
+export const closeConfirmation = (): void => asked.set(null);
 
 export function ConfirmationHost(): ReactNode {
   const question = useSyncExternalStore(asked.subscribe, asked.get);
   if (question === null) return null;
-  const close = (): void => asked.set(null);
   return (
     <Dialog
       {...question}
-      onClose={close}
+      onClose={closeConfirmation}
       onConfirm={() => {
-        close();
+        closeConfirmation();
         question.onConfirm();
       }}
     />
@@ -96,8 +114,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     flex: 1,
     justifyContent: "center",
-    paddingHorizontal: GUTTER,
-    paddingVertical: 64,
     pointerEvents: "box-none",
   },
   content: { gap: 20, padding: 20 },

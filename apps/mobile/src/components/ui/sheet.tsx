@@ -1,6 +1,6 @@
 import BottomSheet from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { KeyboardStickyView, useKeyboardState } from "react-native-keyboard-controller";
 import { Easing } from "react-native-reanimated";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
@@ -11,6 +11,7 @@ import { Overlay } from "@/components/ui/overlay";
 import { SheetScroller } from "@/components/ui/sheet-scroller";
 import { Text } from "@/components/ui/text";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { HEADER_HEIGHT } from "@/theme/header-height";
 import { usePalette } from "@/theme/palette";
 import { COLUMN_WIDTH, GUTTER, radii } from "@/theme/tokens";
 
@@ -25,7 +26,6 @@ export type SheetProps = {
 };
 
 const SLIDE = { duration: 200, easing: Easing.out(Easing.cubic) };
-const HEADROOM = 40;
 
 function Panel({
   title,
@@ -36,11 +36,13 @@ function Panel({
 }: SheetProps): ReactNode {
   const { t } = useLocalizer();
   const { card, outline } = usePalette();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
   const { height } = useSafeAreaFrame();
+  const { width } = useWindowDimensions();
   // The library's own keyboard handling misses a keyboard that was up before the sheet opened.
   const keyboard = useKeyboardState((state) => state.height);
-  const room = keyboard > bottom ? height - top - HEADROOM - (keyboard - bottom) : undefined;
+  const room = keyboard > bottom ? height - top - HEADER_HEIGHT - (keyboard - bottom) : undefined;
+  const maxWidth = Math.min(COLUMN_WIDTH, width - 2 * Math.max(left, right));
   const tall = variant === "list";
   const head = (
     <View style={styles.head}>
@@ -57,7 +59,11 @@ function Panel({
     </View>
   );
   return (
-    <KeyboardStickyView offset={{ opened: bottom }} pointerEvents="box-none" style={styles.column}>
+    <KeyboardStickyView
+      offset={{ opened: bottom }}
+      pointerEvents="box-none"
+      style={[styles.column, { maxWidth }]}
+    >
       <BottomSheet
         accessibilityLabel={null}
         accessibilityRole={null}
@@ -71,7 +77,7 @@ function Panel({
         enableDynamicSizing={!tall}
         enablePanDownToClose={swipeToClose}
         handleComponent={() => (
-          <View style={styles.handle}>
+          <View style={styles.handle} testID="sheet-handle">
             <View style={[styles.grip, { backgroundColor: outline }]} />
           </View>
         )}
@@ -79,7 +85,7 @@ function Panel({
         onClose={onClose}
         snapPoints={tall ? [room ?? "100%"] : undefined}
         style={[styles.sheet, { backgroundColor: card }]}
-        topInset={top + HEADROOM}
+        topInset={top + HEADER_HEIGHT}
       >
         {tall ? (
           <View style={styles.fill}>
@@ -115,7 +121,6 @@ const styles = StyleSheet.create({
   column: {
     alignSelf: "center",
     flex: 1,
-    maxWidth: COLUMN_WIDTH,
     width: "100%",
   },
   fill: { flex: 1 },

@@ -5,12 +5,13 @@ import { StyleSheet, View } from "react-native";
 import { Backdrop } from "@/components/ui/backdrop";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { DialogArea } from "@/components/ui/dialog";
 import { Split } from "@/components/ui/layout";
 import { Overlay } from "@/components/ui/overlay";
 import { Figure, Text } from "@/components/ui/text";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePalette } from "@/theme/palette";
-import { GUTTER, radii } from "@/theme/tokens";
+import { radii } from "@/theme/tokens";
 
 export type Progress = {
   readonly work: "backingUp" | "checking" | "restoring";
@@ -26,7 +27,7 @@ export function ProgressDialog({ work, percent, onCancel }: Progress): ReactNode
   return (
     <Overlay label={title} onDismiss={onCancel}>
       <Backdrop onPress={() => {}} />
-      <View style={styles.centre}>
+      <DialogArea>
         <Card style={styles.card}>
           <Split end={<Figure tone="neutral">{format.percent(percent * THOUSANDTHS)}</Figure>}>
             <Text aria-level={2} role="heading" variant="heading">
@@ -49,7 +50,7 @@ export function ProgressDialog({ work, percent, onCancel }: Progress): ReactNode
           </Text>
           <Button label={t("common.cancel")} onPress={onCancel} testID="cancel" />
         </Card>
-      </View>
+      </DialogArea>
     </Overlay>
   );
 }
@@ -57,5 +58,4 @@ export function ProgressDialog({ work, percent, onCancel }: Progress): ReactNode
 const styles = StyleSheet.create({
   bar: { borderRadius: radii.round, height: 8 },
   card: { borderRadius: radii.sheet, gap: 16, maxWidth: 400, padding: 20, width: "100%" },
-  centre: { alignItems: "center", flex: 1, justifyContent: "center", padding: GUTTER },
 });

@@ -1,12 +1,14 @@
 import { usePathname, type NativeStackHeaderProps } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { TABS } from "@/features/shell/tab-list";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { goBack } from "@/lib/go-back";
+import { HEADER_HEIGHT } from "@/theme/header-height";
 import { GUTTER } from "@/theme/tokens";
 import { useFittingVariant } from "@/theme/typography";
 
@@ -17,6 +19,7 @@ const BUTTONS_WIDTH = 160;
 
 function PageHeader({ options, route }: NativeStackHeaderProps): ReactNode {
   const { t } = useLocalizer();
+  const { top } = useSafeAreaInsets();
   const path = usePathname();
   const tab = TABS.find(({ name }) => path.startsWith(`/${name}/`))?.name ?? "dashboard";
   const isTab = route.name === "index";
@@ -27,7 +30,7 @@ function PageHeader({ options, route }: NativeStackHeaderProps): ReactNode {
     isTab ? 2 * GUTTER : BUTTONS_WIDTH,
   );
   return (
-    <View style={[styles.header, isTab && styles.tabHeader]}>
+    <View style={[styles.header, isTab && styles.tabHeader, { marginTop: top }]}>
       {isTab ? null : (
         <IconButton
           icon="back"
@@ -48,7 +51,13 @@ function PageHeader({ options, route }: NativeStackHeaderProps): ReactNode {
 export const drawHeader: typeof Phone.drawHeader = (props) => <PageHeader {...props} />;
 
 const styles = StyleSheet.create({
-  header: { alignItems: "center", flexDirection: "row", gap: 4, minHeight: 56, paddingStart: 4 },
+  header: {
+    alignItems: "center",
+    flexDirection: "row",
+    gap: 4,
+    minHeight: HEADER_HEIGHT,
+    paddingStart: 4,
+  },
   tabHeader: { paddingStart: GUTTER },
   title: { flex: 1, minWidth: 0 },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { EmptyState } from "@/components/ui/empty-state";
 import { RestoreButton } from "@/features/backup/restore-button";
@@ -10,13 +11,17 @@ import { restartApp } from "@/lib/restart";
 /** Says why the books did not open. They are never wiped or replaced. */
 export function ObstacleScreen({ obstacle }: { readonly obstacle: Obstacle }): ReactNode {
   const { t } = useLocalizer();
+  const { top, bottom } = useSafeAreaInsets();
   const retry = {
     label: t("common.tryAgain"),
     onPress: () => void restartApp(),
     variant: "filled",
   } as const;
   return (
-    <ScrollView contentContainerStyle={styles.centre}>
+    <ScrollView
+      contentContainerStyle={styles.centre}
+      style={{ marginBottom: bottom, marginTop: top }}
+    >
       <EmptyState
         action={retry}
         icon="alert"

@@ -2,6 +2,7 @@ import { useIsFocused } from "expo-router";
 import { Tabs, type BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon } from "@/components/ui/icon";
 import { Press } from "@/components/ui/press";
@@ -11,11 +12,17 @@ import { useLocalizer } from "@/hooks/use-localizer";
 import { usePalette } from "@/theme/palette";
 import { minimum, radii } from "@/theme/tokens";
 
-function Bar({ state, navigation }: BottomTabBarProps): ReactNode {
+function Bar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useLocalizer();
   const { card, hairline } = usePalette();
   return (
-    <View role="tablist" style={[styles.bar, { backgroundColor: card, borderColor: hairline }]}>
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { backgroundColor: card, borderColor: hairline, paddingBottom: insets.bottom },
+      ]}
+    >
       {TABS.map(({ name, icon }, index) => {
         const chosen = state.index === index;
         const tone = chosen ? "default" : "neutral";
@@ -43,7 +50,13 @@ function Bar({ state, navigation }: BottomTabBarProps): ReactNode {
 
 /** A tab that is behind stays mounted, and must not take the keyboard's focus. */
 function Scene({ children }: { readonly children: ReactNode }): ReactNode {
-  return <View style={[styles.scene, !useIsFocused() && styles.behind]}>{children}</View>;
+  // The tab bar already covers the bottom inset.
+  const insets = { ...useSafeAreaInsets(), bottom: 0 };
+  return (
+    <View style={[styles.scene, !useIsFocused() && styles.behind]}>
+      <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>
+    </View>
+  );
 }
 
 export function TabBar(): ReactNode {

@@ -1,12 +1,13 @@
 import { localDay, localNoon, type Day } from "@panetally/contracts/days";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { Platform, StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { PickerButton } from "@/components/ui/picker-button";
 import { Sheet } from "@/components/ui/sheet";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { useIsScreenFocused } from "@/hooks/use-screen-focus";
 import { useToday } from "@/hooks/use-today";
 import { usePalette } from "@/theme/palette";
 
@@ -31,6 +32,13 @@ export function DayPicker({
   const today = useToday();
   const [marked, setMarked] = useState<Day | null>(null);
   const maximumDate = latest === undefined ? undefined : localNoon(latest);
+
+  const isFocused = useIsScreenFocused();
+  useEffect(() => {
+    // Android's dialog belongs to the activity, not the screen. `dismiss` rejects without an activity.
+    if (Platform.OS === "android" && !isFocused)
+      DateTimePickerAndroid.dismiss("date").catch(() => undefined);
+  }, [isFocused]);
 
   const open = (): void => {
     if (Platform.OS === "ios") return setMarked(value ?? today);

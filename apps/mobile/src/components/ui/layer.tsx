@@ -1,27 +1,34 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
-import { BackHandler, StyleSheet, TextInput, View } from "react-native";
+import { BackHandler, Keyboard, StyleSheet, TextInput, View } from "react-native";
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 
 export type LayerProps = {
   readonly label: string;
+  /** True for every layer except the topmost visible one. */
   readonly covered: boolean;
+  readonly hidden: boolean;
   readonly onDismiss: () => void;
   readonly children: ReactNode;
 };
 
-export function Layer({ label, covered, onDismiss, children }: LayerProps): ReactNode {
+export function Layer({ label, covered, hidden, onDismiss, children }: LayerProps): ReactNode {
   const [fieldBehind] = useState(() => TextInput.State.currentlyFocusedInput());
   useEffect(() => TextInput.State.blurTextInput(fieldBehind), [fieldBehind]);
 
-  // Subscribed once, so that the newest layer hears the back button first.
+  useEffect(() => {
+    if (hidden) Keyboard.dismiss();
+  }, [hidden]);
+
+  // Subscribed only when shown, so that the newest layer hears the back button first.
   const dismiss = useEffectEvent(onDismiss);
   useEffect(() => {
+    if (hidden) return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       dismiss();
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [hidden]);
 
   return (
     <Animated.View
@@ -31,17 +38,21 @@ export function Layer({ label, covered, onDismiss, children }: LayerProps): Reac
       entering={FadeIn.duration(120)}
       exiting={FadeOut.duration(120)}
       onAccessibilityEscape={onDismiss}
+      pointerEvents={hidden ? "none" : "auto"}
       style={StyleSheet.absoluteFill}
     >
-      {children}
+      {/* Opacity keeps the layout that a sheet's position depends on. `display: none` would not. */}
+      <View collapsable={false} style={[StyleSheet.absoluteFill, { opacity: hidden ? 0 : 1 }]}>
+        {children}
+      </View>
     </Animated.View>
   );
 }
 
-/** Above every other layer, and never in the way of a tap. */
+/** Above every other layer. Only its children can take a tap. */
 export function ToastLayer({ children }: Pick<LayerProps, "children">): ReactNode {
   return (
-    <View pointerEvents="none" style={StyleSheet.absoluteFill}>
+    <View pointerEvents="box-none" style={StyleSheet.absoluteFill}>
       {children}
     </View>
   );

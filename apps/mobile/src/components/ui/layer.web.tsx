@@ -1,16 +1,23 @@
-import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
+import { createPortal } from "react-dom";
 import { Modal, StyleSheet, View } from "react-native";
 
 import type { LayerProps } from "./layer";
 
+type ContentModalProps = Omit<LayerProps, "children" | "hidden"> & {
+  readonly content: HTMLElement;
+};
+
 /** The browser's modal keeps focus inside, and closes the topmost layer on Escape. */
-export function Layer({ label, covered, onDismiss, children }: LayerProps): ReactNode {
-  const layer = useRef<View & HTMLElement>(null);
+function ContentModal({ label, covered, onDismiss, content }: ContentModalProps): ReactNode {
   // The layer underneath holds on to the focus until this one shows.
   const [shown, setShown] = useState(false);
   useEffect(() => {
-    if (shown) layer.current?.querySelector<HTMLElement>("[id^=autofocus]")?.focus();
-  }, [shown]);
+    if (shown) content.querySelector<HTMLElement>("[id^=autofocus]")?.focus();
+  }, [shown, content]);
+  const attachContent = (parent: (View & HTMLElement) | null): void => {
+    if (content.parentElement !== parent) parent?.append(content);
+  };
   return (
     <Modal
       aria-hidden={covered}
@@ -19,10 +26,25 @@ export function Layer({ label, covered, onDismiss, children }: LayerProps): Reac
       onShow={() => setShown(true)}
       transparent
     >
-      <View ref={layer} style={styles.layer} tabIndex={-1}>
-        {children}
-      </View>
+      <View ref={attachContent} style={styles.layer} tabIndex={-1} />
     </Modal>
+  );
+}
+
+function createContentElement(): HTMLElement {
+  const element = document.createElement("div");
+  element.style.display = "contents";
+  return element;
+}
+
+/** A closed `Modal` unmounts its children, so they live in a portal that keeps their state. */
+export function Layer({ hidden, children, ...modal }: LayerProps): ReactNode {
+  const [content] = useState(createContentElement);
+  return (
+    <>
+      {hidden ? null : <ContentModal content={content} {...modal} />}
+      {createPortal(children, content)}
+    </>
   );
 }
 

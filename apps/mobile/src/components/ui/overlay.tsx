@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { CrashRelay } from "@/components/ui/crash-relay";
 import { Layer } from "@/components/ui/layer";
+import { OverlayFocusContext, useIsScreenFocused } from "@/hooks/use-screen-focus";
 import { createCell } from "@/lib/cell";
 
 export type OverlayProps = {
@@ -12,19 +13,30 @@ export type OverlayProps = {
   readonly children: ReactNode;
 };
 
-const overlays = createCell<ReadonlyMap<string, OverlayProps>>(new Map());
+type MountedOverlay = OverlayProps & { readonly hidden: boolean };
+
+const overlays = createCell<ReadonlyMap<string, MountedOverlay>>(new Map());
+
+export const hasVisibleOverlay = (): boolean =>
+  [...overlays.get().values()].some(({ hidden }) => !hidden);
 
 /**
  * Draws above the header and the tab bar. It is not a native modal, because iOS cannot present the
  * camera or the share sheet while one is closing. Layout effects keep typed text in step.
+ * While its screen is not in front, it is hidden and keeps its state.
  */
 export function Overlay(props: OverlayProps): ReactNode {
   const id = useId();
   const [crash, setCrash] = useState<Error | null>(null);
+  const isFocused = useIsScreenFocused();
   useLayoutEffect(() => {
-    const children = <CrashRelay onCrash={setCrash}>{props.children}</CrashRelay>;
-    overlays.set(new Map(overlays.get()).set(id, { ...props, children }));
-  }, [id, props]);
+    const children = (
+      <OverlayFocusContext value={isFocused}>
+        <CrashRelay onCrash={setCrash}>{props.children}</CrashRelay>
+      </OverlayFocusContext>
+    );
+    overlays.set(new Map(overlays.get()).set(id, { ...props, children, hidden: !isFocused }));
+  }, [id, props, isFocused]);
   useLayoutEffect(
     () => () => overlays.set(new Map([...overlays.get()].filter(([key]) => key !== id))),
     [id],
@@ -36,13 +48,14 @@ export function Overlay(props: OverlayProps): ReactNode {
 
 export function OverlayHost({ children }: { readonly children: ReactNode }): ReactNode {
   const open = [...useSyncExternalStore(overlays.subscribe, overlays.get)];
+  const topIndex = open.map(([, { hidden }]) => hidden).lastIndexOf(false);
   return (
     <>
-      <View aria-hidden={open.length > 0} collapsable={false} style={styles.fill}>
+      <View aria-hidden={topIndex >= 0} collapsable={false} style={styles.fill}>
         {children}
       </View>
       {open.map(([id, overlay], index) => (
-        <Layer covered={index < open.length - 1} key={id} {...overlay} />
+        <Layer covered={index !== topIndex} key={id} {...overlay} />
       ))}
     </>
   );

@@ -1,7 +1,15 @@
 import { router, usePathname } from "expo-router";
 import { useEffect } from "react";
 
+import { hasVisibleOverlay } from "@/components/ui/overlay";
 import { onNotificationTap } from "@/lib/notify";
+
+function openMaterial(materialId: string): void {
+  const path = `/inventory/${materialId}`;
+  // On that material's own screen, `navigate` would stay under the overlay.
+  if (hasVisibleOverlay()) router.push(path);
+  else router.navigate(path);
+}
 
 /** Opens a tapped notification's material. Call it once, where the root stack is mounted. */
 export function useNotificationTaps(): void {
@@ -9,6 +17,6 @@ export function useNotificationTaps(): void {
   const started = usePathname() !== "/";
   useEffect(() => {
     if (!started) return;
-    return onNotificationTap((materialId) => router.navigate(`/inventory/${materialId}`));
+    return onNotificationTap(openMaterial);
   }, [started]);
 }

@@ -25,6 +25,7 @@ export function systemStandIn() {
 
   const calls = {
     dateDialog: resolves({ action: "dismissedAction" }),
+    dismissDateDialog: resolves(false),
     hideSplash: jest.fn(),
     leaveApp: jest.fn(),
     paintWindow: resolves(),
@@ -70,7 +71,7 @@ export function systemStandIn() {
       ...(isAndroid
         ? {
             DeviceEventManager: { invokeDefaultBackPressHandler: calls.leaveApp },
-            RNCDatePicker: { open: calls.dateDialog },
+            RNCDatePicker: { open: calls.dateDialog, dismiss: calls.dismissDateDialog },
             RNCTimePicker: {},
             RNCMaterialDatePicker: {},
             RNCMaterialTimePicker: {},

@@ -3,8 +3,9 @@ import { expect } from "vitest";
 
 import type { App } from "../lib/app";
 import { journey } from "../lib/journey";
+import { startOnJobWithStock } from "../lib/seeded-starts";
 import { addClientAndJob, fillAll } from "../lib/steps";
-import { addMaterial, addMaterialAndJob, startUsage } from "../lib/stock-steps";
+import { addMaterial, startUsage } from "../lib/stock-steps";
 
 /** Inside the double-tap timeout. */
 const TAP_INTERVAL_SECONDS = 0.33;
@@ -42,7 +43,7 @@ journey("four rapid taps on Back go back four screens", async ({ app }) => {
 });
 
 journey("Save works immediately after Use these sizes", async ({ app }) => {
-  await addMaterialAndJob(app);
+  await startOnJobWithStock(app);
   await startUsage(app);
   await app.tap("action-sizes");
   await fillAll(app, { width: "1000", height: "2000" });

@@ -1,68 +1,91 @@
-import { useEffect, useSyncExternalStore, type ReactNode } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useEffect, useState, useSyncExternalStore, type ReactNode } from "react";
+import { AccessibilityInfo, AppState } from "react-native";
 
-import { Icon } from "@/components/ui/icon";
-import { ToastLayer } from "@/components/ui/layer";
-import { Text } from "@/components/ui/text";
+import { Dialog } from "@/components/ui/dialog";
+import { ToastBar } from "@/components/ui/toast-bar";
+import { useLocalizer } from "@/hooks/use-localizer";
 import { createCell } from "@/lib/cell";
-import { usePalette } from "@/theme/palette";
-import { GUTTER, radii } from "@/theme/tokens";
 
-type Toast = { readonly message: string; readonly tone: "success" | "danger" };
+type Toast = { readonly id: number; readonly message: string; readonly tone: "success" | "danger" };
 
-const SHOWN_MS = { success: 2500, danger: 7000 };
-// Clear of the tab bar and of a form's Save button.
-const LIFT = 88;
+/** The whole duration of a success, and the time before another toast can replace an error. */
+const MIN_DURATION_MS = 2500;
+const ERROR_DURATION_MS = 7000;
 
-const shown = createCell<Toast | null>(null);
+const queue = createCell<ReadonlyArray<Toast>>([]);
+let nextId = 0;
 
-export const toast = (message: string, tone: Toast["tone"] = "success"): void =>
-  shown.set({ message, tone });
+/** Replaces a success or an identical error at once, and waits behind any other error. */
+export function toast(message: string, tone: Toast["tone"] = "success"): void {
+  const errors = queue.get().filter((each) => each.tone === "danger" && each.message !== message);
+  queue.set([...errors, { id: nextId++, message, tone }]);
+}
 
-export function ToastHost(): ReactNode {
-  const current = useSyncExternalStore(shown.subscribe, shown.get);
-  const { text, ink } = usePalette();
-  const { bottom } = useSafeAreaInsets();
+const removeToast = (id: number): void => queue.set(queue.get().filter((each) => each.id !== id));
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener("change", listener);
+  return () => subscription.remove();
+}
+
+const isAppInBackground = (): boolean =>
+  AppState.currentState === "background" || AppState.currentState === "inactive";
+
+function CurrentToast({
+  id,
+  message,
+  tone,
+  hasNext,
+}: Toast & { readonly hasNext: boolean }): ReactNode {
+  const { t } = useLocalizer();
+  const isInBackground = useSyncExternalStore(subscribeToAppState, isAppInBackground);
+  const [hasMinDurationElapsed, setMinDurationElapsed] = useState(false);
+  const [isCompact, setCompact] = useState(false);
+  const [isExpanded, setExpanded] = useState(false);
+  const isError = tone === "danger";
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+
+  const isPaused = isInBackground || isExpanded;
+  useEffect(() => {
+    if (isPaused) return;
+    const timer = setTimeout(() => setMinDurationElapsed(true), MIN_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isPaused]);
 
   useEffect(() => {
-    if (current === null) return;
-    AccessibilityInfo.announceForAccessibility(current.message);
-    const timer = setTimeout(() => shown.set(null), SHOWN_MS[current.tone]);
+    if (isPaused || !hasMinDurationElapsed) return;
+    if (!isError || hasNext) return removeToast(id);
+    // A compact error may be truncated, so it stays until the user expands it.
+    if (isCompact) return;
+    const timer = setTimeout(() => removeToast(id), ERROR_DURATION_MS - MIN_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [current]);
+  }, [id, isPaused, hasMinDurationElapsed, isError, hasNext, isCompact]);
 
-  if (current === null) return null;
-  const failed = current.tone === "danger";
+  if (isExpanded) {
+    const close = (): void => removeToast(id);
+    return (
+      <Dialog
+        action={t("common.close")}
+        dismiss={null}
+        onClose={close}
+        onConfirm={close}
+        title={message}
+      />
+    );
+  }
   return (
-    <ToastLayer>
-      <KeyboardStickyView style={[styles.place, { bottom: bottom + LIFT }]}>
-        <View
-          role="alert"
-          style={[styles.toast, { backgroundColor: failed ? ink.danger : text }]}
-          testID={failed ? "error" : "toast"}
-        >
-          <Icon name={failed ? "alert" : "tick"} tone="inverse" />
-          <Text style={styles.message} tone="inverse" variant="label">
-            {current.message}
-          </Text>
-        </View>
-      </KeyboardStickyView>
-    </ToastLayer>
+    <ToastBar
+      isCompact={isCompact}
+      isError={isError}
+      message={message}
+      onExpand={() => setExpanded(true)}
+      onOverflow={() => setCompact(true)}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  message: { flexShrink: 1 },
-  place: { alignItems: "center", left: GUTTER, position: "absolute", right: GUTTER },
-  toast: {
-    alignItems: "center",
-    borderRadius: radii.card,
-    flexDirection: "row",
-    gap: 8,
-    maxWidth: "100%",
-    paddingHorizontal: 16,
-    paddingVertical: 12,
-  },
-});
+export function ToastHost(): ReactNode {
+  const [current, next] = useSyncExternalStore(queue.subscribe, queue.get);
+  return current && <CurrentToast hasNext={next !== undefined} key={current.id} {...current} />;
+}

@@ -87,7 +87,7 @@ export function Dialog({
 
 const asked = createCell<(Question & { readonly onConfirm: () => void }) | null>(null);
 
-/** Asks before something is done. The question is cancelled if another screen comes to the front. */
+/** Asks before something is done. */
 export const confirm = (question: Question, onConfirm: () => void): void =>
   asked.set({ ...question, onConfirm });
 

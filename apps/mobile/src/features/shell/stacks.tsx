@@ -3,7 +3,6 @@ import { Fragment, type ReactNode } from "react";
 import { Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import { closeConfirmation } from "@/components/ui/dialog";
 import { CrashScreen } from "@/features/shell/crash-screen";
 import { drawHeader } from "@/features/shell/header";
 import { usePalette } from "@/theme/palette";
@@ -31,11 +30,7 @@ function useScreenOptions(): NativeStackNavigationOptions {
 export function ScreenStack({ children }: { readonly children?: ReactNode }): ReactNode {
   return (
     <Insets>
-      <Stack
-        screenListeners={{ focus: closeConfirmation }}
-        screenOptions={useScreenOptions()}
-        unstable_screenErrorBoundary={CrashScreen}
-      >
+      <Stack screenOptions={useScreenOptions()} unstable_screenErrorBoundary={CrashScreen}>
         {children}
       </Stack>
     </Insets>

@@ -9,6 +9,8 @@ import type {
 import * as Context from "effect/Context";
 import type * as Effect from "effect/Effect";
 
+type UnpaidStatus = "sent" | "overdue";
+
 type Scalar = string | number | boolean | null;
 
 /** Fields that must all be equal, or for a day, within a bound. An empty match is every record. */
@@ -45,6 +47,14 @@ export type Transaction = {
     entity: Kind,
     match: Match<Kind>,
   ) => Effect.Effect<void, StorageFailed | ClientInUse>;
+  /**
+   * Updates the status of the matching invoices without loading them, and returns their count.
+   * No derived column depends on these two statuses.
+   */
+  readonly setUnpaidStatus: (
+    match: Match<"invoice"> & { readonly status: UnpaidStatus },
+    status: UnpaidStatus,
+  ) => Effect.Effect<number, StorageFailed>;
 };
 
 export type CommitListener = (changed: ReadonlySet<Entity>) => void;

@@ -23,6 +23,10 @@ const noting = (records: Transaction, changed: Set<Entity>): Transaction => {
     save: (entity, saved) =>
       saved.length === 0 ? Effect.void : Effect.andThen(note(entity), records.save(entity, saved)),
     delete: (entity, match) => Effect.andThen(note(entity), records.delete(entity, match)),
+    setUnpaidStatus: (match, status) =>
+      Effect.tap(records.setUnpaidStatus(match, status), (updatedCount) =>
+        updatedCount === 0 ? Effect.void : note("invoice"),
+      ),
   };
 };
 

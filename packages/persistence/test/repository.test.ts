@@ -92,6 +92,22 @@ describe.each(REPOSITORIES)("the records in the %s repository", (_name, openRepo
     expect(await list("invoice", { dueDate: { before: "2026-04-01" } })).toEqual([late]);
   });
 
+  test("keep every other field when their unpaid status is set", async () => {
+    const { put, list, run, clientId } = await open();
+    const late = await put(
+      "invoice",
+      anInvoice({ clientId, status: "sent", dueDate: "2026-03-31" }),
+    );
+    const due = await put(
+      "invoice",
+      anInvoice({ clientId, status: "sent", dueDate: "2026-04-01" }),
+    );
+    await run(({ setUnpaidStatus }) =>
+      setUnpaidStatus({ status: "sent", dueDate: { before: "2026-04-01" } }, "overdue"),
+    );
+    expect(await list("invoice")).toEqual([{ ...late, status: "overdue" }, due]);
+  });
+
   test("are saved by the thousand and paged in the order of writing", async () => {
     const { put, run, clientId } = await open();
     const invoices = Array.from({ length: 2100 }, () => anInvoice({ clientId }));

@@ -6,7 +6,7 @@ import { clients } from "@panetally/db/tables/clients";
 import { expenses } from "@panetally/db/tables/expenses";
 import { jobs } from "@panetally/db/tables/jobs";
 import { materials } from "@panetally/db/tables/stock";
-import { eq, sql } from "drizzle-orm";
+import { and, eq, lt, sql } from "drizzle-orm";
 
 import type { Query } from "../query";
 import { IS_OWED, NOT_INVOICED_IDS, paidIn } from "./conditions";
@@ -44,7 +44,8 @@ export const dashboardFigures: Query<{ readonly today: Day }, DashboardFigures> 
       },
       revenueThisMonth: exactSumIn(invoices, invoices.total, paidIn(monthOf(today))),
       owed: exactSumIn(invoices, invoices.total, IS_OWED),
-      overdueCount: db.$count(invoices, eq(invoices.status, "overdue")),
+      // By due date, so that the count is correct before `refreshOverdue` has run.
+      overdueCount: db.$count(invoices, and(IS_OWED, lt(invoices.dueDate, today))),
       draftCount: db.$count(invoices, eq(invoices.status, "draft")),
       lowStockCount: db.$count(materials, eq(materials.isLow, true)),
       notInvoicedCount: db.$count(NOT_INVOICED_IDS),

@@ -121,4 +121,9 @@ export const sqliteRecords = (db: Sql): Transaction => ({
         await db.delete(table).where(matching(table, match));
       }),
     ),
+  setUnpaidStatus: (match, status) =>
+    attempt(async () => {
+      const update = db.update(invoices).set({ status }).where(matching(invoices, match));
+      return (await update.returning({ seq: invoices.seq })).length;
+    }),
 });

@@ -80,6 +80,14 @@ export const memoryRepository = () => {
           yield* entity === "client" ? new ClientInUse() : broken("FOREIGN KEY");
         }
       }),
+    setUnpaidStatus: (match, status) =>
+      Effect.sync(() => {
+        const matched = all("invoice").filter((invoice) => matches(invoice, match));
+        const next = new Map(table("invoice"));
+        for (const invoice of matched) next.set(invoice.id, { ...invoice, status });
+        tables.set("invoice", next);
+        return matched.length;
+      }),
   };
 
   return repositoryOver({

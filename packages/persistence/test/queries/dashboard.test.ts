@@ -5,6 +5,7 @@ import { aClient, aJob, aMaterial, anInvoice } from "../lib/builders";
 import { queryable } from "../lib/queryable";
 
 const today = "2026-03-10";
+const issueDate = "2026-03-01";
 
 test("empty books show zeros, and a first material already counts as data", async () => {
   const { put, read } = await queryable();
@@ -38,8 +39,12 @@ test("each figure counts its own records", async () => {
   for (const paidAt of ["2026-02-28", "2026-03-01", "2026-03-10", "2025-03-10"]) {
     await put("invoice", anInvoice({ clientId, status: "paid", paidAt }));
   }
-  for (const status of ["draft", "sent", "sent", "overdue"] as const)
+  for (const status of ["draft", "sent", "sent"] as const)
     await put("invoice", anInvoice({ clientId, status }));
+  await put(
+    "invoice",
+    anInvoice({ clientId, status: "overdue", issueDate, dueDate: "2026-03-09" }),
+  );
   await put(
     "material",
     aMaterial(),
@@ -58,3 +63,17 @@ test("each figure counts its own records", async () => {
     hasData: true,
   });
 });
+
+test.each([
+  { status: "sent", dueDate: "2026-03-09", expected: 1 },
+  { status: "overdue", dueDate: today, expected: 0 },
+  { status: "draft", dueDate: "2026-03-09", expected: 0 },
+] as const)(
+  "overdueCount is $expected for status $status and dueDate $dueDate",
+  async ({ status, dueDate, expected }) => {
+    const { put, read } = await queryable();
+    const { id: clientId } = await put("client", aClient());
+    await put("invoice", anInvoice({ clientId, status, issueDate, dueDate }));
+    expect((await read(dashboardFigures, { today })).overdueCount).toBe(expected);
+  },
+);

@@ -12,7 +12,7 @@ import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
-import { existing, refuse, service, transact, type Action, type Service } from "../action";
+import { existing, refuse, service, type Action, type Service } from "../action";
 import { today } from "../environment";
 import { requireLines } from "./lines";
 
@@ -68,24 +68,3 @@ export const revertInvoice: Service<InvoiceRef, Invoice> = service(
     return unpaid;
   },
 );
-
-/** Runs at each start and each look at the Dashboard, and most often reads no invoice at all. */
-export const refreshOverdue = (): Action =>
-  transact(
-    Effect.fnUntraced(function* (transaction) {
-      const day = yield* today;
-      const late = yield* transaction.list("invoice", { status: "sent", dueDate: { before: day } });
-      // The day can go back: a wrong clock is put right, or the phone travels west.
-      const early = yield* transaction.list("invoice", {
-        status: "overdue",
-        dueDate: { from: day },
-      });
-      yield* transaction.save(
-        "invoice",
-        [...late, ...early].map((invoice) => ({
-          ...invoice,
-          status: unpaidStatus(invoice.dueDate, day),
-        })),
-      );
-    }),
-  );

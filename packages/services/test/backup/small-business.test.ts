@@ -8,7 +8,7 @@ import { yearReport } from "@panetally/persistence/queries/reports";
 import { stockFigures } from "@panetally/persistence/queries/stock";
 import { expect, test, vi } from "vitest";
 
-import { refreshOverdue } from "../../src/billing/invoice-moves";
+import { refreshOverdue } from "../../src/billing/refresh-overdue";
 import expected from "../cases/small-business.expected.json";
 import { restoring, SMALL_BUSINESS } from "../lib/backups";
 import { sqliteBooks } from "../lib/books";

@@ -12,14 +12,10 @@ import { jobDetail } from "@panetally/persistence/queries/job-detail";
 import { aCategory, aLine, anExpense } from "@panetally/persistence/test/builders";
 import { expect, test } from "vitest";
 
-import {
-  markInvoicePaid,
-  markInvoiceSent,
-  refreshOverdue,
-  revertInvoice,
-} from "../../src/billing/invoice-moves";
+import { markInvoicePaid, markInvoiceSent, revertInvoice } from "../../src/billing/invoice-moves";
 import { deleteInvoice, saveInvoice } from "../../src/billing/invoices";
 import { deleteQuote, setQuoteStatus } from "../../src/billing/quotes";
+import { refreshOverdue } from "../../src/billing/refresh-overdue";
 import { deleteClient, saveClient } from "../../src/clients/clients";
 import { saveJob } from "../../src/jobs/save-job";
 import { setJobStatus } from "../../src/jobs/set-job-status";

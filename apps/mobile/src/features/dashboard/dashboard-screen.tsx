@@ -11,7 +11,6 @@ import { Screen } from "@/components/ui/screen";
 import { Tiles } from "@/components/ui/tile";
 import { BackupReminder } from "@/features/backup/backup-reminder";
 import { openInvoices } from "@/features/billing/invoices/invoice-views";
-import { useOverdueCheck } from "@/features/billing/invoices/use-overdue-check";
 import { FirstRun } from "@/features/dashboard/first-run";
 import { FollowUps } from "@/features/dashboard/follow-ups";
 import { LowStockBanner } from "@/features/inventory/low-stock-banner";
@@ -24,7 +23,6 @@ import { useToday } from "@/hooks/use-today";
 export function DashboardScreen(): ReactNode {
   const { t, format } = useLocalizer();
   const today = useToday();
-  useOverdueCheck();
   const reading = useRead(dashboardFigures, { today });
   const upcoming = useRead(upcomingJobs, { today });
   return (

@@ -1,4 +1,4 @@
-import { refreshOverdue } from "@panetally/services/billing/invoice-moves";
+import { refreshOverdue } from "@panetally/services/billing/refresh-overdue";
 import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
 

@@ -75,3 +75,4 @@ export const GUTTER = 16;
 export const COLUMN_WIDTH = 640;
 export const radii = { badge: 6, control: 10, card: 14, sheet: 18, round: 999 } as const;
 export const minimum = { control: 48, touch: 44, row: 52 } as const;
+export const pressMotion = { scale: 0.97, opacity: 0.55, durationMs: 120 } as const;

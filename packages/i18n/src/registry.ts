@@ -13,21 +13,21 @@ import { malay } from "./locales/ms";
 import { vietnamese } from "./locales/vi";
 import { chinese } from "./locales/zh";
 
-/** Each is a function, so that a language's strings are built only once it is used. */
+/** Each is a function, so that a language's module is evaluated only once it is used. */
 export const CATALOGUES: { readonly [Code in Language]: () => Catalogue<Code> } = {
   en: () => english,
-  zh: chinese,
-  fr: french,
-  hi: hindi,
-  id: indonesian,
-  ja: japanese,
-  ko: korean,
-  ms: malay,
-  es: spanish,
-  vi: vietnamese,
+  zh: () => chinese(),
+  fr: () => french(),
+  hi: () => hindi(),
+  id: () => indonesian(),
+  ja: () => japanese(),
+  ko: () => korean(),
+  ms: () => malay(),
+  es: () => spanish(),
+  vi: () => vietnamese(),
 };
 
 /** Laid over a language's catalogue on devices in the Americas. */
 export const AMERICAS_OVERLAYS: { readonly [Code in Language]?: () => Overlay<Code> } = {
-  es: spanishOfTheAmericas,
+  es: () => spanishOfTheAmericas(),
 };

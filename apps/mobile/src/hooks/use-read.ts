@@ -1,9 +1,10 @@
 import type { Entity } from "@panetally/contracts/entities";
-import type { PagedQuery, Query } from "@panetally/persistence/query";
+import type { Query } from "@panetally/persistence/query";
 import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from "react";
 
 import { useBooks } from "@/hooks/use-books";
+import { countCommits, getPrefetchedResult, type QueryVersion } from "@/lib/prefetch";
 
 export type Reading<Data> = {
   /** Undefined until first read. The last result stays while a newer one is on its way. */
@@ -14,88 +15,70 @@ export type Reading<Data> = {
   readonly retry: () => void;
 };
 
-export type PagedReading<Row> = Reading<ReadonlyArray<Row>> & {
-  /** Names the arguments that the rows answer, so that a list knows when to go back to its top. */
-  readonly answers: string | undefined;
-  readonly hasMore: boolean;
-  readonly loadMore: () => void;
+type LoadResult<Data> = QueryVersion & {
+  readonly rowLimit?: number;
+  readonly data: Data | undefined;
+  readonly failed?: true;
 };
 
-type Asked = { readonly args: string; readonly commits: number; readonly size: number };
-type Answer<Data> = Asked & { readonly data: Data | undefined; readonly failed: boolean };
+type LoaderOptions<Data> = {
+  readonly entities: ReadonlyArray<Entity>;
+  readonly argsKey: string;
+  readonly rowLimit?: number;
+  readonly getInitialResponse?: () => LoadResult<Data> | undefined;
+  /** `isFresh` is true if only `rowLimit` has changed since `previousData` was loaded. */
+  readonly loadData: (previousData: Data | undefined, isFresh: boolean) => Promise<Data>;
+};
 
-/** Loads while the screen is in front, and again after each commit to what it reads. */
-function useAnswer<Data>(
-  reads: ReadonlyArray<Entity>,
-  { args, size }: Omit<Asked, "commits">,
-  load: (stillValid: Data | undefined) => Promise<Data>,
-): Reading<Data> & { readonly answer: Answer<Data> | undefined } {
-  const books = useBooks();
-  const focused = useIsFocused();
-  const commits = useSyncExternalStore(books.commits.subscribe, () =>
-    focused ? reads.reduce((sum, entity) => sum + (books.commits.get()[entity] ?? 0), 0) : null,
+/** Loads while the screen is focused, and again after each commit to one of `entities`. */
+export function useLoader<Data>({
+  entities,
+  argsKey,
+  rowLimit,
+  getInitialResponse,
+  loadData,
+}: LoaderOptions<Data>): Reading<Data> & { readonly response: LoadResult<Data> | undefined } {
+  const database = useBooks();
+  const isFocused = useIsFocused();
+  const commitCount = useSyncExternalStore(database.commits.subscribe, () =>
+    isFocused ? countCommits(database, entities) : null,
   );
-  const [answer, setAnswer] = useState<Answer<Data>>();
-  const valid = answer?.args === args && answer.commits === commits;
-  const answered = valid && answer.size === size;
-  const ask = useEffectEvent(() => load(valid ? answer.data : undefined));
+  const [response, setResponse] = useState(getInitialResponse);
+  const isFresh = response?.argsKey === argsKey && response.commitCount === commitCount;
+  const isLoaded = isFresh && response.rowLimit === rowLimit;
+  const startLoad = useEffectEvent(() => loadData(response?.data, isFresh));
 
   useEffect(() => {
-    if (commits === null || answered) return;
-    let wanted = true;
-    const settle = (data: Data | undefined, failed: boolean): void => {
-      if (wanted) setAnswer({ args, commits, size, data, failed });
+    if (commitCount === null || isLoaded) return;
+    let isCancelled = false;
+    const storeResult = (result: Pick<LoadResult<Data>, "data" | "failed">): void => {
+      if (!isCancelled) setResponse({ argsKey, commitCount, rowLimit, ...result });
     };
-    ask().then(
-      (data) => settle(data, false),
-      () => settle(undefined, true),
+    startLoad().then(
+      (data) => storeResult({ data }),
+      () => storeResult({ data: undefined, failed: true }),
     );
     return () => {
-      wanted = false;
+      isCancelled = true;
     };
-  }, [args, commits, size, answered]);
+  }, [argsKey, commitCount, rowLimit, isLoaded]);
 
   return {
-    answer,
-    data: answer?.data,
-    current: answer?.args === args,
-    failed: answer?.failed ?? false,
-    retry: () => setAnswer(undefined),
+    response,
+    data: response?.data,
+    current: response?.argsKey === argsKey,
+    failed: response?.failed ?? false,
+    retry: () => setResponse(undefined),
   };
 }
 
 export function useRead<Args, Data>(query: Query<Args, Data>, args: NoInfer<Args>): Reading<Data> {
-  const { read } = useBooks();
-  return useAnswer<Data>(query.reads, { args: JSON.stringify([args]), size: 1 }, () =>
-    read(query, args),
-  );
-}
-
-export function usePagedRead<Args, Row>(
-  query: PagedQuery<Args, Row>,
-  filter: NoInfer<Args>,
-  pageSize = 30,
-): PagedReading<Row> {
-  const { read } = useBooks();
-  const args = JSON.stringify(filter);
-  const [reach, setReach] = useState({ args, size: pageSize });
-  if (reach.args !== args) setReach({ args, size: pageSize });
-
-  const { answer, ...reading } = useAnswer<ReadonlyArray<Row>>(
-    query.reads,
-    reach,
-    async (held = []) => [
-      ...held,
-      ...(await read(query, { ...filter, offset: held.length, limit: reach.size - held.length })),
-    ],
-  );
-  const hasMore = answer !== undefined && answer.data?.length === answer.size;
-  return {
-    ...reading,
-    answers: answer?.args,
-    hasMore,
-    loadMore: () => {
-      if (hasMore && reading.current) setReach({ args, size: answer.size + pageSize });
-    },
-  };
+  const database = useBooks();
+  const argsKey = JSON.stringify(args);
+  return useLoader<Data>({
+    entities: query.reads,
+    argsKey,
+    getInitialResponse: () => getPrefetchedResult(database, query, argsKey),
+    loadData: () => database.read(query, args),
+  });
 }

@@ -5,7 +5,6 @@ import { regionCurrency } from "@panetally/i18n/regions";
 import { openDatabase } from "@panetally/persistence/open-database";
 import { currentSettings } from "@panetally/persistence/queries/settings";
 import type { Read } from "@panetally/persistence/query";
-import { sweepLeftovers } from "@panetally/services/backup/folders";
 import { performWith, type Perform } from "@panetally/services/perform";
 import { prepareBooks } from "@panetally/services/settings/prepare-books";
 import { randomUUID } from "expo-crypto";
@@ -13,7 +12,7 @@ import { getLocales } from "expo-localization";
 
 import { createCell, type Cell } from "@/lib/cell";
 import { connect } from "@/lib/database";
-import { databaseInUse, databaseName, FIRST_DATABASE, markInUse } from "@/lib/database-number";
+import { databaseName, FIRST_DATABASE, markInUse } from "@/lib/database-number";
 import { fileStore } from "@/lib/files";
 
 export type Books = {
@@ -28,6 +27,18 @@ export type Opened =
   | { readonly status: "open"; readonly books: Books }
   | { readonly status: "newer" | "unreadable" };
 
+/** Writes the first launch's records. Returns null if the write fails. */
+async function createSettings(perform: Perform): Promise<Settings | null> {
+  const locales = getLocales();
+  const outcome = await perform(
+    prepareBooks({
+      language: deviceLanguage(locales),
+      currency: regionCurrency(deviceRegion(locales)),
+    }),
+  );
+  return outcome.ok ? outcome.value : null;
+}
+
 export async function openNumbered(
   number: number,
   { mayBeNew }: { readonly mayBeNew: boolean },
@@ -35,23 +46,14 @@ export async function openNumbered(
   const opened = await openDatabase(await connect(databaseName(number)));
   if (opened.status !== "open") return opened;
   const { repository, read } = opened;
-  // SQLite takes an emptied or missing file for a new one, which would hide the loss.
-  if (!mayBeNew && (await read(currentSettings, null).catch(() => null)) === null) {
-    return { status: "unreadable" };
-  }
-
-  const environment = { clock: () => new Date(), uuid: randomUUID };
+  const environment = { clock: () => new Date(), uuid: () => randomUUID() };
   const perform = performWith({ repository, files: fileStore, environment });
-  const locales = getLocales();
-  const prepared = await perform(
-    prepareBooks({
-      language: deviceLanguage(locales),
-      currency: regionCurrency(deviceRegion(locales)),
-    }),
-  );
-  if (!prepared.ok) return { status: "unreadable" };
+  const storedSettings = await read(currentSettings, null).catch(() => null);
+  // SQLite takes an emptied or missing file for a new one, which would hide the loss.
+  const initialSettings = storedSettings ?? (mayBeNew ? await createSettings(perform) : null);
+  if (initialSettings === null) return { status: "unreadable" };
 
-  const settings = createCell(prepared.value);
+  const settings = createCell(initialSettings);
   const commits: Books["commits"] = createCell({});
   repository.onCommit(async (changed) => {
     if (changed.has("settings")) settings.set(await read(currentSettings, null));
@@ -62,11 +64,10 @@ export async function openNumbered(
   return { status: "open", books: { read, perform, settings, commits } };
 }
 
-export async function openBooks(): Promise<Opened> {
-  const inUse = await databaseInUse();
+/** `inUse` is the number of the current database, or null at the first launch. */
+export async function openBooks(inUse: number | null): Promise<Opened> {
   const opened = await openNumbered(inUse ?? FIRST_DATABASE, { mayBeNew: inUse === null });
   if (opened.status !== "open") return opened;
   if (inUse === null) await markInUse(FIRST_DATABASE);
-  void opened.books.perform(sweepLeftovers);
   return opened;
 }

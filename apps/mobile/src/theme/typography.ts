@@ -1,7 +1,8 @@
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
+import type { Language } from "@panetally/contracts/languages";
 import type { FontSource } from "expo-font";
-import { useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions, type TextStyle } from "react-native";
 
 import { useLocalizer } from "@/hooks/use-localizer";
 import { fontFamily, fontSize, textRoom } from "@/theme/fonts";
@@ -30,8 +31,7 @@ export type TypeStyle = {
   readonly lineHeight: number;
 };
 
-export function useTypeStyle(variant: TextVariant): TypeStyle {
-  const { language } = useLocalizer();
+function getTypeStyle(language: Language, variant: TextVariant): TypeStyle {
   const { size, line, weight } = SCALE[variant];
   return {
     fontFamily: fontFamily(weight === "400" ? "Inter_400Regular" : "Inter_500Medium", language),
@@ -39,6 +39,23 @@ export function useTypeStyle(variant: TextVariant): TypeStyle {
     fontWeight: weight,
     lineHeight: fontSize(line),
   };
+}
+
+export function useTypeStyle(variant: TextVariant): TypeStyle {
+  const { language } = useLocalizer();
+  return getTypeStyle(language, variant);
+}
+
+const textStyleCache = new Map<string, TextStyle>();
+
+/** Returns one shared style per combination, so that mounting a row builds no text styles. */
+export function getTextStyle(language: Language, variant: TextVariant, color: string): TextStyle {
+  const key = `${language} ${variant} ${color}`;
+  const style =
+    textStyleCache.get(key) ??
+    StyleSheet.create({ text: { ...getTypeStyle(language, variant), color } }).text;
+  textStyleCache.set(key, style);
+  return style;
 }
 
 /** About the width of that many digits, at the usual text size. */

@@ -22,7 +22,7 @@ import {
 import { fakeFileStore } from "@panetally/persistence/test/fake-file-store";
 import { openSqlite } from "@panetally/persistence/test/sqlite-connection";
 import type { Action } from "@panetally/services/action";
-import { markInvoicePaid } from "@panetally/services/billing/invoice-moves";
+import { markInvoicePaid, markInvoiceSent } from "@panetally/services/billing/invoice-moves";
 import { saveInvoice } from "@panetally/services/billing/invoices";
 import { saveQuote } from "@panetally/services/billing/quotes";
 import { saveClient } from "@panetally/services/clients/clients";
@@ -72,6 +72,9 @@ function createSeed(run: Run, today: Day) {
       return run(saveExpense({ ...anExpense({ categoryId: category.id, date: today }), id: null }));
     },
     addInvoice,
+    async addSentInvoice(client: Client, dueDate: Day) {
+      return run(markInvoiceSent(await addInvoice(client, {}, { dueDate })));
+    },
     async addPaidInvoice(client: Client, unitPrice: number, paidAt = today) {
       const { id } = await addInvoice(client, { unitPrice });
       return run(markInvoicePaid({ id, paidAt }));

@@ -17,7 +17,8 @@ phoneTest("the database gives back exactly what it was given", async (_, device)
   expect(await database.rows(read, [10])).toEqual(rows);
   const repeat = database.rows("insert into kept values (0, '') returning *", []);
   await expect(repeat).rejects.toMatchObject({ code: "SQLITE_CONSTRAINT_PRIMARYKEY" });
-  expect(device.sqlite.unfinalized.size).toBe(0);
+  const cachedSql = [...device.sqlite.unfinalized].map(({ statement }) => statement!.source);
+  expect(cachedSql).toEqual(["select * from kept", read]);
 });
 
 phoneTest("a file is written in pieces, listed, replaced and removed", async (_, device) => {

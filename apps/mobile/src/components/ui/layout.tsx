@@ -37,16 +37,16 @@ export function Shares({
   );
 }
 
-type SplitProps = {
+type SplitProps = Pick<ViewProps, "style"> & {
   readonly children: ReactNode;
   readonly end: ReactNode;
   readonly least?: number;
 };
 
 /** Words, and a figure to their right. It drops below them sooner than leave them under `least`. */
-export function Split({ children, end, least = 96 }: SplitProps): ReactNode {
+export function Split({ children, end, least = 96, style }: SplitProps): ReactNode {
   return (
-    <View style={styles.split}>
+    <View style={[styles.split, style]}>
       <View style={[styles.share, { flexBasis: textRoom(least) }]}>{children}</View>
       {end ? <View style={styles.end}>{end}</View> : null}
     </View>

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -13,8 +13,8 @@ type ListScreenProps<Row> = HeaderProps &
   Omit<PagedListProps<Row>, "header"> & {
     /** The floating "+", which is also the empty state's action. */
     readonly add: { readonly label: string; readonly onPress: () => void };
-    /** Totals, search and filters, above the rows. */
-    readonly children: ReactNode;
+    /** Totals, search and filters, above the rows. One element, so that it is memoized as a whole. */
+    readonly header: ReactElement;
   };
 
 export function ListScreen<Row extends { readonly id: string }>({
@@ -22,7 +22,7 @@ export function ListScreen<Row extends { readonly id: string }>({
   actions,
   add,
   empty,
-  children,
+  header,
   ...list
 }: ListScreenProps<Row>): ReactNode {
   const { text } = usePalette();
@@ -32,7 +32,7 @@ export function ListScreen<Row extends { readonly id: string }>({
       <Header actions={actions} title={title} />
       <PagedList
         empty={{ action: add, ...empty }}
-        header={<View style={styles.header}>{children}</View>}
+        header={<View style={styles.header}>{header}</View>}
         {...list}
       />
       <Press

@@ -6,11 +6,10 @@ import { Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { EmptyState, type EmptyStateProps } from "@/components/ui/empty-state";
-import { Divider } from "@/components/ui/layout";
 import { ListCell } from "@/components/ui/list-cell";
 import { Loaded } from "@/components/ui/loaded";
 import { useLocalizer } from "@/hooks/use-localizer";
-import type { PagedReading } from "@/hooks/use-read";
+import type { PagedReading } from "@/hooks/use-paged-read";
 
 export type PagedListProps<Row> = {
   readonly reading: PagedReading<Row>;
@@ -52,6 +51,13 @@ export function PagedList<Row extends { readonly id: string }>({
         action: { label: t("common.showAll"), onPress: onShowAll },
       }
     : empty;
+  // A stale empty result must not claim that there are no records once the filter is cleared.
+  const isEmptyStateValid = reading.current || onShowAll !== undefined;
+  const placeholder = (
+    <Loaded reading={reading}>
+      {() => (isEmptyStateValid ? <EmptyState {...nothing} /> : null)}
+    </Loaded>
+  );
 
   return (
     <Freeze freeze={FREEZES_WHEN_COVERED && !focused}>
@@ -59,15 +65,10 @@ export function PagedList<Row extends { readonly id: string }>({
         CellRendererComponent={ListCell}
         contentContainerStyle={{ paddingBottom: bottom + FOOT }}
         data={reading.data}
-        ItemSeparatorComponent={Divider}
         keyboardDismissMode={UNCOVER_ROWS}
         keyboardShouldPersistTaps="handled"
         keyExtractor={(row) => row.id}
-        ListEmptyComponent={
-          <Loaded reading={reading}>
-            {() => (reading.current ? <EmptyState {...nothing} /> : null)}
-          </Loaded>
-        }
+        ListEmptyComponent={reading.data?.length ? null : placeholder}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={UNANCHORED}
         onEndReached={reading.loadMore}

@@ -4,7 +4,7 @@ import { Rows } from "@/components/ui/card";
 import { Loaded } from "@/components/ui/loaded";
 import { Row } from "@/components/ui/row";
 import { useLocalizer } from "@/hooks/use-localizer";
-import type { PagedReading } from "@/hooks/use-read";
+import type { PagedReading } from "@/hooks/use-paged-read";
 
 type PagedRowsProps<Item> = {
   readonly reading: PagedReading<Item>;

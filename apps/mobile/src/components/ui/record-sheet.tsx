@@ -8,7 +8,7 @@ import { Row, type RowProps } from "@/components/ui/row";
 import { SearchField } from "@/components/ui/search-field";
 import { Sheet } from "@/components/ui/sheet";
 import { useLocalizer } from "@/hooks/use-localizer";
-import type { PagedReading } from "@/hooks/use-read";
+import type { PagedReading } from "@/hooks/use-paged-read";
 import { useStoreValue } from "@/hooks/use-store";
 import type { Cell } from "@/lib/cell";
 import { GUTTER } from "@/theme/tokens";

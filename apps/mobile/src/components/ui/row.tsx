@@ -38,25 +38,32 @@ export function Row({
   ...props
 }: RowProps): ReactNode {
   const opens = onPress !== undefined && variant !== "action" && mark === undefined;
+  const labels = (
+    <>
+      <Text tone={tone} variant={variant === "plain" ? "body" : "strong"}>
+        {title}
+      </Text>
+      {details.map((detail, index) =>
+        detail ? (
+          <Text key={index} tone="neutral" variant="small">
+            {detail}
+          </Text>
+        ) : null,
+      )}
+    </>
+  );
   const content = (
     <>
       {icon ? (
         <Icon name={icon} tone={tone ?? (variant === "action" ? "default" : "neutral")} />
       ) : null}
-      <View style={styles.content}>
-        <Split end={end}>
-          <Text tone={tone} variant={variant === "plain" ? "body" : "strong"}>
-            {title}
-          </Text>
-          {details.map((detail, index) =>
-            detail ? (
-              <Text key={index} tone="neutral" variant="small">
-                {detail}
-              </Text>
-            ) : null,
-          )}
+      {end ? (
+        <Split end={end} style={styles.content}>
+          {labels}
         </Split>
-      </View>
+      ) : (
+        <View style={styles.content}>{labels}</View>
+      )}
       {opens ? <Icon name="forward" size={16} tone="neutral" /> : mark}
     </>
   );

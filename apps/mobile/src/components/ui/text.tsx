@@ -5,8 +5,8 @@ import { useLocalizer } from "@/hooks/use-localizer";
 import { useInk, type Ink } from "@/theme/palette";
 import { GUTTER } from "@/theme/tokens";
 import {
+  getTextStyle,
   useFittingVariant,
-  useTypeStyle,
   type FittedVariant,
   type TextVariant,
 } from "@/theme/typography";
@@ -19,10 +19,14 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const type = useTypeStyle(variant);
+  const { language } = useLocalizer();
   const color = useInk(tone);
   return (
-    <NativeText lineBreakStrategyIOS="hangul-word" style={[type, { color }, style]} {...props} />
+    <NativeText
+      lineBreakStrategyIOS="hangul-word"
+      style={[getTextStyle(language, variant, color), style]}
+      {...props}
+    />
   );
 }
 

@@ -8,7 +8,7 @@ import { useValue } from "@/components/form/use-field";
 import { RecordOptions, RecordSheet, type PickerOptionsProps } from "@/components/ui/record-sheet";
 import { NewClientSheet } from "@/features/clients/client-form";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { usePagedRead } from "@/hooks/use-read";
+import { usePagedRead } from "@/hooks/use-paged-read";
 import { useLocalStore, useStoreValue } from "@/hooks/use-store";
 
 export type PickedClient = Pick<Client, "id" | "name">;

@@ -8,7 +8,7 @@ import { PagedRows } from "@/components/ui/paged-rows";
 import { InvoiceListRow } from "@/features/billing/invoices/invoice-row";
 import { JobListRow } from "@/features/jobs/job-row";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { usePagedRead } from "@/hooks/use-read";
+import { usePagedRead } from "@/hooks/use-paged-read";
 
 const PAGE = 10;
 

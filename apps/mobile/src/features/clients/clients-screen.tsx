@@ -6,7 +6,7 @@ import { ListScreen } from "@/components/ui/list-screen";
 import { Row } from "@/components/ui/row";
 import { SearchField } from "@/components/ui/search-field";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { usePagedRead } from "@/hooks/use-read";
+import { usePagedRead } from "@/hooks/use-paged-read";
 import { useLocalStore, useStoreValue } from "@/hooks/use-store";
 
 export function ClientsScreen(): ReactNode {
@@ -18,6 +18,7 @@ export function ClientsScreen(): ReactNode {
     <ListScreen
       add={{ label: t("clients.add"), onPress: () => router.navigate("/clients/new") }}
       empty={{ icon: "clients", title: t("clients.empty"), message: t("clients.emptyHint") }}
+      header={<SearchField label={t("clients.search")} store={searchStore} />}
       onShowAll={search === "" ? undefined : () => searchStore.set("")}
       reading={reading}
       renderRow={({ id, name, phone, email }) => (
@@ -30,8 +31,6 @@ export function ClientsScreen(): ReactNode {
         />
       )}
       title={t("common.tabs.clients")}
-    >
-      <SearchField label={t("clients.search")} store={searchStore} />
-    </ListScreen>
+    />
   );
 }

@@ -26,6 +26,7 @@ export function CategoriesScreen(): ReactNode {
           title: t("expenses.categories.empty"),
           message: t("expenses.categories.emptyHint"),
         }}
+        header={<SearchField label={t("common.search")} store={searchStore} />}
         onShowAll={search === "" ? undefined : () => searchStore.set("")}
         reading={categories}
         renderRow={(category) => (
@@ -37,9 +38,7 @@ export function CategoriesScreen(): ReactNode {
           />
         )}
         title={t("expenses.categories.title")}
-      >
-        <SearchField label={t("common.search")} store={searchStore} />
-      </ListScreen>
+      />
       {opened === null ? null : (
         <CategorySheet
           category={opened === "new" ? undefined : opened}

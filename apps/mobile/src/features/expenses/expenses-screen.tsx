@@ -14,7 +14,8 @@ import { Tiles } from "@/components/ui/tile";
 import { ExpenseItem } from "@/features/expenses/expense-item";
 import { useCategories } from "@/features/expenses/use-categories";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { usePagedRead, useRead } from "@/hooks/use-read";
+import { usePagedRead } from "@/hooks/use-paged-read";
+import { useRead } from "@/hooks/use-read";
 
 type Filter = { readonly categoryId: ExpenseCategoryId | null; readonly month: Month | null };
 
@@ -48,41 +49,44 @@ export function ExpensesScreen(): ReactNode {
       }
       add={{ label: t("expenses.add"), onPress: () => router.navigate("/more/expenses/new") }}
       empty={{ icon: "expense", title: t("expenses.empty"), message: t("expenses.emptyHint") }}
+      header={
+        <>
+          {months.length === 0 ? null : (
+            <>
+              <Loaded reading={total}>
+                {(sum) => (
+                  <Tiles
+                    tiles={[{ name: "total", label: t("common.total"), value: format.money(sum) }]}
+                  />
+                )}
+              </Loaded>
+              <Inline>
+                <FilterChip
+                  choices={categories.map(({ id, name }) => ({
+                    value: id,
+                    label: shownCategoryName(name, t),
+                  }))}
+                  label={t("expenses.category")}
+                  onChange={(chosen) => setFilter({ ...filter, categoryId: chosen })}
+                  testID="filter-category"
+                  value={categoryId}
+                />
+                <FilterChip
+                  choices={months.map((value) => ({ value, label: format.month(value) }))}
+                  label={t("expenses.month")}
+                  onChange={(chosen) => setFilter({ ...filter, month: chosen })}
+                  testID="filter-month"
+                  value={month}
+                />
+              </Inline>
+            </>
+          )}
+        </>
+      }
       onShowAll={categoryId || month ? () => setFilter(EVERYTHING) : undefined}
       reading={expenses}
       renderRow={(expense) => <ExpenseItem expense={expense} place="list" />}
       title={t("common.more.expenses")}
-    >
-      {months.length === 0 ? null : (
-        <>
-          <Loaded reading={total}>
-            {(sum) => (
-              <Tiles
-                tiles={[{ name: "total", label: t("common.total"), value: format.money(sum) }]}
-              />
-            )}
-          </Loaded>
-          <Inline>
-            <FilterChip
-              choices={categories.map(({ id, name }) => ({
-                value: id,
-                label: shownCategoryName(name, t),
-              }))}
-              label={t("expenses.category")}
-              onChange={(chosen) => setFilter({ ...filter, categoryId: chosen })}
-              testID="filter-category"
-              value={categoryId}
-            />
-            <FilterChip
-              choices={months.map((value) => ({ value, label: format.month(value) }))}
-              label={t("expenses.month")}
-              onChange={(chosen) => setFilter({ ...filter, month: chosen })}
-              testID="filter-month"
-              value={month}
-            />
-          </Inline>
-        </>
-      )}
-    </ListScreen>
+    />
   );
 }

@@ -8,7 +8,7 @@ import { PagedRows } from "@/components/ui/paged-rows";
 import { Row } from "@/components/ui/row";
 import { ExpenseItem } from "@/features/expenses/expense-item";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { usePagedRead } from "@/hooks/use-read";
+import { usePagedRead } from "@/hooks/use-paged-read";
 
 export function JobExpenses({ jobId }: { readonly jobId: JobId }): ReactNode {
   const { t } = useLocalizer();

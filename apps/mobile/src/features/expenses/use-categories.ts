@@ -2,7 +2,8 @@ import { categoryList, type CategoryRow } from "@panetally/persistence/queries/e
 import { findCategories } from "@panetally/services/expenses/category-names";
 
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useRead, type PagedReading } from "@/hooks/use-read";
+import type { PagedReading } from "@/hooks/use-paged-read";
+import { useRead } from "@/hooks/use-read";
 
 /** The categories that a search finds, as a list of one page. */
 export function useCategories(search: string): PagedReading<CategoryRow> {

@@ -18,7 +18,8 @@ import { LowStockBanner } from "@/features/inventory/low-stock-banner";
 import { ReorderButton } from "@/features/inventory/reorder-button";
 import { StockBadge } from "@/features/inventory/stock-badge";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { usePagedRead, useRead } from "@/hooks/use-read";
+import { usePagedRead } from "@/hooks/use-paged-read";
+import { useRead } from "@/hooks/use-read";
 import { useLocalStore, useStoreValue } from "@/hooks/use-store";
 
 const showOnly = (filter?: MaterialFilter): void => router.setParams({ filter });
@@ -42,6 +43,37 @@ export function InventoryScreen(): ReactNode {
     <ListScreen
       add={{ label: t("inventory.newMaterial"), onPress: () => router.push("/inventory/new") }}
       empty={{ icon: "stock", title: t("inventory.empty"), message: t("inventory.emptyHint") }}
+      header={
+        <>
+          <Loaded reading={figures}>
+            {({ inventoryValue }) => (
+              <Tiles
+                tiles={[
+                  {
+                    name: "inventoryValue",
+                    label: t("inventory.totalValue"),
+                    value: format.money(inventoryValue),
+                  },
+                ]}
+              />
+            )}
+          </Loaded>
+          {filter === "low" ? null : <LowStockBanner count={lowCount} />}
+          {filter === "low" && lowCount > 0 ? <ReorderButton /> : null}
+          <SearchField label={t("inventory.search")} store={searchStore} />
+          <Inline>
+            {MATERIAL_FILTERS.map((each) => (
+              <Chip
+                key={each}
+                label={t(`inventory.filter.${each}`)}
+                onClear={each === filter ? () => showOnly() : undefined}
+                onPress={() => showOnly(each === filter ? undefined : each)}
+                testID={`filter-${each}`}
+              />
+            ))}
+          </Inline>
+        </>
+      }
       onShowAll={search !== "" || filter ? showAll : undefined}
       reading={materials}
       renderRow={(material) => (
@@ -55,34 +87,6 @@ export function InventoryScreen(): ReactNode {
         />
       )}
       title={t("common.tabs.inventory")}
-    >
-      <Loaded reading={figures}>
-        {({ inventoryValue }) => (
-          <Tiles
-            tiles={[
-              {
-                name: "inventoryValue",
-                label: t("inventory.totalValue"),
-                value: format.money(inventoryValue),
-              },
-            ]}
-          />
-        )}
-      </Loaded>
-      {filter === "low" ? null : <LowStockBanner count={lowCount} />}
-      {filter === "low" && lowCount > 0 ? <ReorderButton /> : null}
-      <SearchField label={t("inventory.search")} store={searchStore} />
-      <Inline>
-        {MATERIAL_FILTERS.map((each) => (
-          <Chip
-            key={each}
-            label={t(`inventory.filter.${each}`)}
-            onClear={each === filter ? () => showOnly() : undefined}
-            onPress={() => showOnly(each === filter ? undefined : each)}
-            testID={`filter-${each}`}
-          />
-        ))}
-      </Inline>
-    </ListScreen>
+    />
   );
 }

@@ -19,7 +19,7 @@ import { RetireButton } from "@/features/inventory/retire-button";
 import { RoutedMaterial, type MaterialProps } from "@/features/inventory/routed-material";
 import { StockBadge } from "@/features/inventory/stock-badge";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { usePagedRead } from "@/hooks/use-read";
+import { usePagedRead } from "@/hooks/use-paged-read";
 import { useWrite } from "@/hooks/use-write";
 import { GUTTER } from "@/theme/tokens";
 

@@ -10,7 +10,7 @@ import { dotted } from "@/components/ui/row";
 import type { PickedClient } from "@/features/clients/client-field";
 import { NewJobSheet } from "@/features/jobs/job-form";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { usePagedRead } from "@/hooks/use-read";
+import { usePagedRead } from "@/hooks/use-paged-read";
 import { useLocalStore, useStoreValue } from "@/hooks/use-store";
 
 export type PickedJob = Pick<Job, "id" | "title">;

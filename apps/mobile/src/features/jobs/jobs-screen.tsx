@@ -15,7 +15,7 @@ import {
 } from "@/features/jobs/job-filter";
 import { JobListRow } from "@/features/jobs/job-row";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { usePagedRead } from "@/hooks/use-read";
+import { usePagedRead } from "@/hooks/use-paged-read";
 import { useStoreValue } from "@/hooks/use-store";
 
 export function JobsScreen(): ReactNode {
@@ -30,34 +30,40 @@ export function JobsScreen(): ReactNode {
     <ListScreen
       add={{ label: t("jobs.add"), onPress: () => router.navigate("/jobs/new") }}
       empty={{ icon: "job", title: t("jobs.empty"), message: t("jobs.emptyHint") }}
+      header={
+        <>
+          <SearchField label={t("jobs.search")} store={jobSearchStore} />
+          <Inline>
+            <FilterChip
+              choices={[
+                ...statusChoices(t),
+                { value: "notInvoiced", label: t("jobs.notInvoiced") },
+              ]}
+              label={t("jobs.status")}
+              onChange={(status) =>
+                updateFilter(
+                  status === "notInvoiced"
+                    ? { status: null, notInvoiced: true }
+                    : { status, notInvoiced: false },
+                )
+              }
+              testID="filter-status"
+              value={filter.notInvoiced ? "notInvoiced" : (filter.status ?? null)}
+            />
+            <FilterChip
+              choices={typeChoices(t)}
+              label={t("jobs.type")}
+              onChange={(type) => updateFilter({ type })}
+              testID="filter-type"
+              value={filter.type ?? null}
+            />
+          </Inline>
+        </>
+      }
       onShowAll={isFiltered ? () => resetJobFilter({}) : undefined}
       reading={reading}
       renderRow={(job) => <JobListRow job={job} />}
       title={t("common.tabs.jobs")}
-    >
-      <SearchField label={t("jobs.search")} store={jobSearchStore} />
-      <Inline>
-        <FilterChip
-          choices={[...statusChoices(t), { value: "notInvoiced", label: t("jobs.notInvoiced") }]}
-          label={t("jobs.status")}
-          onChange={(status) =>
-            updateFilter(
-              status === "notInvoiced"
-                ? { status: null, notInvoiced: true }
-                : { status, notInvoiced: false },
-            )
-          }
-          testID="filter-status"
-          value={filter.notInvoiced ? "notInvoiced" : (filter.status ?? null)}
-        />
-        <FilterChip
-          choices={typeChoices(t)}
-          label={t("jobs.type")}
-          onChange={(type) => updateFilter({ type })}
-          testID="filter-type"
-          value={filter.type ?? null}
-        />
-      </Inline>
-    </ListScreen>
+    />
   );
 }

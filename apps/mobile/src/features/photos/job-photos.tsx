@@ -10,7 +10,7 @@ import { AddPhotoRow } from "@/features/photos/add-photo-row";
 import { PhotoImage } from "@/features/photos/photo-image";
 import { PhotoViewer } from "@/features/photos/photo-viewer";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { usePagedRead } from "@/hooks/use-read";
+import { usePagedRead } from "@/hooks/use-paged-read";
 
 export function JobPhotos({ jobId }: { readonly jobId: JobId }): ReactNode {
   const { t } = useLocalizer();

@@ -1,5 +1,5 @@
-import { preventAutoHideAsync } from "expo-splash-screen";
-import { useSyncExternalStore, type ReactNode } from "react";
+import { hide as hideSplash, preventAutoHideAsync } from "expo-splash-screen";
+import { useEffect, type ReactNode } from "react";
 
 import { useOverdueCheck } from "@/features/billing/invoices/use-overdue-check";
 import { useNotificationTaps } from "@/features/inventory/use-notification-taps";
@@ -7,12 +7,12 @@ import { useInterruptedPhotos } from "@/features/photos/use-interrupted-photos";
 import { LookProvider } from "@/features/shell/look-provider";
 import { ObstacleScreen } from "@/features/shell/obstacle-screen";
 import { RootStack } from "@/features/shell/stacks";
-import { startApp } from "@/features/shell/startup";
+import { startApp, type StartupState } from "@/features/shell/startup";
 import { BooksContext } from "@/hooks/use-books";
-import { useSettings } from "@/hooks/use-settings";
+import { useStoreValue } from "@/hooks/use-store";
 
 void preventAutoHideAsync();
-const startup = startApp();
+const { stateStore, lookStore } = startApp();
 
 function Screens(): ReactNode {
   useOverdueCheck();
@@ -21,33 +21,19 @@ function Screens(): ReactNode {
   return <RootStack />;
 }
 
-function OpenApp(): ReactNode {
-  const { language, theme, currencySymbol, currencyDecimals } = useSettings();
-  return (
-    <LookProvider
-      currency={{ symbol: currencySymbol, decimals: currencyDecimals }}
-      language={language}
-      theme={theme}
-    >
-      <Screens />
-    </LookProvider>
-  );
+/** The splash screen stays up until this mounts, in the right language and theme. */
+function AppContent({ state }: { readonly state: StartupState }): ReactNode {
+  useEffect(() => hideSplash(), []);
+  return state.status === "open" ? <Screens /> : <ObstacleScreen obstacle={state.status} />;
 }
 
-/** The splash screen stays up until the first frame can be in the right language and theme. */
 export function AppRoot(): ReactNode {
-  const state = useSyncExternalStore(startup.subscribe, startup.get);
-  if (state.status === "opening") return null;
-  if (state.status === "open") {
-    return (
-      <BooksContext value={state.books}>
-        <OpenApp />
-      </BooksContext>
-    );
-  }
+  const look = useStoreValue(lookStore);
+  const state = useStoreValue(stateStore);
+  if (look === null) return null;
   return (
-    <LookProvider {...state.appearance}>
-      <ObstacleScreen obstacle={state.status} />
-    </LookProvider>
+    <BooksContext value={state?.status === "open" ? state.books : null}>
+      <LookProvider {...look}>{state && <AppContent state={state} />}</LookProvider>
+    </BooksContext>
   );
 }

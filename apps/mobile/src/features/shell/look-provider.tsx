@@ -4,7 +4,6 @@ import { createLocalizer } from "@panetally/i18n/localizer";
 import { regionCurrency } from "@panetally/i18n/regions";
 import { useLocales } from "expo-localization";
 import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
-import { hide as hideSplash } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useLayoutEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -22,10 +21,9 @@ import { applySystemLook } from "@/lib/system-look";
 import { PaletteContext } from "@/theme/palette";
 import { COLUMN_WIDTH, palettes } from "@/theme/tokens";
 
-type LookProviderProps = Appearance & {
-  readonly currency?: Currency;
-  readonly children: ReactNode;
-};
+export type LookOptions = Appearance & { readonly currency?: Currency };
+
+type LookProviderProps = LookOptions & { readonly children: ReactNode };
 
 /** The language, the theme and the layers that every screen is drawn in. */
 export function LookProvider({
@@ -46,7 +44,6 @@ export function LookProvider({
 
   useLayoutEffect(() => applySystemLook({ language, theme }, palette), [language, theme, palette]);
   useEffect(() => rememberAppearance({ language, theme }), [language, theme]);
-  useEffect(() => hideSplash(), []);
 
   const base = palette.scheme === "dark" ? DarkTheme : DefaultTheme;
   const colors = {

@@ -1,35 +1,71 @@
+import type { Settings } from "@panetally/contracts/settings/records";
+import { dashboardFigures } from "@panetally/persistence/queries/dashboard";
+import { sweepLeftovers } from "@panetally/services/backup/folders";
 import { loadAsync } from "expo-font";
 
-import { recallAppearance, type Appearance } from "@/lib/appearance";
+import { prefetchDashboard } from "@/features/dashboard/prefetch-dashboard";
+import type { LookOptions } from "@/features/shell/look-provider";
+import { recallAppearance } from "@/lib/appearance";
 import { openBooks, type Books } from "@/lib/books";
 import { createCell, type Cell } from "@/lib/cell";
+import { databaseInUse } from "@/lib/database-number";
+import { preloadModules } from "@/lib/preload-modules";
 import { claimSoleUse } from "@/lib/sole-use";
 import { FONT_FILES } from "@/theme/typography";
 
 export type Obstacle = "newer" | "unreadable" | "elsewhere";
 
-type Startup =
-  | { readonly status: "opening" }
+export type StartupState =
   | { readonly status: "open"; readonly books: Books }
-  | { readonly status: Obstacle; readonly appearance: Appearance };
+  | { readonly status: Obstacle };
 
-/** Opens the books once, outside React, so that a screen's crash never opens them twice. */
-export function startApp(): Cell<Startup> {
-  const startup = createCell<Startup>({ status: "opening" });
+type StartupStores = {
+  /** Null while the database opens. */
+  readonly stateStore: Cell<StartupState | null>;
+  /** Null at first, then the saved appearance, then the database's settings. */
+  readonly lookStore: Cell<LookOptions | null>;
+};
+
+const getLookOptions = (settings: Settings): LookOptions => ({
+  language: settings.language,
+  theme: settings.theme,
+  currency: { symbol: settings.currencySymbol, decimals: settings.currencyDecimals },
+});
+
+/** Opens the database once, outside React, so that a screen's crash never opens it twice. */
+export function startApp(): StartupStores {
+  const stateStore = createCell<StartupState | null>(null);
+  const lookStore = createCell<LookOptions | null>(null);
   // The system's font stands in for one that fails to load.
   const fonts = loadAsync(FONT_FILES).catch(() => {});
 
-  const stop = async (status: Obstacle): Promise<void> => {
-    const [appearance] = await Promise.all([recallAppearance(), fonts]);
-    if (startup.get().status !== "open") startup.set({ status, appearance });
-  };
+  async function applySavedAppearance(): Promise<void> {
+    const appearance = await recallAppearance();
+    if (lookStore.get() === null) lookStore.set(appearance);
+  }
 
-  claimSoleUse(() => void stop("elsewhere"))
-    .then(openBooks)
-    .then(
-      (opened) =>
-        opened.status === "open" ? fonts.then(() => startup.set(opened)) : stop(opened.status),
-      () => stop("unreadable"),
-    );
-  return startup;
+  async function showObstacle(status: Obstacle): Promise<void> {
+    await Promise.all([applySavedAppearance(), fonts]);
+    if (stateStore.get()?.status !== "open") stateStore.set({ status });
+  }
+
+  async function openApp(): Promise<void> {
+    await claimSoleUse(() => void showObstacle("elsewhere"));
+    const opening = openBooks(await databaseInUse());
+    // SQLite starts on another thread. Meanwhile, load the tables and mount the providers.
+    void preloadModules([() => dashboardFigures]).then(applySavedAppearance);
+    const opened = await opening;
+    if (opened.status !== "open") return showObstacle(opened.status);
+
+    await Promise.all([prefetchDashboard(opened.books), fonts]);
+    const { settings } = opened.books;
+    const applySettings = (): void => lookStore.set(getLookOptions(settings.get()));
+    settings.subscribe(applySettings);
+    applySettings();
+    stateStore.set(opened);
+    void opened.books.perform(sweepLeftovers);
+  }
+
+  openApp().catch(() => showObstacle("unreadable"));
+  return { stateStore, lookStore };
 }

@@ -15,7 +15,8 @@ import { Figure } from "@/components/ui/text";
 import { MaterialFields, useNewMaterialForm } from "@/features/inventory/material-fields";
 import { StockBadge } from "@/features/inventory/stock-badge";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { usePagedRead, useRead } from "@/hooks/use-read";
+import { usePagedRead } from "@/hooks/use-paged-read";
+import { useRead } from "@/hooks/use-read";
 import { useLocalStore, useStoreValue } from "@/hooks/use-store";
 
 type PickProps = { readonly onPick: (material: Material) => void };

@@ -16,7 +16,8 @@ import { InvoiceListRow } from "@/features/billing/invoices/invoice-row";
 import { INVOICE_VIEWS } from "@/features/billing/invoices/invoice-views";
 import { useOverdueCheck } from "@/features/billing/invoices/use-overdue-check";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { usePagedRead, useRead } from "@/hooks/use-read";
+import { usePagedRead } from "@/hooks/use-paged-read";
+import { useRead } from "@/hooks/use-read";
 import { useLocalStore, useStoreValue } from "@/hooks/use-store";
 import { useToday } from "@/hooks/use-today";
 
@@ -51,30 +52,33 @@ export function InvoicesScreen(): ReactNode {
         title: t("billing.invoices.empty"),
         message: t("billing.invoices.emptyHint"),
       }}
+      header={
+        <>
+          {total === undefined ? null : (
+            <Tiles tiles={[{ name, label: t(`dashboard.${name}`), value: format.money(total) }]} />
+          )}
+          <SearchField label={t("billing.invoices.search")} store={searchStore} />
+          <Inline>
+            <FilterChip
+              choices={INVOICE_VIEWS.map((value) => ({
+                value,
+                label:
+                  value === "paidThisMonth"
+                    ? t("dashboard.revenueThisMonth")
+                    : t(`billing.invoices.statuses.${value}`),
+              }))}
+              label={t("jobs.status")}
+              onChange={setView}
+              testID="filter-status"
+              value={view}
+            />
+          </Inline>
+        </>
+      }
       onShowAll={search === "" && view === null ? undefined : showAll}
       reading={reading}
       renderRow={(invoice) => <InvoiceListRow invoice={invoice} />}
       title={t("common.more.invoices")}
-    >
-      {total === undefined ? null : (
-        <Tiles tiles={[{ name, label: t(`dashboard.${name}`), value: format.money(total) }]} />
-      )}
-      <SearchField label={t("billing.invoices.search")} store={searchStore} />
-      <Inline>
-        <FilterChip
-          choices={INVOICE_VIEWS.map((value) => ({
-            value,
-            label:
-              value === "paidThisMonth"
-                ? t("dashboard.revenueThisMonth")
-                : t(`billing.invoices.statuses.${value}`),
-          }))}
-          label={t("jobs.status")}
-          onChange={setView}
-          testID="filter-status"
-          value={view}
-        />
-      </Inline>
-    </ListScreen>
+    />
   );
 }

@@ -59,7 +59,10 @@ export function sqliteStandIn() {
   return {
     folder,
     unfinalized,
-    closeAll: () => connections.splice(0).forEach((connection) => connection.close()),
+    closeAll: () => {
+      for (const connection of connections.splice(0)) connection.close();
+      unfinalized.clear();
+    },
     erase: () => rmSync(folder, { recursive: true }),
     modules: {
       ExpoSQLite: {

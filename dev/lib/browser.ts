@@ -9,24 +9,33 @@ import { restoreBackup, sampleZip } from "../../apps/mobile/test/lib/backup";
 import { serveBuild } from "../../bin/server.js";
 import { launchChromium } from "../../test/lib/chromium";
 
+type InstallOptions = Device & {
+  /** Defaults to this checkout's build. */
+  readonly buildDirectory?: string;
+};
+
 /** A fresh install with the business restored into it, at its Dashboard. */
-export type Install = (business: BusinessRecords, device?: Device) => Promise<App>;
+export type Install = (business: BusinessRecords, options?: InstallOptions) => Promise<App>;
+
+export function buildCheckout(checkoutDirectory: string): void {
+  execFileSync(process.execPath, [join(checkoutDirectory, "scripts/build.js")], { stdio: "pipe" });
+}
 
 /** Makes the browser build, and serves it to Chromium for as long as the work takes. */
 export const inBrowser = async (work: (install: Install) => Promise<void>): Promise<void> => {
-  execFileSync(process.execPath, [join(import.meta.dirname, "../../scripts/build.js")], {
-    stdio: "pipe",
-  });
-  const server = await serveBuild(0);
+  buildCheckout(join(import.meta.dirname, "../.."));
+  const servers: Array<Awaited<ReturnType<typeof serveBuild>>> = [];
   const browser = await launchChromium();
   try {
-    await work(async (business, device) => {
+    await work(async (business, { buildDirectory, ...device } = {}) => {
+      const server = await serveBuild(0, buildDirectory);
+      servers.push(server);
       const app = await App.install(browser, server.address, device);
       await restoreBackup(app, await sampleZip(business, localDay(new Date())));
       return app;
     });
   } finally {
     await browser.close();
-    server.close();
+    for (const server of servers) server.close();
   }
 };

@@ -4,7 +4,7 @@ import { expect } from "vitest";
 import type { App } from "../lib/app";
 import { journey } from "../lib/journey";
 import { addPhotos, aPicture, storedPhotos, type PickedFile } from "../lib/photos";
-import { addClientAndJob } from "../lib/steps";
+import { startOnJob } from "../lib/seeded-starts";
 
 /** A JPEG whose EXIF segment holds only DateTimeOriginal. `dateTime` has 19 characters. */
 async function createDatedJpeg(app: App, dateTime: string): Promise<PickedFile> {
@@ -36,7 +36,7 @@ function createDrawing(): PickedFile {
 }
 
 journey("a drawing with a transparent background is stored on white", async ({ app }) => {
-  await addClientAndJob(app);
+  await startOnJob(app);
   await addPhotos(app, "gallery", [createDrawing()]);
 
   const pixels = await app
@@ -58,7 +58,7 @@ journey(
   "a gallery photo is dated by its EXIF data",
   { timeZone: "Asia/Tokyo" },
   async ({ app }) => {
-    await addClientAndJob(app);
+    await startOnJob(app);
     await addPhotos(app, "gallery", [await createDatedJpeg(app, "2019:03:07 23:30:00")]);
     await app.tap("photo");
     await app.sees(/Mar 7, 2019.+11:30\sPM/);
@@ -67,7 +67,7 @@ journey(
 );
 
 journey("a gallery photo with a malformed date is still added", async ({ app }) => {
-  await addClientAndJob(app);
+  await startOnJob(app);
   await addPhotos(app, "gallery", [await createDatedJpeg(app, "0000:00:00 00:00:00")]);
   await app.sees("1 photo added");
 });

@@ -1,6 +1,7 @@
 import { eventually, type App } from "./lib/app";
 import type { Device } from "./lib/device";
 import { phoneTest } from "./lib/phone-test";
+import { addPhotos, SHOT } from "./lib/photo-steps";
 import { isAndroid } from "./lib/platform";
 import { addClientAndJob, addMaterial, logUsage, noLayerIsOpen, openSettings } from "./lib/steps";
 
@@ -81,6 +82,21 @@ phoneTest(
     await app.header("Client");
   },
 );
+
+phoneTest("a notification hides the photo viewer until Back", async (app, device) => {
+  const openNotification = await raiseLowStockNotification(app, device);
+  await addPhotos(app, device.photos, "camera", [SHOT]);
+  await app.tap("photo");
+  await app.native("Modal");
+
+  await openNotification();
+
+  // A native modal is drawn even when the screen that holds it is covered.
+  const [stack] = app.views(({ type }) => type === "RNSScreenStack");
+  expect(stack!.findAll(({ type }) => type === "Modal").length).toBe(0);
+  await app.back();
+  await app.id("action-edit", "Add caption");
+});
 
 if (isAndroid) {
   phoneTest("a notification dismisses the date dialog", async (app, device) => {

@@ -2,7 +2,9 @@ import type { ReactTestInstance } from "react-test-renderer";
 
 import type { App } from "./lib/app";
 import { phoneTest } from "./lib/phone-test";
+import { addPhotos, SHOT } from "./lib/photo-steps";
 import { isAndroid } from "./lib/platform";
+import { addClientAndJob } from "./lib/steps";
 
 const TOP_INSET = 59;
 // A Material toolbar is 56 high. Under a Dynamic Island, UIKit's bar of 44 starts at about 54.
@@ -69,4 +71,19 @@ phoneTest("an error does not expire while the app is in the background", async (
   setAppState("active");
 
   await app.id("error", "Not shared");
+});
+
+phoneTest("an error does not expire under the photo viewer", async (app, { photos }) => {
+  await app.launch();
+  await addClientAndJob(app);
+  await addPhotos(app, photos, "camera", [SHOT]);
+  await app.tap("photo");
+  await app.native("Modal");
+  showToast("Not added", "danger");
+  showToast("Saved");
+  await new Promise((resolve) => setTimeout(resolve, LONGER_THAN_A_SUCCESS_MS));
+
+  await app.tap("close");
+
+  await app.id("error", "Not added");
 });

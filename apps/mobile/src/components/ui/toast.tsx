@@ -23,6 +23,16 @@ export function toast(message: string, tone: Toast["tone"] = "success"): void {
 
 const removeToast = (id: number): void => queue.set(queue.get().filter((each) => each.id !== id));
 
+const isCoveredCell = createCell(false);
+
+/** For a native modal, which covers toasts. They do not expire while the caller is mounted. */
+export function usePauseToasts(): void {
+  useEffect(() => {
+    isCoveredCell.set(true);
+    return () => isCoveredCell.set(false);
+  }, []);
+}
+
 function subscribeToAppState(listener: () => void): () => void {
   const subscription = AppState.addEventListener("change", listener);
   return () => subscription.remove();
@@ -39,6 +49,7 @@ function CurrentToast({
 }: Toast & { readonly hasNext: boolean }): ReactNode {
   const { t } = useLocalizer();
   const isInBackground = useSyncExternalStore(subscribeToAppState, isAppInBackground);
+  const isCovered = useSyncExternalStore(isCoveredCell.subscribe, isCoveredCell.get);
   const [hasMinDurationElapsed, setMinDurationElapsed] = useState(false);
   const [isCompact, setCompact] = useState(false);
   const [isExpanded, setExpanded] = useState(false);
@@ -46,7 +57,7 @@ function CurrentToast({
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
 
-  const isPaused = isInBackground || isExpanded;
+  const isPaused = isInBackground || isCovered || isExpanded;
   useEffect(() => {
     if (isPaused) return;
     const timer = setTimeout(() => setMinDurationElapsed(true), MIN_DURATION_MS);

@@ -2,6 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import { useState, type ReactNode } from "react";
 import ImageViewing from "react-native-image-viewing";
 
+import { usePauseToasts } from "@/components/ui/toast";
 import { useAddresses } from "@/features/photos/use-addresses";
 import { palettes } from "@/theme/tokens";
 
@@ -16,6 +17,7 @@ export function FixedSizePager({
   onShow,
   onClose,
 }: PhotoPagerProps): ReactNode {
+  usePauseToasts();
   const uris = useAddresses(photos);
   // The viewer starts afresh whenever it is given another index.
   const [first] = useState(photos.indexOf(shown));

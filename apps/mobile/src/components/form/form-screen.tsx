@@ -1,16 +1,16 @@
 import { useRef, useState, type ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
-} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RevealContext } from "@/components/form/field-frame";
 import { FormActions, type FormActionsProps } from "@/components/form/form-actions";
 import { useLeaveGuard } from "@/components/form/use-leave-guard";
 import { Header, type HeaderProps } from "@/components/ui/screen";
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from "@/lib/keyboard";
 import { usePalette } from "@/theme/palette";
 import { GUTTER } from "@/theme/tokens";
 

@@ -1,5 +1,6 @@
 import { useId, useLayoutEffect, useState, useSyncExternalStore, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { CrashRelay } from "@/components/ui/crash-relay";
 import { Layer } from "@/components/ui/layer";
@@ -22,7 +23,7 @@ export const hasVisibleOverlay = (): boolean =>
 
 /**
  * Draws above the header and the tab bar. It is not a native modal, because iOS cannot present the
- * camera or the share sheet while one is closing. Layout effects keep typed text in step.
+ * camera or the share sheet while one is closing. Children get new props one commit late.
  * While its screen is not in front, it is hidden and keeps its state.
  */
 export function Overlay(props: OverlayProps): ReactNode {
@@ -32,7 +33,9 @@ export function Overlay(props: OverlayProps): ReactNode {
   useLayoutEffect(() => {
     const children = (
       <OverlayFocusContext value={isFocused}>
-        <CrashRelay onCrash={setCrash}>{props.children}</CrashRelay>
+        <CrashRelay onCrash={setCrash}>
+          <GestureHandlerRootView>{props.children}</GestureHandlerRootView>
+        </CrashRelay>
       </OverlayFocusContext>
     );
     overlays.set(new Map(overlays.get()).set(id, { ...props, children, hidden: !isFocused }));

@@ -1,7 +1,6 @@
 import BottomSheet from "@gorhom/bottom-sheet";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { KeyboardStickyView, useKeyboardState } from "react-native-keyboard-controller";
 import { Easing } from "react-native-reanimated";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -11,6 +10,7 @@ import { Overlay } from "@/components/ui/overlay";
 import { SheetScroller } from "@/components/ui/sheet-scroller";
 import { Text } from "@/components/ui/text";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { KeyboardStickyView, useKeyboardHeight } from "@/lib/keyboard";
 import { HEADER_HEIGHT } from "@/theme/header-height";
 import { usePalette } from "@/theme/palette";
 import { COLUMN_WIDTH, GUTTER, radii } from "@/theme/tokens";
@@ -40,7 +40,7 @@ function Panel({
   const { height } = useSafeAreaFrame();
   const { width } = useWindowDimensions();
   // The library's own keyboard handling misses a keyboard that was up before the sheet opened.
-  const keyboard = useKeyboardState((state) => state.height);
+  const keyboard = useKeyboardHeight();
   const room = keyboard > bottom ? height - top - HEADER_HEIGHT - (keyboard - bottom) : undefined;
   const maxWidth = Math.min(COLUMN_WIDTH, width - 2 * Math.max(left, right));
   const tall = variant === "list";
@@ -112,7 +112,7 @@ export function Sheet(props: SheetProps): ReactNode {
   return (
     <Overlay label={props.title} onDismiss={props.onClose}>
       <Backdrop onPress={props.onClose} />
-      <Panel {...props} />
+      <Panel {...props} />{" "}
     </Overlay>
   );
 }

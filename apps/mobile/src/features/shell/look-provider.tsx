@@ -7,9 +7,7 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useLayoutEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useColorScheme } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
+import { StyleSheet, useColorScheme, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { ConfirmationHost } from "@/components/ui/dialog";
@@ -17,6 +15,7 @@ import { OverlayHost } from "@/components/ui/overlay";
 import { ToastHost } from "@/components/ui/toast";
 import { LocalizerContext } from "@/hooks/use-localizer";
 import { rememberAppearance, type Appearance } from "@/lib/appearance";
+import { KeyboardProvider } from "@/lib/keyboard";
 import { applySystemLook } from "@/lib/system-look";
 import { PaletteContext } from "@/theme/palette";
 import { COLUMN_WIDTH, palettes } from "@/theme/tokens";
@@ -58,7 +57,7 @@ export function LookProvider({
     <LocalizerContext value={{ ...localizer, t }}>
       <PaletteContext value={palette}>
         <ThemeProvider value={{ ...base, colors }}>
-          <GestureHandlerRootView style={[styles.window, { backgroundColor: palette.screen }]}>
+          <View style={[styles.window, { backgroundColor: palette.screen }]}>
             <KeyboardProvider>
               <StatusBar style={palette.scheme === "dark" ? "light" : "dark"} />
               <OverlayHost>
@@ -69,7 +68,7 @@ export function LookProvider({
               <ConfirmationHost />
               <ToastHost />
             </KeyboardProvider>
-          </GestureHandlerRootView>
+          </View>
         </ThemeProvider>
       </PaletteContext>
     </LocalizerContext>

@@ -61,6 +61,11 @@ export function launchJourneyChromium(): Promise<Browser> {
   return chromium.launch({
     executablePath:
       process.env.CHROMIUM_PATH || findOnPath(["chromium-headless-shell"]) || requireChromium(),
-    args: [...ARGUMENTS, `--js-flags=${SHORT_LIVED_PAGE_FLAGS.join(" ")}`],
+    args: [
+      ...ARGUMENTS,
+      // The shell defaults to full hinting, which rounds glyph widths. This lays text out as the browser does.
+      "--font-render-hinting=slight",
+      `--js-flags=${SHORT_LIVED_PAGE_FLAGS.join(" ")}`,
+    ],
   });
 }

@@ -3,11 +3,11 @@ import { CommonActions, useRoute } from "expo-router/react-navigation";
 import { useCallback, useSyncExternalStore } from "react";
 import { Platform } from "react-native";
 
-import { createCell } from "@/lib/cell";
 import { goBack } from "@/lib/go-back";
 import { findObsoleteRoutes, type RouteMatcher } from "@/lib/obsolete-routes";
+import { createStore } from "@/lib/store";
 
-const deletedRouteKeys = createCell<ReadonlyArray<string>>([]);
+const deletedRouteKeys = createStore<ReadonlyArray<string>>([]);
 
 export const isRouteDeleted = (routeKey: string): boolean =>
   deletedRouteKeys.get().includes(routeKey);

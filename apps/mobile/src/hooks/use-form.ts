@@ -10,7 +10,7 @@ import { useLayoutEffect, useState } from "react";
 import { createFields, topmost, valueAt, type Field } from "@/components/form/form-state";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useWrite } from "@/hooks/use-write";
-import { createCell } from "@/lib/cell";
+import { createStore } from "@/lib/store";
 
 export type TypedKind = NumberKind | { readonly side: Measure };
 
@@ -73,11 +73,11 @@ export function useForm<Values, Input, Saved = Input>({
   const write = useWrite();
   const [failure, setFailure] = useState<Failure | null>(null);
   const [{ root, reviewer, closed }] = useState(() => {
-    const latest = createCell({ rules, toInput, numbers });
+    const latest = createStore({ rules, toInput, numbers });
     return {
       root: createFields(initial, (values) => review(values, latest.get()).problems),
       reviewer: latest,
-      closed: createCell(false),
+      closed: createStore(false),
     };
   });
   useLayoutEffect(() => reviewer.set({ rules, toInput, numbers }));

@@ -1,14 +1,14 @@
 import { useState, useSyncExternalStore } from "react";
 
-import { createCell, type Cell } from "@/lib/cell";
+import { createStore, type Store } from "@/lib/store";
 
-export type ReadableStore<Value> = Pick<Cell<Value>, "get" | "subscribe">;
+export type ReadableStore<Value> = Pick<Store<Value>, "get" | "subscribe">;
 
 export const useStoreValue = <Value>(store: ReadableStore<Value>): Value =>
   useSyncExternalStore(store.subscribe, store.get);
 
 /** Creates a store with the component's lifetime. Unlike state, a change re-renders only subscribers. */
-export function useLocalStore<Value>(initialValue: Value): Cell<Value> {
-  const [store] = useState(() => createCell(initialValue));
+export function useLocalStore<Value>(initialValue: Value): Store<Value> {
+  const [store] = useState(() => createStore(initialValue));
   return store;
 }

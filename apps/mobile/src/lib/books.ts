@@ -10,17 +10,17 @@ import { prepareBooks } from "@panetally/services/settings/prepare-books";
 import { randomUUID } from "expo-crypto";
 import { getLocales } from "expo-localization";
 
-import { createCell, type Cell } from "@/lib/cell";
 import { connect } from "@/lib/database";
 import { databaseName, FIRST_DATABASE, markInUse } from "@/lib/database-number";
 import { fileStore } from "@/lib/files";
+import { createStore, type Store } from "@/lib/store";
 
 export type Books = {
   readonly read: Read;
   readonly perform: Perform;
-  readonly settings: Cell<Settings>;
+  readonly settings: Store<Settings>;
   /** How many commits have touched each entity since the start. */
-  readonly commits: Cell<Partial<Record<Entity, number>>>;
+  readonly commits: Store<Partial<Record<Entity, number>>>;
 };
 
 export type Opened =
@@ -53,8 +53,8 @@ export async function openNumbered(
   const initialSettings = storedSettings ?? (mayBeNew ? await createSettings(perform) : null);
   if (initialSettings === null) return { status: "unreadable" };
 
-  const settings = createCell(initialSettings);
-  const commits: Books["commits"] = createCell({});
+  const settings = createStore(initialSettings);
+  const commits: Books["commits"] = createStore({});
   repository.onCommit(async (changed) => {
     if (changed.has("settings")) settings.set(await read(currentSettings, null));
     const counts = { ...commits.get() };

@@ -1,4 +1,4 @@
-import { createCell } from "@/lib/cell";
+import { createStore } from "@/lib/store";
 
 import type * as Phone from "./notify";
 
@@ -6,7 +6,7 @@ export type NotifyPermission = Phone.NotifyPermission;
 
 const PERMISSIONS = { granted: "granted", default: "askable", denied: "blocked" } as const;
 
-const tapped = createCell("");
+const tapped = createStore("");
 
 // Safari on an iPhone has no notifications for a page.
 const permission = (): NotifyPermission =>

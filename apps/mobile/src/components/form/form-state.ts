@@ -1,6 +1,6 @@
 import type { FieldProblem } from "@panetally/i18n/problem-text";
 
-import { createCell, type Cell } from "@/lib/cell";
+import { createStore, type Store } from "@/lib/store";
 
 export type FormSnapshot = {
   readonly values: unknown;
@@ -15,7 +15,7 @@ export type FormSnapshot = {
 /** One place in a form's values. Each field follows only its own, so a keystroke draws one field. */
 export type Field<Value> = {
   readonly path: string;
-  readonly state: Cell<FormSnapshot>;
+  readonly state: Store<FormSnapshot>;
   readonly get: () => Value;
   set(value: Value): void;
   /** Marks the field if it has been changed and is bad. */
@@ -68,7 +68,7 @@ export function createFields<Values>(
   initial: Values,
   problemsIn: (values: Values) => ReadonlyArray<FieldProblem>,
 ): Field<Values> {
-  const state = createCell<FormSnapshot>({
+  const state = createStore<FormSnapshot>({
     values: initial,
     clean: initial,
     problems: [],

@@ -8,7 +8,7 @@ import { Column, Shares } from "@/components/ui/layout";
 import { Overlay } from "@/components/ui/overlay";
 import { Text } from "@/components/ui/text";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { createCell } from "@/lib/cell";
+import { createStore } from "@/lib/store";
 import { HEADER_HEIGHT } from "@/theme/header-height";
 import { usePalette } from "@/theme/palette";
 import { GUTTER, radii } from "@/theme/tokens";
@@ -85,7 +85,7 @@ export function Dialog({
   );
 }
 
-const asked = createCell<(Question & { readonly onConfirm: () => void }) | null>(null);
+const asked = createStore<(Question & { readonly onConfirm: () => void }) | null>(null);
 
 /** Asks before something is done. */
 export const confirm = (question: Question, onConfirm: () => void): void =>

@@ -4,20 +4,20 @@ import { StyleSheet, View } from "react-native";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Spinner } from "@/components/ui/spinner";
 import { useLocalizer } from "@/hooks/use-localizer";
-import type { Reading } from "@/hooks/use-read";
+import type { QueryResult } from "@/hooks/use-query";
 
 type LoadedProps<Data> = {
-  readonly reading: Reading<Data>;
+  readonly queryResult: QueryResult<Data>;
   readonly children: (data: Data) => ReactNode;
 };
 
 /** Shows a read's loading and error states, then its data. */
-export function Loaded<Data>({ reading, children }: LoadedProps<Data>): ReactNode {
+export function Loaded<Data>({ queryResult, children }: LoadedProps<Data>): ReactNode {
   const { t } = useLocalizer();
-  if (reading.failed) {
+  if (queryResult.failed) {
     return (
       <EmptyState
-        action={{ label: t("common.tryAgain"), onPress: reading.retry }}
+        action={{ label: t("common.tryAgain"), onPress: queryResult.retry }}
         icon="alert"
         message={t("common.readFailedHint")}
         testID="error"
@@ -25,7 +25,7 @@ export function Loaded<Data>({ reading, children }: LoadedProps<Data>): ReactNod
       />
     );
   }
-  if (reading.data !== undefined) return children(reading.data);
+  if (queryResult.data !== undefined) return children(queryResult.data);
   return (
     <View style={styles.waiting}>
       <Spinner />

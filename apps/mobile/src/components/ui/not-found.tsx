@@ -5,7 +5,7 @@ import { Loaded } from "@/components/ui/loaded";
 import { Screen } from "@/components/ui/screen";
 import { useSkipDeletedRoute } from "@/hooks/use-deleted-routes";
 import { useLocalizer } from "@/hooks/use-localizer";
-import type { Reading } from "@/hooks/use-read";
+import type { QueryResult } from "@/hooks/use-query";
 import { goBack } from "@/lib/go-back";
 
 export function NotFound({ backTo = "/dashboard" }: { readonly backTo?: string }): ReactNode {
@@ -23,17 +23,17 @@ export function NotFound({ backTo = "/dashboard" }: { readonly backTo?: string }
 }
 
 type FoundProps<Data> = {
-  readonly reading: Reading<Data | null>;
+  readonly queryResult: QueryResult<Data | null>;
   readonly backTo: string;
   readonly children: (data: Data) => ReactNode;
 };
 
 /** The screen of one record, or "not found" for an id that does not exist. */
-export function Found<Data>({ reading, backTo, children }: FoundProps<Data>): ReactNode {
+export function Found<Data>({ queryResult, backTo, children }: FoundProps<Data>): ReactNode {
   const isDeleted = useSkipDeletedRoute(backTo);
   if (isDeleted) return null;
   return (
-    <Loaded reading={reading}>
+    <Loaded queryResult={queryResult}>
       {(data) => (data === null ? <NotFound backTo={backTo} /> : children(data))}
     </Loaded>
   );

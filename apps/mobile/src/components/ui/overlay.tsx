@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { CrashRelay } from "@/components/ui/crash-relay";
 import { Layer } from "@/components/ui/layer";
 import { OverlayFocusContext, useIsScreenFocused } from "@/hooks/use-screen-focus";
-import { createCell } from "@/lib/cell";
+import { createStore } from "@/lib/store";
 
 export type OverlayProps = {
   readonly label: string;
@@ -16,7 +16,7 @@ export type OverlayProps = {
 
 type MountedOverlay = OverlayProps & { readonly hidden: boolean };
 
-const overlays = createCell<ReadonlyMap<string, MountedOverlay>>(new Map());
+const overlays = createStore<ReadonlyMap<string, MountedOverlay>>(new Map());
 
 export const hasVisibleOverlay = (): boolean =>
   [...overlays.get().values()].some(({ hidden }) => !hidden);

@@ -9,10 +9,10 @@ import { EmptyState, type EmptyStateProps } from "@/components/ui/empty-state";
 import { ListCell } from "@/components/ui/list-cell";
 import { Loaded } from "@/components/ui/loaded";
 import { useLocalizer } from "@/hooks/use-localizer";
-import type { PagedReading } from "@/hooks/use-paged-read";
+import type { PagedQueryResult } from "@/hooks/use-paged-query";
 
 export type PagedListProps<Row> = {
-  readonly reading: PagedReading<Row>;
+  readonly queryResult: PagedQueryResult<Row>;
   readonly renderRow: (row: Row) => ReactElement;
   /** Scrolls away with the rows. */
   readonly header?: ReactElement;
@@ -31,7 +31,7 @@ const UNCOVER_ROWS = Platform.select({ native: "on-drag" as const });
 const FREEZES_WHEN_COVERED = Platform.OS === "web";
 
 export function PagedList<Row extends { readonly id: string }>({
-  reading,
+  queryResult,
   renderRow,
   header,
   empty,
@@ -41,7 +41,10 @@ export function PagedList<Row extends { readonly id: string }>({
   const { bottom } = useSafeAreaInsets();
   const focused = useIsFocused();
   const list = useRef<FlashListRef<Row>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [reading.answers]);
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [queryResult.loadedArgsKey],
+  );
 
   const nothing: EmptyStateProps = onShowAll
     ? {
@@ -52,9 +55,9 @@ export function PagedList<Row extends { readonly id: string }>({
       }
     : empty;
   // A stale empty result must not claim that there are no records once the filter is cleared.
-  const isEmptyStateValid = reading.current || onShowAll !== undefined;
+  const isEmptyStateValid = queryResult.current || onShowAll !== undefined;
   const placeholder = (
-    <Loaded reading={reading}>
+    <Loaded queryResult={queryResult}>
       {() => (isEmptyStateValid ? <EmptyState {...nothing} /> : null)}
     </Loaded>
   );
@@ -64,14 +67,14 @@ export function PagedList<Row extends { readonly id: string }>({
       <FlashList
         CellRendererComponent={ListCell}
         contentContainerStyle={{ paddingBottom: bottom + FOOT }}
-        data={reading.data}
+        data={queryResult.data}
         keyboardDismissMode={UNCOVER_ROWS}
         keyboardShouldPersistTaps="handled"
         keyExtractor={(row) => row.id}
-        ListEmptyComponent={reading.data?.length ? null : placeholder}
+        ListEmptyComponent={queryResult.data?.length ? null : placeholder}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={UNANCHORED}
-        onEndReached={reading.loadMore}
+        onEndReached={queryResult.loadMore}
         onEndReachedThreshold={1}
         ref={list}
         renderItem={({ item }) => renderRow(item)}

@@ -4,10 +4,10 @@ import { Rows } from "@/components/ui/card";
 import { Loaded } from "@/components/ui/loaded";
 import { Row } from "@/components/ui/row";
 import { useLocalizer } from "@/hooks/use-localizer";
-import type { PagedReading } from "@/hooks/use-paged-read";
+import type { PagedQueryResult } from "@/hooks/use-paged-query";
 
 type PagedRowsProps<Item> = {
-  readonly reading: PagedReading<Item>;
+  readonly queryResult: PagedQueryResult<Item>;
   readonly renderRow: (item: Item) => ReactElement;
   /** Rows after the records, such as a total or "Add". */
   readonly children?: ReactNode;
@@ -15,22 +15,22 @@ type PagedRowsProps<Item> = {
 
 /** A card of records inside a longer page, which grows on request. */
 export function PagedRows<Item extends { readonly id: string }>({
-  reading,
+  queryResult,
   renderRow,
   children,
 }: PagedRowsProps<Item>): ReactNode {
   const { t } = useLocalizer();
   return (
-    <Loaded reading={reading}>
+    <Loaded queryResult={queryResult}>
       {(items) => (
         <Rows>
           {items.map((item) => (
             <Fragment key={item.id}>{renderRow(item)}</Fragment>
           ))}
-          {reading.hasMore ? (
+          {queryResult.hasMore ? (
             <Row
               icon="down"
-              onPress={reading.loadMore}
+              onPress={queryResult.loadMore}
               title={t("common.showMore")}
               variant="action"
             />

@@ -8,14 +8,14 @@ import { Row, type RowProps } from "@/components/ui/row";
 import { SearchField } from "@/components/ui/search-field";
 import { Sheet } from "@/components/ui/sheet";
 import { useLocalizer } from "@/hooks/use-localizer";
-import type { PagedReading } from "@/hooks/use-paged-read";
+import type { PagedQueryResult } from "@/hooks/use-paged-query";
 import { useStoreValue } from "@/hooks/use-store";
-import type { Cell } from "@/lib/cell";
+import type { Store } from "@/lib/store";
 import { GUTTER } from "@/theme/tokens";
 
 type RecordSheetProps = {
   readonly title: string;
-  readonly searchStore: Cell<string>;
+  readonly searchStore: Store<string>;
   readonly add: { readonly label: string; readonly onPress: () => void };
   readonly onClose: () => void;
   /** Runs the search and renders `RecordOptions`, so that a keystroke does not re-render the sheet. */
@@ -43,20 +43,20 @@ export function RecordSheet({
 }
 
 export type PickerOptionsProps<Item> = {
-  readonly searchStore: Cell<string>;
+  readonly searchStore: Store<string>;
   readonly chosenId: string | null;
   readonly onPick: (item: Item) => void;
 };
 
 type RecordOptionsProps<Item> = PickerOptionsProps<Item> & {
-  readonly reading: PagedReading<Item>;
+  readonly queryResult: PagedQueryResult<Item>;
   readonly describe: (item: Item) => Pick<RowProps, "title" | "details" | "end">;
   readonly empty: EmptyStateProps;
 };
 
 export function RecordOptions<Item extends { readonly id: string }>({
   searchStore,
-  reading,
+  queryResult,
   describe,
   chosenId,
   empty,
@@ -67,7 +67,7 @@ export function RecordOptions<Item extends { readonly id: string }>({
     <PagedList
       empty={empty}
       onShowAll={search === "" ? undefined : () => searchStore.set("")}
-      reading={reading}
+      queryResult={queryResult}
       renderRow={(item) => (
         <Option
           chosen={item.id === chosenId}

@@ -5,12 +5,12 @@ import { IconButton } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Input } from "@/components/ui/input";
 import { useLocalizer } from "@/hooks/use-localizer";
-import type { Cell } from "@/lib/cell";
+import type { Store } from "@/lib/store";
 
 type SearchFieldProps = {
   /** Says what is searched: "Title or client". */
   readonly label: string;
-  readonly store: Cell<string>;
+  readonly store: Store<string>;
 };
 
 export function SearchField({ label, store }: SearchFieldProps): ReactNode {

@@ -4,7 +4,7 @@ import { AccessibilityInfo, AppState } from "react-native";
 import { Dialog } from "@/components/ui/dialog";
 import { ToastBar } from "@/components/ui/toast-bar";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { createCell } from "@/lib/cell";
+import { createStore } from "@/lib/store";
 
 type Toast = { readonly id: number; readonly message: string; readonly tone: "success" | "danger" };
 
@@ -12,7 +12,7 @@ type Toast = { readonly id: number; readonly message: string; readonly tone: "su
 const MIN_DURATION_MS = 2500;
 const ERROR_DURATION_MS = 7000;
 
-const queue = createCell<ReadonlyArray<Toast>>([]);
+const queue = createStore<ReadonlyArray<Toast>>([]);
 let nextId = 0;
 
 /** Replaces a success or an identical error at once, and waits behind any other error. */
@@ -23,7 +23,7 @@ export function toast(message: string, tone: Toast["tone"] = "success"): void {
 
 const removeToast = (id: number): void => queue.set(queue.get().filter((each) => each.id !== id));
 
-const isCoveredCell = createCell(false);
+const isCoveredCell = createStore(false);
 
 /** For a native modal, which covers toasts. They do not expire while the caller is mounted. */
 export function usePauseToasts(): void {

@@ -6,13 +6,13 @@ import type { ReactNode } from "react";
 import { Banner } from "@/components/ui/banner";
 import { useBackup } from "@/features/backup/use-backup";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useRead } from "@/hooks/use-read";
+import { useQuery } from "@/hooks/use-query";
 import { useToday } from "@/hooks/use-today";
 
 export function BackupReminder(): ReactNode {
   const { t, format } = useLocalizer();
   const today = useToday();
-  const changedSince = useRead(backupState, null).data?.changedSince;
+  const changedSince = useQuery(backupState, null).data?.changedSince;
   const backup = useBackup();
   const changedOn = changedSince ? localDay(new Date(changedSince)) : null;
   if (changedOn === null || !isBackupDue(changedOn, today)) return null;

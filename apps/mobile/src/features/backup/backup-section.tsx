@@ -7,11 +7,11 @@ import { Text } from "@/components/ui/text";
 import { useBackup } from "@/features/backup/use-backup";
 import { useRestore } from "@/features/backup/use-restore";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useRead } from "@/hooks/use-read";
+import { useQuery } from "@/hooks/use-query";
 
 export function BackupSection(): ReactNode {
   const { t, format } = useLocalizer();
-  const state = useRead(backupState, null).data;
+  const state = useQuery(backupState, null).data;
   const backup = useBackup();
   const restore = useRestore();
   const lastBackup = state?.lastBackupAt

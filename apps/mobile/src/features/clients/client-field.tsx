@@ -8,19 +8,19 @@ import { useValue } from "@/components/form/use-field";
 import { RecordOptions, RecordSheet, type PickerOptionsProps } from "@/components/ui/record-sheet";
 import { NewClientSheet } from "@/features/clients/client-form";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { usePagedRead } from "@/hooks/use-paged-read";
+import { usePagedQuery } from "@/hooks/use-paged-query";
 import { useLocalStore, useStoreValue } from "@/hooks/use-store";
 
 export type PickedClient = Pick<Client, "id" | "name">;
 
 function ClientOptions(props: PickerOptionsProps<Client>): ReactNode {
   const { t } = useLocalizer();
-  const reading = usePagedRead(clientList, { search: useStoreValue(props.searchStore) });
+  const queryResult = usePagedQuery(clientList, { search: useStoreValue(props.searchStore) });
   return (
     <RecordOptions
       describe={({ name, phone, email }) => ({ title: name, details: [phone ?? email] })}
       empty={{ icon: "clients", title: t("clients.empty") }}
-      reading={reading}
+      queryResult={queryResult}
       {...props}
     />
   );

@@ -8,7 +8,7 @@ import { PagedRows } from "@/components/ui/paged-rows";
 import { InvoiceListRow } from "@/features/billing/invoices/invoice-row";
 import { JobListRow } from "@/features/jobs/job-row";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { usePagedRead } from "@/hooks/use-paged-read";
+import { usePagedQuery } from "@/hooks/use-paged-query";
 
 const PAGE = 10;
 
@@ -19,14 +19,14 @@ export function ClientHistory({
   onOpen,
 }: ClientHistoryProps): ReactNode {
   const { t } = useLocalizer();
-  const jobs = usePagedRead(jobList, { clientId: client.id }, PAGE);
-  const invoices = usePagedRead(invoiceList, { clientId: client.id }, PAGE);
+  const jobs = usePagedQuery(jobList, { clientId: client.id }, PAGE);
+  const invoices = usePagedQuery(invoiceList, { clientId: client.id }, PAGE);
   return (
     <>
       {jobCount > 0 ? (
         <Section title={t("common.tabs.jobs")}>
           <PagedRows
-            reading={jobs}
+            queryResult={jobs}
             renderRow={(job) => <JobListRow job={job} onOpen={onOpen} withClient={false} />}
           />
         </Section>
@@ -34,7 +34,7 @@ export function ClientHistory({
       {invoiceCount > 0 ? (
         <Section title={t("common.more.invoices")}>
           <PagedRows
-            reading={invoices}
+            queryResult={invoices}
             renderRow={(invoice) => (
               <InvoiceListRow invoice={invoice} onOpen={onOpen} withClient={false} />
             )}

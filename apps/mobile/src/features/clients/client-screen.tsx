@@ -18,7 +18,7 @@ import { ClientContact } from "@/features/clients/client-contact";
 import { ClientHistory } from "@/features/clients/client-history";
 import { useLeaveDeleted } from "@/hooks/use-deleted-routes";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useRead } from "@/hooks/use-read";
+import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
 import { useWrite } from "@/hooks/use-write";
 import { matchRecordRoutes } from "@/lib/obsolete-routes";
@@ -98,9 +98,9 @@ function ClientPage({ detail }: { readonly detail: ClientDetail }): ReactNode {
 }
 
 export function ClientScreen(): ReactNode {
-  const reading = useRead(clientDetail, { id: useRouteId() });
+  const queryResult = useQuery(clientDetail, { id: useRouteId() });
   return (
-    <Found backTo="/clients" reading={reading}>
+    <Found backTo="/clients" queryResult={queryResult}>
       {(detail) => <ClientPage detail={detail} />}
     </Found>
   );

@@ -6,21 +6,21 @@ import { ListScreen } from "@/components/ui/list-screen";
 import { Row } from "@/components/ui/row";
 import { SearchField } from "@/components/ui/search-field";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { usePagedRead } from "@/hooks/use-paged-read";
+import { usePagedQuery } from "@/hooks/use-paged-query";
 import { useLocalStore, useStoreValue } from "@/hooks/use-store";
 
 export function ClientsScreen(): ReactNode {
   const { t } = useLocalizer();
   const searchStore = useLocalStore("");
   const search = useStoreValue(searchStore);
-  const reading = usePagedRead(clientList, { search });
+  const queryResult = usePagedQuery(clientList, { search });
   return (
     <ListScreen
       add={{ label: t("clients.add"), onPress: () => router.navigate("/clients/new") }}
       empty={{ icon: "clients", title: t("clients.empty"), message: t("clients.emptyHint") }}
       header={<SearchField label={t("clients.search")} store={searchStore} />}
       onShowAll={search === "" ? undefined : () => searchStore.set("")}
-      reading={reading}
+      queryResult={queryResult}
       renderRow={({ id, name, phone, email }) => (
         <Row
           details={[phone ?? email]}

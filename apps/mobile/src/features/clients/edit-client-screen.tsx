@@ -3,13 +3,13 @@ import type { ReactNode } from "react";
 
 import { Found } from "@/components/ui/not-found";
 import { ClientForm } from "@/features/clients/client-form";
-import { useRead } from "@/hooks/use-read";
+import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
 
 export function EditClientScreen(): ReactNode {
-  const reading = useRead(clientDetail, { id: useRouteId() });
+  const queryResult = useQuery(clientDetail, { id: useRouteId() });
   return (
-    <Found backTo="/clients" reading={reading}>
+    <Found backTo="/clients" queryResult={queryResult}>
       {({ client }) => <ClientForm client={client} />}
     </Found>
   );

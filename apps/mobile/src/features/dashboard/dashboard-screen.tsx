@@ -17,17 +17,17 @@ import { LowStockBanner } from "@/features/inventory/low-stock-banner";
 import { openJobs } from "@/features/jobs/job-filter";
 import { JobListRow } from "@/features/jobs/job-row";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useRead } from "@/hooks/use-read";
+import { useQuery } from "@/hooks/use-query";
 import { useToday } from "@/hooks/use-today";
 
 export function DashboardScreen(): ReactNode {
   const { t, format } = useLocalizer();
   const today = useToday();
-  const reading = useRead(dashboardFigures, { today });
-  const upcoming = useRead(upcomingJobs, { today });
+  const queryResult = useQuery(dashboardFigures, { today });
+  const upcoming = useQuery(upcomingJobs, { today });
   return (
     <Screen title={t("common.tabs.dashboard")}>
-      <Loaded reading={reading}>
+      <Loaded queryResult={queryResult}>
         {(figures) => (
           <>
             {figures.hasData ? null : <FirstRun />}
@@ -63,7 +63,7 @@ export function DashboardScreen(): ReactNode {
             </Section>
             <FollowUps figures={figures} />
             <Section title={t("dashboard.upcoming")}>
-              <Loaded reading={upcoming}>
+              <Loaded queryResult={upcoming}>
                 {(jobs) => (
                   <Rows>
                     {jobs.map((job) => (

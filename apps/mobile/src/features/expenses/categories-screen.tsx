@@ -28,7 +28,7 @@ export function CategoriesScreen(): ReactNode {
         }}
         header={<SearchField label={t("common.search")} store={searchStore} />}
         onShowAll={search === "" ? undefined : () => searchStore.set("")}
-        reading={categories}
+        queryResult={categories}
         renderRow={(category) => (
           <Row
             onPress={() => setOpened(category)}

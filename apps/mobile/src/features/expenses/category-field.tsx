@@ -20,7 +20,7 @@ function CategoryOptions(props: PickerOptionsProps<ExpenseCategory>): ReactNode 
     <RecordOptions
       describe={({ name }) => ({ title: shownCategoryName(name, t) })}
       empty={{ icon: "tag", title: t("expenses.categories.empty") }}
-      reading={categories}
+      queryResult={categories}
       {...props}
     />
   );

@@ -6,19 +6,23 @@ import type { ReactNode } from "react";
 import { Loaded } from "@/components/ui/loaded";
 import { Found } from "@/components/ui/not-found";
 import { ExpenseForm } from "@/features/expenses/expense-form";
-import { useRead } from "@/hooks/use-read";
+import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
 
 export function NewExpenseScreen(): ReactNode {
   const { jobId = "" } = useLocalSearchParams<{ jobId?: string }>();
-  const reading = useRead(jobDetail, { id: jobId });
-  return <Loaded reading={reading}>{(detail) => <ExpenseForm job={detail?.job ?? null} />}</Loaded>;
+  const queryResult = useQuery(jobDetail, { id: jobId });
+  return (
+    <Loaded queryResult={queryResult}>
+      {(detail) => <ExpenseForm job={detail?.job ?? null} />}
+    </Loaded>
+  );
 }
 
 export function EditExpenseScreen(): ReactNode {
-  const reading = useRead(expenseDetail, { id: useRouteId() });
+  const queryResult = useQuery(expenseDetail, { id: useRouteId() });
   return (
-    <Found backTo="/more/expenses" reading={reading}>
+    <Found backTo="/more/expenses" queryResult={queryResult}>
       {(expense) => <ExpenseForm expense={expense} job={expense.job} />}
     </Found>
   );

@@ -14,8 +14,8 @@ import { Tiles } from "@/components/ui/tile";
 import { ExpenseItem } from "@/features/expenses/expense-item";
 import { useCategories } from "@/features/expenses/use-categories";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { usePagedRead } from "@/hooks/use-paged-read";
-import { useRead } from "@/hooks/use-read";
+import { usePagedQuery } from "@/hooks/use-paged-query";
+import { useQuery } from "@/hooks/use-query";
 
 type Filter = { readonly categoryId: ExpenseCategoryId | null; readonly month: Month | null };
 
@@ -24,11 +24,11 @@ const EVERYTHING: Filter = { categoryId: null, month: null };
 export function ExpensesScreen(): ReactNode {
   const { t, format } = useLocalizer();
   const categories = useCategories("").data ?? [];
-  const months = useRead(expenseMonths, null).data ?? [];
+  const months = useQuery(expenseMonths, null).data ?? [];
   const [filter, setFilter] = useState(EVERYTHING);
   const { categoryId, month } = filter;
-  const expenses = usePagedRead(expenseList, filter);
-  const total = useRead(expenseTotal, filter);
+  const expenses = usePagedQuery(expenseList, filter);
+  const total = useQuery(expenseTotal, filter);
 
   // A deleted category or an emptied month has no chip any more, so it must stop filtering.
   if (categoryId !== null && !categories.some(({ id }) => id === categoryId)) {
@@ -53,7 +53,7 @@ export function ExpensesScreen(): ReactNode {
         <>
           {months.length === 0 ? null : (
             <>
-              <Loaded reading={total}>
+              <Loaded queryResult={total}>
                 {(sum) => (
                   <Tiles
                     tiles={[{ name: "total", label: t("common.total"), value: format.money(sum) }]}
@@ -84,7 +84,7 @@ export function ExpensesScreen(): ReactNode {
         </>
       }
       onShowAll={categoryId || month ? () => setFilter(EVERYTHING) : undefined}
-      reading={expenses}
+      queryResult={expenses}
       renderRow={(expense) => <ExpenseItem expense={expense} place="list" />}
       title={t("common.more.expenses")}
     />

@@ -8,15 +8,15 @@ import { PagedRows } from "@/components/ui/paged-rows";
 import { Row } from "@/components/ui/row";
 import { ExpenseItem } from "@/features/expenses/expense-item";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { usePagedRead } from "@/hooks/use-paged-read";
+import { usePagedQuery } from "@/hooks/use-paged-query";
 
 export function JobExpenses({ jobId }: { readonly jobId: JobId }): ReactNode {
   const { t } = useLocalizer();
-  const expenses = usePagedRead(expenseList, { jobId });
+  const expenses = usePagedQuery(expenseList, { jobId });
   return (
     <Section title={t("common.more.expenses")}>
       <PagedRows
-        reading={expenses}
+        queryResult={expenses}
         renderRow={(expense) => <ExpenseItem expense={expense} place="job" />}
       >
         <Row

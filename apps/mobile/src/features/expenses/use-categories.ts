@@ -2,17 +2,17 @@ import { categoryList, type CategoryRow } from "@panetally/persistence/queries/e
 import { findCategories } from "@panetally/services/expenses/category-names";
 
 import { useLocalizer } from "@/hooks/use-localizer";
-import type { PagedReading } from "@/hooks/use-paged-read";
-import { useRead } from "@/hooks/use-read";
+import type { PagedQueryResult } from "@/hooks/use-paged-query";
+import { useQuery } from "@/hooks/use-query";
 
 /** The categories that a search finds, as a list of one page. */
-export function useCategories(search: string): PagedReading<CategoryRow> {
+export function useCategories(search: string): PagedQueryResult<CategoryRow> {
   const { t } = useLocalizer();
-  const reading = useRead(categoryList, null);
+  const queryResult = useQuery(categoryList, null);
   return {
-    ...reading,
-    data: reading.data && findCategories(reading.data, search, t),
-    answers: search,
+    ...queryResult,
+    data: queryResult.data && findCategories(queryResult.data, search, t),
+    loadedArgsKey: search,
     hasMore: false,
     loadMore: () => {},
   };

@@ -18,8 +18,8 @@ import { LowStockBanner } from "@/features/inventory/low-stock-banner";
 import { ReorderButton } from "@/features/inventory/reorder-button";
 import { StockBadge } from "@/features/inventory/stock-badge";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { usePagedRead } from "@/hooks/use-paged-read";
-import { useRead } from "@/hooks/use-read";
+import { usePagedQuery } from "@/hooks/use-paged-query";
+import { useQuery } from "@/hooks/use-query";
 import { useLocalStore, useStoreValue } from "@/hooks/use-store";
 
 const showOnly = (filter?: MaterialFilter): void => router.setParams({ filter });
@@ -30,8 +30,8 @@ export function InventoryScreen(): ReactNode {
   const filter = MATERIAL_FILTERS.find((known) => known === params.filter);
   const searchStore = useLocalStore("");
   const search = useStoreValue(searchStore);
-  const figures = useRead(stockFigures, null);
-  const materials = usePagedRead(materialList, { search, filter });
+  const figures = useQuery(stockFigures, null);
+  const materials = usePagedQuery(materialList, { search, filter });
   const lowCount = figures.data?.lowCount ?? 0;
 
   const showAll = (): void => {
@@ -45,7 +45,7 @@ export function InventoryScreen(): ReactNode {
       empty={{ icon: "stock", title: t("inventory.empty"), message: t("inventory.emptyHint") }}
       header={
         <>
-          <Loaded reading={figures}>
+          <Loaded queryResult={figures}>
             {({ inventoryValue }) => (
               <Tiles
                 tiles={[
@@ -75,7 +75,7 @@ export function InventoryScreen(): ReactNode {
         </>
       }
       onShowAll={search !== "" || filter ? showAll : undefined}
-      reading={materials}
+      queryResult={materials}
       renderRow={(material) => (
         <PricedRow
           amount={material}

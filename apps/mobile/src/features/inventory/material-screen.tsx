@@ -19,7 +19,7 @@ import { RetireButton } from "@/features/inventory/retire-button";
 import { RoutedMaterial, type MaterialProps } from "@/features/inventory/routed-material";
 import { StockBadge } from "@/features/inventory/stock-badge";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { usePagedRead } from "@/hooks/use-paged-read";
+import { usePagedQuery } from "@/hooks/use-paged-query";
 import { useWrite } from "@/hooks/use-write";
 import { GUTTER } from "@/theme/tokens";
 
@@ -75,7 +75,7 @@ function MaterialFigures({ material }: MaterialProps): ReactNode {
 
 function MaterialPage({ material }: MaterialProps): ReactNode {
   const { t } = useLocalizer();
-  const history = usePagedRead(stockHistory, { materialId: material.id });
+  const history = usePagedQuery(stockHistory, { materialId: material.id });
   return (
     <>
       <Header
@@ -104,7 +104,7 @@ function MaterialPage({ material }: MaterialProps): ReactNode {
             <Section title={t("inventory.history")} />
           </Column>
         }
-        reading={history}
+        queryResult={history}
         renderRow={(entry) => <HistoryRow entry={entry} unit={material.unit} />}
       />
     </>

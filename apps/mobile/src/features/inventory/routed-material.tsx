@@ -2,7 +2,7 @@ import { materialDetail, type MaterialDetail } from "@panetally/persistence/quer
 import type { ComponentType, ReactNode } from "react";
 
 import { Found } from "@/components/ui/not-found";
-import { useRead } from "@/hooks/use-read";
+import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
 
 export type MaterialProps = { readonly material: MaterialDetail };
@@ -15,7 +15,7 @@ export function RoutedMaterial({
 }): ReactNode {
   const id = useRouteId();
   return (
-    <Found backTo="/inventory" reading={useRead(materialDetail, { id })}>
+    <Found backTo="/inventory" queryResult={useQuery(materialDetail, { id })}>
       {(material) => <Page material={material} />}
     </Found>
   );

@@ -10,7 +10,7 @@ import { SwitchRow } from "@/components/ui/switch-row";
 import { Figure } from "@/components/ui/text";
 import { useLeaveDeleted } from "@/hooks/use-deleted-routes";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useRead } from "@/hooks/use-read";
+import { useQuery } from "@/hooks/use-query";
 import { useWrite } from "@/hooks/use-write";
 import { matchJobRoutes } from "@/lib/obsolete-routes";
 
@@ -24,7 +24,7 @@ export function DeleteJobDialog({
   const { t, format } = useLocalizer();
   const write = useWrite();
   const leaveDeleted = useLeaveDeleted();
-  const { data: usages = [], current } = useRead(jobUsages, { jobId: job.id });
+  const { data: usages = [], current } = useQuery(jobUsages, { jobId: job.id });
   const [returnMaterials, setReturnMaterials] = useState(true);
   if (!current) return null;
 

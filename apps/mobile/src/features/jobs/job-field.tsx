@@ -10,7 +10,7 @@ import { dotted } from "@/components/ui/row";
 import type { PickedClient } from "@/features/clients/client-field";
 import { NewJobSheet } from "@/features/jobs/job-form";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { usePagedRead } from "@/hooks/use-paged-read";
+import { usePagedQuery } from "@/hooks/use-paged-query";
 import { useLocalStore, useStoreValue } from "@/hooks/use-store";
 
 export type PickedJob = Pick<Job, "id" | "title">;
@@ -19,7 +19,10 @@ type JobOptionsProps = PickerOptionsProps<JobRow> & { readonly clientId: string 
 
 function JobOptions({ clientId, ...props }: JobOptionsProps): ReactNode {
   const { t } = useLocalizer();
-  const reading = usePagedRead(jobList, { search: useStoreValue(props.searchStore), clientId });
+  const queryResult = usePagedQuery(jobList, {
+    search: useStoreValue(props.searchStore),
+    clientId,
+  });
   return (
     <RecordOptions
       describe={({ title, clientName, status }) => ({
@@ -27,7 +30,7 @@ function JobOptions({ clientId, ...props }: JobOptionsProps): ReactNode {
         details: [dotted(clientName, t(`jobs.statuses.${status}`))],
       })}
       empty={{ icon: "job", title: t("jobs.empty") }}
-      reading={reading}
+      queryResult={queryResult}
       {...props}
     />
   );

@@ -6,19 +6,21 @@ import type { ReactNode } from "react";
 import { Loaded } from "@/components/ui/loaded";
 import { Found } from "@/components/ui/not-found";
 import { JobForm } from "@/features/jobs/job-form";
-import { useRead } from "@/hooks/use-read";
+import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
 
 export function NewJobScreen(): ReactNode {
   const { clientId = "" } = useLocalSearchParams<{ clientId?: string }>();
-  const reading = useRead(clientDetail, { id: clientId });
-  return <Loaded reading={reading}>{(detail) => <JobForm client={detail?.client} />}</Loaded>;
+  const queryResult = useQuery(clientDetail, { id: clientId });
+  return (
+    <Loaded queryResult={queryResult}>{(detail) => <JobForm client={detail?.client} />}</Loaded>
+  );
 }
 
 export function EditJobScreen(): ReactNode {
-  const reading = useRead(jobDetail, { id: useRouteId() });
+  const queryResult = useQuery(jobDetail, { id: useRouteId() });
   return (
-    <Found backTo="/jobs" reading={reading}>
+    <Found backTo="/jobs" queryResult={queryResult}>
       {({ job, client, invoices }) => (
         <JobForm client={client} hasInvoices={invoices.length > 0} job={job} />
       )}

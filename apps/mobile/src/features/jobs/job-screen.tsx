@@ -16,7 +16,7 @@ import { StageStrip } from "@/features/jobs/stage-strip";
 import { JobPhotos } from "@/features/photos/job-photos";
 import { JobMaterials } from "@/features/usage/job-materials";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useRead } from "@/hooks/use-read";
+import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
 
 function JobPage({ detail }: { readonly detail: JobDetail }): ReactNode {
@@ -52,9 +52,9 @@ function JobPage({ detail }: { readonly detail: JobDetail }): ReactNode {
 }
 
 export function JobScreen(): ReactNode {
-  const reading = useRead(jobDetail, { id: useRouteId() });
+  const queryResult = useQuery(jobDetail, { id: useRouteId() });
   return (
-    <Found backTo="/jobs" reading={reading}>
+    <Found backTo="/jobs" queryResult={queryResult}>
       {(detail) => <JobPage detail={detail} />}
     </Found>
   );

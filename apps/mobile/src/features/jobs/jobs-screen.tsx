@@ -15,14 +15,14 @@ import {
 } from "@/features/jobs/job-filter";
 import { JobListRow } from "@/features/jobs/job-row";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { usePagedRead } from "@/hooks/use-paged-read";
+import { usePagedQuery } from "@/hooks/use-paged-query";
 import { useStoreValue } from "@/hooks/use-store";
 
 export function JobsScreen(): ReactNode {
   const { t } = useLocalizer();
   const filter = useStoreValue(jobFilterStore);
   const search = useStoreValue(jobSearchStore);
-  const reading = usePagedRead(jobList, { ...filter, search });
+  const queryResult = usePagedQuery(jobList, { ...filter, search });
   const updateFilter = (change: JobChipFilter): void =>
     jobFilterStore.set({ ...filter, ...change });
   const isFiltered = search !== "" || Object.values(filter).some(Boolean);
@@ -61,7 +61,7 @@ export function JobsScreen(): ReactNode {
         </>
       }
       onShowAll={isFiltered ? () => resetJobFilter({}) : undefined}
-      reading={reading}
+      queryResult={queryResult}
       renderRow={(job) => <JobListRow job={job} />}
       title={t("common.tabs.jobs")}
     />

@@ -13,13 +13,13 @@ import { MarkPaidButton } from "@/features/billing/invoices/mark-paid-button";
 import { RecordAnswerButton } from "@/features/billing/quotes/quote-answer";
 import { SharePdfButton } from "@/features/billing/share-pdf-button";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useRead } from "@/hooks/use-read";
+import { useQuery } from "@/hooks/use-query";
 import { useWrite } from "@/hooks/use-write";
 
 function SendInvoiceButton({ id, ...look }: ButtonLook & { readonly id: string }): ReactNode {
-  const reading = useRead(invoiceDetail, { id });
+  const queryResult = useQuery(invoiceDetail, { id });
   return (
-    <Loaded reading={reading}>
+    <Loaded queryResult={queryResult}>
       {(detail) => detail && <SharePdfButton subject={detail} {...look} />}
     </Loaded>
   );

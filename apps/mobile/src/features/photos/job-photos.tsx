@@ -10,22 +10,22 @@ import { AddPhotoRow } from "@/features/photos/add-photo-row";
 import { PhotoImage } from "@/features/photos/photo-image";
 import { PhotoViewer } from "@/features/photos/photo-viewer";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { usePagedRead } from "@/hooks/use-paged-read";
+import { usePagedQuery } from "@/hooks/use-paged-query";
 
 export function JobPhotos({ jobId }: { readonly jobId: JobId }): ReactNode {
   const { t } = useLocalizer();
-  const reading = usePagedRead(photosOfJob, { jobId });
+  const queryResult = usePagedQuery(photosOfJob, { jobId });
   const [shownId, setShownId] = useState<JobPhotoId | null>(null);
-  const photos = reading.data ?? [];
+  const photos = queryResult.data ?? [];
   const shown = photos.find(({ id }) => id === shownId);
 
   const show = (photo: PhotoRow): void => {
     setShownId(photo.id);
-    if (photo === photos.at(-1)) reading.loadMore();
+    if (photo === photos.at(-1)) queryResult.loadMore();
   };
 
   // The whole grid is one row of the card.
-  const rows = reading.data?.length ? [{ id: jobId }] : reading.data;
+  const rows = queryResult.data?.length ? [{ id: jobId }] : queryResult.data;
   const grid = (
     <View style={styles.grid}>
       {photos.map((photo) => (
@@ -38,7 +38,10 @@ export function JobPhotos({ jobId }: { readonly jobId: JobId }): ReactNode {
 
   return (
     <Section title={t("photos.title")}>
-      <PagedRows<{ id: string }> reading={{ ...reading, data: rows }} renderRow={() => grid}>
+      <PagedRows<{ id: string }>
+        queryResult={{ ...queryResult, data: rows }}
+        renderRow={() => grid}
+      >
         <AddPhotoRow jobId={jobId} />
       </PagedRows>
       {shown ? (

@@ -16,7 +16,7 @@ import { JobMix } from "@/features/reports/job-mix";
 import { RevenueChart } from "@/features/reports/revenue-chart";
 import { YearSheet } from "@/features/reports/year-sheet";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useRead } from "@/hooks/use-read";
+import { useQuery } from "@/hooks/use-query";
 import { useToday } from "@/hooks/use-today";
 
 type ReportProps = { readonly report: YearReport; readonly thisMonth: number | null };
@@ -77,7 +77,7 @@ export function ReportsScreen(): ReactNode {
   const thisYear = today.getFullYear();
   const [year, setYear] = useState(thisYear);
   const [choosing, setChoosing] = useState(false);
-  const reading = useRead(yearReport, { year });
+  const queryResult = useQuery(yearReport, { year });
   return (
     <Screen title={t("common.more.reports")}>
       <Inline>
@@ -88,7 +88,7 @@ export function ReportsScreen(): ReactNode {
           testID="field-year"
         />
       </Inline>
-      <Loaded reading={reading}>
+      <Loaded queryResult={queryResult}>
         {(report) => (
           <Report
             key={report.year}

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import { ChoiceSheet } from "@/components/ui/choice-sheet";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useRead } from "@/hooks/use-read";
+import { useQuery } from "@/hooks/use-query";
 
 type YearSheetProps = {
   readonly thisYear: number;
@@ -14,7 +14,7 @@ type YearSheetProps = {
 
 export function YearSheet({ thisYear, ...sheet }: YearSheetProps): ReactNode {
   const { t, format } = useLocalizer();
-  const { data: years = [thisYear], current } = useRead(reportYears, { thisYear });
+  const { data: years = [thisYear], current } = useQuery(reportYears, { thisYear });
   return current ? (
     <ChoiceSheet
       choices={years.map((value) => ({ value, label: format.year(value) }))}

@@ -7,10 +7,10 @@ import { prefetchDashboard } from "@/features/dashboard/prefetch-dashboard";
 import type { LookOptions } from "@/features/shell/look-provider";
 import { recallAppearance } from "@/lib/appearance";
 import { openBooks, type Books } from "@/lib/books";
-import { createCell, type Cell } from "@/lib/cell";
 import { databaseInUse } from "@/lib/database-number";
 import { preloadModules } from "@/lib/preload-modules";
 import { claimSoleUse } from "@/lib/sole-use";
+import { createStore, type Store } from "@/lib/store";
 import { FONT_FILES } from "@/theme/typography";
 
 export type Obstacle = "newer" | "unreadable" | "elsewhere";
@@ -21,9 +21,9 @@ export type StartupState =
 
 type StartupStores = {
   /** Null while the database opens. */
-  readonly stateStore: Cell<StartupState | null>;
+  readonly stateStore: Store<StartupState | null>;
   /** Null at first, then the saved appearance, then the database's settings. */
-  readonly lookStore: Cell<LookOptions | null>;
+  readonly lookStore: Store<LookOptions | null>;
 };
 
 const getLookOptions = (settings: Settings): LookOptions => ({
@@ -34,8 +34,8 @@ const getLookOptions = (settings: Settings): LookOptions => ({
 
 /** Opens the database once, outside React, so that a screen's crash never opens it twice. */
 export function startApp(): StartupStores {
-  const stateStore = createCell<StartupState | null>(null);
-  const lookStore = createCell<LookOptions | null>(null);
+  const stateStore = createStore<StartupState | null>(null);
+  const lookStore = createStore<LookOptions | null>(null);
   // The system's font stands in for one that fails to load.
   const fonts = loadAsync(FONT_FILES).catch(() => {});
 

@@ -17,7 +17,7 @@ import type { TypedRow } from "@/features/sizes/size-row-fields";
 import { SizeRowList } from "@/features/sizes/size-row-list";
 import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useRead } from "@/hooks/use-read";
+import { useQuery } from "@/hooks/use-query";
 import { useWrite } from "@/hooks/use-write";
 import { allowNextTap } from "@/lib/double-tap";
 
@@ -116,6 +116,6 @@ function SizesForm({
 }
 
 export function SizesSheet(props: SizesSheetProps): ReactNode {
-  const { data, failed } = useRead(lastMeasure, null);
+  const { data, failed } = useQuery(lastMeasure, null);
   return data || failed ? <SizesForm usualMeasure={data ?? "mm"} {...props} /> : null;
 }

@@ -11,7 +11,7 @@ import { SizeRows } from "@/features/sizes/size-rows";
 import { CostNotice, type CostedJob } from "@/features/usage/cost-notice";
 import { UsageSheet } from "@/features/usage/usage-sheet";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useRead } from "@/hooks/use-read";
+import { useQuery } from "@/hooks/use-query";
 
 type UsageRowProps = { readonly usage: NamedUsage; readonly onPress: () => void };
 
@@ -36,12 +36,12 @@ function UsageRow({ usage, onPress }: UsageRowProps): ReactNode {
 
 export function JobMaterials({ job }: { readonly job: CostedJob }): ReactNode {
   const { t } = useLocalizer();
-  const reading = useRead(jobUsages, { jobId: job.id });
+  const queryResult = useQuery(jobUsages, { jobId: job.id });
   const [sheet, setSheet] = useState<{ readonly edited: NamedUsage | null }>();
-  const total = totalCostOf(reading.data ?? []);
+  const total = totalCostOf(queryResult.data ?? []);
   return (
     <Section title={t("inventory.usage.section")}>
-      <Loaded reading={reading}>
+      <Loaded queryResult={queryResult}>
         {(usages) => (
           <Rows>
             {usages.map((usage) => (

@@ -15,8 +15,8 @@ import { Figure } from "@/components/ui/text";
 import { MaterialFields, useNewMaterialForm } from "@/features/inventory/material-fields";
 import { StockBadge } from "@/features/inventory/stock-badge";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { usePagedRead } from "@/hooks/use-paged-read";
-import { useRead } from "@/hooks/use-read";
+import { usePagedQuery } from "@/hooks/use-paged-query";
+import { useQuery } from "@/hooks/use-query";
 import { useLocalStore, useStoreValue } from "@/hooks/use-store";
 
 type PickProps = { readonly onPick: (material: Material) => void };
@@ -52,12 +52,12 @@ function NewMaterialSheet({
 
 function MaterialOptions(props: PickerOptionsProps<Material>): ReactNode {
   const { t } = useLocalizer();
-  const reading = usePagedRead(materialChoices, { search: useStoreValue(props.searchStore) });
+  const queryResult = usePagedQuery(materialChoices, { search: useStoreValue(props.searchStore) });
   return (
     <RecordOptions
       describe={(material) => ({ title: material.name, end: <InStock material={material} /> })}
       empty={{ icon: "stock", title: t("inventory.empty") }}
-      reading={reading}
+      queryResult={queryResult}
       {...props}
     />
   );
@@ -89,7 +89,7 @@ function MaterialPicker({
 
 /** The top of the picker, one tap nearer. */
 function Shortlist({ onPick }: PickProps): ReactNode {
-  const { data: materials = [] } = useRead(materialChoices, SHORTLIST);
+  const { data: materials = [] } = useQuery(materialChoices, SHORTLIST);
   return materials.length === 0 ? null : (
     <Rows>
       {materials.map((material) => (

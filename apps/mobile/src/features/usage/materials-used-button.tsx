@@ -16,7 +16,7 @@ import { Row } from "@/components/ui/row";
 import { Amount } from "@/components/ui/text";
 import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useRead } from "@/hooks/use-read";
+import { useQuery } from "@/hooks/use-query";
 
 type AddProps = { readonly onAdd: (lines: ReadonlyArray<Omit<Line, "id">>) => void };
 
@@ -74,7 +74,7 @@ export function MaterialsUsedButton({
   onAdd,
 }: AddProps & { readonly jobId: JobId }): ReactNode {
   const { t } = useLocalizer();
-  const { data: usages = [], current } = useRead(jobUsages, { jobId });
+  const { data: usages = [], current } = useQuery(jobUsages, { jobId });
   const [open, setOpen] = useState(false);
   if (!current || usages.length === 0) return null;
   return (

@@ -22,7 +22,7 @@ import { SizeRows } from "@/features/sizes/size-rows";
 import { MaterialField } from "@/features/usage/material-field";
 import { useUsageForm } from "@/features/usage/use-usage-form";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useRead } from "@/hooks/use-read";
+import { useQuery } from "@/hooks/use-query";
 import { useWrite } from "@/hooks/use-write";
 
 type DeleteUsageButtonProps = { readonly usage: NamedUsage; readonly onDone: () => void };
@@ -66,7 +66,7 @@ export function UsageSheet({ jobId, edited, onClose }: UsageSheetProps): ReactNo
   const [toBuy, setToBuy] = useState<Quantity | null>(null);
 
   const materialId = useValue(form.at("materialId"));
-  const { data } = useRead(materialDetail, { id: materialId ?? "" });
+  const { data } = useQuery(materialDetail, { id: materialId ?? "" });
   const material = data?.id === materialId ? data : null;
   const unit = (material ?? edited)?.unit ?? null;
 

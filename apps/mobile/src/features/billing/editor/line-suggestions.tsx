@@ -10,7 +10,7 @@ import { Rows } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Amount } from "@/components/ui/text";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useRead } from "@/hooks/use-read";
+import { useQuery } from "@/hooks/use-query";
 
 type LineSuggestionsProps = {
   readonly description: Field<string>;
@@ -20,7 +20,7 @@ type LineSuggestionsProps = {
 /** Earlier lines that match what is being typed, each with its last price. */
 export function LineSuggestions({ description, onPick }: LineSuggestionsProps): ReactNode {
   const { format } = useLocalizer();
-  const { data = [] } = useRead(lineSuggestions, { search: useValue(description) });
+  const { data = [] } = useQuery(lineSuggestions, { search: useValue(description) });
   if (data.length === 0) return null;
   return (
     <Rows>

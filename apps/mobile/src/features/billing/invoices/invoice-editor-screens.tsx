@@ -17,7 +17,7 @@ import { Found } from "@/components/ui/not-found";
 import { alreadyInvoiced } from "@/features/billing/already-invoiced";
 import { InvoiceEditor } from "@/features/billing/invoices/invoice-editor";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useRead } from "@/hooks/use-read";
+import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
 import { useSettings } from "@/hooks/use-settings";
 
@@ -33,11 +33,11 @@ function planFor(detail: JobDetail, deposit: string | undefined): InvoicePlan {
 function InvoiceForJob({ jobId = "", deposit }: Origin): ReactNode {
   const { t, format, region } = useLocalizer();
   const settings = useSettings();
-  const reading = useRead(jobDetail, { id: jobId });
+  const queryResult = useQuery(jobDetail, { id: jobId });
   const costHint = (cost: number): string | undefined =>
     cost > 0 ? t("billing.editor.costHint", { amount: format.money(cost) }) : undefined;
   return (
-    <Found backTo="/jobs" reading={reading}>
+    <Found backTo="/jobs" queryResult={queryResult}>
       {(detail) => {
         const { client, job } = detail;
         const plan = planFor(detail, deposit);
@@ -59,8 +59,12 @@ function InvoiceForJob({ jobId = "", deposit }: Origin): ReactNode {
 }
 
 function InvoiceForClient({ clientId = "" }: Origin): ReactNode {
-  const reading = useRead(clientDetail, { id: clientId });
-  return <Loaded reading={reading}>{(detail) => <InvoiceEditor client={detail?.client} />}</Loaded>;
+  const queryResult = useQuery(clientDetail, { id: clientId });
+  return (
+    <Loaded queryResult={queryResult}>
+      {(detail) => <InvoiceEditor client={detail?.client} />}
+    </Loaded>
+  );
 }
 
 export function NewInvoiceScreen(): ReactNode {
@@ -73,9 +77,9 @@ export function NewInvoiceScreen(): ReactNode {
 }
 
 export function EditInvoiceScreen(): ReactNode {
-  const reading = useRead(invoiceDetail, { id: useRouteId() });
+  const queryResult = useQuery(invoiceDetail, { id: useRouteId() });
   return (
-    <Found backTo="/more/invoices" reading={reading}>
+    <Found backTo="/more/invoices" queryResult={queryResult}>
       {({ invoice, client, job }) => <InvoiceEditor client={client} job={job} start={invoice} />}
     </Found>
   );

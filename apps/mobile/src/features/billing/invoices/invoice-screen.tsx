@@ -10,7 +10,7 @@ import { DocumentScreen } from "@/features/billing/document-screen";
 import { InvoiceActions } from "@/features/billing/invoices/invoice-actions";
 import { InvoiceBadge } from "@/features/billing/invoices/invoice-row";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useRead } from "@/hooks/use-read";
+import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
 import { useSettings } from "@/hooks/use-settings";
 import { useToday } from "@/hooks/use-today";
@@ -53,9 +53,9 @@ function InvoicePage({ detail }: { readonly detail: InvoiceDetail }): ReactNode 
 }
 
 export function InvoiceScreen(): ReactNode {
-  const reading = useRead(invoiceDetail, { id: useRouteId() });
+  const queryResult = useQuery(invoiceDetail, { id: useRouteId() });
   return (
-    <Found backTo="/more/invoices" reading={reading}>
+    <Found backTo="/more/invoices" queryResult={queryResult}>
       {(detail) => <InvoicePage detail={detail} />}
     </Found>
   );

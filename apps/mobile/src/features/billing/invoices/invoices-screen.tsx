@@ -16,8 +16,8 @@ import { InvoiceListRow } from "@/features/billing/invoices/invoice-row";
 import { INVOICE_VIEWS } from "@/features/billing/invoices/invoice-views";
 import { useOverdueCheck } from "@/features/billing/invoices/use-overdue-check";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { usePagedRead } from "@/hooks/use-paged-read";
-import { useRead } from "@/hooks/use-read";
+import { usePagedQuery } from "@/hooks/use-paged-query";
+import { useQuery } from "@/hooks/use-query";
 import { useLocalStore, useStoreValue } from "@/hooks/use-store";
 import { useToday } from "@/hooks/use-today";
 
@@ -34,8 +34,8 @@ export function InvoicesScreen(): ReactNode {
   useOverdueCheck();
   const { paidMonth } = filter;
   const name = paidMonth ? "revenueThisMonth" : "owed";
-  const total = useRead(invoicesTotal, paidMonth ? { paidMonth } : { status: "unpaid" }).data;
-  const reading = usePagedRead(invoiceList, filter);
+  const total = useQuery(invoicesTotal, paidMonth ? { paidMonth } : { status: "unpaid" }).data;
+  const queryResult = usePagedQuery(invoiceList, filter);
   const showAll = (): void => {
     searchStore.set("");
     setView(null);
@@ -76,7 +76,7 @@ export function InvoicesScreen(): ReactNode {
         </>
       }
       onShowAll={search === "" && view === null ? undefined : showAll}
-      reading={reading}
+      queryResult={queryResult}
       renderRow={(invoice) => <InvoiceListRow invoice={invoice} />}
       title={t("common.more.invoices")}
     />

@@ -17,7 +17,7 @@ import {
 } from "@/features/billing/editor/document-values";
 import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useRead } from "@/hooks/use-read";
+import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
 import { useSettings } from "@/hooks/use-settings";
 import { useShowSaved } from "@/hooks/use-show-saved";
@@ -60,9 +60,9 @@ function QuoteEditor({ job, client, quote }: JobDetail): ReactNode {
 }
 
 export function QuoteEditorScreen(): ReactNode {
-  const reading = useRead(jobDetail, { id: useRouteId() });
+  const queryResult = useQuery(jobDetail, { id: useRouteId() });
   return (
-    <Found backTo="/jobs" reading={reading}>
+    <Found backTo="/jobs" queryResult={queryResult}>
       {(detail) => <QuoteEditor {...detail} />}
     </Found>
   );

@@ -14,7 +14,7 @@ import { useQuoteAnswers } from "@/features/billing/quotes/quote-answer";
 import { QuoteBadge } from "@/features/billing/quotes/quote-badge";
 import { SharePdfButton } from "@/features/billing/share-pdf-button";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useRead } from "@/hooks/use-read";
+import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
 import { useSettings } from "@/hooks/use-settings";
 import { useWrite } from "@/hooks/use-write";
@@ -88,9 +88,9 @@ function QuotePage({
 }
 
 export function QuoteScreen(): ReactNode {
-  const reading = useRead(jobDetail, { id: useRouteId() });
+  const queryResult = useQuery(jobDetail, { id: useRouteId() });
   return (
-    <Found backTo="/jobs" reading={reading}>
+    <Found backTo="/jobs" queryResult={queryResult}>
       {(detail) =>
         detail.quote ? (
           <QuotePage detail={detail} quote={detail.quote} />

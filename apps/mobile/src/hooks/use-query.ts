@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent, useState, useSyncExternalStore } from "react
 import { useBooks } from "@/hooks/use-books";
 import { countCommits, getPrefetchedResult, type QueryVersion } from "@/lib/prefetch";
 
-export type Reading<Data> = {
+export type QueryResult<Data> = {
   /** Undefined until first read. The last result stays while a newer one is on its way. */
   readonly data: Data | undefined;
   /** Whether `data` answers the arguments given now. */
@@ -25,7 +25,7 @@ type LoaderOptions<Data> = {
   readonly entities: ReadonlyArray<Entity>;
   readonly argsKey: string;
   readonly rowLimit?: number;
-  readonly getInitialResponse?: () => LoadResult<Data> | undefined;
+  readonly getInitialResult?: () => LoadResult<Data> | undefined;
   /** `isFresh` is true if only `rowLimit` has changed since `previousData` was loaded. */
   readonly loadData: (previousData: Data | undefined, isFresh: boolean) => Promise<Data>;
 };
@@ -35,24 +35,24 @@ export function useLoader<Data>({
   entities,
   argsKey,
   rowLimit,
-  getInitialResponse,
+  getInitialResult,
   loadData,
-}: LoaderOptions<Data>): Reading<Data> & { readonly response: LoadResult<Data> | undefined } {
+}: LoaderOptions<Data>): QueryResult<Data> & { readonly loadResult: LoadResult<Data> | undefined } {
   const database = useBooks();
   const isFocused = useIsFocused();
   const commitCount = useSyncExternalStore(database.commits.subscribe, () =>
     isFocused ? countCommits(database, entities) : null,
   );
-  const [response, setResponse] = useState(getInitialResponse);
-  const isFresh = response?.argsKey === argsKey && response.commitCount === commitCount;
-  const isLoaded = isFresh && response.rowLimit === rowLimit;
-  const startLoad = useEffectEvent(() => loadData(response?.data, isFresh));
+  const [loadResult, setLoadResult] = useState(getInitialResult);
+  const isFresh = loadResult?.argsKey === argsKey && loadResult.commitCount === commitCount;
+  const isLoaded = isFresh && loadResult.rowLimit === rowLimit;
+  const startLoad = useEffectEvent(() => loadData(loadResult?.data, isFresh));
 
   useEffect(() => {
     if (commitCount === null || isLoaded) return;
     let isCancelled = false;
     const storeResult = (result: Pick<LoadResult<Data>, "data" | "failed">): void => {
-      if (!isCancelled) setResponse({ argsKey, commitCount, rowLimit, ...result });
+      if (!isCancelled) setLoadResult({ argsKey, commitCount, rowLimit, ...result });
     };
     startLoad().then(
       (data) => storeResult({ data }),
@@ -64,21 +64,24 @@ export function useLoader<Data>({
   }, [argsKey, commitCount, rowLimit, isLoaded]);
 
   return {
-    response,
-    data: response?.data,
-    current: response?.argsKey === argsKey,
-    failed: response?.failed ?? false,
-    retry: () => setResponse(undefined),
+    loadResult,
+    data: loadResult?.data,
+    current: loadResult?.argsKey === argsKey,
+    failed: loadResult?.failed ?? false,
+    retry: () => setLoadResult(undefined),
   };
 }
 
-export function useRead<Args, Data>(query: Query<Args, Data>, args: NoInfer<Args>): Reading<Data> {
+export function useQuery<Args, Data>(
+  query: Query<Args, Data>,
+  args: NoInfer<Args>,
+): QueryResult<Data> {
   const database = useBooks();
   const argsKey = JSON.stringify(args);
   return useLoader<Data>({
     entities: query.reads,
     argsKey,
-    getInitialResponse: () => getPrefetchedResult(database, query, argsKey),
+    getInitialResult: () => getPrefetchedResult(database, query, argsKey),
     loadData: () => database.read(query, args),
   });
 }

@@ -1,11 +1,11 @@
 /** One value outside React that components can follow with `useSyncExternalStore`. */
-export type Cell<Value> = {
+export type Store<Value> = {
   readonly get: () => Value;
   readonly set: (value: Value) => void;
   readonly subscribe: (listener: () => void) => () => void;
 };
 
-export function createCell<Value>(initial: Value): Cell<Value> {
+export function createStore<Value>(initial: Value): Store<Value> {
   let current = initial;
   const listeners = new Set<() => void>();
   return {

@@ -2,12 +2,12 @@ import type { PagedQuery } from "@panetally/persistence/query";
 import { useEffect, useState } from "react";
 
 import { useBooks } from "@/hooks/use-books";
-import { useLoader, type Reading } from "@/hooks/use-read";
+import { useLoader, type QueryResult } from "@/hooks/use-query";
 import { reuseUnchangedRows } from "@/lib/reuse-rows";
 
-export type PagedReading<Row> = Reading<ReadonlyArray<Row>> & {
-  /** Names the arguments that the rows answer, so that a list knows when to go back to its top. */
-  readonly answers: string | undefined;
+export type PagedQueryResult<Row> = QueryResult<ReadonlyArray<Row>> & {
+  /** The serialized filter of the loaded rows. A list scrolls to its top when this changes. */
+  readonly loadedArgsKey: string | undefined;
   readonly hasMore: boolean;
   readonly loadMore: () => void;
 };
@@ -18,11 +18,11 @@ type LoadedPages<Row> = { readonly rows: ReadonlyArray<Row>; readonly hasMore: b
 const TYPING_ROW_LIMIT = 8;
 const TYPING_PAUSE_MS = 400;
 
-export function usePagedRead<Args, Row extends { readonly id: string }>(
+export function usePagedQuery<Args, Row extends { readonly id: string }>(
   query: PagedQuery<Args, Row>,
   filter: NoInfer<Args> & { readonly search?: string },
   pageSize = 30,
-): PagedReading<Row> {
+): PagedQueryResult<Row> {
   const { read } = useBooks();
   const argsKey = JSON.stringify(filter);
   const { search } = filter;
@@ -41,7 +41,7 @@ export function usePagedRead<Args, Row extends { readonly id: string }>(
   }, [request, pageSize]);
 
   const { rowLimit } = request;
-  const { response, data, ...result } = useLoader<LoadedPages<Row>>({
+  const { loadResult, data, ...result } = useLoader<LoadedPages<Row>>({
     entities: query.reads,
     argsKey,
     rowLimit,
@@ -65,5 +65,5 @@ export function usePagedRead<Args, Row extends { readonly id: string }>(
     if (!hasMore || loadedCount < pageSize) return;
     setRequest((latest) => ({ ...latest, rowLimit: loadedCount + pageSize }));
   };
-  return { ...result, data: data?.rows, answers: response?.argsKey, hasMore, loadMore };
+  return { ...result, data: data?.rows, loadedArgsKey: loadResult?.argsKey, hasMore, loadMore };
 }

@@ -6,7 +6,7 @@ const SOURCE = "\\.[jt]sx?$";
 function project({ watchPlugins: _, ...preset }) {
   const { [SOURCE]: script, ...assets } = preset.transform;
   const babel = (caller) => [
-    "babel-jest",
+    "<rootDir>/test/lib/jest/transformer.js",
     {
       presets: ["babel-preset-expo"],
       caller: { ...script[1].caller, engine: "hermes", ...caller },

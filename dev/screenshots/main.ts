@@ -1,7 +1,6 @@
 // The README's pictures: the browser build at a phone's size, with the sample business.
 import { join } from "node:path";
 
-import { installIdleTracker } from "../../apps/mobile/test/lib/idle-tracker";
 import { inBrowser } from "../lib/browser";
 import { sampleBusiness } from "../sample/business";
 
@@ -17,7 +16,7 @@ await inBrowser(async (install) => {
     console.log(`${name}.png`);
   };
 
-  await app.context.addInitScript(installIdleTracker);
+  await app.enableIdleTracking();
   await app.open();
   await picture("dashboard");
 

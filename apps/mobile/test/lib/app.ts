@@ -25,7 +25,7 @@ type Text = string | RegExp;
 
 declare global {
   interface Window {
-    /** Defined by `installIdleTracker`. Rejects after `timeoutMs`, naming the pending work. */
+    /** Defined by `idle-tracker.js`. Rejects after `timeoutMs`, naming the pending work. */
     waitForIdle: (timeoutMs: number) => Promise<void>;
   }
 }
@@ -139,7 +139,12 @@ export class App {
     await this.onScreen(this.page.getByText(text)).first().waitFor({ state: "detached" });
   }
 
-  /** Waits until no query, render or animation is pending. Requires `installIdleTracker`. */
+  /** Applies from the next page load. It is not part of `install`, because it would skew timings. */
+  async enableIdleTracking() {
+    await this.context.addInitScript({ path: join(import.meta.dirname, "idle-tracker.js") });
+  }
+
+  /** Waits until no query, render or animation is pending. Requires `enableIdleTracking`. */
   async waitForIdle() {
     await this.page.evaluate((timeoutMs) => window.waitForIdle(timeoutMs), DEFAULT_TIMEOUT_MS);
   }

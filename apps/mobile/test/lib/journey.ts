@@ -23,7 +23,6 @@ import { expect, inject, test } from "vitest";
 
 import { launchJourneyChromium } from "../../../../test/lib/chromium";
 import { App, type Device } from "./app";
-import { installIdleTracker } from "./idle-tracker";
 
 type Options = Device & { readonly timeout?: number; readonly concurrent?: boolean };
 type Steps = (context: { readonly app: App }) => Promise<void>;
@@ -49,7 +48,7 @@ export function journey(name: string, ...rest: [Steps] | [Options, Steps]) {
         }
         await app.context.close();
       });
-      await app.context.addInitScript(installIdleTracker);
+      await app.enableIdleTracking();
       await steps({ app });
       expect(app.problems).toEqual([]);
     },

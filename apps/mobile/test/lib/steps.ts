@@ -8,7 +8,7 @@ export async function fillAll(app: App, fields: Fields) {
   for (const [name, value] of Object.entries(fields)) await app.fill(`field-${name}`, value);
 }
 
-/** Returns once the list answers `text`. Until then it shows the rows of the previous search. */
+/** Returns once the first matches of `text` have replaced the rows of the previous search. */
 export async function searchFor(app: App, text: string) {
   await app.fill("search", text);
   await app.waitForIdle();

@@ -1,54 +1,50 @@
 /**
- * Runs in the page, before the app. Records each asynchronous operation that can still change the
- * screen. The page is idle when none is pending after a layout.
+ * Runs in the page as it is, before the app. Records each asynchronous operation that can still
+ * change the screen. The page is idle when none is pending after a layout.
  */
-export function installIdleTracker() {
+function installIdleTracker() {
   // Libraries defer layout and press handling with short timers. Long ones hide a toast, for example.
   const MAX_TRACKED_DELAY_MS = 100;
 
   const untrackedSetTimeout = window.setTimeout.bind(window);
-  const pendingOperations = new Set<string>();
+  const pendingOperations = new Set();
   const events = new EventTarget();
   let lastOperationId = 0;
 
-  function finishOperation(name: string) {
+  function finishOperation(name) {
     pendingOperations.delete(name);
     if (pendingOperations.size === 0) events.dispatchEvent(new Event("drain"));
   }
 
   /** Returns the function that finishes the operation. */
-  function startOperation(kind: string, id = ++lastOperationId) {
+  function startOperation(kind, id = ++lastOperationId) {
     const name = `${kind} ${id}`;
     pendingOperations.add(name);
     return () => finishOperation(name);
   }
 
-  function trackPromise(kind: string, promise: Promise<unknown>) {
+  function trackPromise(kind, promise) {
     const finish = startOperation(kind);
     promise.then(finish, finish);
   }
 
   /** Calls `listener` after each call of `owner[method]` that does not throw. */
-  function spyOn<Result, Argument>(
-    owner: object,
-    method: string,
-    listener: (result: Result, firstArgument: Argument) => void,
-  ) {
-    const original = Reflect.get(owner, method);
-    Reflect.set(owner, method, function (this: unknown, ...args: [Argument]) {
+  function spyOn(owner, method, listener) {
+    const original = owner[method];
+    owner[method] = function (...args) {
       const result = original.apply(this, args);
-      listener(result, args[0]);
+      listener(result, ...args);
       return result;
-    });
+    };
   }
 
   /** The SQLite worker answers each request with a message that has the request's `id`. */
   function trackWorkerRequests() {
-    spyOn(Worker.prototype, "postMessage", (_, request: { id: number }) =>
+    spyOn(Worker.prototype, "postMessage", (_, request) =>
       startOperation("worker request", request.id),
     );
     window.Worker = class extends Worker {
-      constructor(url: string | URL, options?: WorkerOptions) {
+      constructor(url, options) {
         super(url, options);
         this.addEventListener("message", ({ data }) =>
           finishOperation(`worker request ${data.id}`),
@@ -62,28 +58,28 @@ export function installIdleTracker() {
     window.MessageChannel = class extends MessageChannel {
       constructor() {
         super();
-        const queue: Array<() => void> = [];
+        const queue = [];
         spyOn(this.port2, "postMessage", () => queue.push(startOperation("channel message")));
         this.port1.addEventListener("message", () => queue.shift()?.());
       }
     };
   }
 
-  function trackCallbacks(scheduleMethod: string, cancelMethod: string) {
-    const schedule = Reflect.get(window, scheduleMethod);
-    function scheduleTracked(callback: Function, delayMs = 0, ...callbackArgs: unknown[]) {
-      const runCallback = (...args: unknown[]) => {
+  function trackCallbacks(scheduleMethod, cancelMethod) {
+    const schedule = window[scheduleMethod];
+    function scheduleTracked(callback, delayMs = 0, ...callbackArgs) {
+      const runCallback = (...args) => {
         try {
           callback(...args);
         } finally {
           finishOperation(`${scheduleMethod} ${id}`);
         }
       };
-      const id: number = schedule(runCallback, delayMs, ...callbackArgs);
+      const id = schedule(runCallback, delayMs, ...callbackArgs);
       if (delayMs <= MAX_TRACKED_DELAY_MS) startOperation(scheduleMethod, id);
       return id;
     }
-    Reflect.set(window, scheduleMethod, scheduleTracked);
+    window[scheduleMethod] = scheduleTracked;
     spyOn(window, cancelMethod, (_, id) => finishOperation(`${scheduleMethod} ${id}`));
   }
 
@@ -93,8 +89,8 @@ export function installIdleTracker() {
       [FileSystemDirectoryHandle.prototype, "getDirectoryHandle"],
       [FileSystemDirectoryHandle.prototype, "getFileHandle"],
       [FileSystemFileHandle.prototype, "getFile"],
-    ] as const) {
-      spyOn(owner, method, (result: Promise<unknown>) => trackPromise(method, result));
+    ]) {
+      spyOn(owner, method, (result) => trackPromise(method, result));
     }
   }
 
@@ -108,7 +104,7 @@ export function installIdleTracker() {
 
   /** A new observer is notified in the next frame, after the observers behind `onLayout`. */
   function waitForLayout() {
-    return new Promise<void>((resolve) => {
+    return new Promise((resolve) => {
       new ResizeObserver((_, observer) => {
         observer.disconnect();
         resolve();
@@ -126,9 +122,6 @@ export function installIdleTracker() {
     } while (pendingOperations.size > 0);
   }
 
-  // A new page starts at about:blank, which has no file system.
-  if (!isSecureContext) return;
-
   trackWorkerRequests();
   trackChannelMessages();
   trackCallbacks("setTimeout", "clearTimeout");
@@ -144,3 +137,6 @@ export function installIdleTracker() {
       }, timeoutMs);
     });
 }
+
+// A new page starts at about:blank, which has no file system.
+if (isSecureContext) installIdleTracker();

@@ -65,7 +65,7 @@ const config: ExpoConfig = {
     "./plugins/without-push",
     // An app built with the iOS 27 SDK aborts at launch unless it adopts the UIScene life cycle.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
-    "expo-router",
+    ["expo-router", { sitemap: false }],
     ["expo-localization", { supportedLocales }],
     [
       "expo-image-picker",

@@ -1,69 +1,60 @@
 import type { PagedQuery } from "@panetally/persistence/query";
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
 import { useBooks } from "@/hooks/use-books";
-import { useLoader, type QueryResult } from "@/hooks/use-query";
-import { reuseUnchangedRows } from "@/lib/reuse-rows";
+import { useCommitCount } from "@/hooks/use-commit-count";
+import type { QueryResult } from "@/hooks/use-query";
+import { useStoreValue, type ReadableStore } from "@/hooks/use-store";
+import { createPageLoader } from "@/lib/page-loader";
 
 export type PagedQueryResult<Row> = QueryResult<ReadonlyArray<Row>> & {
-  /** The serialized filter of the loaded rows. A list scrolls to its top when this changes. */
+  /** The serialized filter of the loaded rows. */
   readonly loadedArgsKey: string | undefined;
+  /** The search text of the loaded rows. */
+  readonly loadedSearch: string;
   readonly hasMore: boolean;
   readonly loadMore: () => void;
 };
 
-type LoadedPages<Row> = { readonly rows: ReadonlyArray<Row>; readonly hasMore: boolean };
+type PagedQueryOptions = {
+  readonly pageSize?: number;
+  /** Supplies the query's `search` argument. A change re-renders only when its rows arrive. */
+  readonly searchStore?: ReadableStore<string>;
+};
 
-// A keystroke loads the rows that fit above a keyboard. The rest of the page follows after a pause.
-const TYPING_ROW_LIMIT = 8;
-const TYPING_PAUSE_MS = 400;
-
+/** Like `useQuery`, one page at a time. */
 export function usePagedQuery<Args, Row extends { readonly id: string }>(
   query: PagedQuery<Args, Row>,
-  filter: NoInfer<Args> & { readonly search?: string },
-  pageSize = 30,
+  filter: NoInfer<Args>,
+  { pageSize = 30, searchStore }: PagedQueryOptions = {},
 ): PagedQueryResult<Row> {
   const { read } = useBooks();
   const argsKey = JSON.stringify(filter);
-  const { search } = filter;
-  const [request, setRequest] = useState({ argsKey, search, rowLimit: pageSize });
-  if (request.argsKey !== argsKey) {
-    setRequest({
+  const commitCount = useCommitCount(query.reads);
+  const [loader] = useState(() => createPageLoader<Row>(pageSize));
+
+  const requestPages = useEffectEvent(() => {
+    if (commitCount === null) return;
+    const search = searchStore?.get() ?? "";
+    loader.loadPages({
       argsKey,
+      commitCount,
       search,
-      rowLimit: search === request.search ? pageSize : TYPING_ROW_LIMIT,
+      readRows: (page) => read(query, { search, ...filter, ...page }),
     });
-  }
-  useEffect(() => {
-    if (request.rowLimit >= pageSize) return;
-    const timer = setTimeout(() => setRequest({ ...request, rowLimit: pageSize }), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [request, pageSize]);
-
-  const { rowLimit } = request;
-  const { loadResult, data, ...result } = useLoader<LoadedPages<Row>>({
-    entities: query.reads,
-    argsKey,
-    rowLimit,
-    loadData: async (previous, isFresh) => {
-      const previousRows = previous?.rows ?? [];
-      const retainedRows = isFresh ? previousRows.slice(0, rowLimit) : [];
-      const offset = retainedRows.length;
-      // One extra row shows whether another page exists.
-      const newRows = await read(query, { ...filter, offset, limit: rowLimit - offset + 1 });
-      const rows = [...retainedRows, ...newRows];
-      return {
-        rows: reuseUnchangedRows(previousRows, rows.slice(0, rowLimit)),
-        hasMore: rows.length > rowLimit,
-      };
-    },
   });
+  useEffect(() => requestPages(), [argsKey, commitCount]);
+  useEffect(() => searchStore?.subscribe(() => requestPages()), [searchStore]);
 
-  const hasMore = data?.hasMore ?? false;
-  const loadedCount = data?.rows.length ?? 0;
-  const loadMore = (): void => {
-    if (!hasMore || loadedCount < pageSize) return;
-    setRequest((latest) => ({ ...latest, rowLimit: loadedCount + pageSize }));
+  const pages = useStoreValue(loader.pagesStore);
+  return {
+    data: pages?.rows,
+    current: pages?.request.argsKey === argsKey,
+    failed: pages !== null && pages.rows === undefined,
+    retry: loader.retryLoad,
+    loadedArgsKey: pages?.request.argsKey,
+    loadedSearch: pages?.request.search ?? "",
+    hasMore: pages?.hasMore ?? false,
+    loadMore: loader.loadMore,
   };
-  return { ...result, data: data?.rows, loadedArgsKey: loadResult?.argsKey, hasMore, loadMore };
 }

@@ -10,6 +10,9 @@ type PrefetchedResult<Data> = QueryVersion & { readonly data: Data };
 
 const prefetchedResults = new Map<unknown, PrefetchedResult<unknown>>();
 
+// The array gives `undefined` a serialization.
+export const serializeArgs = (args: unknown): string => JSON.stringify([args]);
+
 export const countCommits = ({ commits }: Books, entities: ReadonlyArray<Entity>): number =>
   entities.reduce((sum, entity) => sum + (commits.get()[entity] ?? 0), 0);
 
@@ -21,7 +24,7 @@ export async function prefetchQuery<Args, Data>(
 ): Promise<void> {
   const commitCount = countCommits(database, query.reads);
   const data = await database.read(query, args);
-  prefetchedResults.set(query, { argsKey: JSON.stringify(args), commitCount, data });
+  prefetchedResults.set(query, { argsKey: serializeArgs(args), commitCount, data });
 }
 
 /** Returns undefined if `argsKey` differs, or if a commit has made the result stale. */

@@ -6,10 +6,13 @@ import { Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { EmptyState, type EmptyStateProps } from "@/components/ui/empty-state";
+import { Divider } from "@/components/ui/layout";
+import { LeadingRows, ListSlot, ListSlotContext } from "@/components/ui/leading-rows";
 import { ListCell } from "@/components/ui/list-cell";
 import { Loaded } from "@/components/ui/loaded";
 import { useLocalizer } from "@/hooks/use-localizer";
 import type { PagedQueryResult } from "@/hooks/use-paged-query";
+import { TYPING_ROW_LIMIT } from "@/lib/page-loader";
 
 export type PagedListProps<Row> = {
   readonly queryResult: PagedQueryResult<Row>;
@@ -43,7 +46,7 @@ export function PagedList<Row extends { readonly id: string }>({
   const list = useRef<FlashListRef<Row>>(null);
   useEffect(
     () => list.current?.scrollToOffset({ offset: 0, animated: false }),
-    [queryResult.loadedArgsKey],
+    [queryResult.loadedArgsKey, queryResult.loadedSearch],
   );
 
   const nothing: EmptyStateProps = onShowAll
@@ -54,31 +57,44 @@ export function PagedList<Row extends { readonly id: string }>({
         action: { label: t("common.showAll"), onPress: onShowAll },
       }
     : empty;
-  // A stale empty result must not claim that there are no records once the filter is cleared.
-  const isEmptyStateValid = queryResult.current || onShowAll !== undefined;
-  const placeholder = (
+
+  // FlashList measures every cell at each render. The rows that a keystroke loads stay outside it.
+  const { data, current: isCurrent } = queryResult;
+  const virtualizedRows =
+    data && data.length > TYPING_ROW_LIMIT ? data.slice(TYPING_ROW_LIMIT) : null;
+  const leadingContent = (
     <Loaded queryResult={queryResult}>
-      {() => (isEmptyStateValid ? <EmptyState {...nothing} /> : null)}
+      {(rows) => {
+        if (rows.length === 0) return isCurrent ? <EmptyState {...nothing} /> : null;
+        return <LeadingRows renderRow={renderRow} rowLimit={TYPING_ROW_LIMIT} rows={rows} />;
+      }}
     </Loaded>
   );
 
   return (
     <Freeze freeze={FREEZES_WHEN_COVERED && !focused}>
-      <FlashList
-        CellRendererComponent={ListCell}
-        contentContainerStyle={{ paddingBottom: bottom + FOOT }}
-        data={queryResult.data}
-        keyboardDismissMode={UNCOVER_ROWS}
-        keyboardShouldPersistTaps="handled"
-        keyExtractor={(row) => row.id}
-        ListEmptyComponent={queryResult.data?.length ? null : placeholder}
-        ListHeaderComponent={header}
-        maintainVisibleContentPosition={UNANCHORED}
-        onEndReached={queryResult.loadMore}
-        onEndReachedThreshold={1}
-        ref={list}
-        renderItem={({ item }) => renderRow(item)}
-      />
+      <ListSlotContext value={leadingContent}>
+        <FlashList
+          CellRendererComponent={ListCell}
+          contentContainerStyle={{ paddingBottom: bottom + FOOT }}
+          data={virtualizedRows}
+          ItemSeparatorComponent={Divider}
+          keyboardDismissMode={UNCOVER_ROWS}
+          keyboardShouldPersistTaps="handled"
+          keyExtractor={(row) => row.id}
+          ListHeaderComponent={
+            <>
+              {header}
+              <ListSlot />
+            </>
+          }
+          maintainVisibleContentPosition={UNANCHORED}
+          onEndReached={queryResult.loadMore}
+          onEndReachedThreshold={1}
+          ref={list}
+          renderItem={({ item }) => renderRow(item)}
+        />
+      </ListSlotContext>
     </Freeze>
   );
 }

@@ -9,13 +9,13 @@ import { RecordOptions, RecordSheet, type PickerOptionsProps } from "@/component
 import { NewClientSheet } from "@/features/clients/client-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedQuery } from "@/hooks/use-paged-query";
-import { useLocalStore, useStoreValue } from "@/hooks/use-store";
+import { useLocalStore } from "@/hooks/use-store";
 
 export type PickedClient = Pick<Client, "id" | "name">;
 
 function ClientOptions(props: PickerOptionsProps<Client>): ReactNode {
   const { t } = useLocalizer();
-  const queryResult = usePagedQuery(clientList, { search: useStoreValue(props.searchStore) });
+  const queryResult = usePagedQuery(clientList, {}, { searchStore: props.searchStore });
   return (
     <RecordOptions
       describe={({ name, phone, email }) => ({ title: name, details: [phone ?? email] })}

@@ -10,7 +10,7 @@ import { JobListRow } from "@/features/jobs/job-row";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedQuery } from "@/hooks/use-paged-query";
 
-const PAGE = 10;
+const PAGE_SIZE = 10;
 
 type ClientHistoryProps = { readonly detail: ClientDetail; readonly onOpen?: () => void };
 
@@ -19,8 +19,8 @@ export function ClientHistory({
   onOpen,
 }: ClientHistoryProps): ReactNode {
   const { t } = useLocalizer();
-  const jobs = usePagedQuery(jobList, { clientId: client.id }, PAGE);
-  const invoices = usePagedQuery(invoiceList, { clientId: client.id }, PAGE);
+  const jobs = usePagedQuery(jobList, { clientId: client.id }, { pageSize: PAGE_SIZE });
+  const invoices = usePagedQuery(invoiceList, { clientId: client.id }, { pageSize: PAGE_SIZE });
   return (
     <>
       {jobCount > 0 ? (

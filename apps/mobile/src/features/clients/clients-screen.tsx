@@ -7,19 +7,18 @@ import { Row } from "@/components/ui/row";
 import { SearchField } from "@/components/ui/search-field";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedQuery } from "@/hooks/use-paged-query";
-import { useLocalStore, useStoreValue } from "@/hooks/use-store";
+import { useLocalStore } from "@/hooks/use-store";
 
 export function ClientsScreen(): ReactNode {
   const { t } = useLocalizer();
   const searchStore = useLocalStore("");
-  const search = useStoreValue(searchStore);
-  const queryResult = usePagedQuery(clientList, { search });
+  const queryResult = usePagedQuery(clientList, {}, { searchStore });
   return (
     <ListScreen
       add={{ label: t("clients.add"), onPress: () => router.navigate("/clients/new") }}
       empty={{ icon: "clients", title: t("clients.empty"), message: t("clients.emptyHint") }}
       header={<SearchField label={t("clients.search")} store={searchStore} />}
-      onShowAll={search === "" ? undefined : () => searchStore.set("")}
+      onShowAll={queryResult.loadedSearch === "" ? undefined : () => searchStore.set("")}
       queryResult={queryResult}
       renderRow={({ id, name, phone, email }) => (
         <Row

@@ -12,7 +12,8 @@ export function useCategories(search: string): PagedQueryResult<CategoryRow> {
   return {
     ...queryResult,
     data: queryResult.data && findCategories(queryResult.data, search, t),
-    loadedArgsKey: search,
+    loadedArgsKey: undefined,
+    loadedSearch: search,
     hasMore: false,
     loadMore: () => {},
   };

@@ -20,7 +20,7 @@ import { StockBadge } from "@/features/inventory/stock-badge";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedQuery } from "@/hooks/use-paged-query";
 import { useQuery } from "@/hooks/use-query";
-import { useLocalStore, useStoreValue } from "@/hooks/use-store";
+import { useLocalStore } from "@/hooks/use-store";
 
 const showOnly = (filter?: MaterialFilter): void => router.setParams({ filter });
 
@@ -29,9 +29,8 @@ export function InventoryScreen(): ReactNode {
   const params = useLocalSearchParams<{ filter?: string }>();
   const filter = MATERIAL_FILTERS.find((known) => known === params.filter);
   const searchStore = useLocalStore("");
-  const search = useStoreValue(searchStore);
   const figures = useQuery(stockFigures, null);
-  const materials = usePagedQuery(materialList, { search, filter });
+  const materials = usePagedQuery(materialList, { filter }, { searchStore });
   const lowCount = figures.data?.lowCount ?? 0;
 
   const showAll = (): void => {
@@ -74,7 +73,7 @@ export function InventoryScreen(): ReactNode {
           </Inline>
         </>
       }
-      onShowAll={search !== "" || filter ? showAll : undefined}
+      onShowAll={materials.loadedSearch !== "" || filter ? showAll : undefined}
       queryResult={materials}
       renderRow={(material) => (
         <PricedRow

@@ -11,7 +11,7 @@ import type { PickedClient } from "@/features/clients/client-field";
 import { NewJobSheet } from "@/features/jobs/job-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedQuery } from "@/hooks/use-paged-query";
-import { useLocalStore, useStoreValue } from "@/hooks/use-store";
+import { useLocalStore } from "@/hooks/use-store";
 
 export type PickedJob = Pick<Job, "id" | "title">;
 
@@ -19,10 +19,7 @@ type JobOptionsProps = PickerOptionsProps<JobRow> & { readonly clientId: string 
 
 function JobOptions({ clientId, ...props }: JobOptionsProps): ReactNode {
   const { t } = useLocalizer();
-  const queryResult = usePagedQuery(jobList, {
-    search: useStoreValue(props.searchStore),
-    clientId,
-  });
+  const queryResult = usePagedQuery(jobList, { clientId }, { searchStore: props.searchStore });
   return (
     <RecordOptions
       describe={({ title, clientName, status }) => ({

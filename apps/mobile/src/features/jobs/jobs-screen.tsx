@@ -21,11 +21,10 @@ import { useStoreValue } from "@/hooks/use-store";
 export function JobsScreen(): ReactNode {
   const { t } = useLocalizer();
   const filter = useStoreValue(jobFilterStore);
-  const search = useStoreValue(jobSearchStore);
-  const queryResult = usePagedQuery(jobList, { ...filter, search });
+  const queryResult = usePagedQuery(jobList, filter, { searchStore: jobSearchStore });
   const updateFilter = (change: JobChipFilter): void =>
     jobFilterStore.set({ ...filter, ...change });
-  const isFiltered = search !== "" || Object.values(filter).some(Boolean);
+  const isFiltered = queryResult.loadedSearch !== "" || Object.values(filter).some(Boolean);
   return (
     <ListScreen
       add={{ label: t("jobs.add"), onPress: () => router.navigate("/jobs/new") }}

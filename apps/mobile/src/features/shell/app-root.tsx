@@ -7,12 +7,12 @@ import { useInterruptedPhotos } from "@/features/photos/use-interrupted-photos";
 import { LookProvider } from "@/features/shell/look-provider";
 import { ObstacleScreen } from "@/features/shell/obstacle-screen";
 import { RootStack } from "@/features/shell/stacks";
-import { startApp, type StartupState } from "@/features/shell/startup";
+import { startup, type StartupState } from "@/features/shell/startup";
 import { BooksContext } from "@/hooks/use-books";
 import { useStoreValue } from "@/hooks/use-store";
 
 void preventAutoHideAsync();
-const { stateStore, lookStore } = startApp();
+const { stateStore, lookStore } = startup;
 
 function Screens(): ReactNode {
   useOverdueCheck();

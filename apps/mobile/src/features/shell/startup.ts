@@ -32,12 +32,13 @@ const getLookOptions = (settings: Settings): LookOptions => ({
   currency: { symbol: settings.currencySymbol, decimals: settings.currencyDecimals },
 });
 
+// The system's font stands in for one that fails to load.
+const loadFonts = (): Promise<void> => loadAsync(FONT_FILES).catch(() => {});
+
 /** Opens the database once, outside React, so that a screen's crash never opens it twice. */
-export function startApp(): StartupStores {
+function startApp(): StartupStores {
   const stateStore = createStore<StartupState | null>(null);
   const lookStore = createStore<LookOptions | null>(null);
-  // The system's font stands in for one that fails to load.
-  const fonts = loadAsync(FONT_FILES).catch(() => {});
 
   async function applySavedAppearance(): Promise<void> {
     const appearance = await recallAppearance();
@@ -45,7 +46,7 @@ export function startApp(): StartupStores {
   }
 
   async function showObstacle(status: Obstacle): Promise<void> {
-    await Promise.all([applySavedAppearance(), fonts]);
+    await Promise.all([applySavedAppearance(), loadFonts()]);
     if (stateStore.get()?.status !== "open") stateStore.set({ status });
   }
 
@@ -53,11 +54,13 @@ export function startApp(): StartupStores {
     await claimSoleUse(() => void showObstacle("elsewhere"));
     const opening = openBooks(await databaseInUse());
     // SQLite starts on another thread. Meanwhile, load the tables and mount the providers.
-    void preloadModules([() => dashboardFigures]).then(applySavedAppearance);
+    void preloadModules([() => dashboardFigures])
+      .then(applySavedAppearance)
+      .then(loadFonts);
     const opened = await opening;
     if (opened.status !== "open") return showObstacle(opened.status);
 
-    await Promise.all([prefetchDashboard(opened.books), fonts]);
+    await Promise.all([prefetchDashboard(opened.books), loadFonts()]);
     const { settings } = opened.books;
     const applySettings = (): void => lookStore.set(getLookOptions(settings.get()));
     settings.subscribe(applySettings);
@@ -69,3 +72,5 @@ export function startApp(): StartupStores {
   openApp().catch(() => showObstacle("unreadable"));
   return { stateStore, lookStore };
 }
+
+export const startup: StartupStores = startApp();

@@ -17,7 +17,7 @@ import { StockBadge } from "@/features/inventory/stock-badge";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedQuery } from "@/hooks/use-paged-query";
 import { useQuery } from "@/hooks/use-query";
-import { useLocalStore, useStoreValue } from "@/hooks/use-store";
+import { useLocalStore } from "@/hooks/use-store";
 
 type PickProps = { readonly onPick: (material: Material) => void };
 type PickSheetProps = PickProps & { readonly onClose: () => void };
@@ -52,7 +52,7 @@ function NewMaterialSheet({
 
 function MaterialOptions(props: PickerOptionsProps<Material>): ReactNode {
   const { t } = useLocalizer();
-  const queryResult = usePagedQuery(materialChoices, { search: useStoreValue(props.searchStore) });
+  const queryResult = usePagedQuery(materialChoices, {}, { searchStore: props.searchStore });
   return (
     <RecordOptions
       describe={(material) => ({ title: material.name, end: <InStock material={material} /> })}

@@ -18,7 +18,7 @@ import { useOverdueCheck } from "@/features/billing/invoices/use-overdue-check";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedQuery } from "@/hooks/use-paged-query";
 import { useQuery } from "@/hooks/use-query";
-import { useLocalStore, useStoreValue } from "@/hooks/use-store";
+import { useLocalStore } from "@/hooks/use-store";
 import { useToday } from "@/hooks/use-today";
 
 export function InvoicesScreen(): ReactNode {
@@ -27,15 +27,13 @@ export function InvoicesScreen(): ReactNode {
   const asked = useLocalSearchParams<{ status?: string }>().status;
   const [view, setView] = useState(INVOICE_VIEWS.find((known) => known === asked) ?? null);
   const searchStore = useLocalStore("");
-  const search = useStoreValue(searchStore);
-  const filter: InvoiceFilter =
-    view === "paidThisMonth" ? { search, paidMonth: month } : { search, status: view };
+  const filter: InvoiceFilter = view === "paidThisMonth" ? { paidMonth: month } : { status: view };
 
   useOverdueCheck();
   const { paidMonth } = filter;
   const name = paidMonth ? "revenueThisMonth" : "owed";
   const total = useQuery(invoicesTotal, paidMonth ? { paidMonth } : { status: "unpaid" }).data;
-  const queryResult = usePagedQuery(invoiceList, filter);
+  const queryResult = usePagedQuery(invoiceList, filter, { searchStore });
   const showAll = (): void => {
     searchStore.set("");
     setView(null);
@@ -75,7 +73,7 @@ export function InvoicesScreen(): ReactNode {
           </Inline>
         </>
       }
-      onShowAll={search === "" && view === null ? undefined : showAll}
+      onShowAll={queryResult.loadedSearch === "" && view === null ? undefined : showAll}
       queryResult={queryResult}
       renderRow={(invoice) => <InvoiceListRow invoice={invoice} />}
       title={t("common.more.invoices")}

@@ -62,7 +62,11 @@ const connect = (connection: Connection): Opened => {
       rollback: exec("ROLLBACK"),
       turn,
     }),
-    read: (query, args) => Effect.runPromise(turn.withPermit(attempt(() => query.run(db, args)))),
+    read: (query, args) => {
+      // A Drizzle query starts when `then` is called. `await` would call it after the current render.
+      const startQuery = () => query.run(db, args).then((result) => result);
+      return Effect.runPromise(turn.withPermit(attempt(startQuery)));
+    },
   };
 };
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Text } from "@/components/ui/text";
 import { usePalette } from "@/theme/palette";
@@ -10,14 +10,23 @@ type BadgeProps = { readonly label: string; readonly tone?: Tone; readonly testI
 export function Badge({ label, tone = "neutral", testID }: BadgeProps): ReactNode {
   const { tint } = usePalette();
   return (
-    <View style={[styles.badge, { backgroundColor: tint[tone] }]} testID={testID}>
-      <Text tone={tone} variant="captionStrong">
-        {label}
-      </Text>
-    </View>
+    <Text
+      style={[styles.badge, { backgroundColor: tint[tone] }]}
+      testID={testID}
+      tone={tone}
+      variant="captionStrong"
+    >
+      {label}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { borderRadius: radii.badge, maxWidth: "100%", paddingHorizontal: 8, paddingVertical: 2 },
+  badge: {
+    borderRadius: radii.badge,
+    maxWidth: "100%",
+    overflow: "hidden",
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+  },
 });

@@ -52,8 +52,8 @@ function requireChromium() {
 }
 
 /** The browser as users run it, for measurements and printing. */
-export function launchChromium(): Promise<Browser> {
-  return chromium.launch({ executablePath: requireChromium(), args: ARGUMENTS });
+export function launchChromium(extraArguments: ReadonlyArray<string> = []): Promise<Browser> {
+  return chromium.launch({ executablePath: requireChromium(), args: [...ARGUMENTS, ...extraArguments] });
 }
 
 /** Prefers the headless shell: the same engine, without a browser window for each profile. */

@@ -1,5 +1,4 @@
 import { parseExifDateTime } from "@panetally/contracts/photos/exif-date";
-import { load } from "exifreader";
 
 import type * as Phone from "./read-taken-at";
 
@@ -7,6 +6,8 @@ import type * as Phone from "./read-taken-at";
 export const readTakenAt: typeof Phone.readTakenAt = async ({ file }) => {
   if (file === undefined) return null;
   try {
+    // A separate chunk keeps 200 kB out of the script that each start parses.
+    const { load } = await import("exifreader");
     const tags = load(await file.arrayBuffer(), { includeTags: { exif: ["DateTimeOriginal"] } });
     return parseExifDateTime(tags.DateTimeOriginal?.description);
   } catch {

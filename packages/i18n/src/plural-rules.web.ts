@@ -1,0 +1,2 @@
+// Browsers implement Intl.PluralRules, so their build omits the polyfill.
+export {};

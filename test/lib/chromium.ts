@@ -53,7 +53,10 @@ function requireChromium() {
 
 /** The browser as users run it, for measurements and printing. */
 export function launchChromium(extraArguments: ReadonlyArray<string> = []): Promise<Browser> {
-  return chromium.launch({ executablePath: requireChromium(), args: [...ARGUMENTS, ...extraArguments] });
+  return chromium.launch({
+    executablePath: requireChromium(),
+    args: [...ARGUMENTS, ...extraArguments],
+  });
 }
 
 /** Prefers the headless shell: the same engine, without a browser window for each profile. */

@@ -8,7 +8,7 @@ import type { LookOptions } from "@/features/shell/look-provider";
 import { recallAppearance } from "@/lib/appearance";
 import { openBooks, type Books } from "@/lib/books";
 import { databaseInUse } from "@/lib/database-number";
-import { preloadModules } from "@/lib/preload-modules";
+import { preloadModule } from "@/lib/preload-module";
 import { claimSoleUse } from "@/lib/sole-use";
 import { createStore, type Store } from "@/lib/store";
 import { FONT_FILES } from "@/theme/typography";
@@ -54,7 +54,7 @@ function startApp(): StartupStores {
     await claimSoleUse(() => void showObstacle("elsewhere"));
     const opening = openBooks(await databaseInUse());
     // SQLite starts on another thread. Meanwhile, load the tables and mount the providers.
-    void preloadModules([() => dashboardFigures])
+    void preloadModule(() => dashboardFigures)
       .then(applySavedAppearance)
       .then(loadFonts);
     const opened = await opening;

@@ -110,3 +110,20 @@ if (isAndroid) {
     expect(device.system.dismissDateDialog).toHaveBeenCalled();
   });
 }
+
+phoneTest("a backup's progress stays in front of a notification's screen", async (app, device) => {
+  await raiseLowStockNotification(app, device);
+  device.files.share.mockReturnValue(new Promise(() => {}));
+  await app.back();
+  await app.id("figure-clientRevenue");
+  await app.back();
+  await openSettings(app);
+  await app.tap("action-backup");
+  await eventually(() => expect(device.files.share).toHaveBeenCalled());
+  const [window] = app.views(({ type }) => type === "RNCSafeAreaProvider");
+
+  device.notifications.tap(device.notifications.shown[0]!);
+  await eventually(() => window!.findByProps({ testID: "figure-quantity" }));
+
+  expect(app.views(({ props }) => props.role === "progressbar")).toHaveLength(1);
+});

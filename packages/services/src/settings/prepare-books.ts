@@ -10,7 +10,7 @@ import * as Effect from "effect/Effect";
 import { decode, transact, type Action } from "../action";
 import { firstCategories } from "../expenses/categories";
 
-/** Runs at every start, and writes only at the first. */
+/** Writes the first launch's records, unless settings are already stored. */
 export const prepareBooks = (locale: LocalDefaults): Action<Settings> =>
   transact(
     Effect.fnUntraced(function* (transaction) {

@@ -19,7 +19,7 @@ export function Layer({ label, covered, hidden, onDismiss, children }: LayerProp
     if (hidden) Keyboard.dismiss();
   }, [hidden]);
 
-  // Subscribed only when shown, so that the newest layer hears the back button first.
+  // Subscribed only when shown, so that the newest layer receives `hardwareBackPress` first.
   const dismiss = useEffectEvent(onDismiss);
   useEffect(() => {
     if (hidden) return;

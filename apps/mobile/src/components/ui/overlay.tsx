@@ -11,6 +11,8 @@ export type OverlayProps = {
   readonly label: string;
   /** Called for Android's back button and the Escape key. */
   readonly onDismiss: () => void;
+  /** Stays visible when another screen opens, for work that must block the whole app. */
+  readonly isAppModal?: boolean;
   readonly children: ReactNode;
 };
 
@@ -29,7 +31,7 @@ export const hasVisibleOverlay = (): boolean =>
 export function Overlay(props: OverlayProps): ReactNode {
   const id = useId();
   const [crash, setCrash] = useState<Error | null>(null);
-  const isFocused = useIsScreenFocused();
+  const isFocused = useIsScreenFocused() || props.isAppModal === true;
   useLayoutEffect(() => {
     const children = (
       <OverlayFocusContext value={isFocused}>

@@ -38,17 +38,18 @@ export function Row({
   ...props
 }: RowProps): ReactNode {
   const opens = onPress !== undefined && variant !== "action" && mark === undefined;
-  const detailText = details.filter(Boolean).join("\n");
   const labels = (
     <>
       <Text tone={tone} variant={variant === "plain" ? "body" : "strong"}>
         {title}
       </Text>
-      {detailText === "" ? null : (
-        <Text tone="neutral" variant="small">
-          {detailText}
-        </Text>
-      )}{" "}
+      {details.map((detail, index) =>
+        detail ? (
+          <Text key={index} tone="neutral" variant="small">
+            {detail}
+          </Text>
+        ) : null,
+      )}
     </>
   );
   const content = (

@@ -112,7 +112,7 @@ export function Sheet(props: SheetProps): ReactNode {
   return (
     <Overlay label={props.title} onDismiss={props.onClose}>
       <Backdrop onPress={props.onClose} />
-      <Panel {...props} />{" "}
+      <Panel {...props} />
     </Overlay>
   );
 }

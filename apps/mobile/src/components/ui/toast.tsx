@@ -23,13 +23,13 @@ export function toast(message: string, tone: Toast["tone"] = "success"): void {
 
 const removeToast = (id: number): void => queue.set(queue.get().filter((each) => each.id !== id));
 
-const isCoveredCell = createStore(false);
+const isCoveredStore = createStore(false);
 
 /** For a native modal, which covers toasts. They do not expire while the caller is mounted. */
 export function usePauseToasts(): void {
   useEffect(() => {
-    isCoveredCell.set(true);
-    return () => isCoveredCell.set(false);
+    isCoveredStore.set(true);
+    return () => isCoveredStore.set(false);
   }, []);
 }
 
@@ -49,7 +49,7 @@ function CurrentToast({
 }: Toast & { readonly hasNext: boolean }): ReactNode {
   const { t } = useLocalizer();
   const isInBackground = useSyncExternalStore(subscribeToAppState, isAppInBackground);
-  const isCovered = useSyncExternalStore(isCoveredCell.subscribe, isCoveredCell.get);
+  const isCovered = useSyncExternalStore(isCoveredStore.subscribe, isCoveredStore.get);
   const [hasMinDurationElapsed, setMinDurationElapsed] = useState(false);
   const [isCompact, setCompact] = useState(false);
   const [isExpanded, setExpanded] = useState(false);

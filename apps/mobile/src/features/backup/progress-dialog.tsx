@@ -25,7 +25,7 @@ export function ProgressDialog({ work, percent, onCancel }: Progress): ReactNode
   const { hairline, text } = usePalette();
   const title = t(`backup.working.${work}`);
   return (
-    <Overlay label={title} onDismiss={onCancel}>
+    <Overlay isAppModal label={title} onDismiss={onCancel}>
       <Backdrop onPress={() => {}} />
       <DialogArea>
         <Card style={styles.card}>

@@ -22,8 +22,8 @@ const CLEARANCE = 72;
 // Under an unbroken chain of flex columns, Chromium lays out every field again at each keystroke.
 const UNSTRETCHED = Platform.select({
   web: {
-    style: { alignItems: "flex-start", flexDirection: "row" },
-    contentContainerStyle: { flex: 1 },
+    style: { flexDirection: "row" },
+    contentContainerStyle: { alignSelf: "flex-start", flex: 1 },
   } as const,
 });
 

@@ -5,7 +5,7 @@ import { join } from "node:path";
 
 import sirv from "sirv";
 
-const DEFAULT_BUILD_DIRECTORY = join(import.meta.dirname, "../apps/mobile/dist");
+export const DEFAULT_BUILD_DIRECTORY = join(import.meta.dirname, "../apps/mobile/dist");
 const LOOPBACK = "127.0.0.1";
 
 /**

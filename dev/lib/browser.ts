@@ -9,10 +9,6 @@ import { restoreBackup, sampleZip } from "../../apps/mobile/test/lib/backup";
 import { serveBuild } from "../../bin/server.js";
 import { launchChromium } from "../../test/lib/chromium";
 
-// With a debugger attached, V8 otherwise parses a whole script again if its top level catches an
-// exception. Users do not pay that time, and it differs between the builds that are compared.
-const EAGER_SOURCE_POSITIONS = "--js-flags=--no-enable-lazy-source-positions";
-
 type InstallOptions = Device & {
   /** Defaults to this checkout's build. */
   readonly buildDirectory?: string;
@@ -29,7 +25,7 @@ export function buildCheckout(checkoutDirectory: string): void {
 export const inBrowser = async (work: (install: Install) => Promise<void>): Promise<void> => {
   buildCheckout(join(import.meta.dirname, "../.."));
   const servers: Array<Awaited<ReturnType<typeof serveBuild>>> = [];
-  const browser = await launchChromium([EAGER_SOURCE_POSITIONS]);
+  const browser = await launchChromium();
   try {
     await work(async (business, { buildDirectory, ...device } = {}) => {
       const server = await serveBuild(0, buildDirectory);

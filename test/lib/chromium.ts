@@ -11,7 +11,7 @@ const DESKTOP_INSTALLS = [
   "C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe",
 ];
 
-const ARGUMENTS = [
+export const CHROMIUM_ARGUMENTS = [
   "--disable-background-networking",
   "--disable-component-update",
   "--disable-gpu",
@@ -45,17 +45,17 @@ export function findChromium(): string | undefined {
   );
 }
 
-function requireChromium() {
+export function requireChromium() {
   const executablePath = findChromium();
   if (executablePath) return executablePath;
   throw new Error("Chromium was not found. Run `npm test` to install it, or set CHROMIUM_PATH.");
 }
 
 /** The browser as users run it, for measurements and printing. */
-export function launchChromium(extraArguments: ReadonlyArray<string> = []): Promise<Browser> {
+export function launchChromium(): Promise<Browser> {
   return chromium.launch({
     executablePath: requireChromium(),
-    args: [...ARGUMENTS, ...extraArguments],
+    args: CHROMIUM_ARGUMENTS,
   });
 }
 
@@ -65,7 +65,7 @@ export function launchJourneyChromium(): Promise<Browser> {
     executablePath:
       process.env.CHROMIUM_PATH || findOnPath(["chromium-headless-shell"]) || requireChromium(),
     args: [
-      ...ARGUMENTS,
+      ...CHROMIUM_ARGUMENTS,
       // The shell defaults to full hinting, which rounds glyph widths. This lays text out as the browser does.
       "--font-render-hinting=slight",
       `--js-flags=${SHORT_LIVED_PAGE_FLAGS.join(" ")}`,

@@ -8,8 +8,9 @@ import {
   SMALL_BUSINESS_DAY,
 } from "../lib/backup";
 import { journey } from "../lib/journey";
+import { startOnJob } from "../lib/seeded-starts";
 import { addClient } from "../lib/steps";
-import { firstDatabase } from "../lib/storage";
+import { firstDatabase, lockDatabaseFiles } from "../lib/storage";
 
 const UNREADABLE = "Your records could not be opened";
 const USER_VERSION_AT = 60;
@@ -80,4 +81,16 @@ journey("a second tab waits until the first is closed", SMALL_BUSINESS_DAY, asyn
   await app.screenshot("startup/elsewhere");
   await first.close();
   await app.sees("Ana Test");
+});
+
+journey("start-up waits for database files that the previous page still holds", async ({ app }) => {
+  const jobPath = await startOnJob(app);
+  const unlockFiles = await lockDatabaseFiles(app);
+  app.page = await app.context.newPage();
+  await app.page.goto(jobPath, { waitUntil: "commit" });
+  await app.page.waitForRequest((request) => request.isNavigationRequest());
+
+  await unlockFiles();
+
+  await app.sees("Kitchen window");
 });

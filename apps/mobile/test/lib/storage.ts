@@ -79,6 +79,24 @@ export async function clearAppData(app: App) {
   );
 }
 
+/** Closes the app and holds its SQLite files open. Returns the function that releases them. */
+export async function lockDatabaseFiles(app: App) {
+  await closeApp(app);
+  const streams = await onceUnlocked(() =>
+    app.page.evaluateHandle(async () => {
+      const root = await navigator.storage.getDirectory();
+      const directory = await root.getDirectoryHandle("expo-sqlite");
+      const openStreams = [];
+      for await (const name of directory.keys()) {
+        const file = await directory.getFileHandle(name);
+        openStreams.push(await file.createWritable({ keepExistingData: true }));
+      }
+      return openStreams;
+    }),
+  );
+  return () => streams.evaluate((all) => Promise.all(all.map((stream) => stream.abort())));
+}
+
 /** Closes the app, makes the change to its first database, and gives that file's digest. */
 export async function firstDatabase(app: App, change?: Change) {
   await closeApp(app);

@@ -9,7 +9,7 @@ import { recallAppearance } from "@/lib/appearance";
 import { openBooks, type Books } from "@/lib/books";
 import { databaseInUse } from "@/lib/database-number";
 import { preloadModule } from "@/lib/preload-module";
-import { claimSoleUse } from "@/lib/sole-use";
+import { claimSoleUse, restartIfDatabaseLocked } from "@/lib/sole-use";
 import { createStore, type Store } from "@/lib/store";
 import { FONT_FILES } from "@/theme/typography";
 
@@ -69,7 +69,9 @@ function startApp(): StartupStores {
     void opened.books.perform(sweepLeftovers);
   }
 
-  openApp().catch(() => showObstacle("unreadable"));
+  openApp().catch((error: unknown) => {
+    if (!restartIfDatabaseLocked(error)) void showObstacle("unreadable");
+  });
   return { stateStore, lookStore };
 }
 

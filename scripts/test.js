@@ -6,6 +6,7 @@ import { join } from "node:path";
 
 import { runTasks } from "./lib/schedule.js";
 import { ROOT } from "./lib/shell.js";
+import { listFailedTests } from "./lib/test-report.js";
 import { getReportPath, OUTPUT_DIRECTORY, SETUP_STEPS, TEST_STEPS } from "./lib/test-steps.js";
 
 /** @typedef {import("./lib/test-steps.js").Step} Step */
@@ -43,6 +44,15 @@ async function runCommand({ name, command }) {
 }
 
 /**
+ * Returns null for a step that writes no report.
+ * @param {Step} step
+ */
+function readReport({ name }) {
+  const reportPath = getReportPath(name);
+  return existsSync(reportPath) ? JSON.parse(readFileSync(reportPath, "utf8")) : null;
+}
+
+/**
  * A step that writes a Jest-style report counts each of its tests, and any other counts as one.
  * @param {Step} step
  * @param {boolean} hasSucceeded
@@ -50,9 +60,9 @@ async function runCommand({ name, command }) {
 function countTests(step, hasSucceeded) {
   const commandFailures = hasSucceeded ? 0 : 1;
   if (SETUP_STEPS.includes(step)) return { passed: 0, failed: commandFailures };
-  const reportPath = getReportPath(step.name);
-  if (!existsSync(reportPath)) return { passed: 1 - commandFailures, failed: commandFailures };
-  const { numPassedTests: passed, numTotalTests } = JSON.parse(readFileSync(reportPath, "utf8"));
+  const report = readReport(step);
+  if (report === null) return { passed: 1 - commandFailures, failed: commandFailures };
+  const { numPassedTests: passed, numTotalTests } = report;
   // A test that did not run counts as failed, and so does a runner that broke outside any test.
   return { passed, failed: Math.max(numTotalTests - passed, commandFailures) };
 }
@@ -62,12 +72,16 @@ mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 
 const total = { passed: 0, failed: 0 };
 const summary = [];
+/** @type {string[]} */
+const failedTests = [];
 const skippedSteps = await runTasks(steps, MAX_CONCURRENT_STEPS, async (step) => {
   const startTime = Date.now();
   rmSync(getReportPath(step.name), { force: true });
   const { passed, failed } = countTests(step, await runCommand(step));
   total.passed += passed;
   total.failed += failed;
+  const report = readReport(step);
+  if (report !== null) failedTests.push(...listFailedTests(report));
   const seconds = Math.round((Date.now() - startTime) / 1000);
   const verdict = failed > 0 ? "FAIL" : "ok  ";
   const result = SETUP_STEPS.includes(step) ? "setup" : `${passed} of ${passed + failed}`;
@@ -79,5 +93,8 @@ for (const { name, needs } of skippedSteps) {
   summary.push(`FAIL ${name.padEnd(9)} did not run: it needs ${needs?.join(", ")}`);
 }
 
-console.log(`\n${summary.join("\n")}\n\n${total.passed} passed, ${total.failed} failed`);
+console.log(`\n${summary.join("\n")}\n`);
+// Last, because a CI server may keep only the end of the output.
+for (const failedTest of failedTests) console.log(`${failedTest}\n`);
+console.log(`${total.passed} passed, ${total.failed} failed`);
 process.exitCode = total.failed > 0 ? 1 : 0;

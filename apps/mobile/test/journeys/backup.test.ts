@@ -79,29 +79,46 @@ journey("a corrupted file is refused and the data stays", SMALL_BUSINESS_DAY, as
   await expectSmallBusiness(app);
 });
 
+/** Runs in the page. A restore reaches this request after it has deleted the old records. */
+function pauseInvoiceInsert() {
+  const paused = Promise.withResolvers<void>();
+  const resumed = Promise.withResolvers<void>();
+  const { postMessage } = Worker.prototype;
+  Worker.prototype.postMessage = async function (request) {
+    if (request.data.source?.startsWith('insert into "invoices"')) {
+      paused.resolve();
+      await resumed.promise;
+    }
+    postMessage.call(this, request);
+  };
+  return { paused: paused.promise, resume: resumed.resolve };
+}
+
 journey(
   "a restore can be declined, or cancelled halfway",
   { ...SMALL_BUSINESS_DAY, colorScheme: "dark" },
   async ({ app }) => {
     const today = "2026-12-01";
-    const zip = await sampleZip(sampleBusiness({ jobs: 2000, years: 2, today }), today);
+    const zip = await sampleZip(sampleBusiness({ jobs: 1000, years: 1, today }), today);
     await restoreBackup(app, SMALL_BUSINESS);
     await app.navigate("/more/settings");
     await chooseBackup(app, zip);
     await app.sees("Made on Dec 1, 2026");
     await app.expectText("onDevice-job", "40");
-    await app.expectText("inBackup-job", "2,000");
+    await app.expectText("inBackup-job", "1,000");
     await app.screenshot("backup/confirmation");
     await app.tap("cancel");
 
     await chooseBackup(app, zip);
+    const pausedInsert = await app.page.evaluateHandle(pauseInvoiceInsert);
     await app.tap("confirm");
     const bar = app.page.getByRole("progressbar", { name: "Restoring" });
-    // By then the old records have been deleted inside the transaction.
+    await pausedInsert.evaluate(({ paused }) => paused);
     await expect
       .poll(async () => Number(await bar.getAttribute("aria-valuenow")))
       .toBeGreaterThan(40);
     await app.tap("cancel");
+    await pausedInsert.evaluate(({ resume }) => resume());
     await bar.waitFor({ state: "detached" });
     await app.restart();
     await expectSmallBusiness(app);

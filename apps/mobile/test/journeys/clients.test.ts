@@ -73,7 +73,9 @@ journey("a form marks each bad field, moves to the first and keeps the text", as
   await expect
     .poll(() => app.id("error").allTextContents())
     .toEqual(["This is required.", "Enter an email address like name@example.com."]);
-  expect(await app.page.locator(":focus").getAttribute("data-testid")).toBe("field-name");
+  await expect
+    .poll(() => app.page.locator(":focus").getAttribute("data-testid"))
+    .toBe("field-name");
   expect(await app.id("field-notes").inputValue()).toBe("Ring twice");
 
   await fillAll(app, { name: "x".repeat(101), email: "" });

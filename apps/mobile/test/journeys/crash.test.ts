@@ -43,6 +43,6 @@ journey("so does a sheet that crashes", async ({ app }) => {
   await app.page.evaluate(breakFormatter, ["NumberFormat", BROKEN] as const);
   await app.fill("field-currencySymbol", "€");
   await app.sees("Something went wrong");
-  expect(await app.page.getByRole("dialog").count()).toBe(0);
+  await expect.poll(() => app.page.getByRole("dialog").count()).toBe(0);
   expect(otherProblems(app)).toEqual([]);
 });

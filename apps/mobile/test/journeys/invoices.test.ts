@@ -104,7 +104,7 @@ journey(
     await app.expectText("error", "This cannot be before the issue date.");
     await fillAll(app, { issueDate: "2027-05-01" });
     await app.expectText("figure-total", "$1,250.00");
-    expect(await app.id("error").count()).toBe(0);
+    await expect.poll(() => app.id("error").count()).toBe(0);
     await app.id("save").evaluate((button: HTMLElement) => {
       button.click();
       button.click();

@@ -25,9 +25,9 @@ journey("a camera's photo is kept upright, small and without its GPS data", asyn
   await app.restart(job);
   await expectGrid(app, [1200]);
   const corners = ["red", "red", "blue", "blue"];
-  expect(await storedPhotos(app)).toEqual([
-    { width: 1200, height: 1600, corners, isJpeg: true, hasExif: false },
-  ]);
+  await expect
+    .poll(() => storedPhotos(app))
+    .toEqual([{ width: 1200, height: 1600, corners, isJpeg: true, hasExif: false }]);
 });
 
 journey("several photos are added at once, viewed, captioned and deleted", async ({ app }) => {
@@ -51,7 +51,9 @@ journey("several photos are added at once, viewed, captioned and deleted", async
   await app.tap("confirm");
   await expectGrid(app, [400]);
   await app.sees("Photo deleted");
-  expect(await storedPhotos(app)).toMatchObject([{ width: 400, height: 300, isJpeg: true }]);
+  await expect
+    .poll(() => storedPhotos(app))
+    .toMatchObject([{ width: 400, height: 300, isJpeg: true }]);
 });
 
 journey("a file that is no photo gets an error, and good ones are kept", async ({ app }) => {
@@ -64,7 +66,7 @@ journey("a file that is no photo gets an error, and good ones are kept", async (
   await addPhotos(app, "gallery", [renamed, await aPicture(app, 400, 300)]);
   await app.expectText("error", "1 file could not be read as a photo, and was not added.");
   await expectGrid(app, [400]);
-  expect(await storedPhotos(app)).toHaveLength(1);
+  await expect.poll(() => storedPhotos(app)).toHaveLength(1);
 });
 
 journey("a job's photo files go with it, and another job's stay", async ({ app }) => {
@@ -82,5 +84,5 @@ journey("a job's photo files go with it, and another job's stay", async ({ app }
   await app.tap("action-delete");
   await app.tap("confirm");
   await app.sees("Job deleted");
-  expect(await storedPhotos(app)).toMatchObject([{ width: 400 }]);
+  await expect.poll(() => storedPhotos(app)).toMatchObject([{ width: 400 }]);
 });

@@ -26,7 +26,7 @@ journey(
     const bar = (name?: string) => app.page.getByRole("radio", { name });
     const heightOf = async (name: string) =>
       (await bar(name).locator("rect").boundingBox())!.height;
-    expect(await bar().count()).toBe(12);
+    await expect.poll(() => bar().count()).toBe(12);
     expect(await heightOf("March: $350.50")).toBe(2 * (await heightOf("January: $175.25")));
 
     await bar("January").click();

@@ -75,5 +75,5 @@ journey("a tap on an error opens its whole text in a dialog", SMALL_PHONE, async
   await app.page.getByRole("dialog", { name: /out of space. Nothing was changed/ }).waitFor();
   await app.tap("confirm", "Close");
   await app.id("field-quantity").waitFor();
-  expect(await app.id("error").count()).toBe(0);
+  await expect.poll(() => app.id("error").count()).toBe(0);
 });

@@ -32,7 +32,7 @@ journey("an unsent invoice, and then the rest of its quote, stay in sight", asyn
   await app.navigate(job);
   await app.tap("action-next", "Complete job");
   await app.expectText("uninvoiced", /\$220\.00 of the quote/);
-  expect(await app.id("action-askDeposit").count()).toBe(0);
+  await expect.poll(() => app.id("action-askDeposit").count()).toBe(0);
   await app.tap("uninvoiced");
   await app.expectText("figure-total", "$220.00");
 });

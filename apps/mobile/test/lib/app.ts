@@ -139,6 +139,14 @@ export class App {
     await this.onScreen(this.page.getByText(text)).first().waitFor({ state: "detached" });
   }
 
+  /** Each event releases the timers that `deferLongTimers` holds for the next tap. */
+  async waitForToastToClose() {
+    await this.page.waitForFunction(() => {
+      window.dispatchEvent(new MouseEvent("mousedown"));
+      return !document.querySelector("[data-testid=toast], [role=alert] > [data-testid=error]");
+    });
+  }
+
   /** Applies from the next page load. It is not part of `install`, because it would skew timings. */
   async enableIdleTracking() {
     await this.context.addInitScript({ path: join(import.meta.dirname, "idle-tracker.js") });

@@ -12,7 +12,8 @@
  * The options (`Device`, and `timeout`) may be left out. `tap`, `fill` and `pick` take whole test
  * ids and act on the last match, as a sheet lies over its screen; `tap("row", "Élodie")` narrows by
  * text. `expectText` wants an element's whole text, and `sees` any part. All of them wait. Call
- * `waitForIdle` before an assertion that the previous state of the screen would also pass.
+ * `waitForIdle` before an assertion that the previous state of the screen would also pass. A toast
+ * stays at least until the next tap, or until `waitForToastToClose`.
  *
  * Records that a journey only needs to exist come from `seed.ts`, before the first `open`.
  *
@@ -23,6 +24,7 @@ import { expect, inject, test } from "vitest";
 
 import { launchJourneyChromium } from "../../../../test/lib/chromium";
 import { App, type Device } from "./app";
+import { deferLongTimers } from "./long-timers";
 
 type Options = Device & { readonly timeout?: number; readonly concurrent?: boolean };
 type Steps = (context: { readonly app: App }) => Promise<void>;
@@ -48,6 +50,7 @@ export function journey(name: string, ...rest: [Steps] | [Options, Steps]) {
         }
         await app.context.close();
       });
+      await app.context.addInitScript(deferLongTimers);
       await app.enableIdleTracking();
       await steps({ app });
       expect(app.problems).toEqual([]);

@@ -157,7 +157,7 @@ async function more({ app, see, visit, inspectOverlay }: Tour, books: Books) {
   await see("business", "open-business");
   await fillAll(app, { name: "" });
   await see("saved", "save");
-  await app.id("toast").waitFor({ state: "detached" });
+  await app.waitForToastToClose();
   await app.navigate(books.invoice("draft"));
   await see("business-name", "action-sharePdf");
 }

@@ -117,7 +117,8 @@ journey(
     await expect
       .poll(async () => Number(await bar.getAttribute("aria-valuenow")))
       .toBeGreaterThan(40);
-    await app.tap("cancel");
+    // `tap` would wait for the paused request.
+    await app.id("cancel").click();
     await pausedInsert.evaluate(({ resume }) => resume());
     await bar.waitFor({ state: "detached" });
     await app.restart();

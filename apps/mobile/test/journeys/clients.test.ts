@@ -49,7 +49,7 @@ journey("a client is edited, found and deleted", async ({ app }) => {
   await app.sees("Delete Élodie Test?");
   await app.tap("confirm");
   await app.sees("Nothing matches");
-  await app.page.getByRole("button", { name: "Show all" }).click();
+  await app.tapElement(app.page.getByRole("button", { name: "Show all" }));
   await app.expectText("row", "Zed Test");
 });
 

@@ -28,7 +28,7 @@ journey("a screen that crashes shows a way back", async ({ app }) => {
   for (const path of [`/jobs/${job.id}`, "/jobs"]) {
     await app.open(path);
     await app.sees("Something went wrong");
-    await app.page.getByRole("button", { name: "Go to Dashboard" }).click();
+    await app.tapElement(app.page.getByRole("button", { name: "Go to Dashboard" }));
     await app.expectText("figure-pending", "1");
   }
   expect(otherProblems(app)).toEqual([]);

@@ -7,7 +7,7 @@ import { fillAll, saveSheet } from "../lib/steps";
 
 async function choose(app: App, picker: string, name: string) {
   await app.tap(picker);
-  await app.page.getByRole("radio", { name }).click();
+  await app.tapElement(app.page.getByRole("radio", { name }));
 }
 
 async function saveExpense(app: App) {
@@ -50,7 +50,7 @@ journey("a linked expense shows on its job and reduces the margin", async ({ app
 
   await app.restart(job);
   await app.tap("row", "Fuel");
-  await app.page.getByRole("button", { name: "Clear: Job" }).click();
+  await app.tapElement(app.page.getByRole("button", { name: "Clear: Job" }));
   await saveExpense(app);
   await app.expectText("figure-margin", "-$100.00");
 
@@ -78,7 +78,7 @@ journey("the list and its total follow the category and the month", async ({ app
 
   await app.pick("filter-month", "2019-12");
   await app.sees("Nothing matches");
-  await app.page.getByRole("button", { name: "Show all" }).click();
+  await app.tapElement(app.page.getByRole("button", { name: "Show all" }));
   await app.expectText("figure-total", "$321.00");
 
   // Deleting a month's last expense lifts that filter, and asks nothing about the edit.

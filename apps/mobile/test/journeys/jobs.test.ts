@@ -84,7 +84,7 @@ journey("an unknown address has a way back", async ({ app }) => {
   for (const path of ["/jobs/x", "/clients/x", "/inventory/x", "/more/invoices/x", "/nowhere"]) {
     await app.open(path);
     await app.sees("Not found");
-    await app.page.getByRole("button", { name: "Go back" }).click();
+    await app.tapElement(app.page.getByRole("button", { name: "Go back" }));
     await app.page.waitForURL(path === "/nowhere" ? "/dashboard" : path.replace("/x", ""));
   }
 });

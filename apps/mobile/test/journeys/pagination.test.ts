@@ -23,7 +23,7 @@ journey("a client with exactly one page of jobs has no Show more", async ({ app 
 journey("Show more disappears after a full last page", async ({ app }) => {
   const client = await seedClientWithJobs(app, 20);
   await app.open(`/clients/${client.id}`);
-  await app.page.getByText("Show more").click();
+  await app.tapElement(app.page.getByText("Show more"));
   await expect.poll(() => app.id("row").count()).toBe(20);
   await app.doesNotSee("Show more");
 });

@@ -43,7 +43,7 @@ journey("several photos are added at once, viewed, captioned and deleted", async
   await app.expectText("caption", "<b>Before</b> {{y}}");
 
   await app.restart(job);
-  await app.page.getByRole("button", { name: "<b>Before</b> {{y}}" }).click();
+  await app.tapElement(app.page.getByRole("button", { name: "<b>Before</b> {{y}}" }));
   await app.tap("action-previousPhoto");
   await app.sees("Add caption");
   await app.tap("action-delete");

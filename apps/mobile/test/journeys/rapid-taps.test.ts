@@ -12,6 +12,7 @@ const TAP_INTERVAL_SECONDS = 0.33;
 
 /** Returns a function that taps the current center of `element`, with simulated timestamps. */
 async function createRapidTapper(app: App, element: Locator) {
+  await app.waitForIdle();
   await element.click({ trial: true });
   const box = (await element.boundingBox())!;
   const center = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
@@ -19,6 +20,7 @@ async function createRapidTapper(app: App, element: Locator) {
   const firstTimestamp = Date.now() / 1000;
   let clickCount = 0;
   return async () => {
+    await app.waitForIdle();
     const timestamp = firstTimestamp + clickCount * TAP_INTERVAL_SECONDS;
     clickCount += 1;
     const event = { ...center, clickCount, timestamp, button: "left" } as const;

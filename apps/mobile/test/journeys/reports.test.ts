@@ -29,7 +29,7 @@ journey(
     await expect.poll(() => bar().count()).toBe(12);
     expect(await heightOf("March: $350.50")).toBe(2 * (await heightOf("January: $175.25")));
 
-    await bar("January").click();
+    await app.tapElement(bar("January"));
     await app.expectText("figure-monthRevenue", "$175.25");
     await app.tap("action-nextMonth");
     await app.expectText("figure-monthRevenue", "$0.00");

@@ -29,7 +29,7 @@ journey("sizes make a usage's quantity and stay with it until one is typed", asy
 
   await app.tap("usage");
   await app.tap("action-sizes");
-  await app.id("action-removeSize").first().click();
+  await app.tapElement(app.id("action-removeSize").first());
   await app.tap("save");
   await app.expectText("figure-stockAfter", "8.92 m²");
   await app.fill("field-quantity", "3");

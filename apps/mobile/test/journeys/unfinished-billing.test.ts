@@ -16,7 +16,7 @@ journey("an unsent invoice, and then the rest of its quote, stay in sight", asyn
   const job = await startOnTaxedQuote(app);
   await app.navigate("/more/invoices/new");
   await app.tap("field-jobId");
-  await app.page.getByRole("radio", { name: /Kitchen window/ }).click();
+  await app.tapElement(app.page.getByRole("radio", { name: /Kitchen window/ }));
   await app.expectText("figure-total", "$330.00");
   await fillAll(app, { quantity: "1" });
   await saveInvoice(app);

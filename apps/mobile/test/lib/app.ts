@@ -36,6 +36,13 @@ function wholeText(text: string) {
   return new RegExp(`^\\s*${escaped.replace(/\s+/g, "\\s+")}\\s*$`);
 }
 
+/** A pending query can replace `element`, or move it between the press and the release. */
+async function waitForSettledElement(element: Locator) {
+  await element.evaluate(async (_, timeoutMs) => {
+    if ("waitForIdle" in window) await window.waitForIdle(timeoutMs);
+  }, DEFAULT_TIMEOUT_MS);
+}
+
 /** The browser build on a profile of its own, driven as a user would. */
 export class App {
   /** Console errors, uncaught errors and requests that left the app's own files. */
@@ -109,11 +116,18 @@ export class App {
   }
 
   async tap(testId: string, containing?: Text) {
-    await this.id(testId, containing).last().click();
+    await this.tapElement(this.id(testId, containing).last());
+  }
+
+  async tapElement(element: Locator) {
+    await waitForSettledElement(element);
+    await element.click();
   }
 
   async fill(testId: string, value: string) {
-    await this.id(testId).last().fill(value);
+    const input = this.id(testId).last();
+    await waitForSettledElement(input);
+    await input.fill(value);
   }
 
   async pick(field: string, value: string) {

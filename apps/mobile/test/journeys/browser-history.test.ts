@@ -2,8 +2,9 @@ import { expect } from "vitest";
 
 import type { App } from "../lib/app";
 import { journey } from "../lib/journey";
+import { seedRecords } from "../lib/seed";
 import { startOnJob, startOnJobWithStock } from "../lib/seeded-starts";
-import { addClient, addInvoice } from "../lib/steps";
+import { addClient, addInvoice, searchFor } from "../lib/steps";
 import { logUsage } from "../lib/stock-steps";
 
 declare const notifications: EventTarget[];
@@ -108,4 +109,31 @@ journey("the browser's Back asks before it discards a changed sheet", async ({ a
 
   await app.tap("cancel", "Keep editing");
   expect(await app.id("field-name").inputValue()).toBe("Ben Test");
+});
+
+/** Holds the second entry script, which has the router, until the first has opened the database. */
+async function delayRouterScript(app: App) {
+  const workerStarted = app.page.waitForEvent("worker");
+  let requestCount = 0;
+  await app.page.route("**/entry-*.js", async (route) => {
+    requestCount += 1;
+    if (requestCount === 2) {
+      await workerStarted;
+      await app.waitForIdle();
+    }
+    await route.continue();
+  });
+}
+
+journey("the browser's Back keeps a search when the router loaded last", async ({ app }) => {
+  await seedRecords(app, (seed) => seed.addClient());
+  await delayRouterScript(app);
+  await app.open("/clients");
+  await searchFor(app, "ana");
+  await app.tap("row");
+
+  await app.back();
+
+  await app.waitForIdle();
+  expect(await app.id("search").inputValue()).toBe("ana");
 });

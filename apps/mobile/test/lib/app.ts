@@ -108,6 +108,7 @@ export class App {
   }
 
   async back() {
+    await this.waitForIdle();
     await this.page.goBack();
   }
 

@@ -1,5 +1,5 @@
 import { hide as hideSplash, preventAutoHideAsync } from "expo-splash-screen";
-import { useEffect, type ReactNode } from "react";
+import { useDeferredValue, useEffect, type ReactNode } from "react";
 
 import { useOverdueCheck } from "@/features/billing/invoices/use-overdue-check";
 import { useNotificationTaps } from "@/features/inventory/use-notification-taps";
@@ -30,10 +30,15 @@ function AppContent({ state }: { readonly state: StartupState }): ReactNode {
 export function AppRoot(): ReactNode {
   const look = useStoreValue(lookStore);
   const state = useStoreValue(stateStore);
+  // The router subscribes to navigation state after its first commit. It would miss a navigator in
+  // that commit, and the browser's Back would then remount the first screen.
+  const isRouterMounted = useDeferredValue(true, false);
   if (look === null) return null;
   return (
     <BooksContext value={state?.status === "open" ? state.books : null}>
-      <LookProvider {...look}>{state && <AppContent state={state} />}</LookProvider>
+      <LookProvider {...look}>
+        {isRouterMounted && state && <AppContent state={state} />}
+      </LookProvider>
     </BooksContext>
   );
 }

@@ -1,6 +1,7 @@
 import axe from "axe-core";
 
 import type { App } from "../lib/app";
+import { setTextSize } from "../lib/emulation";
 import { journey } from "../lib/journey";
 import { LOCALES } from "../lib/locales";
 import { SMALL_PHONE, sweep } from "../lib/sweep/every-screen";
@@ -41,9 +42,7 @@ for (const language of ["en", "fr"] as const) {
     `every screen holds at 200% text size in ${language}`,
     { ...SMALL_PHONE, locale: LOCALES[language] },
     async ({ app }) => {
-      const browserSettings = await app.context.newCDPSession(app.page);
-      await browserSettings.send("Page.enable");
-      await browserSettings.send("Page.setFontSizes", { fontSizes: { standard: 32 } });
+      await setTextSize(app, 200);
       await sweep(app, {
         language,
         screenshotDirectory: `large-${language}`,

@@ -1,18 +1,13 @@
 import type { Locator } from "playwright-core";
 import { expect } from "vitest";
 
-import type { App } from "../lib/app";
+import { setInsets } from "../lib/emulation";
 import { journey } from "../lib/journey";
 import { firstDatabase } from "../lib/storage";
 
 const HEIGHT = 844;
 const NOTCH = { top: 59, bottom: 34 };
 const SAFE_BOTTOM = HEIGHT - NOTCH.bottom;
-
-async function setInsets(app: App, insets: Record<string, number>) {
-  const devTools = await app.context.newCDPSession(app.page);
-  await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
-}
 
 const pollEdge = (element: Locator, edge: "top" | "bottom" | "right") =>
   expect.poll(() => element.evaluate((node, key) => node.getBoundingClientRect()[key], edge));

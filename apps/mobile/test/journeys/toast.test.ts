@@ -1,17 +1,16 @@
 import { expect } from "vitest";
 
 import type { App } from "../lib/app";
+import { setInsets, setTextSize } from "../lib/emulation";
 import { journey } from "../lib/journey";
 import { startOnJobWithStock } from "../lib/seeded-starts";
 import { logUsage, startUsage } from "../lib/stock-steps";
 
 const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
 
-async function setTextSize(app: App, percent: number) {
-  const devTools = await app.context.newCDPSession(app.page);
-  await devTools.send("Page.enable");
-  await devTools.send("Page.setFontSizes", { fontSizes: { standard: (16 * percent) / 100 } });
-  await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: { top: 47, bottom: 34 } });
+async function emulateNotchedPhone(app: App, textSizePercent: number) {
+  await setTextSize(app, textSizePercent);
+  await setInsets(app, { top: 47, bottom: 34 });
 }
 
 /** The screen's content starts below the header, and a sheet at its handle. */
@@ -47,7 +46,7 @@ async function failToDeleteUsage(app: App) {
 
 for (const percent of [100, 200]) {
   journey(`a success is above the open sheet at ${percent}% text`, SMALL_PHONE, async ({ app }) => {
-    await setTextSize(app, percent);
+    await emulateNotchedPhone(app, percent);
     await startOnJobWithStock(app);
     await startUsage(app);
     await app.fill("field-quantity", "1");
@@ -59,7 +58,7 @@ for (const percent of [100, 200]) {
 }
 
 journey("an error is above a full-height sheet at 200% text", SMALL_PHONE, async ({ app }) => {
-  await setTextSize(app, 200);
+  await emulateNotchedPhone(app, 200);
 
   await failToDeleteUsage(app);
 
@@ -67,7 +66,7 @@ journey("an error is above a full-height sheet at 200% text", SMALL_PHONE, async
 });
 
 journey("a tap on an error opens its whole text in a dialog", SMALL_PHONE, async ({ app }) => {
-  await setTextSize(app, 200);
+  await emulateNotchedPhone(app, 200);
   await failToDeleteUsage(app);
 
   await app.tap("error");

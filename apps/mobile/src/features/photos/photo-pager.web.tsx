@@ -2,10 +2,9 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/ui/button";
-import { Overlay } from "@/components/ui/overlay";
+import { PagerOverlay } from "@/features/photos/pager-overlay";
 import { PhotoImage } from "@/features/photos/photo-image";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { PaletteContext } from "@/theme/palette";
 import { palettes, radii } from "@/theme/tokens";
 
 import type { PhotoPagerProps } from "./photo-pager.types";
@@ -15,47 +14,33 @@ const TURNS = [
   { name: "next", icon: "forward", step: 1 },
 ] as const;
 
-export function PhotoPager({
-  photos,
-  shown,
-  header,
-  footer,
-  onShow,
-  onClose,
-}: PhotoPagerProps): ReactNode {
+export function PhotoPager({ photos, shown, onShow, ...overlayProps }: PhotoPagerProps): ReactNode {
   const { t } = useLocalizer();
   return (
-    <Overlay label={t("photos.title")} onDismiss={onClose}>
-      <PaletteContext value={palettes.dark}>
-        <View style={styles.pager}>
-          {header}
-          <View style={styles.stage}>
-            <PhotoImage key={shown.id} photo={shown} variant="whole" />
-            {TURNS.map(({ name, icon, step }) => {
-              const neighbour = photos[photos.indexOf(shown) + step];
-              return neighbour === undefined ? null : (
-                <View key={name} style={[styles.turn, styles[name]]}>
-                  <IconButton
-                    icon={icon}
-                    label={t(`photos.${name}`)}
-                    onPress={() => onShow(neighbour)}
-                    repeatable
-                    testID={`action-${name}Photo`}
-                  />
-                </View>
-              );
-            })}
-          </View>
-          {footer}
-        </View>
-      </PaletteContext>
-    </Overlay>
+    <PagerOverlay {...overlayProps}>
+      <View style={styles.stage}>
+        <PhotoImage key={shown.id} photo={shown} variant="whole" />
+        {TURNS.map(({ name, icon, step }) => {
+          const neighbour = photos[photos.indexOf(shown) + step];
+          return neighbour === undefined ? null : (
+            <View key={name} style={[styles.turn, styles[name]]}>
+              <IconButton
+                icon={icon}
+                label={t(`photos.${name}`)}
+                onPress={() => onShow(neighbour)}
+                repeatable
+                testID={`action-${name}Photo`}
+              />
+            </View>
+          );
+        })}
+      </View>
+    </PagerOverlay>
   );
 }
 
 const styles = StyleSheet.create({
   next: { right: 8 },
-  pager: { backgroundColor: palettes.dark.screen, flex: 1 },
   previous: { left: 8 },
   stage: { flex: 1, justifyContent: "center" },
   turn: {

@@ -4,11 +4,8 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { fitContainer, Gallery } from "react-native-zoom-toolkit";
 
-import { Overlay } from "@/components/ui/overlay";
+import { PagerOverlay } from "@/features/photos/pager-overlay";
 import { PhotoImage } from "@/features/photos/photo-image";
-import { useLocalizer } from "@/hooks/use-localizer";
-import { PaletteContext } from "@/theme/palette";
-import { palettes } from "@/theme/tokens";
 
 import type { PhotoPagerProps } from "./photo-pager.types";
 
@@ -33,12 +30,9 @@ function Page({ photo, containerSize }: PageProps): ReactNode {
 export function ResizablePager({
   photos,
   shown,
-  header,
-  footer,
   onShow,
-  onClose,
+  ...overlayProps
 }: PhotoPagerProps): ReactNode {
-  const { t } = useLocalizer();
   const [containerSize, setContainerSize] = useState<Size>({ width: 0, height: 0 });
   // The gallery keeps its first `onIndexChange`, which therefore must not close over `photos`.
   const [activeIndex, setActiveIndex] = useState(photos.indexOf(shown));
@@ -46,35 +40,28 @@ export function ResizablePager({
   useEffect(() => showPhoto(activeIndex), [activeIndex]);
 
   return (
-    <Overlay label={t("photos.title")} onDismiss={onClose}>
+    <PagerOverlay {...overlayProps}>
       <StatusBar style="light" />
-      <PaletteContext value={palettes.dark}>
-        <View style={styles.pager}>
-          {header}
-          <View
-            onLayout={({ nativeEvent: { layout } }) =>
-              setContainerSize({ width: layout.width, height: layout.height })
-            }
-            style={styles.gallery}
-            testID="photo-gallery"
-          >
-            <Gallery
-              data={[...photos]}
-              initialIndex={activeIndex}
-              keyExtractor={({ id }) => id}
-              onIndexChange={setActiveIndex}
-              renderItem={(photo) => <Page containerSize={containerSize} photo={photo} />}
-              windowSize={3}
-            />
-          </View>
-          {footer}
-        </View>
-      </PaletteContext>
-    </Overlay>
+      <View
+        onLayout={({ nativeEvent: { layout } }) =>
+          setContainerSize({ width: layout.width, height: layout.height })
+        }
+        style={styles.gallery}
+        testID="photo-gallery"
+      >
+        <Gallery
+          data={[...photos]}
+          initialIndex={activeIndex}
+          keyExtractor={({ id }) => id}
+          onIndexChange={setActiveIndex}
+          renderItem={(photo) => <Page containerSize={containerSize} photo={photo} />}
+          windowSize={3}
+        />
+      </View>
+    </PagerOverlay>
   );
 }
 
 const styles = StyleSheet.create({
   gallery: { flex: 1 },
-  pager: { backgroundColor: palettes.dark.screen, flex: 1 },
 });

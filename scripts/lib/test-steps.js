@@ -32,7 +32,9 @@ export const SETUP_STEPS = [
 ];
 
 /**
- * In order of priority: what others wait for, then quick feedback, then the longest first.
+ * In order of priority: what others wait for, then quick feedback, then the steps with long
+ * single-threaded phases. The journeys are last because they keep every core busy, which would
+ * starve the compilation in the first phone test past its timeout.
  * @type {ReadonlyArray<Step>}
  */
 export const TEST_STEPS = [
@@ -40,7 +42,6 @@ export const TEST_STEPS = [
   { name: "format", command: "vp fmt --check" },
   { name: "lint", command: "vp lint --deny-warnings" },
   { name: "types", command: "turbo run check --continue --output-logs errors-only" },
-  createVitestStep("journeys", ["build", "sqlite", "browser"]),
   {
     name: "phone",
     needs: ["sqlite"],
@@ -49,4 +50,5 @@ export const TEST_STEPS = [
   createVitestStep("bundles", []),
   createVitestStep("unit", ["sqlite", "browser"]),
   createVitestStep("release", ["build", "sqlite"]),
+  createVitestStep("journeys", ["build", "sqlite", "browser"]),
 ];

@@ -11,8 +11,8 @@ import { inspectBackup } from "@panetally/services/backup/inspect-backup";
 import { makeBackup } from "@panetally/services/backup/make-backup";
 import { restoreBackup } from "@panetally/services/backup/restore-backup";
 import type { Environment } from "@panetally/services/environment";
-import { performWith } from "@panetally/services/perform";
-import { prepareBooks } from "@panetally/services/settings/prepare-books";
+import { createActionRunner } from "@panetally/services/run-action";
+import { initializeDatabase } from "@panetally/services/settings/initialize-database";
 import type { Database } from "better-sqlite3";
 
 import { diskFileStore, diskSource } from "./disk";
@@ -29,20 +29,24 @@ export type DiskBooks = {
   readonly restore: (zip: string) => Promise<void>;
 };
 
-/** Starts as the app does, with the database and the files in a folder on this machine's disk. */
+/** Starts as the app does, with the database and the files in a directory on this machine's disk. */
 export const booksIn = async (
-  folder: string,
+  directory: string,
   environment: Environment["Service"] = { clock: () => new Date(), uuid: randomUUID },
 ): Promise<DiskBooks> => {
-  mkdirSync(folder, { recursive: true });
-  const { connection, repository, read } = await openSqlite(join(folder, "panetally.db"));
-  const perform = performWith({ repository, files: diskFileStore(folder), environment });
+  mkdirSync(directory, { recursive: true });
+  const { connection, repository, read } = await openSqlite(join(directory, "panetally.db"));
+  const runAction = createActionRunner({
+    repository,
+    files: diskFileStore(directory),
+    environment,
+  });
   const run: Run = async (action) => {
-    const outcome = await perform(action);
+    const outcome = await runAction(action);
     if (!outcome.ok) throw outcome.failure;
     return outcome.value;
   };
-  await run(prepareBooks({ language: "en", currency: { symbol: "$", decimals: 2 } }));
+  await run(initializeDatabase({ language: "en", currency: { symbol: "$", decimals: 2 } }));
   return {
     database: connection.database,
     repository,
@@ -52,7 +56,8 @@ export const booksIn = async (
       run(
         makeBackup({
           acceptFewerPhotos: async () => false,
-          handOver: (file) => rename(join(folder, file.folder, file.name), zip).then(() => true),
+          handOver: (file) =>
+            rename(join(directory, file.directory, file.name), zip).then(() => true),
         }),
       ),
     restore: async (zip) => run(restoreBackup(await run(inspectBackup(await diskSource(zip))))),

@@ -3,34 +3,37 @@ import { mkdir, open, readdir, readFile, rm, stat, statfs } from "node:fs/promis
 import { join } from "node:path";
 
 import { attempt } from "@panetally/contracts/errors";
-import type { FilePlace, FileStore } from "@panetally/persistence/file-store";
+import type { FileLocation, FileStore } from "@panetally/persistence/file-store";
 import type { BackupSource } from "@panetally/services/backup/source";
 
-/** A FileStore in a folder that exists on this machine's disk. */
+/** A FileStore in a directory that exists on this machine's disk. */
 export const diskFileStore = (root: string): FileStore["Service"] => {
-  const pathOf = ({ folder, name }: FilePlace) => join(root, folder, name);
+  const getPath = ({ directory, name }: FileLocation) => join(root, directory, name);
   return {
-    read: (place) => attempt(() => readFile(pathOf(place))),
-    create: (place) =>
+    read: (location) => attempt(() => readFile(getPath(location))),
+    create: (location) =>
       attempt(async () => {
-        await mkdir(join(root, place.folder), { recursive: true });
-        const file = await open(pathOf(place), "w");
+        await mkdir(join(root, location.directory), { recursive: true });
+        const file = await open(getPath(location), "w");
         return {
           append: (bytes) => attempt(() => file.appendFile(bytes)),
           close: attempt(() => file.close()),
         };
       }),
-    remove: (place) => attempt(() => rm(pathOf(place), { force: true })),
-    removeFolder: (folder) =>
-      attempt(() => rm(join(root, folder), { recursive: true, force: true })),
-    files: (folder) =>
+    remove: (location) => attempt(() => rm(getPath(location), { force: true })),
+    removeDirectory: (directory) =>
+      attempt(() => rm(join(root, directory), { recursive: true, force: true })),
+    files: (directory) =>
       attempt(async () => {
-        const names = existsSync(join(root, folder)) ? await readdir(join(root, folder)) : [];
+        const names = existsSync(join(root, directory)) ? await readdir(join(root, directory)) : [];
         return Promise.all(
-          names.map(async (name) => ({ name, size: (await stat(pathOf({ folder, name }))).size })),
+          names.map(async (name) => ({
+            name,
+            size: (await stat(getPath({ directory, name }))).size,
+          })),
         );
       }),
-    folders: attempt(() => readdir(root)),
+    directories: attempt(() => readdir(root)),
     freeBytes: attempt(async () => {
       const { bavail, bsize } = await statfs(root);
       return bavail * bsize;

@@ -1,4 +1,4 @@
-import type { Day, Moment } from "@panetally/contracts/days";
+import type { Day, Timestamp } from "@panetally/contracts/days";
 
 export type Chance = {
   /** A whole number, both ends included. */
@@ -7,7 +7,7 @@ export type Chance = {
   readonly pick: <Item>(items: ReadonlyArray<Item>) => Item;
   readonly id: <Id extends string>() => Id;
   /** Near noon UTC, which is on that day almost everywhere. */
-  readonly momentOn: (day: Day) => Moment;
+  readonly momentOn: (day: Day) => Timestamp;
 };
 
 /** Goes round the list as often as it takes. */

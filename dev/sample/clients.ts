@@ -1,5 +1,5 @@
 import type { Client } from "@panetally/contracts/clients/records";
-import type { Moment } from "@panetally/contracts/days";
+import type { Timestamp } from "@panetally/contracts/days";
 import { fold } from "@panetally/contracts/search";
 import type { Business } from "@panetally/contracts/settings/records";
 
@@ -33,7 +33,7 @@ const NOTES = [
   "Dog in the yard: use the side gate.",
 ];
 
-export const sampleClient = (chance: Chance, index: number, createdAt: Moment): Client => {
+export const sampleClient = (chance: Chance, index: number, createdAt: Timestamp): Client => {
   const district = nth(DISTRICTS, Math.floor(index / (PLACES.length * PREMISES.length)));
   const name = `${nth(PLACES, index)} ${nth(PREMISES, index)}${district}`;
   return {

@@ -1,4 +1,4 @@
-import type { Moment } from "@panetally/contracts/days";
+import type { Timestamp } from "@panetally/contracts/days";
 import { THOUSANDTHS, type Money } from "@panetally/contracts/numbers";
 import type { Material } from "@panetally/contracts/stock/records";
 
@@ -63,7 +63,7 @@ export const SHELVES: ReadonlyArray<Shelf> = [
 ];
 
 /** The materials go round the shelves. Each starts empty. */
-export const sampleMaterial = (chance: Chance, index: number, updatedAt: Moment): Material => {
+export const sampleMaterial = (chance: Chance, index: number, updatedAt: Timestamp): Material => {
   const { names, finishes, unit, cost, threshold } = nth(SHELVES, index);
   const place = Math.floor(index / SHELVES.length);
   const series = Math.floor(place / (names.length * finishes.length));

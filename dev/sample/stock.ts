@@ -1,5 +1,5 @@
 import type { Lists } from "@panetally/contracts/backup/format";
-import type { Moment } from "@panetally/contracts/days";
+import type { Timestamp } from "@panetally/contracts/days";
 import type { Quantity } from "@panetally/contracts/numbers";
 import type { MaterialUsage, StockAdjustment } from "@panetally/contracts/stock/records";
 
@@ -27,7 +27,7 @@ export const sampleStock = (
   const move = (
     index: number,
     delta: Quantity,
-    createdAt: Moment,
+    createdAt: Timestamp,
     why: Pick<StockAdjustment, "reason"> & Partial<StockAdjustment>,
   ) => {
     const before = nth(material, index);

@@ -24,7 +24,7 @@ export const writeSampleBackup = (
     return { name: photo.fileName, size: bytes.length, read: Effect.succeed(bytes) };
   });
   const contents = { exportedAt: moment, data: writer.chunks(), photos };
-  return writeArchive({ folder: ".", name: basename(path) }, contents, paceFor({})).pipe(
+  return writeArchive({ directory: ".", name: basename(path) }, contents, paceFor({})).pipe(
     Effect.provideService(FileStore, diskFileStore(dirname(path))),
     Effect.runPromise,
   );

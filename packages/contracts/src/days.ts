@@ -16,7 +16,7 @@ export type Day = string;
 export type Month = string;
 
 /** A UTC timestamp as `toISOString` writes it, so that moments sort as text. */
-export type Moment = string;
+export type Timestamp = string;
 
 export const addDays = (day: Day, count: number): Day => dayAt(startOf(day) + count * DAY_MS);
 

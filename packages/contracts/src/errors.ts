@@ -4,10 +4,10 @@ import * as Effect from "effect/Effect";
 import type { BackupError } from "./backup/errors";
 import type { Entity } from "./entities";
 import type { Quantity } from "./numbers";
-import type { Problem } from "./problems";
+import type { ValidationIssue } from "./validation";
 
 export class InvalidInput extends Data.TaggedError("InvalidInput")<{
-  readonly problems: ReadonlyArray<Problem>;
+  readonly validationIssues: ReadonlyArray<ValidationIssue>;
 }> {}
 
 export class RecordMissing extends Data.TaggedError("RecordMissing")<{ readonly entity: Entity }> {}
@@ -33,10 +33,12 @@ export class InvoiceLocked extends Data.TaggedError("InvoiceLocked")<{ readonly 
 
 export class NoLines extends Data.TaggedError("NoLines") {}
 
-export class MoveRefused extends Data.TaggedError("MoveRefused")<{ readonly number: string }> {}
+export class InvoiceTransitionError extends Data.TaggedError("InvoiceTransitionError")<{
+  readonly number: string;
+}> {}
 
 /** `label` is the record's name, title, number or day. */
-export class DecimalsRefused extends Data.TaggedError("DecimalsRefused")<{
+export class DecimalsChangeError extends Data.TaggedError("DecimalsChangeError")<{
   readonly reason: "digitsLost" | "totalChanges" | "overLimit";
   readonly entity: Entity;
   readonly label: string;
@@ -66,8 +68,8 @@ export type Failure =
   | JobOfAnotherClient
   | InvoiceLocked
   | NoLines
-  | MoveRefused
-  | DecimalsRefused
+  | InvoiceTransitionError
+  | DecimalsChangeError
   | NotEnoughStock
   | MaterialInUse
   | MaterialArchived

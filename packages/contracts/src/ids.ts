@@ -1,6 +1,6 @@
 import * as Schema from "effect/Schema";
 
-import { rule } from "./problems";
+import { rule } from "./validation";
 
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 const Uuid = Schema.String.check(rule("invalid", (text) => UUID.test(text)));

@@ -1,7 +1,7 @@
 import * as Schema from "effect/Schema";
 
 import { HUNDRED_PERCENT, MAX_MONEY, MAX_QUANTITY, THOUSANDTHS } from "./numbers";
-import { rule } from "./problems";
+import { rule } from "./validation";
 
 const whole = rule<number>("invalid", Number.isInteger);
 const positive = rule<number>("notPositive", (value) => value > 0);

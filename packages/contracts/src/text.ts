@@ -1,7 +1,7 @@
 import * as Schema from "effect/Schema";
 import * as SchemaGetter from "effect/SchemaGetter";
 
-import { rule } from "./problems";
+import { rule } from "./validation";
 
 const MAX_NOTE = 10_000;
 

@@ -1,11 +1,11 @@
-import type { Day, Moment, Month } from "@panetally/contracts/days";
+import type { Day, Timestamp, Month } from "@panetally/contracts/days";
 
 import { once } from "./once";
 
 export type DateFormats = {
   readonly day: (day: Day) => string;
   /** Its day and time on the device's clock. */
-  readonly moment: (moment: Moment) => string;
+  readonly moment: (moment: Timestamp) => string;
   readonly month: (month: Month) => string;
   /** January is 1. */
   readonly monthName: (month: number, width: "long" | "short" | "narrow") => string;

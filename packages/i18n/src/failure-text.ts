@@ -27,9 +27,9 @@ export function describeFailure(failure: Failure, localizer: Localizer): string 
       return t("errors.invoiceLocked", { number: failure.number });
     case "NoLines":
       return t("errors.noLines");
-    case "MoveRefused":
+    case "InvoiceTransitionError":
       return t("errors.moveRefused", { number: failure.number });
-    case "DecimalsRefused":
+    case "DecimalsChangeError":
       return t(`errors.decimals.${failure.reason}`, {
         label: isDay(failure.label) ? format.day(failure.label) : failure.label,
       });

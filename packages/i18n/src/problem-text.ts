@@ -1,11 +1,11 @@
-import type { Problem, ProblemCode } from "@panetally/contracts/problems";
+import type { ValidationIssue, IssueCode } from "@panetally/contracts/validation";
 
 import type { Localizer } from "./localizer";
 import type { TypedNumber } from "./typed-numbers";
 
 /** A broken rule, or text that could not be read as one number. */
-export type FieldProblem = Omit<Problem, "code"> & {
-  readonly code: ProblemCode | Extract<TypedNumber, { ok: false }>["problem"];
+export type FieldProblem = Omit<ValidationIssue, "code"> & {
+  readonly code: IssueCode | Extract<TypedNumber, { ok: false }>["problem"];
   readonly readings?: ReadonlyArray<number>;
 };
 

@@ -2,8 +2,8 @@ import type { StorageFailed } from "@panetally/contracts/errors";
 import * as Context from "effect/Context";
 import type * as Effect from "effect/Effect";
 
-/** Bare names under the app's document folder, whose own path can change between launches. */
-export type FilePlace = { readonly folder: string; readonly name: string };
+/** Bare names under the app's document directory, whose own path can change between launches. */
+export type FileLocation = { readonly directory: string; readonly name: string };
 
 export type StoredFile = { readonly name: string; readonly size: number };
 
@@ -17,15 +17,15 @@ export type FileWriter = {
 export class FileStore extends Context.Service<
   FileStore,
   {
-    readonly read: (place: FilePlace) => Stored<Uint8Array>;
-    /** Makes the folder if need be, and starts the file empty. */
-    readonly create: (place: FilePlace) => Stored<FileWriter>;
+    readonly read: (location: FileLocation) => Stored<Uint8Array>;
+    /** Makes the directory if need be, and starts the file empty. */
+    readonly create: (location: FileLocation) => Stored<FileWriter>;
     /** Removing what is not there succeeds. */
-    readonly remove: (place: FilePlace) => Stored;
-    readonly removeFolder: (folder: string) => Stored;
-    /** A folder that is not there has no files. */
-    readonly files: (folder: string) => Stored<ReadonlyArray<StoredFile>>;
-    readonly folders: Stored<ReadonlyArray<string>>;
+    readonly remove: (location: FileLocation) => Stored;
+    readonly removeDirectory: (directory: string) => Stored;
+    /** A directory that is not there has no files. */
+    readonly files: (directory: string) => Stored<ReadonlyArray<StoredFile>>;
+    readonly directories: Stored<ReadonlyArray<string>>;
     readonly freeBytes: Stored<number>;
   }
 >()("FileStore") {}

@@ -7,8 +7,8 @@ import * as Semaphore from "effect/Semaphore";
 import type { Connection, SqlValue } from "./connection";
 import type { Read } from "./query";
 import type { Repository } from "./repository";
-import { sqliteRecords } from "./sqlite/records";
-import { repositoryOver } from "./transactions";
+import { createSqliteOperations } from "./sqlite/records";
+import { createRepository } from "./transactions";
 
 type Opened = {
   readonly status: "open";
@@ -55,8 +55,8 @@ const connect = (connection: Connection): Opened => {
   const exec = (sql: string) => attempt(() => connection.exec(sql));
   return {
     status: "open",
-    repository: repositoryOver({
-      records: sqliteRecords(db),
+    repository: createRepository({
+      records: createSqliteOperations(db),
       begin: exec("BEGIN IMMEDIATE"),
       commit: exec("COMMIT"),
       rollback: exec("ROLLBACK"),

@@ -30,7 +30,7 @@ const noting = (records: Transaction, changed: Set<Entity>): Transaction => {
   };
 };
 
-export const repositoryOver = ({
+export const createRepository = ({
   records,
   begin,
   commit,

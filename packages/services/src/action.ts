@@ -5,8 +5,8 @@ import {
   type Failure,
   type StorageFailed,
 } from "@panetally/contracts/errors";
-import { check, type Problem, type Rules } from "@panetally/contracts/problems";
 import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
+import { check, type ValidationIssue, type InputSchema } from "@panetally/contracts/validation";
 import type { FileStore } from "@panetally/persistence/file-store";
 import { Repository, type Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
@@ -19,21 +19,21 @@ export type Needs = Repository | FileStore | Environment;
 export type Action<Value = void> = Effect.Effect<Value, Failure, Needs>;
 
 export const decode = <Value>(
-  rules: Rules<Value>,
+  schema: InputSchema<Value>,
   input: unknown,
 ): Effect.Effect<Value, InvalidInput> =>
   Effect.suspend(() => {
-    const checked = check(rules, input);
+    const checked = check(schema, input);
     return checked.ok
       ? Effect.succeed(checked.value)
-      : Effect.fail(new InvalidInput({ problems: checked.problems }));
+      : Effect.fail(new InvalidInput({ validationIssues: checked.validationIssues }));
   });
 
 /** Refuses one field, for a rule that needs the stored records or the clock. */
-export const refuse = (problem: Problem): Effect.Effect<never, InvalidInput> =>
-  Effect.fail(new InvalidInput({ problems: [problem] }));
+export const failValidation = (issue: ValidationIssue): Effect.Effect<never, InvalidInput> =>
+  Effect.fail(new InvalidInput({ validationIssues: [issue] }));
 
-export const existing = <Kind extends Entity>(
+export const getRecordOrFail = <Kind extends Entity>(
   transaction: Transaction,
   entity: Kind,
   id: Records[Kind]["id"],
@@ -47,13 +47,13 @@ export const transact = <Value>(work: (transaction: Transaction) => Action<Value
   Repository.use((repository) => repository.transact(work));
 
 /** A transaction that changes the books, and so starts the count towards the backup reminder. */
-export const changeBooks = <Value>(
+export const changeRecords = <Value>(
   work: (transaction: Transaction) => Action<Value>,
 ): Action<Value> =>
   transact(
     Effect.fnUntraced(function* (transaction) {
       const value = yield* work(transaction);
-      const device = yield* existing(transaction, "deviceState", SINGLETON_ID);
+      const device = yield* getRecordOrFail(transaction, "deviceState", SINGLETON_ID);
       if (device.changedSince === null) {
         yield* transaction.save("deviceState", [{ ...device, changedSince: yield* now }]);
       }
@@ -66,10 +66,10 @@ export type Service<Input, Value = void> = (input: Input) => Action<Value>;
 /** The usual service: decode the input, then change the books in one transaction. */
 export const service =
   <Input, Value>(
-    rules: Rules<Input>,
+    schema: InputSchema<Input>,
     work: (input: Input, transaction: Transaction) => Generator<Action<unknown>, Value, never>,
   ): Service<Input, Value> =>
   (input) =>
-    Effect.flatMap(decode(rules, input), (decoded) =>
-      changeBooks((transaction) => Effect.gen(() => work(decoded, transaction))),
+    Effect.flatMap(decode(schema, input), (decoded) =>
+      changeRecords((transaction) => Effect.gen(() => work(decoded, transaction))),
     );

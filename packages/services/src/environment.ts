@@ -1,4 +1,4 @@
-import { localDay, type Day, type Moment } from "@panetally/contracts/days";
+import { localDay, type Day, type Timestamp } from "@panetally/contracts/days";
 import * as Context from "effect/Context";
 import * as Effect from "effect/Effect";
 
@@ -8,7 +8,7 @@ export class Environment extends Context.Service<
   { readonly clock: () => Date; readonly uuid: () => string }
 >()("Environment") {}
 
-export const now: Effect.Effect<Moment, never, Environment> = Environment.useSync(({ clock }) =>
+export const now: Effect.Effect<Timestamp, never, Environment> = Environment.useSync(({ clock }) =>
   clock().toISOString(),
 );
 

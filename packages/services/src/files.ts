@@ -1,14 +1,14 @@
 import type { StorageFailed } from "@panetally/contracts/errors";
-import { FileStore, type FilePlace, type FileWriter } from "@panetally/persistence/file-store";
+import { FileStore, type FileLocation, type FileWriter } from "@panetally/persistence/file-store";
 import * as Effect from "effect/Effect";
 
 /** The file is closed whatever happens. A failure to close counts: some disks only write then. */
 export const writeFile = <Failure>(
-  place: FilePlace,
+  location: FileLocation,
   fill: (append: FileWriter["append"]) => Effect.Effect<void, Failure>,
 ): Effect.Effect<void, Failure | StorageFailed, FileStore> =>
   FileStore.use((files) =>
-    Effect.flatMap(files.create(place), ({ append, close }) =>
+    Effect.flatMap(files.create(location), ({ append, close }) =>
       fill(append).pipe(
         Effect.onError(() => Effect.ignore(close)),
         Effect.andThen(close),
@@ -17,5 +17,5 @@ export const writeFile = <Failure>(
   );
 
 /** For a file that no record names any more, so one that stays behind is no failure to report. */
-export const discardFile = (place: FilePlace): Effect.Effect<void, never, FileStore> =>
-  Effect.ignore(FileStore.use((files) => files.remove(place)));
+export const discardFile = (location: FileLocation): Effect.Effect<void, never, FileStore> =>
+  Effect.ignore(FileStore.use((files) => files.remove(location)));

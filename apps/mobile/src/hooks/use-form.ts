@@ -1,6 +1,6 @@
 import { InvalidInput, type Failure } from "@panetally/contracts/errors";
-import { check, type Rules } from "@panetally/contracts/problems";
 import type { Measure } from "@panetally/contracts/stock/records";
+import { check, type InputSchema } from "@panetally/contracts/validation";
 import type { Localizer } from "@panetally/i18n/localizer";
 import type { FieldProblem } from "@panetally/i18n/problem-text";
 import type { NumberKind } from "@panetally/i18n/typed-numbers";
@@ -20,7 +20,7 @@ export type ReadNumber = (path: string, kind: TypedKind) => number | null;
 type FormOptions<Values, Input, Saved> = {
   /** What the fields hold at first, in their order on the screen. Numbers are text. */
   readonly initial: Values;
-  readonly rules: Rules<Input>;
+  readonly rules: InputSchema<Input>;
   readonly toInput: (values: Values, number: ReadNumber) => Record<keyof NoInfer<Input>, unknown>;
   /** Null for a form that hands its input on without storing anything. */
   readonly save: ((input: Input) => Action<Saved>) | null;
@@ -58,7 +58,7 @@ function review<Values, Input>(
     return null;
   };
   const checked = check(rules, toInput(values, number));
-  if (!checked.ok) return { problems: [...unread, ...checked.problems] };
+  if (!checked.ok) return { problems: [...unread, ...checked.validationIssues] };
   return unread.length > 0 ? { problems: unread } : { input: checked.value, problems: [] };
 }
 
@@ -86,7 +86,7 @@ export function useForm<Values, Input, Saved = Input>({
   const mark = (problems: ReadonlyArray<FieldProblem>): void => {
     const sought = topmost(problems, root.get()) ?? null;
     state.set({ ...state.get(), problems, sought });
-    if (sought === null) setFailure(new InvalidInput({ problems: [] }));
+    if (sought === null) setFailure(new InvalidInput({ validationIssues: [] }));
   };
 
   return {
@@ -110,7 +110,7 @@ export function useForm<Values, Input, Saved = Input>({
         onDone: finish,
         onFailure: (reason) => {
           state.set({ ...state.get(), isSaving: false });
-          if (reason._tag === "InvalidInput") mark(reason.problems);
+          if (reason._tag === "InvalidInput") mark(reason.validationIssues);
           else setFailure(reason);
         },
       });

@@ -1,8 +1,8 @@
 import type { PagedQuery } from "@panetally/persistence/query";
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { useBooks } from "@/hooks/use-books";
 import { useCommitCount } from "@/hooks/use-commit-count";
+import { useDatabase } from "@/hooks/use-database";
 import type { QueryResult } from "@/hooks/use-query";
 import { useStoreValue, type ReadableStore } from "@/hooks/use-store";
 import { createPageLoader } from "@/lib/page-loader";
@@ -28,7 +28,7 @@ export function usePagedQuery<Args, Row extends { readonly id: string }>(
   filter: NoInfer<Args>,
   { pageSize = 30, searchStore }: PagedQueryOptions = {},
 ): PagedQueryResult<Row> {
-  const { read } = useBooks();
+  const { read } = useDatabase();
   const argsKey = JSON.stringify(filter);
   const commitCount = useCommitCount(query.reads);
   const [loader] = useState(() => createPageLoader<Row>(pageSize));

@@ -1,8 +1,8 @@
 import type { Query } from "@panetally/persistence/query";
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { useBooks } from "@/hooks/use-books";
 import { useCommitCount } from "@/hooks/use-commit-count";
+import { useDatabase } from "@/hooks/use-database";
 import { getPrefetchedResult, serializeArgs, type QueryVersion } from "@/lib/prefetch";
 
 export type QueryResult<Data> = {
@@ -21,7 +21,7 @@ export function useQuery<Args, Data>(
   query: Query<Args, Data>,
   args: NoInfer<Args>,
 ): QueryResult<Data> {
-  const database = useBooks();
+  const database = useDatabase();
   const argsKey = serializeArgs(args);
   const commitCount = useCommitCount(query.reads);
   const [result, setResult] = useState<LoadResult<Data> | undefined>(() =>

@@ -1,9 +1,9 @@
 import type { Settings } from "@panetally/contracts/settings/records";
 import { useSyncExternalStore } from "react";
 
-import { useBooks } from "@/hooks/use-books";
+import { useDatabase } from "@/hooks/use-database";
 
 export function useSettings(): Settings {
-  const { settings } = useBooks();
+  const { settings } = useDatabase();
   return useSyncExternalStore(settings.subscribe, settings.get);
 }

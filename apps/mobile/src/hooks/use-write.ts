@@ -4,7 +4,7 @@ import type { Action } from "@panetally/services/action";
 import { useRef, useState } from "react";
 
 import { toast } from "@/components/ui/toast";
-import { useBooks } from "@/hooks/use-books";
+import { useDatabase } from "@/hooks/use-database";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { signalOutcome } from "@/lib/haptics";
 
@@ -23,7 +23,7 @@ export type Writer = {
 };
 
 export function useWrite(): Writer {
-  const { perform } = useBooks();
+  const { runAction } = useDatabase();
   const localizer = useLocalizer();
   const [pending, setPending] = useState(false);
   // State alone would let two taps in one frame through.
@@ -33,7 +33,7 @@ export function useWrite(): Writer {
     if (busy.current) return;
     busy.current = true;
     setPending(true);
-    void perform(action).then((outcome) => {
+    void runAction(action).then((outcome) => {
       busy.current = false;
       setPending(false);
       signalOutcome(outcome.ok);

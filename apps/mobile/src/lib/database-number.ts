@@ -3,7 +3,7 @@ import * as Effect from "effect/Effect";
 import { fileStore } from "@/lib/files";
 
 // A database that will not open is kept, and a restore fills the next one. An empty file in this
-// folder, named by the number, says that a database holds the books. It is there whole or not at all.
+// directory, named by the number, says that a database holds the books. It is there whole or not at all.
 const MARKS = "databases";
 
 export const FIRST_DATABASE = 1;
@@ -20,5 +20,8 @@ export async function databaseInUse(): Promise<number | null> {
 
 export const markInUse = (number: number): Promise<void> =>
   Effect.runPromise(
-    Effect.flatMap(fileStore.create({ folder: MARKS, name: String(number) }), ({ close }) => close),
+    Effect.flatMap(
+      fileStore.create({ directory: MARKS, name: String(number) }),
+      ({ close }) => close,
+    ),
   );

@@ -1,23 +1,25 @@
 import { attempt } from "@panetally/contracts/errors";
-import type { FilePlace, FileStore } from "@panetally/persistence/file-store";
+import type { FileLocation, FileStore } from "@panetally/persistence/file-store";
 import { Directory, File, Paths } from "expo-file-system";
 
-// Looked up on each use, since iOS moves the document folder when the app is updated.
-const folderAt = (folder: string): Directory => new Directory(Paths.document, "files", folder);
-const fileAt = ({ folder, name }: FilePlace): File => new File(folderAt(folder), name);
+// Looked up on each use, since iOS moves the document directory when the app is updated.
+const getDirectory = (directory: string): Directory =>
+  new Directory(Paths.document, "files", directory);
+const getFile = ({ directory, name }: FileLocation): File =>
+  new File(getDirectory(directory), name);
 
-const entriesOf = (folder: Directory): Array<Directory | File> =>
-  folder.exists ? folder.list() : [];
+const listEntries = (directory: Directory): Array<Directory | File> =>
+  directory.exists ? directory.list() : [];
 
 const discard = (entry: Directory | File): void => {
   if (entry.exists) entry.delete();
 };
 
 export const fileStore: FileStore["Service"] = {
-  read: (place) => attempt(() => fileAt(place).bytes()),
-  create: (place) =>
+  read: (location) => attempt(() => getFile(location).bytes()),
+  create: (location) =>
     attempt(() => {
-      const file = fileAt(place);
+      const file = getFile(location);
       file.create({ intermediates: true, overwrite: true });
       const handle = file.open();
       return {
@@ -25,20 +27,22 @@ export const fileStore: FileStore["Service"] = {
         close: attempt(() => handle.close()),
       };
     }),
-  remove: (place) => attempt(() => discard(fileAt(place))),
-  removeFolder: (folder) => attempt(() => discard(folderAt(folder))),
-  files: (folder) =>
+  remove: (location) => attempt(() => discard(getFile(location))),
+  removeDirectory: (directory) => attempt(() => discard(getDirectory(directory))),
+  files: (directory) =>
     attempt(() =>
-      entriesOf(folderAt(folder))
+      listEntries(getDirectory(directory))
         .filter((entry) => entry instanceof File)
         .map(({ name, size }) => ({ name, size })),
     ),
-  folders: attempt(() => entriesOf(new Directory(Paths.document, "files")).map(({ name }) => name)),
+  directories: attempt(() =>
+    listEntries(new Directory(Paths.document, "files")).map(({ name }) => name),
+  ),
   freeBytes: attempt(() => Paths.availableDiskSpace),
 };
 
 export type FileAddress = { readonly uri: string; readonly release: () => void };
 
 /** An address from which an image or the share sheet can read a stored file. */
-export const addressOf = (place: FilePlace): Promise<FileAddress> =>
-  Promise.resolve({ uri: fileAt(place).uri, release: () => {} });
+export const addressOf = (location: FileLocation): Promise<FileAddress> =>
+  Promise.resolve({ uri: getFile(location).uri, release: () => {} });

@@ -1,5 +1,5 @@
 import { attempt, type StorageFailed } from "@panetally/contracts/errors";
-import type { FilePlace } from "@panetally/persistence/file-store";
+import type { FileLocation } from "@panetally/persistence/file-store";
 import * as Effect from "effect/Effect";
 
 import type * as Phone from "./files";
@@ -17,48 +17,56 @@ const unlessMissing = <Value>(work: () => Promise<Value>, whenMissing: Value): S
 const root = async (): Promise<FileSystemDirectoryHandle> =>
   (await navigator.storage.getDirectory()).getDirectoryHandle("files", { create: true });
 
-const folderAt = async (folder: string, create = false): Promise<FileSystemDirectoryHandle> =>
-  (await root()).getDirectoryHandle(folder, { create });
+const getDirectory = async (
+  directory: string,
+  create = false,
+): Promise<FileSystemDirectoryHandle> => (await root()).getDirectoryHandle(directory, { create });
 
-const fileAt = async ({ folder, name }: FilePlace): Promise<File> =>
-  (await (await folderAt(folder)).getFileHandle(name)).getFile();
+const getFile = async ({ directory, name }: FileLocation): Promise<File> =>
+  (await (await getDirectory(directory)).getFileHandle(name)).getFile();
 
-async function namesIn(folder: FileSystemDirectoryHandle): Promise<Array<string>> {
+async function namesIn(directory: FileSystemDirectoryHandle): Promise<Array<string>> {
   const names = [];
-  for await (const name of folder.keys()) names.push(name);
+  for await (const name of directory.keys()) names.push(name);
   return names;
 }
 
 export const fileStore: typeof Phone.fileStore = {
-  read: (place) => attempt(async () => new Uint8Array(await (await fileAt(place)).arrayBuffer())),
-  create: ({ folder, name }) =>
+  read: (location) =>
+    attempt(async () => new Uint8Array(await (await getFile(location)).arrayBuffer())),
+  create: ({ directory, name }) =>
     attempt(async () => {
-      const file = await (await folderAt(folder, true)).getFileHandle(name, { create: true });
+      const file = await (
+        await getDirectory(directory, true)
+      ).getFileHandle(name, { create: true });
       const stream = await file.createWritable();
       return {
         append: (bytes) => attempt(() => stream.write(bytes as Uint8Array<ArrayBuffer>)),
         close: attempt(() => stream.close()),
       };
     }),
-  remove: ({ folder, name }) =>
-    unlessMissing(async () => (await folderAt(folder)).removeEntry(name), undefined),
-  removeFolder: (folder) =>
-    unlessMissing(async () => (await root()).removeEntry(folder, { recursive: true }), undefined),
-  files: (folder) =>
+  remove: ({ directory, name }) =>
+    unlessMissing(async () => (await getDirectory(directory)).removeEntry(name), undefined),
+  removeDirectory: (directory) =>
+    unlessMissing(
+      async () => (await root()).removeEntry(directory, { recursive: true }),
+      undefined,
+    ),
+  files: (directory) =>
     unlessMissing(async () => {
-      const names = await namesIn(await folderAt(folder));
+      const names = await namesIn(await getDirectory(directory));
       return Promise.all(
-        names.map(async (name) => ({ name, size: (await fileAt({ folder, name })).size })),
+        names.map(async (name) => ({ name, size: (await getFile({ directory, name })).size })),
       );
     }, []),
-  folders: attempt(async () => namesIn(await root())),
+  directories: attempt(async () => namesIn(await root())),
   freeBytes: attempt(async () => {
     const { quota = 0, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;
   }),
 };
 
-export const addressOf: typeof Phone.addressOf = async (place) => {
-  const uri = URL.createObjectURL(await fileAt(place));
+export const addressOf: typeof Phone.addressOf = async (location) => {
+  const uri = URL.createObjectURL(await getFile(location));
   return { uri, release: () => URL.revokeObjectURL(uri) };
 };

@@ -1,4 +1,4 @@
-import type { Moment } from "@panetally/contracts/days";
+import type { Timestamp } from "@panetally/contracts/days";
 import type { JobId, JobPhotoId } from "@panetally/contracts/ids";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
@@ -17,7 +17,7 @@ export type QueuedPhoto = {
   readonly id: JobPhotoId;
   readonly jobId: JobId;
   readonly uri: string;
-  readonly takenAt: Moment | null;
+  readonly takenAt: Timestamp | null;
   /** Whether a launch has already resumed this photo's import. */
   readonly isResumed: boolean;
 };

@@ -1,13 +1,13 @@
 import type { RecordCounts } from "@panetally/contracts/backup/format";
 import { isSound, recordCounts } from "@panetally/persistence/queries/backup";
 import { prepareReplacement } from "@panetally/services/backup/prepare-replacement";
-import type { Perform } from "@panetally/services/perform";
+import type { RunAction } from "@panetally/services/run-action";
 
-import { openNumbered, type Books } from "@/lib/books";
+import { openNumbered, type Database } from "@/lib/database";
 import { databaseInUse, FIRST_DATABASE, markInUse } from "@/lib/database-number";
 
 type RestoreTarget = {
-  readonly perform: Perform;
+  readonly runAction: RunAction;
   /** Null where the records on the device cannot be read. */
   readonly counts: RecordCounts | null;
   /** To be called once the restore has committed. */
@@ -15,17 +15,17 @@ type RestoreTarget = {
 };
 
 /** The books in use, or a new database where they are damaged or would not open. */
-export async function restoreTargetFor(books: Books | null): Promise<RestoreTarget> {
+export async function restoreTargetFor(books: Database | null): Promise<RestoreTarget> {
   if (books !== null && (await books.read(isSound, null).catch(() => false))) {
     const counts = await books.read(recordCounts, null);
-    return { perform: books.perform, counts, adopt: async () => {} };
+    return { runAction: books.runAction, counts, adopt: async () => {} };
   }
 
   const number = ((await databaseInUse()) ?? FIRST_DATABASE) + 1;
   const opened = await openNumbered(number, { mayBeNew: true });
   if (opened.status !== "open") throw new Error("A new database could not be made");
-  const { perform } = opened.books;
-  const prepared = await perform(prepareReplacement(books?.settings.get().highestSeq ?? []));
+  const { runAction } = opened.books;
+  const prepared = await runAction(prepareReplacement(books?.settings.get().highestSeq ?? []));
   if (!prepared.ok) throw prepared.failure;
-  return { perform, counts: null, adopt: () => markInUse(number) };
+  return { runAction, counts: null, adopt: () => markInUse(number) };
 }

@@ -29,8 +29,8 @@ import { saveClient } from "@panetally/services/clients/clients";
 import { saveCategory } from "@panetally/services/expenses/categories";
 import { saveExpense } from "@panetally/services/expenses/expenses";
 import { saveJob } from "@panetally/services/jobs/save-job";
-import { performWith } from "@panetally/services/perform";
-import { prepareBooks } from "@panetally/services/settings/prepare-books";
+import { createActionRunner } from "@panetally/services/run-action";
+import { initializeDatabase } from "@panetally/services/settings/initialize-database";
 import { createMaterial } from "@panetally/services/stock/materials";
 
 import type { App } from "./app";
@@ -88,16 +88,16 @@ export async function seedRecords<Result>(app: App, addRecords: (seed: Seed) => 
   const clockOffsetMs = device.nowMs - Date.now();
   const environment = { clock: () => new Date(Date.now() + clockOffsetMs), uuid: randomUUID };
   const { connection, repository } = await openSqlite();
-  const perform = performWith({ repository, files: fakeFileStore(), environment });
+  const runAction = createActionRunner({ repository, files: fakeFileStore(), environment });
   const run: Run = async (action) => {
-    const outcome = await perform(action);
+    const outcome = await runAction(action);
     if (!outcome.ok) throw outcome.failure;
     return outcome.value;
   };
 
   const { language: languageCode, region: regionCode = null } = new Intl.Locale(device.locale);
   const language = deviceLanguage([{ languageTag: device.locale, languageCode, regionCode }]);
-  await run(prepareBooks({ language, currency: regionCurrency(regionCode) }));
+  await run(initializeDatabase({ language, currency: regionCurrency(regionCode) }));
   const result = await addRecords(createSeed(run, localDay(environment.clock())));
   await writeDatabase(app, connection.database.serialize());
   await connection.close();

@@ -2,7 +2,7 @@ import { phoneTest } from "./lib/phone-test";
 
 phoneTest("the database gives back exactly what it was given", async (_, device) => {
   device.boot();
-  const database = await require("@/lib/database").connect("values.db");
+  const database = await require("@/lib/database-files").connect("values.db");
   const rows = [
     [Number.MIN_SAFE_INTEGER, "ガラス 🪟 काँच"],
     [0, null],
@@ -25,23 +25,23 @@ phoneTest("a file is written in pieces, listed, replaced and removed", async (_,
   device.boot();
   const { fileStore } = require("@/lib/files");
   const run = require("effect/Effect").runPromise;
-  const place = { folder: "photos", name: "窓 50% #1.jpg" };
+  const location = { directory: "photos", name: "窓 50% #1.jpg" };
   async function write(...pieces: number[][]) {
-    const file = await run(fileStore.create(place));
+    const file = await run(fileStore.create(location));
     for (const piece of pieces) await run(file.append(Uint8Array.from(piece)));
     await run(file.close);
   }
 
-  expect(await run(fileStore.folders)).toEqual([]);
+  expect(await run(fileStore.directories)).toEqual([]);
   await write([1, 2], [3]);
-  expect(await run(fileStore.read(place))).toEqual(Uint8Array.of(1, 2, 3));
+  expect(await run(fileStore.read(location))).toEqual(Uint8Array.of(1, 2, 3));
   await write([4]);
-  expect(await run(fileStore.files("photos"))).toEqual([{ name: place.name, size: 1 }]);
+  expect(await run(fileStore.files("photos"))).toEqual([{ name: location.name, size: 1 }]);
 
-  await run(fileStore.remove(place));
-  await run(fileStore.remove(place));
-  await expect(run(fileStore.read(place))).rejects.toMatchObject({ _tag: "StorageFailed" });
-  expect(await run(fileStore.folders)).toEqual(["photos"]);
-  await run(fileStore.removeFolder("photos"));
-  expect(await run(fileStore.folders)).toEqual([]);
+  await run(fileStore.remove(location));
+  await run(fileStore.remove(location));
+  await expect(run(fileStore.read(location))).rejects.toMatchObject({ _tag: "StorageFailed" });
+  expect(await run(fileStore.directories)).toEqual(["photos"]);
+  await run(fileStore.removeDirectory("photos"));
+  expect(await run(fileStore.directories)).toEqual([]);
 });

@@ -1,11 +1,11 @@
 import { isObject, isObjectOrArray } from "effect/Predicate";
 import * as Result from "effect/Result";
 
-import { check, type Problem, type Rules } from "../problems";
+import { check, type ValidationIssue, type InputSchema } from "../validation";
 import { BackupFaulty, type Fault } from "./errors";
 import { readFields, TOO_PRECISE, type Fields } from "./fields";
 
-export type RecordRules<Value> = Rules<Value> & { readonly fields: Fields };
+export type RecordRules<Value> = InputSchema<Value> & { readonly fields: Fields };
 
 const valueAt = (record: Fields, path: string): unknown =>
   path
@@ -15,7 +15,7 @@ const valueAt = (record: Fields, path: string): unknown =>
       record,
     );
 
-const faultOf = ({ code, path }: Problem, record: Fields): Fault => {
+const faultOf = ({ code, path }: ValidationIssue, record: Fields): Fault => {
   if (code === "notADay" || code === "beforeIssueDate") return code;
   if (code === "invalid") return path === "fileName" ? "notAFileName" : "invalid";
   if (code !== "required") return "outOfRange";
@@ -38,7 +38,7 @@ export const readRecord = <Value>(
   const record = readFields(Object.keys(rules.fields), written, defaults);
   const checked = check(rules, record);
   if (checked.ok) return Result.succeed(checked.value);
-  const [problem = { path: "", code: "invalid" }] = checked.problems;
+  const [problem = { path: "", code: "invalid" }] = checked.validationIssues;
   return Result.fail(
     new BackupFaulty({
       fault: faultOf(problem, record),

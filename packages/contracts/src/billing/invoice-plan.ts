@@ -5,7 +5,7 @@ import type { Job } from "../jobs/records";
 import { OPEN_STATUSES } from "../jobs/status";
 import { Percent } from "../number-schemas";
 import { HUNDRED_PERCENT, percentOf, sumOf, THOUSANDTHS, type Money } from "../numbers";
-import { rule, type Rules } from "../problems";
+import { rule, type InputSchema } from "../validation";
 import type { DocumentInput } from "./inputs";
 import type { Quote } from "./records";
 import { totalsOf } from "./totals";
@@ -77,7 +77,7 @@ export const offeredDeposit = (quote: Quote, invoices: ReadonlyArray<Billed>): P
 export const depositRules = (
   quote: Quote,
   invoices: ReadonlyArray<Billed>,
-): Rules<{ readonly percent: Percent }> => {
+): InputSchema<{ readonly percent: Percent }> => {
   const left = shareLeft(quote, invoices);
   return Schema.Struct({
     percent: Percent.check(

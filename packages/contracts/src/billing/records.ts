@@ -4,10 +4,10 @@ import { Day } from "../day-schemas";
 import { ClientId, InvoiceId, JobId, LineId, QuoteId } from "../ids";
 import { Money, Percent, PositiveQuantity } from "../number-schemas";
 import { HUNDRED_PERCENT } from "../numbers";
-import { rule } from "../problems";
 import { Business, Party } from "../settings/records";
 import { MAX_UNIT, Sizes } from "../stock/records";
 import { Note, optionalText, requiredText } from "../text";
+import { rule } from "../validation";
 
 export const MAX_LINES = 500;
 const MAX_DESCRIPTION = 1000;

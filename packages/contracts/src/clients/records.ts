@@ -1,6 +1,6 @@
 import * as Schema from "effect/Schema";
 
-import { Moment } from "../day-schemas";
+import { Timestamp } from "../day-schemas";
 import { ClientId } from "../ids";
 import { Language } from "../languages";
 import { Email, Note, Phone, requiredText, TaxNumber } from "../text";
@@ -14,7 +14,7 @@ export const Client = Schema.Struct({
   notes: Note,
   taxNumber: TaxNumber,
   documentLanguage: Schema.NullOr(Language),
-  createdAt: Moment,
-  updatedAt: Moment,
+  createdAt: Timestamp,
+  updatedAt: Timestamp,
 });
 export type Client = typeof Client.Type;

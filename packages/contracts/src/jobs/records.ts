@@ -1,6 +1,6 @@
 import * as Schema from "effect/Schema";
 
-import { Day, Moment } from "../day-schemas";
+import { Day, Timestamp } from "../day-schemas";
 import { ClientId, JobId } from "../ids";
 import { Money } from "../number-schemas";
 import { Note, requiredText } from "../text";
@@ -28,11 +28,11 @@ export const Job = Schema.Struct({
   status: Schema.Literals(JOB_STATUSES),
   siteAddress: Note,
   scheduledDate: Schema.NullOr(Day),
-  completedAt: Schema.NullOr(Moment),
+  completedAt: Schema.NullOr(Timestamp),
   estimatedCost: Money,
   actualCost: Schema.NullOr(Money),
   notes: Note,
-  createdAt: Moment,
-  updatedAt: Moment,
+  createdAt: Timestamp,
+  updatedAt: Timestamp,
 });
 export type Job = typeof Job.Type;

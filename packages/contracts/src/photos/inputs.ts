@@ -1,6 +1,6 @@
 import * as Schema from "effect/Schema";
 
-import { Moment } from "../day-schemas";
+import { Timestamp } from "../day-schemas";
 import { JobId, JobPhotoId } from "../ids";
 import { JobPhoto } from "./records";
 
@@ -10,7 +10,7 @@ export const PhotoInput = Schema.Struct({
   jobId: JobId,
   jpeg: Schema.Uint8Array,
   /** A missing or future value is replaced by the current time. */
-  takenAt: Schema.optionalKey(Schema.NullOr(Moment)),
+  takenAt: Schema.optionalKey(Schema.NullOr(Timestamp)),
 });
 export type PhotoInput = typeof PhotoInput.Type;
 

@@ -1,9 +1,9 @@
 import * as Schema from "effect/Schema";
 
-import { Moment } from "../day-schemas";
+import { Timestamp } from "../day-schemas";
 import { JobId, JobPhotoId } from "../ids";
-import { rule } from "../problems";
 import { Note } from "../text";
+import { rule } from "../validation";
 
 /** A bare name, never a path. */
 export const FileName = Schema.String.check(
@@ -15,6 +15,6 @@ export const JobPhoto = Schema.Struct({
   jobId: JobId,
   fileName: FileName,
   caption: Note,
-  takenAt: Moment,
+  takenAt: Timestamp,
 });
 export type JobPhoto = typeof JobPhoto.Type;

@@ -1,6 +1,6 @@
 import * as Schema from "effect/Schema";
 
-import { rule } from "../problems";
+import { rule } from "../validation";
 import { Business } from "./records";
 
 /** The first PDF asks for the name that heads it. */

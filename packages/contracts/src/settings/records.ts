@@ -1,6 +1,6 @@
 import * as Schema from "effect/Schema";
 
-import { Moment } from "../day-schemas";
+import { Timestamp } from "../day-schemas";
 import { Language } from "../languages";
 import { Percent, wholeNumber } from "../number-schemas";
 import { FileName } from "../photos/records";
@@ -60,8 +60,8 @@ export const DeviceState = Schema.Struct({
   id: Schema.Literal(SINGLETON_ID),
   photoFolder: FileName,
   lastMeasure: Measure,
-  lastBackupAt: Schema.NullOr(Moment),
+  lastBackupAt: Schema.NullOr(Timestamp),
   /** The first change that no backup holds. */
-  changedSince: Schema.NullOr(Moment),
+  changedSince: Schema.NullOr(Timestamp),
 });
 export type DeviceState = typeof DeviceState.Type;

@@ -2,8 +2,8 @@ import * as Schema from "effect/Schema";
 
 import { JobId, MaterialId, MaterialUsageId } from "../ids";
 import { Money, PositiveQuantity, Quantity } from "../number-schemas";
-import { rule } from "../problems";
 import { Note } from "../text";
+import { rule } from "../validation";
 import { Material, MaterialUsage, StockAdjustment, type AdjustmentReason } from "./records";
 
 export const MaterialRef = Schema.Struct({ id: MaterialId });

@@ -1,10 +1,10 @@
 import * as Schema from "effect/Schema";
 
-import { Moment } from "../day-schemas";
+import { Timestamp } from "../day-schemas";
 import { JobId, MaterialId, MaterialUsageId, StockAdjustmentId } from "../ids";
 import { Money, PositiveQuantity, Quantity, SignedQuantity, wholeNumber } from "../number-schemas";
-import { rule } from "../problems";
 import { Note, requiredText } from "../text";
+import { rule } from "../validation";
 
 /** Stored as these keys and shown translated. Any other unit is shown as typed. */
 export const BUILT_IN_UNITS = [
@@ -63,8 +63,8 @@ export const Material = Schema.Struct({
   quantity: Quantity,
   unitCost: Money,
   lowStockThreshold: Quantity,
-  archivedAt: Schema.NullOr(Moment),
-  updatedAt: Moment,
+  archivedAt: Schema.NullOr(Timestamp),
+  updatedAt: Timestamp,
 });
 export type Material = typeof Material.Type;
 
@@ -76,7 +76,7 @@ export const MaterialUsage = Schema.Struct({
   unitCostAtUse: Money,
   note: Note,
   sizes: Schema.NullOr(Sizes),
-  usedAt: Moment,
+  usedAt: Timestamp,
 });
 export type MaterialUsage = typeof MaterialUsage.Type;
 
@@ -90,6 +90,6 @@ export const StockAdjustment = Schema.Struct({
   delta: SignedQuantity,
   reason: Schema.Literals(ADJUSTMENT_REASONS),
   note: Note,
-  createdAt: Moment,
+  createdAt: Timestamp,
 });
 export type StockAdjustment = typeof StockAdjustment.Type;

@@ -1,7 +1,7 @@
 import * as Schema from "effect/Schema";
 
 import { divideHalfUp, THOUSANDTHS, type Quantity } from "../numbers";
-import type { ProblemCode, Rules } from "../problems";
+import type { IssueCode, InputSchema } from "../validation";
 import { SIDE_SCALE, Sizes, type Measure } from "./records";
 
 // Lengths are in tenths of a millimetre, in which an inch and a foot are both whole.
@@ -39,12 +39,12 @@ export const quantityFromSizes = (
 const LEAST_MILLIMETRES = 10;
 
 /** Nothing is cut to 2.4 mm: such a side was typed in metres. */
-export const SizesInput: Rules<Sizes> = Sizes.check(
+export const SizesInput: InputSchema<Sizes> = Sizes.check(
   Schema.makeFilter<Sizes>(({ measure, rows }) =>
     rows.flatMap(({ sides }, row) =>
       sides.flatMap((side, index) =>
         measure === "mm" && side < LEAST_MILLIMETRES * SIDE_SCALE
-          ? [{ path: ["rows", row, "sides", index], issue: "notMillimetres" satisfies ProblemCode }]
+          ? [{ path: ["rows", row, "sides", index], issue: "notMillimetres" satisfies IssueCode }]
           : [],
       ),
     ),

@@ -7,7 +7,7 @@ import type { PagedQuery } from "../query";
 import { recordColumns } from "../sqlite/tables";
 import { hasId } from "./fragments";
 
-export type PhotoRow = JobPhoto & { readonly folder: string };
+export type PhotoRow = JobPhoto & { readonly directory: string };
 
 /** The most recently taken first. */
 export const photosOfJob: PagedQuery<{ readonly jobId: string }, PhotoRow> = {
@@ -16,7 +16,7 @@ export const photosOfJob: PagedQuery<{ readonly jobId: string }, PhotoRow> = {
     db
       .select({
         ...recordColumns(jobPhotos),
-        folder: sql<string>`(select ${deviceState.photoFolder} from ${deviceState})`,
+        directory: sql<string>`(select ${deviceState.photoFolder} from ${deviceState})`,
       })
       .from(jobPhotos)
       .where(hasId(jobPhotos.jobId, jobId))

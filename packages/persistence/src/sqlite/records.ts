@@ -108,7 +108,7 @@ const requireUnusedClients = Effect.fnUntraced(function* (db: Sql, match: object
   if (used > 0) yield* new ClientInUse();
 });
 
-export const sqliteRecords = (db: Sql): Transaction => ({
+export const createSqliteOperations = (db: Sql): Transaction => ({
   list: (entity, match, slice) => attempt(() => select(db, entity, match, slice)),
   get: (entity, id) => attempt(async () => (await select(db, entity, { id }))[0]),
   save: (entity, records) =>

@@ -1,12 +1,12 @@
 import { storageFailed } from "@panetally/contracts/errors";
 import * as Effect from "effect/Effect";
 
-import type { FilePlace, FileStore } from "../../src/file-store";
+import type { FileLocation, FileStore } from "../../src/file-store";
 import { faults } from "./faults";
 
-const pathOf = ({ folder, name }: FilePlace) => `${folder}/${name}`;
+const getPath = ({ directory, name }: FileLocation) => `${directory}/${name}`;
 
-/** A FileStore whose `contents` are keyed by `folder/name`, on a disk of `capacity` bytes. */
+/** A FileStore whose `contents` are keyed by `directory/name`, on a disk of `capacity` bytes. */
 export const fakeFileStore = () => {
   const contents = new Map<string, Uint8Array>();
   const disk = { capacity: 2 ** 40 };
@@ -25,8 +25,8 @@ export const fakeFileStore = () => {
     if (bytes === undefined) throw new Error(`ENOENT: ${path}`);
     return bytes;
   };
-  const pathsIn = (folder: string) =>
-    [...contents.keys()].filter((path) => path.startsWith(`${folder}/`));
+  const pathsIn = (directory: string) =>
+    [...contents.keys()].filter((path) => path.startsWith(`${directory}/`));
   const free = () =>
     [...contents.values()].reduce((left, { length }) => left - length, disk.capacity);
 
@@ -36,25 +36,26 @@ export const fakeFileStore = () => {
   };
 
   const store: FileStore["Service"] = {
-    read: (place) => step(() => bytesAt(pathOf(place))),
-    create: (place) =>
+    read: (location) => step(() => bytesAt(getPath(location))),
+    create: (location) =>
       step(() => {
-        contents.set(pathOf(place), new Uint8Array());
+        contents.set(getPath(location), new Uint8Array());
         return {
-          append: (bytes) => step(() => append(pathOf(place), bytes)),
+          append: (bytes) => step(() => append(getPath(location), bytes)),
           close: step(() => {}),
         };
       }),
-    remove: (place) => step(() => void contents.delete(pathOf(place))),
-    removeFolder: (folder) => step(() => pathsIn(folder).forEach((path) => contents.delete(path))),
-    files: (folder) =>
+    remove: (location) => step(() => void contents.delete(getPath(location))),
+    removeDirectory: (directory) =>
+      step(() => pathsIn(directory).forEach((path) => contents.delete(path))),
+    files: (directory) =>
       step(() =>
-        pathsIn(folder).map((path) => ({
-          name: path.slice(folder.length + 1),
+        pathsIn(directory).map((path) => ({
+          name: path.slice(directory.length + 1),
           size: bytesAt(path).length,
         })),
       ),
-    folders: step(() => [...new Set([...contents.keys()].map((path) => path.split("/")[0]!))]),
+    directories: step(() => [...new Set([...contents.keys()].map((path) => path.split("/")[0]!))]),
     freeBytes: step(free),
   };
 

@@ -5,7 +5,7 @@ import * as Semaphore from "effect/Semaphore";
 
 import type { Transaction } from "../../src/repository";
 import { documentsAmong, requireOwnNumbers, rowsOf } from "../../src/rows";
-import { repositoryOver } from "../../src/transactions";
+import { createRepository } from "../../src/transactions";
 
 const REFERENCES = Object.entries<Entity>({
   clientId: "client",
@@ -90,7 +90,7 @@ export const memoryRepository = () => {
       }),
   };
 
-  return repositoryOver({
+  return createRepository({
     records,
     begin: Effect.sync(() => void (tables = new Map(committed))),
     commit: Effect.sync(() => void (committed = tables)),

@@ -5,7 +5,7 @@ import { photosOfJob } from "../../src/queries/photos";
 import { aClient, aJob, aPhoto } from "../lib/builders";
 import { queryable } from "../lib/queryable";
 
-test("a job's photos come newest first, by the page, with the folder in use", async () => {
+test("a job's photos come newest first, by the page, with the directory in use", async () => {
   const { put, read } = await queryable();
   await put("deviceState", { ...FIRST_DEVICE_STATE, photoFolder: "restored" });
   const clientId = (await put("client", aClient())).id;
@@ -17,6 +17,6 @@ test("a job's photos come newest first, by the page, with the folder in use", as
 
   expect(await read(photosOfJob, { jobId, limit: 2, offset: 0 })).toMatchObject([first, second]);
   expect(await read(photosOfJob, { jobId, limit: 2, offset: 2 })).toEqual([
-    { ...third, folder: "restored" },
+    { ...third, directory: "restored" },
   ]);
 });

@@ -1,8 +1,8 @@
 import { BackupRefused } from "@panetally/contracts/backup/errors";
 import { DATA_ENTRY, photoEntry, type BusinessRecords } from "@panetally/contracts/backup/format";
-import type { Moment } from "@panetally/contracts/days";
+import type { Timestamp } from "@panetally/contracts/days";
 import type { JobPhoto } from "@panetally/contracts/photos/records";
-import { FileStore, type FilePlace } from "@panetally/persistence/file-store";
+import { FileStore, type FileLocation } from "@panetally/persistence/file-store";
 import * as Effect from "effect/Effect";
 
 import type { Action } from "../action";
@@ -18,11 +18,11 @@ import type { BackupSource } from "./source";
 /** A backup that passed every check, with its records as they will be stored. */
 export type CheckedBackup = BusinessRecords & {
   readonly source: BackupSource;
-  readonly exportedAt: Moment;
+  readonly exportedAt: Timestamp;
   /** The file name of each photo in the ZIP, by its path there. */
   readonly packedPhotos: ReadonlyMap<string, string>;
   /** Photos that the ZIP lacks and the device has. */
-  readonly keptPhotos: ReadonlyArray<FilePlace>;
+  readonly keptPhotos: ReadonlyArray<FileLocation>;
   /** How many are in neither place. Their records are left out. */
   readonly lostPhotos: number;
 };
@@ -41,7 +41,7 @@ export const inspectBackup = (source: BackupSource, watch: Watch = {}): Action<C
 
     const onDevice = yield* photosOnDevice;
     const packedPhotos = new Map<string, string>();
-    const keptPhotos: Array<FilePlace> = [];
+    const keptPhotos: Array<FileLocation> = [];
     const jobPhoto: Array<JobPhoto> = [];
     let needed = (sizes.get(root + DATA_ENTRY) ?? 0) * COPIES_OF_DATA;
     for (const photo of lists.jobPhoto) {

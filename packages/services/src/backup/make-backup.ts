@@ -1,13 +1,13 @@
 import { BackupCancelled, BackupRefused } from "@panetally/contracts/backup/errors";
 import { backupName, MAX_DATA_BYTES, MAX_ZIP_BYTES } from "@panetally/contracts/backup/format";
-import type { Moment } from "@panetally/contracts/days";
+import type { Timestamp } from "@panetally/contracts/days";
 import { attempt } from "@panetally/contracts/errors";
 import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
-import { FileStore, type FilePlace } from "@panetally/persistence/file-store";
+import { FileStore, type FileLocation } from "@panetally/persistence/file-store";
 import { Repository } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
-import { existing, transact, type Action } from "../action";
+import { getRecordOrFail, transact, type Action } from "../action";
 import { Environment, today } from "../environment";
 import { BACKUP_FOLDER } from "./folders";
 import { paceFor, type Watch } from "./pace";
@@ -21,17 +21,17 @@ type BackupRequest = Watch & {
   /** Asked before anything is written, and only where some photos would not fit. */
   readonly acceptFewerPhotos: (room: PhotoRoom) => Promise<boolean>;
   /** Says whether the file left the app. Only then does it count as a backup. */
-  readonly handOver: (file: FilePlace) => Promise<boolean>;
+  readonly handOver: (file: FileLocation) => Promise<boolean>;
 };
 
-const writeBackup = Effect.fnUntraced(function* (file: FilePlace, request: BackupRequest) {
+const writeBackup = Effect.fnUntraced(function* (file: FileLocation, request: BackupRequest) {
   const files = yield* FileStore;
   const pace = paceFor(request);
   const { exportedAt, data, photoFolder, photos } = yield* takeSnapshot(pace.stage(0, 0.3));
   const dataBytes = lengthOf(data);
   if (dataBytes > MAX_DATA_BYTES) return yield* new BackupRefused({ reason: "dataTooLarge" });
 
-  yield* files.removeFolder(BACKUP_FOLDER);
+  yield* files.removeDirectory(BACKUP_FOLDER);
   const room = Math.min(yield* files.freeBytes, MAX_ZIP_BYTES) - dataBytes;
   if (room < 0) return yield* new BackupRefused({ reason: "noSpace" });
   const fitting = photosThatFit(photos, room);
@@ -44,7 +44,7 @@ const writeBackup = Effect.fnUntraced(function* (file: FilePlace, request: Backu
 
   const packed = fitting.map((photo) => ({
     ...photo,
-    read: files.read({ folder: photoFolder, name: photo.name }),
+    read: files.read({ directory: photoFolder, name: photo.name }),
   }));
   yield* writeArchive(file, { exportedAt, data, photos: packed }, pace.stage(0.3, 1)).pipe(
     Effect.onError(() => Effect.ignore(files.remove(file))),
@@ -56,7 +56,7 @@ const writeBackup = Effect.fnUntraced(function* (file: FilePlace, request: Backu
 const watchChanges = Effect.gen(function* () {
   const { onCommit } = yield* Repository;
   const { clock } = yield* Environment;
-  const moments: Array<Moment> = [];
+  const moments: Array<Timestamp> = [];
   const stop = onCommit((changed) => {
     if ([...changed].some((entity) => entity !== "deviceState")) {
       moments.push(clock().toISOString());
@@ -69,12 +69,12 @@ const watchChanges = Effect.gen(function* () {
 export const makeBackup = (request: BackupRequest): Action =>
   Effect.gen(function* () {
     const changesMeanwhile = yield* watchChanges;
-    const file = { folder: BACKUP_FOLDER, name: backupName(yield* today) };
+    const file = { directory: BACKUP_FOLDER, name: backupName(yield* today) };
     const lastBackupAt = yield* writeBackup(file, request);
     if (!(yield* attempt(() => request.handOver(file)))) return yield* new BackupCancelled();
     yield* transact(
       Effect.fnUntraced(function* (transaction) {
-        const device = yield* existing(transaction, "deviceState", SINGLETON_ID);
+        const device = yield* getRecordOrFail(transaction, "deviceState", SINGLETON_ID);
         const changedSince = device.changedSince === null ? null : (changesMeanwhile[0] ?? null);
         yield* transaction.save("deviceState", [{ ...device, lastBackupAt, changedSince }]);
       }),

@@ -2,7 +2,7 @@ import type { Settings } from "@panetally/contracts/settings/records";
 import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import * as Effect from "effect/Effect";
 
-import { existing, transact, type Action } from "../action";
+import { getRecordOrFail, transact, type Action } from "../action";
 import { folderApartFromFirst } from "./folders";
 
 /**
@@ -12,8 +12,8 @@ import { folderApartFromFirst } from "./folders";
 export const prepareReplacement = (highestSeq: Settings["highestSeq"]): Action =>
   transact(
     Effect.fnUntraced(function* (transaction) {
-      const settings = yield* existing(transaction, "settings", SINGLETON_ID);
-      const device = yield* existing(transaction, "deviceState", SINGLETON_ID);
+      const settings = yield* getRecordOrFail(transaction, "settings", SINGLETON_ID);
+      const device = yield* getRecordOrFail(transaction, "deviceState", SINGLETON_ID);
       const photoFolder = yield* folderApartFromFirst(device.photoFolder);
       yield* transaction.save("settings", [{ ...settings, highestSeq }]);
       yield* transaction.save("deviceState", [{ ...device, photoFolder }]);

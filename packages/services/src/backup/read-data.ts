@@ -9,7 +9,7 @@ import {
 import { readRecord, type RecordRules } from "@panetally/contracts/backup/read-record";
 import { Invoice, Line, MAX_LINES, Quote } from "@panetally/contracts/billing/records";
 import { Client } from "@panetally/contracts/clients/records";
-import { Moment } from "@panetally/contracts/day-schemas";
+import { Timestamp } from "@panetally/contracts/day-schemas";
 import { Expense, ExpenseCategory } from "@panetally/contracts/expenses/records";
 import { Job } from "@panetally/contracts/jobs/records";
 import { sumOf } from "@panetally/contracts/numbers";
@@ -27,7 +27,10 @@ import { firstCategories } from "../expenses/categories";
 import { requireUnique } from "./check-lists";
 import { RECORDS_PER_STEP, type Pace } from "./pace";
 
-const Head = Schema.Struct({ schemaVersion: Schema.Literal(SCHEMA_VERSION), exportedAt: Moment });
+const Head = Schema.Struct({
+  schemaVersion: Schema.Literal(SCHEMA_VERSION),
+  exportedAt: Timestamp,
+});
 
 // These belong to the format, and stay as they are whatever a new install starts with.
 const DEFAULTS: Fields = {
@@ -108,7 +111,7 @@ const withoutStalePayment = (invoice: Invoice): Invoice =>
 export const readData = (
   json: unknown,
   pace: Pace,
-): Action<BusinessRecords & { readonly exportedAt: Moment }> =>
+): Action<BusinessRecords & { readonly exportedAt: Timestamp }> =>
   Effect.gen(function* () {
     if (!isObject(json)) return yield* new BackupRefused({ reason: "notJson" });
     if (typeof json.schemaVersion === "number" && json.schemaVersion > SCHEMA_VERSION) {

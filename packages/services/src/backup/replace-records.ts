@@ -11,7 +11,7 @@ import type { Transaction } from "@panetally/persistence/repository";
 import { chunksOf } from "effect/Array";
 import * as Effect from "effect/Effect";
 
-import { existing, type Action } from "../action";
+import { getRecordOrFail, type Action } from "../action";
 import { RECORDS_PER_STEP, type Pace } from "./pace";
 
 /** Puts these records in the place of all that are stored. No number is ever given again. */
@@ -21,7 +21,7 @@ export const replaceRecords = (
   pace: Pace,
 ): Action =>
   Effect.gen(function* () {
-    const { highestSeq } = yield* existing(transaction, "settings", SINGLETON_ID);
+    const { highestSeq } = yield* getRecordOrFail(transaction, "settings", SINGLETON_ID);
     yield* transaction.save("settings", [pastGivenNumbers(records, highestSeq)]);
     for (const entity of [...LISTED].reverse()) {
       yield* transaction.delete(entity, {});

@@ -5,7 +5,7 @@ import { FileStore } from "@panetally/persistence/file-store";
 import * as Effect from "effect/Effect";
 import * as Stream from "effect/Stream";
 
-import { existing, transact, type Action } from "../action";
+import { getRecordOrFail, transact, type Action } from "../action";
 import { writeFile } from "../files";
 import { freshPhotoFolder, sweepLeftovers } from "./folders";
 import type { CheckedBackup } from "./inspect-backup";
@@ -18,7 +18,7 @@ const PHOTO_WEIGHT = 50;
 
 const unpackPhotos = Effect.fnUntraced(function* (
   { source, packedPhotos, keptPhotos }: CheckedBackup,
-  folder: string,
+  directory: string,
   pace: Pace,
 ) {
   const awaited = new Map(packedPhotos);
@@ -28,7 +28,7 @@ const unpackPhotos = Effect.fnUntraced(function* (
       awaited.delete(path);
       return name === undefined
         ? Effect.void
-        : writeFile({ folder, name }, (append) => Stream.runForEach(body, append));
+        : writeFile({ directory, name }, (append) => Stream.runForEach(body, append));
     });
   }
   // The file has changed since it was checked.
@@ -36,7 +36,7 @@ const unpackPhotos = Effect.fnUntraced(function* (
 
   const files = yield* FileStore;
   for (const kept of keptPhotos) {
-    yield* writeFile({ folder, name: kept.name }, (append) =>
+    yield* writeFile({ directory, name: kept.name }, (append) =>
       Effect.flatMap(files.read(kept), append),
     );
     yield* pace.reach(1);
@@ -44,8 +44,8 @@ const unpackPhotos = Effect.fnUntraced(function* (
 });
 
 /**
- * The photos go into a new folder, and one transaction replaces the records and names that folder.
- * Whenever the app dies, it has all of the old or all of the new, and the other folder is swept.
+ * The photos go into a new directory, and one transaction replaces the records and names that directory.
+ * Whenever the app dies, it has all of the old or all of the new, and the other directory is swept.
  */
 export const restoreBackup = (backup: CheckedBackup, watch: Watch = {}): Action =>
   Effect.gen(function* () {
@@ -57,7 +57,7 @@ export const restoreBackup = (backup: CheckedBackup, watch: Watch = {}): Action 
     yield* transact(
       Effect.fnUntraced(function* (transaction) {
         yield* replaceRecords(transaction, backup, pace.stage(photoShare, 1));
-        const device = yield* existing(transaction, "deviceState", SINGLETON_ID);
+        const device = yield* getRecordOrFail(transaction, "deviceState", SINGLETON_ID);
         yield* transaction.save("deviceState", [
           { ...device, photoFolder, lastBackupAt: backup.exportedAt, changedSince: null },
         ]);

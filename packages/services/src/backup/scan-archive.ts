@@ -10,7 +10,7 @@ import type { BackupSource } from "./source";
 
 type Scan = {
   readonly json: unknown;
-  /** The enclosing folder with its slash, or nothing. */
+  /** The enclosing directory with its slash, or nothing. */
   readonly root: string;
   /** The unpacked size of each file, by its path. */
   readonly sizes: ReadonlyMap<string, number>;

@@ -1,19 +1,19 @@
 import { LISTED } from "@panetally/contracts/backup/format";
-import type { Moment } from "@panetally/contracts/days";
+import type { Timestamp } from "@panetally/contracts/days";
 import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import { FileStore, type StoredFile } from "@panetally/persistence/file-store";
 import * as Arrays from "effect/Array";
 import * as Effect from "effect/Effect";
 import * as Order from "effect/Order";
 
-import { existing, transact, type Action } from "../action";
+import { getRecordOrFail, transact, type Action } from "../action";
 import { now } from "../environment";
 import { forEachPage } from "../pages";
 import type { Pace } from "./pace";
 import { dataWriter } from "./write-data";
 
 type Snapshot = {
-  readonly exportedAt: Moment;
+  readonly exportedAt: Timestamp;
   readonly data: ReadonlyArray<Uint8Array>;
   readonly photoFolder: string;
   /** Newest first. */
@@ -25,7 +25,10 @@ export const takeSnapshot = (pace: Pace): Action<Snapshot> =>
   transact(
     Effect.fnUntraced(function* (transaction) {
       const exportedAt = yield* now;
-      const writer = dataWriter(exportedAt, yield* existing(transaction, "settings", SINGLETON_ID));
+      const writer = dataWriter(
+        exportedAt,
+        yield* getRecordOrFail(transaction, "settings", SINGLETON_ID),
+      );
       for (const [index, entity] of LISTED.entries()) {
         yield* forEachPage(transaction, entity, (page) => {
           writer.add(entity, page);
@@ -33,7 +36,7 @@ export const takeSnapshot = (pace: Pace): Action<Snapshot> =>
         });
       }
 
-      const { photoFolder } = yield* existing(transaction, "deviceState", SINGLETON_ID);
+      const { photoFolder } = yield* getRecordOrFail(transaction, "deviceState", SINGLETON_ID);
       const stored = yield* FileStore.use((files) => files.files(photoFolder));
       const byName = new Map(stored.map((file) => [file.name, file]));
       const photos = Arrays.sortWith(

@@ -1,9 +1,9 @@
 import type { BackupCancelled } from "@panetally/contracts/backup/errors";
 import { DATA_ENTRY, photoEntry } from "@panetally/contracts/backup/format";
-import type { Moment } from "@panetally/contracts/days";
+import type { Timestamp } from "@panetally/contracts/days";
 import { storageFailed, type StorageFailed } from "@panetally/contracts/errors";
 import { sumOf } from "@panetally/contracts/numbers";
-import type { FilePlace, FileStore, StoredFile } from "@panetally/persistence/file-store";
+import type { FileLocation, FileStore, StoredFile } from "@panetally/persistence/file-store";
 import * as Effect from "effect/Effect";
 import * as Stream from "effect/Stream";
 import JSZip from "jszip";
@@ -14,7 +14,7 @@ import type { Pace } from "./pace";
 type Photo = StoredFile & { readonly read: Effect.Effect<Uint8Array, StorageFailed> };
 
 type ArchiveContents = {
-  readonly exportedAt: Moment;
+  readonly exportedAt: Timestamp;
   readonly data: ReadonlyArray<Uint8Array>;
   readonly photos: ReadonlyArray<Photo>;
 };
@@ -82,7 +82,7 @@ const openZip = (names: ReadonlyArray<string>, date: Date) => {
 };
 
 export const writeArchive = (
-  place: FilePlace,
+  place: FileLocation,
   { exportedAt, data, photos }: ArchiveContents,
   pace: Pace,
 ): Effect.Effect<void, StorageFailed | BackupCancelled, FileStore> =>

@@ -5,7 +5,7 @@ import {
   SCHEMA_VERSION,
   type Listed,
 } from "@panetally/contracts/backup/format";
-import type { Moment } from "@panetally/contracts/days";
+import type { Timestamp } from "@panetally/contracts/days";
 import type { Records } from "@panetally/contracts/entities";
 import type { Settings } from "@panetally/contracts/settings/records";
 import { documentsAmong } from "@panetally/persistence/rows";
@@ -21,7 +21,7 @@ const KEYS = [...Object.values(LIST_KEYS), ...Object.values(LINE_LISTS).map(({ k
 const bytesOf = (text: string): Uint8Array => new TextEncoder().encode(text);
 
 /** Builds `data.json` a page at a time, so that the records are never all held as objects. */
-export const dataWriter = (exportedAt: Moment, settings: Settings): DataWriter => {
+export const dataWriter = (exportedAt: Timestamp, settings: Settings): DataWriter => {
   const pages = new Map(KEYS.map((key) => [key, Array.of<Uint8Array>()]));
 
   const append = (key: string, records: ReadonlyArray<Fields>) => {

@@ -6,21 +6,21 @@ import {
   type InvoiceMove,
 } from "@panetally/contracts/billing/invoice-status";
 import type { Invoice } from "@panetally/contracts/billing/records";
-import { MoveRefused } from "@panetally/contracts/errors";
+import { InvoiceTransitionError } from "@panetally/contracts/errors";
 import type { InvoiceId } from "@panetally/contracts/ids";
 import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
-import { existing, refuse, service, type Action, type Service } from "../action";
+import { getRecordOrFail, failValidation, service, type Action, type Service } from "../action";
 import { today } from "../environment";
 import { requireLines } from "./lines";
 
 /** The invoice as it goes to the client today: owed, and with the present details frozen. */
 export const issued = (transaction: Transaction, invoice: Invoice): Action<Invoice> =>
   Effect.gen(function* () {
-    const client = yield* existing(transaction, "client", invoice.clientId);
-    const { business } = yield* existing(transaction, "settings", SINGLETON_ID);
+    const client = yield* getRecordOrFail(transaction, "client", invoice.clientId);
+    const { business } = yield* getRecordOrFail(transaction, "settings", SINGLETON_ID);
     const status = unpaidStatus(invoice.dueDate, yield* today);
     const sent = { ...invoice, ...frozenDetails(client, business), status };
     yield* requireLines(sent);
@@ -32,8 +32,10 @@ const readyTo = Effect.fnUntraced(function* (
   transaction: Transaction,
   id: InvoiceId,
 ) {
-  const invoice = yield* existing(transaction, "invoice", id);
-  return allows(invoice, move) ? invoice : yield* new MoveRefused({ number: invoice.number });
+  const invoice = yield* getRecordOrFail(transaction, "invoice", id);
+  return allows(invoice, move)
+    ? invoice
+    : yield* new InvoiceTransitionError({ number: invoice.number });
 });
 
 export const markInvoiceSent: Service<InvoiceRef, Invoice> = service(
@@ -49,7 +51,8 @@ export const markInvoiceSent: Service<InvoiceRef, Invoice> = service(
 export const markInvoicePaid: Service<PaymentInput, Invoice> = service(
   PaymentInput,
   function* ({ id, paidAt }, transaction) {
-    if (paidAt > (yield* today)) return yield* refuse({ path: "paidAt", code: "inTheFuture" });
+    if (paidAt > (yield* today))
+      return yield* failValidation({ path: "paidAt", code: "inTheFuture" });
     const before = yield* readyTo("pay", transaction, id);
     const sent = before.status === "draft" ? yield* issued(transaction, before) : before;
     const paid: Invoice = { ...sent, status: "paid", paidAt };

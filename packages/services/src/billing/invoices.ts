@@ -7,14 +7,14 @@ import type { InvoiceId } from "@panetally/contracts/ids";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
-import { existing, service, type Service } from "../action";
+import { getRecordOrFail, service, type Service } from "../action";
 import { newId } from "../environment";
 import { issued } from "./invoice-moves";
 import { withLineIds } from "./lines";
 import { takeNumber } from "./take-number";
 
 const unlocked = Effect.fnUntraced(function* (transaction: Transaction, id: InvoiceId) {
-  const invoice = yield* existing(transaction, "invoice", id);
+  const invoice = yield* getRecordOrFail(transaction, "invoice", id);
   return allows(invoice, "change") ? invoice : yield* new InvoiceLocked({ number: invoice.number });
 });
 
@@ -22,9 +22,9 @@ export const saveInvoice: Service<InvoiceInput, Invoice> = service(
   InvoiceInput,
   function* (input, transaction) {
     const before = input.id === null ? undefined : yield* unlocked(transaction, input.id);
-    yield* existing(transaction, "client", input.clientId);
+    yield* getRecordOrFail(transaction, "client", input.clientId);
     if (input.jobId !== null) {
-      const job = yield* existing(transaction, "job", input.jobId);
+      const job = yield* getRecordOrFail(transaction, "job", input.jobId);
       if (job.clientId !== input.clientId) return yield* new JobOfAnotherClient();
     }
     const edited: Invoice = {

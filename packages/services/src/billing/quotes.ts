@@ -3,7 +3,7 @@ import { statusAfterRevision } from "@panetally/contracts/billing/quote-status";
 import type { Quote } from "@panetally/contracts/billing/records";
 import type { QuoteId } from "@panetally/contracts/ids";
 
-import { existing, service, type Service } from "../action";
+import { getRecordOrFail, service, type Service } from "../action";
 import { newId } from "../environment";
 import { requireLines, withLineIds } from "./lines";
 import { takeNumber } from "./take-number";
@@ -12,7 +12,7 @@ import { takeNumber } from "./take-number";
 export const saveQuote: Service<QuoteInput, Quote> = service(
   QuoteInput,
   function* (input, transaction) {
-    yield* existing(transaction, "job", input.jobId);
+    yield* getRecordOrFail(transaction, "job", input.jobId);
     const [before] = yield* transaction.list("quote", { jobId: input.jobId });
     const quote: Quote = {
       ...input,
@@ -31,7 +31,7 @@ export const saveQuote: Service<QuoteInput, Quote> = service(
 export const setQuoteStatus: Service<QuoteStatusInput, Quote> = service(
   QuoteStatusInput,
   function* ({ id, status }, transaction) {
-    const quote = { ...(yield* existing(transaction, "quote", id)), status };
+    const quote = { ...(yield* getRecordOrFail(transaction, "quote", id)), status };
     yield* requireLines(quote);
     yield* transaction.save("quote", [quote]);
     return quote;
@@ -39,6 +39,6 @@ export const setQuoteStatus: Service<QuoteStatusInput, Quote> = service(
 );
 
 export const deleteQuote: Service<QuoteRef> = service(QuoteRef, function* ({ id }, transaction) {
-  yield* existing(transaction, "quote", id);
+  yield* getRecordOrFail(transaction, "quote", id);
   yield* transaction.delete("quote", { id });
 });

@@ -9,12 +9,12 @@ import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
-import { existing, type Action } from "../action";
+import { getRecordOrFail, type Action } from "../action";
 
 /** Runs in the transaction of the first save, so that a save which fails uses no number. */
 export const takeNumber = (transaction: Transaction, kind: DocumentKind): Action<string> =>
   Effect.gen(function* () {
-    const settings = yield* existing(transaction, "settings", SINGLETON_ID);
+    const settings = yield* getRecordOrFail(transaction, "settings", SINGLETON_ID);
     const prefix = settings[SERIES[kind].prefix];
     const holders = (sequence: number) =>
       transaction.list(kind, { number: documentNumber(prefix, sequence) });

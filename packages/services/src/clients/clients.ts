@@ -2,13 +2,14 @@ import { ClientInput, ClientRef } from "@panetally/contracts/clients/inputs";
 import type { Client } from "@panetally/contracts/clients/records";
 import type { ClientId } from "@panetally/contracts/ids";
 
-import { existing, service, type Service } from "../action";
+import { getRecordOrFail, service, type Service } from "../action";
 import { newId, now } from "../environment";
 
 export const saveClient: Service<ClientInput, Client> = service(
   ClientInput,
   function* (input, transaction) {
-    const before = input.id === null ? undefined : yield* existing(transaction, "client", input.id);
+    const before =
+      input.id === null ? undefined : yield* getRecordOrFail(transaction, "client", input.id);
     const moment = yield* now;
     const client = {
       ...input,
@@ -22,6 +23,6 @@ export const saveClient: Service<ClientInput, Client> = service(
 );
 
 export const deleteClient: Service<ClientRef> = service(ClientRef, function* ({ id }, transaction) {
-  yield* existing(transaction, "client", id);
+  yield* getRecordOrFail(transaction, "client", id);
   yield* transaction.delete("client", { id });
 });

@@ -4,7 +4,7 @@ import { SEEDED_CATEGORIES, type ExpenseCategory } from "@panetally/contracts/ex
 import type { ExpenseCategoryId } from "@panetally/contracts/ids";
 import * as Effect from "effect/Effect";
 
-import { existing, refuse, service, type Action, type Service } from "../action";
+import { getRecordOrFail, failValidation, service, type Action, type Service } from "../action";
 import { newId } from "../environment";
 
 export const firstCategories: Action<ReadonlyArray<ExpenseCategory>> = Effect.forEach(
@@ -18,10 +18,10 @@ const spelling = (name: string): string => name.normalize("NFKC").toLowerCase();
 export const saveCategory: Service<CategoryInput, ExpenseCategory> = service(
   CategoryInput,
   function* ({ id, name }, transaction) {
-    if (id !== null) yield* existing(transaction, "expenseCategory", id);
+    if (id !== null) yield* getRecordOrFail(transaction, "expenseCategory", id);
     const all = yield* transaction.list("expenseCategory", {});
     if (all.some((other) => other.id !== id && spelling(other.name) === spelling(name))) {
-      return yield* refuse({ path: "name", code: "taken" });
+      return yield* failValidation({ path: "name", code: "taken" });
     }
     const category = { id: id ?? (yield* newId<ExpenseCategoryId>()), name };
     yield* transaction.save("expenseCategory", [category]);
@@ -32,7 +32,7 @@ export const saveCategory: Service<CategoryInput, ExpenseCategory> = service(
 export const deleteCategory: Service<CategoryRef> = service(
   CategoryRef,
   function* ({ id }, transaction) {
-    yield* existing(transaction, "expenseCategory", id);
+    yield* getRecordOrFail(transaction, "expenseCategory", id);
     const spent = yield* transaction.list("expense", { categoryId: id }, { limit: 1 });
     if (spent.length > 0) return yield* new CategoryInUse();
     yield* transaction.delete("expenseCategory", { id });

@@ -4,7 +4,7 @@ import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
-import { existing, service, type Service } from "../action";
+import { getRecordOrFail, service, type Service } from "../action";
 import { discardFile } from "../files";
 import { moveStock } from "../stock/move-stock";
 
@@ -20,10 +20,10 @@ const returnToStock = Effect.fnUntraced(function* (transaction: Transaction, job
   }
 });
 
-/** Returns the places of the job's photo files. */
+/** Returns the locations of the job's photo files. */
 const deleteRecords = service(JobDeletionInput, function* ({ id, returnMaterials }, transaction) {
-  yield* existing(transaction, "job", id);
-  const { photoFolder } = yield* existing(transaction, "deviceState", SINGLETON_ID);
+  yield* getRecordOrFail(transaction, "job", id);
+  const { photoFolder } = yield* getRecordOrFail(transaction, "deviceState", SINGLETON_ID);
   const photos = yield* transaction.list("jobPhoto", { jobId: id });
   if (returnMaterials) yield* returnToStock(transaction, id);
 
@@ -36,9 +36,9 @@ const deleteRecords = service(JobDeletionInput, function* ({ id, returnMaterials
     yield* transaction.delete(entity, { jobId: id });
   }
   yield* transaction.delete("job", { id });
-  return photos.map(({ fileName }) => ({ folder: photoFolder, name: fileName }));
+  return photos.map(({ fileName }) => ({ directory: photoFolder, name: fileName }));
 });
 
 export const deleteJob: Service<JobDeletionInput> = Effect.fnUntraced(function* (input) {
-  for (const place of yield* deleteRecords(input)) yield* discardFile(place);
+  for (const location of yield* deleteRecords(input)) yield* discardFile(location);
 });

@@ -4,12 +4,13 @@ import { JobInput } from "@panetally/contracts/jobs/inputs";
 import type { Job } from "@panetally/contracts/jobs/records";
 import { statusFields } from "@panetally/contracts/jobs/status";
 
-import { existing, service, type Service } from "../action";
+import { getRecordOrFail, service, type Service } from "../action";
 import { newId, now } from "../environment";
 
 export const saveJob: Service<JobInput, Job> = service(JobInput, function* (input, transaction) {
-  const before = input.id === null ? undefined : yield* existing(transaction, "job", input.id);
-  yield* existing(transaction, "client", input.clientId);
+  const before =
+    input.id === null ? undefined : yield* getRecordOrFail(transaction, "job", input.id);
+  yield* getRecordOrFail(transaction, "client", input.clientId);
   if (before !== undefined && before.clientId !== input.clientId) {
     const invoices = yield* transaction.list("invoice", { jobId: before.id }, { limit: 1 });
     if (invoices.length > 0) return yield* new JobClientLocked();

@@ -2,13 +2,13 @@ import { JobStatusInput } from "@panetally/contracts/jobs/inputs";
 import type { Job } from "@panetally/contracts/jobs/records";
 import { statusFields } from "@panetally/contracts/jobs/status";
 
-import { existing, service, type Service } from "../action";
+import { getRecordOrFail, service, type Service } from "../action";
 import { now } from "../environment";
 
 export const setJobStatus: Service<JobStatusInput, Job> = service(
   JobStatusInput,
   function* ({ id, status }, transaction) {
-    const before = yield* existing(transaction, "job", id);
+    const before = yield* getRecordOrFail(transaction, "job", id);
     const job = { ...before, ...statusFields(status, before, yield* now) };
     yield* transaction.save("job", [job]);
     return job;

@@ -2,25 +2,25 @@ import type { JobPhotoId } from "@panetally/contracts/ids";
 import { CaptionInput, PhotoInput, PhotoRef } from "@panetally/contracts/photos/inputs";
 import type { JobPhoto } from "@panetally/contracts/photos/records";
 import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
-import type { FilePlace } from "@panetally/persistence/file-store";
+import type { FileLocation } from "@panetally/persistence/file-store";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
-import { existing, service, type Action, type Service } from "../action";
+import { getRecordOrFail, service, type Action, type Service } from "../action";
 import { newId, now } from "../environment";
 import { discardFile, writeFile } from "../files";
 
-const placeOf = (transaction: Transaction, { fileName }: JobPhoto): Action<FilePlace> =>
-  Effect.map(existing(transaction, "deviceState", SINGLETON_ID), ({ photoFolder }) => ({
-    folder: photoFolder,
+const getPhotoLocation = (transaction: Transaction, { fileName }: JobPhoto): Action<FileLocation> =>
+  Effect.map(getRecordOrFail(transaction, "deviceState", SINGLETON_ID), ({ photoFolder }) => ({
+    directory: photoFolder,
     name: fileName,
   }));
 
-/** The file is written inside the transaction, so that a restore cannot change the folder meanwhile. */
+/** The file is written inside the transaction, so that a restore cannot change the directory meanwhile. */
 export const addPhoto: Service<PhotoInput, JobPhoto> = Effect.fnUntraced(function* (input) {
-  let place: FilePlace | undefined;
+  let location: FileLocation | undefined;
   const store = service(PhotoInput, function* ({ jobId, jpeg, ...options }, transaction) {
-    yield* existing(transaction, "job", jobId);
+    yield* getRecordOrFail(transaction, "job", jobId);
     const id = options.id ?? (yield* newId<JobPhotoId>());
     const storedPhoto = yield* transaction.get("jobPhoto", id);
     if (storedPhoto !== undefined) return storedPhoto;
@@ -28,26 +28,28 @@ export const addPhoto: Service<PhotoInput, JobPhoto> = Effect.fnUntraced(functio
     const takenAt =
       options.takenAt && options.takenAt < currentTime ? options.takenAt : currentTime;
     const photo = { id, jobId, fileName: `${id}.jpg`, caption: null, takenAt };
-    place = yield* placeOf(transaction, photo);
-    yield* writeFile(place, (append) => append(jpeg));
+    location = yield* getPhotoLocation(transaction, photo);
+    yield* writeFile(location, (append) => append(jpeg));
     yield* transaction.save("jobPhoto", [photo]);
     return photo;
   });
-  return yield* Effect.onError(store(input), () => (place ? discardFile(place) : Effect.void));
+  return yield* Effect.onError(store(input), () =>
+    location ? discardFile(location) : Effect.void,
+  );
 });
 
 export const captionPhoto: Service<CaptionInput> = service(
   CaptionInput,
   function* ({ id, caption }, transaction) {
-    const photo = yield* existing(transaction, "jobPhoto", id);
+    const photo = yield* getRecordOrFail(transaction, "jobPhoto", id);
     yield* transaction.save("jobPhoto", [{ ...photo, caption }]);
   },
 );
 
 const deleteRecord = service(PhotoRef, function* ({ id }, transaction) {
-  const photo = yield* existing(transaction, "jobPhoto", id);
+  const photo = yield* getRecordOrFail(transaction, "jobPhoto", id);
   yield* transaction.delete("jobPhoto", { id });
-  return yield* placeOf(transaction, photo);
+  return yield* getPhotoLocation(transaction, photo);
 });
 
 export const deletePhoto: Service<PhotoRef> = (input) =>

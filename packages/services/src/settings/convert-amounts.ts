@@ -1,6 +1,6 @@
 import { localDay } from "@panetally/contracts/days";
 import type { Records } from "@panetally/contracts/entities";
-import { DecimalsRefused } from "@panetally/contracts/errors";
+import { DecimalsChangeError } from "@panetally/contracts/errors";
 import {
   atFaceValue,
   MONEY_ENTITIES,
@@ -30,7 +30,7 @@ const convert = (
   if (typeof converted !== "string" && withinLimits(entity, converted))
     return Effect.succeed(converted);
   const reason = typeof converted === "string" ? converted : "overLimit";
-  return Effect.fail(new DecimalsRefused({ reason, entity, label: labelOf(record) }));
+  return Effect.fail(new DecimalsChangeError({ reason, entity, label: labelOf(record) }));
 };
 
 /** Keeps every typed amount at its face value. */

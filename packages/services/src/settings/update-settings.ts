@@ -11,12 +11,23 @@ import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
-import { decode, existing, refuse, service, transact, type Action, type Service } from "../action";
+import {
+  decode,
+  getRecordOrFail,
+  failValidation,
+  service,
+  transact,
+  type Action,
+  type Service,
+} from "../action";
 import { convertAmounts } from "./convert-amounts";
 
 const amend = (transaction: Transaction, changes: Partial<Settings>): Action<Settings> =>
   Effect.gen(function* () {
-    const settings = { ...(yield* existing(transaction, "settings", SINGLETON_ID)), ...changes };
+    const settings = {
+      ...(yield* getRecordOrFail(transaction, "settings", SINGLETON_ID)),
+      ...changes,
+    };
     yield* transaction.save("settings", [settings]);
     return settings;
   });
@@ -43,7 +54,11 @@ export const updateTerms: Service<TermsInput, Settings> = service(
 export const updateCurrency: Service<CurrencyInput, Settings> = service(
   CurrencyInput,
   function* (currency, transaction) {
-    const { currencyDecimals: from } = yield* existing(transaction, "settings", SINGLETON_ID);
+    const { currencyDecimals: from } = yield* getRecordOrFail(
+      transaction,
+      "settings",
+      SINGLETON_ID,
+    );
     const to = currency.currencyDecimals;
     if (from !== to) yield* convertAmounts(transaction, { from, to });
     return yield* amend(transaction, currency);
@@ -53,10 +68,11 @@ export const updateCurrency: Service<CurrencyInput, Settings> = service(
 export const updateNumbering: Service<NumberingInput, Settings> = service(
   NumberingInput,
   function* (numbering, transaction) {
-    const { highestSeq } = yield* existing(transaction, "settings", SINGLETON_ID);
+    const { highestSeq } = yield* getRecordOrFail(transaction, "settings", SINGLETON_ID);
     for (const { prefix, next } of Object.values(SERIES)) {
       const limit = highestUnder(highestSeq, numbering[prefix]) + 1;
-      if (numbering[next] < limit) return yield* refuse({ path: next, code: "atLeast", limit });
+      if (numbering[next] < limit)
+        return yield* failValidation({ path: next, code: "atLeast", limit });
     }
     return yield* amend(transaction, numbering);
   },

@@ -5,7 +5,7 @@ import type { Material } from "@panetally/contracts/stock/records";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
-import { existing, service, type Action, type Service } from "../action";
+import { getRecordOrFail, service, type Action, type Service } from "../action";
 import { newId, now } from "../environment";
 import { moveStock } from "./move-stock";
 
@@ -24,7 +24,7 @@ export const amendMaterial = (
   details: Partial<Omit<Material, "id" | "quantity" | "updatedAt">>,
 ): Action =>
   Effect.gen(function* () {
-    const material = yield* existing(transaction, "material", id);
+    const material = yield* getRecordOrFail(transaction, "material", id);
     yield* transaction.save("material", [{ ...material, ...details, updatedAt: yield* now }]);
   });
 
@@ -42,7 +42,7 @@ export const createMaterial: Service<NewMaterial, Material> = service(
 export const updateMaterial: Service<MaterialEdit> = service(
   MaterialEdit,
   function* ({ id, quantity, ...details }, transaction) {
-    const material = yield* existing(transaction, "material", id);
+    const material = yield* getRecordOrFail(transaction, "material", id);
     if (details.unit !== material.unit) yield* requireUnused(transaction, id);
     const delta = quantity === null ? 0 : quantity - material.quantity;
     // Stock goes down before the cost changes and up after it, so that no step between two values
@@ -66,7 +66,7 @@ export const deleteMaterial: Service<MaterialRef> = service(
 export const archiveMaterial: Service<MaterialRef> = service(
   MaterialRef,
   function* ({ id }, transaction) {
-    const { quantity, archivedAt } = yield* existing(transaction, "material", id);
+    const { quantity, archivedAt } = yield* getRecordOrFail(transaction, "material", id);
     yield* correct(transaction, id, -quantity);
     yield* amendMaterial(transaction, id, { archivedAt: archivedAt ?? (yield* now) });
   },

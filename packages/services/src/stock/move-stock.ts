@@ -5,7 +5,7 @@ import { crossedThreshold, movedBy } from "@panetally/contracts/stock/value";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
-import { existing, type Action } from "../action";
+import { getRecordOrFail, type Action } from "../action";
 import { newId, now } from "../environment";
 
 type StockMove = Omit<StockAdjustment, "id" | "createdAt">;
@@ -17,7 +17,7 @@ export type StockNews = { readonly ranLow: Material | null };
 export const moveStock = (transaction: Transaction, move: StockMove): Action<StockNews> =>
   Effect.gen(function* () {
     if (move.delta === 0) return { ranLow: null };
-    const before = yield* existing(transaction, "material", move.materialId);
+    const before = yield* getRecordOrFail(transaction, "material", move.materialId);
     const moment = yield* now;
     const after = { ...movedBy(before, move.delta), updatedAt: moment };
     if (after.quantity < 0) {

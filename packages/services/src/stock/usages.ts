@@ -7,7 +7,7 @@ import { totalCostOf } from "@panetally/contracts/stock/usage";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
-import { existing, refuse, service, type Service } from "../action";
+import { getRecordOrFail, failValidation, service, type Service } from "../action";
 import { newId, now } from "../environment";
 import { moveStock, type StockNews } from "./move-stock";
 
@@ -20,7 +20,7 @@ const saveUsage = Effect.fnUntraced(function* (
 ) {
   const { materialId, jobId, quantity, sizes, note } = usage;
   if (sizes !== null && quantityFromSizes(sizes, unit) !== quantity) {
-    yield* refuse({ path: "quantity", code: "invalid" });
+    yield* failValidation({ path: "quantity", code: "invalid" });
   }
   const delta = alreadyTaken - quantity;
   const news = yield* moveStock(transaction, { materialId, jobId, delta, reason: "usage", note });
@@ -31,8 +31,8 @@ const saveUsage = Effect.fnUntraced(function* (
 export const logUsage: Service<NewUsage, StockNews> = service(
   NewUsage,
   function* (input, transaction) {
-    yield* existing(transaction, "job", input.jobId);
-    const material = yield* existing(transaction, "material", input.materialId);
+    yield* getRecordOrFail(transaction, "job", input.jobId);
+    const material = yield* getRecordOrFail(transaction, "material", input.materialId);
     if (material.archivedAt !== null) yield* new MaterialArchived();
     const id = yield* newId<MaterialUsageId>();
     const usage = { ...input, id, unitCostAtUse: material.unitCost, usedAt: yield* now };
@@ -44,14 +44,18 @@ export const logUsage: Service<NewUsage, StockNews> = service(
 export const updateUsage: Service<UsageEdit, StockNews> = service(
   UsageEdit,
   function* (edit, transaction) {
-    const usage = yield* existing(transaction, "materialUsage", edit.id);
-    const material = yield* existing(transaction, "material", usage.materialId);
+    const usage = yield* getRecordOrFail(transaction, "materialUsage", edit.id);
+    const material = yield* getRecordOrFail(transaction, "material", usage.materialId);
     return yield* saveUsage(transaction, { ...usage, ...edit }, material, usage.quantity);
   },
 );
 
 export const deleteUsage: Service<UsageRef> = service(UsageRef, function* ({ id }, transaction) {
-  const { materialId, jobId, quantity: delta } = yield* existing(transaction, "materialUsage", id);
+  const {
+    materialId,
+    jobId,
+    quantity: delta,
+  } = yield* getRecordOrFail(transaction, "materialUsage", id);
   yield* moveStock(transaction, { materialId, jobId, delta, reason: "usage", note: null });
   yield* transaction.delete("materialUsage", { id });
 });
@@ -59,7 +63,7 @@ export const deleteUsage: Service<UsageRef> = service(UsageRef, function* ({ id 
 export const takeUsagesAsActualCost: Service<UsagesOfJob> = service(
   UsagesOfJob,
   function* ({ jobId }, transaction) {
-    const job = yield* existing(transaction, "job", jobId);
+    const job = yield* getRecordOrFail(transaction, "job", jobId);
     const actualCost = totalCostOf(yield* transaction.list("materialUsage", { jobId }));
     yield* transaction.save("job", [{ ...job, actualCost, updatedAt: yield* now }]);
   },

@@ -3,7 +3,7 @@ import { aClient, aJob, aLine, anInvoice, aPhoto } from "@panetally/persistence/
 import fc from "fast-check";
 import { expect, test, vi } from "vitest";
 
-import { changeBooks, transact } from "../../src/action";
+import { changeRecords, transact } from "../../src/action";
 import { sweepLeftovers } from "../../src/backup/folders";
 import { paceFor } from "../../src/backup/pace";
 import { photosThatFit } from "../../src/backup/photos-that-fit";
@@ -15,7 +15,7 @@ import { onEachRepository } from "../lib/suites";
 import { unzip } from "../lib/zip";
 
 const addClient = (books: Books) =>
-  books.run(changeBooks((transaction) => transaction.save("client", [aClient()])));
+  books.run(changeRecords((transaction) => transaction.save("client", [aClient()])));
 const device = async (books: Books) => (await books.list("deviceState"))[0]!;
 const backupFiles = (books: Books) =>
   [...books.files.contents.keys()].filter((path) => path.endsWith(".zip"));
@@ -178,7 +178,7 @@ onEachRepository("making a backup", (open) => {
     const books = await withPhotos();
     for (let nth = 1; ; nth++) {
       books.files.failAt(nth, new Error("ENOSPC"));
-      const outcome = await books.perform(backingUp());
+      const outcome = await books.runAction(backingUp());
       if (!books.files.mend()) return expect(outcome.ok).toBe(true);
       expect(outcome).toMatchObject({ failure: { diskFull: true } });
       expect([backupFiles(books), (await device(books)).lastBackupAt]).toEqual([[], null]);

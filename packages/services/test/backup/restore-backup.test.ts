@@ -6,7 +6,7 @@ import { sweepLeftovers } from "../../src/backup/folders";
 import { inspectBackup } from "../../src/backup/inspect-backup";
 import { prepareReplacement } from "../../src/backup/prepare-replacement";
 import { restoreBackup } from "../../src/backup/restore-backup";
-import { performWith } from "../../src/perform";
+import { createActionRunner } from "../../src/run-action";
 import {
   belongings,
   edited,
@@ -128,7 +128,7 @@ test.each([
       const books = await used(await sqliteBooks());
       const allOld = await belongings(books);
       books[part].failAt(nth, new Error(message));
-      const outcome = await books.perform(restoreBackup(checked));
+      const outcome = await books.runAction(restoreBackup(checked));
       if (!books[part].mend()) return expect(nth).toBeGreaterThan(10);
 
       if (!outcome.ok) expect(outcome.failure).toMatchObject({ _tag: "StorageFailed", diskFull });
@@ -147,7 +147,7 @@ test("the next start sweeps what a restore that died had unpacked", async () => 
   // From the first photo on, the database is gone, so nothing can be committed or tidied.
   const transact: Books["repository"]["transact"] = (work) =>
     paths(books).length > 2 ? Effect.die("killed") : books.repository.transact(work);
-  await performWith({ ...books, repository: { ...books.repository, transact } })(
+  await createActionRunner({ ...books, repository: { ...books.repository, transact } })(
     restoreBackup(checked),
   );
   expect(paths(books)).toHaveLength(5);

@@ -9,7 +9,7 @@ import { sourceOf } from "../lib/backups";
 import { sqliteBooks } from "../lib/books";
 import { zipOf, type Entry } from "../lib/zip";
 
-const { perform } = await sqliteBooks();
+const { runAction } = await sqliteBooks();
 
 /** Every entry is uncompressed and is followed by a data descriptor. */
 const createStreamedZip = (entries: Entry[]) => zipOf(entries, { stored: true, descriptors: true });
@@ -21,7 +21,7 @@ function decodeZip(zip: Uint8Array) {
       entries.push({ name, content: Buffer.concat(chunks).toString() });
     }),
   );
-  return perform(Effect.as(decodeEntries, entries));
+  return runAction(Effect.as(decodeEntries, entries));
 }
 
 test("stored entries with data descriptors decode at any size, including zero", async () => {

@@ -18,7 +18,7 @@ onEachRepository("an invoice's status", (open) => {
     const { run, refusal, get, newInvoice } = await withJob(open());
     const { id } = await run(newInvoice());
     expect(await refusal(markInvoicePaid({ id, paidAt: "2026-03-11" }))).toMatchObject({
-      problems: [{ path: "paidAt", code: "inTheFuture" }],
+      validationIssues: [{ path: "paidAt", code: "inTheFuture" }],
     });
     await run(markInvoicePaid({ id, paidAt: "2026-03-10" }));
     expect(await get("invoice", id)).toMatchObject({
@@ -37,7 +37,7 @@ onEachRepository("an invoice's status", (open) => {
       revertInvoice({ id }),
     ]) {
       await run(move);
-      expect(await refusal(move)).toMatchObject({ _tag: "MoveRefused", number });
+      expect(await refusal(move)).toMatchObject({ _tag: "InvoiceTransitionError", number });
     }
   });
 

@@ -19,7 +19,7 @@ onEachRepository("an invoice", (open) => {
     ["lines", "tooMany", { lines: Array.from({ length: 501 }, () => aLine()) }],
   ] as const)("is refused at %s: %s", async (path, code, fields) => {
     const { refusal, newInvoice } = await withJob(open());
-    expect(await refusal(newInvoice(fields))).toMatchObject({ problems: [{ path, code }] });
+    expect(await refusal(newInvoice(fields))).toMatchObject({ validationIssues: [{ path, code }] });
   });
 
   test("cannot name another client's job", async () => {

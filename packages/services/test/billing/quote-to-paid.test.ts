@@ -7,7 +7,7 @@ import {
 import { totalsOf } from "@panetally/contracts/billing/totals";
 import { marginOf } from "@panetally/contracts/jobs/margin";
 import { nextStepOf } from "@panetally/contracts/jobs/next-step";
-import { check } from "@panetally/contracts/problems";
+import { check } from "@panetally/contracts/validation";
 import { jobDetail } from "@panetally/persistence/queries/job-detail";
 import { aCategory, aLine, anExpense } from "@panetally/persistence/test/builders";
 import { expect, test } from "vitest";
@@ -82,10 +82,12 @@ test("a deposit must leave a balance", async () => {
   const { quote, bill, detail } = await quoted();
   const ask = async (percent: number) =>
     check(depositRules(quote, (await detail()).invoices), { percent });
-  expect(await ask(0)).toMatchObject({ problems: [{ path: "percent", code: "notPositive" }] });
-  expect(await ask(100_000)).toMatchObject({ problems: [{ code: "under", limit: 100 }] });
+  expect(await ask(0)).toMatchObject({
+    validationIssues: [{ path: "percent", code: "notPositive" }],
+  });
+  expect(await ask(100_000)).toMatchObject({ validationIssues: [{ code: "under", limit: 100 }] });
   await bill(depositPlanOf(quote, 60_000));
-  expect(await ask(40_000)).toMatchObject({ problems: [{ code: "under", limit: 40 }] });
+  expect(await ask(40_000)).toMatchObject({ validationIssues: [{ code: "under", limit: 40 }] });
   expect(await ask(39_999)).toMatchObject({ ok: true });
 });
 

@@ -43,7 +43,7 @@ onEachRepository("a number", (openBooks) => {
     expect(await nextNumber()).toBe("__proto__0001");
     await expect(renumber({ invoicePrefix: "INV-", nextInvoiceSeq: 10_000 })).rejects.toMatchObject(
       {
-        problems: [{ path: "nextInvoiceSeq", code: "atLeast", limit: 10_001 }],
+        validationIssues: [{ path: "nextInvoiceSeq", code: "atLeast", limit: 10_001 }],
       },
     );
   });

@@ -28,7 +28,7 @@ onEachRepository("a client", (open) => {
     expect(
       await refusal(saveClient({ ...aClient(), id: null, name: " ", email: "ana" })),
     ).toMatchObject({
-      problems: [
+      validationIssues: [
         { path: "name", code: "required" },
         { path: "email", code: "notAnEmail" },
       ],

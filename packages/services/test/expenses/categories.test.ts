@@ -19,7 +19,7 @@ onEachRepository("expense categories", (open) => {
     ["Ｆｕｅｌ", "taken"],
   ])("the name %j is refused", async (name, code) => {
     const failure = await (await open()).refusal(saveCategory({ id: null, name }));
-    expect(failure).toMatchObject({ problems: [{ path: "name", code }] });
+    expect(failure).toMatchObject({ validationIssues: [{ path: "name", code }] });
   });
 
   test("names that differ by an accent are two categories", async () => {

@@ -38,7 +38,7 @@ onEachRepository("expenses", (open) => {
   ])("%s of %s is refused at its field", async (path, value, code) => {
     const books = await open();
     const failure = await books.refusal(saveExpense({ ...(await anInput(books)), [path]: value }));
-    expect(failure).toMatchObject({ problems: [{ path, code }] });
+    expect(failure).toMatchObject({ validationIssues: [{ path, code }] });
   });
 
   test.each([

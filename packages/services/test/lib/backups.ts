@@ -46,8 +46,8 @@ export const backupOf = async (books: Books, request: Request = {}) => {
   await books.run(
     backingUp({
       ...request,
-      handOver: async ({ folder, name }) => {
-        path = `${folder}/${name}`;
+      handOver: async ({ directory, name }) => {
+        path = `${directory}/${name}`;
         return true;
       },
     }),

@@ -5,26 +5,26 @@ import { recordsIn } from "@panetally/persistence/test/repositories";
 import { openSqlite } from "@panetally/persistence/test/sqlite-connection";
 
 import type { Action } from "../../src/action";
-import { performWith } from "../../src/perform";
-import { prepareBooks } from "../../src/settings/prepare-books";
+import { createActionRunner } from "../../src/run-action";
+import { initializeDatabase } from "../../src/settings/initialize-database";
 
 /** A first launch in English and dollars, at local noon on 10 March 2026. */
 export const booksOn = async (repository: Repository["Service"]) => {
   let time = new Date("2026-03-10T12:00");
   const files = fakeFileStore();
   const environment = { clock: () => time, uuid: seededIds(1) };
-  const perform = performWith({ repository, files, environment });
+  const runAction = createActionRunner({ repository, files, environment });
 
   /** The value of an action that must succeed. */
   const run = async <Value>(action: Action<Value>) => {
-    const outcome = await perform(action);
+    const outcome = await runAction(action);
     if (!outcome.ok) throw outcome.failure;
     return outcome.value;
   };
 
   /** The failure of an action that must fail. */
   const refusal = async (action: Action<unknown>) => {
-    const outcome = await perform(action);
+    const outcome = await runAction(action);
     if (outcome.ok) throw new Error("The action was not refused");
     return outcome.failure;
   };
@@ -32,13 +32,13 @@ export const booksOn = async (repository: Repository["Service"]) => {
   /** Takes an ISO time, which is local unless it names its zone. */
   const setClock = (to: string) => void (time = new Date(to));
 
-  await run(prepareBooks({ language: "en", currency: { symbol: "$", decimals: 2 } }));
+  await run(initializeDatabase({ language: "en", currency: { symbol: "$", decimals: 2 } }));
   return {
     ...recordsIn(repository),
     repository,
     files,
     environment,
-    perform,
+    runAction,
     run,
     refusal,
     setClock,

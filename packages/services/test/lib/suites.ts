@@ -15,7 +15,7 @@ export const expectAllOrNothing = async <Value>(books: SqliteBooks, action: Acti
   const before = await books.snapshot();
   for (let nth = 1; ; nth++) {
     books.connection.failAt(nth);
-    const outcome = await books.perform(action);
+    const outcome = await books.runAction(action);
     if (!books.connection.mend()) {
       if (!outcome.ok) throw outcome.failure;
       expect(await books.snapshot()).not.toEqual(before);

@@ -15,7 +15,7 @@ const aJobIn = async (books: Books) => {
 };
 
 onEachRepository("photos", (open) => {
-  test("a photo goes into the folder in use, and its record holds only the name", async () => {
+  test("a photo goes into the directory in use, and its record holds only the name", async () => {
     const books = await open();
     const jobId = await aJobIn(books);
     const device = await books.get("deviceState", SINGLETON_ID);
@@ -110,7 +110,7 @@ test("a delete that fails keeps the file", async () => {
   const { id } = await books.run(addPhoto({ jobId: await aJobIn(books), jpeg }));
   for (let nth = 1; books.files.contents.size > 0; nth++) {
     books.connection.failAt(nth);
-    await books.perform(deletePhoto({ id }));
+    await books.runAction(deletePhoto({ id }));
     books.connection.mend();
     expect(await books.list("jobPhoto")).toHaveLength(books.files.contents.size);
   }

@@ -65,7 +65,9 @@ onEachRepository("materials", (open) => {
     [{ delta: 0 }, "delta"],
   ] as const)("an adjustment with %j is refused at %s", async (change, path) => {
     const { books, changeOf } = await stockroom(await open());
-    expect(await books.refusal(changeOf(1000, change))).toMatchObject({ problems: [{ path }] });
+    expect(await books.refusal(changeOf(1000, change))).toMatchObject({
+      validationIssues: [{ path }],
+    });
   });
 
   test("the limits hold for a quantity and a value, but not for a step between", async () => {

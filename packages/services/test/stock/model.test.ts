@@ -8,7 +8,7 @@ import { expect, test } from "vitest";
 
 import type { Action } from "../../src/action";
 import { deleteJob } from "../../src/jobs/delete-job";
-import type { Outcome } from "../../src/perform";
+import type { Outcome } from "../../src/run-action";
 import { adjustStock } from "../../src/stock/adjust-stock";
 import * as materials from "../../src/stock/materials";
 import type { StockNews } from "../../src/stock/move-stock";
@@ -151,7 +151,7 @@ test.each(REPOSITORIES)(
         await replenish(books, model);
         const known = await expectAgreement(books, model);
         const planned = steps.map((step) => plan(step, model, known));
-        const outcomes = await Promise.all(planned.map(([action]) => books.perform(action)));
+        const outcomes = await Promise.all(planned.map(([action]) => books.runAction(action)));
         expect(outcomes.map(answerOf)).toEqual(planned.map(([, answer]) => answer));
         for (const [, answer] of planned) answers.add(answer);
       }

@@ -19,7 +19,7 @@ onEachRepository("usages", (open) => {
 
   test("of two usages at the same moment, the one that does not fit is refused", async () => {
     const { books, usageOf, stored } = await stockroom(await open());
-    expect(await Promise.all([usageOf(6000), usageOf(6000)].map(books.perform))).toMatchObject([
+    expect(await Promise.all([usageOf(6000), usageOf(6000)].map(books.runAction))).toMatchObject([
       { ok: true },
       { failure: { _tag: "NotEnoughStock", unit: "m2", available: 4000, short: 2000 } },
     ]);
@@ -89,13 +89,15 @@ onEachRepository("usages", (open) => {
     const { books, logged, usageOf } = await stockroom(await open());
     expect((await logged(2160, { sizes: TWO_PANES })).sizes).toEqual(TWO_PANES);
     expect(await books.refusal(usageOf(2000, { sizes: TWO_PANES }))).toMatchObject({
-      problems: [{ path: "quantity" }],
+      validationIssues: [{ path: "quantity" }],
     });
   });
 
   test("a usage of nothing, or on a job that is gone, changes nothing", async () => {
     const { books, usageOf, history } = await stockroom(await open());
-    expect(await books.refusal(usageOf(0))).toMatchObject({ problems: [{ code: "notPositive" }] });
+    expect(await books.refusal(usageOf(0))).toMatchObject({
+      validationIssues: [{ code: "notPositive" }],
+    });
     expect(await books.refusal(usageOf(1, { jobId: anId() }))).toMatchObject({
       _tag: "RecordMissing",
       entity: "job",

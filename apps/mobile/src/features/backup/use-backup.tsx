@@ -1,16 +1,16 @@
-import type { FilePlace } from "@panetally/persistence/file-store";
+import type { FileLocation } from "@panetally/persistence/file-store";
 import { makeBackup, type PhotoRoom } from "@panetally/services/backup/make-backup";
 
 import { Dialog } from "@/components/ui/dialog";
 import { toast } from "@/components/ui/toast";
 import { useLongTask, type LongTask } from "@/features/backup/use-long-task";
-import { useBooks } from "@/hooks/use-books";
+import { useDatabase } from "@/hooks/use-database";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { shareZip } from "@/lib/share-zip";
 
 export function useBackup(): LongTask {
   const { t, format } = useLocalizer();
-  const { perform } = useBooks();
+  const { runAction } = useDatabase();
   return useLongTask(async ({ watch, ask }) => {
     const acceptFewerPhotos = ({ fitting, total }: PhotoRoom): Promise<boolean> =>
       ask((answers) => (
@@ -24,7 +24,7 @@ export function useBackup(): LongTask {
           {...answers}
         />
       ));
-    const handOver = async (file: FilePlace): Promise<boolean> =>
+    const handOver = async (file: FileLocation): Promise<boolean> =>
       (await shareZip(file)) === "downloaded" ||
       ask((answers) => (
         <Dialog
@@ -35,7 +35,7 @@ export function useBackup(): LongTask {
           {...answers}
         />
       ));
-    const outcome = await perform(
+    const outcome = await runAction(
       makeBackup({ ...watch("backingUp"), acceptFewerPhotos, handOver }),
     );
     if (outcome.ok) toast(t("backup.backedUp"));

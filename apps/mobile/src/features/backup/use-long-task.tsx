@@ -1,7 +1,7 @@
 import { storageFailed, type Failure } from "@panetally/contracts/errors";
 import { describeFailure } from "@panetally/i18n/failure-text";
 import type { Watch } from "@panetally/services/backup/pace";
-import type { Outcome } from "@panetally/services/perform";
+import type { Outcome } from "@panetally/services/run-action";
 import { useRef, useState, type ReactNode } from "react";
 
 import { Banner } from "@/components/ui/banner";

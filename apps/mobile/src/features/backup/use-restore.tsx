@@ -2,39 +2,39 @@ import { inspectBackup } from "@panetally/services/backup/inspect-backup";
 import type { Watch } from "@panetally/services/backup/pace";
 import { restoreBackup } from "@panetally/services/backup/restore-backup";
 import type { BackupSource } from "@panetally/services/backup/source";
-import type { Outcome } from "@panetally/services/perform";
+import type { Outcome } from "@panetally/services/run-action";
 import { use } from "react";
 
 import { RestoreDialog } from "@/features/backup/restore-dialog";
 import { useLongTask, type LongTask, type TaskScreen } from "@/features/backup/use-long-task";
-import { BooksContext } from "@/hooks/use-books";
-import type { Books } from "@/lib/books";
+import { DatabaseContext } from "@/hooks/use-database";
+import type { Database } from "@/lib/database";
 import { pickFile } from "@/lib/pick-file";
 import { restartApp } from "@/lib/restart";
 import { restoreTargetFor } from "@/lib/restore-target";
 
 async function restoreFrom(
   file: BackupSource,
-  books: Books | null,
+  books: Database | null,
   { watch, ask }: TaskScreen,
   checking: Watch,
 ): Promise<Outcome<unknown> | null> {
-  const { perform, counts, adopt } = await restoreTargetFor(books);
-  const checked = await perform(inspectBackup(file, checking));
+  const { runAction, counts, adopt } = await restoreTargetFor(books);
+  const checked = await runAction(inspectBackup(file, checking));
   if (!checked.ok) return checked;
 
   const backup = checked.value;
   if (!(await ask((answers) => <RestoreDialog backup={backup} onDevice={counts} {...answers} />))) {
     return null;
   }
-  const restored = await perform(restoreBackup(backup, watch("restoring")));
+  const restored = await runAction(restoreBackup(backup, watch("restoring")));
   if (restored.ok) await adopt();
   return restored;
 }
 
 /** Also works where the books did not open. */
 export function useRestore(): LongTask {
-  const books = use(BooksContext);
+  const books = use(DatabaseContext);
   return useLongTask(async (screen) => {
     const open = await pickFile();
     if (open === null) return null;

@@ -3,14 +3,14 @@ import { backupState } from "@panetally/persistence/queries/backup";
 import { dashboardFigures } from "@panetally/persistence/queries/dashboard";
 import { upcomingJobs } from "@panetally/persistence/queries/jobs";
 
-import type { Books } from "@/lib/books";
+import type { Database } from "@/lib/database";
 import { prefetchQuery } from "@/lib/prefetch";
 
 /**
  * Runs before the first render, and therefore before the overdue check takes the connection.
  * The Dashboard repeats a query that fails here, and reports the error.
  */
-export async function prefetchDashboard(database: Books): Promise<void> {
+export async function prefetchDashboard(database: Database): Promise<void> {
   const today = localDay(new Date());
   await Promise.allSettled([
     prefetchQuery(database, dashboardFigures, { today }),

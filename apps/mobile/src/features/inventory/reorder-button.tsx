@@ -2,7 +2,7 @@ import { reorderList } from "@panetally/persistence/queries/stock";
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/button";
-import { useBooks } from "@/hooks/use-books";
+import { useDatabase } from "@/hooks/use-database";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
 import { useShareText, type Message } from "@/hooks/use-share-text";
@@ -11,7 +11,7 @@ import { useToday } from "@/hooks/use-today";
 /** Shares every low material as plain text, for ordering from a supplier. */
 export function ReorderButton(): ReactNode {
   const { t, format } = useLocalizer();
-  const { read } = useBooks();
+  const { read } = useDatabase();
   const { business } = useSettings();
   const title = t("inventory.reorder.title", { date: format.day(useToday()) });
 

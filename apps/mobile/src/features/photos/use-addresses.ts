@@ -6,13 +6,13 @@ import { addressOf } from "@/lib/files";
 /** Where each photo can be drawn from: none at first, and undefined for a file that is gone. */
 export function useAddresses(photos: ReadonlyArray<PhotoRow>): ReadonlyArray<string | undefined> {
   const [uris, setUris] = useState<ReadonlyArray<string | undefined>>([]);
-  const places = photos.map(({ folder, fileName }) => ({ folder, name: fileName }));
+  const locations = photos.map(({ directory, fileName }) => ({ directory, name: fileName }));
   const open = useEffectEvent(() =>
-    Promise.all(places.map((place) => addressOf(place).catch(() => undefined))),
+    Promise.all(locations.map((location) => addressOf(location).catch(() => undefined))),
   );
 
   // Rows are read afresh after each commit, and the same files must not be loaded again.
-  const identity = JSON.stringify(places);
+  const identity = JSON.stringify(locations);
   useEffect(() => {
     let wanted = true;
     const opening = open();

@@ -3,7 +3,7 @@ import { addPhoto } from "@panetally/services/photos/photos";
 import { useState } from "react";
 
 import { toast } from "@/components/ui/toast";
-import { useBooks } from "@/hooks/use-books";
+import { useDatabase } from "@/hooks/use-database";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { encodePhoto } from "@/lib/encode-photo";
 import { dequeuePhotos, type QueuedPhoto } from "@/lib/photo-journal";
@@ -16,7 +16,7 @@ type PhotoIntake = {
 
 /** Stores photos one at a time, so that a large batch needs no more memory than one photo. */
 export function usePhotoIntake(): PhotoIntake {
-  const { perform } = useBooks();
+  const { runAction } = useDatabase();
   const localizer = useLocalizer();
   const { t } = localizer;
   const [pendingCount, setPendingCount] = useState(0);
@@ -28,7 +28,7 @@ export function usePhotoIntake(): PhotoIntake {
       setPendingCount(photos.length - index);
       const jpeg = await encodePhoto(uri).catch(() => null);
       if (jpeg === null) continue;
-      const outcome = await perform(addPhoto({ id, jobId, jpeg, takenAt }));
+      const outcome = await runAction(addPhoto({ id, jobId, jpeg, takenAt }));
       if (!outcome.ok) {
         const reason = describeFailure(outcome.failure, localizer);
         return toast(t("photos.notAdded", { count: photos.length - addedCount, reason }), "danger");

@@ -8,7 +8,7 @@ import { LookProvider } from "@/features/shell/look-provider";
 import { ObstacleScreen } from "@/features/shell/obstacle-screen";
 import { RootStack } from "@/features/shell/stacks";
 import { startup, type StartupState } from "@/features/shell/startup";
-import { BooksContext } from "@/hooks/use-books";
+import { DatabaseContext } from "@/hooks/use-database";
 import { useStoreValue } from "@/hooks/use-store";
 
 void preventAutoHideAsync();
@@ -35,10 +35,10 @@ export function AppRoot(): ReactNode {
   const isRouterMounted = useDeferredValue(true, false);
   if (look === null) return null;
   return (
-    <BooksContext value={state?.status === "open" ? state.books : null}>
+    <DatabaseContext value={state?.status === "open" ? state.books : null}>
       <LookProvider {...look}>
         {isRouterMounted && state && <AppContent state={state} />}
       </LookProvider>
-    </BooksContext>
+    </DatabaseContext>
   );
 }

@@ -6,7 +6,7 @@ import { loadAsync } from "expo-font";
 import { prefetchDashboard } from "@/features/dashboard/prefetch-dashboard";
 import type { LookOptions } from "@/features/shell/look-provider";
 import { recallAppearance } from "@/lib/appearance";
-import { openBooks, type Books } from "@/lib/books";
+import { openBooks, type Database } from "@/lib/database";
 import { databaseInUse } from "@/lib/database-number";
 import { preloadModule } from "@/lib/preload-module";
 import { claimSoleUse, restartIfDatabaseLocked } from "@/lib/sole-use";
@@ -16,7 +16,7 @@ import { FONT_FILES } from "@/theme/typography";
 export type Obstacle = "newer" | "unreadable" | "elsewhere";
 
 export type StartupState =
-  | { readonly status: "open"; readonly books: Books }
+  | { readonly status: "open"; readonly books: Database }
   | { readonly status: Obstacle };
 
 type StartupStores = {
@@ -66,7 +66,7 @@ function startApp(): StartupStores {
     settings.subscribe(applySettings);
     applySettings();
     stateStore.set(opened);
-    void opened.books.perform(sweepLeftovers);
+    void opened.books.runAction(sweepLeftovers);
   }
 
   openApp().catch((error: unknown) => {

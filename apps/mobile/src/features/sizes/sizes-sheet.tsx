@@ -1,6 +1,6 @@
-import { check } from "@panetally/contracts/problems";
 import { MEASURES, SizeRow, type Measure, type Sizes } from "@panetally/contracts/stock/records";
 import { quantityFromSizes, sidesOf, SizesInput } from "@panetally/contracts/stock/sizes";
+import { check } from "@panetally/contracts/validation";
 import type { NumberFields } from "@panetally/i18n/number-fields";
 import type { TypedNumber } from "@panetally/i18n/typed-numbers";
 import { lastMeasure } from "@panetally/persistence/queries/usages";

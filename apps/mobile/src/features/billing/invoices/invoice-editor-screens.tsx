@@ -4,7 +4,7 @@ import {
   invoicePlanOf,
   type InvoicePlan,
 } from "@panetally/contracts/billing/invoice-plan";
-import { check } from "@panetally/contracts/problems";
+import { check } from "@panetally/contracts/validation";
 import { clientDetail } from "@panetally/persistence/queries/clients";
 import { invoiceDetail } from "@panetally/persistence/queries/documents";
 import { jobDetail, type JobDetail } from "@panetally/persistence/queries/job-detail";

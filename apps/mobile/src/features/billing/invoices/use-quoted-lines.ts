@@ -8,13 +8,13 @@ import {
   pricingValues,
   type DocumentValues,
 } from "@/features/billing/editor/document-values";
-import { useBooks } from "@/hooks/use-books";
+import { useDatabase } from "@/hooks/use-database";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
 
 /** Gives the way to fill an invoice from a job's quote. It never replaces a typed line. */
 export function useQuotedLines(form: Field<DocumentValues>): (jobId: string) => Promise<void> {
-  const { read } = useBooks();
+  const { read } = useDatabase();
   const { numbers, region } = useLocalizer();
   const settings = useSettings();
   return async (id) => {

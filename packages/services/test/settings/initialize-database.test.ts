@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { transact } from "../../src/action";
-import { prepareBooks } from "../../src/settings/prepare-books";
+import { initializeDatabase } from "../../src/settings/initialize-database";
 import { onEachRepository } from "../lib/suites";
 
 onEachRepository("preparing the books", (open) => {
@@ -30,7 +30,7 @@ onEachRepository("preparing the books", (open) => {
     await books.run(transact((transaction) => transaction.delete("expenseCategory", {})));
     const before = await books.snapshot();
     const settings = await books.run(
-      prepareBooks({ language: "ja", currency: { symbol: "¥", decimals: 0 } }),
+      initializeDatabase({ language: "ja", currency: { symbol: "¥", decimals: 0 } }),
     );
     expect([settings]).toEqual(before.settings);
     expect(await books.snapshot()).toEqual(before);

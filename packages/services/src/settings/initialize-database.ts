@@ -11,7 +11,7 @@ import { decode, transact, type Action } from "../action";
 import { firstCategories } from "../expenses/categories";
 
 /** Writes the first launch's records, unless settings are already stored. */
-export const prepareBooks = (locale: LocalDefaults): Action<Settings> =>
+export const initializeDatabase = (locale: LocalDefaults): Action<Settings> =>
   transact(
     Effect.fnUntraced(function* (transaction) {
       const stored = yield* transaction.get("settings", SINGLETON_ID);

@@ -11,7 +11,7 @@ export type Outcome<Value> =
   | { readonly ok: false; readonly failure: Failure };
 
 /** Runs an action as a promise that never rejects, so that callers need no Effect. */
-export type Perform = <Value>(action: Action<Value>) => Promise<Outcome<Value>>;
+export type RunAction = <Value>(action: Action<Value>) => Promise<Outcome<Value>>;
 
 export type Parts = {
   readonly repository: Repository["Service"];
@@ -19,8 +19,8 @@ export type Parts = {
   readonly environment: Environment["Service"];
 };
 
-export const performWith =
-  ({ repository, files, environment }: Parts): Perform =>
+export const createActionRunner =
+  ({ repository, files, environment }: Parts): RunAction =>
   (action) =>
     action.pipe(
       Effect.provideService(Repository, repository),

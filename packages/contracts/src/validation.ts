@@ -2,7 +2,7 @@ import * as Result from "effect/Result";
 import * as Schema from "effect/Schema";
 import * as SchemaIssue from "effect/SchemaIssue";
 
-const PROBLEM_CODES = [
+const ISSUE_CODES = [
   "required",
   "invalid",
   "tooLong",
@@ -20,22 +20,22 @@ const PROBLEM_CODES = [
   "taken",
   "notMillimetres",
 ] as const;
-export type ProblemCode = (typeof PROBLEM_CODES)[number];
+export type IssueCode = (typeof ISSUE_CODES)[number];
 
 /** What is wrong with one field. `path` is dotted: `lines.2.quantity`. `limit` is at face value. */
-export type Problem = {
+export type ValidationIssue = {
   readonly path: string;
-  readonly code: ProblemCode;
+  readonly code: IssueCode;
   readonly limit?: number;
 };
 
 export type Checked<Value> =
   | { readonly ok: true; readonly value: Value }
-  | { readonly ok: false; readonly problems: ReadonlyArray<Problem> };
+  | { readonly ok: false; readonly validationIssues: ReadonlyArray<ValidationIssue> };
 
-/** A schema check that fails with a problem code. `at` names the field when it checks a struct. */
+/** A schema check that fails with an issue code. `at` names the field when it checks a struct. */
 export const rule = <Value>(
-  code: ProblemCode,
+  code: IssueCode,
   holds: (value: Value) => boolean,
   { limit, at }: { readonly limit?: number; readonly at?: string } = {},
 ): ReturnType<typeof Schema.makeFilter<Value>> => {
@@ -46,10 +46,10 @@ export const rule = <Value>(
 
 const flatten = SchemaIssue.makeFormatterStandardSchemaV1();
 
-const problemsOf = (issue: SchemaIssue.Issue): ReadonlyArray<Problem> =>
+const listValidationIssues = (issue: SchemaIssue.Issue): ReadonlyArray<ValidationIssue> =>
   flatten(issue).issues.map(({ path = [], message }) => {
     const [name, limit] = message.split(":");
-    const code = PROBLEM_CODES.find((known) => known === name);
+    const code = ISSUE_CODES.find((known) => known === name);
     const at = path.map(String).join(".");
     // Without a rule of ours, the value was absent or of another type.
     if (code === undefined) return { path: at, code: "required" };
@@ -64,8 +64,8 @@ export const check = <Shape extends Schema.ConstraintDecoder<unknown>>(
   const result = Schema.decodeUnknownResult(schema)(input, { errors: "all" });
   return Result.isSuccess(result)
     ? { ok: true, value: result.success }
-    : { ok: false, problems: problemsOf(result.failure.issue) };
+    : { ok: false, validationIssues: listValidationIssues(result.failure.issue) };
 };
 
 /** A schema that yields `Value`, for code that passes one on without importing Effect. */
-export type Rules<Value> = Schema.ConstraintDecoder<Value>;
+export type InputSchema<Value> = Schema.ConstraintDecoder<Value>;

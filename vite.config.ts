@@ -3,6 +3,8 @@ import { join } from "node:path";
 
 import { defineConfig } from "vite-plus";
 
+import { IMPORT_LAYER_OVERRIDES } from "./scripts/lib/import-layers.js";
+
 const MINUTE = 60_000;
 
 // These share a process, so that a worker imports Effect and Drizzle once. They must not alter globals.
@@ -29,6 +31,7 @@ export default defineConfig({
       "typescript/explicit-module-boundary-types": "error",
     },
     overrides: [
+      ...IMPORT_LAYER_OVERRIDES,
       {
         files: ["apps/mobile/src/**"],
         rules: { "react/react-compiler": "error", "react/rules-of-hooks": "error" },

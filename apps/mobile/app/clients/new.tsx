@@ -1,1 +1,1 @@
-export { ClientForm as default } from "@/features/clients/client-form";
+export { ClientForm as default } from "@/features/client-form/client-form";

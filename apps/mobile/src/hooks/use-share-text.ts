@@ -1,6 +1,6 @@
-import { toast } from "@/components/ui/toast";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { shareText } from "@/lib/share-text";
+import { toast } from "@/lib/toast-queue";
 
 export type Message = Parameters<typeof shareText>[0];
 

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 
-import { toast } from "@/components/ui/toast";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { goBack } from "@/lib/go-back";
+import { toast } from "@/lib/toast-queue";
 
 /** Leaves a saved form: an edit goes back, and a new record's screen takes the form's place. */
 export function useShowSaved(wasEdit: boolean): (route: string) => void {

@@ -3,10 +3,10 @@ import { describeFailure } from "@panetally/i18n/failure-text";
 import type { Action } from "@panetally/services/action";
 import { useRef, useState } from "react";
 
-import { toast } from "@/components/ui/toast";
 import { useDatabase } from "@/hooks/use-database";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { signalOutcome } from "@/lib/haptics";
+import { toast } from "@/lib/toast-queue";
 
 export type WriteHandlers<Value> = {
   /** Shown as a toast when the write succeeds. */

@@ -12,7 +12,7 @@ const HEADER_BOTTOM = isAndroid ? TOP_INSET + 56 : 98;
 const LONGER_THAN_A_SUCCESS_MS = 3000;
 
 const showToast = (message: string, tone?: "danger") =>
-  require("../../src/components/ui/toast").toast(message, tone);
+  require("../../src/lib/toast-queue").toast(message, tone);
 
 const getStyle = (view: ReactTestInstance) =>
   require("react-native").StyleSheet.flatten(view.props.style) ?? {};

@@ -1,10 +1,10 @@
 import { describeFailure } from "@panetally/i18n/failure-text";
 import type { ReactNode } from "react";
 
+import type { Form } from "@/components/form/use-form";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Column } from "@/components/ui/layout";
-import type { Form } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 
 export type FormActionsProps = {

@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 
 import { TextField, type TextFieldProps } from "@/components/form/text-field";
 import { useProblem } from "@/components/form/use-field";
+import type { TypedKind } from "@/components/form/use-form";
 import { Chip } from "@/components/ui/chip";
 import { Inline } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
-import type { TypedKind } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 
 type NumberFieldProps = Omit<TextFieldProps, "content" | "below"> & {

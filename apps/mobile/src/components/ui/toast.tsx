@@ -5,23 +5,11 @@ import { Dialog } from "@/components/ui/dialog";
 import { ToastBar } from "@/components/ui/toast-bar";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { createStore } from "@/lib/store";
-
-type Toast = { readonly id: number; readonly message: string; readonly tone: "success" | "danger" };
+import { removeToast, toastQueue, type Toast } from "@/lib/toast-queue";
 
 /** The whole duration of a success, and the time before another toast can replace an error. */
 const MIN_DURATION_MS = 2500;
 const ERROR_DURATION_MS = 7000;
-
-const queue = createStore<ReadonlyArray<Toast>>([]);
-let nextId = 0;
-
-/** Replaces a success or an identical error at once, and waits behind any other error. */
-export function toast(message: string, tone: Toast["tone"] = "success"): void {
-  const errors = queue.get().filter((each) => each.tone === "danger" && each.message !== message);
-  queue.set([...errors, { id: nextId++, message, tone }]);
-}
-
-const removeToast = (id: number): void => queue.set(queue.get().filter((each) => each.id !== id));
 
 const isCoveredStore = createStore(false);
 
@@ -97,6 +85,6 @@ function CurrentToast({
 }
 
 export function ToastHost(): ReactNode {
-  const [current, next] = useSyncExternalStore(queue.subscribe, queue.get);
+  const [current, next] = useSyncExternalStore(toastQueue.subscribe, toastQueue.get);
   return current && <CurrentToast hasNext={next !== undefined} key={current.id} {...current} />;
 }

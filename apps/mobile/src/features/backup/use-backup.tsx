@@ -2,11 +2,11 @@ import type { FileLocation } from "@panetally/persistence/file-store";
 import { makeBackup, type PhotoRoom } from "@panetally/services/backup/make-backup";
 
 import { Dialog } from "@/components/ui/dialog";
-import { toast } from "@/components/ui/toast";
 import { useLongTask, type LongTask } from "@/features/backup/use-long-task";
 import { useDatabase } from "@/hooks/use-database";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { shareZip } from "@/lib/share-zip";
+import { toast } from "@/lib/toast-queue";
 
 export function useBackup(): LongTask {
   const { t, format } = useLocalizer();

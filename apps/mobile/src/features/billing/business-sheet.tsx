@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 
 import { FormSheet } from "@/components/form/form-sheet";
 import { TextField } from "@/components/form/text-field";
-import { useForm } from "@/hooks/use-form";
+import { useForm } from "@/components/form/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
 

@@ -7,12 +7,12 @@ import { useState, type ReactNode } from "react";
 
 import { Button, type ButtonLook } from "@/components/ui/button";
 import { confirm } from "@/components/ui/dialog";
-import { toast } from "@/components/ui/toast";
 import { BusinessSheet } from "@/features/billing/business-sheet";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
 import { useWrite } from "@/hooks/use-write";
 import { sharePdf } from "@/lib/print";
+import { toast } from "@/lib/toast-queue";
 
 type SharePdfButtonProps = ButtonLook & {
   readonly subject: Omit<QuoteSources, "settings"> | Omit<InvoiceSources, "settings">;

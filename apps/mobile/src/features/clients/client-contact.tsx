@@ -5,9 +5,9 @@ import type { ReactNode } from "react";
 
 import { Rows } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
-import { toast } from "@/components/ui/toast";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { callLink, mailLink } from "@/lib/contact-links";
+import { toast } from "@/lib/toast-queue";
 
 export function ClientContact({ client }: { readonly client: Client }): ReactNode {
   const { t } = useLocalizer();

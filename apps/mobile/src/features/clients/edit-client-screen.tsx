@@ -2,7 +2,7 @@ import { clientDetail } from "@panetally/persistence/queries/clients";
 import type { ReactNode } from "react";
 
 import { Found } from "@/components/ui/not-found";
-import { ClientForm } from "@/features/clients/client-form";
+import { ClientForm } from "@/features/client-form/client-form";
 import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
 

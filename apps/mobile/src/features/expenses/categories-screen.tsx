@@ -5,11 +5,11 @@ import { useState, type ReactNode } from "react";
 import { ListScreen } from "@/components/ui/list-screen";
 import { Row } from "@/components/ui/row";
 import { SearchField } from "@/components/ui/search-field";
-import { toast } from "@/components/ui/toast";
 import { CategorySheet } from "@/features/expenses/category-sheet";
 import { useCategories } from "@/features/expenses/use-categories";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useLocalStore, useStoreValue } from "@/hooks/use-store";
+import { toast } from "@/lib/toast-queue";
 
 export function CategoriesScreen(): ReactNode {
   const { t } = useLocalizer();

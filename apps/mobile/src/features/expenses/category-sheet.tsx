@@ -7,10 +7,10 @@ import { useState, type ReactNode } from "react";
 
 import { FormSheet } from "@/components/form/form-sheet";
 import { TextField } from "@/components/form/text-field";
+import { useForm } from "@/components/form/use-form";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { confirm } from "@/components/ui/dialog";
-import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useWrite } from "@/hooks/use-write";
 

@@ -10,18 +10,18 @@ import { DayField } from "@/components/form/day-field";
 import { FormScreen } from "@/components/form/form-screen";
 import { NumberField } from "@/components/form/number-field";
 import { TextField } from "@/components/form/text-field";
+import { useForm } from "@/components/form/use-form";
 import { IconButton } from "@/components/ui/button";
 import { confirm } from "@/components/ui/dialog";
-import { toast } from "@/components/ui/toast";
 import { CategoryField } from "@/features/expenses/category-field";
-import { JobField, type PickedJob } from "@/features/jobs/job-field";
+import { JobField, type PickedJob } from "@/features/job-form/job-field";
 import { useLeaveDeleted } from "@/hooks/use-deleted-routes";
-import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useToday } from "@/hooks/use-today";
 import { useWrite } from "@/hooks/use-write";
 import { goBack } from "@/lib/go-back";
 import { matchRecordRoutes } from "@/lib/obsolete-routes";
+import { toast } from "@/lib/toast-queue";
 
 type Values = {
   readonly amount: string;

@@ -19,15 +19,15 @@ import { FormSheet } from "@/components/form/form-sheet";
 import { NumberField } from "@/components/form/number-field";
 import { TextField } from "@/components/form/text-field";
 import { usePicked, useValue } from "@/components/form/use-field";
+import { useForm } from "@/components/form/use-form";
 import { useTypedNumber } from "@/components/form/use-typed-number";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Shares } from "@/components/ui/layout";
-import { toast } from "@/components/ui/toast";
 import { StockForecast, withoutShortage } from "@/features/inventory/stock-forecast";
 import { useLowStockAlert } from "@/features/inventory/use-low-stock-alert";
-import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { toast } from "@/lib/toast-queue";
 
 type TypedChange = {
   readonly reason: AdjustmentReason;

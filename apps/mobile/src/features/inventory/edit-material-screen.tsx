@@ -3,7 +3,7 @@ import { updateMaterial } from "@panetally/services/stock/materials";
 import { useEffect, useEffectEvent, type ReactNode } from "react";
 
 import { FormScreen } from "@/components/form/form-screen";
-import { toast } from "@/components/ui/toast";
+import { useForm } from "@/components/form/use-form";
 import { AdjustStockButton } from "@/features/inventory/adjust-stock";
 import {
   MaterialFields,
@@ -11,9 +11,9 @@ import {
   type TypedMaterial,
 } from "@/features/inventory/material-fields";
 import { RoutedMaterial, type MaterialProps } from "@/features/inventory/routed-material";
-import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { goBack } from "@/lib/go-back";
+import { toast } from "@/lib/toast-queue";
 
 function EditMaterialForm({ material }: MaterialProps): ReactNode {
   const { t, numbers } = useLocalizer();

@@ -7,9 +7,9 @@ import type { Field } from "@/components/form/form-state";
 import { NumberField } from "@/components/form/number-field";
 import { TextField } from "@/components/form/text-field";
 import { usePicked, useValue } from "@/components/form/use-field";
+import { useForm, type Form, type ReadNumber } from "@/components/form/use-form";
 import { Column } from "@/components/ui/layout";
 import { UnitField } from "@/features/inventory/unit-field";
-import { useForm, type Form, type ReadNumber } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 
 export type TypedMaterial = Readonly<Record<keyof NewMaterial, string>>;

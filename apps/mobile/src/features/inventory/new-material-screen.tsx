@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
 import { FormScreen } from "@/components/form/form-screen";
-import { toast } from "@/components/ui/toast";
 import { MaterialFields, useNewMaterialForm } from "@/features/inventory/material-fields";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { goBack } from "@/lib/go-back";
+import { toast } from "@/lib/toast-queue";
 
 export function NewMaterialScreen(): ReactNode {
   const { t } = useLocalizer();

@@ -10,11 +10,11 @@ import type { Field } from "@/components/form/form-state";
 import { PickerField } from "@/components/form/picker-field";
 import { TextField } from "@/components/form/text-field";
 import { useValue } from "@/components/form/use-field";
+import { useForm } from "@/components/form/use-form";
 import { Option } from "@/components/ui/choice-sheet";
 import { Divider } from "@/components/ui/layout";
 import { Row } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
-import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { allowNextTap } from "@/lib/double-tap";
 

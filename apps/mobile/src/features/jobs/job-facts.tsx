@@ -8,7 +8,7 @@ import { ChoiceSheet } from "@/components/ui/choice-sheet";
 import { Column } from "@/components/ui/layout";
 import { dotted, Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
-import { statusChoices } from "@/features/jobs/job-choices";
+import { statusChoices } from "@/features/job-form/job-choices";
 import { JobBadge } from "@/features/jobs/job-row";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useWrite } from "@/hooks/use-write";

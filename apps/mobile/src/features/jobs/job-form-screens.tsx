@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 
 import { Loaded } from "@/components/ui/loaded";
 import { Found } from "@/components/ui/not-found";
-import { JobForm } from "@/features/jobs/job-form";
+import { JobForm } from "@/features/job-form/job-form";
 import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
 

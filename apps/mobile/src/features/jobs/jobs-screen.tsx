@@ -6,7 +6,7 @@ import { FilterChip } from "@/components/ui/chip";
 import { Inline } from "@/components/ui/layout";
 import { ListScreen } from "@/components/ui/list-screen";
 import { SearchField } from "@/components/ui/search-field";
-import { statusChoices, typeChoices } from "@/features/jobs/job-choices";
+import { statusChoices, typeChoices } from "@/features/job-form/job-choices";
 import {
   jobFilterStore,
   jobSearchStore,

@@ -6,11 +6,11 @@ import { confirm } from "@/components/ui/dialog";
 import { Row } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
 import { Spinner } from "@/components/ui/spinner";
-import { toast } from "@/components/ui/toast";
 import { usePhotoIntake } from "@/features/photos/use-photo-intake";
 import { useLocalizer } from "@/hooks/use-localizer";
 import type { PhotoSource } from "@/lib/photo-journal";
 import { pickPhotos } from "@/lib/pick-photos";
+import { toast } from "@/lib/toast-queue";
 
 const SOURCES = [
   { source: "camera", icon: "camera" },

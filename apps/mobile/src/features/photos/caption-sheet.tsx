@@ -5,8 +5,8 @@ import type { ReactNode } from "react";
 
 import { FormSheet } from "@/components/form/form-sheet";
 import { TextField } from "@/components/form/text-field";
+import { useForm } from "@/components/form/use-form";
 import { PhotoImage } from "@/features/photos/photo-image";
-import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 
 type CaptionSheetProps = { readonly photo: PhotoRow; readonly onClose: () => void };

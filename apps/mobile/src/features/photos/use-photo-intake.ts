@@ -2,11 +2,11 @@ import { describeFailure } from "@panetally/i18n/failure-text";
 import { addPhoto } from "@panetally/services/photos/photos";
 import { useState } from "react";
 
-import { toast } from "@/components/ui/toast";
 import { useDatabase } from "@/hooks/use-database";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { encodePhoto } from "@/lib/encode-photo";
 import { dequeuePhotos, type QueuedPhoto } from "@/lib/photo-journal";
+import { toast } from "@/lib/toast-queue";
 
 type PhotoIntake = {
   /** How many picked photos have yet to be stored. */

@@ -2,10 +2,10 @@ import { BusinessInput } from "@panetally/contracts/settings/inputs";
 import { updateBusiness } from "@panetally/services/settings/update-settings";
 import type { ReactNode } from "react";
 
+import { ContactFields, contactValues } from "@/components/form/contact-fields";
 import { FormScreen } from "@/components/form/form-screen";
 import { TextField } from "@/components/form/text-field";
-import { ContactFields, contactValues } from "@/features/clients/contact-fields";
-import { useForm } from "@/hooks/use-form";
+import { useForm } from "@/components/form/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
 import { useShowSaved } from "@/hooks/use-show-saved";

@@ -8,9 +8,9 @@ import { SegmentsField } from "@/components/form/choice-field";
 import { FormSheet } from "@/components/form/form-sheet";
 import { TextField } from "@/components/form/text-field";
 import { useValue } from "@/components/form/use-field";
+import { useForm } from "@/components/form/use-form";
 import { SumLine } from "@/components/ui/sum-line";
 import { SettingRow, type SettingSheetProps } from "@/features/settings/setting-row";
-import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 
 const exampleIn = ({ format, currency }: Localizer): string =>

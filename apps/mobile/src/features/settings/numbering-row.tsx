@@ -6,9 +6,9 @@ import type { ReactNode } from "react";
 import { FormSheet } from "@/components/form/form-sheet";
 import { NumberField } from "@/components/form/number-field";
 import { TextField } from "@/components/form/text-field";
+import { useForm } from "@/components/form/use-form";
 import { Shares } from "@/components/ui/layout";
 import { SettingRow, type SettingSheetProps } from "@/features/settings/setting-row";
-import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
 

@@ -6,6 +6,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { LANGUAGE_CHOICES } from "@/components/form/language-choices";
 import { Rows, Section } from "@/components/ui/card";
 import { ChoiceSheet } from "@/components/ui/choice-sheet";
 import { Row } from "@/components/ui/row";
@@ -14,7 +15,6 @@ import { Text } from "@/components/ui/text";
 import { BackupSection } from "@/features/backup/backup-section";
 import { NotificationSetting } from "@/features/inventory/notification-setting";
 import { CurrencyRow } from "@/features/settings/currency-row";
-import { LANGUAGE_CHOICES } from "@/features/settings/language-choices";
 import { NumberingRow } from "@/features/settings/numbering-row";
 import { SettingRow } from "@/features/settings/setting-row";
 import { TermsRow } from "@/features/settings/terms-row";

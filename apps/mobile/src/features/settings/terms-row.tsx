@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 
 import { FormSheet } from "@/components/form/form-sheet";
 import { NumberField } from "@/components/form/number-field";
+import { useForm } from "@/components/form/use-form";
 import { SettingRow, type SettingSheetProps } from "@/features/settings/setting-row";
-import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
 

@@ -16,8 +16,8 @@ import { ToastHost } from "@/components/ui/toast";
 import { LocalizerContext } from "@/hooks/use-localizer";
 import { rememberAppearance, type Appearance } from "@/lib/appearance";
 import { KeyboardProvider } from "@/lib/keyboard";
-import { applySystemLook } from "@/lib/system-look";
 import { PaletteContext } from "@/theme/palette";
+import { applySystemLook } from "@/theme/system-look";
 import { COLUMN_WIDTH, palettes } from "@/theme/tokens";
 
 export type LookOptions = Appearance & { readonly currency?: Currency };

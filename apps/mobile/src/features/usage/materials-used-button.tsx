@@ -8,13 +8,13 @@ import { useState, type ReactNode } from "react";
 
 import { FormSheet } from "@/components/form/form-sheet";
 import { NumberField } from "@/components/form/number-field";
+import { useForm } from "@/components/form/use-form";
 import { useTypedNumber } from "@/components/form/use-typed-number";
 import { Button } from "@/components/ui/button";
 import { Rows } from "@/components/ui/card";
 import { PricedRow } from "@/components/ui/ledger-row";
 import { Row } from "@/components/ui/row";
 import { Amount } from "@/components/ui/text";
-import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 

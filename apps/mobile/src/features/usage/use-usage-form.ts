@@ -4,10 +4,10 @@ import type { MaterialUsage, Sizes } from "@panetally/contracts/stock/records";
 import type { StockNews } from "@panetally/services/stock/move-stock";
 import { logUsage, updateUsage } from "@panetally/services/stock/usages";
 
-import { toast } from "@/components/ui/toast";
+import { useForm, type Form } from "@/components/form/use-form";
 import { useLowStockAlert } from "@/features/inventory/use-low-stock-alert";
-import { useForm, type Form } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { toast } from "@/lib/toast-queue";
 
 type TypedUsage = {
   readonly materialId: MaterialId | null;

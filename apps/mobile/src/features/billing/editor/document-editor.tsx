@@ -5,12 +5,12 @@ import { DayField } from "@/components/form/day-field";
 import { FormScreen } from "@/components/form/form-screen";
 import type { Field } from "@/components/form/form-state";
 import { TextField } from "@/components/form/text-field";
+import type { Form } from "@/components/form/use-form";
 import { Card, Section } from "@/components/ui/card";
 import { Shares } from "@/components/ui/layout";
 import { isUntouched, type DocumentValues } from "@/features/billing/editor/document-values";
 import { LinesEditor, type LinesEditorProps } from "@/features/billing/editor/lines-editor";
 import { LiveTotal, TotalsCard } from "@/features/billing/editor/totals-card";
-import type { Form } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 
 type DocumentEditorProps = Omit<LinesEditorProps, "field"> & {

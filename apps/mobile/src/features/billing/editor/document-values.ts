@@ -5,7 +5,7 @@ import { THOUSANDTHS } from "@panetally/contracts/numbers";
 import type { NumberFields } from "@panetally/i18n/number-fields";
 import type { NumberKind } from "@panetally/i18n/typed-numbers";
 
-import type { ReadNumber } from "@/hooks/use-form";
+import type { ReadNumber } from "@/components/form/use-form";
 
 export type LineValues = Pick<LineInput, "description" | "unit" | "sizes"> & {
   /** Tells lines apart while they are added and removed. */

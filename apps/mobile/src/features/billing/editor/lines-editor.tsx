@@ -8,7 +8,6 @@ import { usePicked } from "@/components/form/use-field";
 import { Button } from "@/components/ui/button";
 import { Section } from "@/components/ui/card";
 import { confirm } from "@/components/ui/dialog";
-import { toast } from "@/components/ui/toast";
 import {
   isUntouched,
   lineValues,
@@ -17,6 +16,7 @@ import {
 import { LineCard } from "@/features/billing/editor/line-card";
 import { MaterialsUsedButton } from "@/features/usage/materials-used-button";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { toast } from "@/lib/toast-queue";
 
 const MOST_OPEN = 6;
 

@@ -6,6 +6,7 @@ import { saveInvoice } from "@panetally/services/billing/invoices";
 import type { ReactNode } from "react";
 
 import { useValue } from "@/components/form/use-field";
+import { useForm } from "@/components/form/use-form";
 import { DocumentEditor } from "@/features/billing/editor/document-editor";
 import {
   documentInput,
@@ -14,9 +15,8 @@ import {
   type DocumentValues,
 } from "@/features/billing/editor/document-values";
 import { useQuotedLines } from "@/features/billing/invoices/use-quoted-lines";
-import { ClientField, type PickedClient } from "@/features/clients/client-field";
-import { JobField, type PickedJob } from "@/features/jobs/job-field";
-import { useForm } from "@/hooks/use-form";
+import { ClientField, type PickedClient } from "@/features/client-form/client-field";
+import { JobField, type PickedJob } from "@/features/job-form/job-field";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
 import { useShowSaved } from "@/hooks/use-show-saved";

@@ -7,12 +7,12 @@ import { useState, type ReactNode } from "react";
 
 import { DayField } from "@/components/form/day-field";
 import { FormSheet } from "@/components/form/form-sheet";
+import { useForm } from "@/components/form/use-form";
 import { Button, type ButtonLook } from "@/components/ui/button";
 import { SumLine } from "@/components/ui/sum-line";
-import { toast } from "@/components/ui/toast";
-import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useToday } from "@/hooks/use-today";
+import { toast } from "@/lib/toast-queue";
 
 type Payable = { readonly invoice: Pick<InvoiceRow, "id" | "number" | "total" | "lastPaidAt"> };
 

@@ -12,11 +12,11 @@ import type { ReactNode } from "react";
 
 import { FormSheet } from "@/components/form/form-sheet";
 import { NumberField } from "@/components/form/number-field";
+import { useForm } from "@/components/form/use-form";
 import { useTypedNumber } from "@/components/form/use-typed-number";
 import { SumLine } from "@/components/ui/sum-line";
 import { alreadyInvoiced } from "@/features/billing/already-invoiced";
 import { UNKNOWN_AMOUNT } from "@/features/billing/editor/live-totals";
-import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 
 type DepositSheetProps = {

@@ -6,6 +6,7 @@ import { jobDetail, type JobDetail } from "@panetally/persistence/queries/job-de
 import { saveQuote } from "@panetally/services/billing/quotes";
 import type { ReactNode } from "react";
 
+import { useForm } from "@/components/form/use-form";
 import { Found } from "@/components/ui/not-found";
 import { dotted } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
@@ -15,7 +16,6 @@ import {
   documentValues,
   type DocumentValues,
 } from "@/features/billing/editor/document-values";
-import { useForm } from "@/hooks/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";

@@ -3,8 +3,8 @@ import { JobInput } from "@panetally/contracts/jobs/inputs";
 import type { Job } from "@panetally/contracts/jobs/records";
 import { saveJob } from "@panetally/services/jobs/save-job";
 
-import type { PickedClient } from "@/features/clients/client-field";
-import { useForm, type Form } from "@/hooks/use-form";
+import { useForm, type Form } from "@/components/form/use-form";
+import type { PickedClient } from "@/features/client-form/client-field";
 import { useLocalizer } from "@/hooks/use-localizer";
 
 export type JobValues = Pick<Job, "title" | "type" | "status" | "scheduledDate"> &

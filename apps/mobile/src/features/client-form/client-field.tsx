@@ -6,7 +6,7 @@ import type { Field } from "@/components/form/form-state";
 import { PickerField } from "@/components/form/picker-field";
 import { useValue } from "@/components/form/use-field";
 import { RecordOptions, RecordSheet, type PickerOptionsProps } from "@/components/ui/record-sheet";
-import { NewClientSheet } from "@/features/clients/client-form";
+import { NewClientSheet } from "@/features/client-form/client-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedQuery } from "@/hooks/use-paged-query";
 import { useLocalStore } from "@/hooks/use-store";

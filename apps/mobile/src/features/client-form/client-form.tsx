@@ -5,16 +5,12 @@ import { saveClient } from "@panetally/services/clients/clients";
 import type { ReactNode } from "react";
 
 import { ChoiceField } from "@/components/form/choice-field";
+import { ContactFields, contactValues, type ContactValues } from "@/components/form/contact-fields";
 import { FormScreen } from "@/components/form/form-screen";
 import { FormSheet } from "@/components/form/form-sheet";
+import { LANGUAGE_CHOICES } from "@/components/form/language-choices";
 import { TextField } from "@/components/form/text-field";
-import {
-  ContactFields,
-  contactValues,
-  type ContactValues,
-} from "@/features/clients/contact-fields";
-import { LANGUAGE_CHOICES } from "@/features/settings/language-choices";
-import { useForm, type Form } from "@/hooks/use-form";
+import { useForm, type Form } from "@/components/form/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useShowSaved } from "@/hooks/use-show-saved";
 

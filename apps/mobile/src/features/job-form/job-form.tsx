@@ -11,9 +11,9 @@ import { NumberField } from "@/components/form/number-field";
 import { TextField } from "@/components/form/text-field";
 import { Column, Shares } from "@/components/ui/layout";
 import { Text } from "@/components/ui/text";
-import { ClientField, type PickedClient } from "@/features/clients/client-field";
-import { statusChoices, typeChoices } from "@/features/jobs/job-choices";
-import { useJobForm, type JobStart, type JobValues } from "@/features/jobs/use-job-form";
+import { ClientField, type PickedClient } from "@/features/client-form/client-field";
+import { statusChoices, typeChoices } from "@/features/job-form/job-choices";
+import { useJobForm, type JobStart, type JobValues } from "@/features/job-form/use-job-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useShowSaved } from "@/hooks/use-show-saved";
 

@@ -3,14 +3,14 @@ import { mkdir, open, readdir, readFile, rm, stat, statfs } from "node:fs/promis
 import { join } from "node:path";
 
 import { attempt } from "@panetally/contracts/errors";
-import type { FileLocation, FileStore } from "@panetally/persistence/file-store";
-import type { BackupSource } from "@panetally/services/backup/source";
+import type { FileLocation, FileReader, FileStore } from "@panetally/persistence/file-store";
 
 /** A FileStore in a directory that exists on this machine's disk. */
 export const diskFileStore = (root: string): FileStore["Service"] => {
   const getPath = ({ directory, name }: FileLocation) => join(root, directory, name);
   return {
     read: (location) => attempt(() => readFile(getPath(location))),
+    open: (location) => attempt(() => openDiskFile(getPath(location))),
     create: (location) =>
       attempt(async () => {
         await mkdir(join(root, location.directory), { recursive: true });
@@ -41,7 +41,7 @@ export const diskFileStore = (root: string): FileStore["Service"] => {
   };
 };
 
-export const diskSource = async (path: string): Promise<BackupSource> => ({
+export const openDiskFile = async (path: string): Promise<FileReader> => ({
   size: (await stat(path)).size,
   read: async (offset, length) => {
     const file = await open(path);

@@ -1,15 +1,12 @@
-import { mkdtempSync, rmSync } from "node:fs";
+import { mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { INVOICE_STATUSES, QUOTE_STATUSES } from "@panetally/contracts/billing/records";
 import { dashboardFigures } from "@panetally/persistence/queries/dashboard";
-import { inspectBackup } from "@panetally/services/backup/inspect-backup";
-import { restoreBackup } from "@panetally/services/backup/restore-backup";
 import { expect, onTestFinished, test } from "vitest";
 
-import { sqliteBooks } from "../../packages/services/test/lib/books";
-import { diskSource } from "../lib/disk";
+import { restoreOnNewDevice } from "../../packages/services/test/lib/backups";
 import { sampleBusiness } from "./business";
 import { writeSampleBackup } from "./write-backup";
 
@@ -22,11 +19,13 @@ test("the sample restores as it is, with work at every stage", async () => {
   const path = join(folder, "sample.zip");
   await writeSampleBackup(year, path);
 
-  const books = await sqliteBooks();
-  await books.run(restoreBackup(await books.run(inspectBackup(await diskSource(path)))));
-  expect(await books.snapshot()).toMatchObject({ ...year.lists, settings: [year.settings] });
+  const device = await restoreOnNewDevice(readFileSync(path));
+  expect(await device.records.snapshot()).toMatchObject({
+    ...year.lists,
+    settings: [year.settings],
+  });
 
-  const figures = await books.read(dashboardFigures, { today });
+  const figures = await device.database.read(dashboardFigures, { today });
   expect(figures).toMatchObject({
     jobCounts: { pending: 7, inProgress: 2 },
     overdueCount: 3,

@@ -1,5 +1,5 @@
 import type { BusinessRecords } from "@panetally/contracts/backup/format";
-import { pastGivenNumbers } from "@panetally/contracts/backup/sequences";
+import { advanceSequences } from "@panetally/contracts/backup/sequences";
 import type { Client } from "@panetally/contracts/clients/records";
 import { addDays, type Day } from "@panetally/contracts/days";
 import { firstSettings } from "@panetally/contracts/settings/defaults";
@@ -57,5 +57,6 @@ export const sampleBusiness = ({ jobs, years, today, seed = 1 }: SampleSize): Bu
     ...sampleExpenses(chance, works),
     ...samplePaperwork({ chance, settings, today }, works),
   };
-  return { settings: pastGivenNumbers({ settings, lists }, []), lists };
+  const documentNumbers = [...lists.invoice, ...lists.quote].map(({ number }) => number);
+  return { settings: advanceSequences(settings, documentNumbers, []), lists };
 };

@@ -1,31 +1,35 @@
 import { basename, dirname } from "node:path";
 
-import { LISTED, type BusinessRecords } from "@panetally/contracts/backup/format";
+import type { BusinessRecords } from "@panetally/contracts/backup/format";
+import { LIST_ENTITIES } from "@panetally/contracts/entities";
 import { FileStore } from "@panetally/persistence/file-store";
-import { paceFor } from "@panetally/services/backup/pace";
-import { writeArchive } from "@panetally/services/backup/write-archive";
-import { dataWriter } from "@panetally/services/backup/write-data";
+import { createSnapshotBuilder } from "@panetally/services/backup/write/snapshot-builder";
+import { writePart, type PartContents } from "@panetally/services/backup/write/write-part";
+import { createProgressReporter } from "@panetally/services/progress";
 import * as Effect from "effect/Effect";
 
 import { diskFileStore } from "../lib/disk";
 import { drawPhoto } from "./photos";
 
 /** Writes a sample business, with its photos, as a backup that the app restores. */
-export const writeSampleBackup = (
+export function writeSampleBackup(
   { settings, lists }: BusinessRecords,
   path: string,
   exportedAt: Date = new Date(),
-): Promise<void> => {
-  const moment = exportedAt.toISOString();
-  const writer = dataWriter(moment, settings);
-  for (const entity of LISTED) writer.add(entity, lists[entity]);
-  const photos = lists.jobPhoto.map((photo) => {
-    const bytes = drawPhoto(photo);
-    return { name: photo.fileName, size: bytes.length, read: Effect.succeed(bytes) };
-  });
-  const contents = { exportedAt: moment, data: writer.chunks(), photos };
-  return writeArchive({ directory: ".", name: basename(path) }, contents, paceFor({})).pipe(
-    Effect.provideService(FileStore, diskFileStore(dirname(path))),
-    Effect.runPromise,
-  );
-};
+): Promise<void> {
+  const builder = createSnapshotBuilder();
+  for (const entity of LIST_ENTITIES) builder.addRecords(entity, lists[entity]);
+  const images = new Map(lists.jobPhoto.map((photo) => [photo.fileName, drawPhoto(photo)]));
+  const contents: PartContents = {
+    header: { exportedAt: exportedAt.toISOString(), part: { number: 1, count: 1 } },
+    snapshot: builder.build(settings),
+    dataCompression: "STORE",
+    photos: [...images].map(([name, { length }]) => ({ directory: "photos", name, size: length })),
+    readPhoto: ({ name }) => Effect.succeed(images.get(name) ?? null),
+  };
+  return writePart(
+    { directory: ".", name: basename(path) },
+    contents,
+    createProgressReporter(),
+  ).pipe(Effect.provideService(FileStore, diskFileStore(dirname(path))), Effect.runPromise);
+}

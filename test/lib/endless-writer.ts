@@ -8,10 +8,10 @@ import { deleteInvoice, saveInvoice } from "@panetally/services/billing/invoices
 import { adjustStock } from "@panetally/services/stock/adjust-stock";
 import { logUsage } from "@panetally/services/stock/usages";
 
-import { booksIn } from "../../dev/lib/books";
+import { openDiskDatabase } from "../../dev/lib/disk-database";
 
 const { folder, clientId, jobId, materialId, lineCount } = JSON.parse(process.argv[2]!);
-const { run } = await booksIn(folder);
+const { run } = await openDiskDatabase(folder);
 
 const confirm = (fact: string) => writeSync(1, `${fact}\n`);
 const lines = Array.from({ length: lineCount }, () => aLine());

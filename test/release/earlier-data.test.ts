@@ -1,66 +1,74 @@
-import { cpSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
-import { gunzipSync } from "node:zlib";
 
-import { ENTITIES } from "@panetally/contracts/entities";
+import { ENTITIES, ENTITY_DEFINITIONS } from "@panetally/contracts/entities";
+import { check } from "@panetally/contracts/validation";
 import { dashboardFigures } from "@panetally/persistence/queries/dashboard";
 import { recordsIn } from "@panetally/persistence/test/repositories";
-import { describe, expect, onTestFinished, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { MIGRATION_DIGESTS } from "../../dev/fixtures/migration-digests";
-import { booksIn } from "../../dev/lib/books";
+import { openDiskDatabase } from "../../dev/lib/disk-database";
 import { version } from "../../package.json";
+import { dumpDatabase, FIXTURES_DIRECTORY, unpackFixture } from "../lib/fixtures";
 import { scratchFolder } from "../lib/scratch";
 
-const FIXTURES = join(import.meta.dirname, "fixtures");
+const scratchDirectory = scratchFolder();
 
-const scratch = scratchFolder();
+const readFixture = (release: string, fileName: string) =>
+  JSON.parse(readFileSync(join(FIXTURES_DIRECTORY, release, fileName), "utf8"));
 
-const keptBy = (release: string, file: string) =>
-  JSON.parse(readFileSync(join(FIXTURES, release, file), "utf8"));
-
-async function open(folder: string) {
-  const books = await booksIn(folder);
-  onTestFinished(() => void books.database.close());
-  return { ...books, ...recordsIn(books.repository) };
+/** Starts on `directory`, and returns all that the app then holds. */
+async function readAppData(directory: string) {
+  const { repository, read, database } = await openDiskDatabase(directory);
+  const { deviceState, ...records } = await recordsIn(repository).snapshot();
+  const figures = await read(dashboardFigures, { today: "2026-03-14" });
+  const photos = records.jobPhoto.map(({ fileName }) =>
+    readFileSync(join(directory, deviceState[0]!.photoFolder, fileName)),
+  );
+  database.close();
+  return { deviceState, userData: { records, figures, photos } };
 }
 
-describe.each(readdirSync(FIXTURES))("what version %s wrote", (release) => {
-  const kept = join(FIXTURES, release);
-  const records = keptBy(release, "records.json");
+// `toMatchObject` requires every field and every list item of the fixture, and allows only added
+// fields. The added fields must be valid, and equal whether they came from the database or the backup.
+describe.each(readdirSync(FIXTURES_DIRECTORY))("what version %s wrote", async (release) => {
+  const expectedRecords = readFixture(release, "records.json");
+  const openedDirectory = join(scratchDirectory, release, "opened");
+  const databasePath = unpackFixture(release, openedDirectory);
+  const expectedRows = dumpDatabase(databasePath).rows;
+  const { deviceState, userData } = await readAppData(openedDirectory);
+  const records = { ...userData.records, deviceState };
 
   test("the migrations that it shipped are unchanged", () => {
-    const shipped = keptBy(release, "migrations.json");
+    const shipped = readFixture(release, "migrations.json");
     expect(shipped).not.toEqual([]);
     expect(MIGRATION_DIGESTS.slice(0, shipped.length)).toEqual(shipped);
   });
 
-  test("its database opens to every record", async () => {
-    const folder = join(scratch, release, "opened");
-    cpSync(kept, folder, { recursive: true });
-    writeFileSync(
-      join(folder, "panetally.db"),
-      gunzipSync(readFileSync(join(kept, "panetally.db.gz"))),
-    );
-    const { snapshot, read } = await open(folder);
-    expect(await snapshot()).toEqual(records);
-    // 1.2 × 245.500 + 10.000, less 2.500, with 19% tax.
-    expect(await read(dashboardFigures, { today: "2026-03-14" })).toMatchObject({
-      revenueThisMonth: 359_499,
-    });
+  test("its database opens with every field unchanged", () => {
+    expect(records).toMatchObject(expectedRecords);
   });
 
-  test("its backup restores to every record and photo", async () => {
-    const folder = join(scratch, release, "restored");
-    const { restore, snapshot } = await open(folder);
-    await restore(join(kept, "backup.zip"));
-    const restored = await snapshot();
-    expect(restored).toEqual({ ...records, deviceState: expect.anything() });
-    for (const { fileName } of restored.jobPhoto) {
-      expect(readFileSync(join(folder, restored.deviceState[0]!.photoFolder, fileName))).toEqual(
-        readFileSync(join(kept, records.deviceState[0].photoFolder, fileName)),
-      );
-    }
+  test("its database keeps every stored figure", () => {
+    expect(dumpDatabase(databasePath).rows).toMatchObject(expectedRows);
+    // 1.2 × 245.500 + 10.000, less 2.500, with 19% tax.
+    expect(userData.figures).toMatchObject({ revenueThisMonth: 359_499 });
+  });
+
+  test.each(ENTITIES)("each %s is valid under the current schema", (entity) => {
+    const results = records[entity].map((record) =>
+      check<unknown>(ENTITY_DEFINITIONS[entity].schema, record),
+    );
+    expect(results).toEqual(records[entity].map((value) => ({ ok: true, value })));
+  });
+
+  test("its backup restores to the same records, figures and photos as its database", async () => {
+    const directory = join(scratchDirectory, release, "restored");
+    const { restore, database } = await openDiskDatabase(directory);
+    await restore(join(FIXTURES_DIRECTORY, release, "backup.zip"));
+    database.close();
+    expect((await readAppData(directory)).userData).toEqual(userData);
   });
 });
 
@@ -78,6 +86,8 @@ function neverFilled(values: unknown[], path: string): string[] {
 }
 
 test("this version has fixtures (`npm run fixtures`) that fill every field of every entity", () => {
-  const records = keptBy(version, "records.json");
-  expect(ENTITIES.flatMap((entity) => neverFilled(records[entity], entity))).toEqual([]);
+  const records = readFixture(version, "records.json");
+  expect(Object.keys(records).flatMap((entity) => neverFilled(records[entity], entity))).toEqual(
+    [],
+  );
 });

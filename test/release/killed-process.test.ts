@@ -7,19 +7,16 @@ import { createInterface } from "node:readline";
 import { aClient, aJob, aMaterial } from "@panetally/persistence/test/builders";
 import { recordsIn } from "@panetally/persistence/test/repositories";
 import Database from "better-sqlite3";
-import { build } from "vite-plus";
-import { beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 
-import { booksIn } from "../../dev/lib/books";
+import { openDiskDatabase } from "../../dev/lib/disk-database";
 import { chanceFrom } from "../../dev/sample/chance";
+import { bundleScript } from "../lib/bundle-script";
 import { scratchFolder } from "../lib/scratch";
 
 const SEEDS = [1, 2, 3, 4];
 const KILLS = 50;
 const LINE_COUNT = 3;
-
-// Inside the checkout, where the bundle finds SQLite's native module.
-const BUNDLE = join(import.meta.dirname, "../../.cache/endless-writer");
 
 const STORED_FACTS = `
   select 'purchase ' || note from stock_adjustments where reason = 'purchase'
@@ -38,24 +35,13 @@ const HALF_WRITES = `
 
 const scratch = scratchFolder();
 
-beforeAll(async () => {
-  await build({
-    configFile: false,
-    logLevel: "error",
-    ssr: { noExternal: true, external: ["better-sqlite3"] },
-    build: { ssr: join(import.meta.dirname, "../lib/endless-writer.ts"), outDir: BUNDLE },
-  });
-});
+const writerPath = await bundleScript("endless-writer");
 
 /** Kills the writer some microseconds after its nth write, and gives all that it had confirmed. */
 async function writeUntilKilled(setUp: object, writes: number, microseconds: number) {
-  const writer = spawn(
-    process.execPath,
-    [join(BUNDLE, "endless-writer.js"), JSON.stringify(setUp)],
-    {
-      stdio: ["ignore", "pipe", "inherit"],
-    },
-  );
+  const writer = spawn(process.execPath, [writerPath, JSON.stringify(setUp)], {
+    stdio: ["ignore", "pipe", "inherit"],
+  });
   const confirmed: string[] = [];
   createInterface(writer.stdout).on("line", (fact) => {
     if (confirmed.push(fact) !== writes) return;
@@ -97,7 +83,7 @@ test.concurrent.each(SEEDS)(
   `the books are whole after each of ${KILLS} kills, seed %i`,
   async (seed) => {
     const folder = join(scratch, String(seed));
-    const { repository, database } = await booksIn(folder);
+    const { repository, database } = await openDiskDatabase(folder);
     const { put } = recordsIn(repository);
     const { id: clientId } = await put("client", aClient());
     const { id: jobId } = await put("job", aJob({ clientId }));

@@ -4,10 +4,18 @@ const DAY_MS = 86_400_000;
 const startOf = (day: Day): number => Date.parse(`${day}T00:00:00Z`);
 const dayAt = (time: number): Day => new Date(time).toISOString().slice(0, 10);
 
-export const isDay = (text: string): boolean =>
-  /^[1-9]\d{3}-\d{2}-\d{2}$/.test(text) &&
-  !Number.isNaN(startOf(text)) &&
-  dayAt(startOf(text)) === text;
+const DAY_PATTERN = /^[1-9]\d{3}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
+const TIME_PATTERN = /^.{10}T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+const SHORTEST_MONTH_DAYS = 28;
+
+export function isDay(text: string): boolean {
+  if (!DAY_PATTERN.test(text)) return false;
+  const dayOfMonth = Number(text.slice(8));
+  return dayOfMonth <= SHORTEST_MONTH_DAYS || new Date(startOf(text)).getUTCDate() === dayOfMonth;
+}
+
+export const isTimestamp = (text: string): boolean =>
+  TIME_PATTERN.test(text) && isDay(text.slice(0, 10));
 
 /** A calendar day, `YYYY-MM-DD`. */
 export type Day = string;
@@ -15,7 +23,7 @@ export type Day = string;
 /** A calendar month, `YYYY-MM`. */
 export type Month = string;
 
-/** A UTC timestamp as `toISOString` writes it, so that moments sort as text. */
+/** A UTC timestamp as `toISOString` writes it, so that timestamps sort as text. */
 export type Timestamp = string;
 
 export const addDays = (day: Day, count: number): Day => dayAt(startOf(day) + count * DAY_MS);

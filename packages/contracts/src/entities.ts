@@ -1,40 +1,110 @@
-import type { Invoice, Quote } from "./billing/records";
-import type { Client } from "./clients/records";
-import type { Expense, ExpenseCategory } from "./expenses/records";
-import type { Job } from "./jobs/records";
-import type { JobPhoto } from "./photos/records";
-import type { DeviceState, Settings } from "./settings/records";
-import type { Material, MaterialUsage, StockAdjustment } from "./stock/records";
+import * as Record from "effect/Record";
+import type * as Schema from "effect/Schema";
+
+import { Invoice, Quote, type PricedDocument } from "./billing/records";
+import { totalsOf } from "./billing/totals";
+import { Client } from "./clients/records";
+import { Expense, ExpenseCategory } from "./expenses/records";
+import { getFieldTypes, listLeafFields, type FieldTypes, type LeafField } from "./field-types";
+import { Job } from "./jobs/records";
+import { MAX_MONEY } from "./numbers";
+import { JobPhoto } from "./photos/records";
+import { DeviceState, MAX_SEQUENCE, Settings } from "./settings/records";
+import { Material, MaterialUsage, StockAdjustment } from "./stock/records";
+import { costOf, valueOf } from "./stock/value";
+
+export type RecordSchema<Value = unknown> = Schema.ConstraintDecoder<Value> & {
+  readonly fields: Schema.Struct.Fields;
+};
+
+type EntityOptions<Value> = {
+  /** Fields, other than `id`, in which no two records have the same value. */
+  readonly uniqueFields?: ReadonlyArray<keyof Value & string>;
+  /** Whether the values that are calculated from the record can be stored. */
+  readonly isWithinLimits?: (record: Value) => boolean;
+};
+
+type EntityDefinition<Value> = EntityOptions<Value> & {
+  readonly schema: RecordSchema<Value>;
+  readonly fields: FieldTypes;
+  readonly leafFields: ReadonlyArray<LeafField>;
+};
+
+type BackupLists = {
+  /** The key of the entity's list in `data.json`. */
+  readonly listKey: string;
+  /** The separate list that holds the records' `lines`. Each line names its record in `ownerField`. */
+  readonly lineList?: { readonly key: string; readonly ownerField: string };
+};
+
+function defineEntity<Value>(
+  schema: RecordSchema<Value>,
+  options: EntityOptions<NoInfer<Value>> = {},
+): EntityDefinition<Value> {
+  const fields = getFieldTypes(schema.ast);
+  return { ...options, schema, fields, leafFields: listLeafFields(fields) };
+}
+
+const defineListEntity = <Value>(
+  schema: RecordSchema<Value>,
+  options: EntityOptions<NoInfer<Value>> & BackupLists,
+): EntityDefinition<Value> & BackupLists => ({ ...options, ...defineEntity(schema, options) });
+
+function areTotalsWithinLimits(document: PricedDocument): boolean {
+  const { subtotal, total } = totalsOf(document);
+  return Math.max(subtotal, total) <= MAX_MONEY;
+}
+
+/** Each entity comes after those that it references. */
+const LIST_DEFINITIONS = {
+  client: defineListEntity(Client, { listKey: "clients" }),
+  job: defineListEntity(Job, { listKey: "jobs" }),
+  jobPhoto: defineListEntity(JobPhoto, { listKey: "jobPhotos", uniqueFields: ["fileName"] }),
+  material: defineListEntity(Material, {
+    listKey: "materials",
+    isWithinLimits: (material) => valueOf(material) <= MAX_MONEY,
+  }),
+  materialUsage: defineListEntity(MaterialUsage, {
+    listKey: "materialUsages",
+    isWithinLimits: (usage) => costOf(usage) <= MAX_MONEY,
+  }),
+  stockAdjustment: defineListEntity(StockAdjustment, { listKey: "stockAdjustments" }),
+  expenseCategory: defineListEntity(ExpenseCategory, { listKey: "expenseCategories" }),
+  expense: defineListEntity(Expense, { listKey: "expenses" }),
+  quote: defineListEntity(Quote, {
+    listKey: "quotes",
+    lineList: { key: "quoteLines", ownerField: "quoteId" },
+    uniqueFields: ["number", "jobId"],
+    isWithinLimits: areTotalsWithinLimits,
+  }),
+  invoice: defineListEntity(Invoice, {
+    listKey: "invoices",
+    lineList: { key: "invoiceLines", ownerField: "invoiceId" },
+    uniqueFields: ["number"],
+    isWithinLimits: areTotalsWithinLimits,
+  }),
+};
+
+const DEFINITIONS = {
+  settings: defineEntity(Settings, {
+    isWithinLimits: ({ nextInvoiceSeq, nextQuoteSeq }) =>
+      Math.max(nextInvoiceSeq, nextQuoteSeq) <= MAX_SEQUENCE,
+  }),
+  deviceState: defineEntity(DeviceState),
+  ...LIST_DEFINITIONS,
+};
+
+export type Entity = keyof typeof DEFINITIONS;
+
+/** An entity that a backup holds as a list. */
+export type ListEntity = keyof typeof LIST_DEFINITIONS;
 
 /** A quote or an invoice is one record, with its lines inside it. */
-export type Records = {
-  readonly settings: Settings;
-  readonly deviceState: DeviceState;
-  readonly client: Client;
-  readonly job: Job;
-  readonly jobPhoto: JobPhoto;
-  readonly material: Material;
-  readonly materialUsage: MaterialUsage;
-  readonly stockAdjustment: StockAdjustment;
-  readonly expenseCategory: ExpenseCategory;
-  readonly expense: Expense;
-  readonly quote: Quote;
-  readonly invoice: Invoice;
-};
-export type Entity = keyof Records;
+export type Records = { readonly [Kind in Entity]: (typeof DEFINITIONS)[Kind]["schema"]["Type"] };
 
-/** Each entity stands after those that it refers to. */
-export const ENTITIES: ReadonlyArray<Entity> = [
-  "settings",
-  "deviceState",
-  "client",
-  "job",
-  "jobPhoto",
-  "material",
-  "materialUsage",
-  "stockAdjustment",
-  "expenseCategory",
-  "expense",
-  "quote",
-  "invoice",
-];
+export const ENTITY_DEFINITIONS: { readonly [Kind in Entity]: EntityDefinition<Records[Kind]> } =
+  DEFINITIONS;
+export const BACKUP_LISTS: { readonly [Kind in ListEntity]: BackupLists } = LIST_DEFINITIONS;
+
+export const ENTITIES: ReadonlyArray<Entity> = Record.keys(DEFINITIONS);
+export const LIST_ENTITIES: ReadonlyArray<ListEntity> = Record.keys(LIST_DEFINITIONS);

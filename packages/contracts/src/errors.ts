@@ -3,6 +3,7 @@ import * as Effect from "effect/Effect";
 
 import type { BackupError } from "./backup/errors";
 import type { Entity } from "./entities";
+import { isCorruptionError, isDiskFullError } from "./error-causes";
 import type { Quantity } from "./numbers";
 import type { ValidationIssue } from "./validation";
 
@@ -10,11 +11,24 @@ export class InvalidInput extends Data.TaggedError("InvalidInput")<{
   readonly validationIssues: ReadonlyArray<ValidationIssue>;
 }> {}
 
-export class RecordMissing extends Data.TaggedError("RecordMissing")<{ readonly entity: Entity }> {}
+export class RecordMissing extends Data.TaggedError("RecordMissing")<{
+  readonly entity: Entity;
+  readonly id: string;
+}> {}
 
 /** The database or a file could not be read or written. */
 export class StorageFailed extends Data.TaggedError("StorageFailed")<{
   readonly diskFull: boolean;
+  /** Whether the database file is corrupt. */
+  readonly damaged: boolean;
+  readonly cause: unknown;
+}> {}
+
+/** A later version of the app wrote the database. */
+export class NewerDatabaseError extends Data.TaggedError("NewerDatabaseError") {}
+
+/** A programming defect. Its transaction has been rolled back. */
+export class UnexpectedError extends Data.TaggedError("UnexpectedError")<{
   readonly cause: unknown;
 }> {}
 
@@ -61,6 +75,8 @@ export type Failure =
   | InvalidInput
   | RecordMissing
   | StorageFailed
+  | NewerDatabaseError
+  | UnexpectedError
   | OverLimit
   | NumberTaken
   | ClientInUse
@@ -76,16 +92,8 @@ export type Failure =
   | CategoryInUse
   | BackupError;
 
-// SQLite, Android, iOS and browsers each have their own words for a full disk.
-const DISK_FULL = /disk is full|SQLITE_FULL|ENOSPC|no space|enough space|out of space|quota/i;
-
-export const storageFailed = (cause: unknown): StorageFailed => {
-  const inner = cause instanceof Error ? cause.cause : undefined;
-  return new StorageFailed({
-    diskFull: DISK_FULL.test(`${String(cause)} ${String(inner)}`),
-    cause,
-  });
-};
+export const storageFailed = (cause: unknown): StorageFailed =>
+  new StorageFailed({ diskFull: isDiskFullError(cause), damaged: isCorruptionError(cause), cause });
 
 /** Runs work on storage, and fails with whatever it throws. */
 export const attempt = <Value>(

@@ -1,39 +1,48 @@
 import * as Schema from "effect/Schema";
 
+import { withKind } from "./field-kinds";
 import { rule } from "./validation";
 
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
-const Uuid = Schema.String.check(rule("invalid", (text) => UUID.test(text)));
 
-export const ClientId = Uuid.pipe(Schema.brand("ClientId"));
+export const createIdSchema = (entity: string): Schema.String =>
+  withKind(Schema.String.check(rule("invalid", (text) => UUID.test(text))), { kind: "id", entity });
+
+export const ClientId = createIdSchema("client").pipe(Schema.brand("ClientId"));
 export type ClientId = typeof ClientId.Type;
 
-export const JobId = Uuid.pipe(Schema.brand("JobId"));
+export const JobId = createIdSchema("job").pipe(Schema.brand("JobId"));
 export type JobId = typeof JobId.Type;
 
-export const JobPhotoId = Uuid.pipe(Schema.brand("JobPhotoId"));
+export const JobPhotoId = createIdSchema("jobPhoto").pipe(Schema.brand("JobPhotoId"));
 export type JobPhotoId = typeof JobPhotoId.Type;
 
-export const MaterialId = Uuid.pipe(Schema.brand("MaterialId"));
+export const MaterialId = createIdSchema("material").pipe(Schema.brand("MaterialId"));
 export type MaterialId = typeof MaterialId.Type;
 
-export const MaterialUsageId = Uuid.pipe(Schema.brand("MaterialUsageId"));
+export const MaterialUsageId = createIdSchema("materialUsage").pipe(
+  Schema.brand("MaterialUsageId"),
+);
 export type MaterialUsageId = typeof MaterialUsageId.Type;
 
-export const StockAdjustmentId = Uuid.pipe(Schema.brand("StockAdjustmentId"));
+export const StockAdjustmentId = createIdSchema("stockAdjustment").pipe(
+  Schema.brand("StockAdjustmentId"),
+);
 export type StockAdjustmentId = typeof StockAdjustmentId.Type;
 
-export const ExpenseCategoryId = Uuid.pipe(Schema.brand("ExpenseCategoryId"));
+export const ExpenseCategoryId = createIdSchema("expenseCategory").pipe(
+  Schema.brand("ExpenseCategoryId"),
+);
 export type ExpenseCategoryId = typeof ExpenseCategoryId.Type;
 
-export const ExpenseId = Uuid.pipe(Schema.brand("ExpenseId"));
+export const ExpenseId = createIdSchema("expense").pipe(Schema.brand("ExpenseId"));
 export type ExpenseId = typeof ExpenseId.Type;
 
-export const InvoiceId = Uuid.pipe(Schema.brand("InvoiceId"));
+export const InvoiceId = createIdSchema("invoice").pipe(Schema.brand("InvoiceId"));
 export type InvoiceId = typeof InvoiceId.Type;
 
-export const QuoteId = Uuid.pipe(Schema.brand("QuoteId"));
+export const QuoteId = createIdSchema("quote").pipe(Schema.brand("QuoteId"));
 export type QuoteId = typeof QuoteId.Type;
 
-export const LineId = Uuid.pipe(Schema.brand("LineId"));
+export const LineId = createIdSchema("line").pipe(Schema.brand("LineId"));
 export type LineId = typeof LineId.Type;

@@ -1,5 +1,6 @@
 import * as Schema from "effect/Schema";
 
+import { withKind, type NumberKind } from "./field-kinds";
 import { HUNDRED_PERCENT, MAX_MONEY, MAX_QUANTITY, THOUSANDTHS } from "./numbers";
 import { rule } from "./validation";
 
@@ -13,20 +14,27 @@ const Natural = Schema.Number.check(
   rule("negative", (value) => value >= 0),
 );
 
-export const Money = Natural.check(rule("tooLarge", (value) => value <= MAX_MONEY));
+export const THOUSANDTHS_KIND: NumberKind = { kind: "quantity", scale: THOUSANDTHS };
+
+export const Money = withKind(Natural, { kind: "money" }).check(
+  rule("tooLarge", (value) => value <= MAX_MONEY),
+);
 export const PositiveMoney = Money.check(positive);
 
-export const Quantity = Natural.check(withinQuantity);
+export const Quantity = withKind(Natural, THOUSANDTHS_KIND).check(withinQuantity);
 export const PositiveQuantity = Quantity.check(positive);
-export const SignedQuantity = Schema.Number.check(whole, withinQuantity);
+export const SignedQuantity = withKind(Schema.Number, THOUSANDTHS_KIND).check(
+  whole,
+  withinQuantity,
+);
 
-export const Percent = Natural.check(
+export const Percent = withKind(Natural, THOUSANDTHS_KIND).check(
   rule("atMost", (value) => value <= HUNDRED_PERCENT, { limit: 100 }),
 );
 export type Percent = typeof Percent.Type;
 
 export const wholeNumber = (least: number, most: number): Schema.Number =>
-  Schema.Number.check(
+  withKind(Schema.Number, { kind: "integer" }).check(
     whole,
     rule("atLeast", (value) => value >= least, { limit: least }),
     rule("atMost", (value) => value <= most, { limit: most }),

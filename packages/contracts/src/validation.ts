@@ -41,7 +41,7 @@ export const rule = <Value>(
 ): ReturnType<typeof Schema.makeFilter<Value>> => {
   const issue = limit === undefined ? code : `${code}:${limit}`;
   const failure = { path: at === undefined ? [] : [at], issue };
-  return Schema.makeFilter<Value>((value) => holds(value) || failure, undefined, true);
+  return Schema.makeFilter<Value>((value) => holds(value) || failure, { predicate: holds }, true);
 };
 
 const flatten = SchemaIssue.makeFormatterStandardSchemaV1();
@@ -56,16 +56,21 @@ const listValidationIssues = (issue: SchemaIssue.Issue): ReadonlyArray<Validatio
     return limit === undefined ? { path: at, code } : { path: at, code, limit: Number(limit) };
   });
 
+export function createValidator<Value>(
+  schema: InputSchema<Value>,
+): (input: unknown) => Checked<Value> {
+  const decode = Schema.decodeUnknownResult(schema, { errors: "all" });
+  return (input) => {
+    const result = decode(input);
+    return Result.isSuccess(result)
+      ? { ok: true, value: result.success }
+      : { ok: false, validationIssues: listValidationIssues(result.failure.issue) };
+  };
+}
+
 /** Forms and services both call this, so that each input's rules are declared once. */
-export const check = <Shape extends Schema.ConstraintDecoder<unknown>>(
-  schema: Shape,
-  input: unknown,
-): Checked<Shape["Type"]> => {
-  const result = Schema.decodeUnknownResult(schema)(input, { errors: "all" });
-  return Result.isSuccess(result)
-    ? { ok: true, value: result.success }
-    : { ok: false, validationIssues: listValidationIssues(result.failure.issue) };
-};
+export const check = <Value>(schema: InputSchema<Value>, input: unknown): Checked<Value> =>
+  createValidator(schema)(input);
 
 /** A schema that yields `Value`, for code that passes one on without importing Effect. */
 export type InputSchema<Value> = Schema.ConstraintDecoder<Value>;

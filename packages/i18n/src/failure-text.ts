@@ -1,7 +1,6 @@
-import { isDay } from "@panetally/contracts/days";
 import type { Failure } from "@panetally/contracts/errors";
 
-import { describeBackupFailure } from "./backup-failure-text";
+import { describeBackupFailure, formatRecordLabel } from "./backup-failure-text";
 import type { Localizer } from "./localizer";
 
 export function describeFailure(failure: Failure, localizer: Localizer): string {
@@ -12,7 +11,12 @@ export function describeFailure(failure: Failure, localizer: Localizer): string 
     case "RecordMissing":
       return t("errors.recordMissing");
     case "StorageFailed":
+      if (failure.damaged) return t("errors.damaged");
       return t(failure.diskFull ? "errors.diskFull" : "errors.storageFailed");
+    case "NewerDatabaseError":
+      return t("common.startup.newerHint");
+    case "UnexpectedError":
+      return t("errors.unexpected");
     case "OverLimit":
       return t("errors.overLimit");
     case "NumberTaken":
@@ -31,7 +35,7 @@ export function describeFailure(failure: Failure, localizer: Localizer): string 
       return t("errors.moveRefused", { number: failure.number });
     case "DecimalsChangeError":
       return t(`errors.decimals.${failure.reason}`, {
-        label: isDay(failure.label) ? format.day(failure.label) : failure.label,
+        label: formatRecordLabel(failure.label, localizer),
       });
     case "NotEnoughStock":
       return t("errors.notEnoughStock", {
@@ -44,9 +48,9 @@ export function describeFailure(failure: Failure, localizer: Localizer): string 
       return t("errors.materialArchived");
     case "CategoryInUse":
       return t("errors.categoryInUse");
-    case "BackupRefused":
-    case "BackupFaulty":
+    case "BackupFileError":
+    case "BackupValueError":
     case "BackupCancelled":
-      return describeBackupFailure(failure, t);
+      return describeBackupFailure(failure, localizer);
   }
 }

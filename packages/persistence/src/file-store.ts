@@ -14,10 +14,18 @@ export type FileWriter = {
   readonly close: Stored;
 };
 
+/** A file that is read one range at a time. */
+export type FileReader = {
+  readonly size: number;
+  /** The caller owns the returned bytes. */
+  readonly read: (offset: number, length: number) => Promise<Uint8Array>;
+};
+
 export class FileStore extends Context.Service<
   FileStore,
   {
     readonly read: (location: FileLocation) => Stored<Uint8Array>;
+    readonly open: (location: FileLocation) => Stored<FileReader>;
     /** Makes the directory if need be, and starts the file empty. */
     readonly create: (location: FileLocation) => Stored<FileWriter>;
     /** Removing what is not there succeeds. */

@@ -1,25 +1,21 @@
-import { attempt } from "@panetally/contracts/errors";
-import { MIGRATIONS } from "@panetally/db/migrations";
-import { drizzle } from "drizzle-orm/sqlite-proxy";
-import * as Effect from "effect/Effect";
-import * as Semaphore from "effect/Semaphore";
+import { storageFailed, type StorageFailed } from "@panetally/contracts/errors";
 
-import type { Connection, SqlValue } from "./connection";
-import type { Read } from "./query";
-import type { Repository } from "./repository";
-import { createSqliteOperations } from "./sqlite/records";
-import { createRepository } from "./transactions";
-
-type Opened = {
-  readonly status: "open";
-  readonly repository: Repository["Service"];
-  readonly read: Read;
-};
+import type { Connection } from "./connection";
+import { MIGRATIONS } from "./migrations/migration-list";
+import { runMigrations, type Migration } from "./migrations/run-migrations";
+import { createSqliteDatabase, type SqliteDatabase } from "./sqlite/database";
+import { checkIntegrity, copyDatabase } from "./sqlite/file-operations";
 
 export type OpenResult =
-  | Opened
+  | { readonly status: "open"; readonly database: SqliteDatabase }
   | { readonly status: "newer" }
-  | { readonly status: "unreadable"; readonly cause: unknown };
+  | { readonly status: "failed"; readonly error: StorageFailed };
+
+export type OpenOptions = {
+  /** Called before a migration of stored data, which starts only if the promise resolves. */
+  readonly saveCopy: (copyTo: (path: string) => Promise<void>) => Promise<void>;
+  readonly migrations?: ReadonlyArray<Migration>;
+};
 
 // A confirmed write must outlive a dead battery, and on iOS only fullfsync reaches the flash.
 // Where there is no WAL, as in a browser, SQLite keeps its rollback journal.
@@ -36,65 +32,46 @@ const PRAGMAS = `
   PRAGMA cache_size = -16384;
 `;
 
-// The proxy driver hands values over as SQLite stored them, unless it is told how to read them.
-const CODECS = {
-  "integer:boolean": { normalize: Boolean },
-  "text:json": { normalize: (json: string): unknown => JSON.parse(json) },
-};
-
-const connect = (connection: Connection): Opened => {
-  const db = drizzle(
-    {
-      run: (sql, values) => connection.run(sql, values),
-      all: (sql: string, values: Array<SqlValue>) => connection.rows(sql, values),
-      get: async (sql: string, values: Array<SqlValue>) => (await connection.rows(sql, values))[0],
-    },
-    { codecs: CODECS },
-  );
-  const turn = Semaphore.makeUnsafe(1);
-  const exec = (sql: string) => attempt(() => connection.exec(sql));
-  return {
-    status: "open",
-    repository: createRepository({
-      records: createSqliteOperations(db),
-      begin: exec("BEGIN IMMEDIATE"),
-      commit: exec("COMMIT"),
-      rollback: exec("ROLLBACK"),
-      turn,
-    }),
-    read: (query, args) => {
-      // A Drizzle query starts when `then` is called. `await` would call it after the current render.
-      const startQuery = () => query.run(db, args).then((result) => result);
-      return Effect.runPromise(turn.withPermit(attempt(startQuery)));
-    },
-  };
-};
-
 /** Only reads, so that a file which is refused stays as it was found. */
-const versionOf = async (connection: Connection): Promise<number> => {
+async function readVersion(connection: Connection, latestVersion: number): Promise<number> {
   const version = Number((await connection.rows("PRAGMA user_version", [])).flat()[0]);
-  if (version > MIGRATIONS.length) return version;
+  if (version > latestVersion) return version;
   const names = (await connection.rows("SELECT name FROM sqlite_schema", [])).flat();
   const isOurs = version > 0 ? names.includes("device_state") : version === 0 && names.length === 0;
-  if (!isOurs) throw new Error("The file is not a Panetally database");
+  if (!isOurs) throw new Error(`malformed database schema for user_version ${version}`);
   return version;
-};
+}
 
-/** Never wipes or replaces a file. Whatever the result, closing the connection is the caller's job. */
-export const openDatabase = async (connection: Connection): Promise<OpenResult> => {
+async function upgradeDatabase(
+  connection: Connection,
+  fromVersion: number,
+  { saveCopy, migrations }: Required<OpenOptions>,
+): Promise<void> {
+  // A damaged file can be neither copied nor checked. It is migrated so that it can be salvaged.
+  const isIntact = await checkIntegrity(connection);
+  if (fromVersion > 0 && isIntact) await saveCopy((path) => copyDatabase(connection, path));
+  await runMigrations(connection, { migrations, fromVersion, shouldCheckForeignKeys: isIntact });
+}
+
+/** Never wipes or replaces a file. `connect` opens a new connection to the same file at each call. */
+export async function openDatabase(
+  connect: () => Promise<Connection>,
+  { saveCopy, migrations = MIGRATIONS }: OpenOptions,
+): Promise<OpenResult> {
+  let connection: Connection | undefined;
   try {
-    const version = await versionOf(connection);
-    if (version > MIGRATIONS.length) return { status: "newer" };
-    await connection.exec(PRAGMAS);
-    const opened = connect(connection);
-    if (version < MIGRATIONS.length) {
-      const upgrade = [...MIGRATIONS.slice(version), `PRAGMA user_version = ${MIGRATIONS.length};`];
-      await Effect.runPromise(
-        opened.repository.transact(() => attempt(() => connection.exec(upgrade.join("\n")))),
-      );
+    connection = await connect();
+    const version = await readVersion(connection, migrations.length);
+    if (version > migrations.length) {
+      await connection.close();
+      return { status: "newer" };
     }
-    return opened;
+    await connection.exec(PRAGMAS);
+    if (version < migrations.length)
+      await upgradeDatabase(connection, version, { saveCopy, migrations });
+    return { status: "open", database: createSqliteDatabase(connection, connect) };
   } catch (cause) {
-    return { status: "unreadable", cause };
+    await connection?.close().catch(() => {});
+    return { status: "failed", error: storageFailed(cause) };
   }
-};
+}

@@ -27,7 +27,7 @@ export type Slice<Kind extends Entity> = {
   readonly after?: Records[Kind]["id"];
 };
 
-export type Transaction = {
+export type RecordOperations = {
   /** In the order in which the records were first written. */
   readonly list: <Kind extends Entity>(
     entity: Kind,
@@ -57,12 +57,27 @@ export type Transaction = {
   ) => Effect.Effect<number, StorageFailed>;
 };
 
+type AddHook = <Needs>(
+  hook: Effect.Effect<void, never, Needs>,
+) => Effect.Effect<void, never, Needs>;
+
+/** The hooks are for files, which a rollback does not restore. They must not use the repository. */
+export type Transaction = RecordOperations & {
+  /** Runs `hook` once the outermost transaction has committed. */
+  readonly afterCommit: AddHook;
+  /** Runs `hook` if this transaction or an enclosing one is rolled back. */
+  readonly afterRollback: AddHook;
+};
+
 export type CommitListener = (changed: ReadonlySet<Entity>) => void;
 
 export class Repository extends Context.Service<
   Repository,
   {
-    /** Commits when the work succeeds. Otherwise nothing changes. Transactions never overlap. */
+    /**
+     * Commits when `work` succeeds. Otherwise nothing changes. Transactions never overlap, except that
+     * one started inside `work` is nested in this one, and commits only with it.
+     */
     readonly transact: <Value, Failure, Needs>(
       work: (transaction: Transaction) => Effect.Effect<Value, Failure, Needs>,
     ) => Effect.Effect<Value, Failure | StorageFailed, Needs>;

@@ -6,6 +6,7 @@ import { MIGRATIONS } from "@panetally/db/migrations";
 import Database from "better-sqlite3";
 import { expect, onTestFinished, test } from "vitest";
 
+import type { Connection } from "../src/connection";
 import { openDatabase } from "../src/open-database";
 import { aClient } from "./lib/builders";
 import { recordsIn } from "./lib/repositories";
@@ -26,6 +27,12 @@ const usedFile = async () => {
   return { file, clients };
 };
 
+/** Leaves `connection` open, so that the test can inspect it. */
+const openConnection = (connection: Connection) =>
+  openDatabase(async () => ({ ...connection, close: async () => {} }), {
+    saveCopy: async () => {},
+  });
+
 const alter = (sql: string) => (file: string) => void new Database(file).exec(sql).close();
 
 test("records are there, in their order, after a VACUUM and a restart", async () => {
@@ -43,30 +50,37 @@ test("every commit is synced, and foreign keys are on", async () => {
   await connection.close();
 });
 
+test("foreign keys are on again after a migration", async () => {
+  const { connection } = await openSqlite();
+  expect(connection.database.pragma("foreign_keys", { simple: true })).toBe(1);
+});
+
 test.each([
   ["is from a newer version", "newer", alter(`PRAGMA user_version = ${MIGRATIONS.length + 1}`)],
-  ["is no database", "unreadable", (file: string) => writeFileSync(file, "glass ".repeat(999))],
-  ["is cut short", "unreadable", (file: string) => truncateSync(file, 20_000)],
-  ["has lost its version", "unreadable", alter("PRAGMA user_version = 0")],
-  ["has other tables", "unreadable", alter("DROP TABLE device_state")],
+  ["is no database", "damaged", (file: string) => writeFileSync(file, "glass ".repeat(999))],
+  ["is cut short", "damaged", (file: string) => truncateSync(file, 20_000)],
+  ["has lost its version", "damaged", alter("PRAGMA user_version = 0")],
+  ["has other tables", "damaged", alter("DROP TABLE device_state")],
 ])("a file that %s is %s, and keeps every byte", async (_what, status, spoil) => {
   const { file } = await usedFile();
   spoil(file);
   const before = readFileSync(file);
   const connection = sqliteConnection(file);
-  expect(await openDatabase(connection)).toMatchObject({ status });
+  expect(await openConnection(connection)).toMatchObject(
+    status === "newer" ? { status } : { error: { damaged: true } },
+  );
   await connection.close();
   expect(readFileSync(file).equals(before)).toBe(true);
 });
 
 test("a first start that fails at any statement leaves no table, and the next one works", async () => {
   const trial = sqliteConnection();
-  const { length } = await trial.statementsOf(() => openDatabase(trial));
+  const { length } = await trial.statementsOf(() => openConnection(trial));
   for (let nth = 1; nth <= length; nth++) {
     const connection = sqliteConnection();
     connection.failAt(nth);
-    expect(await openDatabase(connection)).toMatchObject({ status: "unreadable" });
+    expect(await openConnection(connection)).toMatchObject({ status: "failed" });
     expect(await connection.rows("select name from sqlite_schema", [])).toEqual([]);
-    expect(await openDatabase(connection)).toMatchObject({ status: "open" });
+    expect(await openConnection(connection)).toMatchObject({ status: "open" });
   }
 });

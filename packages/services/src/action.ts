@@ -7,6 +7,7 @@ import {
 } from "@panetally/contracts/errors";
 import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import { check, type ValidationIssue, type InputSchema } from "@panetally/contracts/validation";
+import type { DatabaseFiles } from "@panetally/persistence/database-files";
 import type { FileStore } from "@panetally/persistence/file-store";
 import { Repository, type Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
@@ -17,6 +18,11 @@ export type Needs = Repository | FileStore | Environment;
 
 /** One thing that the installer does. */
 export type Action<Value = void> = Effect.Effect<Value, Failure, Needs>;
+
+export type DeviceNeeds = DatabaseFiles | FileStore | Environment;
+
+/** Work on whole databases, which is also possible when the current one does not open. */
+export type DeviceAction<Value = void> = Effect.Effect<Value, Failure, DeviceNeeds>;
 
 export const decode = <Value>(
   schema: InputSchema<Value>,
@@ -39,14 +45,14 @@ export const getRecordOrFail = <Kind extends Entity>(
   id: Records[Kind]["id"],
 ): Effect.Effect<Records[Kind], RecordMissing | StorageFailed> =>
   Effect.flatMap(transaction.get(entity, id), (record) =>
-    record === undefined ? Effect.fail(new RecordMissing({ entity })) : Effect.succeed(record),
+    record === undefined ? Effect.fail(new RecordMissing({ entity, id })) : Effect.succeed(record),
   );
 
 /** A transaction that is no reason to back up: reading, housekeeping, a choice of theme. */
 export const transact = <Value>(work: (transaction: Transaction) => Action<Value>): Action<Value> =>
   Repository.use((repository) => repository.transact(work));
 
-/** A transaction that changes the books, and so starts the count towards the backup reminder. */
+/** A transaction that counts as one change which no backup holds. */
 export const changeRecords = <Value>(
   work: (transaction: Transaction) => Action<Value>,
 ): Action<Value> =>
@@ -54,16 +60,22 @@ export const changeRecords = <Value>(
     Effect.fnUntraced(function* (transaction) {
       const value = yield* work(transaction);
       const device = yield* getRecordOrFail(transaction, "deviceState", SINGLETON_ID);
-      if (device.changedSince === null) {
-        yield* transaction.save("deviceState", [{ ...device, changedSince: yield* now }]);
-      }
+      const currentTime = yield* now;
+      // `changedSince` is in the future if the clock was once ahead.
+      const changedSince =
+        device.changedSince !== null && device.changedSince < currentTime
+          ? device.changedSince
+          : currentTime;
+      yield* transaction.save("deviceState", [
+        { ...device, changedSince, changeCount: device.changeCount + 1 },
+      ]);
       return value;
     }),
   );
 
 export type Service<Input, Value = void> = (input: Input) => Action<Value>;
 
-/** The usual service: decode the input, then change the books in one transaction. */
+/** The usual service: decode the input, then change the records in one transaction. Services nest. */
 export const service =
   <Input, Value>(
     schema: InputSchema<Input>,

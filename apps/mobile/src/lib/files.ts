@@ -2,6 +2,8 @@ import { attempt } from "@panetally/contracts/errors";
 import type { FileLocation, FileStore } from "@panetally/persistence/file-store";
 import { Directory, File, Paths } from "expo-file-system";
 
+import { createFileReader } from "@/lib/file-reader";
+
 // Looked up on each use, since iOS moves the document directory when the app is updated.
 const getDirectory = (directory: string): Directory =>
   new Directory(Paths.document, "files", directory);
@@ -17,6 +19,7 @@ const discard = (entry: Directory | File): void => {
 
 export const fileStore: FileStore["Service"] = {
   read: (location) => attempt(() => getFile(location).bytes()),
+  open: (location) => attempt(() => createFileReader(getFile(location))),
   create: (location) =>
     attempt(() => {
       const file = getFile(location);

@@ -1,5 +1,5 @@
 import { attempt, type StorageFailed } from "@panetally/contracts/errors";
-import type { FileLocation } from "@panetally/persistence/file-store";
+import type { FileLocation, FileReader } from "@panetally/persistence/file-store";
 import * as Effect from "effect/Effect";
 
 import type * as Phone from "./files";
@@ -31,9 +31,16 @@ async function namesIn(directory: FileSystemDirectoryHandle): Promise<Array<stri
   return names;
 }
 
+export const createBlobReader = (blob: Blob): FileReader => ({
+  size: blob.size,
+  read: async (offset, length) =>
+    new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+});
+
 export const fileStore: typeof Phone.fileStore = {
   read: (location) =>
     attempt(async () => new Uint8Array(await (await getFile(location)).arrayBuffer())),
+  open: (location) => attempt(async () => createBlobReader(await getFile(location))),
   create: ({ directory, name }) =>
     attempt(async () => {
       const file = await (

@@ -1,3 +1,4 @@
+import { isDiskFullError } from "@panetally/contracts/error-causes";
 import type { JobId, JobPhotoId } from "@panetally/contracts/ids";
 import { randomUUID } from "expo-crypto";
 import {
@@ -67,11 +68,12 @@ async function runRequest(request: PickerRequest): Promise<ReadonlyArray<QueuedP
 export async function pickPhotos(
   source: PhotoSource,
   jobId: JobId,
-): Promise<ReadonlyArray<QueuedPhoto> | "denied" | "failed"> {
+): Promise<ReadonlyArray<QueuedPhoto> | "denied" | "diskFull" | "failed"> {
   try {
     if (source === "camera" && !(await requestCameraPermissionsAsync()).granted) return "denied";
     return await runRequest({ id: randomUUID(), jobId, source });
   } catch (error) {
+    if (isDiskFullError(error)) return "diskFull";
     return isRefusal(error) ? "denied" : "failed";
   }
 }

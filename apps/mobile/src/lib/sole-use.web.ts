@@ -1,3 +1,5 @@
+import { getCauseChain } from "@panetally/contracts/error-causes";
+
 import type * as Phone from "./sole-use";
 
 // A reloaded page waits a moment for the old one's lock, which is not worth a message.
@@ -21,7 +23,7 @@ export const claimSoleUse: typeof Phone.claimSoleUse = (onWaiting) =>
 // An unloaded page releases its lock at once, but its SQLite worker, if busy, keeps the files open
 // a little longer. expo-sqlite cannot repeat a failed initialization, so retrying takes a reload.
 export const restartIfDatabaseLocked: typeof Phone.restartIfDatabaseLocked = (openError) => {
-  const isLocked = String(openError).includes("NoModificationAllowedError");
+  const isLocked = getCauseChain(openError).join().includes("NoModificationAllowedError");
   if (isLocked) setTimeout(() => location.reload(), RELOAD_DELAY_MS);
   return isLocked;
 };

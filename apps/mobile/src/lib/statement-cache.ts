@@ -29,7 +29,8 @@ export function createStatementCache(
     idleStatements.delete(sql);
     const statement = cachedStatement ?? (await database.prepareAsync(sql));
     const result = await execute(statement).catch(async (error: unknown) => {
-      await statement.finalizeAsync();
+      // Finalizing repeats the failure, in a browser without its cause.
+      await statement.finalizeAsync().catch(() => {});
       throw error;
     });
     await releaseStatement(sql, statement);

@@ -41,6 +41,7 @@ async function seedEveryRoute(seed: Seed) {
     "/more/reports": "field-year",
     "/more/settings": "field-language",
     "/more/settings/business": "field-taxName",
+    "/more/settings/recovery": "action-restore",
   };
 }
 

@@ -7,6 +7,7 @@ import { sampleBusiness } from "../../../../dev/sample/business";
 import type { App } from "../lib/app";
 import {
   chooseBackup,
+  downloadFile,
   expectSmallBusiness,
   restoreBackup,
   sampleZip,
@@ -20,9 +21,9 @@ import { clearAppData } from "../lib/storage";
 const PICTURE = join(import.meta.dirname, "../../assets/icon.png");
 
 async function backUp(app: App, button: string) {
-  const [download] = await Promise.all([app.page.waitForEvent("download"), app.tap(button)]);
+  const file = await downloadFile(app, button);
   await app.expectText("toast", "Backup made");
-  return { name: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
+  return file;
 }
 
 journey(
@@ -79,7 +80,7 @@ journey("a corrupted file is refused and the data stays", SMALL_BUSINESS_DAY, as
   await expectSmallBusiness(app);
 });
 
-/** Runs in the page. A restore reaches this request after it has deleted the old records. */
+/** Runs in the page. A restore reaches this request after it has staged most records. */
 function pauseInvoiceInsert() {
   const paused = Promise.withResolvers<void>();
   const resumed = Promise.withResolvers<void>();
@@ -109,10 +110,9 @@ journey(
     await app.screenshot("backup/confirmation");
     await app.tap("cancel");
 
-    await chooseBackup(app, zip);
     const pausedInsert = await app.page.evaluateHandle(pauseInvoiceInsert);
-    await app.tap("confirm");
-    const bar = app.page.getByRole("progressbar", { name: "Restoring" });
+    await chooseBackup(app, zip);
+    const bar = app.page.getByRole("progressbar", { name: "Checking the backup" });
     await pausedInsert.evaluate(({ paused }) => paused);
     await expect
       .poll(async () => Number(await bar.getAttribute("aria-valuenow")))

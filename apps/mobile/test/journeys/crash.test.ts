@@ -1,6 +1,7 @@
 import { expect } from "vitest";
 
 import type { App } from "../lib/app";
+import { downloadFile } from "../lib/backup";
 import { journey } from "../lib/journey";
 import { seedRecords } from "../lib/seed";
 
@@ -34,7 +35,18 @@ journey("a screen that crashes shows a way back", async ({ app }) => {
   expect(otherProblems(app)).toEqual([]);
 });
 
-journey("so does a sheet that crashes", async ({ app }) => {
+journey("the crash screen shares the error log", async ({ app }) => {
+  await seedRecords(app, async (seed) =>
+    seed.addJob(await seed.addClient(), { scheduledDate: "2020-03-15" }),
+  );
+  await app.context.addInitScript(breakFormatter, ["DateTimeFormat", BROKEN] as const);
+  await app.open("/jobs");
+  const { bytes } = await downloadFile(app, "action-shareLog");
+  expect(String(bytes)).toMatch(/\[render\] Error\n +at /);
+  expect(otherProblems(app)).toEqual([]);
+});
+
+journey("a sheet that crashes shows a way back", async ({ app }) => {
   await seedRecords(app, async (seed) =>
     seed.addInvoice(await seed.addClient(), { unitPrice: 90_00 }),
   );

@@ -47,6 +47,9 @@ journey(
     const freePagesAt = 32;
     await addClient(app, "Ana Test");
     const damaged = await firstDatabase(app, { at: freePagesAt, bytes: noise(8) });
+    await app.open();
+    await app.tap("confirm", "Recover");
+    await app.id("action-restore").waitFor();
     await restoreBackup(app, SMALL_BUSINESS);
     await expectSmallBusiness(app);
     expect(await firstDatabase(app)).toBe(damaged);

@@ -9,18 +9,27 @@ import type { App } from "./app";
 
 const LONG_WORK_MS = 240_000;
 
-/** Picks a file, by its path or its bytes, on a screen that offers a restore. */
-export async function chooseBackup(app: App, file: string | Buffer) {
-  const [chooser] = await Promise.all([
-    app.page.waitForEvent("filechooser"),
-    app.tap("action-restore"),
-  ]);
+/** Taps `buttonId`, and picks a file by its path, or files by their bytes. */
+export async function chooseBackup(
+  app: App,
+  files: string | Buffer | Buffer[],
+  buttonId = "action-restore",
+) {
+  const [chooser] = await Promise.all([app.page.waitForEvent("filechooser"), app.tap(buttonId)]);
   await chooser.setFiles(
-    typeof file === "string" ? file : { name: "copy", mimeType: "text/plain", buffer: file },
+    typeof files === "string"
+      ? files
+      : [files].flat().map((buffer) => ({ name: "copy", mimeType: "text/plain", buffer })),
   );
 }
 
-/** Follows `chooseBackup`, and ends on the Dashboard. */
+/** Taps `buttonId`, and returns the file that the browser then downloads. */
+export async function downloadFile(app: App, buttonId: string) {
+  const [download] = await Promise.all([app.page.waitForEvent("download"), app.tap(buttonId)]);
+  return { name: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
+}
+
+/** Confirms a dialog that replaces the database, and ends on the Dashboard. */
 export async function confirmRestore(app: App) {
   await app.id("confirm").waitFor({ timeout: LONG_WORK_MS });
   await Promise.all([app.page.waitForEvent("load", { timeout: LONG_WORK_MS }), app.tap("confirm")]);

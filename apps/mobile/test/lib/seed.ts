@@ -32,6 +32,7 @@ import { saveJob } from "@panetally/services/jobs/save-job";
 import { createActionRunner } from "@panetally/services/run-action";
 import { initializeDatabase } from "@panetally/services/settings/initialize-database";
 import { createMaterial } from "@panetally/services/stock/materials";
+import type { Database } from "better-sqlite3";
 
 import type { App } from "./app";
 import { writeDatabase } from "./storage";
@@ -83,10 +84,17 @@ function createSeed(run: Run, today: Day) {
 }
 
 /** Call before the first `open`. Uses the device's locale and clock, and the day in UTC. */
-export async function seedRecords<Result>(app: App, addRecords: (seed: Seed) => Promise<Result>) {
+export async function seedRecords<Result>(
+  app: App,
+  addRecords: (seed: Seed, sqlite: Database) => Promise<Result>,
+) {
   const device = await app.page.evaluate(() => ({ nowMs: Date.now(), locale: navigator.language }));
   const clockOffsetMs = device.nowMs - Date.now();
-  const environment = { clock: () => new Date(Date.now() + clockOffsetMs), uuid: randomUUID };
+  const environment = {
+    clock: () => new Date(Date.now() + clockOffsetMs),
+    uuid: randomUUID,
+    logError: console.error,
+  };
   const { connection, repository } = await openSqlite();
   const runAction = createActionRunner({ repository, files: fakeFileStore(), environment });
   const run: Run = async (action) => {
@@ -98,7 +106,10 @@ export async function seedRecords<Result>(app: App, addRecords: (seed: Seed) => 
   const { language: languageCode, region: regionCode = null } = new Intl.Locale(device.locale);
   const language = deviceLanguage([{ languageTag: device.locale, languageCode, regionCode }]);
   await run(initializeDatabase({ language, currency: regionCurrency(regionCode) }));
-  const result = await addRecords(createSeed(run, localDay(environment.clock())));
+  const result = await addRecords(
+    createSeed(run, localDay(environment.clock())),
+    connection.database,
+  );
   await writeDatabase(app, connection.database.serialize());
   await connection.close();
   return result;

@@ -18,7 +18,7 @@ phoneTest("the database gives back exactly what it was given", async (_, device)
   const repeat = database.rows("insert into kept values (0, '') returning *", []);
   await expect(repeat).rejects.toMatchObject({ code: "SQLITE_CONSTRAINT_PRIMARYKEY" });
   const cachedSql = [...device.sqlite.unfinalized].map(({ statement }) => statement!.source);
-  expect(cachedSql).toEqual(["select * from kept", read]);
+  expect(cachedSql).toEqual(["select * from kept", "insert into kept values (?, ?)", read]);
 });
 
 phoneTest("a file is written in pieces, listed, replaced and removed", async (_, device) => {

@@ -1,7 +1,10 @@
 import * as Data from "effect/Data";
 
-export type Refusal =
+import type { Entity } from "../entities";
+
+export type FileErrorReason =
   | "unreadable"
+  | "empty"
   | "notAZip"
   | "unsupportedZip"
   | "cutShort"
@@ -9,7 +12,9 @@ export type Refusal =
   | "damagedData"
   | "damagedPhoto"
   | "noData"
+  | "noHeader"
   | "severalBackups"
+  | "firstPartMissing"
   | "notUtf8"
   | "notJson"
   | "newerVersion"
@@ -18,9 +23,10 @@ export type Refusal =
   | "photoTooLarge"
   | "noSpace";
 
-/** The file as a whole cannot be used, or cannot be made. */
-export class BackupRefused extends Data.TaggedError("BackupRefused")<{
-  readonly reason: Refusal;
+/** The file as a whole cannot be read, or cannot be written. */
+export class BackupFileError extends Data.TaggedError("BackupFileError")<{
+  readonly reason: FileErrorReason;
+  readonly cause?: unknown;
 }> {}
 
 export type Fault =
@@ -36,12 +42,18 @@ export type Fault =
   | "repeated"
   | "brokenReference";
 
-/** One value in the records is wrong. `place` is its path in the file: `invoices[3].dueDate`. */
-export class BackupFaulty extends Data.TaggedError("BackupFaulty")<{
+export type BackupEntity = Exclude<Entity, "deviceState">;
+
+/** `label` is from `getRecordLabel`. */
+export type LabeledRecord = { readonly entity: BackupEntity; readonly label: string | null };
+
+/** One value is invalid. `path` is its position in `data.json`: `invoices[3].dueDate`. */
+export class BackupValueError extends Data.TaggedError("BackupValueError")<{
   readonly fault: Fault;
-  readonly place: string;
+  readonly path: string;
+  readonly record?: LabeledRecord;
 }> {}
 
 export class BackupCancelled extends Data.TaggedError("BackupCancelled") {}
 
-export type BackupError = BackupRefused | BackupFaulty | BackupCancelled;
+export type BackupError = BackupFileError | BackupValueError | BackupCancelled;

@@ -1,47 +1,42 @@
-import type { Day } from "../days";
-import type { Entity, Records } from "../entities";
+import type { Day, Timestamp } from "../days";
+import type { ListEntity, Records } from "../entities";
 import type { Settings } from "../settings/records";
 
-export const SCHEMA_VERSION = 1;
+export const SCHEMA_VERSION = 2;
 export const DATA_ENTRY = "data.json";
-export const photoEntry = (fileName: string): string => `photos/${fileName}`;
-export const backupName = (day: Day): string => `panetally-${day}.zip`;
+export const getPhotoEntryPath = (fileName: string): string => `photos/${fileName}`;
+
+/** Part 1 holds every record. Any part may hold photos. */
+export type BackupPart = { readonly number: number; readonly count: number };
+
+/** Identifies one file of a backup. All its parts have the same `exportedAt`. */
+export type BackupHeader = { readonly exportedAt: Timestamp; readonly part: BackupPart };
+
+export const getBackupNamePrefix = (day: Day): string => `panetally-${day}`;
+
+export function getBackupName(
+  day: Day,
+  { number, count }: BackupPart,
+  isRecordsOnly: boolean,
+): string {
+  const partSuffix = count === 1 ? "" : `-part-${number}-of-${count}`;
+  return `${getBackupNamePrefix(day)}${isRecordsOnly ? "-records" : partSuffix}.zip`;
+}
 
 const MIB = 2 ** 20;
 
-// jszip writes no ZIP64, so a size has 32 bits and the count of entries 16.
+/** The limit for writing. */
+export const MAX_PART_BYTES = 1_000_000_000;
+
+/** The limit for reading, since a format 1 backup is one file. */
 export const MAX_ZIP_BYTES: number = 4096 * MIB;
+
+// jszip writes no ZIP64, so the count of entries has 16 bits.
 export const MAX_ENTRIES = 65_000;
 export const MAX_DATA_BYTES: number = 256 * MIB;
 export const MAX_PHOTO_BYTES: number = 50 * MIB;
 
-export type Listed = Exclude<Entity, "settings" | "deviceState">;
-
-/** Each entity's list in the file. An entity stands after those that it refers to. */
-export const LIST_KEYS: Readonly<Record<Listed, string>> = {
-  client: "clients",
-  job: "jobs",
-  jobPhoto: "jobPhotos",
-  material: "materials",
-  materialUsage: "materialUsages",
-  stockAdjustment: "stockAdjustments",
-  expenseCategory: "expenseCategories",
-  expense: "expenses",
-  quote: "quotes",
-  invoice: "invoices",
-};
-export const LISTED = Object.keys(LIST_KEYS) as ReadonlyArray<Listed>;
-
-/** In the file, lines are a list of their own, and each names its document. */
-export const LINE_LISTS = {
-  quote: { key: "quoteLines", owner: "quoteId" },
-  invoice: { key: "invoiceLines", owner: "invoiceId" },
-} as const;
-
-export type Lists = { readonly [Kind in Listed]: ReadonlyArray<Records[Kind]> };
-
-export const recordsIn = (lists: Lists): number =>
-  LISTED.reduce((count, entity) => count + lists[entity].length, 0);
+export type Lists = { readonly [Kind in ListEntity]: ReadonlyArray<Records[Kind]> };
 
 /** Every record that a backup holds. */
 export type BusinessRecords = { readonly settings: Settings; readonly lists: Lists };

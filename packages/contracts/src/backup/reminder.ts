@@ -1,7 +1,7 @@
 import { daysBetween, type Day } from "../days";
 
-const PATIENCE_DAYS = 14;
+const REMINDER_DELAY_DAYS = 14;
 
 /** `changedOn` is the day of the first change that no backup holds. */
 export const isBackupDue = (changedOn: Day, today: Day): boolean =>
-  daysBetween(changedOn, today) >= PATIENCE_DAYS;
+  daysBetween(changedOn, today) >= REMINDER_DELAY_DAYS;

@@ -1,6 +1,5 @@
 import { afterGiving } from "../billing/numbering";
 import { MAX_SEQUENCE, type Settings } from "../settings/records";
-import type { BusinessRecords } from "./format";
 
 type Run = Settings["highestSeq"][number];
 
@@ -11,23 +10,24 @@ const readingUnder = (prefix: string, number: string): ReadonlyArray<Run> => {
   return fits && sequence > 0 && sequence < MAX_SEQUENCE ? [{ prefix, sequence }] : [];
 };
 
-/** The backup's settings, moved past every number that it or this device has given. */
-export const pastGivenNumbers = (
-  { settings, lists }: BusinessRecords,
-  onDevice: Settings["highestSeq"],
+/** Returns `settings` with its next numbers after `documentNumbers` and after `usedSequences`. */
+export const advanceSequences = (
+  settings: Settings,
+  documentNumbers: ReadonlyArray<string>,
+  usedSequences: Settings["highestSeq"],
 ): Settings => {
   const highest = new Map<string, number>();
   const isCounted = ({ prefix, sequence }: Run) => sequence <= (highest.get(prefix) ?? 0);
   const count = (run: Run) => {
     if (!isCounted(run)) highest.set(run.prefix, run.sequence);
   };
-  [...settings.highestSeq, ...onDevice].forEach(count);
+  [...settings.highestSeq, ...usedSequences].forEach(count);
 
   // A prefix may end in digits, so the longest known one is tried before the bare digits.
   const prefixes = [settings.invoicePrefix, settings.quotePrefix, ...highest.keys()].sort(
     (one, other) => other.length - one.length,
   );
-  for (const { number } of [...lists.invoice, ...lists.quote]) {
+  for (const number of documentNumbers) {
     const readings = [...prefixes, number.replace(/\d+$/, "")].flatMap((prefix) =>
       readingUnder(prefix, number),
     );

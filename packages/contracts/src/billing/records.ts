@@ -1,8 +1,9 @@
 import * as Schema from "effect/Schema";
 
 import { Day } from "../day-schemas";
+import { withKind, type NumberKind } from "../field-kinds";
 import { ClientId, InvoiceId, JobId, LineId, QuoteId } from "../ids";
-import { Money, Percent, PositiveQuantity } from "../number-schemas";
+import { Money, Percent, PositiveQuantity, THOUSANDTHS_KIND } from "../number-schemas";
 import { HUNDRED_PERCENT } from "../numbers";
 import { Business, Party } from "../settings/records";
 import { MAX_UNIT, Sizes } from "../stock/records";
@@ -14,6 +15,12 @@ const MAX_DESCRIPTION = 1000;
 
 export const DISCOUNT_TYPES = ["none", "percent", "fixed"] as const;
 export type DiscountType = (typeof DISCOUNT_TYPES)[number];
+
+const DISCOUNT_KINDS: Readonly<Record<DiscountType, NumberKind>> = {
+  none: { kind: "integer" },
+  percent: THOUSANDTHS_KIND,
+  fixed: { kind: "money" },
+};
 
 export const INVOICE_STATUSES = ["draft", "sent", "paid", "overdue"] as const;
 export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
@@ -42,8 +49,11 @@ export const PricedDocument = Schema.Struct({
   number: requiredText(60),
   issueDate: Day,
   discountType: Schema.Literals(DISCOUNT_TYPES),
-  /** Minor units when fixed, thousandths of a percent when a percent. */
-  discountValue: Money,
+  discountValue: withKind(Money, {
+    kind: "variant",
+    discriminator: "discountType",
+    cases: DISCOUNT_KINDS,
+  }),
   taxPercent: Percent,
   note: Note,
   lines: Schema.Array(Line).check(withinLineLimit),
@@ -85,6 +95,7 @@ export const Invoice = Schema.Struct({
   discountInRange,
   dueAfterIssue,
   rule("required", ({ status, paidAt }) => status !== "paid" || paidAt !== null, { at: "paidAt" }),
+  rule("invalid", ({ status, paidAt }) => status === "paid" || paidAt === null, { at: "paidAt" }),
 );
 export type Invoice = typeof Invoice.Type;
 

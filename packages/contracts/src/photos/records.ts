@@ -1,12 +1,13 @@
 import * as Schema from "effect/Schema";
 
 import { Timestamp } from "../day-schemas";
+import { withKind } from "../field-kinds";
 import { JobId, JobPhotoId } from "../ids";
 import { Note } from "../text";
 import { rule } from "../validation";
 
 /** A bare name, never a path. */
-export const FileName = Schema.String.check(
+export const FileName = withKind(Schema.String, { kind: "file" }).check(
   rule("invalid", (name) => /^[^/\\:\p{Cc}]{1,200}$/u.test(name) && !/^\.{1,2}$/.test(name)),
 );
 

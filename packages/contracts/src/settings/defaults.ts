@@ -35,5 +35,8 @@ export const FIRST_DEVICE_STATE: DeviceState = {
   photoFolder: "photos",
   lastMeasure: "mm",
   lastBackupAt: null,
+  lastRecordsBackupAt: null,
   changedSince: null,
+  changeCount: 0,
+  pendingParts: [],
 };

@@ -1,67 +1,50 @@
-import type { Invoice, Quote } from "../billing/records";
 import { totalsOf } from "../billing/totals";
-import type { Records } from "../entities";
+import { ENTITY_DEFINITIONS, type Entity, type Records } from "../entities";
+import type { FieldType } from "../field-types";
 import type { Money } from "../numbers";
+import { createRecordMapper } from "../record-mapper";
 import type { CurrencyDecimals } from "./records";
 
 export type DecimalsChange = { readonly from: CurrencyDecimals; readonly to: CurrencyDecimals };
 
-export const MONEY_ENTITIES = [
-  "invoice",
-  "quote",
-  "job",
-  "material",
-  "materialUsage",
-  "expense",
-] as const;
-export type MoneyEntity = (typeof MONEY_ENTITIES)[number];
+const canHoldMoney = (type: FieldType): boolean =>
+  (type.kind === "variant" ? Object.values(type.cases) : [type]).some(
+    ({ kind }) => kind === "money",
+  );
 
-type Convert = (amount: Money) => Money;
-
-const mapPrices = <Document extends Quote | Invoice>(
-  document: Document,
-  convert: Convert,
-): Document => ({
-  ...document,
-  discountValue:
-    document.discountType === "fixed" ? convert(document.discountValue) : document.discountValue,
-  lines: document.lines.map((line) => ({ ...line, unitPrice: convert(line.unitPrice) })),
-});
-
-const MAP_AMOUNTS: {
-  readonly [Kind in MoneyEntity]: (record: Records[Kind], convert: Convert) => Records[Kind];
-} = {
-  invoice: mapPrices,
-  quote: mapPrices,
-  job: (job, convert) => ({
-    ...job,
-    estimatedCost: convert(job.estimatedCost),
-    actualCost: job.actualCost === null ? null : convert(job.actualCost),
-  }),
-  material: (material, convert) => ({ ...material, unitCost: convert(material.unitCost) }),
-  materialUsage: (usage, convert) => ({ ...usage, unitCostAtUse: convert(usage.unitCostAtUse) }),
-  expense: (expense, convert) => ({ ...expense, amount: convert(expense.amount) }),
-};
+export const hasMoneyFields = (entity: Entity): boolean =>
+  ENTITY_DEFINITIONS[entity].leafFields.some(({ type }) => canHoldMoney(type));
 
 /** The total that a client has seen, or zero for any other record. */
-const issuedTotal = (record: Records[MoneyEntity]): Money =>
+const getIssuedTotal = (record: Records[Entity]): Money =>
   "lines" in record && record.status !== "draft" ? totalsOf(record).total : 0;
 
-/** The record with each typed amount at the same face value in the new decimals, or why it can't be. */
-export const atFaceValue = <Kind extends MoneyEntity>(
-  entity: Kind,
+type AmountConverter<Kind extends Entity> = (
   record: Records[Kind],
+) => Records[Kind] | "digitsLost" | "totalChanges";
+
+/** The converter keeps each money field at its face value in the new decimals, or says why it cannot. */
+export function createAmountConverter<Kind extends Entity>(
+  entity: Kind,
   { from, to }: DecimalsChange,
-): Records[Kind] | "digitsLost" | "totalChanges" => {
+): AmountConverter<Kind> {
   const [oldUnit, newUnit] = [BigInt(10 ** from), BigInt(10 ** to)];
-  let digitsLost = false;
-  const converted = MAP_AMOUNTS[entity](record, (amount) => {
-    const scaled = BigInt(amount) * newUnit;
-    if (scaled % oldUnit !== 0n) digitsLost = true;
+  let areDigitsLost = false;
+  const convertAmount = (amount: unknown) => {
+    const scaled = BigInt(Number(amount)) * newUnit;
+    if (scaled % oldUnit !== 0n) areDigitsLost = true;
     return Number(scaled / oldUnit);
-  });
-  if (digitsLost) return "digitsLost";
-  const sameTotal =
-    BigInt(issuedTotal(record)) * newUnit === BigInt(issuedTotal(converted)) * oldUnit;
-  return sameTotal ? converted : "totalChanges";
-};
+  };
+  const convertFields = createRecordMapper(ENTITY_DEFINITIONS[entity].fields, ({ kind }) =>
+    kind === "money" ? convertAmount : undefined,
+  );
+
+  return (record) => {
+    areDigitsLost = false;
+    const converted = convertFields(record) as Records[Kind];
+    if (areDigitsLost) return "digitsLost";
+    const isTotalUnchanged =
+      BigInt(getIssuedTotal(record)) * newUnit === BigInt(getIssuedTotal(converted)) * oldUnit;
+    return isTotalUnchanged ? converted : "totalChanges";
+  };
+}

@@ -1,11 +1,21 @@
 import * as Schema from "effect/Schema";
 
 import { Timestamp } from "../day-schemas";
+import { withKind } from "../field-kinds";
 import { Language } from "../languages";
 import { Percent, wholeNumber } from "../number-schemas";
 import { FileName } from "../photos/records";
 import { Measure } from "../stock/records";
-import { Email, Note, optionalText, Phone, requiredText, TaxNumber, trimmedText } from "../text";
+import {
+  Email,
+  Note,
+  optionalText,
+  Phone,
+  requiredText,
+  TaxNumber,
+  Text,
+  trimmedText,
+} from "../text";
 import { SINGLETON_ID } from "./singleton-id";
 
 export const THEMES = ["light", "dark", "system"] as const;
@@ -49,11 +59,17 @@ export const Settings = Schema.Struct({
   quotePrefix: Prefix,
   nextQuoteSeq: Sequence,
   // A list, since a prefix is the user's text and may be any object key.
-  highestSeq: Schema.Array(Schema.Struct({ prefix: Schema.String, sequence: Sequence })),
+  highestSeq: withKind(Schema.Array(Schema.Struct({ prefix: Text, sequence: Sequence })), {
+    kind: "dictionary",
+    keyField: "prefix",
+    valueField: "sequence",
+  }),
   notifyLowStock: Schema.Boolean,
   business: Business,
 });
 export type Settings = typeof Settings.Type;
+
+export const PartNumber: Schema.Number = wholeNumber(1, 10_000);
 
 /** What belongs to this phone and stays out of a backup. */
 export const DeviceState = Schema.Struct({
@@ -61,7 +77,13 @@ export const DeviceState = Schema.Struct({
   photoFolder: FileName,
   lastMeasure: Measure,
   lastBackupAt: Schema.NullOr(Timestamp),
+  /** The last backup that left out the photos. */
+  lastRecordsBackupAt: Schema.NullOr(Timestamp),
   /** The first change that no backup holds. */
   changedSince: Schema.NullOr(Timestamp),
+  /** How many changes no backup holds. */
+  changeCount: wholeNumber(0, Number.MAX_SAFE_INTEGER),
+  /** The parts of the restored backup whose photos have not been added yet. */
+  pendingParts: Schema.Array(PartNumber),
 });
 export type DeviceState = typeof DeviceState.Type;

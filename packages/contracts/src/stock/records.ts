@@ -1,6 +1,7 @@
 import * as Schema from "effect/Schema";
 
 import { Timestamp } from "../day-schemas";
+import { withKind } from "../field-kinds";
 import { JobId, MaterialId, MaterialUsageId, StockAdjustmentId } from "../ids";
 import { Money, PositiveQuantity, Quantity, SignedQuantity, wholeNumber } from "../number-schemas";
 import { Note, requiredText } from "../text";
@@ -34,7 +35,7 @@ export const SIDE_SCALE = 1_000_000;
 export const MAX_SIZE_ROWS = 100;
 const MAX_SIDE = 1_000_000;
 
-export const Side = Schema.Number.check(
+export const Side = withKind(Schema.Number, { kind: "quantity", scale: SIDE_SCALE }).check(
   rule("invalid", Number.isInteger),
   rule("notPositive", (side) => side > 0),
   rule("atMost", (side) => side <= MAX_SIDE * SIDE_SCALE, { limit: MAX_SIDE }),

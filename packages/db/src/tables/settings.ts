@@ -33,4 +33,7 @@ export const deviceState = snakeCase.table("device_state", {
   lastMeasure: text().$type<Measure>().notNull(),
   lastBackupAt: text(),
   changedSince: text(),
+  changeCount: integer().notNull().default(0),
+  lastRecordsBackupAt: text(),
+  pendingParts: text({ mode: "json" }).$type<ReadonlyArray<number>>().notNull().default([]),
 });

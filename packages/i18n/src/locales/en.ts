@@ -10,10 +10,20 @@ export const english = {
     backedUp: "Backup made",
     restore: "Restore from a backup",
     restoreHint: "Replaces everything on this device",
+    recordsOnly: "Records only",
+    recordsOnlyHint: "A smaller backup, without the photos",
+    recordsBackedUp: "Records backed up, without photos",
+    madeInParts: "This backup is in {{total}} files. Keep them all. The first holds your records.",
+    missingPhotos_one: "{{count}} photo is missing from this device, so it is not in the backup.",
+    missingPhotos_other:
+      "{{count}} photos are missing from this device, so they are not in the backup.",
+    pendingParts: "Some photos are in parts of the backup that are still to be added: {{parts}}",
+    photosAlreadyHere: "These photos are already here",
     working: {
       backingUp: "Making the backup",
       checking: "Checking the backup",
       restoring: "Restoring",
+      resetting: "Starting again",
     },
     keepOpen: "Keep Panetally open until this is done.",
     cancelled: "Cancelled. Nothing was changed.",
@@ -22,17 +32,16 @@ export const english = {
       message: "It protects you only once it is somewhere other than this device.",
       action: "Yes, saved",
       dismiss: "Not yet",
-    },
-    fewerPhotos: {
-      title: "Not all photos fit",
-      message:
-        "There is room for all your records, but only for the newest photos: {{fitting}} of {{total}}. The others stay on this device.",
-      action: "Back up these",
+      partTitle: "Did you save part {{number}} of {{total}}?",
+      partMessage:
+        "The backup is complete only once every part is saved somewhere other than this device.",
     },
     confirm: {
       title: "Restore this backup?",
-      replaces: "Made on {{time}}. It replaces everything on this device. This cannot be undone.",
-      rescues: "Made on {{time}}. The records that could not be read are kept on this device.",
+      replaces:
+        "Made on {{time}}. It replaces everything on this device. You can undo this for 30 days.",
+      rescues:
+        "Made on {{time}}. The records that could not be read are kept on this device for 30 days.",
       action: "Restore",
       records: "Records",
       inBackup: "Backup",
@@ -41,6 +50,10 @@ export const english = {
         "{{count}} photo is not in this backup or on this device, and will be left out.",
       lostPhotos_other:
         "{{count}} photos are not in this backup or on this device, and will be left out.",
+      unsavedChanges_one: "{{count}} change on this device is in no backup.",
+      unsavedChanges_other: "{{count}} changes on this device are in no backup.",
+      newerBackup: "There is a newer backup, made on {{time}}.",
+      partsLater: "You can add them later, in any order.",
     },
     counted: {
       client: "Clients",
@@ -50,6 +63,10 @@ export const english = {
       material: "Materials",
       expense: "Expenses",
       jobPhoto: "Photos",
+      materialUsage: "Materials used",
+      stockAdjustment: "Stock history",
+      expenseCategory: "Expense categories",
+      settings: "Settings",
     },
     refusals: {
       unreadable: "This file could not be read. Save a copy on this device and choose that.",
@@ -60,7 +77,7 @@ export const english = {
       damaged: "This backup is damaged. Try another copy.",
       damagedData: "The records in this backup are damaged. Try another copy.",
       damagedPhoto: "A photo in this backup is damaged. Try another copy.",
-      noData: "This ZIP has no data.json, so it is not a Panetally backup.",
+      noData: "The ZIP has no data.json.",
       severalBackups: "This ZIP holds more than one backup. Choose a file with only one.",
       notUtf8: "The data.json in this backup is not UTF-8 text. Try the original backup.",
       notJson: "The data.json in this backup cannot be read as records. Try the original backup.",
@@ -70,21 +87,51 @@ export const english = {
       dataTooLarge: "The records are too large. A backup holds at most 256 MB of them.",
       photoTooLarge: "A file in this backup is too large. A photo can be at most 50 MB.",
       noSpace: "There is not enough space on this device. Free some space and try again.",
+      notABackup:
+        "This is not a Panetally backup. Choose a file whose name starts with “panetally”.",
+      noHeader: "Its data.json has no backup version or date.",
+      empty: "This file is empty, so it holds no backup. Download or copy it again.",
+      firstPartMissing: "This part holds only photos. Restore part 1 of the same backup first.",
     },
     faults: {
-      missingList: "Nothing was restored. The list “{{place}}” is missing from this backup.",
-      missing: "Nothing was restored. In this backup, {{place}} is missing.",
-      wrongType: "Nothing was restored. In this backup, {{place}} has the wrong kind of value.",
-      invalid: "Nothing was restored. In this backup, {{place}} is not valid.",
-      notADay:
-        "Nothing was restored. In this backup, {{place}} is not a real date like 2026-03-31.",
-      beforeIssueDate: "Nothing was restored. In this backup, {{place}} is before the issue date.",
-      tooPrecise: "Nothing was restored. In this backup, {{place}} has too many decimal places.",
-      outOfRange: "Nothing was restored. In this backup, {{place}} is outside Panetally’s limits.",
-      notAFileName: "Nothing was restored. In this backup, {{place}} is not a plain file name.",
-      repeated: "Nothing was restored. In this backup, {{place}} repeats that of another record.",
-      brokenReference:
-        "Nothing was restored. In this backup, {{place}} points to a record that is not there.",
+      missingList: "The list “{{path}}” is missing from this backup.",
+      missing: "In this backup, {{path}} is missing.",
+      wrongType: "In this backup, {{path}} has the wrong kind of value.",
+      invalid: "In this backup, {{path}} is not valid.",
+      notADay: "In this backup, {{path}} is not a real date like 2026-03-31.",
+      beforeIssueDate: "In this backup, {{path}} is before the issue date.",
+      tooPrecise: "In this backup, {{path}} has too many decimal places.",
+      outOfRange: "In this backup, {{path}} is outside Panetally’s limits.",
+      notAFileName: "In this backup, {{path}} is not a plain file name.",
+      repeated: "In this backup, {{path}} repeats that of another record.",
+      brokenReference: "In this backup, {{path}} points to a record that is not there.",
+    },
+    noSpaceForPhotos: {
+      title: "Not enough space for the photos",
+      message:
+        "This device is nearly full. Back up the records now, and the photos once you have freed some space.",
+    },
+    incomplete: {
+      title: "The backup is not complete",
+      action: "Share again",
+      dismiss: "Stop",
+    },
+    salvage: {
+      title: "Some records are damaged",
+      message:
+        "Everything else can be backed up. Damaged details get a stand-in value, so check these records after a restore.",
+      action: "Back up anyway",
+      unreadable_one: "{{count}} cannot be read",
+      unreadable_other: "{{count}} cannot be read",
+      allUnreadable: "none can be read",
+      omitted: "{{record}} (left out)",
+      more: "And {{total}} more",
+      placeholder: "Unreadable",
+    },
+    invalid: {
+      file: "Nothing was restored. Some of this backup is missing or damaged. Try another backup.",
+      record:
+        "Nothing was restored. This backup has a damaged record ({{record}}). Try another backup.",
     },
   },
   billing: {
@@ -267,6 +314,9 @@ export const english = {
         "Nothing has been deleted. Check that this device has free space, then try again.",
       elsewhere: "Panetally is open in another tab",
       elsewhereHint: "Close that tab, and it will open here.",
+      damagedHint: "The file that holds them is damaged. It has not been deleted.",
+      diskFullHint:
+        "This device is out of space. Nothing has been deleted. Free some space, then try again.",
     },
   },
   dashboard: {
@@ -326,6 +376,10 @@ export const english = {
       signedThanks: "Thank you,\n{{name}}",
     },
   },
+  errorLog: {
+    share: "Share the error log",
+    hint: "It holds no names or amounts",
+  },
   errors: {
     field: {
       required: "This is required.",
@@ -362,6 +416,10 @@ export const english = {
     invoiceLocked: "{{number}} is paid. Revert it to sent before you change it.",
     noLines: "Add at least one line first.",
     moveRefused: "The status of {{number}} does not allow that.",
+    damaged:
+      "The file with your records is damaged. Nothing was changed. Recover them in Settings.",
+    unexpected:
+      "Something went wrong in Panetally. Nothing was changed. You can share the error log in Settings.",
     decimals: {
       digitsLost: "The decimals cannot change: an amount in “{{label}}” would lose digits.",
       totalChanges: "The decimals cannot change: the total of “{{label}}” would be different.",
@@ -636,6 +694,43 @@ export const english = {
     editCaption: "Edit caption",
     deleteTitle: "Delete this photo?",
     deleted: "Photo deleted",
+  },
+  recovery: {
+    title: "Recovery",
+    damaged: "The file with your records is damaged",
+    damagedHint: "Some records may not open or save until you recover them.",
+    open: "Recover",
+    salvage: "Back up all that can be read",
+    salvageHint: "Then restore that backup, to keep your latest work",
+    dailyCopy: "Use the daily copy",
+    dailyCopyHint: "Made on {{time}}",
+    dailyCopyMessage:
+      "Made on {{time}}. It lacks whatever you changed after that. You can undo this for 30 days.",
+    undoHint: "Back to the records of {{time}}",
+    undoUntil: "Possible until {{day}}",
+    undoMessage:
+      "Your records and photos go back to how they were on {{time}}. What is here now is kept for 30 days.",
+    undoAction: "Bring them back",
+    discard: "Free the space",
+    discardHint: "Deletes those earlier records and photos",
+    discardMessage:
+      "The earlier records and photos are deleted for good, so you can no longer go back to them. Your current records stay.",
+    discarded: "Space freed",
+    reset: "Start again",
+    resetHint: "Removes all records and photos",
+    resetMessage:
+      "All records, photos and business details are removed, and numbering starts from 1. You can undo this for 30 days.",
+    undo: {
+      restore: "Undo restore",
+      reset: "Undo “Start again”",
+      undo: "Reverse the undo",
+    },
+    notices: {
+      restored: "Backup restored",
+      dailyCopyRestored: "Daily copy restored",
+      undone: "Your records are back",
+      reset: "Ready for a new start",
+    },
   },
   reports: {
     year: "Year",

@@ -11,10 +11,23 @@ export const spanish = (): Catalogue<"es"> => ({
     backedUp: "Copia de seguridad creada",
     restore: "Restaurar una copia",
     restoreHint: "Reemplaza todos tus datos",
+    recordsOnly: "Solo los datos",
+    recordsOnlyHint: "Una copia más pequeña, sin las fotos",
+    recordsBackedUp: "Copia creada, sin las fotos",
+    madeInParts:
+      "Esta copia ocupa {{total}} archivos. Guárdalos todos. El primero contiene tus datos.",
+    missingPhotos_one: "Falta {{count}} foto en este dispositivo, así que no está en la copia.",
+    missingPhotos_many:
+      "Faltan {{count}} de fotos en este dispositivo, así que no están en la copia.",
+    missingPhotos_other:
+      "Faltan {{count}} fotos en este dispositivo, así que no están en la copia.",
+    pendingParts: "Hay fotos en partes de la copia que falta agregar: {{parts}}",
+    photosAlreadyHere: "Estas fotos ya están aquí",
     working: {
       backingUp: "Creando la copia",
       checking: "Revisando la copia",
       restoring: "Restaurando",
+      resetting: "Empezando de nuevo",
     },
     keepOpen: "No cierres Panetally hasta que termine.",
     cancelled: "Cancelado. Todo sigue como estaba.",
@@ -23,18 +36,16 @@ export const spanish = (): Catalogue<"es"> => ({
       message: "Solo te protege si está fuera de este dispositivo.",
       action: "Sí, ya está",
       dismiss: "Todavía no",
-    },
-    fewerPhotos: {
-      title: "No caben todas las fotos",
-      message:
-        "Caben todos tus datos, pero solo las fotos más recientes: {{fitting}} de {{total}}. Las demás se quedan en este dispositivo.",
-      action: "Hacer la copia así",
+      partTitle: "¿Ya guardaste la parte {{number}} de {{total}}?",
+      partMessage:
+        "La copia solo está completa cuando todas sus partes están fuera de este dispositivo.",
     },
     confirm: {
       title: "¿Restaurar esta copia?",
-      replaces: "Esta copia ({{time}}) reemplaza todos los datos de la app. No se puede deshacer.",
+      replaces:
+        "Esta copia ({{time}}) reemplaza todos los datos de la app. Podrás deshacerlo durante 30 días.",
       rescues:
-        "Al restaurar esta copia ({{time}}), los datos ilegibles se conservan en este dispositivo.",
+        "Al restaurar esta copia ({{time}}), los datos ilegibles se conservan 30 días en este dispositivo.",
       action: "Restaurar",
       records: "Datos",
       inBackup: "Copia",
@@ -45,6 +56,11 @@ export const spanish = (): Catalogue<"es"> => ({
         "{{count}} de fotos no están en la copia ni en este dispositivo, y no se restaurarán.",
       lostPhotos_other:
         "{{count}} fotos no están en la copia ni en este dispositivo, y no se restaurarán.",
+      unsavedChanges_one: "{{count}} cambio de este dispositivo no está en ninguna copia.",
+      unsavedChanges_many: "{{count}} de cambios de este dispositivo no están en ninguna copia.",
+      unsavedChanges_other: "{{count}} cambios de este dispositivo no están en ninguna copia.",
+      newerBackup: "Hay una copia más reciente ({{time}}).",
+      partsLater: "Puedes agregarlas más tarde, en cualquier orden.",
     },
     counted: {
       client: "Clientes",
@@ -54,6 +70,10 @@ export const spanish = (): Catalogue<"es"> => ({
       material: "Materiales",
       expense: "Gastos",
       jobPhoto: "Fotos",
+      materialUsage: "Materiales usados",
+      stockAdjustment: "Historial de existencias",
+      expenseCategory: "Categorías de gastos",
+      settings: "Configuración",
     },
     refusals: {
       unreadable:
@@ -65,7 +85,7 @@ export const spanish = (): Catalogue<"es"> => ({
       damaged: "Esta copia está dañada. Prueba con otra.",
       damagedData: "Los datos de esta copia están dañados. Prueba con otra.",
       damagedPhoto: "Esta copia tiene una foto dañada. Prueba con otra copia.",
-      noData: "Este ZIP no contiene data.json, así que no es una copia de Panetally.",
+      noData: "El ZIP no contiene data.json.",
       severalBackups: "Este ZIP contiene varias copias. Elige un archivo que tenga solo una.",
       notUtf8: "El data.json de esta copia no es texto UTF-8. Prueba con la copia original.",
       notJson: "El data.json de esta copia no se puede leer. Prueba con la copia original.",
@@ -77,24 +97,54 @@ export const spanish = (): Catalogue<"es"> => ({
         "Un archivo de esta copia es demasiado grande. Cada foto puede ocupar hasta 50 MB.",
       noSpace:
         "No hay espacio suficiente en este dispositivo. Libera un poco y vuelve a intentarlo.",
+      notABackup:
+        "Esto no es una copia de Panetally. Elige un archivo cuyo nombre empiece por “panetally”.",
+      noHeader: "A su data.json le falta la versión o la fecha de la copia.",
+      empty:
+        "Este archivo está vacío y no contiene ninguna copia. Vuelve a descargarlo o a copiarlo.",
+      firstPartMissing:
+        "Esta parte solo contiene fotos. Restaura primero la parte 1 de la misma copia.",
     },
     faults: {
-      missingList: "No se restauró nada. En esta copia falta la lista “{{place}}”.",
-      missing: "No se restauró nada. En esta copia falta {{place}}.",
-      wrongType: "No se restauró nada. En esta copia, {{place}} tiene un valor de tipo incorrecto.",
-      invalid: "No se restauró nada. En esta copia, el valor de {{place}} no es válido.",
-      notADay:
-        "No se restauró nada. En esta copia, {{place}} no es una fecha válida, como 2026-03-31.",
-      beforeIssueDate:
-        "No se restauró nada. En esta copia, {{place}} es anterior a la fecha de emisión.",
-      tooPrecise: "No se restauró nada. En esta copia, {{place}} tiene demasiados decimales.",
-      outOfRange:
-        "No se restauró nada. En esta copia, {{place}} está fuera de los límites de Panetally.",
-      notAFileName:
-        "No se restauró nada. En esta copia, {{place}} no es un nombre de archivo simple.",
-      repeated: "No se restauró nada. En esta copia, {{place}} se repite en otro registro.",
-      brokenReference:
-        "No se restauró nada. En esta copia, {{place}} remite a un registro que no existe.",
+      missingList: "En esta copia falta la lista “{{path}}”.",
+      missing: "En esta copia falta {{path}}.",
+      wrongType: "En esta copia, {{path}} tiene un valor de tipo incorrecto.",
+      invalid: "En esta copia, el valor de {{path}} no es válido.",
+      notADay: "En esta copia, {{path}} no es una fecha válida, como 2026-03-31.",
+      beforeIssueDate: "En esta copia, {{path}} es anterior a la fecha de emisión.",
+      tooPrecise: "En esta copia, {{path}} tiene demasiados decimales.",
+      outOfRange: "En esta copia, {{path}} está fuera de los límites de Panetally.",
+      notAFileName: "En esta copia, {{path}} no es un nombre de archivo simple.",
+      repeated: "En esta copia, {{path}} se repite en otro registro.",
+      brokenReference: "En esta copia, {{path}} remite a un registro que no existe.",
+    },
+    noSpaceForPhotos: {
+      title: "No hay espacio para las fotos",
+      message:
+        "Este dispositivo está casi lleno. Copia los datos ahora, y las fotos cuando liberes espacio.",
+    },
+    incomplete: {
+      title: "La copia está incompleta",
+      action: "Volver a compartir",
+      dismiss: "Detener",
+    },
+    salvage: {
+      title: "Hay datos dañados",
+      message:
+        "Todo lo demás se puede copiar. Los valores dañados se sustituyen, así que revisa estos registros después de restaurar.",
+      action: "Hacer la copia así",
+      unreadable_one: "{{count}} ilegible",
+      unreadable_many: "{{count}} ilegibles",
+      unreadable_other: "{{count}} ilegibles",
+      allUnreadable: "no se pueden leer",
+      omitted: "{{record}} (se omite)",
+      more: "Y {{total}} más",
+      placeholder: "Ilegible",
+    },
+    invalid: {
+      file: "No se restauró nada. Esta copia está incompleta o dañada. Prueba con otra.",
+      record:
+        "No se restauró nada. Esta copia tiene un registro dañado ({{record}}). Prueba con otra.",
     },
   },
   billing: {
@@ -280,6 +330,9 @@ export const spanish = (): Catalogue<"es"> => ({
         "No se ha eliminado nada. Revisa que quede espacio en este dispositivo y vuelve a intentarlo.",
       elsewhere: "Panetally está abierto en otra pestaña",
       elsewhereHint: "Cierra esa pestaña y se abrirá aquí.",
+      damagedHint: "El archivo que los contiene está dañado. No se ha eliminado.",
+      diskFullHint:
+        "No queda espacio en este dispositivo. No se ha eliminado nada. Libera un poco y vuelve a intentarlo.",
     },
   },
   dashboard: {
@@ -339,6 +392,10 @@ export const spanish = (): Catalogue<"es"> => ({
       signedThanks: "Muchas gracias.\n{{name}}",
     },
   },
+  errorLog: {
+    share: "Compartir el registro de errores",
+    hint: "No contiene nombres ni importes",
+  },
   errors: {
     field: {
       required: "Campo obligatorio.",
@@ -378,6 +435,10 @@ export const spanish = (): Catalogue<"es"> => ({
       "La factura {{number}} está pagada. Para cambiarla, devuélvela al estado “Enviada”.",
     noLines: "Primero agrega al menos una línea.",
     moveRefused: "El estado de {{number}} no lo permite.",
+    damaged:
+      "El archivo de tus datos está dañado. Todo sigue como estaba. Recupéralos en Configuración.",
+    unexpected:
+      "Panetally tuvo un error. Todo sigue como estaba. Puedes compartir el registro de errores en Configuración.",
     decimals: {
       digitsLost: "No se pueden cambiar los decimales: una cifra de “{{label}}” perdería dígitos.",
       totalChanges: "No se pueden cambiar los decimales: el total de “{{label}}” sería distinto.",
@@ -661,6 +722,43 @@ export const spanish = (): Catalogue<"es"> => ({
     editCaption: "Editar descripción",
     deleteTitle: "¿Eliminar esta foto?",
     deleted: "Foto eliminada",
+  },
+  recovery: {
+    title: "Recuperación",
+    damaged: "El archivo de tus datos está dañado",
+    damagedHint: "Puede que algunos datos no se abran ni se guarden hasta que los recuperes.",
+    open: "Recuperar",
+    salvage: "Copiar todo lo que se pueda leer",
+    salvageHint: "Luego restaura esa copia para conservar tu trabajo reciente",
+    dailyCopy: "Usar la copia diaria",
+    dailyCopyHint: "Creada: {{time}}",
+    dailyCopyMessage:
+      "Esta copia ({{time}}) no incluye los cambios posteriores. Podrás deshacerlo durante 30 días.",
+    undoHint: "Vuelve a los datos de entonces: {{time}}",
+    undoUntil: "Disponible hasta el {{day}}",
+    undoMessage:
+      "Tus datos y fotos vuelven a como estaban ({{time}}). Los actuales se conservan 30 días.",
+    undoAction: "Recuperarlos",
+    discard: "Liberar el espacio",
+    discardHint: "Elimina esos datos y fotos anteriores",
+    discardMessage:
+      "Los datos y fotos anteriores se eliminan para siempre y ya no podrás volver a ellos. Tus datos actuales se quedan.",
+    discarded: "Espacio liberado",
+    reset: "Empezar de nuevo",
+    resetHint: "Quita todos los datos y fotos",
+    resetMessage:
+      "Se quitan todos los registros, las fotos y los datos del negocio, y la numeración vuelve a 1. Podrás deshacerlo durante 30 días.",
+    undo: {
+      restore: "Deshacer la restauración",
+      reset: "Deshacer “Empezar de nuevo”",
+      undo: "Rehacer",
+    },
+    notices: {
+      restored: "Copia restaurada",
+      dailyCopyRestored: "Copia diaria restaurada",
+      undone: "Tus datos están de vuelta",
+      reset: "Listo para empezar de nuevo",
+    },
   },
   reports: {
     year: "Año",

@@ -12,10 +12,25 @@ export const french = (): Catalogue<"fr"> => ({
     backedUp: "Sauvegarde créée",
     restore: "Restaurer les données",
     restoreHint: "Les remplace toutes par celles d’une sauvegarde",
+    recordsOnly: "Données seules",
+    recordsOnlyHint: "Une sauvegarde plus légère, sans les photos",
+    recordsBackedUp: "Données sauvegardées, sans les photos",
+    madeInParts:
+      "Cette sauvegarde compte {{total}} fichiers. Gardez-les tous. Le premier contient vos données.",
+    missingPhotos_one:
+      "{{count}} photo est introuvable sur cet appareil et manque donc dans la sauvegarde.",
+    missingPhotos_many:
+      "{{count}} de photos sont introuvables sur cet appareil et manquent donc dans la sauvegarde.",
+    missingPhotos_other:
+      "{{count}} photos sont introuvables sur cet appareil et manquent donc dans la sauvegarde.",
+    pendingParts:
+      "Des photos se trouvent dans des parties de la sauvegarde qui restent à ajouter : {{parts}}",
+    photosAlreadyHere: "Ces photos sont déjà là",
     working: {
       backingUp: "Sauvegarde en cours",
       checking: "Vérification de la sauvegarde",
       restoring: "Restauration en cours",
+      resetting: "Remise à zéro en cours",
     },
     keepOpen: "Ne fermez pas Panetally avant la fin.",
     cancelled: "Opération annulée. Rien n’a été modifié.",
@@ -24,18 +39,16 @@ export const french = (): Catalogue<"fr"> => ({
       message: "Elle ne vous protège que si elle se trouve ailleurs que sur cet appareil.",
       action: "Oui, c’est fait",
       dismiss: "Pas encore",
-    },
-    fewerPhotos: {
-      title: "Trop de photos",
-      message:
-        "Il y a de la place pour toutes vos données, mais seulement pour les photos les plus récentes : {{fitting}} sur {{total}}. Les autres restent sur cet appareil.",
-      action: "Sauvegarder ainsi",
+      partTitle: "Avez-vous enregistré la partie {{number}} sur {{total}} ?",
+      partMessage:
+        "La sauvegarde n’est complète que si chaque partie se trouve ailleurs que sur cet appareil.",
     },
     confirm: {
       title: "Restaurer cette sauvegarde ?",
       replaces:
-        "Créée le {{time}}. Elle remplace toutes les données de l’appli. Cette action est définitive.",
-      rescues: "Créée le {{time}}. Les données illisibles sont conservées sur cet appareil.",
+        "Créée le {{time}}. Elle remplace toutes les données de l’appli. Vous pourrez annuler pendant 30 jours.",
+      rescues:
+        "Créée le {{time}}. Les données illisibles sont conservées 30 jours sur cet appareil.",
       action: "Restaurer",
       records: "Données",
       inBackup: "Sauvegarde",
@@ -46,6 +59,13 @@ export const french = (): Catalogue<"fr"> => ({
         "{{count}} de photos, absentes de la sauvegarde et de cet appareil, ne seront pas restaurées.",
       lostPhotos_other:
         "{{count}} photos, absentes de la sauvegarde et de cet appareil, ne seront pas restaurées.",
+      unsavedChanges_one: "{{count}} modification sur cet appareil n’est dans aucune sauvegarde.",
+      unsavedChanges_many:
+        "{{count}} de modifications sur cet appareil ne sont dans aucune sauvegarde.",
+      unsavedChanges_other:
+        "{{count}} modifications sur cet appareil ne sont dans aucune sauvegarde.",
+      newerBackup: "Il existe une sauvegarde plus récente, du {{time}}.",
+      partsLater: "Vous pourrez les ajouter plus tard, dans n’importe quel ordre.",
     },
     counted: {
       client: "Clients",
@@ -55,6 +75,10 @@ export const french = (): Catalogue<"fr"> => ({
       material: "Fournitures",
       expense: "Dépenses",
       jobPhoto: "Photos",
+      materialUsage: "Fournitures utilisées",
+      stockAdjustment: "Historique du stock",
+      expenseCategory: "Catégories de dépenses",
+      settings: "Réglages",
     },
     refusals: {
       unreadable:
@@ -66,7 +90,7 @@ export const french = (): Catalogue<"fr"> => ({
       damaged: "Cette sauvegarde est endommagée. Essayez une autre copie.",
       damagedData: "Les données de cette sauvegarde sont endommagées. Essayez une autre copie.",
       damagedPhoto: "Une photo de cette sauvegarde est endommagée. Essayez une autre copie.",
-      noData: "Ce ZIP ne contient pas de data.json : ce n’est pas une sauvegarde Panetally.",
+      noData: "Le ZIP ne contient pas de data.json.",
       severalBackups:
         "Ce ZIP contient plusieurs sauvegardes. Choisissez un fichier qui n’en contient qu’une.",
       notUtf8: "Le fichier data.json n’est pas en UTF-8. Essayez la sauvegarde d’origine.",
@@ -78,25 +102,54 @@ export const french = (): Catalogue<"fr"> => ({
       photoTooLarge:
         "Un fichier de cette sauvegarde est trop volumineux. Une photo est limitée à 50 Mo.",
       noSpace: "Il n’y a pas assez de place sur cet appareil. Libérez de l’espace, puis réessayez.",
+      notABackup:
+        "Ce n’est pas une sauvegarde Panetally. Choisissez un fichier dont le nom commence par « panetally ».",
+      noHeader: "Son data.json n’indique pas de version ou de date de sauvegarde.",
+      empty:
+        "Ce fichier est vide : il ne contient aucune sauvegarde. Téléchargez-le ou copiez-le de nouveau.",
+      firstPartMissing:
+        "Cette partie ne contient que des photos. Restaurez d’abord la partie 1 de la même sauvegarde.",
     },
     faults: {
-      missingList: "Rien n’a été restauré. Il manque la liste « {{place}} » dans cette sauvegarde.",
-      missing: "Rien n’a été restauré. Dans cette sauvegarde, il manque {{place}}.",
-      wrongType:
-        "Rien n’a été restauré. Dans cette sauvegarde, la valeur de {{place}} n’est pas du bon type.",
-      invalid: "Rien n’a été restauré. Dans cette sauvegarde, {{place}} n’est pas valide.",
-      notADay:
-        "Rien n’a été restauré. Dans cette sauvegarde, {{place}} n’est pas une date valide (ex. : 2026-03-31).",
-      beforeIssueDate:
-        "Rien n’a été restauré. Dans cette sauvegarde, {{place}} précède la date d’émission.",
-      tooPrecise: "Rien n’a été restauré. Dans cette sauvegarde, {{place}} a trop de décimales.",
-      outOfRange:
-        "Rien n’a été restauré. Dans cette sauvegarde, {{place}} dépasse les limites de Panetally.",
-      notAFileName:
-        "Rien n’a été restauré. Dans cette sauvegarde, {{place}} n’est pas un simple nom de fichier.",
-      repeated: "Rien n’a été restauré. Dans cette sauvegarde, {{place}} est en double.",
-      brokenReference:
-        "Rien n’a été restauré. Dans cette sauvegarde, {{place}} renvoie à un élément introuvable.",
+      missingList: "Il manque la liste « {{path}} » dans cette sauvegarde.",
+      missing: "Dans cette sauvegarde, il manque {{path}}.",
+      wrongType: "Dans cette sauvegarde, la valeur de {{path}} n’est pas du bon type.",
+      invalid: "Dans cette sauvegarde, {{path}} n’est pas valide.",
+      notADay: "Dans cette sauvegarde, {{path}} n’est pas une date valide (ex. : 2026-03-31).",
+      beforeIssueDate: "Dans cette sauvegarde, {{path}} précède la date d’émission.",
+      tooPrecise: "Dans cette sauvegarde, {{path}} a trop de décimales.",
+      outOfRange: "Dans cette sauvegarde, {{path}} dépasse les limites de Panetally.",
+      notAFileName: "Dans cette sauvegarde, {{path}} n’est pas un simple nom de fichier.",
+      repeated: "Dans cette sauvegarde, {{path}} est en double.",
+      brokenReference: "Dans cette sauvegarde, {{path}} renvoie à un élément introuvable.",
+    },
+    noSpaceForPhotos: {
+      title: "Pas assez de place pour les photos",
+      message:
+        "Cet appareil est presque plein. Sauvegardez les données maintenant, et les photos après avoir libéré de l’espace.",
+    },
+    incomplete: {
+      title: "La sauvegarde est incomplète",
+      action: "Repartager",
+      dismiss: "Arrêter",
+    },
+    salvage: {
+      title: "Des données sont endommagées",
+      message:
+        "Tout le reste peut être sauvegardé. Les valeurs endommagées sont remplacées : vérifiez ces éléments après une restauration.",
+      action: "Sauvegarder ainsi",
+      unreadable_one: "{{count}} illisible",
+      unreadable_many: "{{count}} illisibles",
+      unreadable_other: "{{count}} illisibles",
+      allUnreadable: "lecture impossible",
+      omitted: "{{record}} (hors sauvegarde)",
+      more: "Et {{total}} de plus",
+      placeholder: "Illisible",
+    },
+    invalid: {
+      file: "Rien n’a été restauré. Cette sauvegarde est incomplète ou endommagée. Essayez-en une autre.",
+      record:
+        "Rien n’a été restauré. Cette sauvegarde contient un élément endommagé ({{record}}). Essayez-en une autre.",
     },
   },
   billing: {
@@ -281,6 +334,9 @@ export const french = (): Catalogue<"fr"> => ({
         "Rien n’a été supprimé. Vérifiez qu’il reste de la place sur cet appareil, puis réessayez.",
       elsewhere: "Panetally est ouvert dans un autre onglet",
       elsewhereHint: "Fermez l’autre onglet pour continuer ici.",
+      damagedHint: "Le fichier qui les contient est endommagé. Il n’a pas été supprimé.",
+      diskFullHint:
+        "Cet appareil est plein. Rien n’a été supprimé. Libérez de l’espace, puis réessayez.",
     },
   },
   dashboard: {
@@ -340,6 +396,10 @@ export const french = (): Catalogue<"fr"> => ({
       signedThanks: "Cordialement,\n{{name}}",
     },
   },
+  errorLog: {
+    share: "Partager le journal d’erreurs",
+    hint: "Il ne contient ni noms ni montants",
+  },
   errors: {
     field: {
       required: "Champ obligatoire.",
@@ -377,6 +437,10 @@ export const french = (): Catalogue<"fr"> => ({
     invoiceLocked: "La facture {{number}} est payée. Repassez-la en « Envoyée » pour la modifier.",
     noLines: "Ajoutez d’abord au moins une ligne.",
     moveRefused: "Le statut du document {{number}} ne le permet pas.",
+    damaged:
+      "Le fichier de vos données est endommagé. Rien n’a été modifié. Récupérez-les dans Réglages.",
+    unexpected:
+      "Panetally a rencontré une erreur. Rien n’a été modifié. Vous pouvez partager le journal d’erreurs dans Réglages.",
     decimals: {
       digitsLost:
         "Impossible de changer les décimales : un montant dans « {{label}} » serait tronqué.",
@@ -661,6 +725,44 @@ export const french = (): Catalogue<"fr"> => ({
     editCaption: "Modifier la légende",
     deleteTitle: "Supprimer cette photo ?",
     deleted: "Photo supprimée",
+  },
+  recovery: {
+    title: "Récupération",
+    damaged: "Le fichier de vos données est endommagé",
+    damagedHint:
+      "Sans récupération, certaines données risquent de ne plus s’ouvrir ni s’enregistrer.",
+    open: "Récupérer",
+    salvage: "Sauvegarder ce qui est lisible",
+    salvageHint: "Restaurez ensuite cette sauvegarde pour garder votre travail récent",
+    dailyCopy: "Utiliser la copie quotidienne",
+    dailyCopyHint: "Créée le {{time}}",
+    dailyCopyMessage:
+      "Créée le {{time}}. Vos modifications ultérieures n’y sont pas. Vous pourrez annuler pendant 30 jours.",
+    undoHint: "Retour aux données du {{time}}",
+    undoUntil: "Possible jusqu’au {{day}}",
+    undoMessage:
+      "Vos données et vos photos reviennent à leur état du {{time}}. Les données actuelles sont conservées 30 jours.",
+    undoAction: "Rétablir",
+    discard: "Libérer l’espace",
+    discardHint: "Supprime ces anciennes données et photos",
+    discardMessage:
+      "Les anciennes données et photos seront supprimées définitivement, sans retour possible. Vos données actuelles restent.",
+    discarded: "Espace libéré",
+    reset: "Remettre à zéro",
+    resetHint: "Retire toutes les données et photos",
+    resetMessage:
+      "Les données, les photos et les informations de l’entreprise sont retirées, et la numérotation repart de 1. Vous pourrez annuler pendant 30 jours.",
+    undo: {
+      restore: "Annuler la restauration",
+      reset: "Annuler la remise à zéro",
+      undo: "Revenir sur l’annulation",
+    },
+    notices: {
+      restored: "Sauvegarde restaurée",
+      dailyCopyRestored: "Copie quotidienne restaurée",
+      undone: "Vos données sont rétablies",
+      reset: "Remise à zéro effectuée",
+    },
   },
   reports: {
     year: "Année",

@@ -11,10 +11,19 @@ export const indonesian = (): Catalogue<"id"> => ({
     backedUp: "Cadangan dibuat",
     restore: "Pulihkan dari cadangan",
     restoreHint: "Mengganti semua data di perangkat ini",
+    recordsOnly: "Data saja",
+    recordsOnlyHint: "Cadangan lebih kecil, tanpa foto",
+    recordsBackedUp: "Data dicadangkan, tanpa foto",
+    madeInParts:
+      "Cadangan ini terdiri dari {{total}} file. Simpan semuanya. Data Anda ada di file pertama.",
+    missingPhotos_other: "{{count}} foto hilang dari perangkat ini, jadi tidak ikut dicadangkan.",
+    pendingParts: "Sebagian foto ada di bagian cadangan yang belum ditambahkan: {{parts}}",
+    photosAlreadyHere: "Foto ini sudah ada",
     working: {
       backingUp: "Membuat cadangan",
       checking: "Memeriksa cadangan",
       restoring: "Memulihkan data",
+      resetting: "Memulai dari awal",
     },
     keepOpen: "Jangan tutup Panetally sampai selesai.",
     cancelled: "Dibatalkan. Tidak ada yang berubah.",
@@ -23,24 +32,23 @@ export const indonesian = (): Catalogue<"id"> => ({
       message: "Cadangan baru aman setelah tersimpan di luar perangkat ini.",
       action: "Sudah",
       dismiss: "Belum",
-    },
-    fewerPhotos: {
-      title: "Tidak semua foto muat",
-      message:
-        "Semua data muat, tetapi fotonya hanya yang terbaru: {{fitting}} dari {{total}}. Sisanya tetap ada di perangkat ini.",
-      action: "Tetap cadangkan",
+      partTitle: "Bagian {{number}} dari {{total}} sudah disimpan?",
+      partMessage: "Cadangan baru lengkap setelah semua bagian tersimpan di luar perangkat ini.",
     },
     confirm: {
       title: "Pulihkan cadangan ini?",
       replaces:
-        "Dibuat {{time}}. Semua data di perangkat ini akan diganti dan tidak bisa dikembalikan.",
-      rescues: "Dibuat {{time}}. Data yang tidak terbaca tetap disimpan di perangkat ini.",
+        "Dibuat {{time}}. Semua data di perangkat ini akan diganti. Bisa diurungkan selama 30 hari.",
+      rescues: "Dibuat {{time}}. Data yang tidak terbaca disimpan di perangkat ini selama 30 hari.",
       action: "Pulihkan",
       records: "Data",
       inBackup: "Cadangan",
       onDevice: "Perangkat",
       lostPhotos_other:
         "{{count}} foto tidak ada di cadangan maupun di perangkat ini, jadi akan dilewati.",
+      unsavedChanges_other: "{{count}} perubahan di perangkat ini belum dicadangkan.",
+      newerBackup: "Ada cadangan yang lebih baru, dibuat {{time}}.",
+      partsLater: "Bisa ditambahkan nanti, dengan urutan bebas.",
     },
     counted: {
       client: "Pelanggan",
@@ -50,6 +58,10 @@ export const indonesian = (): Catalogue<"id"> => ({
       material: "Material",
       expense: "Pengeluaran",
       jobPhoto: "Foto",
+      materialUsage: "Material terpakai",
+      stockAdjustment: "Riwayat stok",
+      expenseCategory: "Kategori pengeluaran",
+      settings: "Pengaturan",
     },
     refusals: {
       unreadable:
@@ -61,7 +73,7 @@ export const indonesian = (): Catalogue<"id"> => ({
       damaged: "Cadangan ini rusak. Coba salinan lain.",
       damagedData: "Data di cadangan ini rusak. Coba salinan lain.",
       damagedPhoto: "Ada foto yang rusak di cadangan ini. Coba salinan lain.",
-      noData: "ZIP ini tidak berisi data.json, jadi bukan cadangan Panetally.",
+      noData: "ZIP ini tidak berisi data.json.",
       severalBackups: "ZIP ini berisi beberapa cadangan. Pilih file yang berisi satu saja.",
       notUtf8: "File data.json di cadangan ini bukan teks UTF-8. Coba cadangan aslinya.",
       notJson: "Isi data.json di cadangan ini tidak terbaca. Coba cadangan aslinya.",
@@ -71,23 +83,50 @@ export const indonesian = (): Catalogue<"id"> => ({
       dataTooLarge: "Datanya terlalu besar. Satu cadangan memuat maksimal 256 MB data.",
       photoTooLarge: "Ada file yang terlalu besar di cadangan ini. Satu foto maksimal 50 MB.",
       noSpace: "Penyimpanan perangkat tidak cukup. Kosongkan sebagian, lalu coba lagi.",
+      notABackup: "Ini bukan cadangan Panetally. Pilih file yang namanya diawali “panetally”.",
+      noHeader: "File data.json di dalamnya tidak memuat versi atau tanggal cadangan.",
+      empty: "File ini kosong dan tidak berisi cadangan. Unduh atau salin ulang.",
+      firstPartMissing:
+        "Bagian ini hanya berisi foto. Pulihkan dulu bagian 1 dari cadangan yang sama.",
     },
     faults: {
-      missingList: "Tidak ada yang dipulihkan. Daftar “{{place}}” tidak ditemukan di cadangan ini.",
-      missing: "Tidak ada yang dipulihkan. Di cadangan ini, {{place}} tidak ditemukan.",
-      wrongType: "Tidak ada yang dipulihkan. Di cadangan ini, jenis nilai {{place}} salah.",
-      invalid: "Tidak ada yang dipulihkan. Di cadangan ini, {{place}} tidak valid.",
-      notADay:
-        "Tidak ada yang dipulihkan. Di cadangan ini, {{place}} bukan tanggal yang valid seperti 2026-03-31.",
-      beforeIssueDate:
-        "Tidak ada yang dipulihkan. Di cadangan ini, {{place}} lebih awal dari tanggal terbit.",
-      tooPrecise:
-        "Tidak ada yang dipulihkan. Di cadangan ini, angka desimal {{place}} terlalu banyak.",
-      outOfRange: "Tidak ada yang dipulihkan. Di cadangan ini, {{place}} di luar batas Panetally.",
-      notAFileName: "Tidak ada yang dipulihkan. Di cadangan ini, {{place}} bukan nama file biasa.",
-      repeated: "Tidak ada yang dipulihkan. Di cadangan ini, {{place}} sudah dipakai data lain.",
-      brokenReference:
-        "Tidak ada yang dipulihkan. Di cadangan ini, {{place}} merujuk ke data yang tidak ada.",
+      missingList: "Daftar “{{path}}” tidak ditemukan di cadangan ini.",
+      missing: "Di cadangan ini, {{path}} tidak ditemukan.",
+      wrongType: "Di cadangan ini, jenis nilai {{path}} salah.",
+      invalid: "Di cadangan ini, {{path}} tidak valid.",
+      notADay: "Di cadangan ini, {{path}} bukan tanggal yang valid seperti 2026-03-31.",
+      beforeIssueDate: "Di cadangan ini, {{path}} lebih awal dari tanggal terbit.",
+      tooPrecise: "Di cadangan ini, angka desimal {{path}} terlalu banyak.",
+      outOfRange: "Di cadangan ini, {{path}} di luar batas Panetally.",
+      notAFileName: "Di cadangan ini, {{path}} bukan nama file biasa.",
+      repeated: "Di cadangan ini, {{path}} sudah dipakai data lain.",
+      brokenReference: "Di cadangan ini, {{path}} merujuk ke data yang tidak ada.",
+    },
+    noSpaceForPhotos: {
+      title: "Penyimpanan tidak cukup untuk foto",
+      message:
+        "Perangkat ini hampir penuh. Cadangkan data sekarang, lalu foto setelah ada ruang kosong.",
+    },
+    incomplete: {
+      title: "Cadangan belum lengkap",
+      action: "Bagikan lagi",
+      dismiss: "Hentikan",
+    },
+    salvage: {
+      title: "Sebagian data rusak",
+      message:
+        "Sisanya bisa dicadangkan. Isian yang rusak diberi nilai pengganti, jadi periksa data ini setelah dipulihkan.",
+      action: "Tetap cadangkan",
+      unreadable_other: "{{count}} tidak terbaca",
+      allUnreadable: "semua tidak terbaca",
+      omitted: "{{record}} (dilewati)",
+      more: "Dan {{total}} lainnya",
+      placeholder: "Tidak terbaca",
+    },
+    invalid: {
+      file: "Tidak ada yang dipulihkan. Cadangan ini tidak lengkap atau rusak. Coba cadangan lain.",
+      record:
+        "Tidak ada yang dipulihkan. Ada data yang rusak di cadangan ini ({{record}}). Coba cadangan lain.",
     },
   },
   billing: {
@@ -270,6 +309,9 @@ export const indonesian = (): Catalogue<"id"> => ({
         "Tidak ada yang terhapus. Pastikan penyimpanan perangkat belum penuh, lalu coba lagi.",
       elsewhere: "Panetally terbuka di tab lain",
       elsewhereHint: "Tutup tab itu agar Panetally terbuka di sini.",
+      damagedHint: "File penyimpannya rusak. File itu tidak dihapus.",
+      diskFullHint:
+        "Penyimpanan perangkat penuh. Tidak ada yang terhapus. Kosongkan sebagian, lalu coba lagi.",
     },
   },
   dashboard: {
@@ -330,6 +372,10 @@ export const indonesian = (): Catalogue<"id"> => ({
       signedThanks: "Terima kasih,\n{{name}}",
     },
   },
+  errorLog: {
+    share: "Bagikan log kesalahan",
+    hint: "Tidak memuat nama atau nominal",
+  },
   errors: {
     field: {
       required: "Wajib diisi.",
@@ -367,6 +413,9 @@ export const indonesian = (): Catalogue<"id"> => ({
     invoiceLocked: "{{number}} sudah lunas. Tandai belum lunas sebelum mengubahnya.",
     noLines: "Tambahkan dulu minimal satu item.",
     moveRefused: "Tidak bisa dilakukan dengan status {{number}} saat ini.",
+    damaged: "File data Anda rusak. Tidak ada yang berubah. Selamatkan data di Pengaturan.",
+    unexpected:
+      "Terjadi kesalahan di Panetally. Tidak ada yang berubah. Log kesalahan bisa dibagikan di Pengaturan.",
     decimals: {
       digitsLost: "Desimal tidak bisa diubah: ada nominal di “{{label}}” yang akan terpotong.",
       totalChanges: "Desimal tidak bisa diubah: total “{{label}}” akan berbeda.",
@@ -638,6 +687,43 @@ export const indonesian = (): Catalogue<"id"> => ({
     editCaption: "Ubah keterangan",
     deleteTitle: "Hapus foto ini?",
     deleted: "Foto dihapus",
+  },
+  recovery: {
+    title: "Penyelamatan data",
+    damaged: "File data Anda rusak",
+    damagedHint: "Sebagian data mungkin tidak bisa dibuka atau disimpan sebelum diselamatkan.",
+    open: "Selamatkan",
+    salvage: "Cadangkan semua yang terbaca",
+    salvageHint: "Lalu pulihkan cadangan itu agar data terbaru tetap ada",
+    dailyCopy: "Pakai salinan harian",
+    dailyCopyHint: "Dibuat {{time}}",
+    dailyCopyMessage:
+      "Dibuat {{time}}. Perubahan setelah itu tidak termasuk. Bisa diurungkan selama 30 hari.",
+    undoHint: "Kembali ke data per {{time}}",
+    undoUntil: "Bisa sampai {{day}}",
+    undoMessage:
+      "Data dan foto kembali seperti pada {{time}}. Data sekarang disimpan selama 30 hari.",
+    undoAction: "Kembalikan",
+    discard: "Kosongkan ruang",
+    discardHint: "Menghapus data dan foto lama itu",
+    discardMessage:
+      "Data dan foto lama dihapus permanen dan tidak bisa dikembalikan. Data sekarang tetap ada.",
+    discarded: "Ruang dikosongkan",
+    reset: "Mulai dari awal",
+    resetHint: "Menghapus semua data dan foto",
+    resetMessage:
+      "Semua data, foto, dan info usaha dihapus, dan penomoran mulai dari 1. Bisa diurungkan selama 30 hari.",
+    undo: {
+      restore: "Urungkan pemulihan",
+      reset: "Urungkan “Mulai dari awal”",
+      undo: "Batalkan pengurungan",
+    },
+    notices: {
+      restored: "Cadangan dipulihkan",
+      dailyCopyRestored: "Salinan harian dipulihkan",
+      undone: "Data Anda sudah kembali",
+      reset: "Siap mulai dari awal",
+    },
   },
   reports: {
     year: "Tahun",

@@ -11,10 +11,19 @@ export const japanese = (): Catalogue<"ja"> => ({
     backedUp: "バックアップを作成しました",
     restore: "バックアップから復元",
     restoreHint: "端末の全データを上書きします",
+    recordsOnly: "記録のみ",
+    recordsOnlyHint: "写真を含まない小さなバックアップ",
+    recordsBackedUp: "写真なしでバックアップしました",
+    madeInParts:
+      "バックアップは{{total}}個のファイルに分かれています。すべて保管してください。記録は1つ目に入っています。",
+    missingPhotos_other: "写真{{count}}枚がこの端末に見つからず、バックアップに含まれていません。",
+    pendingParts: "未追加のパートに写真があります：{{parts}}",
+    photosAlreadyHere: "この写真は追加済みです",
     working: {
       backingUp: "バックアップを作成中",
       checking: "バックアップを確認中",
       restoring: "復元中",
+      resetting: "初期化中",
     },
     keepOpen: "完了するまでPanetallyを閉じないでください。",
     cancelled: "キャンセルしました。データは変更されていません。",
@@ -23,22 +32,22 @@ export const japanese = (): Catalogue<"ja"> => ({
       message: "この端末以外の場所に保存して、はじめて備えになります。",
       action: "保存した",
       dismiss: "まだ",
-    },
-    fewerPhotos: {
-      title: "写真が入りきりません",
-      message:
-        "記録はすべて入りますが、写真は{{total}}枚のうち新しい{{fitting}}枚までです。ほかの写真はこの端末に残ります。",
-      action: "この内容で作成",
+      partTitle: "パート{{number}}/{{total}}を保存しましたか？",
+      partMessage: "すべてのパートをこの端末以外に保存すると、バックアップが完了します。",
     },
     confirm: {
       title: "この内容で復元しますか？",
-      replaces: "{{time}}のバックアップです。端末の全データが上書きされ、元に戻せません。",
-      rescues: "{{time}}のバックアップです。読み込めなかったデータはこの端末に残ります。",
+      replaces:
+        "{{time}}のバックアップです。端末の全データが置き換わります。30日間は元に戻せます。",
+      rescues: "{{time}}のバックアップです。読み込めなかったデータは30日間この端末に残ります。",
       action: "復元",
       records: "データ",
       inBackup: "ファイル",
       onDevice: "この端末",
       lostPhotos_other: "写真{{count}}枚はバックアップにもこの端末にもないため、復元されません。",
+      unsavedChanges_other: "この端末の変更{{count}}件がバックアップされていません。",
+      newerBackup: "より新しいバックアップ（{{time}}）があります。",
+      partsLater: "あとから好きな順に追加できます。",
     },
     counted: {
       client: "顧客",
@@ -48,6 +57,10 @@ export const japanese = (): Catalogue<"ja"> => ({
       material: "資材",
       expense: "経費",
       jobPhoto: "写真",
+      materialUsage: "使用資材",
+      stockAdjustment: "入出庫履歴",
+      expenseCategory: "経費のカテゴリ",
+      settings: "設定",
     },
     refusals: {
       unreadable: "ファイルを読み込めませんでした。この端末に保存してから選び直してください。",
@@ -58,7 +71,7 @@ export const japanese = (): Catalogue<"ja"> => ({
       damaged: "バックアップが破損しています。別のコピーをお試しください。",
       damagedData: "バックアップ内のデータが破損しています。別のコピーをお試しください。",
       damagedPhoto: "バックアップ内の写真が破損しています。別のコピーをお試しください。",
-      noData: "このZIPにはdata.jsonがないため、Panetallyのバックアップではありません。",
+      noData: "ZIPにdata.jsonがありません。",
       severalBackups:
         "このZIPには複数のバックアップが入っています。1つだけ入ったファイルを選んでください。",
       notUtf8:
@@ -70,24 +83,52 @@ export const japanese = (): Catalogue<"ja"> => ({
       dataTooLarge: "データが大きすぎます。バックアップできる記録は256MBまでです。",
       photoTooLarge: "バックアップ内に大きすぎるファイルがあります。写真は1枚50MBまでです。",
       noSpace: "端末の空き容量が足りません。空きを増やしてからお試しください。",
+      notABackup:
+        "Panetallyのバックアップではありません。名前が「panetally」で始まるファイルを選んでください。",
+      noHeader: "data.jsonにバックアップのバージョンまたは日付がありません。",
+      empty:
+        "ファイルが空で、バックアップが入っていません。ダウンロードまたはコピーし直してください。",
+      firstPartMissing:
+        "このパートには写真しかありません。先に同じバックアップのパート1を復元してください。",
     },
     faults: {
-      missingList: "復元は行われませんでした。バックアップに「{{place}}」の一覧がありません。",
-      missing: "復元は行われませんでした。バックアップに{{place}}がありません。",
-      wrongType: "復元は行われませんでした。バックアップ内の{{place}}は値の種類が違います。",
-      invalid: "復元は行われませんでした。バックアップ内の{{place}}が正しくありません。",
-      notADay:
-        "復元は行われませんでした。バックアップ内の{{place}}が正しい日付（例：2026-03-31）ではありません。",
-      beforeIssueDate: "復元は行われませんでした。バックアップ内の{{place}}が発行日より前です。",
-      tooPrecise: "復元は行われませんでした。バックアップ内の{{place}}は小数の桁数が多すぎます。",
-      outOfRange:
-        "復元は行われませんでした。バックアップ内の{{place}}がPanetallyで扱える範囲を超えています。",
-      notAFileName:
-        "復元は行われませんでした。バックアップ内の{{place}}はファイル名として使えません。",
-      repeated:
-        "復元は行われませんでした。バックアップ内の{{place}}がほかのデータと重複しています。",
-      brokenReference:
-        "復元は行われませんでした。バックアップ内の{{place}}が、存在しないデータを参照しています。",
+      missingList: "バックアップに「{{path}}」の一覧がありません。",
+      missing: "バックアップに{{path}}がありません。",
+      wrongType: "バックアップ内の{{path}}は値の種類が違います。",
+      invalid: "バックアップ内の{{path}}が正しくありません。",
+      notADay: "バックアップ内の{{path}}が正しい日付（例：2026-03-31）ではありません。",
+      beforeIssueDate: "バックアップ内の{{path}}が発行日より前です。",
+      tooPrecise: "バックアップ内の{{path}}は小数の桁数が多すぎます。",
+      outOfRange: "バックアップ内の{{path}}がPanetallyで扱える範囲を超えています。",
+      notAFileName: "バックアップ内の{{path}}はファイル名として使えません。",
+      repeated: "バックアップ内の{{path}}がほかのデータと重複しています。",
+      brokenReference: "バックアップ内の{{path}}が、存在しないデータを参照しています。",
+    },
+    noSpaceForPhotos: {
+      title: "空き容量が足りず、写真を含められません",
+      message:
+        "端末の空き容量がわずかです。先に記録をバックアップし、写真は空きを増やしてから行ってください。",
+    },
+    incomplete: {
+      title: "バックアップは未完了です",
+      action: "もう一度共有",
+      dismiss: "中止",
+    },
+    salvage: {
+      title: "一部のデータが破損しています",
+      message:
+        "ほかはすべてバックアップできます。破損した項目は仮の値に置き換わるため、復元後に次のデータを確認してください。",
+      action: "この内容で作成",
+      unreadable_other: "{{count}}件が読み取り不可",
+      allUnreadable: "すべて読み取り不可",
+      omitted: "{{record}}（除外）",
+      more: "ほか{{total}}件",
+      placeholder: "読み取り不可",
+    },
+    invalid: {
+      file: "復元は行われませんでした。バックアップの一部が欠けているか破損しています。別のバックアップをお試しください。",
+      record:
+        "復元は行われませんでした。破損したデータがあります（{{record}}）。別のバックアップをお試しください。",
     },
   },
   billing: {
@@ -269,6 +310,9 @@ export const japanese = (): Catalogue<"ja"> => ({
         "データは削除されていません。端末の空き容量を確認して、もう一度お試しください。",
       elsewhere: "Panetallyは別のタブで開いています",
       elsewhereHint: "そのタブを閉じると、ここで開きます。",
+      damagedHint: "データのファイルが破損しています。削除はされていません。",
+      diskFullHint:
+        "端末の空き容量がありません。データは削除されていません。空きを増やしてからお試しください。",
     },
   },
   dashboard: {
@@ -328,6 +372,10 @@ export const japanese = (): Catalogue<"ja"> => ({
       signedThanks: "どうぞよろしくお願いいたします。\n{{name}}",
     },
   },
+  errorLog: {
+    share: "エラーログを共有",
+    hint: "名前や金額は含まれません",
+  },
   errors: {
     field: {
       required: "この項目は必須です。",
@@ -365,6 +413,9 @@ export const japanese = (): Catalogue<"ja"> => ({
     invoiceLocked: "{{number}}は入金済みです。変更するには送付済みに戻してください。",
     noLines: "先に明細を1行以上追加してください。",
     moveRefused: "{{number}}の現在の状況では、この操作はできません。",
+    damaged: "データのファイルが破損しています。変更は行われていません。設定から復旧してください。",
+    unexpected:
+      "Panetallyでエラーが起きました。データは変更されていません。設定からエラーログを共有できます。",
     decimals: {
       digitsLost: "「{{label}}」の金額の端数が失われるため、小数点以下の桁数を変更できません。",
       totalChanges: "「{{label}}」の合計が変わるため、小数点以下の桁数を変更できません。",
@@ -626,6 +677,40 @@ export const japanese = (): Catalogue<"ja"> => ({
     editCaption: "説明を編集",
     deleteTitle: "この写真を削除しますか？",
     deleted: "写真を削除しました",
+  },
+  recovery: {
+    title: "データの復旧",
+    damaged: "データのファイルが破損しています",
+    damagedHint: "復旧するまで、一部のデータを開いたり保存したりできないことがあります。",
+    open: "復旧する",
+    salvage: "読み取れるデータをバックアップ",
+    salvageHint: "そのバックアップを復元すると、最近の作業を残せます",
+    dailyCopy: "日次コピーを使う",
+    dailyCopyHint: "{{time}}に作成",
+    dailyCopyMessage: "{{time}}のコピーです。それ以降の変更は含まれません。30日間は元に戻せます。",
+    undoHint: "{{time}}のデータに戻します",
+    undoUntil: "{{day}}まで",
+    undoMessage: "記録と写真を{{time}}の状態に戻します。現在のデータは30日間残ります。",
+    undoAction: "戻す",
+    discard: "空き容量を増やす",
+    discardHint: "以前の記録と写真を削除します",
+    discardMessage: "以前の記録と写真は完全に削除され、戻せなくなります。現在のデータは残ります。",
+    discarded: "以前のデータを削除しました",
+    reset: "初期化",
+    resetHint: "すべての記録と写真を消去します",
+    resetMessage:
+      "すべての記録、写真、事業者情報を消去し、番号は1から始まります。30日間は元に戻せます。",
+    undo: {
+      restore: "復元を取り消す",
+      reset: "初期化を取り消す",
+      undo: "取り消しをやめる",
+    },
+    notices: {
+      restored: "バックアップを復元しました",
+      dailyCopyRestored: "日次コピーを復元しました",
+      undone: "データを戻しました",
+      reset: "初期化しました",
+    },
   },
   reports: {
     year: "対象年",

@@ -11,10 +11,19 @@ export const malay = (): Catalogue<"ms"> => ({
     backedUp: "Sandaran siap",
     restore: "Pulihkan sandaran",
     restoreHint: "Menggantikan semua rekod dalam peranti ini",
+    recordsOnly: "Rekod sahaja",
+    recordsOnlyHint: "Sandaran lebih kecil, tanpa gambar",
+    recordsBackedUp: "Rekod disandarkan, tanpa gambar",
+    madeInParts:
+      "Sandaran ini terdiri daripada {{total}} fail. Simpan semuanya. Rekod anda ada dalam fail pertama.",
+    missingPhotos_other: "{{count}} gambar tiada dalam peranti ini, jadi tidak disandarkan.",
+    pendingParts: "Sebahagian gambar ada dalam bahagian sandaran yang belum ditambah: {{parts}}",
+    photosAlreadyHere: "Gambar ini sudah ada",
     working: {
       backingUp: "Membuat sandaran",
       checking: "Menyemak sandaran",
       restoring: "Memulihkan rekod",
+      resetting: "Memulakan semula",
     },
     keepOpen: "Jangan tutup Panetally sehingga selesai.",
     cancelled: "Dibatalkan. Tiada perubahan dibuat.",
@@ -23,24 +32,24 @@ export const malay = (): Catalogue<"ms"> => ({
       message: "Sandaran hanya selamat apabila disimpan di luar peranti ini.",
       action: "Sudah",
       dismiss: "Belum",
-    },
-    fewerPhotos: {
-      title: "Tidak semua gambar muat",
-      message:
-        "Semua rekod muat, tetapi hanya gambar terbaharu dapat disertakan: {{fitting}} daripada {{total}}. Selebihnya kekal dalam peranti ini.",
-      action: "Sandarkan juga",
+      partTitle: "Sudah simpan bahagian {{number}} daripada {{total}}?",
+      partMessage: "Sandaran hanya lengkap apabila semua bahagian disimpan di luar peranti ini.",
     },
     confirm: {
       title: "Pulihkan sandaran ini?",
       replaces:
-        "Dibuat pada {{time}}. Semua rekod dalam peranti ini akan diganti dan tidak boleh dikembalikan.",
-      rescues: "Dibuat pada {{time}}. Rekod yang tidak dapat dibaca kekal dalam peranti ini.",
+        "Dibuat pada {{time}}. Semua rekod dalam peranti ini akan diganti. Boleh dibuat asal dalam 30 hari.",
+      rescues:
+        "Dibuat pada {{time}}. Rekod yang tidak dapat dibaca kekal dalam peranti ini selama 30 hari.",
       action: "Pulihkan",
       records: "Rekod",
       inBackup: "Sandaran",
       onDevice: "Peranti ini",
       lostPhotos_other:
         "{{count}} gambar tiada dalam sandaran mahupun peranti ini, dan akan ditinggalkan.",
+      unsavedChanges_other: "{{count}} perubahan dalam peranti ini belum disandarkan.",
+      newerBackup: "Ada sandaran yang lebih baharu, dibuat pada {{time}}.",
+      partsLater: "Boleh ditambah kemudian, dalam apa-apa urutan.",
     },
     counted: {
       client: "Pelanggan",
@@ -50,6 +59,10 @@ export const malay = (): Catalogue<"ms"> => ({
       material: "Bahan",
       expense: "Perbelanjaan",
       jobPhoto: "Gambar",
+      materialUsage: "Bahan digunakan",
+      stockAdjustment: "Sejarah stok",
+      expenseCategory: "Kategori perbelanjaan",
+      settings: "Tetapan",
     },
     refusals: {
       unreadable:
@@ -61,7 +74,7 @@ export const malay = (): Catalogue<"ms"> => ({
       damaged: "Sandaran ini rosak. Cuba salinan lain.",
       damagedData: "Rekod dalam sandaran ini rosak. Cuba salinan lain.",
       damagedPhoto: "Ada gambar yang rosak dalam sandaran ini. Cuba salinan lain.",
-      noData: "ZIP ini tidak mengandungi data.json, jadi ini bukan sandaran Panetally.",
+      noData: "ZIP ini tidak mengandungi data.json.",
       severalBackups: "ZIP ini mengandungi beberapa sandaran. Pilih fail yang ada satu sahaja.",
       notUtf8: "Fail data.json dalam sandaran ini bukan teks UTF-8. Cuba sandaran asal.",
       notJson:
@@ -72,24 +85,51 @@ export const malay = (): Catalogue<"ms"> => ({
       dataTooLarge: "Rekod terlalu besar. Had rekod dalam satu sandaran ialah 256 MB.",
       photoTooLarge: "Ada fail yang terlalu besar dalam sandaran ini. Had satu gambar ialah 50 MB.",
       noSpace: "Storan peranti tidak cukup. Kosongkan sedikit ruang dan cuba lagi.",
+      notABackup:
+        "Ini bukan sandaran Panetally. Pilih fail yang namanya bermula dengan “panetally”.",
+      noHeader: "Fail data.json di dalamnya tiada versi atau tarikh sandaran.",
+      empty: "Fail ini kosong dan tiada sandaran. Muat turun atau salin semula.",
+      firstPartMissing:
+        "Bahagian ini hanya mengandungi gambar. Pulihkan bahagian 1 sandaran yang sama dahulu.",
     },
     faults: {
-      missingList: "Tiada rekod dipulihkan. Senarai “{{place}}” tidak ditemui dalam sandaran ini.",
-      missing: "Tiada rekod dipulihkan. Dalam sandaran ini, {{place}} tidak ditemui.",
-      wrongType: "Tiada rekod dipulihkan. Dalam sandaran ini, jenis nilai {{place}} salah.",
-      invalid: "Tiada rekod dipulihkan. Dalam sandaran ini, {{place}} tidak sah.",
-      notADay:
-        "Tiada rekod dipulihkan. Dalam sandaran ini, {{place}} bukan tarikh yang sah seperti 2026-03-31.",
-      beforeIssueDate:
-        "Tiada rekod dipulihkan. Dalam sandaran ini, {{place}} lebih awal daripada tarikh dikeluarkan.",
-      tooPrecise:
-        "Tiada rekod dipulihkan. Dalam sandaran ini, {{place}} ada terlalu banyak tempat perpuluhan.",
-      outOfRange: "Tiada rekod dipulihkan. Dalam sandaran ini, {{place}} di luar had Panetally.",
-      notAFileName: "Tiada rekod dipulihkan. Dalam sandaran ini, {{place}} bukan nama fail biasa.",
-      repeated:
-        "Tiada rekod dipulihkan. Dalam sandaran ini, {{place}} sudah digunakan oleh rekod lain.",
-      brokenReference:
-        "Tiada rekod dipulihkan. Dalam sandaran ini, {{place}} merujuk kepada rekod yang tidak wujud.",
+      missingList: "Senarai “{{path}}” tidak ditemui dalam sandaran ini.",
+      missing: "Dalam sandaran ini, {{path}} tidak ditemui.",
+      wrongType: "Dalam sandaran ini, jenis nilai {{path}} salah.",
+      invalid: "Dalam sandaran ini, {{path}} tidak sah.",
+      notADay: "Dalam sandaran ini, {{path}} bukan tarikh yang sah seperti 2026-03-31.",
+      beforeIssueDate: "Dalam sandaran ini, {{path}} lebih awal daripada tarikh dikeluarkan.",
+      tooPrecise: "Dalam sandaran ini, {{path}} ada terlalu banyak tempat perpuluhan.",
+      outOfRange: "Dalam sandaran ini, {{path}} di luar had Panetally.",
+      notAFileName: "Dalam sandaran ini, {{path}} bukan nama fail biasa.",
+      repeated: "Dalam sandaran ini, {{path}} sudah digunakan oleh rekod lain.",
+      brokenReference: "Dalam sandaran ini, {{path}} merujuk kepada rekod yang tidak wujud.",
+    },
+    noSpaceForPhotos: {
+      title: "Storan tidak cukup untuk gambar",
+      message:
+        "Peranti ini hampir penuh. Sandarkan rekod sekarang, dan gambar selepas anda mengosongkan ruang.",
+    },
+    incomplete: {
+      title: "Sandaran belum lengkap",
+      action: "Kongsi semula",
+      dismiss: "Hentikan",
+    },
+    salvage: {
+      title: "Sebahagian rekod rosak",
+      message:
+        "Selebihnya boleh disandarkan. Butiran yang rosak diberi nilai gantian, jadi semak rekod ini selepas dipulihkan.",
+      action: "Sandarkan juga",
+      unreadable_other: "{{count}} tidak dapat dibaca",
+      allUnreadable: "semua tidak dapat dibaca",
+      omitted: "{{record}} (ditinggalkan)",
+      more: "Dan {{total}} lagi",
+      placeholder: "Tidak dapat dibaca",
+    },
+    invalid: {
+      file: "Tiada rekod dipulihkan. Sandaran ini tidak lengkap atau rosak. Cuba sandaran lain.",
+      record:
+        "Tiada rekod dipulihkan. Ada rekod yang rosak dalam sandaran ini ({{record}}). Cuba sandaran lain.",
     },
   },
   billing: {
@@ -272,6 +312,9 @@ export const malay = (): Catalogue<"ms"> => ({
         "Tiada apa-apa yang dipadam. Pastikan storan peranti belum penuh, kemudian cuba lagi.",
       elsewhere: "Panetally sedang dibuka dalam tab lain",
       elsewhereHint: "Tutup tab itu untuk membukanya di sini.",
+      damagedHint: "Fail yang menyimpannya rosak. Fail itu tidak dipadam.",
+      diskFullHint:
+        "Storan peranti penuh. Tiada apa-apa yang dipadam. Kosongkan sedikit ruang dan cuba lagi.",
     },
   },
   dashboard: {
@@ -332,6 +375,10 @@ export const malay = (): Catalogue<"ms"> => ({
       signedThanks: "Terima kasih,\n{{name}}",
     },
   },
+  errorLog: {
+    share: "Kongsi log ralat",
+    hint: "Tiada nama atau amaun di dalamnya",
+  },
   errors: {
     field: {
       required: "Wajib diisi.",
@@ -370,6 +417,9 @@ export const malay = (): Catalogue<"ms"> => ({
     invoiceLocked: "{{number}} sudah dibayar. Tandakan belum dibayar dahulu untuk mengubahnya.",
     noLines: "Tambah sekurang-kurangnya satu item dahulu.",
     moveRefused: "Status {{number}} tidak membenarkan tindakan ini.",
+    damaged: "Fail rekod anda rosak. Tiada perubahan dibuat. Selamatkan rekod dalam Tetapan.",
+    unexpected:
+      "Berlaku ralat dalam Panetally. Tiada perubahan dibuat. Log ralat boleh dikongsi dalam Tetapan.",
     decimals: {
       digitsLost:
         "Tempat perpuluhan tidak boleh ditukar: ada amaun dalam “{{label}}” yang akan terpotong.",
@@ -644,6 +694,43 @@ export const malay = (): Catalogue<"ms"> => ({
     editCaption: "Edit kapsyen",
     deleteTitle: "Padam gambar ini?",
     deleted: "Gambar dipadam",
+  },
+  recovery: {
+    title: "Selamatkan rekod",
+    damaged: "Fail rekod anda rosak",
+    damagedHint: "Sebahagian rekod mungkin tidak dapat dibuka atau disimpan sehingga diselamatkan.",
+    open: "Selamatkan",
+    salvage: "Sandarkan semua yang dapat dibaca",
+    salvageHint: "Kemudian pulihkan sandaran itu supaya rekod terkini kekal",
+    dailyCopy: "Guna salinan harian",
+    dailyCopyHint: "Dibuat pada {{time}}",
+    dailyCopyMessage:
+      "Dibuat pada {{time}}. Perubahan selepas itu tidak termasuk. Boleh dibuat asal dalam 30 hari.",
+    undoHint: "Kembali kepada rekod pada {{time}}",
+    undoUntil: "Boleh sehingga {{day}}",
+    undoMessage:
+      "Rekod dan gambar kembali seperti pada {{time}}. Rekod sekarang disimpan selama 30 hari.",
+    undoAction: "Kembalikan",
+    discard: "Kosongkan ruang",
+    discardHint: "Memadam rekod dan gambar terdahulu itu",
+    discardMessage:
+      "Rekod dan gambar terdahulu dipadam terus dan tidak boleh dikembalikan. Rekod sekarang kekal.",
+    discarded: "Ruang dikosongkan",
+    reset: "Mula semula",
+    resetHint: "Membuang semua rekod dan gambar",
+    resetMessage:
+      "Semua rekod, gambar dan butiran perniagaan dibuang, dan nombor bermula dari 1. Boleh dibuat asal dalam 30 hari.",
+    undo: {
+      restore: "Buat asal pemulihan",
+      reset: "Buat asal “Mula semula”",
+      undo: "Batalkan buat asal",
+    },
+    notices: {
+      restored: "Sandaran dipulihkan",
+      dailyCopyRestored: "Salinan harian dipulihkan",
+      undone: "Rekod anda sudah kembali",
+      reset: "Sedia untuk mula semula",
+    },
   },
   reports: {
     year: "Tahun",

@@ -11,10 +11,19 @@ export const vietnamese = (): Catalogue<"vi"> => ({
     backedUp: "Đã sao lưu",
     restore: "Khôi phục bản sao lưu",
     restoreHint: "Thay toàn bộ dữ liệu trên máy",
+    recordsOnly: "Chỉ dữ liệu",
+    recordsOnlyHint: "Bản sao lưu nhỏ hơn, không kèm ảnh",
+    recordsBackedUp: "Đã sao lưu, không kèm ảnh",
+    madeInParts: "Bản sao lưu gồm {{total}} tệp. Hãy giữ tất cả. Dữ liệu nằm trong tệp đầu tiên.",
+    missingPhotos_one: "{{count}} ảnh không còn trên máy nên không có trong bản sao lưu.",
+    missingPhotos_other: "{{count}} ảnh không còn trên máy nên không có trong bản sao lưu.",
+    pendingParts: "Một số ảnh nằm trong các phần sao lưu chưa được thêm: {{parts}}",
+    photosAlreadyHere: "Các ảnh này đã có trên máy",
     working: {
       backingUp: "Đang sao lưu",
       checking: "Đang kiểm tra bản sao lưu",
       restoring: "Đang khôi phục",
+      resetting: "Đang làm lại từ đầu",
     },
     keepOpen: "Đừng đóng Panetally cho đến khi xong.",
     cancelled: "Đã hủy. Dữ liệu vẫn giữ nguyên.",
@@ -23,18 +32,14 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       message: "Bản sao lưu chỉ an toàn khi được cất ở nơi khác ngoài máy này.",
       action: "Đã cất",
       dismiss: "Chưa",
-    },
-    fewerPhotos: {
-      title: "Không đủ chỗ cho tất cả ảnh",
-      message:
-        "Đủ chỗ cho toàn bộ dữ liệu, nhưng chỉ kèm được {{fitting}} ảnh mới nhất trong số {{total}} ảnh. Các ảnh còn lại vẫn ở trên máy này.",
-      action: "Vẫn sao lưu",
+      partTitle: "Bạn đã cất phần {{number}}/{{total}} chưa?",
+      partMessage: "Bản sao lưu chỉ đầy đủ khi mọi phần đều được cất ở nơi khác ngoài máy này.",
     },
     confirm: {
       title: "Khôi phục bản này?",
       replaces:
-        "Sao lưu lúc {{time}}. Bản này sẽ thay toàn bộ dữ liệu trên máy. Không thể hoàn tác.",
-      rescues: "Sao lưu lúc {{time}}. Dữ liệu không đọc được vẫn được giữ trên máy này.",
+        "Sao lưu lúc {{time}}. Bản này sẽ thay toàn bộ dữ liệu trên máy. Có thể hoàn tác trong 30 ngày.",
+      rescues: "Sao lưu lúc {{time}}. Dữ liệu không đọc được sẽ được giữ trên máy này 30 ngày.",
       action: "Khôi phục",
       records: "Dữ liệu",
       inBackup: "Sao lưu",
@@ -42,6 +47,10 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       lostPhotos_one: "{{count}} ảnh không có trong bản sao lưu lẫn trên máy này nên sẽ bị bỏ qua.",
       lostPhotos_other:
         "{{count}} ảnh không có trong bản sao lưu lẫn trên máy này nên sẽ bị bỏ qua.",
+      unsavedChanges_one: "{{count}} thay đổi trên máy này chưa được sao lưu.",
+      unsavedChanges_other: "{{count}} thay đổi trên máy này chưa được sao lưu.",
+      newerBackup: "Có bản sao lưu mới hơn, tạo lúc {{time}}.",
+      partsLater: "Có thể thêm sau, theo thứ tự bất kỳ.",
     },
     counted: {
       client: "Khách hàng",
@@ -51,6 +60,10 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       material: "Vật tư",
       expense: "Khoản chi",
       jobPhoto: "Ảnh",
+      materialUsage: "Vật tư đã dùng",
+      stockAdjustment: "Lịch sử kho",
+      expenseCategory: "Loại khoản chi",
+      settings: "Cài đặt",
     },
     refusals: {
       unreadable: "Không đọc được tệp này. Hãy lưu một bản vào máy rồi chọn bản đó.",
@@ -61,7 +74,7 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       damaged: "Bản sao lưu bị hỏng. Hãy thử bản khác.",
       damagedData: "Dữ liệu trong bản sao lưu bị hỏng. Hãy thử bản khác.",
       damagedPhoto: "Có ảnh trong bản sao lưu bị hỏng. Hãy thử bản khác.",
-      noData: "Tệp ZIP này không có data.json nên không phải bản sao lưu của Panetally.",
+      noData: "Tệp ZIP không có data.json.",
       severalBackups: "Tệp ZIP này chứa nhiều bản sao lưu. Hãy chọn tệp chỉ có một bản.",
       notUtf8: "Tệp data.json trong bản sao lưu không phải văn bản UTF-8. Hãy thử bản gốc.",
       notJson: "Không đọc được dữ liệu từ tệp data.json trong bản sao lưu. Hãy thử bản gốc.",
@@ -71,23 +84,49 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       dataTooLarge: "Dữ liệu quá lớn. Mỗi bản sao lưu chứa tối đa 256 MB dữ liệu.",
       photoTooLarge: "Có tệp quá lớn trong bản sao lưu. Mỗi ảnh tối đa 50 MB.",
       noSpace: "Máy không đủ dung lượng. Hãy dọn bớt rồi thử lại.",
+      notABackup:
+        "Đây không phải bản sao lưu của Panetally. Hãy chọn tệp có tên bắt đầu bằng “panetally”.",
+      noHeader: "Tệp data.json bên trong thiếu phiên bản hoặc ngày sao lưu.",
+      empty: "Tệp này trống, không có bản sao lưu. Hãy tải hoặc chép lại.",
+      firstPartMissing: "Phần này chỉ có ảnh. Hãy khôi phục phần 1 của cùng bản sao lưu trước.",
     },
     faults: {
-      missingList: "Chưa khôi phục gì. Bản sao lưu thiếu danh sách “{{place}}”.",
-      missing: "Chưa khôi phục gì. Bản sao lưu thiếu {{place}}.",
-      wrongType: "Chưa khôi phục gì. Trong bản sao lưu, {{place}} sai kiểu giá trị.",
-      invalid: "Chưa khôi phục gì. Trong bản sao lưu, {{place}} không hợp lệ.",
-      notADay:
-        "Chưa khôi phục gì. Trong bản sao lưu, {{place}} không phải ngày hợp lệ dạng 2026-03-31.",
-      beforeIssueDate: "Chưa khôi phục gì. Trong bản sao lưu, {{place}} sớm hơn ngày lập.",
-      tooPrecise: "Chưa khôi phục gì. Trong bản sao lưu, {{place}} có quá nhiều chữ số thập phân.",
-      outOfRange:
-        "Chưa khôi phục gì. Trong bản sao lưu, {{place}} nằm ngoài giới hạn của Panetally.",
-      notAFileName:
-        "Chưa khôi phục gì. Trong bản sao lưu, {{place}} không phải tên tệp thông thường.",
-      repeated: "Chưa khôi phục gì. Trong bản sao lưu, {{place}} trùng với một mục khác.",
-      brokenReference:
-        "Chưa khôi phục gì. Trong bản sao lưu, {{place}} gắn với một mục không tồn tại.",
+      missingList: "Bản sao lưu thiếu danh sách “{{path}}”.",
+      missing: "Bản sao lưu thiếu {{path}}.",
+      wrongType: "Trong bản sao lưu, {{path}} sai kiểu giá trị.",
+      invalid: "Trong bản sao lưu, {{path}} không hợp lệ.",
+      notADay: "Trong bản sao lưu, {{path}} không phải ngày hợp lệ dạng 2026-03-31.",
+      beforeIssueDate: "Trong bản sao lưu, {{path}} sớm hơn ngày lập.",
+      tooPrecise: "Trong bản sao lưu, {{path}} có quá nhiều chữ số thập phân.",
+      outOfRange: "Trong bản sao lưu, {{path}} nằm ngoài giới hạn của Panetally.",
+      notAFileName: "Trong bản sao lưu, {{path}} không phải tên tệp thông thường.",
+      repeated: "Trong bản sao lưu, {{path}} trùng với một mục khác.",
+      brokenReference: "Trong bản sao lưu, {{path}} gắn với một mục không tồn tại.",
+    },
+    noSpaceForPhotos: {
+      title: "Không đủ dung lượng cho ảnh",
+      message: "Máy sắp đầy. Hãy sao lưu dữ liệu ngay, rồi sao lưu ảnh sau khi dọn bớt bộ nhớ.",
+    },
+    incomplete: {
+      title: "Bản sao lưu chưa đầy đủ",
+      action: "Chia sẻ lại",
+      dismiss: "Dừng",
+    },
+    salvage: {
+      title: "Một số dữ liệu bị hỏng",
+      message:
+        "Phần còn lại vẫn sao lưu được. Thông tin bị hỏng sẽ được thay bằng giá trị tạm, nên hãy kiểm tra các mục này sau khi khôi phục.",
+      action: "Vẫn sao lưu",
+      unreadable_one: "{{count}} mục không đọc được",
+      unreadable_other: "{{count}} mục không đọc được",
+      allUnreadable: "không đọc được mục nào",
+      omitted: "{{record}} (bị bỏ qua)",
+      more: "Và {{total}} mục khác",
+      placeholder: "Không đọc được",
+    },
+    invalid: {
+      file: "Chưa khôi phục gì. Bản sao lưu này bị thiếu hoặc hỏng. Hãy thử bản khác.",
+      record: "Chưa khôi phục gì. Bản sao lưu này có mục bị hỏng ({{record}}). Hãy thử bản khác.",
     },
   },
   billing: {
@@ -270,6 +309,8 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       unreadableHint: "Chưa có gì bị xóa. Hãy kiểm tra dung lượng trống của máy rồi thử lại.",
       elsewhere: "Panetally đang mở ở thẻ khác",
       elsewhereHint: "Đóng thẻ đó, ứng dụng sẽ mở tại đây.",
+      damagedHint: "Tệp chứa dữ liệu bị hỏng. Tệp chưa bị xóa.",
+      diskFullHint: "Máy đã hết dung lượng. Chưa có gì bị xóa. Hãy dọn bớt rồi thử lại.",
     },
   },
   dashboard: {
@@ -329,6 +370,10 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       signedThanks: "Trân trọng cảm ơn,\n{{name}}",
     },
   },
+  errorLog: {
+    share: "Chia sẻ nhật ký lỗi",
+    hint: "Không chứa tên hay số tiền",
+  },
   errors: {
     field: {
       required: "Không được để trống.",
@@ -365,6 +410,9 @@ export const vietnamese = (): Catalogue<"vi"> => ({
     invoiceLocked: "{{number}} đã thu tiền. Hãy chuyển về “Đã gửi” trước khi sửa.",
     noLines: "Hãy thêm ít nhất một hạng mục trước.",
     moveRefused: "Trạng thái của {{number}} không cho phép thao tác này.",
+    damaged: "Tệp dữ liệu bị hỏng. Chưa có gì thay đổi. Hãy cứu dữ liệu trong Cài đặt.",
+    unexpected:
+      "Panetally gặp lỗi. Dữ liệu vẫn giữ nguyên. Bạn có thể chia sẻ nhật ký lỗi trong Cài đặt.",
     decimals: {
       digitsLost:
         "Không đổi được số chữ số thập phân: một số tiền trong “{{label}}” sẽ mất phần lẻ.",
@@ -640,6 +688,42 @@ export const vietnamese = (): Catalogue<"vi"> => ({
     editCaption: "Sửa chú thích",
     deleteTitle: "Xóa ảnh này?",
     deleted: "Đã xóa ảnh",
+  },
+  recovery: {
+    title: "Cứu dữ liệu",
+    damaged: "Tệp dữ liệu bị hỏng",
+    damagedHint: "Một số mục có thể không mở hay lưu được cho đến khi bạn cứu dữ liệu.",
+    open: "Cứu dữ liệu",
+    salvage: "Sao lưu mọi thứ còn đọc được",
+    salvageHint: "Rồi khôi phục bản đó để giữ dữ liệu mới nhất",
+    dailyCopy: "Dùng bản sao hằng ngày",
+    dailyCopyHint: "Tạo lúc {{time}}",
+    dailyCopyMessage:
+      "Tạo lúc {{time}}. Bản này không có các thay đổi sau đó. Có thể hoàn tác trong 30 ngày.",
+    undoHint: "Trở về dữ liệu lúc {{time}}",
+    undoUntil: "Đến hết ngày {{day}}",
+    undoMessage: "Dữ liệu và ảnh sẽ trở về như lúc {{time}}. Dữ liệu hiện tại được giữ 30 ngày.",
+    undoAction: "Lấy lại",
+    discard: "Giải phóng dung lượng",
+    discardHint: "Xóa dữ liệu và ảnh cũ đó",
+    discardMessage:
+      "Dữ liệu và ảnh cũ sẽ bị xóa vĩnh viễn, không lấy lại được. Dữ liệu hiện tại vẫn giữ nguyên.",
+    discarded: "Đã giải phóng dung lượng",
+    reset: "Làm lại từ đầu",
+    resetHint: "Xóa mọi dữ liệu và ảnh",
+    resetMessage:
+      "Mọi dữ liệu, ảnh và thông tin cơ sở sẽ bị xóa, số chứng từ bắt đầu lại từ 1. Có thể hoàn tác trong 30 ngày.",
+    undo: {
+      restore: "Hoàn tác khôi phục",
+      reset: "Hoàn tác “Làm lại từ đầu”",
+      undo: "Hủy hoàn tác",
+    },
+    notices: {
+      restored: "Đã khôi phục bản sao lưu",
+      dailyCopyRestored: "Đã khôi phục bản sao hằng ngày",
+      undone: "Đã lấy lại dữ liệu",
+      reset: "Sẵn sàng làm lại từ đầu",
+    },
   },
   reports: {
     year: "Năm",

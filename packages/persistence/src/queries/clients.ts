@@ -7,7 +7,7 @@ import { jobs } from "@panetally/db/tables/jobs";
 import { and, or } from "drizzle-orm";
 
 import type { PagedQuery, Query } from "../query";
-import { recordColumns } from "../sqlite/tables";
+import { getRecordColumns } from "../sqlite/tables";
 import { IS_OWED, IS_PAID } from "./conditions";
 import { contains, everyWord, exactSumIn, hasId } from "./fragments";
 
@@ -22,7 +22,7 @@ export const clientList: PagedQuery<{ readonly search?: string }, Client> = {
   reads: ["client"],
   run: (db, { search, limit, offset }) =>
     db
-      .select(recordColumns(clients))
+      .select(getRecordColumns("client"))
       .from(clients)
       .where(everyWord(search, isFound))
       .orderBy(clients.sortText, clients.id)
@@ -44,7 +44,7 @@ export const clientDetail: Query<{ readonly id: string }, ClientDetail | null> =
     const billed = hasId(invoices.clientId, id);
     const [detail] = await db
       .select({
-        client: recordColumns(clients),
+        client: getRecordColumns("client"),
         revenue: exactSumIn(invoices, invoices.total, and(billed, IS_PAID)),
         owed: exactSumIn(invoices, invoices.total, and(billed, IS_OWED)),
         jobCount: db.$count(jobs, hasId(jobs.clientId, id)),

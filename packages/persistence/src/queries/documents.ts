@@ -8,7 +8,7 @@ import { eq } from "drizzle-orm";
 
 import type { Query } from "../query";
 import { linesOf } from "../sqlite/lines";
-import { recordColumns } from "../sqlite/tables";
+import { getRecordColumns } from "../sqlite/tables";
 import { hasId } from "./fragments";
 
 /** The client and the job are as they are now. */
@@ -23,9 +23,9 @@ export const invoiceDetail: Query<{ readonly id: string }, InvoiceDetail | null>
   run: async (db, { id }) => {
     const [found] = await db
       .select({
-        head: recordColumns(invoices),
-        client: recordColumns(clients),
-        job: recordColumns(jobs),
+        head: getRecordColumns("invoice"),
+        client: getRecordColumns("client"),
+        job: getRecordColumns("job"),
       })
       .from(invoices)
       .innerJoin(clients, eq(clients.id, invoices.clientId))

@@ -7,7 +7,7 @@ import { jobs } from "@panetally/db/tables/jobs";
 import { and, desc, eq, exists } from "drizzle-orm";
 
 import type { PagedQuery, Query, Sql } from "../query";
-import { recordColumns } from "../sqlite/tables";
+import { getRecordColumns } from "../sqlite/tables";
 import { exactSum, filterBy, hasId, inMonth, onlyRow } from "./fragments";
 import { periodsOf } from "./periods";
 
@@ -25,8 +25,8 @@ export type ExpenseFilter = {
 const expenseRows = (db: Sql) =>
   db
     .select({
-      ...recordColumns(expenses),
-      category: recordColumns(expenseCategories),
+      ...getRecordColumns("expense"),
+      category: getRecordColumns("expenseCategory"),
       job: { id: jobs.id, title: jobs.title },
     })
     .from(expenses)
@@ -84,7 +84,7 @@ export const categoryList: Query<unknown, ReadonlyArray<CategoryRow>> = {
       .from(expenses)
       .where(eq(expenses.categoryId, expenseCategories.id));
     return db
-      .select({ ...recordColumns(expenseCategories), inUse: exists(spent).mapWith(Boolean) })
+      .select({ ...getRecordColumns("expenseCategory"), inUse: exists(spent).mapWith(Boolean) })
       .from(expenseCategories);
   },
 };

@@ -10,7 +10,7 @@ import { eq } from "drizzle-orm";
 
 import type { Query } from "../query";
 import { linesOf } from "../sqlite/lines";
-import { recordColumns } from "../sqlite/tables";
+import { getRecordColumns } from "../sqlite/tables";
 import { exactSumIn, hasId } from "./fragments";
 import { invoicesOfJob, type InvoiceRow } from "./invoices";
 
@@ -28,9 +28,9 @@ export const jobDetail: Query<{ readonly id: string }, JobDetail | null> = {
   run: async (db, { id }) => {
     const [found] = await db
       .select({
-        job: recordColumns(jobs),
-        client: recordColumns(clients),
-        quote: { ...recordColumns(quotes), total: quotes.total },
+        job: getRecordColumns("job"),
+        client: getRecordColumns("client"),
+        quote: { ...getRecordColumns("quote"), total: quotes.total },
         expensesTotal: exactSumIn(expenses, expenses.amount, hasId(expenses.jobId, id)),
       })
       .from(jobs)

@@ -4,7 +4,7 @@ import { deviceState } from "@panetally/db/tables/settings";
 import { desc, sql } from "drizzle-orm";
 
 import type { PagedQuery } from "../query";
-import { recordColumns } from "../sqlite/tables";
+import { getRecordColumns } from "../sqlite/tables";
 import { hasId } from "./fragments";
 
 export type PhotoRow = JobPhoto & { readonly directory: string };
@@ -15,7 +15,7 @@ export const photosOfJob: PagedQuery<{ readonly jobId: string }, PhotoRow> = {
   run: (db, { jobId, limit, offset }) =>
     db
       .select({
-        ...recordColumns(jobPhotos),
+        ...getRecordColumns("jobPhoto"),
         directory: sql<string>`(select ${deviceState.photoFolder} from ${deviceState})`,
       })
       .from(jobPhotos)

@@ -6,7 +6,7 @@ import { materials, stockAdjustments } from "@panetally/db/tables/stock";
 import { desc, eq, sql } from "drizzle-orm";
 
 import type { PagedQuery } from "../query";
-import { recordColumns } from "../sqlite/tables";
+import { getRecordColumns } from "../sqlite/tables";
 import { exactSum } from "./fragments";
 
 export type HistoryEntry = StockAdjustment & {
@@ -32,7 +32,7 @@ export const stockHistory: PagedQuery<{ readonly materialId: MaterialId }, Histo
     const movedSince = db.select({ sum: exactSum(newer.delta) }).from(newer);
     const rows = await db
       .select({
-        change: recordColumns(stockAdjustments),
+        change: getRecordColumns("stockAdjustment"),
         jobTitle: jobs.title,
         topBalance: sql<Quantity>`${materials.quantity} - ${movedSince}`,
       })

@@ -5,7 +5,7 @@ import { materials, materialUsages } from "@panetally/db/tables/stock";
 import { and, desc, eq, exists, isNotNull, isNull, max, sql } from "drizzle-orm";
 
 import type { PagedQuery, Query, Sql } from "../query";
-import { recordColumns } from "../sqlite/tables";
+import { getRecordColumns } from "../sqlite/tables";
 import { contains, everyWord, exactSum } from "./fragments";
 
 export const MATERIAL_FILTERS = ["low", "archived"] as const;
@@ -19,7 +19,7 @@ const CONDITIONS = {
 
 const findMaterials = (db: Sql, among: keyof typeof CONDITIONS, search?: string) =>
   db
-    .select(recordColumns(materials))
+    .select(getRecordColumns("material"))
     .from(materials)
     .where(
       and(
@@ -85,7 +85,7 @@ export const materialDetail: Query<{ readonly id: string }, MaterialDetail | nul
       .from(materialUsages)
       .where(ofThisMaterial);
     const [material] = await db
-      .select({ ...recordColumns(materials), hasUsages: exists(usages).mapWith(Boolean) })
+      .select({ ...getRecordColumns("material"), hasUsages: exists(usages).mapWith(Boolean) })
       .from(materials)
       .where(eq(materials.id, id as MaterialId));
     return material ?? null;

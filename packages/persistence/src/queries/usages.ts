@@ -7,14 +7,14 @@ import { materials, materialUsages } from "@panetally/db/tables/stock";
 import { eq } from "drizzle-orm";
 
 import type { Query } from "../query";
-import { recordColumns } from "../sqlite/tables";
+import { getRecordColumns } from "../sqlite/tables";
 
 /** In the order in which they were logged. */
 export const jobUsages: Query<{ readonly jobId: JobId }, ReadonlyArray<NamedUsage>> = {
   reads: ["material", "materialUsage"],
   run: (db, { jobId }) =>
     db
-      .select({ ...recordColumns(materialUsages), name: materials.name, unit: materials.unit })
+      .select({ ...getRecordColumns("materialUsage"), name: materials.name, unit: materials.unit })
       .from(materialUsages)
       .innerJoin(materials, eq(materials.id, materialUsages.materialId))
       .where(eq(materialUsages.jobId, jobId))

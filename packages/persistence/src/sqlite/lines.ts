@@ -1,11 +1,23 @@
 import type { Line } from "@panetally/contracts/billing/records";
+import { fold } from "@panetally/contracts/search";
 import type { LineTable } from "@panetally/db/tables/billing";
-import { inArray } from "drizzle-orm";
+import { getColumns, inArray } from "drizzle-orm";
+import * as Struct from "effect/Struct";
 
+import type { SavedDocument } from "../constraints";
 import type { Sql } from "../query";
-import { lineRowsOf, type SavedDocument } from "../rows";
 import { batchesOf } from "./batches";
-import { recordColumns } from "./tables";
+
+export const createLineRows = (document: SavedDocument): ReadonlyArray<LineTable["$inferInsert"]> =>
+  document.lines.map((line, position) => ({
+    ...line,
+    documentId: document.id,
+    position,
+    searchText: fold(line.description),
+  }));
+
+const getLineColumns = (table: LineTable) =>
+  Struct.omit(getColumns(table), ["seq", "documentId", "position", "searchText"]);
 
 export const withLines = async <Head extends { readonly id: string }>(
   db: Sql,
@@ -15,7 +27,7 @@ export const withLines = async <Head extends { readonly id: string }>(
   const documents = new Map(heads.map((head) => [head.id, { ...head, lines: Array.of<Line>() }]));
   for (const ids of batchesOf([...documents.keys()])) {
     const rows = await db
-      .select({ documentId: table.documentId, line: recordColumns(table) })
+      .select({ documentId: table.documentId, line: getLineColumns(table) })
       .from(table)
       .where(inArray(table.documentId, ids))
       .orderBy(table.documentId, table.position);
@@ -30,14 +42,3 @@ export const linesOf = async (
   id: string,
 ): Promise<ReadonlyArray<Line>> =>
   (await withLines(db, table, [{ id }])).flatMap(({ lines }) => lines);
-
-/** Takes one batch of documents. */
-export const replaceLines = async (
-  db: Sql,
-  table: LineTable,
-  documents: ReadonlyArray<SavedDocument>,
-): Promise<void> => {
-  const ids = documents.map(({ id }) => id);
-  await db.delete(table).where(inArray(table.documentId, ids));
-  for (const rows of batchesOf(documents.flatMap(lineRowsOf))) await db.insert(table).values(rows);
-};

@@ -14,20 +14,19 @@ import {
   isNull,
   lt,
   or,
-  sql,
   type SQL,
 } from "drizzle-orm";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 import * as Effect from "effect/Effect";
-import * as Fields from "effect/Record";
-import * as Struct from "effect/Struct";
 
+import type { Connection } from "../connection";
+import { filterDocuments, requireStorable, requireUniqueNumbers } from "../constraints";
 import type { Sql } from "../query";
-import type { Slice, Transaction } from "../repository";
-import { documentsAmong, requireOwnNumbers, rowsOf } from "../rows";
+import type { RecordOperations, Slice } from "../repository";
 import { batchesOf } from "./batches";
-import { replaceLines, withLines } from "./lines";
-import { DOCUMENT_TABLES, recordColumns, TABLES } from "./tables";
+import { insertRecords } from "./insert";
+import { withLines } from "./lines";
+import { DOCUMENT_TABLES, getRecordColumns, getTable } from "./tables";
 
 type RecordTable = SQLiteTable & { readonly seq: SQLiteColumn; readonly id: SQLiteColumn };
 
@@ -48,13 +47,14 @@ const select = async <Kind extends Entity>(
   match: object,
   slice?: Slice<Kind>,
 ): Promise<ReadonlyArray<Records[Kind]>> => {
-  const table: RecordTable = TABLES[entity];
+  const table: RecordTable = getTable(entity);
+  const columns: Record<string, SQLiteColumn> = getRecordColumns<Entity>(entity);
   const later =
     slice?.after === undefined
       ? undefined
       : gt(table.seq, db.select({ seq: table.seq }).from(table).where(eq(table.id, slice.after)));
   const all = db
-    .select(recordColumns<SQLiteTable>(table))
+    .select(columns)
     .from(table)
     .where(and(matching(table, match), later))
     .orderBy(table.seq);
@@ -64,40 +64,30 @@ const select = async <Kind extends Entity>(
   return lines === undefined ? rows : withLines(db, lines, rows);
 };
 
-const upsert = (db: Sql, table: RecordTable, rows: ReadonlyArray<object>) => {
-  const changing = Struct.omit(getColumns<SQLiteTable>(table), ["seq", "id"]);
-  const set = Fields.map(changing, ({ name }) => sql`excluded.${sql.identifier(name)}`);
-  return attempt(() =>
-    db
-      .insert(table)
-      .values([...rows])
-      .onConflictDoUpdate({ target: table.id, set }),
-  );
-};
-
-// The browser's constraint errors carry no detail, so the rules that a user can meet are checked
-// before writing.
+// A constraint's error does not name the value, so the rules that a user can meet are checked first.
 const saveBatch = Effect.fnUntraced(function* <Kind extends Entity>(
   db: Sql,
+  connection: Connection,
   entity: Kind,
   records: ReadonlyArray<Records[Kind]>,
 ) {
-  const rows = yield* rowsOf(entity, records);
+  yield* requireStorable(entity, records);
   const tables = DOCUMENT_TABLES[entity];
-  if (tables === undefined) return yield* upsert(db, TABLES[entity], rows);
-
-  const { heads, lines } = tables;
-  const documents = documentsAmong(records);
-  const numbers = documents.map(({ number }) => number);
-  const holders = yield* attempt(() =>
-    db
-      .select({ id: heads.id, number: heads.number })
-      .from(heads)
-      .where(inArray(heads.number, numbers)),
-  );
-  yield* requireOwnNumbers([...holders, ...documents]);
-  yield* upsert(db, heads, rows);
-  return yield* attempt(() => replaceLines(db, lines, documents));
+  if (tables !== undefined) {
+    const { heads, lines } = tables;
+    const documents = filterDocuments(records);
+    const numbers = documents.map(({ number }) => number);
+    const storedDocuments = yield* attempt(() =>
+      db
+        .select({ id: heads.id, number: heads.number })
+        .from(heads)
+        .where(inArray(heads.number, numbers)),
+    );
+    yield* requireUniqueNumbers([...storedDocuments, ...documents]);
+    const ids = documents.map(({ id }) => id);
+    yield* attempt(() => db.delete(lines).where(inArray(lines.documentId, ids)));
+  }
+  yield* attempt(() => insertRecords(connection, entity, records, "update"));
 });
 
 const requireUnusedClients = Effect.fnUntraced(function* (db: Sql, match: object) {
@@ -108,16 +98,18 @@ const requireUnusedClients = Effect.fnUntraced(function* (db: Sql, match: object
   if (used > 0) yield* new ClientInUse();
 });
 
-export const createSqliteOperations = (db: Sql): Transaction => ({
+export const createSqliteOperations = (db: Sql, connection: Connection): RecordOperations => ({
   list: (entity, match, slice) => attempt(() => select(db, entity, match, slice)),
   get: (entity, id) => attempt(async () => (await select(db, entity, { id }))[0]),
   save: (entity, records) =>
-    Effect.forEach(batchesOf(records), (batch) => saveBatch(db, entity, batch), { discard: true }),
+    Effect.forEach(batchesOf(records), (batch) => saveBatch(db, connection, entity, batch), {
+      discard: true,
+    }),
   delete: (entity, match) =>
     Effect.andThen(
       entity === "client" ? requireUnusedClients(db, match) : Effect.void,
       attempt(async () => {
-        const table: RecordTable = TABLES[entity];
+        const table: RecordTable = getTable(entity);
         await db.delete(table).where(matching(table, match));
       }),
     ),

@@ -1,4 +1,9 @@
-import type { Entity } from "@panetally/contracts/entities";
+import type { PricedDocument } from "@panetally/contracts/billing/records";
+import { totalsOf } from "@panetally/contracts/billing/totals";
+import type { Entity, Records } from "@panetally/contracts/entities";
+import { reportDayOf } from "@panetally/contracts/jobs/report-day";
+import { bareDigits, fold } from "@panetally/contracts/search";
+import { isLow, valueOf } from "@panetally/contracts/stock/value";
 import {
   invoiceLines,
   invoices,
@@ -15,7 +20,8 @@ import { getColumns } from "drizzle-orm";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import * as Struct from "effect/Struct";
 
-export const TABLES = {
+/** A record field that has no column in its table fails the type check here. */
+const TABLES = {
   settings,
   deviceState,
   client: clients,
@@ -28,8 +34,47 @@ export const TABLES = {
   expense: expenses,
   quote: quotes,
   invoice: invoices,
-} as const satisfies Record<Entity, SQLiteTable>;
-export type Tables = typeof TABLES;
+} as const satisfies { [Kind in Entity]: { $inferSelect: Omit<Records[Kind], "lines"> } };
+type Tables = typeof TABLES;
+
+type Row<Kind extends Entity> = Tables[Kind]["$inferSelect"];
+type DerivedColumn<Kind extends Entity> = Exclude<keyof Row<Kind>, keyof Records[Kind] | "seq">;
+
+/** A column that is neither a record field nor calculated here fails the type check. */
+type DerivedColumns = {
+  readonly [Kind in Entity as [DerivedColumn<Kind>] extends [never] ? never : Kind]: {
+    readonly [Column in DerivedColumn<Kind>]: (record: Records[Kind]) => Row<Kind>[Column];
+  };
+};
+
+const TOTAL_COLUMNS = {
+  taxable: (document: PricedDocument) => totalsOf(document).taxable,
+  total: (document: PricedDocument) => totalsOf(document).total,
+};
+
+/** The rules' results are stored, so that SQL can filter and sum without repeating a rule. */
+const DERIVED_COLUMNS: DerivedColumns = {
+  client: {
+    sortText: ({ name }) => fold(name),
+    searchText: ({ name, phone, email }) => fold([name, phone, email].join(" ")),
+    phoneDigits: ({ phone }) => bareDigits(phone ?? ""),
+  },
+  job: { searchText: ({ title }) => fold(title), reportDay: reportDayOf },
+  material: { searchText: ({ name }) => fold(name), value: valueOf, isLow },
+  quote: TOTAL_COLUMNS,
+  invoice: { ...TOTAL_COLUMNS, searchText: ({ number }) => fold(number) },
+};
+
+type ColumnCalculators<Kind extends Entity> = Readonly<
+  Record<string, (record: Records[Kind]) => unknown>
+>;
+
+export function getDerivedColumns<Kind extends Entity>(entity: Kind): ColumnCalculators<Kind> {
+  const calculators: { readonly [Key in Entity]?: ColumnCalculators<Key> } = DERIVED_COLUMNS;
+  return calculators[entity] ?? {};
+}
+
+export const getTable = <Kind extends Entity>(entity: Kind): Tables[Kind] => TABLES[entity];
 
 export type DocumentTables = {
   readonly heads: Tables["quote" | "invoice"];
@@ -41,25 +86,16 @@ export const DOCUMENT_TABLES: Readonly<Partial<Record<Entity, DocumentTables>>> 
   quote: { heads: quotes, lines: quoteLines },
 };
 
-const STORAGE_ONLY = [
-  "seq",
-  "sortText",
-  "searchText",
-  "phoneDigits",
-  "reportDay",
-  "value",
-  "isLow",
-  "taxable",
-  "total",
-  "documentId",
-  "position",
-] as const;
-
-type RecordColumns<Table extends SQLiteTable> = Omit<
-  Table["_"]["columns"],
-  (typeof STORAGE_ONLY)[number]
+type RecordColumns<Kind extends Entity> = Omit<
+  Tables[Kind]["_"]["columns"],
+  DerivedColumn<Kind> | "seq"
 >;
 
-/** Selecting these gives the record as it was saved, but for a document's lines. */
-export const recordColumns = <Table extends SQLiteTable>(table: Table): RecordColumns<Table> =>
-  Struct.omit(getColumns<SQLiteTable>(table), STORAGE_ONLY) as RecordColumns<Table>;
+/** Selecting these gives the record as it was saved, except for a document's lines. */
+export function getRecordColumns<Kind extends Entity>(entity: Kind): RecordColumns<Kind> {
+  const storageColumns = ["seq", ...Object.keys(getDerivedColumns(entity))];
+  return Struct.omit(
+    getColumns<SQLiteTable>(getTable(entity)),
+    storageColumns,
+  ) as RecordColumns<Kind>;
+}

@@ -10,7 +10,7 @@ const getPath = ({ directory, name }: FileLocation) => `${directory}/${name}`;
 export const fakeFileStore = () => {
   const contents = new Map<string, Uint8Array>();
   const disk = { capacity: 2 ** 40 };
-  const { pass, failAt, mend } = faults();
+  const { pass, failAt, failFrom, mend } = faults();
 
   const step = <Value>(work: () => Value) =>
     Effect.try({
@@ -37,6 +37,14 @@ export const fakeFileStore = () => {
 
   const store: FileStore["Service"] = {
     read: (location) => step(() => bytesAt(getPath(location))),
+    open: (location) =>
+      step(() => {
+        const bytes = bytesAt(getPath(location));
+        return {
+          size: bytes.length,
+          read: async (offset, length) => bytes.slice(offset, offset + length),
+        };
+      }),
     create: (location) =>
       step(() => {
         contents.set(getPath(location), new Uint8Array());
@@ -62,8 +70,10 @@ export const fakeFileStore = () => {
   return {
     ...store,
     contents,
+    setFreeBytes: (byteCount: number) => void (disk.capacity += byteCount - free()),
     disk,
     failAt,
+    failFrom,
     mend,
   };
 };

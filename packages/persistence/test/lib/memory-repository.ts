@@ -1,19 +1,17 @@
-import { ENTITIES, type Entity, type Records } from "@panetally/contracts/entities";
+import {
+  ENTITIES,
+  ENTITY_DEFINITIONS,
+  type Entity,
+  type Records,
+} from "@panetally/contracts/entities";
 import { ClientInUse, storageFailed } from "@panetally/contracts/errors";
+import { getLeafValues, listReferences } from "@panetally/contracts/field-types";
 import * as Effect from "effect/Effect";
 import * as Semaphore from "effect/Semaphore";
 
-import type { Transaction } from "../../src/repository";
-import { documentsAmong, requireOwnNumbers, rowsOf } from "../../src/rows";
+import { filterDocuments, requireStorable, requireUniqueNumbers } from "../../src/constraints";
+import type { RecordOperations } from "../../src/repository";
 import { createRepository } from "../../src/transactions";
-
-const REFERENCES = Object.entries<Entity>({
-  clientId: "client",
-  jobId: "job",
-  materialId: "material",
-  categoryId: "expenseCategory",
-});
-const UNIQUE: Partial<Record<Entity, string>> = { quote: "jobId", jobPhoto: "fileName" };
 
 const matches = (record: object, match: object) =>
   Object.entries(match).every(([field, value]) => {
@@ -33,19 +31,18 @@ const broken = (constraint: string) => storageFailed(new Error(`${constraint} co
 export const memoryRepository = () => {
   // A write replaces its entity's map, so a rollback only has to go back to the earlier maps.
   let tables = new Map<Entity, ReadonlyMap<string, unknown>>();
-  let committed = tables;
+  const savepoints: Array<typeof tables> = [];
 
   const table = <Kind extends Entity>(entity: Kind) =>
     (tables.get(entity) ?? new Map()) as ReadonlyMap<string, Records[Kind]>;
   const all = <Kind extends Entity>(entity: Kind) => [...table(entity).values()];
 
-  const dangles = (record: object) =>
-    REFERENCES.some(([field, parent]) => {
-      const id = Reflect.get(record, field);
-      return typeof id === "string" && !table(parent).has(id);
-    });
+  const hasBrokenReference = (entity: Entity, records: ReadonlyArray<object>) =>
+    listReferences(ENTITY_DEFINITIONS[entity].leafFields).some(({ path, entity: target }) =>
+      getLeafValues(records, path).some((id) => !table(target as Entity).has(String(id))),
+    );
 
-  const records: Transaction = {
+  const operations: RecordOperations = {
     list: (entity, match, slice) =>
       Effect.sync(() => {
         const stored = all(entity);
@@ -57,16 +54,15 @@ export const memoryRepository = () => {
     get: (entity, id) => Effect.sync(() => structuredClone(table(entity).get(id))),
     save: (entity, saved) =>
       Effect.gen(function* () {
-        yield* rowsOf(entity, saved);
-        yield* requireOwnNumbers(documentsAmong([...all(entity), ...saved]));
-        if (saved.some(dangles)) yield* broken("FOREIGN KEY");
+        yield* requireStorable(entity, saved);
+        yield* requireUniqueNumbers(filterDocuments([...all(entity), ...saved]));
+        if (hasBrokenReference(entity, saved)) yield* broken("FOREIGN KEY");
         if (saved.some(hasNegative)) yield* broken("CHECK");
         const next = new Map(table(entity));
         for (const record of saved) next.set(record.id, structuredClone(record));
-        const unique = UNIQUE[entity];
-        if (unique !== undefined) {
-          const values = new Set([...next.values()].map((record) => Reflect.get(record, unique)));
-          if (values.size < next.size) yield* broken("UNIQUE");
+        for (const field of ENTITY_DEFINITIONS[entity].uniqueFields ?? []) {
+          const values = getLeafValues([...next.values()], [field]);
+          if (new Set(values).size < values.length) yield* broken("UNIQUE");
         }
         tables.set(entity, next);
       }),
@@ -74,8 +70,7 @@ export const memoryRepository = () => {
       Effect.gen(function* () {
         const before = table(entity);
         tables.set(entity, new Map([...before].filter(([, record]) => !matches(record, match))));
-        const isParent = REFERENCES.some(([, parent]) => parent === entity);
-        if (isParent && ENTITIES.some((child) => all(child).some(dangles))) {
+        if (ENTITIES.some((child) => hasBrokenReference(child, all(child)))) {
           tables.set(entity, before);
           yield* entity === "client" ? new ClientInUse() : broken("FOREIGN KEY");
         }
@@ -90,11 +85,12 @@ export const memoryRepository = () => {
       }),
   };
 
+  const semaphore = Semaphore.makeUnsafe(1);
   return createRepository({
-    records,
-    begin: Effect.sync(() => void (tables = new Map(committed))),
-    commit: Effect.sync(() => void (committed = tables)),
-    rollback: Effect.sync(() => void (tables = committed)),
-    turn: Semaphore.makeUnsafe(1),
+    operations,
+    begin: (depth) => Effect.sync(() => void (savepoints[depth] = new Map(tables))),
+    commit: () => Effect.void,
+    rollback: (depth) => Effect.sync(() => void (tables = savepoints[depth]!)),
+    withLock: (effect) => semaphore.withPermit(effect),
   });
 };

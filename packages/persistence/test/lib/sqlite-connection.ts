@@ -7,9 +7,8 @@ import { faults } from "./faults";
 type Statement = { sql: string; values: ReadonlyArray<SqlValue> };
 
 /** A connection to a file, or to memory, whose statements can be watched and made to fail. */
-export const sqliteConnection = (file = ":memory:") => {
+export const sqliteConnection = (file = ":memory:", { pass, failAt, mend } = faults()) => {
   const database = new Database(file);
-  const { pass, failAt, mend } = faults();
   let log: Array<Statement> | undefined;
 
   const admit = (sql: string, values: ReadonlyArray<SqlValue>) => {
@@ -18,9 +17,14 @@ export const sqliteConnection = (file = ":memory:") => {
     return sql;
   };
 
+  // The app also reuses a prepared statement for each batch of an insert.
+  let lastStatement: Database.Statement | undefined;
+  const prepareStatement = (sql: string) =>
+    (lastStatement = lastStatement?.source === sql ? lastStatement : database.prepare(sql));
+
   const connection: Connection = {
     exec: async (sql) => void database.exec(admit(sql, [])),
-    run: async (sql, values) => void database.prepare(admit(sql, values)).run(values),
+    run: async (sql, values) => void prepareStatement(admit(sql, values)).run(values),
     rows: async (sql, values) =>
       database.prepare(admit(sql, values)).raw().all(values) as Array<Array<SqlValue>>,
     close: async () => void database.close(),
@@ -53,7 +57,7 @@ export const sqliteConnection = (file = ":memory:") => {
 
 export const openSqlite = async (file?: string) => {
   const connection = sqliteConnection(file);
-  const opened = await openDatabase(connection);
-  if (opened.status !== "open") throw new Error("The database did not open", { cause: opened });
-  return { connection, repository: opened.repository, read: opened.read };
+  const result = await openDatabase(async () => connection, { saveCopy: async () => {} });
+  if (result.status !== "open") throw new Error("The database did not open", { cause: result });
+  return { connection, repository: result.database.repository, read: result.database.read };
 };

@@ -1,82 +1,152 @@
-import { BackupCancelled, BackupRefused } from "@panetally/contracts/backup/errors";
-import { backupName, MAX_DATA_BYTES, MAX_ZIP_BYTES } from "@panetally/contracts/backup/format";
-import type { Timestamp } from "@panetally/contracts/days";
+import { BackupCancelled } from "@panetally/contracts/backup/errors";
+import {
+  getBackupName,
+  MAX_PHOTO_BYTES,
+  type BackupPart,
+} from "@panetally/contracts/backup/format";
+import { localDay, type Timestamp } from "@panetally/contracts/days";
 import { attempt } from "@panetally/contracts/errors";
-import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
+import type { DeviceState } from "@panetally/contracts/settings/records";
 import { FileStore, type FileLocation } from "@panetally/persistence/file-store";
-import { Repository } from "@panetally/persistence/repository";
+import type { SqliteDatabase } from "@panetally/persistence/sqlite/database";
 import * as Effect from "effect/Effect";
 
-import { getRecordOrFail, transact, type Action } from "../action";
-import { Environment, today } from "../environment";
-import { BACKUP_FOLDER } from "./folders";
-import { paceFor, type Watch } from "./pace";
-import { photosThatFit } from "./photos-that-fit";
-import { takeSnapshot } from "./snapshot";
-import { lengthOf, writeArchive } from "./write-archive";
+import type { DeviceAction } from "../action";
+import { listDevicePhotos, type DevicePhoto } from "../databases/device-photos";
+import { Environment, logFailure, now } from "../environment";
+import { hasFreeSpace } from "../files";
+import { createProgressReporter, type ProgressOptions, type ProgressReporter } from "../progress";
+import { readSingleton, updateSingleton } from "../singletons";
+import { BACKUP_DIRECTORY } from "./backup-files";
+import { sumLengths } from "./bytes";
+import {
+  FREE_SPACE_SHARE,
+  planBackup,
+  type BackupPlan,
+  type PlanRequest,
+} from "./write/plan-backup";
+import type { Snapshot } from "./write/snapshot-builder";
+import { takeSnapshot, type SnapshotRequest } from "./write/take-snapshot";
+import { writePart } from "./write/write-part";
 
-export type PhotoRoom = { readonly fitting: number; readonly total: number };
+export type BackupRequest = ProgressOptions &
+  SnapshotRequest &
+  PlanRequest & {
+    /** Resolves to whether the file left the device. The backup counts only if every part did. */
+    readonly sharePart: (location: FileLocation, part: BackupPart) => Promise<boolean>;
+  };
 
-type BackupRequest = Watch & {
-  /** Asked before anything is written, and only where some photos would not fit. */
-  readonly acceptFewerPhotos: (room: PhotoRoom) => Promise<boolean>;
-  /** Says whether the file left the app. Only then does it count as a backup. */
-  readonly handOver: (file: FileLocation) => Promise<boolean>;
+export type BackupResult = {
+  readonly partCount: number;
+  readonly omitsPhotos: boolean;
+  /** Photos whose file is missing or unreadable, and the titles of their jobs. */
+  readonly missingPhotoCount: number;
+  readonly missingPhotoJobs: ReadonlyArray<string>;
 };
 
-const writeBackup = Effect.fnUntraced(function* (file: FileLocation, request: BackupRequest) {
+type BackupContents = BackupPlan & {
+  readonly exportedAt: Timestamp;
+  readonly snapshot: Snapshot;
+};
+
+/** Returns the names of the photos that could not be read. */
+const writeAndShareParts = Effect.fnUntraced(function* (
+  contents: BackupContents,
+  { sharePart }: BackupRequest,
+  progress: ProgressReporter,
+) {
+  const { exportedAt, parts, dataCompression, omitsPhotos } = contents;
   const files = yield* FileStore;
-  const pace = paceFor(request);
-  const { exportedAt, data, photoFolder, photos } = yield* takeSnapshot(pace.stage(0, 0.3));
-  const dataBytes = lengthOf(data);
-  if (dataBytes > MAX_DATA_BYTES) return yield* new BackupRefused({ reason: "dataTooLarge" });
+  const { logError } = yield* Environment;
+  const unreadableNames: Array<string> = [];
+  const readPhoto = (photo: DevicePhoto) =>
+    Effect.catch(files.read(photo), (error) => {
+      logError("backup", error);
+      unreadableNames.push(photo.name);
+      return Effect.succeed(null);
+    });
 
-  yield* files.removeDirectory(BACKUP_FOLDER);
-  const room = Math.min(yield* files.freeBytes, MAX_ZIP_BYTES) - dataBytes;
-  if (room < 0) return yield* new BackupRefused({ reason: "noSpace" });
-  const fitting = photosThatFit(photos, room);
-  if (fitting.length < photos.length) {
-    const accepted = yield* Effect.promise(() =>
-      request.acceptFewerPhotos({ fitting: fitting.length, total: photos.length }),
+  for (const [index, { photos, maxBytes }] of parts.entries()) {
+    if (!(yield* hasFreeSpace(maxBytes / FREE_SPACE_SHARE)))
+      yield* files.removeDirectory(BACKUP_DIRECTORY);
+    const part = { number: index + 1, count: parts.length };
+    const name = getBackupName(localDay(new Date(exportedAt)), part, omitsPhotos);
+    const location = { directory: BACKUP_DIRECTORY, name };
+    const snapshot = index === 0 ? contents.snapshot : undefined;
+    const stage = progress.createStage(index / parts.length, (index + 1) / parts.length);
+    yield* writePart(
+      location,
+      { header: { exportedAt, part }, snapshot, dataCompression, photos, readPhoto },
+      stage,
     );
-    if (!accepted) return yield* new BackupCancelled();
+    if (!(yield* attempt(() => sharePart(location, part)))) return yield* new BackupCancelled();
   }
-
-  const packed = fitting.map((photo) => ({
-    ...photo,
-    read: files.read({ directory: photoFolder, name: photo.name }),
-  }));
-  yield* writeArchive(file, { exportedAt, data, photos: packed }, pace.stage(0.3, 1)).pipe(
-    Effect.onError(() => Effect.ignore(files.remove(file))),
-  );
-  return exportedAt;
+  return unreadableNames;
 });
 
-/** The moments of the commits that change the books from now until the scope closes. */
-const watchChanges = Effect.gen(function* () {
-  const { onCommit } = yield* Repository;
-  const { clock } = yield* Environment;
-  const moments: Array<Timestamp> = [];
-  const stop = onCommit((changed) => {
-    if ([...changed].some((entity) => entity !== "deviceState")) {
-      moments.push(clock().toISOString());
-    }
-  });
-  yield* Effect.addFinalizer(() => Effect.sync(stop));
-  return moments;
-});
+/** Changes made after the snapshot are still in no backup. */
+function markBackedUp(device: DeviceState, exportedAt: Timestamp, savedChangeCount: number) {
+  const changeCount = Math.max(0, device.changeCount - savedChangeCount);
+  return {
+    lastBackupAt: exportedAt,
+    changeCount,
+    changedSince: changeCount === 0 ? null : exportedAt,
+    pendingParts: [],
+  };
+}
 
-export const makeBackup = (request: BackupRequest): Action =>
+/** Writes and shares one part at a time. Also works on a damaged `database`, and then does not write to it. */
+export const makeBackup = (
+  database: SqliteDatabase,
+  request: BackupRequest,
+): DeviceAction<BackupResult> =>
   Effect.gen(function* () {
-    const changesMeanwhile = yield* watchChanges;
-    const file = { directory: BACKUP_FOLDER, name: backupName(yield* today) };
-    const lastBackupAt = yield* writeBackup(file, request);
-    if (!(yield* attempt(() => request.handOver(file)))) return yield* new BackupCancelled();
-    yield* transact(
-      Effect.fnUntraced(function* (transaction) {
-        const device = yield* getRecordOrFail(transaction, "deviceState", SINGLETON_ID);
-        const changedSince = device.changedSince === null ? null : (changesMeanwhile[0] ?? null);
-        yield* transaction.save("deviceState", [{ ...device, lastBackupAt, changedSince }]);
-      }),
+    const progress = createProgressReporter(request);
+    const exportedAt = yield* now;
+    const isIntact = yield* database.checkIntegrity;
+    const savedChangeCount = isIntact
+      ? (yield* readSingleton(database, "deviceState")).changeCount
+      : 0;
+    const photosByName = yield* listDevicePhotos;
+    const snapshotEnd = request.isRecordsOnly || photosByName.size === 0 ? 0.65 : 0.2;
+    const snapshot = yield* takeSnapshot(
+      database,
+      { ...request, isIntact },
+      progress.createStage(0, snapshotEnd),
     );
-  }).pipe(Effect.scoped);
+
+    const isStored = (name: string) =>
+      (photosByName.get(name)?.size ?? Infinity) <= MAX_PHOTO_BYTES;
+    const newestPhotos = snapshot.fileNames
+      .filter(isStored)
+      .flatMap((name) => photosByName.get(name) ?? [])
+      .reverse();
+    yield* FileStore.use((files) => files.removeDirectory(BACKUP_DIRECTORY));
+    const plan = yield* planBackup(sumLengths(snapshot.bodyChunks), newestPhotos, request);
+    const unreadableNames = yield* writeAndShareParts(
+      { ...plan, exportedAt, snapshot },
+      request,
+      progress.createStage(snapshotEnd, 1),
+    );
+
+    if (isIntact) {
+      // The files have left the device, so a full disk here must not make the backup look failed.
+      yield* updateSingleton(database, "deviceState", (device) =>
+        plan.omitsPhotos
+          ? { lastRecordsBackupAt: exportedAt }
+          : markBackedUp(device, exportedAt, savedChangeCount),
+      ).pipe(logFailure("backup"));
+    }
+    const missingNames = [
+      ...snapshot.fileNames.filter((name) => !isStored(name)),
+      ...unreadableNames,
+    ];
+    return {
+      partCount: plan.parts.length,
+      omitsPhotos: plan.omitsPhotos,
+      missingPhotoCount: missingNames.length,
+      missingPhotoJobs: [
+        ...new Set(missingNames.flatMap((name) => snapshot.findJobTitle(name) ?? [])),
+      ],
+    };
+  });

@@ -1,66 +1,88 @@
-import { BackupRefused } from "@panetally/contracts/backup/errors";
-import { recordsIn } from "@panetally/contracts/backup/format";
-import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
-import { FileStore } from "@panetally/persistence/file-store";
+import { BackupCancelled, BackupFileError } from "@panetally/contracts/backup/errors";
+import type { SqliteDatabase } from "@panetally/persistence/sqlite/database";
 import * as Effect from "effect/Effect";
-import * as Stream from "effect/Stream";
 
-import { getRecordOrFail, transact, type Action } from "../action";
-import { writeFile } from "../files";
-import { freshPhotoFolder, sweepLeftovers } from "./folders";
-import type { CheckedBackup } from "./inspect-backup";
-import { paceFor, type Pace, type Watch } from "./pace";
-import { forEachEntry } from "./read-archive";
-import { replaceRecords } from "./replace-records";
+import type { DeviceAction } from "../action";
+import { changeDatabaseFiles } from "../databases/file-lifecycle";
+import { stageDatabase, switchDatabase } from "../databases/switch-database";
+import { logFailure } from "../environment";
+import { createProgressReporter, type ProgressOptions, type ProgressReporter } from "../progress";
+import { readSingleton, updateSingleton } from "../singletons";
+import { addPhotoParts } from "./restore/add-photo-parts";
+import { openPart, type FileOpener } from "./restore/open-part";
+import { stageBackup, type PickedBackup, type RestorePreview } from "./restore/stage-backup";
 
-// For the progress bar: a photo takes about as long as this many records.
-const PHOTO_WEIGHT = 50;
+export type RestoreRequest = ProgressOptions & {
+  /** Parts of one backup, in any order. */
+  readonly files: ReadonlyArray<FileOpener>;
+  /** Called when everything has been checked, and before anything changes. */
+  readonly confirmRestore: (preview: RestorePreview) => Promise<boolean>;
+};
 
-const unpackPhotos = Effect.fnUntraced(function* (
-  { source, packedPhotos, keptPhotos }: CheckedBackup,
-  directory: string,
-  pace: Pace,
+export type RestoreResult =
+  /** Another database is now the current one, so the app must restart. */
+  { readonly type: "restored" } | { readonly type: "photosAdded"; readonly addedCount: number };
+
+const findFirstPart = Effect.fnUntraced(function* (
+  files: ReadonlyArray<FileOpener>,
+  progress: ProgressReporter,
 ) {
-  const awaited = new Map(packedPhotos);
-  if (awaited.size > 0) {
-    yield* forEachEntry(source, pace, (path, body) => {
-      const name = packedPhotos.get(path);
-      awaited.delete(path);
-      return name === undefined
-        ? Effect.void
-        : writeFile({ directory, name }, (append) => Stream.runForEach(body, append));
-    });
+  for (const openFile of files) {
+    const part = yield* openPart(openFile, progress);
+    const { settings } = part.header;
+    if (settings !== null)
+      return { ...part, settings, otherParts: files.filter((file) => file !== openFile) };
   }
-  // The file has changed since it was checked.
-  if (awaited.size > 0) yield* new BackupRefused({ reason: "unreadable" });
+  return null;
+});
 
-  const files = yield* FileStore;
-  for (const kept of keptPhotos) {
-    yield* writeFile({ directory, name: kept.name }, (append) =>
-      Effect.flatMap(files.read(kept), append),
-    );
-    yield* pace.reach(1);
-  }
+const copyLastMeasure = Effect.fnUntraced(function* (
+  source: SqliteDatabase,
+  target: SqliteDatabase,
+) {
+  const { lastMeasure } = yield* readSingleton(source, "deviceState");
+  yield* updateSingleton(target, "deviceState", () => ({ lastMeasure }));
+}, logFailure("restore"));
+
+const replaceDatabase = Effect.fnUntraced(function* (
+  current: SqliteDatabase | null,
+  backup: PickedBackup,
+  { confirmRestore }: RestoreRequest,
+  progress: ProgressReporter,
+) {
+  const staged = yield* stageDatabase;
+  const preview = yield* stageBackup(backup, staged, progress);
+  if (!(yield* Effect.promise(() => confirmRestore(preview)))) return yield* new BackupCancelled();
+
+  if (current !== null) yield* copyLastMeasure(current, staged.database);
+  const { photoFolder } = yield* readSingleton(staged.database, "deviceState");
+  const generation = { number: staged.number, photoDirectories: [photoFolder] };
+  yield* switchDatabase({
+    outgoing: current,
+    incoming: staged.database,
+    generation,
+    reason: "restore",
+  });
 });
 
 /**
- * The photos go into a new directory, and one transaction replaces the records and names that directory.
- * Whenever the app dies, it has all of the old or all of the new, and the other directory is swept.
+ * With part 1 among `request.files`, restores into a new database and retains `current`. Without it,
+ * adds the photos of the picked parts to `current`. `current` is null if it could not be opened.
  */
-export const restoreBackup = (backup: CheckedBackup, watch: Watch = {}): Action =>
+export const restoreBackup = (
+  current: SqliteDatabase | null,
+  request: RestoreRequest,
+): DeviceAction<RestoreResult> =>
   Effect.gen(function* () {
-    const pace = paceFor(watch);
-    const photoWork = backup.lists.jobPhoto.length * PHOTO_WEIGHT;
-    const photoShare = photoWork / Math.max(1, photoWork + recordsIn(backup.lists));
-    const photoFolder = yield* freshPhotoFolder;
-    yield* unpackPhotos(backup, photoFolder, pace.stage(0, photoShare));
-    yield* transact(
-      Effect.fnUntraced(function* (transaction) {
-        yield* replaceRecords(transaction, backup, pace.stage(photoShare, 1));
-        const device = yield* getRecordOrFail(transaction, "deviceState", SINGLETON_ID);
-        yield* transaction.save("deviceState", [
-          { ...device, photoFolder, lastBackupAt: backup.exportedAt, changedSince: null },
-        ]);
-      }),
-    );
-  }).pipe(Effect.onExit(() => sweepLeftovers));
+    const progress = createProgressReporter(request);
+    const backup = yield* findFirstPart(request.files, progress);
+    if (backup !== null) {
+      yield* changeDatabaseFiles(replaceDatabase(current, backup, request, progress));
+      return { type: "restored" } as const;
+    }
+    if (current === null) return yield* new BackupFileError({ reason: "firstPartMissing" });
+    return {
+      type: "photosAdded",
+      addedCount: yield* addPhotoParts(current, request.files, progress),
+    } as const;
+  });

@@ -4,12 +4,15 @@ import { SEEDED_CATEGORIES, type ExpenseCategory } from "@panetally/contracts/ex
 import type { ExpenseCategoryId } from "@panetally/contracts/ids";
 import * as Effect from "effect/Effect";
 
-import { getRecordOrFail, failValidation, service, type Action, type Service } from "../action";
-import { newId } from "../environment";
+import { getRecordOrFail, failValidation, service, type Service } from "../action";
+import { newId, type Environment } from "../environment";
 
-export const firstCategories: Action<ReadonlyArray<ExpenseCategory>> = Effect.forEach(
-  SEEDED_CATEGORIES,
-  (name) => Effect.map(newId<ExpenseCategoryId>(), (id) => ({ id, name })),
+export const firstCategories: Effect.Effect<
+  ReadonlyArray<ExpenseCategory>,
+  never,
+  Environment
+> = Effect.forEach(SEEDED_CATEGORIES, (name) =>
+  Effect.map(newId<ExpenseCategoryId>(), (id) => ({ id, name })),
 );
 
 // Accents count here, unlike in a search: in Vietnamese, thuê is rent and thuế is tax.

@@ -20,25 +20,25 @@ const returnToStock = Effect.fnUntraced(function* (transaction: Transaction, job
   }
 });
 
-/** Returns the locations of the job's photo files. */
-const deleteRecords = service(JobDeletionInput, function* ({ id, returnMaterials }, transaction) {
-  yield* getRecordOrFail(transaction, "job", id);
-  const { photoFolder } = yield* getRecordOrFail(transaction, "deviceState", SINGLETON_ID);
-  const photos = yield* transaction.list("jobPhoto", { jobId: id });
-  if (returnMaterials) yield* returnToStock(transaction, id);
+export const deleteJob: Service<JobDeletionInput> = service(
+  JobDeletionInput,
+  function* ({ id, returnMaterials }, transaction) {
+    yield* getRecordOrFail(transaction, "job", id);
+    const { photoFolder } = yield* getRecordOrFail(transaction, "deviceState", SINGLETON_ID);
+    const photos = yield* transaction.list("jobPhoto", { jobId: id });
+    if (returnMaterials) yield* returnToStock(transaction, id);
 
-  for (const entity of ["expense", "stockAdjustment", "invoice"] as const) {
-    const linked = yield* transaction.list(entity, { jobId: id });
-    const unlinked = linked.map((record) => ({ ...record, jobId: null }));
-    yield* transaction.save(entity, unlinked);
-  }
-  for (const entity of ["quote", "jobPhoto", "materialUsage"] as const) {
-    yield* transaction.delete(entity, { jobId: id });
-  }
-  yield* transaction.delete("job", { id });
-  return photos.map(({ fileName }) => ({ directory: photoFolder, name: fileName }));
-});
-
-export const deleteJob: Service<JobDeletionInput> = Effect.fnUntraced(function* (input) {
-  for (const location of yield* deleteRecords(input)) yield* discardFile(location);
-});
+    for (const entity of ["expense", "stockAdjustment", "invoice"] as const) {
+      const linked = yield* transaction.list(entity, { jobId: id });
+      const unlinked = linked.map((record) => ({ ...record, jobId: null }));
+      yield* transaction.save(entity, unlinked);
+    }
+    for (const entity of ["quote", "jobPhoto", "materialUsage"] as const) {
+      yield* transaction.delete(entity, { jobId: id });
+    }
+    yield* transaction.delete("job", { id });
+    for (const { fileName } of photos) {
+      yield* transaction.afterCommit(discardFile({ directory: photoFolder, name: fileName }));
+    }
+  },
+);

@@ -16,10 +16,9 @@ const getPhotoLocation = (transaction: Transaction, { fileName }: JobPhoto): Act
     name: fileName,
   }));
 
-/** The file is written inside the transaction, so that a restore cannot change the directory meanwhile. */
-export const addPhoto: Service<PhotoInput, JobPhoto> = Effect.fnUntraced(function* (input) {
-  let location: FileLocation | undefined;
-  const store = service(PhotoInput, function* ({ jobId, jpeg, ...options }, transaction) {
+export const addPhoto: Service<PhotoInput, JobPhoto> = service(
+  PhotoInput,
+  function* ({ jobId, jpeg, ...options }, transaction) {
     yield* getRecordOrFail(transaction, "job", jobId);
     const id = options.id ?? (yield* newId<JobPhotoId>());
     const storedPhoto = yield* transaction.get("jobPhoto", id);
@@ -28,15 +27,13 @@ export const addPhoto: Service<PhotoInput, JobPhoto> = Effect.fnUntraced(functio
     const takenAt =
       options.takenAt && options.takenAt < currentTime ? options.takenAt : currentTime;
     const photo = { id, jobId, fileName: `${id}.jpg`, caption: null, takenAt };
-    location = yield* getPhotoLocation(transaction, photo);
+    const location = yield* getPhotoLocation(transaction, photo);
+    yield* transaction.afterRollback(discardFile(location));
     yield* writeFile(location, (append) => append(jpeg));
     yield* transaction.save("jobPhoto", [photo]);
     return photo;
-  });
-  return yield* Effect.onError(store(input), () =>
-    location ? discardFile(location) : Effect.void,
-  );
-});
+  },
+);
 
 export const captionPhoto: Service<CaptionInput> = service(
   CaptionInput,
@@ -46,11 +43,8 @@ export const captionPhoto: Service<CaptionInput> = service(
   },
 );
 
-const deleteRecord = service(PhotoRef, function* ({ id }, transaction) {
+export const deletePhoto: Service<PhotoRef> = service(PhotoRef, function* ({ id }, transaction) {
   const photo = yield* getRecordOrFail(transaction, "jobPhoto", id);
   yield* transaction.delete("jobPhoto", { id });
-  return yield* getPhotoLocation(transaction, photo);
+  yield* transaction.afterCommit(discardFile(yield* getPhotoLocation(transaction, photo)));
 });
-
-export const deletePhoto: Service<PhotoRef> = (input) =>
-  Effect.flatMap(deleteRecord(input), discardFile);

@@ -1,22 +1,17 @@
 import { expect, test } from "vitest";
 
 import {
-  belongings,
+  readUserData,
   dataIn,
   edited,
   ENTRIES,
-  restoring,
+  restoreOnNewDevice,
   SMALL_BUSINESS,
   withData,
 } from "../lib/backups";
-import { sqliteBooks } from "../lib/books";
 import { unzip, zipOf } from "../lib/zip";
 
-const restored = async (zip: Uint8Array) => {
-  const books = await sqliteBooks();
-  await books.run(restoring(zip));
-  return belongings(books);
-};
+const restored = async (zip: Uint8Array) => readUserData(await restoreOnNewDevice(zip));
 const original = await restored(SMALL_BUSINESS);
 
 const renamed = (rename: (name: string) => string, entries = ENTRIES) =>
@@ -53,6 +48,23 @@ test.each<[string, Uint8Array]>([
     }),
   ],
   ["backslashes", zipOf(renamed((name) => name.replaceAll("/", "\\"), [...folders, ...enclosed]))],
+  ["ZIP64 records", zipOf(ENTRIES, { zip64: true })],
+  [
+    "its members in alphabetical order",
+    withData(
+      JSON.stringify(
+        Object.fromEntries(
+          Object.keys(data)
+            .sort()
+            .map((key) => [key, data[key]]),
+        ),
+      ),
+    ),
+  ],
+  [
+    "unknown lists and members",
+    withData(JSON.stringify({ "a list": [{ id: 1 }], tags: ["x"], extra: { jobs: [] }, ...data })),
+  ],
   ["a leading ./", zipOf(renamed((name) => `./${name}`))],
   [
     "a byte-order mark, indents and CRLF",

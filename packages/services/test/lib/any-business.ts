@@ -1,199 +1,154 @@
-import type { BusinessRecords } from "@panetally/contracts/backup/format";
-import { documentNumber } from "@panetally/contracts/billing/numbering";
-import { INVOICE_STATUSES, QUOTE_STATUSES } from "@panetally/contracts/billing/records";
-import { JOB_TYPES } from "@panetally/contracts/jobs/records";
-import { JOB_STATUSES } from "@panetally/contracts/jobs/status";
+import type { BusinessRecords, Lists } from "@panetally/contracts/backup/format";
+import { advanceSequences } from "@panetally/contracts/backup/sequences";
+import {
+  ENTITY_DEFINITIONS,
+  LIST_ENTITIES,
+  type Entity,
+  type Records,
+} from "@panetally/contracts/entities";
+import { getFieldType, type FieldType, type FieldTypes } from "@panetally/contracts/field-types";
 import { LANGUAGES } from "@panetally/contracts/languages";
-import { HUNDRED_PERCENT, MAX_MONEY, MAX_QUANTITY } from "@panetally/contracts/numbers";
-import { CURRENCY_DECIMALS, THEMES } from "@panetally/contracts/settings/records";
-import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
-import { ADJUSTMENT_REASONS, MEASURES } from "@panetally/contracts/stock/records";
-import { seededIds } from "@panetally/persistence/test/builders";
+import { isStorable } from "@panetally/contracts/record-limits";
+import type { Settings } from "@panetally/contracts/settings/records";
+import { check } from "@panetally/contracts/validation";
+import { anAdjustment, seededIds } from "@panetally/persistence/test/builders";
+import * as Schema from "effect/Schema";
+import type { Arrays } from "effect/SchemaAST";
 import fc from "fast-check";
 
-const AWKWARD = ['a\r\n"b"\t\\ 🪟', "<b>Đức</b> & 玻璃 काँच $t(x) {{y}}", "null", "a\u2028b", "007"];
+const MAX_ATTEMPTS = 500;
+const EDGE_CASE_TEXTS = [
+  'a\r\n"b"\t\\ 🪟',
+  "<b>Đức</b> & 玻璃 काँच $t(x) {{y}}",
+  "null",
+  "a\u2028b",
+  "007",
+  "__proto__",
+  '}]",[{',
+  "",
+];
 
-const upTo = (max: number, min = 0) => fc.bigInt(BigInt(min), BigInt(max)).map(Number);
-const oneOf = <Value>(values: ReadonlyArray<Value>) => fc.constantFrom(...values);
-const few = <Value>(item: fc.Arbitrary<Value>, minLength = 0) =>
-  fc.array(item, { minLength, maxLength: 3 });
-
-const text = fc.oneof(
-  oneOf(AWKWARD),
+const TEXT = fc.oneof(
+  fc.constantFrom(...EDGE_CASE_TEXTS),
   fc.string({ unit: "grapheme", maxLength: 6 }).map((middle) => `x${middle}y`),
 );
-const note = fc.option(text);
-const moment = upTo(4e12).map((time) => new Date(time).toISOString());
-const day = moment.map((time) => time.slice(0, 10));
-const percent = upTo(HUNDRED_PERCENT);
-const sides = fc.array(upTo(1e12, 1), { minLength: 1, maxLength: 2 });
-const sizes = fc.option(
-  fc.record({ measure: oneOf(MEASURES), rows: few(fc.record({ sides, pieces: upTo(999, 1) }), 1) }),
-);
-const contact = { name: note, address: note, phone: note, email: note, taxNumber: note };
-const business = fc.record({ ...contact, taxName: note, paymentInstructions: note });
-const stamps = { createdAt: moment, updatedAt: moment };
+const TIMESTAMP = fc
+  .bigInt(0n, 4_000_000_000_000n)
+  .map((time) => new Date(Number(time)).toISOString());
+const INTEGER = fc
+  .nat(14)
+  .chain((exponent) => fc.bigInt(-(10n ** BigInt(exponent)), 10n ** BigInt(exponent)))
+  .map(Number);
+const FILE_NAME = fc
+  .nat(9)
+  .chain((index) => fc.constantFrom(`${index}.jpg`, `窓 e\u0301 #${index}%.JPG`, "data.json"));
 
-/** Books in which every field takes any value that it may hold. */
-export const anyBusiness = (generate: fc.GeneratorValue) => {
-  const id = seededIds(7);
-  const draw = <Value>(from: fc.Arbitrary<Value>) => structuredClone(generate(() => from));
-  const make = <Fields extends object>(fields: {
-    [Name in keyof Fields]: fc.Arbitrary<Fields[Name]>;
-  }) => ({ id: id(), ...draw(fc.record(fields)) });
-  const some = <Value>(one: (index: number) => Value, least = 0) =>
-    Array.from({ length: draw(upTo(3, least)) }, (_, index) => one(index));
-  const idIn = (records: Array<{ id: string }>) => oneOf(records.map((record) => record.id));
+function generateUntil<Value>(generateValue: () => Value, isAccepted: (value: Value) => boolean) {
+  for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
+    const value = generateValue();
+    if (isAccepted(value)) return value;
+  }
+  throw new Error(`No generated value was accepted in ${MAX_ATTEMPTS} attempts`);
+}
 
-  const client = some(
-    () =>
-      make({
-        ...contact,
-        ...stamps,
-        name: text,
-        notes: note,
-        documentLanguage: fc.option(oneOf(LANGUAGES)),
-      }),
-    1,
-  );
-  const job = some(
-    () =>
-      make({
-        ...stamps,
-        clientId: idIn(client),
-        title: text,
-        type: oneOf(JOB_TYPES),
-        status: oneOf(JOB_STATUSES),
-        siteAddress: note,
-        scheduledDate: fc.option(day),
-        completedAt: fc.option(moment),
-        estimatedCost: upTo(MAX_MONEY),
-        actualCost: fc.option(upTo(MAX_MONEY)),
-        notes: note,
-      }),
-    1,
-  );
-  const jobId = idIn(job);
-  const jobPhoto = some((index) =>
-    make({
-      jobId,
-      fileName: oneOf([`${index}.jpg`, `窓 e\u0301 #${index}%.JPG`, `data.json${index || ""}`]),
-      caption: note,
-      takenAt: moment,
-    }),
-  );
+/** A restore adds these adjustments to a business that lacks them. */
+const balanceStock = ({ material, stockAdjustment }: Lists) => [
+  ...stockAdjustment.flatMap((adjustment) => [
+    adjustment,
+    anAdjustment({ materialId: adjustment.materialId, delta: 0 - adjustment.delta }),
+  ]),
+  ...material.map(({ id, quantity }) => anAdjustment({ materialId: id, delta: quantity })),
+];
 
-  const quantity = upTo(MAX_QUANTITY, 1);
-  const price = upTo(10_000);
-  const material = some(
-    () =>
-      make({
-        name: text,
-        unit: text,
-        quantity,
-        unitCost: price,
-        lowStockThreshold: quantity,
-        archivedAt: fc.option(moment),
-        updatedAt: moment,
-      }),
-    1,
-  );
-  const materialUsage = some(() =>
-    make({
-      jobId,
-      materialId: idIn(material),
-      quantity,
-      unitCostAtUse: price,
-      note,
-      sizes,
-      usedAt: moment,
-    }),
-  );
-  const stockAdjustment = material.flatMap((held) => {
-    const first = draw(quantity);
-    return [first, held.quantity - first].map((delta) => ({
-      ...make({
-        jobId: fc.option(jobId),
-        reason: oneOf(ADJUSTMENT_REASONS),
-        note,
-        createdAt: moment,
-      }),
-      materialId: held.id,
-      delta,
-    }));
-  });
+/** One to three records of every entity, generated from the kinds of their fields alone. */
+export function generateBusiness(generate: fc.GeneratorValue): BusinessRecords {
+  const createId = seededIds(7);
+  const draw = <Value>(arbitrary: fc.Arbitrary<Value>) => generate(() => arbitrary);
+  const recordCount = draw(fc.integer({ min: 1, max: 3 }));
+  const recordsByEntity: Record<string, Array<Records[Entity]>> = {};
 
-  const expenseCategory = some(() => make({ name: text }), 1);
-  const expense = some(() =>
-    make({
-      date: day,
-      amount: upTo(MAX_MONEY, 1),
-      categoryId: idIn(expenseCategory),
-      jobId: fc.option(jobId),
-      note,
-    }),
-  );
+  const generateList = (item: FieldType) =>
+    Array.from({ length: draw(fc.nat(3)) }, () => generateField("item", item));
 
-  const invoicePrefix = draw(oneOf(["INV-", "__proto__", "A-2026", ""]));
-  const quotePrefix = draw(oneOf(["QUO-", "見積"]));
-  const document = (prefix: string, index: number, lastDay: string) => {
-    const discountType = draw(oneOf(["none", "percent", "fixed"]));
-    const [issueDate, later] = [draw(day), draw(day)].sort();
-    return {
-      ...make({
-        discountValue: discountType === "percent" ? percent : upTo(MAX_MONEY),
-        taxPercent: percent,
-        note,
-      }),
-      number: documentNumber(prefix, index + 1),
-      discountType,
-      issueDate,
-      [lastDay]: later,
-      lines: some(() => make({ description: text, quantity, unit: note, unitPrice: price, sizes })),
-    };
+  function generateCandidate(name: string, type: FieldType): unknown {
+    if (type.isNullable && draw(fc.nat(2)) === 0) return null;
+    switch (type.kind) {
+      case "id":
+        return name === "id"
+          ? createId()
+          : draw(fc.constantFrom(...recordsByEntity[type.entity]!)).id;
+      case "text":
+        return draw(TEXT);
+      case "file":
+        return draw(FILE_NAME);
+      case "day":
+        return draw(TIMESTAMP).slice(0, 10);
+      case "timestamp":
+        return draw(TIMESTAMP);
+      case "language":
+        return draw(fc.constantFrom(...LANGUAGES));
+      case "enum":
+        return draw(fc.constantFrom(...type.values));
+      case "integer":
+      case "money":
+      case "quantity":
+      case "variant":
+        return draw(INTEGER);
+      case "struct":
+        return generateStruct(type.fields);
+      case "list":
+        return generateList(type.item);
+      case "dictionary": {
+        const items = generateList(getFieldType((type.ast as Arrays).rest[0]!, name));
+        return [
+          ...new Map(items.map((item) => [Reflect.get(item!, type.keyField), item])).values(),
+        ];
+      }
+    }
+  }
+
+  function generateField(name: string, type: FieldType): unknown {
+    const schema = Schema.make<Schema.Codec<unknown>>(type.ast);
+    return Schema.decodeUnknownSync(schema)(
+      generateUntil(
+        () => generateCandidate(name, type),
+        (value) => check(schema, value).ok,
+      ),
+    );
+  }
+
+  const generateStruct = (fields: FieldTypes) =>
+    Object.fromEntries(
+      Object.entries(fields).map(([name, type]) => [name, generateField(name, type)]),
+    );
+
+  function addRecord(entity: Entity) {
+    const { schema, fields, uniqueFields = [] } = ENTITY_DEFINITIONS[entity];
+    const records = (recordsByEntity[entity] ??= []);
+    const isUnique = (record: object) =>
+      uniqueFields.every((field) =>
+        records.every((other) => Reflect.get(other, field) !== Reflect.get(record, field)),
+      );
+    const record = generateUntil(
+      () => generateStruct(fields) as Records[Entity],
+      (candidate) =>
+        check<unknown>(schema, candidate).ok &&
+        isStorable(entity, candidate) &&
+        isUnique(candidate),
+    );
+    records.push(record);
+    return record;
+  }
+
+  const lists = Object.fromEntries(
+    LIST_ENTITIES.map((entity) => [
+      entity,
+      Array.from({ length: recordCount }, () => addRecord(entity)),
+    ]),
+  ) as unknown as Lists;
+  const documentNumbers = [...lists.quote, ...lists.invoice].map(({ number }) => number);
+  return {
+    settings: advanceSequences(addRecord("settings") as Settings, documentNumbers, []),
+    lists: { ...lists, stockAdjustment: balanceStock(lists) },
   };
-  const quote = job.slice(1).map((quoted, index) => ({
-    ...document(quotePrefix, index, "validUntil"),
-    jobId: quoted.id,
-    status: draw(oneOf(QUOTE_STATUSES)),
-  }));
-  const invoice = some((index) => {
-    const own = make({
-      clientId: idIn(client),
-      jobId: fc.option(jobId),
-      status: oneOf(INVOICE_STATUSES),
-      isDeposit: fc.boolean(),
-      lastPaidAt: fc.option(day),
-      issuedBy: fc.option(business),
-      issuedTo: fc.option(fc.record(contact)),
-    });
-    const paidAt = own.status === "paid" ? draw(day) : null;
-    return { ...document(invoicePrefix, index, "dueDate"), ...own, paidAt };
-  });
-
-  const next = upTo(9999, 10);
-  const settings = {
-    ...make({
-      language: oneOf(LANGUAGES),
-      theme: oneOf(THEMES),
-      currencySymbol: oneOf(["$", "₫", "Rp"]),
-      currencyDecimals: oneOf(CURRENCY_DECIMALS),
-      defaultTaxPercent: percent,
-      paymentTermsDays: upTo(3650),
-      nextInvoiceSeq: next,
-      nextQuoteSeq: next,
-      notifyLowStock: fc.boolean(),
-      business,
-    }),
-    id: SINGLETON_ID,
-    invoicePrefix,
-    quotePrefix,
-    highestSeq: [invoicePrefix, quotePrefix].map((prefix) => ({
-      prefix,
-      sequence: draw(upTo(9, 3)),
-    })),
-  };
-  const stock = { material, materialUsage, stockAdjustment };
-  const lists = { client, job, jobPhoto, ...stock, expenseCategory, expense, quote, invoice };
-  return { settings, lists } as unknown as BusinessRecords;
-};
+}

@@ -12,7 +12,9 @@ import { initializeDatabase } from "../../src/settings/initialize-database";
 export const booksOn = async (repository: Repository["Service"]) => {
   let time = new Date("2026-03-10T12:00");
   const files = fakeFileStore();
-  const environment = { clock: () => time, uuid: seededIds(1) };
+  const loggedErrors: unknown[] = [];
+  const logError = (_source: string, error: unknown) => void loggedErrors.push(error);
+  const environment = { clock: () => time, uuid: seededIds(1), logError };
   const runAction = createActionRunner({ repository, files, environment });
 
   /** The value of an action that must succeed. */
@@ -38,6 +40,7 @@ export const booksOn = async (repository: Repository["Service"]) => {
     repository,
     files,
     environment,
+    loggedErrors,
     runAction,
     run,
     refusal,

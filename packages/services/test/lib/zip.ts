@@ -4,12 +4,15 @@ import { crc32, deflateRawSync, inflateRawSync } from "node:zlib";
 import { expect } from "vitest";
 
 export type Entry = { name: string; content: string | Uint8Array; declaredSize?: number };
-type Style = { stored?: boolean; descriptors?: boolean; flags?: number };
+type Style = { stored?: boolean; descriptors?: boolean; zip64?: boolean; flags?: number };
 
 const shorts = (...values: number[]) => Buffer.from(Uint16Array.from(values).buffer);
 const longs = (...values: number[]) => Buffer.from(Uint32Array.from(values).buffer);
 
-export const zipOf = (entries: Entry[], { stored, descriptors, flags = 0x800 }: Style = {}) => {
+export const zipOf = (
+  entries: Entry[],
+  { stored, descriptors, zip64, flags = 0x800 }: Style = {},
+) => {
   const bodies: Buffer[] = [];
   const listings: Buffer[] = [];
   let offset = 0;
@@ -23,14 +26,43 @@ export const zipOf = (entries: Entry[], { stored, descriptors, flags = 0x800 }: 
     const tail = descriptors ? [longs(0x08074b50), sums] : [];
     const body = Buffer.concat([...head, shorts(name.length, 0), name, packed, ...tail]);
     bodies.push(body);
-    listings.push(longs(0x02014b50), shorts(20), how, sums);
-    listings.push(shorts(name.length, 0, 0, 0, 0), longs(0, offset), name);
+    listings.push(longs(0x02014b50), shorts(20), how, zip64 ? longs(crc32(content), -1, -1) : sums);
+    listings.push(
+      shorts(name.length, zip64 ? 28 : 0, 0, 0, 0),
+      longs(0, zip64 ? -1 : offset),
+      name,
+    );
+    if (zip64) listings.push(shorts(1, 24), longs(content.length, 0, packed.length, 0, offset, 0));
     offset += body.length;
   }
   const directory = Buffer.concat(listings);
   const counts = shorts(0, 0, entries.length, entries.length);
-  const end = [longs(0x06054b50), counts, longs(directory.length, offset), shorts(0)];
-  return Buffer.concat([...bodies, directory, ...end]);
+  const zip64End = [
+    longs(
+      0x06064b50,
+      44,
+      0,
+      45,
+      0,
+      0,
+      entries.length,
+      0,
+      entries.length,
+      0,
+      directory.length,
+      0,
+      offset,
+      0,
+    ),
+    longs(0x07064b50, 0, offset + directory.length, 0, 1),
+  ];
+  const end = [
+    longs(0x06054b50),
+    counts,
+    zip64 ? longs(-1, -1) : longs(directory.length, offset),
+    shorts(0),
+  ];
+  return Buffer.concat([...bodies, directory, ...(zip64 ? zip64End : []), ...end]);
 };
 
 /** Reads by the central directory, as most tools do, and checks each entry against it. */

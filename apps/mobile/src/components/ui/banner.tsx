@@ -9,6 +9,8 @@ import { minimum, radii, type Tone } from "@/theme/tokens";
 
 type BannerProps = {
   readonly message: string;
+  /** Smaller text below `message`. */
+  readonly detail?: string;
   readonly tone?: Tone;
   readonly icon?: IconName;
   readonly onPress?: () => void;
@@ -25,6 +27,7 @@ const ICONS: Record<Tone, IconName> = {
 
 export function Banner({
   message,
+  detail,
   tone = "neutral",
   icon,
   onPress,
@@ -35,9 +38,16 @@ export function Banner({
   const content = (
     <>
       <Icon name={icon ?? ICONS[tone]} tone={tone} />
-      <Text style={styles.message} tone={tone} variant="label">
-        {message}
-      </Text>
+      <View style={styles.message}>
+        <Text tone={tone} variant="label">
+          {message}
+        </Text>
+        {detail ? (
+          <Text tone={tone} variant="small">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
     </>
   );
   return onPress ? (
@@ -61,5 +71,5 @@ const styles = StyleSheet.create({
     minHeight: minimum.control,
     padding: 12,
   },
-  message: { flex: 1 },
+  message: { flex: 1, gap: 4 },
 });

@@ -1,5 +1,6 @@
 import { COUNTED, type RecordCounts } from "@panetally/contracts/backup/format";
-import type { CheckedBackup } from "@panetally/services/backup/inspect-backup";
+import type { DeviceState } from "@panetally/contracts/settings/records";
+import type { RestorePreview } from "@panetally/services/backup/restore/stage-backup";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -7,18 +8,24 @@ import { Banner } from "@/components/ui/banner";
 import { Dialog } from "@/components/ui/dialog";
 import { Column } from "@/components/ui/layout";
 import { Figure, Text } from "@/components/ui/text";
+import { UnsavedChangesBanner } from "@/features/backup/unsaved-changes-banner";
 import type { Answers } from "@/features/backup/use-long-task";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { textRoom } from "@/theme/fonts";
 
+export type DeviceSummary = DeviceState & { readonly counts: RecordCounts };
+
 type RestoreDialogProps = Answers & {
-  readonly backup: CheckedBackup;
-  readonly onDevice: RecordCounts | null;
+  readonly preview: RestorePreview;
+  /** Null if the records on the device cannot be read. */
+  readonly device: DeviceSummary | null;
 };
 
-export function RestoreDialog({ backup, onDevice, ...answers }: RestoreDialogProps): ReactNode {
+export function RestoreDialog({ preview, device, ...answers }: RestoreDialogProps): ReactNode {
   const { t, format } = useLocalizer();
-  const time = format.moment(backup.exportedAt);
+  const time = format.moment(preview.exportedAt);
+  const onDevice = device?.counts ?? null;
+  const lastBackupAt = device?.lastBackupAt ?? preview.exportedAt;
   const losesRecords = COUNTED.some((entity) => onDevice !== null && onDevice[entity] > 0);
   const heading = { role: "columnheader", tone: "neutral", variant: "caption" } as const;
   const count = { role: "cell", style: styles.count, variant: "small" } as const;
@@ -30,6 +37,13 @@ export function RestoreDialog({ backup, onDevice, ...answers }: RestoreDialogPro
       variant={losesRecords ? "danger" : "filled"}
       {...answers}
     >
+      <UnsavedChangesBanner count={device?.changeCount} />
+      {lastBackupAt > preview.exportedAt ? (
+        <Banner
+          message={t("backup.confirm.newerBackup", { time: format.moment(lastBackupAt) })}
+          tone="warning"
+        />
+      ) : null}
       <Column gap={4} role="table">
         <View role="row" style={styles.row}>
           <Text {...heading} style={styles.name}>
@@ -55,15 +69,24 @@ export function RestoreDialog({ backup, onDevice, ...answers }: RestoreDialogPro
               </Figure>
             ) : null}
             <Figure {...count} testID={`inBackup-${entity}`} variant="label">
-              {format.count(backup.lists[entity].length)}
+              {format.count(preview.counts[entity])}
             </Figure>
           </View>
         ))}
       </Column>
-      {backup.lostPhotos > 0 ? (
+      {preview.lostPhotoCount > 0 ? (
         <Banner
-          message={t("backup.confirm.lostPhotos", { count: backup.lostPhotos })}
+          message={t("backup.confirm.lostPhotos", { count: preview.lostPhotoCount })}
           tone="warning"
+        />
+      ) : null}
+      {preview.pendingParts.length > 0 ? (
+        <Banner
+          detail={t("backup.confirm.partsLater")}
+          icon="photo"
+          message={t("backup.pendingParts", {
+            parts: format.list(preview.pendingParts.map(format.count)),
+          })}
         />
       ) : null}
     </Dialog>

@@ -1,40 +1,57 @@
-import { storageFailed, type Failure } from "@panetally/contracts/errors";
+import type { Failure } from "@panetally/contracts/errors";
+import { describeFailureDetail } from "@panetally/i18n/backup-failure-text";
 import { describeFailure } from "@panetally/i18n/failure-text";
-import type { Watch } from "@panetally/services/backup/pace";
+import type { ProgressOptions } from "@panetally/services/progress";
 import type { Outcome } from "@panetally/services/run-action";
 import { useRef, useState, type ReactNode } from "react";
 
 import { Banner } from "@/components/ui/banner";
 import { ProgressDialog, type Progress } from "@/features/backup/progress-dialog";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { reportDeviceError } from "@/lib/device";
 import { signalOutcome } from "@/lib/haptics";
 
 export type Answers = { readonly onConfirm: () => void; readonly onClose: () => void };
 
 /** What a running task can put on the screen. */
-export type TaskScreen = {
-  readonly watch: (work: Progress["work"]) => Watch;
+type TaskScreen = {
+  readonly showProgress: (work: Progress["work"]) => ProgressOptions;
+  /** For a short step that cannot be cancelled. */
+  readonly showBusy: (work: Progress["work"]) => void;
+  /** `result` stays on the screen after the task ends. */
+  readonly showResult: (result: ReactNode) => void;
   readonly ask: (dialog: (answers: Answers) => ReactNode) => Promise<boolean>;
 };
 
-/** Gives null where the user backed out. */
-type Task = (screen: TaskScreen) => Promise<Outcome<unknown> | null>;
+/** Resolves to null if the user backed out. */
+type Task<Input> = (screen: TaskScreen, input: Input) => Promise<Outcome<unknown> | null>;
 
-export type LongTask = {
+export type LongTask<Input = void> = {
   /** Ignored while the task is running. */
-  readonly start: () => void;
-  /** Its dialogs, and a banner that stays in place after a failure. */
+  readonly start: (input: Input) => void;
+  /** Its dialogs, and afterwards its result or its failure. */
   readonly status: ReactNode;
 };
 
-export function useLongTask(task: Task): LongTask {
+function FailureBanner({ failure }: { readonly failure: Failure }): ReactNode {
   const localizer = useLocalizer();
+  return (
+    <Banner
+      detail={describeFailureDetail(failure, localizer)}
+      message={describeFailure(failure, localizer)}
+      testID="error"
+      tone="danger"
+    />
+  );
+}
+
+export function useLongTask<Input = void>(task: Task<Input>): LongTask<Input> {
   const [progress, setProgress] = useState<Progress | null>(null);
   const [question, setQuestion] = useState<ReactNode>(null);
-  const [failure, setFailure] = useState<Failure | null>(null);
-  const running = useRef(false);
+  const [result, setResult] = useState<ReactNode>(null);
+  const isRunning = useRef(false);
 
-  const watch: TaskScreen["watch"] = (work) => {
+  const showProgress: TaskScreen["showProgress"] = (work) => {
     const controller = new AbortController();
     const onProgress = (percent: number): void =>
       setProgress({ work, percent, onCancel: () => controller.abort() });
@@ -47,26 +64,25 @@ export function useLongTask(task: Task): LongTask {
       setQuestion(dialog({ onConfirm: () => answer(true), onClose: () => answer(false) })),
     ).finally(() => setQuestion(null));
 
-  const finish = (outcome: Outcome<unknown> | null): void => {
-    running.current = false;
+  const finishTask = (outcome: Outcome<unknown> | null): void => {
+    isRunning.current = false;
     setProgress(null);
     if (outcome === null || (!outcome.ok && outcome.failure._tag === "BackupCancelled")) return;
     signalOutcome(outcome.ok);
-    if (!outcome.ok) setFailure(outcome.failure);
+    if (!outcome.ok) setResult(<FailureBanner failure={outcome.failure} />);
   };
 
-  const start = (): void => {
-    if (running.current) return;
-    running.current = true;
-    setFailure(null);
-    task({ watch, ask }).then(finish, (cause) =>
-      finish({ ok: false, failure: storageFailed(cause) }),
-    );
+  const start = (input: Input): void => {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    setResult(null);
+    void task(
+      { showProgress, showBusy: (work) => setProgress({ work }), showResult: setResult, ask },
+      input,
+    )
+      .catch(reportDeviceError)
+      .then(finishTask);
   };
 
-  if (failure !== null) {
-    const message = describeFailure(failure, localizer);
-    return { start, status: <Banner message={message} testID="error" tone="danger" /> };
-  }
-  return { start, status: question ?? (progress && <ProgressDialog {...progress} />) };
+  return { start, status: question ?? (progress ? <ProgressDialog {...progress} /> : result) };
 }

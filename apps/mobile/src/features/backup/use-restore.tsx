@@ -1,47 +1,45 @@
-import { inspectBackup } from "@panetally/services/backup/inspect-backup";
-import type { Watch } from "@panetally/services/backup/pace";
+import { backupState, recordCounts } from "@panetally/persistence/queries/backup";
+import type { SqliteDatabase } from "@panetally/persistence/sqlite/database";
 import { restoreBackup } from "@panetally/services/backup/restore-backup";
-import type { BackupSource } from "@panetally/services/backup/source";
-import type { Outcome } from "@panetally/services/run-action";
-import { use } from "react";
+import type { RestorePreview } from "@panetally/services/backup/restore/stage-backup";
 
-import { RestoreDialog } from "@/features/backup/restore-dialog";
-import { useLongTask, type LongTask, type TaskScreen } from "@/features/backup/use-long-task";
-import { DatabaseContext } from "@/hooks/use-database";
-import type { Database } from "@/lib/database";
-import { pickFile } from "@/lib/pick-file";
-import { restartApp } from "@/lib/restart";
-import { restoreTargetFor } from "@/lib/restore-target";
+import { restartWithNotice } from "@/features/backup/restart-notice";
+import { RestoreDialog, type DeviceSummary } from "@/features/backup/restore-dialog";
+import { useLongTask, type LongTask } from "@/features/backup/use-long-task";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { runDeviceAction } from "@/lib/device";
+import { pickFiles } from "@/lib/pick-files";
+import { toast } from "@/lib/toast-queue";
 
-async function restoreFrom(
-  file: BackupSource,
-  books: Database | null,
-  { watch, ask }: TaskScreen,
-  checking: Watch,
-): Promise<Outcome<unknown> | null> {
-  const { runAction, counts, adopt } = await restoreTargetFor(books);
-  const checked = await runAction(inspectBackup(file, checking));
-  if (!checked.ok) return checked;
+const readDeviceSummary = async ({ read }: SqliteDatabase): Promise<DeviceSummary> => ({
+  ...(await read(backupState, null)),
+  counts: await read(recordCounts, null),
+});
 
-  const backup = checked.value;
-  if (!(await ask((answers) => <RestoreDialog backup={backup} onDevice={counts} {...answers} />))) {
-    return null;
-  }
-  const restored = await runAction(restoreBackup(backup, watch("restoring")));
-  if (restored.ok) await adopt();
-  return restored;
-}
+/** `database` is null if it did not open. */
+export function useRestore(database: SqliteDatabase | null): LongTask {
+  const { t } = useLocalizer();
+  return useLongTask(async ({ showProgress, showBusy, ask }) => {
+    const picked = await pickFiles();
+    if (picked === null) return null;
 
-/** Also works where the books did not open. */
-export function useRestore(): LongTask {
-  const books = use(DatabaseContext);
-  return useLongTask(async (screen) => {
-    const open = await pickFile();
-    if (open === null) return null;
-    const checking = screen.watch("checking");
-    const file = await open();
-    const outcome = await restoreFrom(file, books, screen, checking).finally(file.release);
-    if (outcome?.ok) await restartApp();
+    const confirmRestore = async (preview: RestorePreview): Promise<boolean> => {
+      const device = database && (await readDeviceSummary(database).catch(() => null));
+      const isConfirmed = await ask((answers) => (
+        <RestoreDialog device={device} preview={preview} {...answers} />
+      ));
+      if (isConfirmed) showBusy("restoring");
+      return isConfirmed;
+    };
+    const request = { ...showProgress("checking"), files: picked.openers, confirmRestore };
+    const outcome = await runDeviceAction(restoreBackup(database, request));
+    picked.release();
+    if (!outcome.ok) return outcome;
+
+    const result = outcome.value;
+    if (result.type === "restored") await restartWithNotice("restored");
+    else if (result.addedCount === 0) toast(t("backup.photosAlreadyHere"));
+    else toast(t("photos.added", { count: result.addedCount }));
     return outcome;
   });
 }

@@ -11,6 +11,7 @@ import { BusinessSheet } from "@/features/billing/business-sheet";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
 import { useWrite } from "@/hooks/use-write";
+import { isCausedByFullDisk } from "@/lib/device";
 import { sharePdf } from "@/lib/print";
 import { toast } from "@/lib/toast-queue";
 
@@ -53,8 +54,11 @@ export function SharePdfButton({ subject, ...look }: SharePdfButtonProps): React
         ? printableQuote({ ...subject, settings, region })
         : printableInvoice({ ...subject, settings, region }),
     )
-      .then(status === "draft" ? offerMarkSent : null, () =>
-        toast(t("common.shareFailed"), "danger"),
+      .then(status === "draft" ? offerMarkSent : null, async (error: unknown) =>
+        toast(
+          t((await isCausedByFullDisk(error)) ? "errors.diskFull" : "common.shareFailed"),
+          "danger",
+        ),
       )
       .finally(() => setPhase("resting"));
   };

@@ -10,6 +10,7 @@ import { Row } from "@/components/ui/row";
 import { Screen } from "@/components/ui/screen";
 import { Tiles } from "@/components/ui/tile";
 import { BackupReminder } from "@/features/backup/backup-reminder";
+import { DamageBanner, PendingPartsBanner } from "@/features/backup/storage-banners";
 import { openInvoices } from "@/features/billing/invoices/invoice-views";
 import { FirstRun } from "@/features/dashboard/first-run";
 import { FollowUps } from "@/features/dashboard/follow-ups";
@@ -32,8 +33,10 @@ export function DashboardScreen(): ReactNode {
           <>
             {figures.hasData ? null : <FirstRun />}
             <Column>
+              <DamageBanner />
               <LowStockBanner count={figures.lowStockCount} />
               <BackupReminder />
+              <PendingPartsBanner />
               <Tiles
                 tiles={[
                   {

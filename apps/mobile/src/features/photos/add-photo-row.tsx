@@ -25,6 +25,7 @@ export function AddPhotoRow({ jobId }: { readonly jobId: JobId }): ReactNode {
   const addFrom = async (source: PhotoSource): Promise<void> => {
     setChoosing(false);
     const picked = await pickPhotos(source, jobId);
+    if (picked === "diskFull") return toast(t("errors.diskFull"), "danger");
     if (picked === "failed") return toast(t(`photos.failed.${source}`), "danger");
     if (picked !== "denied") return importPhotos(picked);
     confirm(

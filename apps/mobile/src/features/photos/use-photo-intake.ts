@@ -4,6 +4,7 @@ import { useState } from "react";
 
 import { useDatabase } from "@/hooks/use-database";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { isCausedByFullDisk } from "@/lib/device";
 import { encodePhoto } from "@/lib/encode-photo";
 import { dequeuePhotos, type QueuedPhoto } from "@/lib/photo-journal";
 import { toast } from "@/lib/toast-queue";
@@ -23,16 +24,18 @@ export function usePhotoIntake(): PhotoIntake {
 
   const storePhotos = async (photos: ReadonlyArray<QueuedPhoto>): Promise<void> => {
     let addedCount = 0;
+    const reportNotAdded = (reason: string): void =>
+      toast(t("photos.notAdded", { count: photos.length - addedCount, reason }), "danger");
     for (const [index, photo] of photos.entries()) {
       const { id, jobId, uri, takenAt } = photo;
       setPendingCount(photos.length - index);
-      const jpeg = await encodePhoto(uri).catch(() => null);
+      const jpeg = await encodePhoto(uri).catch(async (error: unknown) =>
+        (await isCausedByFullDisk(error)) ? ("diskFull" as const) : null,
+      );
       if (jpeg === null) continue;
+      if (jpeg === "diskFull") return reportNotAdded(t("errors.diskFull"));
       const outcome = await runAction(addPhoto({ id, jobId, jpeg, takenAt }));
-      if (!outcome.ok) {
-        const reason = describeFailure(outcome.failure, localizer);
-        return toast(t("photos.notAdded", { count: photos.length - addedCount, reason }), "danger");
-      }
+      if (!outcome.ok) return reportNotAdded(describeFailure(outcome.failure, localizer));
       await dequeuePhotos([photo]);
       addedCount += 1;
     }

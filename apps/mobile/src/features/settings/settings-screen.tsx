@@ -13,6 +13,7 @@ import { Row } from "@/components/ui/row";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { BackupSection } from "@/features/backup/backup-section";
+import { MaintenanceRows } from "@/features/backup/maintenance-rows";
 import { NotificationSetting } from "@/features/inventory/notification-setting";
 import { CurrencyRow } from "@/features/settings/currency-row";
 import { NumberingRow } from "@/features/settings/numbering-row";
@@ -79,6 +80,7 @@ export function SettingsScreen(): ReactNode {
       </Section>
       <NotificationSetting />
       <BackupSection />
+      <MaintenanceRows />
       <Text style={styles.version} testID="version" tone="neutral" variant="caption">
         {t("settings.version", { version: Constants.expoConfig?.version ?? "" })}
       </Text>

@@ -1,6 +1,9 @@
 import { hide as hideSplash, preventAutoHideAsync } from "expo-splash-screen";
 import { useDeferredValue, useEffect, type ReactNode } from "react";
 
+import { useRestartNotice } from "@/features/backup/restart-notice";
+import { useDailyMaintenance } from "@/features/backup/use-daily-maintenance";
+import { useDamagePrompt } from "@/features/backup/use-damage-prompt";
 import { useOverdueCheck } from "@/features/billing/invoices/use-overdue-check";
 import { useNotificationTaps } from "@/features/inventory/use-notification-taps";
 import { useInterruptedPhotos } from "@/features/photos/use-interrupted-photos";
@@ -18,13 +21,16 @@ function Screens(): ReactNode {
   useOverdueCheck();
   useNotificationTaps();
   useInterruptedPhotos();
+  useDailyMaintenance();
+  useDamagePrompt();
+  useRestartNotice();
   return <RootStack />;
 }
 
 /** The splash screen stays up until this mounts, in the right language and theme. */
 function AppContent({ state }: { readonly state: StartupState }): ReactNode {
   useEffect(() => hideSplash(), []);
-  return state.status === "open" ? <Screens /> : <ObstacleScreen obstacle={state.status} />;
+  return state.status === "open" ? <Screens /> : <ObstacleScreen {...state} />;
 }
 
 export function AppRoot(): ReactNode {
@@ -35,7 +41,7 @@ export function AppRoot(): ReactNode {
   const isRouterMounted = useDeferredValue(true, false);
   if (look === null) return null;
   return (
-    <DatabaseContext value={state?.status === "open" ? state.books : null}>
+    <DatabaseContext value={state?.status === "open" ? state.database : null}>
       <LookProvider {...look}>
         {isRouterMounted && state && <AppContent state={state} />}
       </LookProvider>

@@ -3,13 +3,15 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { EmptyState } from "@/components/ui/empty-state";
-import { RestoreButton } from "@/features/backup/restore-button";
+import { RecoveryOptions } from "@/features/backup/recovery-options";
+import { ShareLogButton } from "@/features/error-log/share-log-button";
 import type { Obstacle } from "@/features/shell/startup";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { restartApp } from "@/lib/restart";
+import { GUTTER } from "@/theme/tokens";
 
-/** Says why the books did not open. They are never wiped or replaced. */
-export function ObstacleScreen({ obstacle }: { readonly obstacle: Obstacle }): ReactNode {
+/** Says why the database did not open. It is never wiped or replaced without the user's choice. */
+export function ObstacleScreen({ status, file }: Obstacle): ReactNode {
   const { t } = useLocalizer();
   const { top, bottom } = useSafeAreaInsets();
   const retry = {
@@ -23,22 +25,25 @@ export function ObstacleScreen({ obstacle }: { readonly obstacle: Obstacle }): R
       style={{ marginBottom: bottom, marginTop: top }}
     >
       <EmptyState
-        action={retry}
+        action={status === "damaged" ? undefined : retry}
         icon="alert"
-        message={t(`common.startup.${obstacle}Hint`)}
+        message={t(`common.startup.${status}Hint`)}
         testID="error"
-        title={t(`common.startup.${obstacle}`)}
+        title={t(
+          `common.startup.${status === "newer" || status === "elsewhere" ? status : "unreadable"}`,
+        )}
       />
-      {obstacle === "unreadable" ? (
-        <View style={styles.restore}>
-          <RestoreButton />
+      {status === "newer" || status === "elsewhere" ? null : (
+        <View style={styles.recovery}>
+          <RecoveryOptions database={file} />
+          <ShareLogButton />
         </View>
-      ) : null}
+      )}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   centre: { flexGrow: 1, justifyContent: "center" },
-  restore: { marginTop: -32, paddingBottom: 48, paddingHorizontal: 24 },
+  recovery: { gap: 8, marginTop: -24, paddingBottom: 48, paddingHorizontal: GUTTER },
 });

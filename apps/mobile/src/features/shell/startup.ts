@@ -1,23 +1,29 @@
+import type { Failure } from "@panetally/contracts/errors";
 import type { Settings } from "@panetally/contracts/settings/records";
 import { dashboardFigures } from "@panetally/persistence/queries/dashboard";
-import { sweepLeftovers } from "@panetally/services/backup/folders";
+import type { SqliteDatabase } from "@panetally/persistence/sqlite/database";
+import { readManifest } from "@panetally/services/databases/manifest";
+import { getValueOrThrow } from "@panetally/services/run-action";
 import { loadAsync } from "expo-font";
 
 import { prefetchDashboard } from "@/features/dashboard/prefetch-dashboard";
 import type { LookOptions } from "@/features/shell/look-provider";
 import { recallAppearance } from "@/lib/appearance";
-import { openBooks, type Database } from "@/lib/database";
-import { databaseInUse } from "@/lib/database-number";
+import { openAppDatabase, type Database } from "@/lib/database";
+import { runDeviceAction } from "@/lib/device";
+import { errorLog } from "@/lib/error-log";
 import { preloadModule } from "@/lib/preload-module";
 import { claimSoleUse, restartIfDatabaseLocked } from "@/lib/sole-use";
 import { createStore, type Store } from "@/lib/store";
 import { FONT_FILES } from "@/theme/typography";
 
-export type Obstacle = "newer" | "unreadable" | "elsewhere";
+export type Obstacle = {
+  readonly status: "newer" | "damaged" | "diskFull" | "unreadable" | "elsewhere";
+  /** The database, if it opened far enough for its records to be salvaged. */
+  readonly file: SqliteDatabase | null;
+};
 
-export type StartupState =
-  | { readonly status: "open"; readonly books: Database }
-  | { readonly status: Obstacle };
+export type StartupState = { readonly status: "open"; readonly database: Database } | Obstacle;
 
 type StartupStores = {
   /** Null while the database opens. */
@@ -35,6 +41,13 @@ const getLookOptions = (settings: Settings): LookOptions => ({
 // The system's font stands in for one that fails to load.
 const loadFonts = (): Promise<void> => loadAsync(FONT_FILES).catch(() => {});
 
+function classifyFailure(failure: Failure): Obstacle["status"] {
+  if (failure._tag === "NewerDatabaseError") return "newer";
+  if (failure._tag !== "StorageFailed") return "unreadable";
+  if (failure.damaged) return "damaged";
+  return failure.diskFull ? "diskFull" : "unreadable";
+}
+
 /** Opens the database once, outside React, so that a screen's crash never opens it twice. */
 function startApp(): StartupStores {
   const stateStore = createStore<StartupState | null>(null);
@@ -45,32 +58,36 @@ function startApp(): StartupStores {
     if (lookStore.get() === null) lookStore.set(appearance);
   }
 
-  async function showObstacle(status: Obstacle): Promise<void> {
+  async function showObstacle(obstacle: Obstacle): Promise<void> {
     await Promise.all([applySavedAppearance(), loadFonts()]);
-    if (stateStore.get()?.status !== "open") stateStore.set({ status });
+    if (stateStore.get()?.status !== "open") stateStore.set(obstacle);
   }
 
   async function openApp(): Promise<void> {
-    await claimSoleUse(() => void showObstacle("elsewhere"));
-    const opening = openBooks(await databaseInUse());
+    await claimSoleUse(() => void showObstacle({ status: "elsewhere", file: null }));
+    const manifest = getValueOrThrow(await runDeviceAction(readManifest));
+    const opening = openAppDatabase(manifest.current.number);
     // SQLite starts on another thread. Meanwhile, load the tables and mount the providers.
     void preloadModule(() => dashboardFigures)
       .then(applySavedAppearance)
       .then(loadFonts);
-    const opened = await opening;
-    if (opened.status !== "open") return showObstacle(opened.status);
+    const result = await opening;
+    if (!result.ok) {
+      if (restartIfDatabaseLocked(result.failure)) return;
+      return showObstacle({ status: classifyFailure(result.failure), file: result.file });
+    }
 
-    await Promise.all([prefetchDashboard(opened.books), loadFonts()]);
-    const { settings } = opened.books;
-    const applySettings = (): void => lookStore.set(getLookOptions(settings.get()));
-    settings.subscribe(applySettings);
+    const { database } = result;
+    await Promise.all([prefetchDashboard(database), loadFonts()]);
+    const applySettings = (): void => lookStore.set(getLookOptions(database.settings.get()));
+    database.settings.subscribe(applySettings);
     applySettings();
-    stateStore.set(opened);
-    void opened.books.runAction(sweepLeftovers);
+    stateStore.set({ status: "open", database });
   }
 
   openApp().catch((error: unknown) => {
-    if (!restartIfDatabaseLocked(error)) void showObstacle("unreadable");
+    errorLog.logError("startup", error);
+    void showObstacle({ status: "unreadable", file: null });
   });
   return { stateStore, lookStore };
 }

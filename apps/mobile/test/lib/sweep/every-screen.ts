@@ -144,6 +144,7 @@ async function more({ app, see, visit, inspectOverlay }: Tour, books: Books) {
   await visit("reports", "/more/reports");
   await inspectOverlay("years", "field-year");
 
+  await visit("recovery", "/more/settings/recovery");
   await visit("settings", "/more/settings");
   for (const opener of [
     "field-language",

@@ -10,6 +10,9 @@ const disk = require(
 // In Expo Go on Android, printing and the document picker write outside the app's own folders.
 const OUT_OF_REACH = "file:///host/cache";
 
+// Like a cloud drive on Android, it has no size, and only a stream copy yields its content.
+const PROVIDER_URI = "content://cloud.documents/document/1";
+
 export const fileAt = (uri: string) => new disk.FileSystemFile(uri);
 
 /** Where a native module leaves its result, under a random name. */
@@ -37,6 +40,12 @@ export function filesStandIn() {
     shared.push({ name, mimeType, bytes, text: Buffer.from(bytes).toString() });
   });
   const pick = jest.fn().mockResolvedValue({ canceled: true, assets: null });
+  let providerContent: string | Uint8Array = "";
+  const copyFromProvider = async ({ from, to }: { from: string; to: string }) => {
+    if (from !== PROVIDER_URI) throw new Error(`Location '${from}' isn't readable`);
+    fileAt(to).create({ overwrite: true });
+    fileAt(to).write(providerContent);
+  };
 
   return {
     shared,
@@ -45,11 +54,15 @@ export function filesStandIn() {
     pick,
     willPick: (content: string | Uint8Array) =>
       pick.mockImplementationOnce(async ({ copyToCacheDirectory }) => {
-        const uri = cacheFile("Picked", "zip", content);
-        const copy = isAndroid ? `${OUT_OF_REACH}/DocumentPicker/random.zip` : uri;
-        return { canceled: false, assets: [{ uri: copyToCacheDirectory ? copy : uri }] };
+        providerContent = content;
+        const androidUri = copyToCacheDirectory
+          ? `${OUT_OF_REACH}/DocumentPicker/random.zip`
+          : PROVIDER_URI;
+        const uri = isAndroid ? androidUri : cacheFile("Picked", "zip", content);
+        return { canceled: false, assets: [{ uri, size: 0 }] };
       }),
     modules: {
+      ExponentFileSystem: { copyAsync: copyFromProvider },
       FileSystem: disk,
       ExpoDocumentPicker: { getDocumentAsync: pick },
       ExpoPrint: { printToFileAsync: print },

@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from "node:fs";
+import { existsSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
@@ -68,6 +68,13 @@ export function sqliteStandIn() {
       ExpoSQLite: {
         defaultDatabaseDirectory: folder,
         ensureDatabasePathExistsAsync: async () => {},
+        deleteDatabaseAsync: async (path: string) => {
+          if (connections.some(({ name, open }) => open && name === path)) {
+            throw new Error(`Unable to delete database '${path}' that is currently open`);
+          }
+          if (!existsSync(path)) throw new Error(`Database '${path}' not found`);
+          rmSync(path);
+        },
         NativeDatabase,
         NativeStatement,
       },

@@ -1,0 +1,15 @@
+import { getDocumentAsync } from "expo-document-picker";
+
+import { createBlobReader } from "./files.web";
+import type * as Phone from "./pick-files";
+
+export const pickFiles: typeof Phone.pickFiles = async () => {
+  const { assets } = await getDocumentAsync({ type: "*/*", multiple: true, base64: false });
+  if (assets === null || assets.length === 0) return null;
+  return {
+    openers: assets
+      .flatMap(({ file }) => file ?? [])
+      .map((file) => async () => createBlobReader(file)),
+    release: () => assets.forEach(({ uri }) => URL.revokeObjectURL(uri)),
+  };
+};

@@ -1,0 +1,80 @@
+import { isObject } from "effect/Predicate";
+
+import type { RecordMapper } from "../record-mapper";
+
+/** Converts the JSON of one format to the next, a record at a time. It does not validate. */
+type FormatUpgrade = {
+  /** A file of the older format may lack any other list. */
+  readonly requiredLists: ReadonlyArray<string>;
+  /** By top-level key: the mapper for `settings`, or for each item of a list. */
+  readonly mappers: Readonly<Record<string, RecordMapper>>;
+};
+
+const upgradeSettingsFrom1: RecordMapper = (settings) => ({
+  ...settings,
+  currencyDecimals: settings.currencyDecimals ?? 2,
+  quotePrefix: settings.quotePrefix ?? "QUO-",
+  nextQuoteSeq: settings.nextQuoteSeq ?? 1,
+  paymentTermsDays: settings.paymentTermsDays ?? 14,
+  business: settings.business ?? {},
+  highestSeq: isObject(settings.highestSeq)
+    ? Object.fromEntries(
+        Object.entries(settings.highestSeq).filter(([, sequence]) => sequence !== 0),
+      )
+    : (settings.highestSeq ?? {}),
+});
+
+/** Format 1 allows a fraction in a discount that is not in use. */
+const upgradeDocumentFrom1: RecordMapper = (document) =>
+  document.discountType === "none" && typeof document.discountValue === "number"
+    ? { ...document, discountValue: Math.round(document.discountValue) }
+    : document;
+
+/** Format 1 allows `paidAt` on an invoice whose payment was reverted. */
+const upgradeInvoiceFrom1: RecordMapper = (invoice) => {
+  const isReverted = invoice.status !== "paid" && Boolean(invoice.paidAt);
+  return {
+    ...upgradeDocumentFrom1(invoice),
+    isDeposit: invoice.isDeposit ?? false,
+    ...(isReverted && { paidAt: null, lastPaidAt: invoice.paidAt }),
+  };
+};
+
+/** The item at index `n` upgrades format `n + 1`. */
+const UPGRADES: ReadonlyArray<FormatUpgrade> = [
+  {
+    requiredLists: [
+      "clients",
+      "jobs",
+      "jobPhotos",
+      "materials",
+      "materialUsages",
+      "stockAdjustments",
+      "expenses",
+      "invoices",
+      "invoiceLines",
+    ],
+    mappers: {
+      settings: upgradeSettingsFrom1,
+      quotes: upgradeDocumentFrom1,
+      invoices: upgradeInvoiceFrom1,
+    },
+  },
+];
+
+/** Converts `items`, found under `key` in a file of `schemaVersion`, to the current format. */
+export function upgradeItems(
+  schemaVersion: number,
+  key: string,
+  items: ReadonlyArray<unknown>,
+): ReadonlyArray<unknown> {
+  return UPGRADES.slice(schemaVersion - 1)
+    .flatMap(({ mappers }) => mappers[key] ?? [])
+    .reduce(
+      (upgraded, mapRecord) => upgraded.map((item) => (isObject(item) ? mapRecord(item) : item)),
+      items,
+    );
+}
+
+export const isListRequired = (schemaVersion: number, key: string): boolean =>
+  UPGRADES[schemaVersion - 1]?.requiredLists.includes(key) ?? true;

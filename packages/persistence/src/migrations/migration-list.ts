@@ -1,0 +1,31 @@
+import { MIGRATIONS as SQL_MIGRATIONS } from "@panetally/db/migrations";
+
+import type { Connection } from "../connection";
+import type { Migration } from "./run-migrations";
+
+/** Version 1 stores only when the first change since the backup was, so the count is a lower bound. */
+async function estimateChangeCount(connection: Connection): Promise<void> {
+  const counts = [
+    "clients WHERE updated_at >= changed_since",
+    "jobs WHERE updated_at >= changed_since",
+    "job_photos WHERE taken_at >= changed_since",
+    "stock_adjustments WHERE created_at >= changed_since",
+    "expenses WHERE date > changed_since",
+    "quotes WHERE issue_date > changed_since",
+    "invoices WHERE issue_date > changed_since OR paid_at > changed_since",
+  ].map((rows) => `(SELECT count(*) FROM ${rows})`);
+  await connection.exec(
+    `UPDATE device_state SET change_count = max(1, ${counts.join(" + ")}) WHERE changed_since IS NOT NULL`,
+  );
+}
+
+/**
+ * By version: the steps that follow its generated SQL. They use plain SQL, because the Drizzle
+ * tables describe the latest version.
+ */
+const DATA_STEPS: Readonly<Record<number, Migration>> = { 2: [estimateChangeCount] };
+
+export const MIGRATIONS: ReadonlyArray<Migration> = SQL_MIGRATIONS.map((sql, index) => [
+  sql,
+  ...(DATA_STEPS[index + 1] ?? []),
+]);

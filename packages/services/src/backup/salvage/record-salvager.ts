@@ -1,0 +1,135 @@
+import type { LabeledRecord } from "@panetally/contracts/backup/errors";
+import { Line } from "@panetally/contracts/billing/records";
+import { totalsOf } from "@panetally/contracts/billing/totals";
+import {
+  ENTITY_DEFINITIONS,
+  LIST_ENTITIES,
+  type ListEntity,
+  type Records,
+} from "@panetally/contracts/entities";
+import {
+  getLeafValues,
+  listReferences,
+  type UnknownRecord,
+} from "@panetally/contracts/field-types";
+import { getRecordLabel } from "@panetally/contracts/record-label";
+import { isStorable } from "@panetally/contracts/record-limits";
+
+import type { SnapshotBuilder } from "../write/snapshot-builder";
+import { createRecordRepairer, type RepairContext } from "./repair-record";
+
+/** A record that is not omitted is in the backup with some fields replaced, or some lines lost. */
+export type DamagedRecord = LabeledRecord & { readonly isOmitted: boolean };
+
+type RecordSalvager = {
+  /** Call for an entity after the entities that it references. */
+  readonly addRows: (
+    entity: ListEntity,
+    rows: ReadonlyArray<UnknownRecord>,
+  ) => ReadonlyArray<DamagedRecord>;
+};
+
+function createEntityState(entity: ListEntity, context: RepairContext) {
+  const { schema, leafFields, uniqueFields = [] } = ENTITY_DEFINITIONS[entity];
+  const ids = new Set<unknown>();
+  return {
+    entity,
+    ids,
+    repair: createRecordRepairer<Records[ListEntity]>(schema, context),
+    references: listReferences(leafFields),
+    uniqueValues: [
+      { field: "id", values: ids },
+      ...uniqueFields.map((field) => ({ field, values: new Set<unknown>() })),
+    ],
+  };
+}
+type EntityState = ReturnType<typeof createEntityState>;
+
+/** Adds rows to `builder` in a form that a restore accepts, and loses as little of each as it can. */
+export function createRecordSalvager(
+  builder: SnapshotBuilder,
+  context: RepairContext,
+): RecordSalvager {
+  const states = new Map<string, EntityState>(
+    LIST_ENTITIES.map((entity) => [entity, createEntityState(entity, context)]),
+  );
+  const repairLine = createRecordRepairer(Line, context);
+
+  function getState(entity: string): EntityState {
+    const state = states.get(entity);
+    if (state === undefined) throw new Error(`Entity ${entity} is not in LIST_ENTITIES`);
+    return state;
+  }
+
+  function repairLines(row: UnknownRecord) {
+    if (!Array.isArray(row.lines)) return { row, areLinesRepaired: false };
+    const results = row.lines.map((line) => repairLine(line));
+    const lines = results.flatMap((result) => result?.record ?? []);
+    return {
+      row: { ...row, lines },
+      areLinesRepaired: results.some((result) => result?.isRepaired !== false),
+    };
+  }
+
+  /** An optional link to a lost record is cleared. A required one gets a placeholder later. */
+  function clearLostLinks({ entity, references }: EntityState, row: UnknownRecord): UnknownRecord {
+    const lostLinks = references.filter(({ path: [name = ""], entity: target }) => {
+      const type = ENTITY_DEFINITIONS[entity].fields[name];
+      return type?.kind === "id" && type.isNullable && !getState(target).ids.has(row[name]);
+    });
+    return { ...row, ...Object.fromEntries(lostLinks.map(({ path }) => [path[0], null])) };
+  }
+
+  function addMissingParents({ references }: EntityState, record: UnknownRecord): void {
+    for (const { path, entity } of references) {
+      const parent = getState(entity);
+      const missingIds = getLeafValues(record, path).filter((id) => !parent.ids.has(id));
+      if (missingIds.length > 0)
+        addRows(
+          parent.entity,
+          missingIds.map((id) => ({ id })),
+        );
+    }
+  }
+
+  /** Returns null for a row that cannot be kept. */
+  function salvageRow(state: EntityState, storedRow: UnknownRecord) {
+    const { row, areLinesRepaired } = repairLines(clearLostLinks(state, storedRow));
+    const result = state.repair(row);
+    if (result === null || !isStorable(state.entity, result.record)) return null;
+    const record: UnknownRecord = result.record;
+    if (
+      state.uniqueValues.some(
+        ({ field, values }) => record[field] !== null && values.has(record[field]),
+      )
+    )
+      return null;
+
+    state.uniqueValues.forEach(({ field, values }) => values.add(record[field]));
+    addMissingParents(state, record);
+    // The stored total shows whether lines were lost.
+    const isTotalChanged =
+      "lines" in result.record && totalsOf(result.record).total !== storedRow.total;
+    return { record, isRepaired: result.isRepaired || areLinesRepaired || isTotalChanged };
+  }
+
+  function addRows(
+    entity: ListEntity,
+    rows: ReadonlyArray<UnknownRecord>,
+  ): ReadonlyArray<DamagedRecord> {
+    const results = rows.map((row) => ({ row, salvaged: salvageRow(getState(entity), row) }));
+    builder.addRecords(
+      entity,
+      results.flatMap(({ salvaged }) => (salvaged === null ? [] : [salvaged.record])),
+    );
+    return results
+      .filter(({ salvaged }) => salvaged === null || salvaged.isRepaired)
+      .map(({ row, salvaged }) => ({
+        entity,
+        label: getRecordLabel(entity, row),
+        isOmitted: salvaged === null,
+      }));
+  }
+
+  return { addRows };
+}

@@ -1,0 +1,20 @@
+// Migrates a database, and kills its own process just before the given statement.
+import { faults } from "@panetally/persistence/test/faults";
+import { sqliteConnection } from "@panetally/persistence/test/sqlite-connection";
+
+import { migrateDatabase, REBUILD_INVOICES } from "./rebuild-migration";
+
+const [databasePath, fatalStatement] = process.argv.slice(2);
+
+let statementCount = 0;
+const connection = sqliteConnection(databasePath, {
+  ...faults(),
+  pass: () => {
+    if (++statementCount === Number(fatalStatement)) process.kill(process.pid, "SIGKILL");
+  },
+});
+// A tiny cache makes SQLite write uncommitted pages to disk, as it does for a large database.
+await migrateDatabase(connection, `${databasePath}.copy`, [
+  "PRAGMA cache_size = 1",
+  ...REBUILD_INVOICES,
+]);

@@ -29,7 +29,7 @@ export const isDiskFullError: ErrorPredicate = matchesRootCause(
 );
 
 export const isCorruptionError: ErrorPredicate = matchesRootCause(
-  /disk image is malformed|malformed database schema|is not a database|unsupported file format/i,
+  /disk image is malformed|malformed (database schema|JSON column)|is not a database|unsupported file format/i,
 );
 
 /** An error in the app's own JavaScript or SQL, which a retry cannot fix. */

@@ -8,8 +8,6 @@ export class DatabaseFiles extends Context.Service<
   {
     /** Opens a new connection. Creates the file if it does not exist. */
     readonly connect: (name: string) => Promise<Connection>;
-    /** The path by which an SQL statement refers to the file. */
-    readonly getPath: (name: string) => string;
     /** The file must be closed. Succeeds if it does not exist. */
     readonly remove: (name: string) => Promise<void>;
     /** How many files can exist at once, including journals. */

@@ -13,7 +13,7 @@ export type OpenResult =
 
 export type OpenOptions = {
   /** Called before a migration of stored data, which starts only if the promise resolves. */
-  readonly saveCopy: (copyTo: (path: string) => Promise<void>) => Promise<void>;
+  readonly saveCopy: (copyTo: (name: string) => Promise<void>) => Promise<void>;
   readonly migrations?: ReadonlyArray<Migration>;
 };
 
@@ -49,8 +49,8 @@ async function upgradeDatabase(
 ): Promise<void> {
   // A damaged file can be neither copied nor checked. It is migrated so that it can be salvaged.
   const isIntact = await checkIntegrity(connection);
-  if (fromVersion > 0 && isIntact) await saveCopy((path) => copyDatabase(connection, path));
-  await runMigrations(connection, { migrations, fromVersion, shouldCheckForeignKeys: isIntact });
+  if (fromVersion > 0 && isIntact) await saveCopy((name) => copyDatabase(connection, name));
+  await runMigrations(connection, { migrations, fromVersion, isIntact });
 }
 
 /** Never wipes or replaces a file. `connect` opens a new connection to the same file at each call. */

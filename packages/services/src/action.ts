@@ -19,10 +19,10 @@ export type Needs = Repository | FileStore | Environment;
 /** One thing that the installer does. */
 export type Action<Value = void> = Effect.Effect<Value, Failure, Needs>;
 
-export type DeviceNeeds = DatabaseFiles | FileStore | Environment;
+export type DeviceDependencies = DatabaseFiles | FileStore | Environment;
 
 /** Work on whole databases, which is also possible when the current one does not open. */
-export type DeviceAction<Value = void> = Effect.Effect<Value, Failure, DeviceNeeds>;
+export type DeviceAction<Value = void> = Effect.Effect<Value, Failure, DeviceDependencies>;
 
 export const decode = <Value>(
   schema: InputSchema<Value>,

@@ -6,16 +6,16 @@ import { removeExpiredBackupFiles } from "./backup/backup-files";
 import { updateDailyCopy } from "./databases/daily-copy";
 import { changeDatabaseFiles } from "./databases/file-lifecycle";
 import { readManifest, updateManifest } from "./databases/manifest";
-import { getLastUndoDay } from "./databases/retention";
+import { expireRetained } from "./databases/retention";
 import { logFailure, now, today } from "./environment";
 import { readSingleton, updateSingleton } from "./singletons";
 
 const refreshManifest = Effect.gen(function* () {
-  const day = yield* today;
   const manifest = yield* readManifest;
-  const retained = manifest.retained.filter((generation) => getLastUndoDay(generation) >= day);
+  const retained = expireRetained(manifest.retained, yield* today);
   // A first launch can be killed between writing the settings and writing the manifest.
-  if (manifest.isInitialized && retained.length === manifest.retained.length) return;
+  if (manifest.isInitialized && JSON.stringify(retained) === JSON.stringify(manifest.retained))
+    return;
   yield* updateManifest(() => ({ retained, isInitialized: true }));
 });
 

@@ -87,7 +87,7 @@ test("the log keeps the newest entries across launches", async () => {
   expect(readLog(files).match(/(?<=id=).+/g)).toEqual(ids.slice(5));
 });
 
-test("an entry logged on a full disk is written once there is room", async () => {
+test("an entry logged on a full disk is written once there is free space", async () => {
   const files = fakeFileStore();
   const log = openLog(files);
   files.setFreeBytes(0);

@@ -1,6 +1,6 @@
 import type { Connection, SqlValue } from "@panetally/persistence/connection";
 import type { DatabaseFiles } from "@panetally/persistence/database-files";
-import { defaultDatabaseDirectory, deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
+import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 import { Platform } from "react-native";
 
 import { createStatementCache } from "@/lib/statement-cache";
@@ -30,7 +30,6 @@ async function connect(name: string): Promise<Connection> {
 
 export const databaseFiles: DatabaseFiles["Service"] = {
   connect,
-  getPath: (name) => `${defaultDatabaseDirectory}/${name}`,
   remove: (name) =>
     deleteDatabaseAsync(name).catch((error: unknown) => {
       // The error has the same code on iOS as that for a database which is still open.

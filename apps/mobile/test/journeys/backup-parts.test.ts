@@ -8,14 +8,14 @@ const [first, second, third] = parts.map((part) => Buffer.from(part)) as [Buffer
 journey("a part that was not picked is added later", SMALL_BUSINESS_DAY, async ({ app }) => {
   await app.open();
   await chooseBackup(app, [third, first]);
-  await app.sees("still to be added: 2");
+  await app.sees("still to add: part 2");
   await confirmRestore(app);
   await app.id("action-addParts").waitFor();
   await app.screenshot("backup/pending-parts");
 
   await chooseBackup(app, second, "action-addParts");
   await app.expectText("toast", "2 photos added");
-  await app.doesNotSee("still to be added");
+  await app.doesNotSee("still to add");
 });
 
 journey("a backup names the job whose photos are missing", SMALL_BUSINESS_DAY, async ({ app }) => {

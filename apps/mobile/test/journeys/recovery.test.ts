@@ -118,7 +118,7 @@ journey(
     await app.open();
     await app.expectText("error", /file that holds them is damaged/);
     await app.id("action-restoreDailyCopy").waitFor();
-    await app.screenshot("recovery/obstacle");
+    await app.screenshot("recovery/failure");
     await app.tap("action-restoreDailyCopy");
     await confirmRestore(app);
     await app.expectText("figure-pending", "1");

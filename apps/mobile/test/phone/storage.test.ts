@@ -2,7 +2,7 @@ import { phoneTest } from "./lib/phone-test";
 
 phoneTest("the database gives back exactly what it was given", async (_, device) => {
   device.boot();
-  const database = await require("@/lib/database-files").connect("values.db");
+  const database = await require("@/lib/database-files").databaseFiles.connect("values.db");
   const rows = [
     [Number.MIN_SAFE_INTEGER, "ガラス 🪟 काँच"],
     [0, null],

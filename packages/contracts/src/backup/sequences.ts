@@ -1,13 +1,13 @@
 import { afterGiving } from "../billing/numbering";
 import { MAX_SEQUENCE, type Settings } from "../settings/records";
 
-type Run = Settings["highestSeq"][number];
+type UsedSequence = Settings["highestSeq"][number];
 
-const readingUnder = (prefix: string, number: string): ReadonlyArray<Run> => {
+const parseSequence = (prefix: string, number: string): ReadonlyArray<UsedSequence> => {
   const digits = number.slice(prefix.length);
   const sequence = Number(digits);
-  const fits = number.startsWith(prefix) && /^\d+$/.test(digits);
-  return fits && sequence > 0 && sequence < MAX_SEQUENCE ? [{ prefix, sequence }] : [];
+  const isMatch = number.startsWith(prefix) && /^\d+$/.test(digits);
+  return isMatch && sequence > 0 && sequence < MAX_SEQUENCE ? [{ prefix, sequence }] : [];
 };
 
 /** Returns `settings` with its next numbers after `documentNumbers` and after `usedSequences`. */
@@ -17,21 +17,21 @@ export const advanceSequences = (
   usedSequences: Settings["highestSeq"],
 ): Settings => {
   const highest = new Map<string, number>();
-  const isCounted = ({ prefix, sequence }: Run) => sequence <= (highest.get(prefix) ?? 0);
-  const count = (run: Run) => {
-    if (!isCounted(run)) highest.set(run.prefix, run.sequence);
+  const isRecorded = ({ prefix, sequence }: UsedSequence) => sequence <= (highest.get(prefix) ?? 0);
+  const recordSequence = (used: UsedSequence) => {
+    if (!isRecorded(used)) highest.set(used.prefix, used.sequence);
   };
-  [...settings.highestSeq, ...usedSequences].forEach(count);
+  [...settings.highestSeq, ...usedSequences].forEach(recordSequence);
 
   // A prefix may end in digits, so the longest known one is tried before the bare digits.
   const prefixes = [settings.invoicePrefix, settings.quotePrefix, ...highest.keys()].sort(
-    (one, other) => other.length - one.length,
+    (left, right) => right.length - left.length,
   );
   for (const number of documentNumbers) {
-    const readings = [...prefixes, number.replace(/\d+$/, "")].flatMap((prefix) =>
-      readingUnder(prefix, number),
+    const candidates = [...prefixes, number.replace(/\d+$/, "")].flatMap((prefix) =>
+      parseSequence(prefix, number),
     );
-    if (readings[0] !== undefined && !readings.some(isCounted)) count(readings[0]);
+    if (candidates[0] !== undefined && !candidates.some(isRecorded)) recordSequence(candidates[0]);
   }
 
   const highestSeq = [...highest].map(([prefix, sequence]) => ({ prefix, sequence }));

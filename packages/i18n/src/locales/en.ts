@@ -17,8 +17,9 @@ export const english = {
     missingPhotos_one: "{{count}} photo is missing from this device, so it is not in the backup.",
     missingPhotos_other:
       "{{count}} photos are missing from this device, so they are not in the backup.",
-    pendingParts: "Some photos are in parts of the backup that are still to be added: {{parts}}",
+    pendingParts: "Backup photos still to add: {{parts}}",
     photosAlreadyHere: "These photos are already here",
+    partName: "part {{number}}",
     working: {
       backingUp: "Making the backup",
       checking: "Checking the backup",
@@ -34,7 +35,7 @@ export const english = {
       dismiss: "Not yet",
       partTitle: "Did you save part {{number}} of {{total}}?",
       partMessage:
-        "The backup is complete only once every part is saved somewhere other than this device.",
+        "Wait until it has finished sending. The backup is complete only once every part is somewhere other than this device.",
     },
     confirm: {
       title: "Restore this backup?",
@@ -54,6 +55,7 @@ export const english = {
       unsavedChanges_other: "{{count}} changes on this device are in no backup.",
       newerBackup: "There is a newer backup, made on {{time}}.",
       partsLater: "You can add them later, in any order.",
+      lostPhotosHint: "To keep them, first restore a backup that has them, then this one.",
     },
     counted: {
       client: "Clients",

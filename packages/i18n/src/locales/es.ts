@@ -21,8 +21,9 @@ export const spanish = (): Catalogue<"es"> => ({
       "Faltan {{count}} de fotos en este dispositivo, así que no están en la copia.",
     missingPhotos_other:
       "Faltan {{count}} fotos en este dispositivo, así que no están en la copia.",
-    pendingParts: "Hay fotos en partes de la copia que falta agregar: {{parts}}",
+    pendingParts: "Fotos de la copia por agregar: {{parts}}",
     photosAlreadyHere: "Estas fotos ya están aquí",
+    partName: "parte {{number}}",
     working: {
       backingUp: "Creando la copia",
       checking: "Revisando la copia",
@@ -38,7 +39,7 @@ export const spanish = (): Catalogue<"es"> => ({
       dismiss: "Todavía no",
       partTitle: "¿Ya guardaste la parte {{number}} de {{total}}?",
       partMessage:
-        "La copia solo está completa cuando todas sus partes están fuera de este dispositivo.",
+        "Espera a que termine de enviarse. La copia solo está completa cuando todas sus partes están fuera de este dispositivo.",
     },
     confirm: {
       title: "¿Restaurar esta copia?",
@@ -61,6 +62,7 @@ export const spanish = (): Catalogue<"es"> => ({
       unsavedChanges_other: "{{count}} cambios de este dispositivo no están en ninguna copia.",
       newerBackup: "Hay una copia más reciente ({{time}}).",
       partsLater: "Puedes agregarlas más tarde, en cualquier orden.",
+      lostPhotosHint: "Para conservarlas, restaura primero una copia que las tenga y después esta.",
     },
     counted: {
       client: "Clientes",

@@ -23,9 +23,9 @@ export const french = (): Catalogue<"fr"> => ({
       "{{count}} de photos sont introuvables sur cet appareil et manquent donc dans la sauvegarde.",
     missingPhotos_other:
       "{{count}} photos sont introuvables sur cet appareil et manquent donc dans la sauvegarde.",
-    pendingParts:
-      "Des photos se trouvent dans des parties de la sauvegarde qui restent à ajouter : {{parts}}",
+    pendingParts: "Photos de la sauvegarde à ajouter : {{parts}}",
     photosAlreadyHere: "Ces photos sont déjà là",
+    partName: "partie {{number}}",
     working: {
       backingUp: "Sauvegarde en cours",
       checking: "Vérification de la sauvegarde",
@@ -41,7 +41,7 @@ export const french = (): Catalogue<"fr"> => ({
       dismiss: "Pas encore",
       partTitle: "Avez-vous enregistré la partie {{number}} sur {{total}} ?",
       partMessage:
-        "La sauvegarde n’est complète que si chaque partie se trouve ailleurs que sur cet appareil.",
+        "Attendez la fin de l’envoi. La sauvegarde n’est complète que si chaque partie se trouve ailleurs que sur cet appareil.",
     },
     confirm: {
       title: "Restaurer cette sauvegarde ?",
@@ -66,6 +66,8 @@ export const french = (): Catalogue<"fr"> => ({
         "{{count}} modifications sur cet appareil ne sont dans aucune sauvegarde.",
       newerBackup: "Il existe une sauvegarde plus récente, du {{time}}.",
       partsLater: "Vous pourrez les ajouter plus tard, dans n’importe quel ordre.",
+      lostPhotosHint:
+        "Pour les garder, restaurez d’abord une sauvegarde qui les contient, puis celle-ci.",
     },
     counted: {
       client: "Clients",

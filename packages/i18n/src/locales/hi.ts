@@ -17,8 +17,9 @@ export const hindi = (): Catalogue<"hi"> => ({
     madeInParts: "यह बैकअप {{total}} फ़ाइलों में है। सब संभालकर रखें। आपका हिसाब पहली फ़ाइल में है।",
     missingPhotos_one: "{{count}} फ़ोटो इस फ़ोन में नहीं मिली, इसलिए बैकअप में नहीं है।",
     missingPhotos_other: "{{count}} फ़ोटो इस फ़ोन में नहीं मिलीं, इसलिए बैकअप में नहीं हैं।",
-    pendingParts: "कुछ फ़ोटो बैकअप के उन भागों में हैं जो अभी जोड़ने हैं: {{parts}}",
+    pendingParts: "बैकअप की ये फ़ोटो जोड़नी बाकी हैं: {{parts}}",
     photosAlreadyHere: "ये फ़ोटो पहले से मौजूद हैं",
+    partName: "भाग {{number}}",
     working: {
       backingUp: "बैकअप बन रहा है",
       checking: "बैकअप की जाँच हो रही है",
@@ -33,7 +34,7 @@ export const hindi = (): Catalogue<"hi"> => ({
       action: "हाँ, कर लिया",
       dismiss: "अभी नहीं",
       partTitle: "क्या आपने {{total}} में से भाग {{number}} सेव कर लिया?",
-      partMessage: "बैकअप तभी पूरा होगा जब हर भाग इस फ़ोन के अलावा कहीं और सेव हो।",
+      partMessage: "भेजना पूरा होने तक रुकें। बैकअप तभी पूरा होगा जब हर भाग इस फ़ोन के अलावा कहीं और सेव हो।",
     },
     confirm: {
       title: "यह बैकअप रीस्टोर करें?",
@@ -50,6 +51,7 @@ export const hindi = (): Catalogue<"hi"> => ({
       unsavedChanges_other: "इस फ़ोन के {{count}} बदलाव किसी बैकअप में नहीं हैं।",
       newerBackup: "इससे नया बैकअप भी है, {{time}} का।",
       partsLater: "इन्हें बाद में किसी भी क्रम में जोड़ सकते हैं।",
+      lostPhotosHint: "इन्हें रखने के लिए पहले वह बैकअप रीस्टोर करें जिसमें ये हैं, फिर यह वाला।",
     },
     counted: {
       client: "ग्राहक",

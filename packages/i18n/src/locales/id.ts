@@ -17,8 +17,9 @@ export const indonesian = (): Catalogue<"id"> => ({
     madeInParts:
       "Cadangan ini terdiri dari {{total}} file. Simpan semuanya. Data Anda ada di file pertama.",
     missingPhotos_other: "{{count}} foto hilang dari perangkat ini, jadi tidak ikut dicadangkan.",
-    pendingParts: "Sebagian foto ada di bagian cadangan yang belum ditambahkan: {{parts}}",
+    pendingParts: "Foto cadangan yang belum ditambahkan: {{parts}}",
     photosAlreadyHere: "Foto ini sudah ada",
+    partName: "bagian {{number}}",
     working: {
       backingUp: "Membuat cadangan",
       checking: "Memeriksa cadangan",
@@ -33,7 +34,8 @@ export const indonesian = (): Catalogue<"id"> => ({
       action: "Sudah",
       dismiss: "Belum",
       partTitle: "Bagian {{number}} dari {{total}} sudah disimpan?",
-      partMessage: "Cadangan baru lengkap setelah semua bagian tersimpan di luar perangkat ini.",
+      partMessage:
+        "Tunggu sampai selesai terkirim. Cadangan baru lengkap setelah semua bagian tersimpan di luar perangkat ini.",
     },
     confirm: {
       title: "Pulihkan cadangan ini?",
@@ -49,6 +51,7 @@ export const indonesian = (): Catalogue<"id"> => ({
       unsavedChanges_other: "{{count}} perubahan di perangkat ini belum dicadangkan.",
       newerBackup: "Ada cadangan yang lebih baru, dibuat {{time}}.",
       partsLater: "Bisa ditambahkan nanti, dengan urutan bebas.",
+      lostPhotosHint: "Agar tetap ada, pulihkan dulu cadangan yang memuatnya, lalu cadangan ini.",
     },
     counted: {
       client: "Pelanggan",

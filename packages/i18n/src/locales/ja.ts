@@ -17,8 +17,9 @@ export const japanese = (): Catalogue<"ja"> => ({
     madeInParts:
       "バックアップは{{total}}個のファイルに分かれています。すべて保管してください。記録は1つ目に入っています。",
     missingPhotos_other: "写真{{count}}枚がこの端末に見つからず、バックアップに含まれていません。",
-    pendingParts: "未追加のパートに写真があります：{{parts}}",
+    pendingParts: "未追加のバックアップ写真：{{parts}}",
     photosAlreadyHere: "この写真は追加済みです",
+    partName: "パート{{number}}",
     working: {
       backingUp: "バックアップを作成中",
       checking: "バックアップを確認中",
@@ -33,7 +34,8 @@ export const japanese = (): Catalogue<"ja"> => ({
       action: "保存した",
       dismiss: "まだ",
       partTitle: "パート{{number}}/{{total}}を保存しましたか？",
-      partMessage: "すべてのパートをこの端末以外に保存すると、バックアップが完了します。",
+      partMessage:
+        "送信が終わるまでお待ちください。すべてのパートをこの端末以外に保存すると、バックアップが完了します。",
     },
     confirm: {
       title: "この内容で復元しますか？",
@@ -48,6 +50,8 @@ export const japanese = (): Catalogue<"ja"> => ({
       unsavedChanges_other: "この端末の変更{{count}}件がバックアップされていません。",
       newerBackup: "より新しいバックアップ（{{time}}）があります。",
       partsLater: "あとから好きな順に追加できます。",
+      lostPhotosHint:
+        "残すには、写真の入ったバックアップを先に復元してから、これを復元してください。",
     },
     counted: {
       client: "顧客",

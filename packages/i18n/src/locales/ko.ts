@@ -16,8 +16,9 @@ export const korean = (): Catalogue<"ko"> => ({
     recordsBackedUp: "사진 없이 백업했습니다",
     madeInParts: "이 백업은 파일 {{total}}개입니다. 모두 보관하세요. 기록은 첫 파일에 있습니다.",
     missingPhotos_other: "사진 {{count}}장이 이 기기에 없어 백업되지 않았습니다.",
-    pendingParts: "아직 추가하지 않은 백업 파일에 사진이 있습니다: {{parts}}",
+    pendingParts: "추가할 백업 사진: {{parts}}",
     photosAlreadyHere: "이미 있는 사진입니다",
+    partName: "{{number}}번 파일",
     working: {
       backingUp: "백업하는 중",
       checking: "백업 확인 중",
@@ -32,7 +33,8 @@ export const korean = (): Catalogue<"ko"> => ({
       action: "저장했어요",
       dismiss: "아직이에요",
       partTitle: "{{total}}개 중 {{number}}번 파일을 저장했나요?",
-      partMessage: "모든 파일을 이 기기가 아닌 곳에 저장해야 백업이 끝납니다.",
+      partMessage:
+        "전송이 끝날 때까지 기다리세요. 모든 파일을 이 기기가 아닌 곳에 저장해야 백업이 끝납니다.",
     },
     confirm: {
       title: "이 백업으로 복원할까요?",
@@ -48,6 +50,7 @@ export const korean = (): Catalogue<"ko"> => ({
       unsavedChanges_other: "이 기기의 변경 {{count}}건이 백업되지 않았습니다.",
       newerBackup: "{{time}}에 만든 더 최근 백업이 있습니다.",
       partsLater: "나중에 순서와 상관없이 추가할 수 있습니다.",
+      lostPhotosHint: "사진을 남기려면 사진이 든 백업을 먼저 복원한 뒤 이 백업을 복원하세요.",
     },
     counted: {
       client: "고객",

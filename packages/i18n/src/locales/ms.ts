@@ -17,8 +17,9 @@ export const malay = (): Catalogue<"ms"> => ({
     madeInParts:
       "Sandaran ini terdiri daripada {{total}} fail. Simpan semuanya. Rekod anda ada dalam fail pertama.",
     missingPhotos_other: "{{count}} gambar tiada dalam peranti ini, jadi tidak disandarkan.",
-    pendingParts: "Sebahagian gambar ada dalam bahagian sandaran yang belum ditambah: {{parts}}",
+    pendingParts: "Gambar sandaran yang belum ditambah: {{parts}}",
     photosAlreadyHere: "Gambar ini sudah ada",
+    partName: "bahagian {{number}}",
     working: {
       backingUp: "Membuat sandaran",
       checking: "Menyemak sandaran",
@@ -33,7 +34,8 @@ export const malay = (): Catalogue<"ms"> => ({
       action: "Sudah",
       dismiss: "Belum",
       partTitle: "Sudah simpan bahagian {{number}} daripada {{total}}?",
-      partMessage: "Sandaran hanya lengkap apabila semua bahagian disimpan di luar peranti ini.",
+      partMessage:
+        "Tunggu sehingga selesai dihantar. Sandaran hanya lengkap apabila semua bahagian disimpan di luar peranti ini.",
     },
     confirm: {
       title: "Pulihkan sandaran ini?",
@@ -50,6 +52,8 @@ export const malay = (): Catalogue<"ms"> => ({
       unsavedChanges_other: "{{count}} perubahan dalam peranti ini belum disandarkan.",
       newerBackup: "Ada sandaran yang lebih baharu, dibuat pada {{time}}.",
       partsLater: "Boleh ditambah kemudian, dalam apa-apa urutan.",
+      lostPhotosHint:
+        "Untuk mengekalkannya, pulihkan dahulu sandaran yang mengandunginya, kemudian yang ini.",
     },
     counted: {
       client: "Pelanggan",

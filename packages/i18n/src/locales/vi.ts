@@ -17,8 +17,9 @@ export const vietnamese = (): Catalogue<"vi"> => ({
     madeInParts: "Bản sao lưu gồm {{total}} tệp. Hãy giữ tất cả. Dữ liệu nằm trong tệp đầu tiên.",
     missingPhotos_one: "{{count}} ảnh không còn trên máy nên không có trong bản sao lưu.",
     missingPhotos_other: "{{count}} ảnh không còn trên máy nên không có trong bản sao lưu.",
-    pendingParts: "Một số ảnh nằm trong các phần sao lưu chưa được thêm: {{parts}}",
+    pendingParts: "Ảnh sao lưu chưa thêm: {{parts}}",
     photosAlreadyHere: "Các ảnh này đã có trên máy",
+    partName: "phần {{number}}",
     working: {
       backingUp: "Đang sao lưu",
       checking: "Đang kiểm tra bản sao lưu",
@@ -33,7 +34,8 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       action: "Đã cất",
       dismiss: "Chưa",
       partTitle: "Bạn đã cất phần {{number}}/{{total}} chưa?",
-      partMessage: "Bản sao lưu chỉ đầy đủ khi mọi phần đều được cất ở nơi khác ngoài máy này.",
+      partMessage:
+        "Hãy đợi gửi xong. Bản sao lưu chỉ đầy đủ khi mọi phần đều được cất ở nơi khác ngoài máy này.",
     },
     confirm: {
       title: "Khôi phục bản này?",
@@ -51,6 +53,7 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       unsavedChanges_other: "{{count}} thay đổi trên máy này chưa được sao lưu.",
       newerBackup: "Có bản sao lưu mới hơn, tạo lúc {{time}}.",
       partsLater: "Có thể thêm sau, theo thứ tự bất kỳ.",
+      lostPhotosHint: "Muốn giữ ảnh, hãy khôi phục trước bản sao lưu có ảnh, rồi đến bản này.",
     },
     counted: {
       client: "Khách hàng",

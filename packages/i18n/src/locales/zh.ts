@@ -16,8 +16,9 @@ export const chinese = (): Catalogue<"zh"> => ({
     recordsBackedUp: "记录已备份，不含照片",
     madeInParts: "此备份共 {{total}} 个文件，请全部保存。记录在第一个文件中。",
     missingPhotos_other: "本机缺少 {{count}} 张照片，因此未能备份。",
-    pendingParts: "部分照片在尚未添加的备份部分中：{{parts}}",
+    pendingParts: "待添加的备份照片：{{parts}}",
     photosAlreadyHere: "这些照片已在本机",
+    partName: "第 {{number}} 部分",
     working: {
       backingUp: "正在备份",
       checking: "正在检查备份",
@@ -32,7 +33,7 @@ export const chinese = (): Catalogue<"zh"> => ({
       action: "已保存",
       dismiss: "还没有",
       partTitle: "第 {{number}} 部分（共 {{total}} 部分）保存好了吗？",
-      partMessage: "每一部分都存到本机以外的地方，备份才算完整。",
+      partMessage: "请等待发送完成。每一部分都存到本机以外的地方，备份才算完整。",
     },
     confirm: {
       title: "恢复此备份？",
@@ -46,6 +47,7 @@ export const chinese = (): Catalogue<"zh"> => ({
       unsavedChanges_other: "本机有 {{count}} 项更改尚未备份。",
       newerBackup: "还有一份更新的备份，时间为 {{time}}。",
       partsLater: "可以稍后添加，顺序不限。",
+      lostPhotosHint: "如需保留，请先恢复含有这些照片的备份，再恢复此备份。",
     },
     counted: {
       client: "客户",

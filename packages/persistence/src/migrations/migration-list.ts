@@ -4,7 +4,10 @@ import type { Connection } from "../connection";
 import type { Migration } from "./run-migrations";
 
 /** Version 1 stores only when the first change since the backup was, so the count is a lower bound. */
-async function estimateChangeCount(connection: Connection): Promise<void> {
+async function estimateChangeCount(
+  connection: Connection,
+  { isIntact }: { isIntact: boolean },
+): Promise<void> {
   const counts = [
     "clients WHERE updated_at >= changed_since",
     "jobs WHERE updated_at >= changed_since",
@@ -15,7 +18,7 @@ async function estimateChangeCount(connection: Connection): Promise<void> {
     "invoices WHERE issue_date > changed_since OR paid_at > changed_since",
   ].map((rows) => `(SELECT count(*) FROM ${rows})`);
   await connection.exec(
-    `UPDATE device_state SET change_count = max(1, ${counts.join(" + ")}) WHERE changed_since IS NOT NULL`,
+    `UPDATE device_state SET change_count = max(1, ${isIntact ? counts.join(" + ") : 0}) WHERE changed_since IS NOT NULL`,
   );
 }
 

@@ -1,7 +1,9 @@
 import type { Connection } from "../connection";
 
 /** SQL statements, or a function. Neither may begin or end a transaction. */
-export type MigrationStep = string | ((connection: Connection) => Promise<void>);
+export type MigrationStep =
+  | string
+  | ((connection: Connection, file: Pick<MigrationRun, "isIntact">) => Promise<void>);
 
 /** The steps that raise `user_version` by one. */
 export type Migration = ReadonlyArray<MigrationStep>;
@@ -9,32 +11,38 @@ export type Migration = ReadonlyArray<MigrationStep>;
 type MigrationRun = {
   readonly migrations: ReadonlyArray<Migration>;
   readonly fromVersion: number;
-  readonly shouldCheckForeignKeys: boolean;
+  /** False for a damaged file, in which a scan of any table may fail. */
+  readonly isIntact: boolean;
 };
 
-async function checkForeignKeys(connection: Connection): Promise<void> {
-  const [violation] = await connection.rows("PRAGMA foreign_key_check", []);
-  if (violation === undefined) return;
-  const [table, rowId, parentTable] = violation;
+const listForeignKeyViolations = (connection: Connection) =>
+  connection.rows("PRAGMA foreign_key_check", []);
+
+/** Violations that preceded the migration are tolerated, or the database would never open again. */
+async function checkForeignKeys(connection: Connection, toleratedCount: number): Promise<void> {
+  const violations = await listForeignKeyViolations(connection);
+  if (violations.length <= toleratedCount) return;
+  const [table, rowId, parentTable] = violations.at(-1) ?? [];
   throw new Error(
     `FOREIGN KEY constraint failed: ${table} row ${rowId} has no parent in ${parentTable}`,
   );
 }
 
-/** Applies the migrations after `fromVersion` in one transaction. */
+/** Applies the migrations after `fromVersion` in one transaction. After a failure, close `connection`. */
 export async function runMigrations(
   connection: Connection,
-  { migrations, fromVersion, shouldCheckForeignKeys }: MigrationRun,
+  { migrations, fromVersion, isIntact }: MigrationRun,
 ): Promise<void> {
   // This pragma does nothing inside a transaction. With foreign keys on, the DROP TABLE of a table
   // rebuild would cascade to the child rows.
   await connection.exec("PRAGMA foreign_keys = OFF");
   try {
     await connection.exec("BEGIN IMMEDIATE");
+    const earlierViolations = isIntact ? await listForeignKeyViolations(connection) : [];
     for (const step of migrations.slice(fromVersion).flat()) {
-      await (typeof step === "string" ? connection.exec(step) : step(connection));
+      await (typeof step === "string" ? connection.exec(step) : step(connection, { isIntact }));
     }
-    if (shouldCheckForeignKeys) await checkForeignKeys(connection);
+    if (isIntact) await checkForeignKeys(connection, earlierViolations.length);
     await connection.exec(
       `PRAGMA user_version = ${migrations.length}; COMMIT; PRAGMA foreign_keys = ON`,
     );

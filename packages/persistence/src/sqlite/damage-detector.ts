@@ -8,6 +8,7 @@ import { checkIntegrity } from "./file-operations";
 type DamageDetector = {
   /** Resolves when damage is first found. */
   readonly damageFound: Promise<void>;
+  readonly isDamageFound: () => boolean;
   readonly reportDamage: () => void;
   /** Checks the file if `effect` has a storage failure or a defect. The caller holds the connection. */
   readonly diagnose: <Value, Failure, Needs>(
@@ -17,21 +18,28 @@ type DamageDetector = {
 
 /** A damaged page can cause any error, including a failed constraint or a null in a required field. */
 export function createDamageDetector(connection: Connection): DamageDetector {
-  let reportDamage = () => {};
-  const damageFound = new Promise<void>((resolve) => (reportDamage = resolve));
+  let isDamageFound = false;
+  let resolveDamageFound = () => {};
+  const damageFound = new Promise<void>((resolve) => (resolveDamageFound = resolve));
+
+  function reportDamage(): void {
+    isDamageFound = true;
+    resolveDamageFound();
+  }
 
   const isCausedByDamage = (cause: Cause.Cause<unknown>) => {
     const error = Cause.squash(cause);
     const isStorageFailure = error instanceof StorageFailed;
     if (isStorageFailure && (error.damaged || error.diskFull)) return Effect.succeed(error.damaged);
     if (!isStorageFailure && !Cause.hasDies(cause)) return Effect.succeed(false);
-    return attempt(async () => !(await checkIntegrity(connection))).pipe(
+    return attempt(async () => isDamageFound || !(await checkIntegrity(connection))).pipe(
       Effect.orElseSucceed(() => false),
     );
   };
 
   return {
     damageFound,
+    isDamageFound: () => isDamageFound,
     reportDamage,
     diagnose: (effect) =>
       Effect.catchCause(

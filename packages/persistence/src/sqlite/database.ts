@@ -24,16 +24,26 @@ export type SqliteDatabase = {
   /** Reads the whole file, and returns whether it is intact. */
   readonly checkIntegrity: StorageEffect<boolean>;
   readonly readSizeBytes: StorageEffect<number>;
-  readonly copyTo: (path: string) => StorageEffect;
+  /** Creates the file `name` beside the database. */
+  readonly copyTo: (name: string) => StorageEffect;
   readonly salvageRows: (entity: Entity) => StorageEffect<SalvagedRows>;
   readonly bulkLoad: BulkLoad;
   readonly close: StorageEffect;
 };
 
+function parseStoredJson(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch {
+    // The app writes only valid JSON. The parser's own message would quote the user's text.
+    throw new Error(`malformed JSON column of length ${json.length}`);
+  }
+}
+
 // The proxy driver hands values over as SQLite stored them, unless it is told how to read them.
 const CODECS = {
   "integer:boolean": { normalize: Boolean },
-  "text:json": { normalize: (json: string): unknown => JSON.parse(json) },
+  "text:json": { normalize: parseStoredJson },
 };
 
 /** `connect` opens another connection to the file of `connection`. */
@@ -49,7 +59,7 @@ export function createSqliteDatabase(
     },
     { codecs: CODECS },
   );
-  const { damageFound, reportDamage, diagnose } = createDamageDetector(connection);
+  const { damageFound, isDamageFound, reportDamage, diagnose } = createDamageDetector(connection);
   const semaphore = Semaphore.makeUnsafe(1);
   const withLock: typeof diagnose = (effect) => semaphore.withPermit(diagnose(effect));
   const runLocked = <Value>(work: () => Promise<Value>) => withLock(attempt(work));
@@ -82,11 +92,13 @@ export function createSqliteDatabase(
       return Effect.runPromise(runLocked(startQuery));
     },
     damageFound,
-    checkIntegrity: Effect.tap(readWholeFile(checkIntegrity), (isIntact) =>
-      isIntact ? Effect.void : Effect.sync(reportDamage),
-    ),
+    checkIntegrity: Effect.gen(function* () {
+      const isIntact = !isDamageFound() && (yield* readWholeFile(checkIntegrity));
+      if (!isIntact) reportDamage();
+      return isIntact;
+    }),
     readSizeBytes: runLocked(() => readSizeBytes(connection)),
-    copyTo: (path) => readWholeFile((reader) => copyDatabase(reader, path)),
+    copyTo: (name) => readWholeFile((reader) => copyDatabase(reader, name)),
     salvageRows: (entity) => runLocked(() => salvageRows(connection, entity)),
     bulkLoad: (load) => runBulkLoad(connection, repository, load),
     close: semaphore.withPermit(attempt(() => connection.close())),

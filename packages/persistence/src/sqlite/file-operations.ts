@@ -2,19 +2,23 @@ import { isCorruptionError } from "@panetally/contracts/error-causes";
 
 import type { Connection } from "../connection";
 
-/** Reads every page. Resolves to whether the file is intact. */
+/** Reads every page, and compares each index with its table. Resolves to whether the file is intact. */
 export async function checkIntegrity(connection: Connection): Promise<boolean> {
   try {
-    return (await connection.rows("PRAGMA quick_check(1)", []))[0]?.[0] === "ok";
+    return (await connection.rows("PRAGMA integrity_check(1)", []))[0]?.[0] === "ok";
   } catch (error) {
     if (isCorruptionError(error)) return false;
     throw error;
   }
 }
 
-/** `path` must not exist. An interrupted copy leaves an incomplete file there. */
-export const copyDatabase = (connection: Connection, path: string): Promise<void> =>
-  connection.run("VACUUM INTO ?", [path]);
+/** Creates the file `name` beside the database. An interrupted copy leaves it incomplete. */
+export async function copyDatabase(connection: Connection, name: string): Promise<void> {
+  const [sourcePath] = (
+    await connection.rows("SELECT file FROM pragma_database_list WHERE name = 'main'", [])
+  ).flat();
+  await connection.run("VACUUM INTO ?", [String(sourcePath).replace(/[^/\\]+$/, name)]);
+}
 
 export async function readSizeBytes(connection: Connection): Promise<number> {
   const sql = "SELECT page_count * page_size FROM pragma_page_count, pragma_page_size";

@@ -19,12 +19,7 @@ import { createProgressReporter, type ProgressOptions, type ProgressReporter } f
 import { readSingleton, updateSingleton } from "../singletons";
 import { BACKUP_DIRECTORY } from "./backup-files";
 import { sumLengths } from "./bytes";
-import {
-  FREE_SPACE_SHARE,
-  planBackup,
-  type BackupPlan,
-  type PlanRequest,
-} from "./write/plan-backup";
+import { planBackup, type BackupPlan, type PlanRequest } from "./write/plan-backup";
 import type { Snapshot } from "./write/snapshot-builder";
 import { takeSnapshot, type SnapshotRequest } from "./write/take-snapshot";
 import { writePart } from "./write/write-part";
@@ -67,8 +62,7 @@ const writeAndShareParts = Effect.fnUntraced(function* (
     });
 
   for (const [index, { photos, maxBytes }] of parts.entries()) {
-    if (!(yield* hasFreeSpace(maxBytes / FREE_SPACE_SHARE)))
-      yield* files.removeDirectory(BACKUP_DIRECTORY);
+    if (!(yield* hasFreeSpace(maxBytes))) yield* files.removeDirectory(BACKUP_DIRECTORY);
     const part = { number: index + 1, count: parts.length };
     const name = getBackupName(localDay(new Date(exportedAt)), part, omitsPhotos);
     const location = { directory: BACKUP_DIRECTORY, name };
@@ -83,6 +77,12 @@ const writeAndShareParts = Effect.fnUntraced(function* (
   }
   return unreadableNames;
 });
+
+const readChangeCount = (database: SqliteDatabase) =>
+  readSingleton(database, "deviceState").pipe(
+    Effect.map(({ changeCount }) => changeCount),
+    Effect.orElseSucceed(() => 0),
+  );
 
 /** Changes made after the snapshot are still in no backup. */
 function markBackedUp(device: DeviceState, exportedAt: Timestamp, savedChangeCount: number) {
@@ -103,10 +103,8 @@ export const makeBackup = (
   Effect.gen(function* () {
     const progress = createProgressReporter(request);
     const exportedAt = yield* now;
+    const savedChangeCount = yield* readChangeCount(database);
     const isIntact = yield* database.checkIntegrity;
-    const savedChangeCount = isIntact
-      ? (yield* readSingleton(database, "deviceState")).changeCount
-      : 0;
     const photosByName = yield* listDevicePhotos;
     const snapshotEnd = request.isRecordsOnly || photosByName.size === 0 ? 0.65 : 0.2;
     const snapshot = yield* takeSnapshot(

@@ -12,11 +12,15 @@ export const listDevicePhotos: DeviceAction<ReadonlyMap<string, DevicePhoto>> = 
     const files = yield* FileStore;
     const { current, retained } = yield* readManifest;
     const photos = new Map<string, DevicePhoto>();
-    for (const directory of [...retained, current].flatMap(
-      ({ photoDirectories }) => photoDirectories,
-    )) {
-      for (const file of yield* files.files(directory)) {
-        if (file.size > 0) photos.set(file.name, { ...file, directory });
+    for (const { photoDirectories } of [...retained, current]) {
+      const listings = yield* Effect.forEach(photoDirectories, (directory) =>
+        Effect.map(files.files(directory), (stored) =>
+          stored.map((file) => ({ ...file, directory })),
+        ),
+      );
+      // An interrupted restore in version 1.0.0 leaves truncated copies, so the largest one wins.
+      for (const photo of listings.flat().sort((left, right) => left.size - right.size)) {
+        if (photo.size > 0) photos.set(photo.name, photo);
       }
     }
     return photos;

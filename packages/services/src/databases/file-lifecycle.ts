@@ -5,7 +5,7 @@ import * as Effect from "effect/Effect";
 import type { Scope } from "effect/Scope";
 import * as Semaphore from "effect/Semaphore";
 
-import type { DeviceAction, DeviceNeeds } from "../action";
+import type { DeviceAction, DeviceDependencies } from "../action";
 import { logFailure } from "../environment";
 import {
   getDatabaseName,
@@ -15,7 +15,11 @@ import {
   type Manifest,
 } from "./manifest";
 
-export type ScopedDeviceAction<Value = void> = Effect.Effect<Value, Failure, DeviceNeeds | Scope>;
+export type ScopedDeviceAction<Value = void> = Effect.Effect<
+  Value,
+  Failure,
+  DeviceDependencies | Scope
+>;
 
 const manifestLock = Semaphore.makeUnsafe(1);
 
@@ -35,7 +39,7 @@ export const allocateDatabaseNumber: DeviceAction<number> = Effect.gen(function*
 });
 
 /** Deletes what has no role in `manifest`, and returns the numbers that are still allocated. */
-export const removeFilesWithoutRole = ({
+export const removeUnreferencedFiles = ({
   current,
   retained,
   dailyCopy,
@@ -44,10 +48,10 @@ export const removeFilesWithoutRole = ({
   Effect.gen(function* () {
     const files = yield* FileStore;
     const generations = [current, ...retained];
-    const hasRole = (number: number) =>
+    const isReferenced = (number: number) =>
       [...generations, dailyCopy].some((file) => file?.number === number);
     for (const number of allocatedNumbers) {
-      if (!hasRole(number)) yield* removeDatabase(number);
+      if (!isReferenced(number)) yield* removeDatabase(number);
     }
     const usedDirectories = generations.flatMap(({ photoDirectories }) => photoDirectories);
     for (const directory of yield* files.directories) {
@@ -55,13 +59,13 @@ export const removeFilesWithoutRole = ({
         directory.startsWith(PHOTO_DIRECTORY_PREFIX) && !usedDirectories.includes(directory);
       if (isUnused) yield* files.removeDirectory(directory);
     }
-    return allocatedNumbers.filter(hasRole);
+    return allocatedNumbers.filter(isReferenced);
   });
 
 /** Never fails. What it cannot delete is deleted by a later call. */
 export const removeUnusedFiles: DeviceAction = Effect.gen(function* () {
   const manifest = yield* readManifest;
-  const allocatedNumbers = yield* removeFilesWithoutRole(manifest);
+  const allocatedNumbers = yield* removeUnreferencedFiles(manifest);
   if (allocatedNumbers.length < manifest.allocatedNumbers.length)
     yield* updateManifest(() => ({ allocatedNumbers }));
 }).pipe(logFailure("cleanup"));

@@ -1,7 +1,9 @@
-import type { Timestamp } from "@panetally/contracts/days";
+import type { Day, Timestamp } from "@panetally/contracts/days";
+import { storageFailed } from "@panetally/contracts/errors";
 import { FIRST_DEVICE_STATE } from "@panetally/contracts/settings/defaults";
 import { FileStore } from "@panetally/persistence/file-store";
 import * as Effect from "effect/Effect";
+import * as Crc32 from "effect/encoding/Crc32";
 
 import type { DeviceAction } from "../action";
 import { discardFile, readTextFile, writeTextFile } from "../files";
@@ -18,12 +20,16 @@ export type ReplacementReason = "restore" | "reset" | "undo";
 export type RetainedGeneration = Generation & {
   readonly reason: ReplacementReason;
   readonly replacedAt: Timestamp;
+  /** When its records were current. Earlier than `replacedAt` for a daily copy. */
+  readonly currentAt: Timestamp;
   readonly isBackedUp: boolean;
+  /** The days on which the app has been used since the undo expired. */
+  readonly expiredUseDays: ReadonlyArray<Day>;
 };
 
 export type DailyCopy = { readonly number: number; readonly createdAt: Timestamp };
 
-/** Assigns each database file its role. Writing the manifest is what commits a replacement. */
+/** Lists the database files. Writing the manifest is what commits a replacement. */
 export type Manifest = {
   /** 0 until a manifest has been written. */
   readonly revision: number;
@@ -33,7 +39,7 @@ export type Manifest = {
   /** Newest first. */
   readonly retained: ReadonlyArray<RetainedGeneration>;
   readonly dailyCopy: DailyCopy | null;
-  /** The number of every file that may exist. One that has no role is deleted. */
+  /** The number of every file that may exist. One that no other field references is deleted. */
   readonly allocatedNumbers: ReadonlyArray<number>;
   readonly nextNumber: number;
 };
@@ -72,7 +78,18 @@ const inferManifest = Effect.fnUntraced(function* (fileNames: ReadonlyArray<stri
   };
 });
 
-/** Returns the highest revision that was written completely. */
+/** The file holds the manifest's JSON, and its CRC-32 on a second line. */
+const appendChecksum = (json: string) =>
+  `${json}\n${Crc32.compute(new TextEncoder().encode(json))}`;
+
+const readRevision = Effect.fnUntraced(function* (revision: number) {
+  const text = yield* readTextFile(getRevisionLocation(revision));
+  const [json = ""] = text.split("\n");
+  if (text === appendChecksum(json)) return JSON.parse(json) as Manifest;
+  return yield* storageFailed(new Error(`Manifest revision ${revision} has an invalid checksum`));
+});
+
+/** Returns the highest revision that is intact. */
 export const readManifest: DeviceAction<Manifest> = Effect.gen(function* () {
   const fileNames = (yield* FileStore.use((files) => files.files(MANIFEST_DIRECTORY))).map(
     ({ name }) => name,
@@ -82,9 +99,11 @@ export const readManifest: DeviceAction<Manifest> = Effect.gen(function* () {
     .map(Number)
     .sort((left, right) => right - left);
   for (const revision of revisions) {
-    const text = yield* readTextFile(getRevisionLocation(revision));
-    const parsed = yield* Effect.result(Effect.try(() => JSON.parse(text) as Manifest));
-    if (parsed._tag === "Success") return parsed.success;
+    // Falling back after a transient read error would revert the latest change.
+    const result = yield* Effect.result(Effect.retry(readRevision(revision), { times: 2 }));
+    if (result._tag === "Success") return result.success;
+    // Only a first revision can be lost without losing track of a database.
+    if (revision === revisions.at(-1) && revisions[0] !== 1) return yield* result.failure;
   }
   return yield* inferManifest(fileNames);
 });
@@ -96,7 +115,7 @@ export const updateManifest = (
     const previous = yield* readManifest;
     const manifest = { ...previous, ...getChanges(previous), revision: previous.revision + 1 };
     const location = getRevisionLocation(manifest.revision);
-    yield* Effect.onError(writeTextFile(location, JSON.stringify(manifest)), () =>
+    yield* Effect.onError(writeTextFile(location, appendChecksum(JSON.stringify(manifest))), () =>
       discardFile(location),
     );
     yield* discardFile(getRevisionLocation(manifest.revision - RETAINED_REVISION_COUNT));

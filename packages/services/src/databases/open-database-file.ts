@@ -4,7 +4,7 @@ import { openDatabase } from "@panetally/persistence/open-database";
 import type { SqliteDatabase } from "@panetally/persistence/sqlite/database";
 import * as Effect from "effect/Effect";
 
-import type { DeviceAction, DeviceNeeds } from "../action";
+import type { DeviceAction, DeviceDependencies } from "../action";
 import { logFailure, now } from "../environment";
 import {
   allocateDatabaseNumber,
@@ -13,7 +13,7 @@ import {
 } from "./file-lifecycle";
 import { getDatabaseName, readManifest, updateManifest } from "./manifest";
 
-type CopyTo = (path: string) => Effect.Effect<void, StorageFailed>;
+type CopyTo = (name: string) => Effect.Effect<void, StorageFailed>;
 
 /** Copies database `sourceNumber` to a new file. A copy of the current one becomes the daily copy. */
 export const saveDatabaseCopy = (sourceNumber: number, copyTo: CopyTo): DeviceAction =>
@@ -21,7 +21,7 @@ export const saveDatabaseCopy = (sourceNumber: number, copyTo: CopyTo): DeviceAc
     // Otherwise each launch that is killed during its migration would leave a file.
     yield* removeUnusedFiles;
     const number = yield* allocateDatabaseNumber;
-    yield* copyTo((yield* DatabaseFiles).getPath(getDatabaseName(number)));
+    yield* copyTo(getDatabaseName(number));
     if ((yield* readManifest).current.number !== sourceNumber) return;
     const dailyCopy = { number, createdAt: yield* now };
     yield* updateManifest(() => ({ dailyCopy }));
@@ -31,11 +31,11 @@ export const saveDatabaseCopy = (sourceNumber: number, copyTo: CopyTo): DeviceAc
 export const openDatabaseFile = (number: number): DeviceAction<SqliteDatabase> =>
   Effect.gen(function* () {
     const { connect } = yield* DatabaseFiles;
-    const runPromise = Effect.runPromiseWith(yield* Effect.context<DeviceNeeds>());
+    const runPromise = Effect.runPromiseWith(yield* Effect.context<DeviceDependencies>());
     const result = yield* Effect.promise(() =>
       openDatabase(() => connect(getDatabaseName(number)), {
         saveCopy: (copyTo) =>
-          runPromise(saveDatabaseCopy(number, (path) => attempt(() => copyTo(path)))),
+          runPromise(saveDatabaseCopy(number, (name) => attempt(() => copyTo(name)))),
       }),
     );
     if (result.status === "open") return result.database;

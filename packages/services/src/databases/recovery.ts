@@ -9,7 +9,7 @@ import * as Effect from "effect/Effect";
 import type { DeviceAction } from "../action";
 import { initializeDatabase } from "../settings/initialize-database";
 import { updateSingleton } from "../singletons";
-import { changeDatabaseFiles, removeFilesWithoutRole } from "./file-lifecycle";
+import { changeDatabaseFiles, removeUnreferencedFiles } from "./file-lifecycle";
 import { readManifest, updateManifest } from "./manifest";
 import { openScopedDatabase } from "./open-database-file";
 import { stageDatabase, switchDatabase } from "./switch-database";
@@ -74,8 +74,8 @@ export const resetDatabase = (
 /** Deletes every retained database and its photos. */
 export const discardRetainedDatabases: DeviceAction = changeDatabaseFiles(
   Effect.gen(function* () {
-    // The files go first, because a full disk has no room for the next manifest.
-    const allocatedNumbers = yield* removeFilesWithoutRole({
+    // The files go first, because a full disk has no free space for the next manifest.
+    const allocatedNumbers = yield* removeUnreferencedFiles({
       ...(yield* readManifest),
       retained: [],
     });

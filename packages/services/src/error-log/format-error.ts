@@ -10,7 +10,7 @@ const SAFE_PROPERTIES = ["entity", "id", "reason", "fault", "code", "query", "di
 /** A message may quote any value, so only the parts that match one of these are kept. */
 const SAFE_MESSAGE_PATTERNS = [
   /database (?:disk image is malformed|or disk is full|is locked)|disk I\/O error/,
-  /file is not a database|unable to open database(?: file)?|malformed database schema/,
+  /file is not a database|unable to open database(?: file)?|malformed (?:database schema|JSON column)/,
   /[A-Z ]+ constraint failed(?:: [a-z_.]+)?|no such (?:table|column|function): [\w.]+|syntax error/,
   /\bE(?:ACCES|EXIST|IO|MFILE|NOENT|NOSPC|PERM|ROFS)\b|[Oo]ut of memory|Permission denied/,
   /Cannot read property '[a-z]\w*' of \w+|Cannot read properties of \w+ \(reading '[a-z]\w*'\)/,

@@ -82,3 +82,8 @@ test("a restored database has the same tables and indexes as a new one", async (
   const sql = "SELECT name, sql FROM sqlite_schema ORDER BY name";
   expect(restored.sqlite.prepare(sql).all()).toEqual(fresh.sqlite.prepare(sql).all());
 });
+
+test("format 1's quotes restore without a list of quote lines", async () => {
+  const device = await restoreOnNewDevice(edited((data) => delete data.quoteLines));
+  expect(await device.records.list("quote")).toHaveLength(20);
+});

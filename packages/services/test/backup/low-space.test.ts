@@ -61,19 +61,19 @@ test("records larger than the free space are compressed", async () => {
   expect(dataIn((await backUp(device)).zip).clients).toHaveLength(1000);
 });
 
-test("a backup with no room at all names the lack of space", async () => {
+test("a backup with no free space at all names the lack of space", async () => {
   const device = await startDeviceWithPhotos();
   device.files.setFreeBytes(10);
   await expect(backUp(device)).rejects.toMatchObject({ reason: "noSpace" });
 });
 
-test("a restore with no room names the lack of space", async () => {
+test("a restore with no free space names the lack of space", async () => {
   const device = await startDevice();
   device.files.setFreeBytes(100_000);
   await expect(restoreZips(device, SMALL_BUSINESS)).rejects.toMatchObject({ reason: "noSpace" });
 });
 
-test("records only restores with the device's photos when there is no room to copy them", async () => {
+test("records only restores with the device's photos when there is no free space to copy them", async () => {
   const device = await startDeviceWithPhotos(3, 100_000);
   const expected = await readUserData(device);
   const { zip } = await backUp(device, { isRecordsOnly: true });

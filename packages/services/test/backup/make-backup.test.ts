@@ -123,9 +123,12 @@ test("no failed file operation goes unreported", async () => {
     device.files.failAt(operation, new Error("ENOSPC"));
     const outcome = await device.tryDeviceAction(createBackup(device));
     if (!device.files.mend()) return expect(operation).toBeGreaterThan(10);
-    expect(outcome).toMatchObject(
-      outcome.ok ? { value: { missingPhotoCount: 1 } } : { failure: { diskFull: true } },
-    );
+    if (!outcome.ok) {
+      expect(outcome.failure).toMatchObject({ diskFull: true });
+      continue;
+    }
+    const zip = device.files.contents.get("backups/panetally-2026-03-10.zip")!;
+    expect(listEntryNames(zip)).toHaveLength(4 - outcome.value.missingPhotoCount);
   }
 });
 

@@ -115,3 +115,10 @@ test("a backup does not count if its last part was not saved", async () => {
   await expect(backup).rejects.toMatchObject({ _tag: "BackupCancelled" });
   expect(await readDeviceState(device)).toMatchObject({ lastBackupAt: null, changeCount: 1 });
 });
+
+test("a damaged photo in a later part does not block the others", async () => {
+  const device = await restoreOnNewDevice(first);
+  const damagedPart = second.with(30_000, 0);
+  await expect(restoreZips(device, damagedPart)).rejects.toMatchObject({ reason: "damagedPhoto" });
+  expect(device.listPaths("photos")).toHaveLength(3);
+});

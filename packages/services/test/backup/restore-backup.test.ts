@@ -112,16 +112,18 @@ test.each([
       if (!device[storage].mend()) return expect(operation).toBeGreaterThan(20);
 
       await device.launchAt("2026-03-10T13:00");
-      const isSwitched = (await device.readManifest()).retained.length > 0;
+      const { retained } = await device.readManifest();
+      const isSwitched = retained.length > 0;
       expect(isSwitched, `operation ${operation}`).toBe(
         outcome.ok || (injectFault === "failFrom" && isSwitched),
       );
       expect(await readUserData(device), `operation ${operation}`).toEqual(
         isSwitched ? newData : oldData,
       );
-      expect([device.listPaths("photos").length, device.listDatabaseFiles().length]).toEqual(
-        isSwitched ? [3, 3] : [1, 2],
-      );
+      expect([device.listPaths("photos").length, device.listDatabaseFiles().length]).toEqual([
+        isSwitched ? 3 : 1,
+        retained.length + 2,
+      ]);
       if (isSwitched) device = await startDeviceWithPhotos(1);
     }
   },

@@ -3,8 +3,17 @@ import { readFileSync, truncateSync } from "node:fs";
 import { clientList } from "@panetally/persistence/queries/clients";
 import { expect, test } from "vitest";
 
-import { restoreDailyCopy } from "../../src/databases/recovery";
-import { addClient, addInvoice, readUserData, startDeviceWithPhotos } from "../lib/backups";
+import { restoreBackup } from "../../src/backup/restore-backup";
+import { restoreDailyCopy, undoReplacement } from "../../src/databases/recovery";
+import {
+  addClient,
+  addInvoice,
+  backUp,
+  createFileReader,
+  readUserData,
+  SMALL_BUSINESS,
+  startDeviceWithPhotos,
+} from "../lib/backups";
 import { damagePage, zeroSector } from "../lib/damage";
 
 const DAMAGED = { _tag: "StorageFailed", damaged: true };
@@ -95,10 +104,47 @@ test("a number issued after the daily copy is not issued again", async () => {
   expect((await addInvoice(await device.restart())).number).toBe("INV-0002");
 });
 
-test("a truncated manifest gives way to the previous revision", async () => {
+test("a restore over a database that does not open retains the daily copy", async () => {
   const { device, copiedData } = await startWithDailyCopy();
-  const { revision } = await device.readManifest();
-  device.files.contents.set(`databases/manifest-${revision + 1}.json`, Buffer.from('{"revis'));
+  zeroSector(device, 0);
+  const files = [async () => createFileReader(SMALL_BUSINESS)];
+  await device.runOnDevice(restoreBackup(null, { files, confirmRestore: async () => true }));
+  await device.restart();
+
+  const [retained] = (await device.readManifest()).retained;
+  await device.runOnDevice(undoReplacement(device.database, retained!.number));
+  expect(await readUserData(await device.restart())).toEqual(copiedData);
+});
+
+test("a stored JSON value that does not parse fails as damaged", async () => {
+  const device = await startDeviceWithPhotos();
+  device.sqlite.exec("UPDATE device_state SET pending_parts = '['");
+  await expect(addClient(device)).rejects.toMatchObject(DAMAGED);
+});
+
+test("a backup does not need the device's own record", async () => {
+  const device = await startDeviceWithPhotos();
+  device.sqlite.exec("UPDATE device_state SET pending_parts = '['");
+  expect(await backUp(device)).toMatchObject({ partCount: 1, missingPhotoCount: 0 });
+});
+
+test.each([
+  ["truncated", (text: string) => text.slice(0, 9)],
+  ["altered", (text: string) => text.replace('"photos"', '"photot"')],
+])("a manifest that is %s falls back to the previous revision", async (_damage, corruptText) => {
+  const { device, copiedData } = await startWithDailyCopy();
+  const path = `databases/manifest-${(await device.readManifest()).revision}.json`;
+  device.files.contents.set(
+    path,
+    Buffer.from(corruptText(Buffer.from(device.files.contents.get(path)!).toString())),
+  );
   await device.launchAt("2026-03-12T08:00");
   expect([await readUserData(device), device.loggedErrors]).toEqual([copiedData, []]);
+});
+
+test("the start fails if no revision of the manifest is intact", async () => {
+  const { device } = await startWithDailyCopy();
+  for (const path of device.listPaths("databases"))
+    device.files.contents.set(path, new Uint8Array());
+  await expect(device.restart()).rejects.toMatchObject({ _tag: "StorageFailed" });
 });

@@ -55,7 +55,12 @@ test("undo returns every record and photo on the 30th day", async () => {
 });
 
 test.each([
-  ["on the 31st day", (device: TestDevice) => device.launchAt("2026-04-10T01:00")],
+  [
+    "after seven days of use beyond the 30th",
+    async (device: TestDevice) => {
+      for (let day = 10; day < 17; day++) await device.launchAt(`2026-04-${day}T01:00`);
+    },
+  ],
   [
     "when the user frees the space",
     (device: TestDevice) => device.runOnDevice(discardRetainedDatabases),
@@ -85,13 +90,6 @@ test("changes made between a restore and its undo can be brought back", async ()
   expect(await readUserData(await undoAndRestart(device))).toEqual(expected);
 });
 
-test("further restores keep the database that has changes in no backup", async () => {
-  const { device, originalData } = await restoreByMistake();
-  for (let count = 0; count < 3; count++) await restoreZips(device, SMALL_BUSINESS);
-  expect(await listRetained(device)).toHaveLength(2);
-  expect(await readUserData(await undoAndRestart(device, 1))).toEqual(originalData);
-});
-
 test("a number issued between a restore and its undo is not issued again", async () => {
   const device = await startDevice();
   await restoreZips(device, (await backUp(device)).zip);
@@ -115,4 +113,33 @@ test("starting again can be undone", async () => {
   const expected = await readUserData(device);
   await resetAndRestart(device);
   expect(await readUserData(await undoAndRestart(device))).toEqual(expected);
+});
+
+test("a launch with the clock a year ahead does not end the undo", async () => {
+  const { device, originalData } = await restoreByMistake();
+  await device.launchAt("2027-03-11T08:00");
+  await device.launchAt("2026-03-12T08:00");
+  expect(await readUserData(await undoAndRestart(device))).toEqual(originalData);
+});
+
+test("each of several restores can be undone", async () => {
+  const { device } = await restoreByMistake();
+  for (let count = 0; count < 2; count++) await restoreZips(device, SMALL_BUSINESS);
+  expect(await listRetained(device)).toHaveLength(3);
+});
+
+test("a limit on files keeps the database that has changes in no backup", async () => {
+  const { device, originalData } = await restoreByMistake();
+  device.databaseFiles.maxFileCount = 6;
+  for (let count = 0; count < 3; count++) await restoreZips(device, SMALL_BUSINESS);
+  expect(await listRetained(device)).toHaveLength(2);
+  expect(await readUserData(await undoAndRestart(device, 1))).toEqual(originalData);
+});
+
+test("a restore after starting again does not issue a number again", async () => {
+  const device = await startDevice();
+  const { zip } = await backUp(device);
+  await addInvoice(device);
+  await restoreZips(await resetAndRestart(device), zip);
+  expect((await addInvoice(device)).number).toBe("INV-0002");
 });

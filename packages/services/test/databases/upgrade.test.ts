@@ -4,7 +4,15 @@ import Database from "better-sqlite3";
 import { expect, test } from "vitest";
 
 import { restoreDailyCopy } from "../../src/databases/recovery";
-import { addClient, readDeviceState, readUserData, startDeviceWithPhotos } from "../lib/backups";
+import {
+  addClient,
+  backUp,
+  dataIn,
+  readDeviceState,
+  readUserData,
+  startDeviceWithPhotos,
+} from "../lib/backups";
+import { zeroSector } from "../lib/damage";
 import { TestDevice } from "../lib/device";
 
 const source = await startDeviceWithPhotos(1);
@@ -53,7 +61,7 @@ test("a disk that is too full for the copy is named as the cause", async () => {
 });
 
 test.each(["files", "databaseFiles"] as const)(
-  "an upgrade that dies at any use of %s is completed by the next launch",
+  "an upgrade that is interrupted at any use of %s is completed by the next launch",
   async (storage) => {
     for (let operation = 1; ; operation++) {
       const device = createVersion1Device();
@@ -68,3 +76,22 @@ test.each(["files", "databaseFiles"] as const)(
     }
   },
 );
+
+test("a version 1 database with a zeroed page can be salvaged", async () => {
+  const device = createVersion1Device();
+  device.databaseName = "panetally.db";
+  const { database } = await device.databaseFiles.connect(device.databaseName);
+  zeroSector(
+    device,
+    database.prepare("SELECT pgoffset FROM dbstat WHERE name = 'clients'").pluck().get() as number,
+  );
+  const { zip } = await backUp(await device.restart(), { confirmSalvage: async () => true });
+  expect(dataIn(zip).jobs).toHaveLength(1);
+});
+
+test("a reference that was already broken does not block the migration", async () => {
+  const device = createVersion1Device();
+  const connection = await device.databaseFiles.connect("panetally.db");
+  await connection.exec("PRAGMA foreign_keys = OFF; DELETE FROM clients");
+  expect(await (await device.restart()).records.list("job")).toEqual(expected.job);
+});

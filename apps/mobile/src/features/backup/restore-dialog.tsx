@@ -8,8 +8,9 @@ import { Banner } from "@/components/ui/banner";
 import { Dialog } from "@/components/ui/dialog";
 import { Column } from "@/components/ui/layout";
 import { Figure, Text } from "@/components/ui/text";
+import { describePendingParts } from "@/features/backup/describe-parts";
 import { UnsavedChangesBanner } from "@/features/backup/unsaved-changes-banner";
-import type { Answers } from "@/features/backup/use-long-task";
+import type { Answers } from "@/features/backup/use-question";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { textRoom } from "@/theme/fonts";
 
@@ -44,6 +45,20 @@ export function RestoreDialog({ preview, device, ...answers }: RestoreDialogProp
           tone="warning"
         />
       ) : null}
+      {preview.lostPhotoCount > 0 ? (
+        <Banner
+          detail={t("backup.confirm.lostPhotosHint")}
+          message={t("backup.confirm.lostPhotos", { count: preview.lostPhotoCount })}
+          tone="warning"
+        />
+      ) : null}
+      {preview.pendingParts.length > 0 ? (
+        <Banner
+          detail={t("backup.confirm.partsLater")}
+          icon="photo"
+          message={describePendingParts(preview.pendingParts, { t, format })}
+        />
+      ) : null}
       <Column gap={4} role="table">
         <View role="row" style={styles.row}>
           <Text {...heading} style={styles.name}>
@@ -74,21 +89,6 @@ export function RestoreDialog({ preview, device, ...answers }: RestoreDialogProp
           </View>
         ))}
       </Column>
-      {preview.lostPhotoCount > 0 ? (
-        <Banner
-          message={t("backup.confirm.lostPhotos", { count: preview.lostPhotoCount })}
-          tone="warning"
-        />
-      ) : null}
-      {preview.pendingParts.length > 0 ? (
-        <Banner
-          detail={t("backup.confirm.partsLater")}
-          icon="photo"
-          message={t("backup.pendingParts", {
-            parts: format.list(preview.pendingParts.map(format.count)),
-          })}
-        />
-      ) : null}
     </Dialog>
   );
 }

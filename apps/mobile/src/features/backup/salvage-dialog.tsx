@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/banner";
 import { Dialog } from "@/components/ui/dialog";
-import type { Answers } from "@/features/backup/use-long-task";
+import type { Answers } from "@/features/backup/use-question";
 import { useLocalizer } from "@/hooks/use-localizer";
 
 const MAX_LISTED_RECORDS = 20;

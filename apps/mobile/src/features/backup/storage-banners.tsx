@@ -2,6 +2,7 @@ import { backupState } from "@panetally/persistence/queries/backup";
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/banner";
+import { describePendingParts } from "@/features/backup/describe-parts";
 import { useRestore } from "@/features/backup/use-restore";
 import { useDatabase } from "@/hooks/use-database";
 import { openRecoveryScreen, useIsDamaged } from "@/hooks/use-is-damaged";
@@ -22,13 +23,13 @@ export function DamageBanner(): ReactNode {
 }
 
 function AddPartsBanner({ parts }: { readonly parts: ReadonlyArray<number> }): ReactNode {
-  const { t, format } = useLocalizer();
+  const localizer = useLocalizer();
   const restore = useRestore(useDatabase());
   return (
     <>
       <Banner
         icon="photo"
-        message={t("backup.pendingParts", { parts: format.list(parts.map(format.count)) })}
+        message={describePendingParts(parts, localizer)}
         onPress={restore.start}
         testID="action-addParts"
       />

@@ -26,11 +26,11 @@ export function UndoRows({ database }: { readonly database: SqliteDatabase | nul
     manifest?.retained.filter((generation) => getLastUndoDay(generation) >= today) ?? [];
   if (generations.length === 0) return null;
 
-  const startUndo = ({ number, reason, replacedAt }: RetainedGeneration): void =>
+  const startUndo = ({ number, reason, currentAt }: RetainedGeneration): void =>
     replacement.start({
       question: {
         title: t(`recovery.undo.${reason}`),
-        message: t("recovery.undoMessage", { time: format.moment(replacedAt) }),
+        message: t("recovery.undoMessage", { time: format.moment(currentAt) }),
         action: t("recovery.undoAction"),
       },
       action: undoReplacement(database, number),
@@ -62,7 +62,7 @@ export function UndoRows({ database }: { readonly database: SqliteDatabase | nul
         {generations.map((generation, index) => (
           <Row
             details={[
-              t("recovery.undoHint", { time: format.moment(generation.replacedAt) }),
+              t("recovery.undoHint", { time: format.moment(generation.currentAt) }),
               t("recovery.undoUntil", { day: format.day(getLastUndoDay(generation)) }),
             ]}
             icon="undo"

@@ -7,11 +7,10 @@ import { useRef, useState, type ReactNode } from "react";
 
 import { Banner } from "@/components/ui/banner";
 import { ProgressDialog, type Progress } from "@/features/backup/progress-dialog";
+import { useQuestion, type Ask } from "@/features/backup/use-question";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { reportDeviceError } from "@/lib/device";
 import { signalOutcome } from "@/lib/haptics";
-
-export type Answers = { readonly onConfirm: () => void; readonly onClose: () => void };
 
 /** What a running task can put on the screen. */
 type TaskScreen = {
@@ -20,7 +19,7 @@ type TaskScreen = {
   readonly showBusy: (work: Progress["work"]) => void;
   /** `result` stays on the screen after the task ends. */
   readonly showResult: (result: ReactNode) => void;
-  readonly ask: (dialog: (answers: Answers) => ReactNode) => Promise<boolean>;
+  readonly ask: Ask;
 };
 
 /** Resolves to null if the user backed out. */
@@ -47,7 +46,7 @@ function FailureBanner({ failure }: { readonly failure: Failure }): ReactNode {
 
 export function useLongTask<Input = void>(task: Task<Input>): LongTask<Input> {
   const [progress, setProgress] = useState<Progress | null>(null);
-  const [question, setQuestion] = useState<ReactNode>(null);
+  const { question, ask } = useQuestion();
   const [result, setResult] = useState<ReactNode>(null);
   const isRunning = useRef(false);
 
@@ -58,11 +57,6 @@ export function useLongTask<Input = void>(task: Task<Input>): LongTask<Input> {
     onProgress(0);
     return { onProgress, signal: controller.signal };
   };
-
-  const ask: TaskScreen["ask"] = (dialog) =>
-    new Promise<boolean>((answer) =>
-      setQuestion(dialog({ onConfirm: () => answer(true), onClose: () => answer(false) })),
-    ).finally(() => setQuestion(null));
 
   const finishTask = (outcome: Outcome<unknown> | null): void => {
     isRunning.current = false;

@@ -38,7 +38,7 @@ export function NotificationSetting(): ReactNode {
   const { notifyLowStock } = useSettings();
   const write = useWrite();
   const [permission, ask] = useNotifyPermission();
-  const obstacle = notifyLowStock && permission !== "granted" ? permission : null;
+  const failure = notifyLowStock && permission !== "granted" ? permission : null;
 
   return (
     <Section title={t("inventory.notify.section")}>
@@ -55,9 +55,9 @@ export function NotificationSetting(): ReactNode {
           value={notifyLowStock}
         />
       </Rows>
-      {obstacle ? <Banner message={t(`inventory.notify.${obstacle}`)} tone="warning" /> : null}
-      {obstacle === "askable" ? <Button label={t("inventory.notify.allow")} onPress={ask} /> : null}
-      {obstacle === "blocked" && openNotifySettings ? (
+      {failure ? <Banner message={t(`inventory.notify.${failure}`)} tone="warning" /> : null}
+      {failure === "askable" ? <Button label={t("inventory.notify.allow")} onPress={ask} /> : null}
+      {failure === "blocked" && openNotifySettings ? (
         <Button label={t("inventory.notify.openSettings")} onPress={openNotifySettings} />
       ) : null}
     </Section>

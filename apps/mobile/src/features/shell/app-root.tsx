@@ -8,9 +8,9 @@ import { useOverdueCheck } from "@/features/billing/invoices/use-overdue-check";
 import { useNotificationTaps } from "@/features/inventory/use-notification-taps";
 import { useInterruptedPhotos } from "@/features/photos/use-interrupted-photos";
 import { LookProvider } from "@/features/shell/look-provider";
-import { ObstacleScreen } from "@/features/shell/obstacle-screen";
 import { RootStack } from "@/features/shell/stacks";
 import { startup, type StartupState } from "@/features/shell/startup";
+import { StartupFailureScreen } from "@/features/shell/startup-failure-screen";
 import { DatabaseContext } from "@/hooks/use-database";
 import { useStoreValue } from "@/hooks/use-store";
 
@@ -30,7 +30,7 @@ function Screens(): ReactNode {
 /** The splash screen stays up until this mounts, in the right language and theme. */
 function AppContent({ state }: { readonly state: StartupState }): ReactNode {
   useEffect(() => hideSplash(), []);
-  return state.status === "open" ? <Screens /> : <ObstacleScreen {...state} />;
+  return state.status === "open" ? <Screens /> : <StartupFailureScreen {...state} />;
 }
 
 export function AppRoot(): ReactNode {

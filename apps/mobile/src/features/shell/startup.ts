@@ -17,13 +17,15 @@ import { claimSoleUse, restartIfDatabaseLocked } from "@/lib/sole-use";
 import { createStore, type Store } from "@/lib/store";
 import { FONT_FILES } from "@/theme/typography";
 
-export type Obstacle = {
+export type StartupFailure = {
   readonly status: "newer" | "damaged" | "diskFull" | "unreadable" | "elsewhere";
   /** The database, if it opened far enough for its records to be salvaged. */
   readonly file: SqliteDatabase | null;
 };
 
-export type StartupState = { readonly status: "open"; readonly database: Database } | Obstacle;
+export type StartupState =
+  | { readonly status: "open"; readonly database: Database }
+  | StartupFailure;
 
 type StartupStores = {
   /** Null while the database opens. */
@@ -41,7 +43,7 @@ const getLookOptions = (settings: Settings): LookOptions => ({
 // The system's font stands in for one that fails to load.
 const loadFonts = (): Promise<void> => loadAsync(FONT_FILES).catch(() => {});
 
-function classifyFailure(failure: Failure): Obstacle["status"] {
+function classifyFailure(failure: Failure): StartupFailure["status"] {
   if (failure._tag === "NewerDatabaseError") return "newer";
   if (failure._tag !== "StorageFailed") return "unreadable";
   if (failure.damaged) return "damaged";
@@ -58,13 +60,13 @@ function startApp(): StartupStores {
     if (lookStore.get() === null) lookStore.set(appearance);
   }
 
-  async function showObstacle(obstacle: Obstacle): Promise<void> {
+  async function showFailure(failure: StartupFailure): Promise<void> {
     await Promise.all([applySavedAppearance(), loadFonts()]);
-    if (stateStore.get()?.status !== "open") stateStore.set(obstacle);
+    if (stateStore.get()?.status !== "open") stateStore.set(failure);
   }
 
   async function openApp(): Promise<void> {
-    await claimSoleUse(() => void showObstacle({ status: "elsewhere", file: null }));
+    await claimSoleUse(() => void showFailure({ status: "elsewhere", file: null }));
     const manifest = getValueOrThrow(await runDeviceAction(readManifest));
     const opening = openAppDatabase(manifest.current.number);
     // SQLite starts on another thread. Meanwhile, load the tables and mount the providers.
@@ -74,7 +76,7 @@ function startApp(): StartupStores {
     const result = await opening;
     if (!result.ok) {
       if (restartIfDatabaseLocked(result.failure)) return;
-      return showObstacle({ status: classifyFailure(result.failure), file: result.file });
+      return showFailure({ status: classifyFailure(result.failure), file: result.file });
     }
 
     const { database } = result;
@@ -87,7 +89,7 @@ function startApp(): StartupStores {
 
   openApp().catch((error: unknown) => {
     errorLog.logError("startup", error);
-    void showObstacle({ status: "unreadable", file: null });
+    void showFailure({ status: "unreadable", file: null });
   });
   return { stateStore, lookStore };
 }

@@ -25,6 +25,7 @@ export class Device {
     jest.resetModules();
     narrowToHermes();
     jest.dontMock("expo-modules-core");
+    jest.dontMock("expo-file-system/legacy");
     jest.dontMock("react-native/Libraries/Utilities/useColorScheme");
     jest.doMock("@react-native-async-storage/async-storage", () => system.storage);
     // The test renderer makes no native views, so it has no tags to give.

@@ -100,7 +100,7 @@ export const readLists = <Failure extends { readonly _tag: string }, Needs>(
 
     const emitDocuments = Effect.fnUntraced(function* (entity: ListEntity) {
       const [documentFormat, lineFormat] = LIST_FORMATS.filter(
-        (format) => format.entity === entity && finishedFormats.has(format),
+        (format) => format.entity === entity,
       );
       const ownerField = lineFormat?.ownerField;
       if (documentFormat === undefined || lineFormat === undefined || !ownerField) return;
@@ -150,7 +150,10 @@ export const readLists = <Failure extends { readonly _tag: string }, Needs>(
       const { format } = openList;
       openList = undefined;
       finishedFormats.add(format);
-      yield* emitDocuments(format.entity);
+      const isEntityFinished = LIST_FORMATS.every(
+        (other) => other.entity !== format.entity || finishedFormats.has(other),
+      );
+      if (isEntityFinished) yield* emitDocuments(format.entity);
     });
 
     yield* Stream.runForEach(streamSegments(data, progress), readSegment);
@@ -164,5 +167,7 @@ export const readLists = <Failure extends { readonly _tag: string }, Needs>(
     if (missingFormat !== undefined)
       return yield* new BackupValueError({ fault: "missingList", path: missingFormat.key });
     if (brokenReference !== undefined) return yield* brokenReference.error;
+    // These documents have no list of lines, which an earlier format allows.
+    for (const { entity } of bufferedRecords.keys()) yield* emitDocuments(entity);
     return [...finishedFormats].map(({ entity }) => entity);
   }).pipe(preferChecksumError(data, progress));

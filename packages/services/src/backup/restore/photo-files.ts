@@ -1,3 +1,4 @@
+import type { BackupFileError } from "@panetally/contracts/backup/errors";
 import { sumOf } from "@panetally/contracts/numbers";
 import { FileStore } from "@panetally/persistence/file-store";
 import * as Effect from "effect/Effect";
@@ -9,7 +10,10 @@ import { discardFile, requireFreeSpace, writeFile } from "../../files";
 import type { ProgressReporter } from "../../progress";
 import type { BackupArchive } from "../read/archive";
 
-/** Extracts those of `fileNames` that `archive` has, and returns the others. */
+/**
+ * Extracts those of `fileNames` that `archive` has, and returns the others. If a photo is damaged, it
+ * fails only after extracting the rest.
+ */
 export const extractPhotos = (
   archive: BackupArchive,
   fileNames: ReadonlyArray<string>,
@@ -19,6 +23,7 @@ export const extractPhotos = (
   Effect.gen(function* () {
     yield* requireFreeSpace(sumOf(fileNames.map((name) => archive.findPhoto(name)?.size ?? 0)));
     const absentNames: Array<string> = [];
+    const damageErrors: Array<BackupFileError> = [];
     for (const [index, name] of fileNames.entries()) {
       const photo = archive.findPhoto(name);
       if (photo === undefined) {
@@ -28,10 +33,11 @@ export const extractPhotos = (
       const location = { directory, name };
       yield* writeFile(location, (append) => Stream.runForEach(photo.stream, append)).pipe(
         Effect.onError(() => discardFile(location)),
+        Effect.catchTag("BackupFileError", (error) => Effect.sync(() => damageErrors.push(error))),
       );
       yield* progress.report(index / fileNames.length);
     }
-    return absentNames;
+    return damageErrors[0] === undefined ? absentNames : yield* damageErrors[0];
   });
 
 export const copyPhotos = (

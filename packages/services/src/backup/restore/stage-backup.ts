@@ -44,7 +44,7 @@ const keepDevicePhotos = Effect.fnUntraced(function* (
   isDirectoryEmpty: boolean,
   progress: ProgressReporter,
 ) {
-  // With no room for copies, a backup of records alone shares the directory that has the photos.
+  // With no free space for copies, a backup of records alone shares the directory that has the photos.
   const [sourceDirectory, ...otherDirectories] = new Set(photos.map((photo) => photo.directory));
   const canShare =
     isDirectoryEmpty && sourceDirectory !== undefined && otherDirectories.length === 0;

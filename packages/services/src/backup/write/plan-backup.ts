@@ -11,7 +11,7 @@ import type { PartContents } from "./write-part";
 
 export type PlanRequest = {
   readonly isRecordsOnly: boolean;
-  /** Called if the device has no room to back up the photos. */
+  /** Called if the device has no free space to back up the photos. */
   readonly confirmRecordsOnly: () => Promise<boolean>;
   /** Defaults to `MAX_PART_BYTES`. */
   readonly maxPartBytes?: number;
@@ -22,16 +22,16 @@ export type BackupPlan = Pick<PartContents, "dataCompression"> & {
   readonly omitsPhotos: boolean;
 };
 
-// With less room than this, the photos would take more parts than anyone would share.
+// With less free space than this, the photos would take more parts than anyone would share.
 const MIN_PART_BYTES = 100_000_000;
 
-// The app that receives a part may need room for its own copy.
-export const FREE_SPACE_SHARE = 0.5;
+// The app that receives a part may need free space for its own copy.
+const FREE_SPACE_SHARE = 0.5;
 
 // Deflating never shrinks the records by more than this, because ids do not compress.
 const MAX_COMPRESSION_RATIO = 10;
 
-/** Each part is deleted when the next needs its room, so only one has to fit in the free space. */
+/** Each part is deleted when the next needs its space, so only one has to fit in the free space. */
 export const planBackup = (
   recordBytes: number,
   photos: ReadonlyArray<DevicePhoto>,

@@ -5,13 +5,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { EmptyState } from "@/components/ui/empty-state";
 import { RecoveryOptions } from "@/features/backup/recovery-options";
 import { ShareLogButton } from "@/features/error-log/share-log-button";
-import type { Obstacle } from "@/features/shell/startup";
+import type { StartupFailure } from "@/features/shell/startup";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { restartApp } from "@/lib/restart";
 import { GUTTER } from "@/theme/tokens";
 
 /** Says why the database did not open. It is never wiped or replaced without the user's choice. */
-export function ObstacleScreen({ status, file }: Obstacle): ReactNode {
+export function StartupFailureScreen({ status, file }: StartupFailure): ReactNode {
   const { t } = useLocalizer();
   const { top, bottom } = useSafeAreaInsets();
   const retry = {

@@ -27,10 +27,7 @@ const haveCommonRecord = Effect.fnUntraced(function* (left: SqliteDatabase, righ
 });
 
 /** If both hold the same business, `incoming` continues after the numbers that `outgoing` has issued. */
-export const carryOverSequences = (
-  outgoing: SqliteDatabase,
-  incoming: SqliteDatabase,
-): DeviceAction =>
+export const mergeSequences = (outgoing: SqliteDatabase, incoming: SqliteDatabase): DeviceAction =>
   Effect.gen(function* () {
     // `outgoing` may be damaged. Skipping numbers is safer than issuing one twice.
     const { highestSeq } = yield* Effect.orElseSucceed(readSingleton(outgoing, "settings"), () => ({

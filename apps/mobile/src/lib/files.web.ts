@@ -59,13 +59,13 @@ export const fileStore: typeof Phone.fileStore = {
       async () => (await root()).removeEntry(directory, { recursive: true }),
       undefined,
     ),
-  files: (directory) =>
-    unlessMissing(async () => {
-      const names = await namesIn(await getDirectory(directory));
-      return Promise.all(
-        names.map(async (name) => ({ name, size: (await getFile({ directory, name })).size })),
-      );
-    }, []),
+  files: Effect.fnUntraced(function* (directory) {
+    const names = yield* unlessMissing(async () => namesIn(await getDirectory(directory)), []);
+    // A file can be deleted between the listing and the reading of its size.
+    const describeFile = (name: string) =>
+      unlessMissing(async () => [{ name, size: (await getFile({ directory, name })).size }], []);
+    return (yield* Effect.forEach(names, describeFile, { concurrency: "unbounded" })).flat();
+  }),
   directories: attempt(async () => namesIn(await root())),
   freeBytes: attempt(async () => {
     const { quota = 0, usage = 0 } = await navigator.storage.estimate();

@@ -396,7 +396,7 @@ export const spanish = (): Catalogue<"es"> => ({
   },
   errorLog: {
     share: "Compartir el registro de errores",
-    hint: "No contiene nombres ni importes",
+    hint: "No contiene nombres ni cifras",
   },
   errors: {
     field: {

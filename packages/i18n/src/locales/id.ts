@@ -715,7 +715,7 @@ export const indonesian = (): Catalogue<"id"> => ({
     reset: "Mulai dari awal",
     resetHint: "Menghapus semua data dan foto",
     resetMessage:
-      "Semua data, foto, dan info usaha dihapus, dan penomoran mulai dari 1. Bisa diurungkan selama 30 hari.",
+      "Semua data, foto, dan profil usaha dihapus, dan penomoran mulai dari 1. Bisa diurungkan selama 30 hari.",
     undo: {
       restore: "Urungkan pemulihan",
       reset: "Urungkan “Mulai dari awal”",

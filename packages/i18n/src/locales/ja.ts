@@ -63,7 +63,7 @@ export const japanese = (): Catalogue<"ja"> => ({
       jobPhoto: "写真",
       materialUsage: "使用資材",
       stockAdjustment: "入出庫履歴",
-      expenseCategory: "経費のカテゴリ",
+      expenseCategory: "費目",
       settings: "設定",
     },
     refusals: {
@@ -703,7 +703,7 @@ export const japanese = (): Catalogue<"ja"> => ({
     reset: "初期化",
     resetHint: "すべての記録と写真を消去します",
     resetMessage:
-      "すべての記録、写真、事業者情報を消去し、番号は1から始まります。30日間は元に戻せます。",
+      "すべての記録、写真、自社情報を消去し、番号は1から始まります。30日間は元に戻せます。",
     undo: {
       restore: "復元を取り消す",
       reset: "初期化を取り消す",

@@ -65,7 +65,7 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       jobPhoto: "Ảnh",
       materialUsage: "Vật tư đã dùng",
       stockAdjustment: "Lịch sử kho",
-      expenseCategory: "Loại khoản chi",
+      expenseCategory: "Danh mục chi",
       settings: "Cài đặt",
     },
     refusals: {

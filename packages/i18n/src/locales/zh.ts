@@ -59,7 +59,7 @@ export const chinese = (): Catalogue<"zh"> => ({
       jobPhoto: "照片",
       materialUsage: "用料",
       stockAdjustment: "出入库记录",
-      expenseCategory: "支出类别",
+      expenseCategory: "支出分类",
       settings: "设置",
     },
     refusals: {
@@ -680,7 +680,7 @@ export const chinese = (): Catalogue<"zh"> => ({
     discarded: "已释放空间",
     reset: "重新开始",
     resetHint: "清空所有记录和照片",
-    resetMessage: "将清空所有记录、照片和商家信息，编号从 1 重新开始。30 天内可以撤销。",
+    resetMessage: "将清空所有记录、照片和商户信息，编号从 1 重新开始。30 天内可以撤销。",
     undo: {
       restore: "撤销恢复",
       reset: "撤销“重新开始”",

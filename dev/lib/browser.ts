@@ -2,12 +2,12 @@ import { execFileSync } from "node:child_process";
 import { join } from "node:path";
 
 import type { BusinessRecords } from "@panetally/contracts/backup/format";
-import { localDay } from "@panetally/contracts/days";
 
 import { App, type Device } from "../../apps/mobile/test/lib/app";
-import { restoreBackup, sampleZip } from "../../apps/mobile/test/lib/backup";
+import { restoreBackup } from "../../apps/mobile/test/lib/backup";
 import { serveBuild } from "../../bin/server.js";
 import { launchChromium } from "../../test/lib/chromium";
+import { createFormat1Zip } from "./format-1-sample";
 
 type InstallOptions = Device & {
   /** Defaults to this checkout's build. */
@@ -31,7 +31,7 @@ export const inBrowser = async (work: (install: Install) => Promise<void>): Prom
       const server = await serveBuild(0, buildDirectory);
       servers.push(server);
       const app = await App.install(browser, server.address, device);
-      await restoreBackup(app, await sampleZip(business, localDay(new Date())));
+      await restoreBackup(app, await createFormat1Zip(business));
       return app;
     });
   } finally {

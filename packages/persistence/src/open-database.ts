@@ -4,7 +4,7 @@ import type { Connection } from "./connection";
 import { MIGRATIONS } from "./migrations/migration-list";
 import { runMigrations, type Migration } from "./migrations/run-migrations";
 import { createSqliteDatabase, type SqliteDatabase } from "./sqlite/database";
-import { checkIntegrity, copyDatabase } from "./sqlite/file-operations";
+import { CACHE_KIB, checkIntegrity, copyDatabase } from "./sqlite/file-operations";
 
 export type OpenResult =
   | { readonly status: "open"; readonly database: SqliteDatabase }
@@ -29,7 +29,7 @@ const PRAGMAS = `
   PRAGMA wal_autocheckpoint = 256;
   PRAGMA journal_size_limit = 4194304;
   PRAGMA temp_store = MEMORY;
-  PRAGMA cache_size = -16384;
+  PRAGMA cache_size = -${CACHE_KIB};
 `;
 
 /** Only reads, so that a file which is refused stays as it was found. */

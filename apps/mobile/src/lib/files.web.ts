@@ -14,21 +14,28 @@ const unlessMissing = <Value>(work: () => Promise<Value>, whenMissing: Value): S
     }),
   );
 
-const root = async (): Promise<FileSystemDirectoryHandle> =>
-  (await navigator.storage.getDirectory()).getDirectoryHandle("files", { create: true });
+let rootHandle: FileSystemDirectoryHandle | undefined;
+
+async function getRoot(): Promise<FileSystemDirectoryHandle> {
+  rootHandle ??= await (
+    await navigator.storage.getDirectory()
+  ).getDirectoryHandle("files", { create: true });
+  return rootHandle;
+}
 
 const getDirectory = async (
   directory: string,
   create = false,
-): Promise<FileSystemDirectoryHandle> => (await root()).getDirectoryHandle(directory, { create });
+): Promise<FileSystemDirectoryHandle> =>
+  (await getRoot()).getDirectoryHandle(directory, { create });
 
 const getFile = async ({ directory, name }: FileLocation): Promise<File> =>
   (await (await getDirectory(directory)).getFileHandle(name)).getFile();
 
-async function namesIn(directory: FileSystemDirectoryHandle): Promise<Array<string>> {
-  const names = [];
-  for await (const name of directory.keys()) names.push(name);
-  return names;
+async function listHandles(directory: FileSystemDirectoryHandle): Promise<Array<FileSystemHandle>> {
+  const handles = [];
+  for await (const handle of directory.values()) handles.push(handle);
+  return handles;
 }
 
 export const createBlobReader = (blob: Blob): FileReader => ({
@@ -56,17 +63,21 @@ export const fileStore: typeof Phone.fileStore = {
     unlessMissing(async () => (await getDirectory(directory)).removeEntry(name), undefined),
   removeDirectory: (directory) =>
     unlessMissing(
-      async () => (await root()).removeEntry(directory, { recursive: true }),
+      async () => (await getRoot()).removeEntry(directory, { recursive: true }),
       undefined,
     ),
   files: Effect.fnUntraced(function* (directory) {
-    const names = yield* unlessMissing(async () => namesIn(await getDirectory(directory)), []);
+    const handles = yield* unlessMissing(
+      async () => listHandles(await getDirectory(directory)),
+      [],
+    );
     // A file can be deleted between the listing and the reading of its size.
-    const describeFile = (name: string) =>
-      unlessMissing(async () => [{ name, size: (await getFile({ directory, name })).size }], []);
-    return (yield* Effect.forEach(names, describeFile, { concurrency: "unbounded" })).flat();
+    const describeFile = (handle: FileSystemFileHandle) =>
+      unlessMissing(async () => [{ name: handle.name, size: (await handle.getFile()).size }], []);
+    const fileHandles = handles.filter((handle) => handle instanceof FileSystemFileHandle);
+    return (yield* Effect.forEach(fileHandles, describeFile, { concurrency: "unbounded" })).flat();
   }),
-  directories: attempt(async () => namesIn(await root())),
+  directories: attempt(async () => (await listHandles(await getRoot())).map(({ name }) => name)),
   freeBytes: attempt(async () => {
     const { quota = 0, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;

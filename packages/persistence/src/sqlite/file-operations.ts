@@ -2,10 +2,20 @@ import { isCorruptionError } from "@panetally/contracts/error-causes";
 
 import type { Connection } from "../connection";
 
+export const CACHE_KIB = 16_384;
+
+// The check looks up each row in each index, so a small cache would read most pages many times.
+const CHECK_CACHE_KIB = 65_536;
+
 /** Reads every page, and compares each index with its table. Resolves to whether the file is intact. */
 export async function checkIntegrity(connection: Connection): Promise<boolean> {
+  const setCacheSize = (kibibytes: number) => connection.exec(`PRAGMA cache_size = -${kibibytes}`);
   try {
-    return (await connection.rows("PRAGMA integrity_check(1)", []))[0]?.[0] === "ok";
+    await setCacheSize(CHECK_CACHE_KIB);
+    const rows = await connection
+      .rows("PRAGMA integrity_check(1)", [])
+      .finally(() => setCacheSize(CACHE_KIB));
+    return rows[0]?.[0] === "ok";
   } catch (error) {
     if (isCorruptionError(error)) return false;
     throw error;

@@ -1,7 +1,6 @@
 /** A ZIP writer and reader on Node's zlib, which share nothing with the libraries under test. */
+import assert from "node:assert/strict";
 import { crc32, deflateRawSync, inflateRawSync } from "node:zlib";
-
-import { expect } from "vitest";
 
 export type Entry = { name: string; content: string | Uint8Array; declaredSize?: number };
 type Style = { stored?: boolean; descriptors?: boolean; zip64?: boolean; flags?: number };
@@ -69,7 +68,7 @@ export const zipOf = (
 export const unzip = (bytes: Uint8Array): Entry[] => {
   const zip = Buffer.from(bytes);
   const end = zip.length - 22;
-  expect(zip.readUInt32LE(end)).toBe(0x06054b50);
+  assert.equal(zip.readUInt32LE(end), 0x06054b50);
   let at = zip.readUInt32LE(end + 16);
   return Array.from({ length: zip.readUInt16LE(end + 10) }, () => {
     const short = (offset: number) => zip.readUInt16LE(at + offset);
@@ -78,7 +77,7 @@ export const unzip = (bytes: Uint8Array): Entry[] => {
     const start = local + 30 + zip.readUInt16LE(local + 26) + zip.readUInt16LE(local + 28);
     const packed = zip.subarray(start, start + long(20));
     const content = short(10) === 0 ? packed : inflateRawSync(packed);
-    expect([long(0), long(16), long(24)]).toEqual([0x02014b50, crc32(content), content.length]);
+    assert.deepEqual([long(0), long(16), long(24)], [0x02014b50, crc32(content), content.length]);
     const name = zip.toString("utf8", at + 46, at + 46 + short(28));
     at += 46 + short(28) + short(30) + short(32);
     return { name, content };

@@ -3,7 +3,7 @@ import type { UnknownRecord } from "@panetally/contracts/field-types";
 import { getColumns, getTableName } from "drizzle-orm";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 
-import type { Connection, SqlValue } from "../connection";
+import type { Connection } from "../connection";
 import { filterDocuments } from "../constraints";
 import { batchesOf } from "./batches";
 import { createLineRows } from "./lines";
@@ -12,48 +12,43 @@ import { DOCUMENT_TABLES, getDerivedColumns, getTable } from "./tables";
 /** What an insert does if a row with the same id exists. */
 type ConflictAction = "fail" | "update";
 
-type ColumnCalculators<Row> = Readonly<Record<string, (row: Row) => unknown>>;
-
-function encodeValue(value: unknown): SqlValue {
-  if (typeof value === "string" || typeof value === "number") return value;
-  if (value === null || value === undefined) return null;
-  return typeof value === "boolean" ? Number(value) : JSON.stringify(value);
-}
-
-// Without a JIT, Drizzle takes longer to build a multi-row insert than SQLite takes to run it.
-async function insertRows<Row extends UnknownRecord>(
+/**
+ * Binds each batch as one JSON array. Drizzle's multi-row insert binds every value separately, which
+ * takes longer than SQLite takes to store the rows.
+ */
+async function insertRows(
   connection: Connection,
   table: SQLiteTable,
-  rows: ReadonlyArray<Row>,
-  {
-    derivedColumns,
-    onConflict,
-  }: { derivedColumns: ColumnCalculators<Row>; onConflict: ConflictAction },
+  rows: ReadonlyArray<UnknownRecord>,
+  onConflict: ConflictAction,
 ): Promise<void> {
-  const columns = Object.entries(getColumns(table))
-    .filter(([field]) => field !== "seq")
-    .map(([field, { name }]) => ({ field, name: `"${name}"`, calculate: derivedColumns[field] }));
-  const names = columns.map(({ name }) => name);
-  const placeholders = `(${names.map(() => "?").join()})`;
-  const assignments = columns
-    .filter(({ field }) => field !== "id")
-    .map(({ name }) => `${name} = excluded.${name}`);
+  const columns = Object.entries(getColumns(table)).filter(([field]) => field !== "seq");
+  const names = columns.map(([, { name }]) => `"${name}"`);
+  // `->>` yields 1 or 0 for a boolean, and JSON text for an object or an array.
+  const values = columns.map(([field]) => `value ->> '$.${field}'`);
+  const assignments = names
+    .filter((name) => name !== '"id"')
+    .map((name) => `${name} = excluded.${name}`);
+  // Without a WHERE clause, SQLite would parse ON CONFLICT as a join condition.
   const conflictClause =
-    onConflict === "update" ? `on conflict ("id") do update set ${assignments.join()}` : "";
+    onConflict === "update"
+      ? `where true on conflict ("id") do update set ${assignments.join()}`
+      : "";
+  const sql = `insert into "${getTableName(table)}" (${names.join()})
+    select ${values.join()} from json_each(?) ${conflictClause}`;
+  for (const batch of batchesOf(rows)) await connection.run(sql, [JSON.stringify(batch)]);
+}
 
-  for (const batch of batchesOf(rows)) {
-    const values: Array<SqlValue> = [];
-    for (const row of batch) {
-      columns.forEach(({ field, calculate }) =>
-        values.push(encodeValue(calculate === undefined ? row[field] : calculate(row))),
-      );
-    }
-    const tuples = batch.map(() => placeholders).join();
-    await connection.run(
-      `insert into "${getTableName(table)}" (${names.join()}) values ${tuples} ${conflictClause}`,
-      values,
-    );
-  }
+function addDerivedColumns<Kind extends Entity>(
+  entity: Kind,
+  records: ReadonlyArray<Records[Kind]>,
+): ReadonlyArray<UnknownRecord> {
+  const derivedColumns = Object.entries(getDerivedColumns(entity));
+  return records.map((record) => {
+    const row: Record<string, unknown> = { ...record };
+    derivedColumns.forEach(([column, calculate]) => (row[column] = calculate(record)));
+    return row;
+  });
 }
 
 /** Writes each record with its derived columns and its lines. It does not delete earlier lines. */
@@ -63,12 +58,8 @@ export async function insertRecords<Kind extends Entity>(
   records: ReadonlyArray<Records[Kind]>,
   onConflict: ConflictAction,
 ): Promise<void> {
-  await insertRows(connection, getTable(entity), records, {
-    derivedColumns: getDerivedColumns(entity),
-    onConflict,
-  });
+  await insertRows(connection, getTable(entity), addDerivedColumns(entity, records), onConflict);
   const lineTable = DOCUMENT_TABLES[entity]?.lines;
   if (lineTable === undefined) return;
-  const lineRows = filterDocuments(records).flatMap(createLineRows);
-  await insertRows(connection, lineTable, lineRows, { derivedColumns: {}, onConflict: "fail" });
+  await insertRows(connection, lineTable, filterDocuments(records).flatMap(createLineRows), "fail");
 }

@@ -17,14 +17,9 @@ export const sqliteConnection = (file = ":memory:", { pass, failAt, mend } = fau
     return sql;
   };
 
-  // The app also reuses a prepared statement for each batch of an insert.
-  let lastStatement: Database.Statement | undefined;
-  const prepareStatement = (sql: string) =>
-    (lastStatement = lastStatement?.source === sql ? lastStatement : database.prepare(sql));
-
   const connection: Connection = {
     exec: async (sql) => void database.exec(admit(sql, [])),
-    run: async (sql, values) => void prepareStatement(admit(sql, values)).run(values),
+    run: async (sql, values) => void database.prepare(admit(sql, values)).run(values),
     rows: async (sql, values) =>
       database.prepare(admit(sql, values)).raw().all(values) as Array<Array<SqlValue>>,
     close: async () => void database.close(),

@@ -7,7 +7,7 @@ import type { FieldType, FieldTypes, UnknownRecord } from "./field-types";
 export type ValueMapper = (value: unknown) => unknown;
 
 /** Returns undefined for a kind whose values stay unchanged. */
-export type MapperSelector = (fieldKind: FieldKind, isNullable: boolean) => ValueMapper | undefined;
+type MapperSelector = (fieldKind: FieldKind, isNullable: boolean) => ValueMapper | undefined;
 
 export type RecordMapper = (record: UnknownRecord) => UnknownRecord;
 

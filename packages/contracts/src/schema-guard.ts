@@ -4,7 +4,7 @@ import type { AST } from "effect/SchemaAST";
 type Guard = (value: unknown) => boolean;
 
 /** The annotations from which a guard is built. */
-export type GuardAnnotations = {
+type GuardAnnotations = {
   /** On a check: its condition. */
   readonly predicate?: (value: never) => boolean;
   /** On a schema that transforms its input: whether the transformation leaves `value` unchanged. */

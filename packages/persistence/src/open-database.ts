@@ -11,7 +11,7 @@ export type OpenResult =
   | { readonly status: "newer" }
   | { readonly status: "failed"; readonly error: StorageFailed };
 
-export type OpenOptions = {
+type OpenOptions = {
   /** Called before a migration of stored data, which starts only if the promise resolves. */
   readonly saveCopy: (copyTo: (name: string) => Promise<void>) => Promise<void>;
   readonly migrations?: ReadonlyArray<Migration>;

@@ -47,5 +47,5 @@ export const fileStore: FileStore["Service"] = {
 export type FileAddress = { readonly uri: string; readonly release: () => void };
 
 /** An address from which an image or the share sheet can read a stored file. */
-export const addressOf = (location: FileLocation): Promise<FileAddress> =>
+export const getFileAddress = (location: FileLocation): Promise<FileAddress> =>
   Promise.resolve({ uri: getFile(location).uri, release: () => {} });

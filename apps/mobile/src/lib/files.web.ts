@@ -84,7 +84,7 @@ export const fileStore: typeof Phone.fileStore = {
   }),
 };
 
-export const addressOf: typeof Phone.addressOf = async (location) => {
+export const getFileAddress: typeof Phone.getFileAddress = async (location) => {
   const uri = URL.createObjectURL(await getFile(location));
   return { uri, release: () => URL.revokeObjectURL(uri) };
 };

@@ -6,7 +6,7 @@ import { Platform } from "react-native";
 
 import { createFileReader } from "@/lib/file-reader";
 
-export type PickedFiles = {
+type PickedFiles = {
   /** Opening may take long, and ends the use of the file that was opened before. */
   readonly openers: ReadonlyArray<() => Promise<FileReader>>;
   readonly release: () => void;

@@ -1,7 +1,7 @@
 import type { FileLocation } from "@panetally/persistence/file-store";
 import { shareAsync } from "expo-sharing";
 
-import { addressOf } from "@/lib/files";
+import { getFileAddress } from "@/lib/files";
 
 const FILE_TYPES = {
   zip: { mimeType: "application/zip", UTI: "public.zip-archive" },
@@ -13,7 +13,7 @@ export async function shareFile(
   file: FileLocation,
   type: keyof typeof FILE_TYPES,
 ): Promise<"offered" | "downloaded"> {
-  const { uri } = await addressOf(file);
+  const { uri } = await getFileAddress(file);
   await shareAsync(uri, { ...FILE_TYPES[type], dialogTitle: file.name });
   return "offered";
 }

@@ -1,4 +1,4 @@
-import { addressOf } from "@/lib/files";
+import { getFileAddress } from "@/lib/files";
 
 import type * as Phone from "./share-file";
 
@@ -6,7 +6,7 @@ import type * as Phone from "./share-file";
 const ADDRESS_LIFE_MS = 60_000;
 
 export const shareFile: typeof Phone.shareFile = async (file) => {
-  const { uri, release } = await addressOf(file);
+  const { uri, release } = await getFileAddress(file);
   Object.assign(document.createElement("a"), { href: uri, download: file.name }).click();
   setTimeout(release, ADDRESS_LIFE_MS);
   return "downloaded";

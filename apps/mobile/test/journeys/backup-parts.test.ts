@@ -1,3 +1,5 @@
+import { expect } from "vitest";
+
 import { backUp, startDeviceWithPhotos } from "../../../../packages/services/test/lib/backups";
 import { chooseBackup, confirmRestore, downloadFile, SMALL_BUSINESS_DAY } from "../lib/backup";
 import { journey } from "../lib/journey";
@@ -26,4 +28,17 @@ journey("a backup names the job whose photos are missing", SMALL_BUSINESS_DAY, a
   await downloadFile(app, "action-backup");
   await app.expectText("missing-photos", /4 photos are missing.*Jobs: Kitchen window/);
   await app.screenshot("backup/missing-photos");
+});
+
+journey("a nearly full device offers records only", SMALL_BUSINESS_DAY, async ({ app }) => {
+  await app.open();
+  await chooseBackup(app, [first, second, third]);
+  await confirmRestore(app);
+  await app.navigate("/more/settings");
+  await app.page.evaluate(() => {
+    navigator.storage.estimate = async () => ({ quota: 50_000, usage: 0 });
+  });
+  await app.tap("action-backup");
+  await app.sees("Not enough space for the photos");
+  expect((await downloadFile(app, "confirm")).name).toBe("panetally-2026-12-15-records.zip");
 });

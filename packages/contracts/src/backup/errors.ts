@@ -42,7 +42,7 @@ export type Fault =
   | "repeated"
   | "brokenReference";
 
-export type BackupEntity = Exclude<Entity, "deviceState">;
+type BackupEntity = Exclude<Entity, "deviceState">;
 
 /** `label` is from `getRecordLabel`. */
 export type LabeledRecord = { readonly entity: BackupEntity; readonly label: string | null };

@@ -1,7 +1,7 @@
 import type { Connection } from "../connection";
 
 /** SQL statements, or a function. Neither may begin or end a transaction. */
-export type MigrationStep =
+type MigrationStep =
   | string
   | ((connection: Connection, file: Pick<MigrationRun, "isIntact">) => Promise<void>);
 

@@ -19,7 +19,7 @@ export type RestoreRequest = ProgressOptions & {
   readonly confirmRestore: (preview: RestorePreview) => Promise<boolean>;
 };
 
-export type RestoreResult =
+type RestoreResult =
   /** Another database is now the current one, so the app must restart. */
   { readonly type: "restored" } | { readonly type: "photosAdded"; readonly addedCount: number };
 

@@ -27,7 +27,7 @@ export type RetainedGeneration = Generation & {
   readonly expiredUseDays: ReadonlyArray<Day>;
 };
 
-export type DailyCopy = { readonly number: number; readonly createdAt: Timestamp };
+type DailyCopy = { readonly number: number; readonly createdAt: Timestamp };
 
 /** Lists the database files. Writing the manifest is what commits a replacement. */
 export type Manifest = {

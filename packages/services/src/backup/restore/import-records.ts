@@ -21,7 +21,7 @@ type ImportSource = {
   readonly isPhotoObtainable: (fileName: string) => boolean;
 };
 
-export type ImportSummary = {
+type ImportSummary = {
   readonly counts: RecordCounts;
   readonly lostPhotoCount: number;
   /** The files that the imported records name. */

@@ -16,7 +16,7 @@ export type RepairContext = {
 };
 
 /** Returns null if some field has no valid replacement. `fallback` supplies the first choices. */
-export type RecordRepairer<Value> = (
+type RecordRepairer<Value> = (
   row: UnknownRecord,
   fallback?: UnknownRecord,
 ) => { readonly record: Value; readonly isRepaired: boolean } | null;

@@ -1,4 +1,5 @@
 import { rmSync } from "node:fs";
+import { basename } from "node:path";
 
 import type { Connection } from "@panetally/persistence/connection";
 import { MIGRATIONS } from "@panetally/persistence/migrations/migration-list";
@@ -31,7 +32,7 @@ export async function migrateDatabase(
     migrations: [MIGRATIONS[0]!, migration],
     saveCopy: (copyTo) => {
       rmSync(copyPath, { force: true });
-      return copyTo(copyPath);
+      return copyTo(basename(copyPath));
     },
   });
   await connection.close();

@@ -34,8 +34,10 @@ async function insertRows(
     onConflict === "update"
       ? `where true on conflict ("id") do update set ${assignments.join()}`
       : "";
+  // Materializing parses each item once, instead of once for each column.
   const sql = `insert into "${getTableName(table)}" (${names.join()})
-    select ${values.join()} from json_each(?) ${conflictClause}`;
+    with items as materialized (select jsonb(value) as value from json_each(?))
+    select ${values.join()} from items ${conflictClause}`;
   for (const batch of batchesOf(rows)) await connection.run(sql, [JSON.stringify(batch)]);
 }
 

@@ -1,6 +1,7 @@
 import { eventually } from "./lib/app";
 import { cachedIn } from "./lib/native/files";
 import { phoneTest } from "./lib/phone-test";
+import { isAndroid } from "./lib/platform";
 import { noLayerIsOpen, openSettings, restore, SMALL_BUSINESS } from "./lib/steps";
 
 phoneTest(
@@ -8,7 +9,8 @@ phoneTest(
   async (app, device) => {
     await app.launch();
     await restore(app, device, SMALL_BUSINESS);
-    expect(cachedIn("Picked")).toEqual([]);
+    // The app copies the file to the cache on Android, and the picker does on iOS.
+    expect(cachedIn(isAndroid ? "" : "Picked")).toEqual([]);
 
     await openSettings(app);
     await app.tap("action-backup");

@@ -2,12 +2,12 @@ import { DATA_ENTRY, type BusinessRecords } from "@panetally/contracts/backup/fo
 import { localDay } from "@panetally/contracts/days";
 
 import { sampleZip } from "../../apps/mobile/test/lib/backup";
-import { unzip, zipOf } from "../../packages/services/test/lib/zip";
+import { unzip, createZip } from "../../packages/services/test/lib/zip";
 
 /** A backup of today that release 1 also restores. It ignores the fields that format 2 has added. */
 export async function createFormat1Zip(business: BusinessRecords): Promise<Buffer> {
   const entries = unzip(await sampleZip(business, localDay(new Date())));
-  return zipOf(
+  return createZip(
     entries.map(({ name, content }) => ({
       name,
       content:

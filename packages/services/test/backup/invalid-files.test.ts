@@ -23,7 +23,7 @@ import {
   withData,
   type Edit,
 } from "../lib/backups";
-import { zipOf } from "../lib/zip";
+import { createZip } from "../lib/zip";
 
 const english = createLocalizer({
   language: "en",
@@ -50,7 +50,7 @@ const messageFor = (zip: Uint8Array) =>
 const flipped = (zip: Buffer, at: number) =>
   zip.map((byte, index) => (index === at ? byte ^ 1 : byte));
 const flippedAfter = (zip: Buffer, name: string) => flipped(zip, zip.indexOf(name) + 900);
-const stored = zipOf(ENTRIES, { stored: true });
+const stored = createZip(ENTRIES, { stored: true });
 const within = (folder: string) =>
   ENTRIES.map((entry) => ({ ...entry, name: folder + entry.name }));
 
@@ -79,28 +79,28 @@ test.each<[string, () => Uint8Array, string]>([
     () => flipped(stored, stored.indexOf("data.json") - 30),
     "This backup is damaged.",
   ],
-  ["a password", () => zipOf(ENTRIES, { flags: 1 }), "has a password"],
-  ["an empty ZIP", () => zipOf([]), "no data.json"],
-  ["only photos", () => zipOf(PHOTO_ENTRIES), "no data.json"],
-  ["two backups", () => zipOf([...within("may/"), ...within("june/")]), "more than one backup"],
+  ["a password", () => createZip(ENTRIES, { flags: 1 }), "has a password"],
+  ["an empty ZIP", () => createZip([]), "no data.json"],
+  ["only photos", () => createZip(PHOTO_ENTRIES), "no data.json"],
+  ["two backups", () => createZip([...within("may/"), ...within("june/")]), "more than one backup"],
   ["broken JSON", () => withData('{"schemaVersion": 1,'), "cannot be read as records"],
   ["JSON that is no object", () => withData("[]"), "not a Panetally backup"],
   ["Latin-1 text", () => withData(Buffer.from('{"a":"Élodie"}', "latin1")), "not UTF-8"],
   ["a newer version", () => withData('{"schemaVersion": 3}'), "A newer version"],
   [
     "records declared over the limit",
-    () => zipOf([{ name: "data.json", content: "{}", declaredSize: MAX_DATA_BYTES + 1 }]),
+    () => createZip([{ name: "data.json", content: "{}", declaredSize: MAX_DATA_BYTES + 1 }]),
     "at most 256 MB",
   ],
   [
     "records that outgrow their declared size",
-    () => zipOf([{ name: "data.json", content: " ".repeat(1e6), declaredSize: 9 }]),
+    () => createZip([{ name: "data.json", content: " ".repeat(1e6), declaredSize: 9 }]),
     "records in this backup are damaged",
   ],
   [
     "a photo that inflates past the limit",
     () =>
-      zipOf(
+      createZip(
         [...ENTRIES, { name: "photos/big.jpg", content: new Uint8Array(MAX_PHOTO_BYTES + 1) }],
         { descriptors: true },
       ),
@@ -108,7 +108,7 @@ test.each<[string, () => Uint8Array, string]>([
   ],
   [
     "too many entries",
-    () => zipOf(Array(MAX_ENTRIES + 1).fill({ name: "a/", content: "" }), { stored: true }),
+    () => createZip(Array(MAX_ENTRIES + 1).fill({ name: "a/", content: "" }), { stored: true }),
     "65,000 files",
   ],
 ])("%s is refused", async (_name, file, cause) => {

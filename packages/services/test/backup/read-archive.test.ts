@@ -9,7 +9,7 @@ import {
   SMALL_BUSINESS,
   withData,
 } from "../lib/backups";
-import { unzip, zipOf } from "../lib/zip";
+import { unzip, createZip } from "../lib/zip";
 
 const restored = async (zip: Uint8Array) => readUserData(await restoreOnNewDevice(zip));
 const original = await restored(SMALL_BUSINESS);
@@ -35,20 +35,23 @@ const respelled = (from: string | RegExp, to: string) =>
   withData(JSON.stringify(data).replaceAll(from, to));
 
 test.each<[string, Uint8Array]>([
-  ["an enclosing folder", zipOf([...folders, ...enclosed])],
-  ["what macOS and Windows leave behind", zipOf([...clutter, ...enclosed, ...clutter])],
-  ["stored entries in another order", zipOf([...ENTRIES].reverse(), { stored: true })],
-  ["data descriptors", zipOf([...folders, ...enclosed], { descriptors: true })],
-  ["stored entries with descriptors", zipOf(ENTRIES, { stored: true, descriptors: true })],
+  ["an enclosing folder", createZip([...folders, ...enclosed])],
+  ["what macOS and Windows leave behind", createZip([...clutter, ...enclosed, ...clutter])],
+  ["stored entries in another order", createZip([...ENTRIES].reverse(), { stored: true })],
+  ["data descriptors", createZip([...folders, ...enclosed], { descriptors: true })],
+  ["stored entries with descriptors", createZip(ENTRIES, { stored: true, descriptors: true })],
   [
     "empty stored entries with descriptors",
-    zipOf([{ name: "photos/", content: "" }, ...ENTRIES, { name: ".nomedia", content: "" }], {
+    createZip([{ name: "photos/", content: "" }, ...ENTRIES, { name: ".nomedia", content: "" }], {
       stored: true,
       descriptors: true,
     }),
   ],
-  ["backslashes", zipOf(renamed((name) => name.replaceAll("/", "\\"), [...folders, ...enclosed]))],
-  ["ZIP64 records", zipOf(ENTRIES, { zip64: true })],
+  [
+    "backslashes",
+    createZip(renamed((name) => name.replaceAll("/", "\\"), [...folders, ...enclosed])),
+  ],
+  ["ZIP64 records", createZip(ENTRIES, { zip64: true })],
   [
     "its members in alphabetical order",
     withData(
@@ -65,7 +68,7 @@ test.each<[string, Uint8Array]>([
     "unknown lists and members",
     withData(JSON.stringify({ "a list": [{ id: 1 }], tags: ["x"], extra: { jobs: [] }, ...data })),
   ],
-  ["a leading ./", zipOf(renamed((name) => `./${name}`))],
+  ["a leading ./", createZip(renamed((name) => `./${name}`))],
   [
     "a byte-order mark, indents and CRLF",
     withData(`\uFEFF${JSON.stringify(data, null, 2)}\n`.replaceAll("\n", "\r\n")),
@@ -88,7 +91,7 @@ test.each<[string, Uint8Array]>([
 test("a photo is found after macOS has split the accent in its name", async () => {
   const [fileName, bytes] = original.photos[0]!;
   const entries = unzip(edited((file) => (file.jobPhotos[0].fileName = "fen\u00eatre.jpg")));
-  const zip = zipOf(renamed((name) => name.replace(fileName!, "fene\u0302tre.jpg"), entries));
+  const zip = createZip(renamed((name) => name.replace(fileName!, "fene\u0302tre.jpg"), entries));
   expect((await restored(zip)).photos[0]).toEqual(["fen\u00eatre.jpg", bytes]);
 });
 

@@ -16,7 +16,7 @@ import {
   backUp,
 } from "../lib/backups";
 import { startDevice, type TestDevice } from "../lib/device";
-import { zipOf } from "../lib/zip";
+import { createZip } from "../lib/zip";
 
 const readDeviceContents = async (device: TestDevice) => [
   await readUserData(device),
@@ -48,7 +48,7 @@ test("a photo that the file lacks is kept from the device", async () => {
 test("a photo that is in neither the file nor the device is counted and left out", async () => {
   const device = await startDevice();
   const confirmRestore = vi.fn(async () => true);
-  await restoreZips(device, zipOf(ENTRIES.filter((entry) => entry !== PHOTO_ENTRIES[0])), {
+  await restoreZips(device, createZip(ENTRIES.filter((entry) => entry !== PHOTO_ENTRIES[0])), {
     confirmRestore,
   });
   expect(confirmRestore.mock.lastCall).toMatchObject([{ lostPhotoCount: 1 }]);
@@ -60,7 +60,7 @@ test("an entry that no record names is never written", async () => {
     name,
     content: "x",
   }));
-  const device = await restoreOnNewDevice(zipOf([...strays, ...ENTRIES]));
+  const device = await restoreOnNewDevice(createZip([...strays, ...ENTRIES]));
   expect(device.listPaths("").filter((path) => path.endsWith(".jpg"))).toHaveLength(3);
 });
 

@@ -6,7 +6,7 @@ import { expect, test } from "vitest";
 import { readZipDirectory } from "../../src/backup/zip/read-directory";
 import { streamZipEntry } from "../../src/backup/zip/stream-entry";
 import { createFileReader } from "../lib/backups";
-import { zipOf } from "../lib/zip";
+import { createZip } from "../lib/zip";
 
 /** Resolves to the text of each entry, or to the failure's tag. */
 function readContents(zip: Uint8Array) {
@@ -34,7 +34,7 @@ test("entries of any size decode, stored or deflated, with or without data descr
     style,
     async (sizes, zipStyle) => {
       const contents = sizes.map((length, index) => String(index).repeat(length));
-      expect(await readContents(zipOf(createEntries(contents), zipStyle))).toEqual(contents);
+      expect(await readContents(createZip(createEntries(contents), zipStyle))).toEqual(contents);
     },
   );
   await fc.assert(property, { seed: 1, numRuns: 50 });
@@ -44,7 +44,7 @@ test.each([{ stored: true, descriptors: true }, { zip64: true }])(
   "a corrupted byte never changes the content without an error, in %j",
   async (style) => {
     const contents = ["", "notes"];
-    const zip = zipOf(createEntries(contents), style);
+    const zip = createZip(createEntries(contents), style);
     for (const [index, byte] of zip.entries()) {
       expect([contents, "BackupFileError"], `byte ${index}`).toContainEqual(
         await readContents(zip.with(index, byte ^ 0x80)),

@@ -7,7 +7,7 @@ import { restoreBackup, type RestoreRequest } from "../../src/backup/restore-bac
 import { saveInvoice } from "../../src/billing/invoices";
 import { saveClient } from "../../src/clients/clients";
 import { LOCAL_DEFAULTS, startDevice, type TestDevice } from "./device";
-import { unzip, zipOf } from "./zip";
+import { unzip, createZip } from "./zip";
 
 /** A format 1 backup. */
 export const SMALL_BUSINESS = readFileSync(new URL("../cases/small-business.zip", import.meta.url));
@@ -21,7 +21,7 @@ export type Edit = (data: ReturnType<typeof dataIn>) => unknown;
 export const listEntryNames = (zip: Uint8Array) => unzip(zip).map(({ name }) => name);
 
 export const withData = (content: string | Uint8Array) =>
-  zipOf([{ name: "data.json", content }, ...PHOTO_ENTRIES]);
+  createZip([{ name: "data.json", content }, ...PHOTO_ENTRIES]);
 
 /** The small business, with a change to its `data.json`. */
 export const edited = (edit: Edit) => {

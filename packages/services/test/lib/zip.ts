@@ -8,7 +8,7 @@ type Style = { stored?: boolean; descriptors?: boolean; zip64?: boolean; flags?:
 const shorts = (...values: number[]) => Buffer.from(Uint16Array.from(values).buffer);
 const longs = (...values: number[]) => Buffer.from(Uint32Array.from(values).buffer);
 
-export const zipOf = (
+export const createZip = (
   entries: Entry[],
   { stored, descriptors, zip64, flags = 0x800 }: Style = {},
 ) => {

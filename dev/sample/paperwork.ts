@@ -9,7 +9,7 @@ import type {
   Quote,
   QuoteStatus,
 } from "@panetally/contracts/billing/records";
-import { totalsOf } from "@panetally/contracts/billing/totals";
+import { calculateTotals } from "@panetally/contracts/billing/totals";
 import { addDays, daysBetween, type Day } from "@panetally/contracts/days";
 import type { LineId } from "@panetally/contracts/ids";
 import type { Settings } from "@panetally/contracts/settings/records";
@@ -81,7 +81,7 @@ const invoicesFor = (office: Office, work: Work, quote?: Quote): ReadonlyArray<U
   }
   const { amount } = depositPlanOf(quote, offeredDeposit(quote, []));
   const deposit = lineOf(chance, [`50% deposit on quote ${quote.number}`, amount]);
-  const left = totalsOf(quote).taxable - amount;
+  const left = calculateTotals(quote).taxable - amount;
   return [
     { ...bill(stage.deposit, addDays(enteredOn, 1), [deposit]), isDeposit: true },
     ...onCompletion([lineOf(chance, [`Balance of quote ${quote.number}`, left])]),

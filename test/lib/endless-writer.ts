@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { writeSync } from "node:fs";
 
 import { aLine, anInvoice } from "@panetally/persistence/test/builders";
-import { markInvoicePaid } from "@panetally/services/billing/invoice-moves";
+import { markInvoicePaid } from "@panetally/services/billing/invoice-transitions";
 import { deleteInvoice, saveInvoice } from "@panetally/services/billing/invoices";
 import { adjustStock } from "@panetally/services/stock/adjust-stock";
 import { logUsage } from "@panetally/services/stock/usages";

@@ -2,7 +2,7 @@ import * as Record from "effect/Record";
 import type * as Schema from "effect/Schema";
 
 import { Invoice, Quote, type PricedDocument } from "./billing/records";
-import { totalsOf } from "./billing/totals";
+import { calculateTotals } from "./billing/totals";
 import { Client } from "./clients/records";
 import { Expense, ExpenseCategory } from "./expenses/records";
 import { getFieldTypes, listLeafFields, type FieldTypes, type LeafField } from "./field-types";
@@ -51,7 +51,7 @@ const defineListEntity = <Value>(
 ): EntityDefinition<Value> & BackupLists => ({ ...options, ...defineEntity(schema, options) });
 
 function areTotalsWithinLimits(document: PricedDocument): boolean {
-  const { subtotal, total } = totalsOf(document);
+  const { subtotal, total } = calculateTotals(document);
   return Math.max(subtotal, total) <= MAX_MONEY;
 }
 

@@ -22,7 +22,7 @@ import {
 import { fakeFileStore } from "@panetally/persistence/test/fake-file-store";
 import { openSqlite } from "@panetally/persistence/test/sqlite-connection";
 import type { Action } from "@panetally/services/action";
-import { markInvoicePaid, markInvoiceSent } from "@panetally/services/billing/invoice-moves";
+import { markInvoicePaid, markInvoiceSent } from "@panetally/services/billing/invoice-transitions";
 import { saveInvoice } from "@panetally/services/billing/invoices";
 import { saveQuote } from "@panetally/services/billing/quotes";
 import { saveClient } from "@panetally/services/clients/clients";

@@ -8,7 +8,7 @@ import { HUNDRED_PERCENT, percentOf, sumOf, THOUSANDTHS, type Money } from "../n
 import { rule, type InputSchema } from "../validation";
 import type { DocumentInput } from "./inputs";
 import type { Quote } from "./records";
-import { totalsOf } from "./totals";
+import { calculateTotals } from "./totals";
 
 /** An invoice of the job, whatever its status. `taxable` is after discount and before tax. */
 type Billed = { readonly number: string; readonly taxable: Money };
@@ -27,7 +27,7 @@ export type InvoicePlan =
 
 // From what the invoices hold now, not from the percents asked for: any of them may be edited.
 const balanceOf = (quote: Quote, invoices: ReadonlyArray<Billed>): Money =>
-  Math.max(0, totalsOf(quote).taxable - sumOf(invoices.map(({ taxable }) => taxable)));
+  Math.max(0, calculateTotals(quote).taxable - sumOf(invoices.map(({ taxable }) => taxable)));
 
 const shareOf = (quote: Quote, amount: Money): Share => ({
   quoteNumber: quote.number,
@@ -59,11 +59,11 @@ export const depositPlanOf = (
 ): Extract<InvoicePlan, { kind: "deposit" }> => ({
   kind: "deposit",
   percent,
-  ...shareOf(quote, percentOf(totalsOf(quote).taxable, percent)),
+  ...shareOf(quote, percentOf(calculateTotals(quote).taxable, percent)),
 });
 
 const shareLeft = (quote: Quote, invoices: ReadonlyArray<Billed>): Percent => {
-  const { taxable } = totalsOf(quote);
+  const { taxable } = calculateTotals(quote);
   return taxable === 0
     ? HUNDRED_PERCENT
     : Number((BigInt(balanceOf(quote, invoices)) * BigInt(HUNDRED_PERCENT)) / BigInt(taxable));
@@ -91,7 +91,7 @@ export const depositRules = (
 export const uninvoicedOf = ({ quote, invoices }: Omit<JobBilling, "job">): Money =>
   quote === null || quote.status === "declined"
     ? 0
-    : totalsOf(sharePricing(shareOf(quote, balanceOf(quote, invoices)), "")).total;
+    : calculateTotals(sharePricing(shareOf(quote, balanceOf(quote, invoices)), "")).total;
 
 /** A deposit comes before the work is over. */
 export const takesDeposit = (

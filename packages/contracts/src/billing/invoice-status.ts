@@ -8,16 +8,16 @@ export const isUnpaid = ({ status }: Pick<Invoice, "status">): boolean =>
   UNPAID_STATUSES.includes(status);
 
 /** `change` is an edit or a deletion. */
-export type InvoiceMove = "send" | "pay" | "revert" | "change";
+export type InvoiceTransition = "send" | "pay" | "revert" | "change";
 
-const ALLOWED_FROM: Readonly<Record<InvoiceMove, ReadonlyArray<InvoiceStatus>>> = {
+const ALLOWED_FROM: Readonly<Record<InvoiceTransition, ReadonlyArray<InvoiceStatus>>> = {
   send: ["draft"],
   pay: ["draft", ...UNPAID_STATUSES],
   revert: ["paid"],
   change: ["draft", ...UNPAID_STATUSES],
 };
 
-export const allows = ({ status }: Pick<Invoice, "status">, move: InvoiceMove): boolean =>
+export const allows = ({ status }: Pick<Invoice, "status">, move: InvoiceTransition): boolean =>
   ALLOWED_FROM[move].includes(status);
 
 /** The status of an invoice that is sent and not paid. It is not late on its due date. */

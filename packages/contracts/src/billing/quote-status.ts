@@ -1,6 +1,6 @@
 import { addDays, type Day } from "../days";
 import type { Quote, QuoteStatus } from "./records";
-import { totalsOf, type Priced } from "./totals";
+import { calculateTotals, type Priced } from "./totals";
 
 const VALID_DAYS = 30;
 
@@ -16,7 +16,7 @@ export const shownQuoteStatus = (
 
 /** The client has not seen a new total, so it makes the quote a draft again. */
 export const statusAfterRevision = (before: Quote, revised: Priced): QuoteStatus =>
-  totalsOf(before).total === totalsOf(revised).total ? before.status : "draft";
+  calculateTotals(before).total === calculateTotals(revised).total ? before.status : "draft";
 
 /** A quote that ran out without being accepted is offered afresh when it is revised. */
 export const offeredQuoteDates = (

@@ -20,7 +20,7 @@ const discountOn = (subtotal: Money, { discountType, discountValue }: Priced): M
 };
 
 /** Each line is rounded before the sum, so the printed lines add up to the printed subtotal. */
-export const totalsOf = (priced: Priced): Totals => {
+export const calculateTotals = (priced: Priced): Totals => {
   const lineAmounts = priced.lines.map((line) => priceOf(line.quantity, line.unitPrice));
   const subtotal = sumOf(lineAmounts);
   const discount = discountOn(subtotal, priced);

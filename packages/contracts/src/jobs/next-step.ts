@@ -27,7 +27,7 @@ const AFTER_QUOTE: Readonly<Record<QuoteStatus, JobStep>> = {
 };
 
 /** A suggestion only. A job that is cancelled, or completed and paid, has none. */
-export const nextStepOf = <Bill extends InvoiceStanding>({
+export const getNextStep = <Bill extends InvoiceStanding>({
   job,
   quote,
   invoices,

@@ -1,4 +1,4 @@
-import { isPaidUp, nextStepOf, type JobStanding, type Step } from "./next-step";
+import { isPaidUp, getNextStep, type JobStanding, type Step } from "./next-step";
 
 const STAGES = ["quote", "work", "invoice", "paid"] as const;
 export type Stage = (typeof STAGES)[number];
@@ -39,7 +39,7 @@ export const stagesOf = (
     invoice: doneIf(invoices.some(({ isDeposit, status }) => !isDeposit && status !== "draft")),
     paid: doneIf(isPaidUp(invoices)),
   };
-  const next = nextStepOf(standing);
+  const next = getNextStep(standing);
   if (next !== null) states[STAGE_OF[next.step]] = "current";
   return STAGES.map((stage) => ({ stage, state: states[stage] }));
 };

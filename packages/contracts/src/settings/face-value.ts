@@ -1,4 +1,4 @@
-import { totalsOf } from "../billing/totals";
+import { calculateTotals } from "../billing/totals";
 import { ENTITY_DEFINITIONS, type Entity, type Records } from "../entities";
 import type { FieldType } from "../field-types";
 import type { Money } from "../numbers";
@@ -17,7 +17,7 @@ export const hasMoneyFields = (entity: Entity): boolean =>
 
 /** The total that a client has seen, or zero for any other record. */
 const getIssuedTotal = (record: Records[Entity]): Money =>
-  "lines" in record && record.status !== "draft" ? totalsOf(record).total : 0;
+  "lines" in record && record.status !== "draft" ? calculateTotals(record).total : 0;
 
 type AmountConverter<Kind extends Entity> = (
   record: Records[Kind],

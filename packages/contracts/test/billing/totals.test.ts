@@ -2,13 +2,13 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { DISCOUNT_TYPES, type DiscountType } from "../../src/billing/records";
-import { totalsOf } from "../../src/billing/totals";
+import { calculateTotals } from "../../src/billing/totals";
 import cases from "../cases/totals.json";
 
 const thousandths = (value: number) => Math.round(value * 1000);
 
 test.each(cases)("$why", ({ lines, discountType, discountValue, taxPercent, expect: figures }) => {
-  const totals = totalsOf({
+  const totals = calculateTotals({
     lines: lines.map((line) => ({ ...line, quantity: thousandths(line.quantity) })),
     discountType: discountType as DiscountType,
     discountValue: discountType === "percent" ? thousandths(discountValue) : discountValue,
@@ -33,7 +33,7 @@ test("any document's printed figures follow from each other", () => {
   });
   const holds = fc.property(documents, (document) => {
     const { lines, discountType, discountValue, taxPercent } = document;
-    const { lineAmounts, subtotal, discount, taxable, tax, total } = totalsOf(document);
+    const { lineAmounts, subtotal, discount, taxable, tax, total } = calculateTotals(document);
     lines.forEach((line, at) =>
       expectRounded(lineAmounts[at]!, [line.quantity, line.unitPrice], 1000n),
     );

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import type { InvoiceStatus } from "../../src/billing/records";
-import { nextStepOf } from "../../src/jobs/next-step";
+import { getNextStep } from "../../src/jobs/next-step";
 import { stagesOf } from "../../src/jobs/stages";
 
 const bill = (status: InvoiceStatus) => ({ status, isDeposit: false });
@@ -26,12 +26,12 @@ test.each([
   ["cancelled", null, [bill("sent")], "markPaid", "skipped ahead done current"],
 ] as const)("a %s job, quote %s, invoices %j: %s", (status, quoted, invoices, step, strip) => {
   const standing = { job: { status }, quote: quoted && { status: quoted }, invoices };
-  expect(nextStepOf(standing)?.step).toBe(step);
+  expect(getNextStep(standing)?.step).toBe(step);
   expect(stagesOf(standing).map(({ state }) => state)).toEqual(strip.split(" "));
 });
 
 test("a step on an invoice names the first one that needs it", () => {
   const invoices = [deposit("paid"), bill("overdue"), bill("sent")];
-  const next = nextStepOf({ job: { status: "completed" }, quote: null, invoices });
+  const next = getNextStep({ job: { status: "completed" }, quote: null, invoices });
   expect(next).toEqual({ step: "markPaid", invoice: invoices[1] });
 });

@@ -1,5 +1,5 @@
 import type { PricedDocument } from "@panetally/contracts/billing/records";
-import { totalsOf } from "@panetally/contracts/billing/totals";
+import { calculateTotals } from "@panetally/contracts/billing/totals";
 import type { Entity, Records } from "@panetally/contracts/entities";
 import { reportDayOf } from "@panetally/contracts/jobs/report-day";
 import { bareDigits, fold } from "@panetally/contracts/search";
@@ -48,8 +48,8 @@ type DerivedColumns = {
 };
 
 const TOTAL_COLUMNS = {
-  taxable: (document: PricedDocument) => totalsOf(document).taxable,
-  total: (document: PricedDocument) => totalsOf(document).total,
+  taxable: (document: PricedDocument) => calculateTotals(document).taxable,
+  total: (document: PricedDocument) => calculateTotals(document).total,
 };
 
 /** The rules' results are stored, so that SQL can filter and sum without repeating a rule. */

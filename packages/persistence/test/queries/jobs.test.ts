@@ -1,5 +1,5 @@
 import { INVOICE_STATUSES } from "@panetally/contracts/billing/records";
-import { nextStepOf } from "@panetally/contracts/jobs/next-step";
+import { getNextStep } from "@panetally/contracts/jobs/next-step";
 import { JOB_STATUSES } from "@panetally/contracts/jobs/status";
 import { expect, test } from "vitest";
 
@@ -50,7 +50,7 @@ test("completed, not invoiced is exactly the jobs whose next step is to create a
         anInvoice({ clientId, jobId: job.id, paidAt: today, ...kind }),
       );
       await put("invoice", ...invoices);
-      if (nextStepOf({ job, quote: null, invoices })?.step === "createInvoice")
+      if (getNextStep({ job, quote: null, invoices })?.step === "createInvoice")
         expected.unshift(job.id);
     }
   }

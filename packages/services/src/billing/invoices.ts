@@ -9,7 +9,7 @@ import * as Effect from "effect/Effect";
 
 import { getRecordOrFail, service, type Service } from "../action";
 import { newId } from "../environment";
-import { issued } from "./invoice-moves";
+import { issued } from "./invoice-transitions";
 import { withLineIds } from "./lines";
 import { takeNumber } from "./take-number";
 

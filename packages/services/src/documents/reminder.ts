@@ -1,4 +1,4 @@
-import { totalsOf } from "@panetally/contracts/billing/totals";
+import { calculateTotals } from "@panetally/contracts/billing/totals";
 
 import { documentLocalizer, type InRegion, type InvoiceSources } from "./sources";
 
@@ -11,7 +11,7 @@ export const reminderMessage = (sources: InRegion<Omit<InvoiceSources, "job">>):
   const { t, format } = documentLocalizer(sources);
   const debt = {
     number: invoice.number,
-    amount: format.money(totalsOf(invoice).total),
+    amount: format.money(calculateTotals(invoice).total),
     date: format.day(invoice.dueDate),
   };
   const paragraphs = [

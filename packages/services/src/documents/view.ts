@@ -1,5 +1,5 @@
 import type { PricedDocument } from "@panetally/contracts/billing/records";
-import { totalsOf, type Totals } from "@panetally/contracts/billing/totals";
+import { calculateTotals, type Totals } from "@panetally/contracts/billing/totals";
 import type { Day } from "@panetally/contracts/days";
 import type { LineId } from "@panetally/contracts/ids";
 import { priceOf, type Money } from "@panetally/contracts/numbers";
@@ -131,7 +131,7 @@ const addressed = (name: string, { t }: Localizer): string =>
 const sharedView = (parts: Parts, localizer: Localizer): SharedView => {
   const { priced, business, recipient, job } = parts;
   const { t, format } = localizer;
-  const totals = totalsOf(priced);
+  const totals = calculateTotals(priced);
   const addressee = recipient.name && addressed(recipient.name, localizer);
   return {
     number: priced.number,

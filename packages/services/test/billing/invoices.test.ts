@@ -1,7 +1,11 @@
 import { aClient, aLine } from "@panetally/persistence/test/builders";
 import { expect, test } from "vitest";
 
-import { markInvoicePaid, markInvoiceSent, revertInvoice } from "../../src/billing/invoice-moves";
+import {
+  markInvoicePaid,
+  markInvoiceSent,
+  revertInvoice,
+} from "../../src/billing/invoice-transitions";
 import { deleteInvoice, saveInvoice } from "../../src/billing/invoices";
 import { saveClient } from "../../src/clients/clients";
 import { updateBusiness } from "../../src/settings/update-settings";

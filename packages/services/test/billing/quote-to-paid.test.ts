@@ -4,15 +4,19 @@ import {
   invoicePlanOf,
   type InvoicePlan,
 } from "@panetally/contracts/billing/invoice-plan";
-import { totalsOf } from "@panetally/contracts/billing/totals";
+import { calculateTotals } from "@panetally/contracts/billing/totals";
 import { marginOf } from "@panetally/contracts/jobs/margin";
-import { nextStepOf } from "@panetally/contracts/jobs/next-step";
+import { getNextStep } from "@panetally/contracts/jobs/next-step";
 import { check } from "@panetally/contracts/validation";
 import { jobDetail } from "@panetally/persistence/queries/job-detail";
 import { aCategory, aLine, anExpense } from "@panetally/persistence/test/builders";
 import { expect, test } from "vitest";
 
-import { markInvoicePaid, markInvoiceSent, revertInvoice } from "../../src/billing/invoice-moves";
+import {
+  markInvoicePaid,
+  markInvoiceSent,
+  revertInvoice,
+} from "../../src/billing/invoice-transitions";
 import { deleteInvoice, saveInvoice } from "../../src/billing/invoices";
 import { deleteQuote, setQuoteStatus } from "../../src/billing/quotes";
 import { refreshOverdue } from "../../src/billing/refresh-overdue";
@@ -42,7 +46,7 @@ const quoted = async () => {
 test("a quote becomes an invoice for the same total, and then nothing is left to bill", async () => {
   const { quote, bill, detail } = await quoted();
   const invoice = await bill(invoicePlanOf(await detail()));
-  expect(totalsOf(invoice)).toEqual(totalsOf(quote));
+  expect(calculateTotals(invoice)).toEqual(calculateTotals(quote));
   expect(invoice.lines[0]!.id).not.toBe(quote.lines[0]!.id);
   expect(invoicePlanOf(await detail())).toEqual({
     kind: "title",
@@ -56,7 +60,7 @@ test("a deposit of half is 540.00, and so is the balance", async () => {
   const deposit = await bill(depositPlanOf(quote, 50_000));
   await run(markInvoicePaid({ id: deposit.id, paidAt }));
   await run(setJobStatus({ id: job.id, status: "completed" }));
-  expect(nextStepOf(await detail())).toEqual({ step: "createInvoice" });
+  expect(getNextStep(await detail())).toEqual({ step: "createInvoice" });
 
   const plan = invoicePlanOf(await detail());
   expect(plan).toMatchObject({
@@ -66,7 +70,7 @@ test("a deposit of half is 540.00, and so is the balance", async () => {
   });
   await run(markInvoicePaid({ id: (await bill(plan)).id, paidAt }));
   expect((await detail()).invoices).toMatchObject([{ total: 54_000 }, { total: 54_000 }]);
-  expect(nextStepOf(await detail())).toBeNull();
+  expect(getNextStep(await detail())).toBeNull();
 });
 
 test("the balance allows for several deposits, an edited one among them", async () => {

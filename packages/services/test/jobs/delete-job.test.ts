@@ -10,7 +10,7 @@ import {
 } from "@panetally/persistence/test/builders";
 import { expect, test, vi } from "vitest";
 
-import { markInvoicePaid } from "../../src/billing/invoice-moves";
+import { markInvoicePaid } from "../../src/billing/invoice-transitions";
 import { deleteJob } from "../../src/jobs/delete-job";
 import { withJob } from "../lib/billing";
 import { sqliteBooks, type Books } from "../lib/books";

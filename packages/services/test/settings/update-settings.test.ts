@@ -3,7 +3,7 @@ import type { CurrencyDecimals } from "@panetally/contracts/settings/records";
 import { aCategory, aMaterial, anExpense, aUsage } from "@panetally/persistence/test/builders";
 import { expect, test } from "vitest";
 
-import { markInvoiceSent } from "../../src/billing/invoice-moves";
+import { markInvoiceSent } from "../../src/billing/invoice-transitions";
 import { updatePreferences, updateCurrency, updateTerms } from "../../src/settings/update-settings";
 import { withJob } from "../lib/billing";
 import { onEachRepository } from "../lib/suites";

@@ -6,7 +6,7 @@ export type FormSnapshot = {
   readonly values: unknown;
   /** The values as they were opened or last saved. */
   readonly clean: unknown;
-  readonly problems: ReadonlyArray<FieldProblem>;
+  readonly validationIssues: ReadonlyArray<FieldProblem>;
   /** The problem whose field should come into view. */
   readonly sought: FieldProblem | null;
   readonly isSaving: boolean;
@@ -50,7 +50,7 @@ export const isChanged = ({ values, clean }: FormSnapshot): boolean => !same(val
 
 /** The values are declared in the order of their fields, so the first found is the topmost. */
 export function topmost(
-  problems: ReadonlyArray<FieldProblem>,
+  validationIssues: ReadonlyArray<FieldProblem>,
   node: unknown,
   prefix = "",
 ): FieldProblem | undefined {
@@ -58,7 +58,8 @@ export function topmost(
   for (const [key, child] of Object.entries(node)) {
     const path = prefix + key;
     const found =
-      problems.find((problem) => problem.path === path) ?? topmost(problems, child, `${path}.`);
+      validationIssues.find((problem) => problem.path === path) ??
+      topmost(validationIssues, child, `${path}.`);
     if (found) return found;
   }
   return undefined;
@@ -66,12 +67,12 @@ export function topmost(
 
 export function createFields<Values>(
   initial: Values,
-  problemsIn: (values: Values) => ReadonlyArray<FieldProblem>,
+  listIssues: (values: Values) => ReadonlyArray<FieldProblem>,
 ): Field<Values> {
   const state = createStore<FormSnapshot>({
     values: initial,
     clean: initial,
-    problems: [],
+    validationIssues: [],
     sought: null,
     isSaving: false,
   });
@@ -82,18 +83,18 @@ export function createFields<Values>(
     const values = replaced(before.values, keysOf(path), value) as Values;
     // A change can mend another field too, as a new issue date does a due date.
     const marked = new Set(
-      before.problems.map((problem) => problem.path).filter((at) => at !== path),
+      before.validationIssues.map((problem) => problem.path).filter((at) => at !== path),
     );
-    const problems =
-      marked.size === 0 ? [] : problemsIn(values).filter((problem) => marked.has(problem.path));
-    state.set({ ...before, values, problems, sought: null });
+    const validationIssues =
+      marked.size === 0 ? [] : listIssues(values).filter((problem) => marked.has(problem.path));
+    state.set({ ...before, values, validationIssues, sought: null });
   }
 
   function validate(path: string): void {
     const before = state.get();
     if (valueAt(before.values, path) === valueAt(before.clean, path)) return;
-    const found = problemsIn(before.values as Values).find((problem) => problem.path === path);
-    if (found) state.set({ ...before, problems: [...before.problems, found] });
+    const found = listIssues(before.values as Values).find((problem) => problem.path === path);
+    if (found) state.set({ ...before, validationIssues: [...before.validationIssues, found] });
   }
 
   function fieldAt<Value>(path: string): Field<Value> {

@@ -16,7 +16,7 @@ export const usePicked = <Value, Picked>(
 
 export const useProblem = ({ path, state }: FieldPlace): FieldProblem | undefined =>
   useSyncExternalStore(state.subscribe, () =>
-    state.get().problems.find((problem) => problem.path === path),
+    state.get().validationIssues.find((problem) => problem.path === path),
   );
 
 /** The problem that a refused save wants seen, when it is at or inside this field. */

@@ -20,7 +20,7 @@ export type ReadNumber = (path: string, kind: TypedKind) => number | null;
 type FormOptions<Values, Input, Saved> = {
   /** What the fields hold at first, in their order on the screen. Numbers are text. */
   readonly initial: Values;
-  readonly rules: InputSchema<Input>;
+  readonly schema: InputSchema<Input>;
   readonly toInput: (values: Values, number: ReadNumber) => Record<keyof NoInfer<Input>, unknown>;
   /** Null for a form that hands its input on without storing anything. */
   readonly save: ((input: Input) => Action<Saved>) | null;
@@ -37,15 +37,18 @@ export type Form<Values, Saved = unknown> = Field<Values> & {
   reset(values: Values): void;
 };
 
-type Reviewed<Input> = { readonly input?: Input; readonly problems: ReadonlyArray<FieldProblem> };
+type Reviewed<Input> = {
+  readonly input?: Input;
+  readonly validationIssues: ReadonlyArray<FieldProblem>;
+};
 
 function review<Values, Input>(
   values: Values,
   {
-    rules,
+    schema,
     toInput,
     numbers,
-  }: Pick<FormOptions<Values, Input, unknown>, "rules" | "toInput"> & Pick<Localizer, "numbers">,
+  }: Pick<FormOptions<Values, Input, unknown>, "schema" | "toInput"> & Pick<Localizer, "numbers">,
 ): Reviewed<Input> {
   const unread: Array<FieldProblem> = [];
   const number: ReadNumber = (path, kind) => {
@@ -57,14 +60,16 @@ function review<Values, Input>(
     unread.push({ path, code: typed.problem, limit, readings: typed.readings });
     return null;
   };
-  const checked = check(rules, toInput(values, number));
-  if (!checked.ok) return { problems: [...unread, ...checked.validationIssues] };
-  return unread.length > 0 ? { problems: unread } : { input: checked.value, problems: [] };
+  const checked = check(schema, toInput(values, number));
+  if (!checked.ok) return { validationIssues: [...unread, ...checked.validationIssues] };
+  return unread.length > 0
+    ? { validationIssues: unread }
+    : { input: checked.value, validationIssues: [] };
 }
 
 export function useForm<Values, Input, Saved = Input>({
   initial,
-  rules,
+  schema,
   toInput,
   save,
   onSaved,
@@ -73,19 +78,19 @@ export function useForm<Values, Input, Saved = Input>({
   const write = useWrite();
   const [failure, setFailure] = useState<Failure | null>(null);
   const [{ root, reviewer, closed }] = useState(() => {
-    const latest = createStore({ rules, toInput, numbers });
+    const latest = createStore({ schema, toInput, numbers });
     return {
-      root: createFields(initial, (values) => review(values, latest.get()).problems),
+      root: createFields(initial, (values) => review(values, latest.get()).validationIssues),
       reviewer: latest,
       closed: createStore(false),
     };
   });
-  useLayoutEffect(() => reviewer.set({ rules, toInput, numbers }));
+  useLayoutEffect(() => reviewer.set({ schema, toInput, numbers }));
   const { state } = root;
 
-  const mark = (problems: ReadonlyArray<FieldProblem>): void => {
-    const sought = topmost(problems, root.get()) ?? null;
-    state.set({ ...state.get(), problems, sought });
+  const mark = (validationIssues: ReadonlyArray<FieldProblem>): void => {
+    const sought = topmost(validationIssues, root.get()) ?? null;
+    state.set({ ...state.get(), validationIssues, sought });
     if (sought === null) setFailure(new InvalidInput({ validationIssues: [] }));
   };
 
@@ -97,8 +102,8 @@ export function useForm<Values, Input, Saved = Input>({
       // The screen stays tappable while it slides away after a save.
       if (closed.get()) return;
       setFailure(null);
-      const { input, problems } = review(root.get(), reviewer.get());
-      if (input === undefined) return mark(problems);
+      const { input, validationIssues } = review(root.get(), reviewer.get());
+      if (input === undefined) return mark(validationIssues);
       const finish = (saved: Saved): void => {
         closed.set(true);
         state.set({ ...state.get(), clean: root.get(), isSaving: false });
@@ -118,7 +123,7 @@ export function useForm<Values, Input, Saved = Input>({
     reset: (values) => {
       closed.set(false);
       setFailure(null);
-      state.set({ values, clean: values, problems: [], sought: null, isSaving: false });
+      state.set({ values, clean: values, validationIssues: [], sought: null, isSaving: false });
     },
   };
 }

@@ -24,7 +24,7 @@ export function BusinessSheet({ onSaved, onClose }: BusinessSheetProps): ReactNo
       address: business.address ?? "",
       paymentInstructions: business.paymentInstructions ?? "",
     },
-    rules: NamedBusiness,
+    schema: NamedBusiness,
     toInput: (values) => ({ ...business, ...values }),
     save: updateBusiness,
     onSaved,

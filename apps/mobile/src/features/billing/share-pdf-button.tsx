@@ -1,5 +1,5 @@
 import type { Settings } from "@panetally/contracts/settings/records";
-import { markInvoiceSent } from "@panetally/services/billing/invoice-moves";
+import { markInvoiceSent } from "@panetally/services/billing/invoice-transitions";
 import { setQuoteStatus } from "@panetally/services/billing/quotes";
 import { printableInvoice, printableQuote } from "@panetally/services/documents/printable";
 import type { InvoiceSources, QuoteSources } from "@panetally/services/documents/sources";

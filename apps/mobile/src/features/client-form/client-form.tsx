@@ -29,7 +29,7 @@ const useClientForm = (
       documentLanguage: client.documentLanguage ?? null,
       notes: client.notes ?? "",
     },
-    rules: ClientInput,
+    schema: ClientInput,
     toInput: (values) => ({ ...values, id: client.id ?? null }),
     save: saveClient,
     onSaved,

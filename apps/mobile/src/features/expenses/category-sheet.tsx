@@ -55,7 +55,7 @@ export function CategorySheet({
   const { t } = useLocalizer();
   const form = useForm({
     initial: { name: category ? shownCategoryName(category.name, t) : suggestedName },
-    rules: CategoryInput,
+    schema: CategoryInput,
     toInput: ({ name }) => ({ id: category?.id ?? null, name: storedCategoryName(name, t) }),
     save: saveCategory,
     onSaved,

@@ -76,7 +76,7 @@ export function ExpenseForm({ expense, job }: ExpenseFormProps): ReactNode {
   };
   const form = useForm({
     initial,
-    rules: ExpenseInput,
+    schema: ExpenseInput,
     toInput: (values, number) => ({
       ...values,
       id: expense?.id ?? null,

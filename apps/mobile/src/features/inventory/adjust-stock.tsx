@@ -59,7 +59,7 @@ export function AdjustStockSheet({ material, toBuy, onClose }: AdjustStockSheetP
   };
   const form = useForm({
     initial,
-    rules: StockChange,
+    schema: StockChange,
     toInput: (values, number) => ({
       ...values,
       materialId: material.id,

@@ -26,7 +26,7 @@ function EditMaterialForm({ material }: MaterialProps): ReactNode {
   };
   const form = useForm({
     initial: stored,
-    rules: MaterialEdit,
+    schema: MaterialEdit,
     toInput: (values, number) => ({
       ...materialFrom(values, number),
       id: material.id,

@@ -28,7 +28,7 @@ export function useNewMaterialForm(
 ): Form<TypedMaterial, Material> {
   return useForm({
     initial: { name, unit: "piece", quantity: "", unitCost: "", lowStockThreshold: "" },
-    rules: NewMaterial,
+    schema: NewMaterial,
     toInput: materialFrom,
     save: createMaterial,
     onSaved,

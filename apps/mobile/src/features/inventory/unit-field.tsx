@@ -30,7 +30,7 @@ function OtherUnitSheet({ onPick, onClose }: UnitSheetProps): ReactNode {
     BUILT_IN_UNITS.find((unit) => fold(format.unit(unit)) === fold(typed));
   const form = useForm({
     initial: { otherUnit: "" },
-    rules: TypedUnit,
+    schema: TypedUnit,
     toInput: (values) => values,
     save: null,
     onSaved: ({ otherUnit }) => {

@@ -34,7 +34,7 @@ export function useJobForm(
       actualCost: numbers.toField(job.actualCost ?? null, "money"),
       notes: job.notes ?? "",
     },
-    rules: JobInput,
+    schema: JobInput,
     toInput: (values, number) => ({
       ...values,
       id: job.id ?? null,

@@ -1,5 +1,5 @@
 import { takesDeposit } from "@panetally/contracts/billing/invoice-plan";
-import { nextStepOf } from "@panetally/contracts/jobs/next-step";
+import { getNextStep } from "@panetally/contracts/jobs/next-step";
 import type { JobDetail } from "@panetally/persistence/queries/job-detail";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
@@ -38,7 +38,7 @@ export function JobDocuments({ detail }: { readonly detail: JobDetail }): ReactN
         {invoices.map((invoice) => (
           <InvoiceListRow invoice={invoice} key={invoice.id} withClient={false} />
         ))}
-        {quote === null && nextStepOf(detail)?.step !== "writeQuote" ? (
+        {quote === null && getNextStep(detail)?.step !== "writeQuote" ? (
           <Row
             icon="quote"
             onPress={() => router.navigate(`/jobs/${job.id}/quote/edit`)}

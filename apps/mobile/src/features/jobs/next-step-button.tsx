@@ -1,5 +1,5 @@
 import { uninvoicedOf } from "@panetally/contracts/billing/invoice-plan";
-import { nextStepOf } from "@panetally/contracts/jobs/next-step";
+import { getNextStep } from "@panetally/contracts/jobs/next-step";
 import { invoiceDetail } from "@panetally/persistence/queries/documents";
 import type { JobDetail } from "@panetally/persistence/queries/job-detail";
 import { setJobStatus } from "@panetally/services/jobs/set-job-status";
@@ -46,7 +46,7 @@ export function NextStepButton({ detail }: { readonly detail: JobDetail }): Reac
   const { t } = useLocalizer();
   const write = useWrite();
   const { job, client, quote } = detail;
-  const next = nextStepOf(detail);
+  const next = getNextStep(detail);
   if (next === null) return job.status === "completed" ? <FinishedBanner {...detail} /> : null;
 
   const look = {

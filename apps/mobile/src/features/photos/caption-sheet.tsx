@@ -15,7 +15,7 @@ export function CaptionSheet({ photo, onClose }: CaptionSheetProps): ReactNode {
   const { t } = useLocalizer();
   const form = useForm({
     initial: { caption: photo.caption ?? "" },
-    rules: CaptionInput,
+    schema: CaptionInput,
     toInput: ({ caption }) => ({ id: photo.id, caption }),
     save: captionPhoto,
     onSaved: onClose,

@@ -20,7 +20,7 @@ export function BusinessScreen(): ReactNode {
       taxName: business.taxName ?? "",
       paymentInstructions: business.paymentInstructions ?? "",
     },
-    rules: BusinessInput,
+    schema: BusinessInput,
     toInput: (values) => values,
     save: updateBusiness,
     onSaved: () => showSaved("/more/settings"),

@@ -20,7 +20,7 @@ function CurrencySheet(sheet: SettingSheetProps): ReactNode {
   const { t, format, language, region, currency } = useLocalizer();
   const form = useForm({
     initial: { currencySymbol: currency.symbol, currencyDecimals: currency.decimals },
-    rules: CurrencyInput,
+    schema: CurrencyInput,
     toInput: (values) => values,
     save: updateCurrency,
     onSaved: sheet.onClose,

@@ -22,7 +22,7 @@ function NumberingSheet(sheet: SettingSheetProps): ReactNode {
       invoicePrefix,
       nextInvoiceSeq: numbers.toField(nextInvoiceSeq, "whole"),
     },
-    rules: NumberingInput,
+    schema: NumberingInput,
     toInput: (values, number) => ({
       ...values,
       nextQuoteSeq: number("nextQuoteSeq", "whole"),

@@ -17,7 +17,7 @@ function TermsSheet(sheet: SettingSheetProps): ReactNode {
       defaultTaxPercent: numbers.toField(defaultTaxPercent, "percent"),
       paymentTermsDays: numbers.toField(paymentTermsDays, "whole"),
     },
-    rules: TermsInput,
+    schema: TermsInput,
     toInput: (_, number) => ({
       defaultTaxPercent: number("defaultTaxPercent", "percent") ?? 0,
       paymentTermsDays: number("paymentTermsDays", "whole"),

@@ -65,7 +65,7 @@ function SizesForm({
   const blankRow = { sides: sidesOf(unit) === 2 ? ["", ""] : [""], pieces: "1" };
   const form = useForm<TypedSizes, Sizes>({
     initial: earlier ? typedFrom(earlier, numbers) : { measure: usualMeasure, rows: [blankRow] },
-    rules: SizesInput,
+    schema: SizesInput,
     toInput: ({ measure, rows }, number) => {
       // A last row that was added and never used is no reason to refuse the rest.
       const spare = rows.length > 1 && rows.at(-1)?.sides.every((side) => side === "");

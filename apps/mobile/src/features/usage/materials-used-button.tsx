@@ -29,7 +29,7 @@ function MarkupSheet({ usages, onAdd, onClose }: MarkupSheetProps): ReactNode {
   const { t, format } = useLocalizer();
   const form = useForm({
     initial: { markupPercent: "" },
-    rules: Markup,
+    schema: Markup,
     toInput: (_, number) => ({ markupPercent: number("markupPercent", "percent") ?? 0 }),
     save: null,
     onSaved: ({ markupPercent }) => {

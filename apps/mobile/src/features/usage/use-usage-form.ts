@@ -47,7 +47,7 @@ export function useUsageForm(
           note: edited.note ?? "",
         }
       : BLANK,
-    rules: NewUsage,
+    schema: NewUsage,
     toInput: (values, number) => ({ ...values, jobId, quantity: number("quantity", "quantity") }),
     save: (usage) => (edited ? updateUsage({ ...usage, id: edited.id }) : logUsage(usage)),
     onSaved: announceThen(onSaved),

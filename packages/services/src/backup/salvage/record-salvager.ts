@@ -1,6 +1,6 @@
 import type { LabeledRecord } from "@panetally/contracts/backup/errors";
 import { Line } from "@panetally/contracts/billing/records";
-import { totalsOf } from "@panetally/contracts/billing/totals";
+import { calculateTotals } from "@panetally/contracts/billing/totals";
 import {
   ENTITY_DEFINITIONS,
   LIST_ENTITIES,
@@ -109,7 +109,7 @@ export function createRecordSalvager(
     addMissingParents(state, record);
     // The stored total shows whether lines were lost.
     const isTotalChanged =
-      "lines" in result.record && totalsOf(result.record).total !== storedRow.total;
+      "lines" in result.record && calculateTotals(result.record).total !== storedRow.total;
     return { record, isRepaired: result.isRepaired || areLinesRepaired || isTotalChanged };
   }
 

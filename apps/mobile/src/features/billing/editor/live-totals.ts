@@ -1,4 +1,4 @@
-import { totalsOf, type Priced, type Totals } from "@panetally/contracts/billing/totals";
+import { calculateTotals, type Priced, type Totals } from "@panetally/contracts/billing/totals";
 import { MAX_MONEY, priceOf, type Money } from "@panetally/contracts/numbers";
 import type { Localizer } from "@panetally/i18n/localizer";
 import type { NumberFields } from "@panetally/i18n/number-fields";
@@ -49,6 +49,6 @@ export function liveTotals(values: DocumentValues, numbers: NumberFields): Total
   const taxPercent = typed(values.taxPercent, "percent", numbers);
   if (discountValue === undefined || taxPercent === undefined) return undefined;
   if (!lines.every((line) => line !== undefined)) return undefined;
-  const totals = totalsOf({ lines, discountType, discountValue, taxPercent });
+  const totals = calculateTotals({ lines, discountType, discountValue, taxPercent });
   return totals.taxable < 0 ? undefined : totals;
 }

@@ -1,6 +1,6 @@
-import { totalsOf } from "@panetally/contracts/billing/totals";
+import { calculateTotals } from "@panetally/contracts/billing/totals";
 import type { InvoiceDetail } from "@panetally/persistence/queries/documents";
-import { markInvoiceSent, revertInvoice } from "@panetally/services/billing/invoice-moves";
+import { markInvoiceSent, revertInvoice } from "@panetally/services/billing/invoice-transitions";
 import { reminderMessage } from "@panetally/services/documents/reminder";
 import type { ReactNode } from "react";
 
@@ -24,7 +24,7 @@ export function InvoiceActions({ detail }: { readonly detail: InvoiceDetail }): 
   const { id, number } = invoice;
   const share = { subject: detail, label: t("billing.sharePdf"), testID: "action-sharePdf" };
   const pay = {
-    invoice: { ...invoice, total: totalsOf(invoice).total },
+    invoice: { ...invoice, total: calculateTotals(invoice).total },
     testID: "action-markPaid",
   };
 

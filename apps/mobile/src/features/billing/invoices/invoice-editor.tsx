@@ -56,7 +56,7 @@ export function InvoiceEditor({
       ...documentValues({ issueDate: today, taxPercent: defaultTaxPercent, ...start }, numbers),
       dueDate: start.dueDate ?? dueAfter(today),
     },
-    rules: InvoiceInput,
+    schema: InvoiceInput,
     toInput: (values, number) => ({
       ...documentInput(values, number),
       id,

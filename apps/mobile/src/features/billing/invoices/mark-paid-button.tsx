@@ -2,7 +2,7 @@ import { PaymentInput } from "@panetally/contracts/billing/inputs";
 import { offeredPaidDay } from "@panetally/contracts/billing/invoice-status";
 import type { Day } from "@panetally/contracts/days";
 import type { InvoiceRow } from "@panetally/persistence/queries/invoices";
-import { markInvoicePaid } from "@panetally/services/billing/invoice-moves";
+import { markInvoicePaid } from "@panetally/services/billing/invoice-transitions";
 import { useState, type ReactNode } from "react";
 
 import { DayField } from "@/components/form/day-field";
@@ -22,7 +22,7 @@ function PaymentSheet({ invoice, onClose }: Payable & { readonly onClose: () => 
   const initial: { readonly paidAt: Day | null } = { paidAt: offeredPaidDay(invoice, today) };
   const form = useForm({
     initial,
-    rules: PaymentInput,
+    schema: PaymentInput,
     toInput: ({ paidAt }) => ({ id: invoice.id, paidAt }),
     save: markInvoicePaid,
     onSaved: () => {

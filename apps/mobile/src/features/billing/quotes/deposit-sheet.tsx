@@ -5,7 +5,7 @@ import {
   sharePricing,
 } from "@panetally/contracts/billing/invoice-plan";
 import type { Quote } from "@panetally/contracts/billing/records";
-import { totalsOf } from "@panetally/contracts/billing/totals";
+import { calculateTotals } from "@panetally/contracts/billing/totals";
 import type { InvoiceRow } from "@panetally/persistence/queries/invoices";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -29,7 +29,7 @@ export function DepositSheet({ quote, invoices, onClose }: DepositSheetProps): R
   const { t, format, numbers } = useLocalizer();
   const form = useForm({
     initial: { percent: numbers.toField(offeredDeposit(quote, invoices), "percent") },
-    rules: depositRules(quote, invoices),
+    schema: depositRules(quote, invoices),
     toInput: (_, number) => ({ percent: number("percent", "percent") }),
     save: null,
     onSaved: ({ percent }) => {
@@ -38,7 +38,7 @@ export function DepositSheet({ quote, invoices, onClose }: DepositSheetProps): R
     },
   });
   const percent = useTypedNumber(form.at("percent"), "percent");
-  const { total } = totalsOf(sharePricing(depositPlanOf(quote, percent), ""));
+  const { total } = calculateTotals(sharePricing(depositPlanOf(quote, percent), ""));
   return (
     <FormSheet
       form={form}

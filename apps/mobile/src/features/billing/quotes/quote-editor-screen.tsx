@@ -35,7 +35,7 @@ function QuoteEditor({ job, client, quote }: JobDetail): ReactNode {
       ...documentValues({ taxPercent: defaultTaxPercent, ...quote, issueDate }, numbers),
       validUntil,
     },
-    rules: QuoteInput,
+    schema: QuoteInput,
     toInput: (values, number) => ({
       ...documentInput(values, number),
       jobId: job.id,

@@ -47,7 +47,7 @@ import Wallet01Icon from "@hugeicons/core-free-icons/Wallet01Icon";
 import Wrench01Icon from "@hugeicons/core-free-icons/Wrench01Icon";
 
 // Imported one by one: the package's index would add every icon to the bundle.
-export const GLYPHS = {
+export const ICONS = {
   add: Add01Icon,
   alert: Alert02Icon,
   archive: ArchiveIcon,

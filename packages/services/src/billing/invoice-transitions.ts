@@ -3,7 +3,7 @@ import { InvoiceRef, PaymentInput } from "@panetally/contracts/billing/inputs";
 import {
   allows,
   unpaidStatus,
-  type InvoiceMove,
+  type InvoiceTransition,
 } from "@panetally/contracts/billing/invoice-status";
 import type { Invoice } from "@panetally/contracts/billing/records";
 import { InvoiceTransitionError } from "@panetally/contracts/errors";
@@ -28,7 +28,7 @@ export const issued = (transaction: Transaction, invoice: Invoice): Action<Invoi
   });
 
 const readyTo = Effect.fnUntraced(function* (
-  move: InvoiceMove,
+  move: InvoiceTransition,
   transaction: Transaction,
   id: InvoiceId,
 ) {

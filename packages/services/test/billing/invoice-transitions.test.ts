@@ -3,7 +3,11 @@ import { localDay, localNoon } from "@panetally/contracts/days";
 import { dashboardFigures } from "@panetally/persistence/queries/dashboard";
 import { afterEach, expect, test, vi } from "vitest";
 
-import { markInvoicePaid, markInvoiceSent, revertInvoice } from "../../src/billing/invoice-moves";
+import {
+  markInvoicePaid,
+  markInvoiceSent,
+  revertInvoice,
+} from "../../src/billing/invoice-transitions";
 import { saveInvoice } from "../../src/billing/invoices";
 import { refreshOverdue } from "../../src/billing/refresh-overdue";
 import { today } from "../../src/environment";

@@ -4,7 +4,7 @@ import { localDay } from "@panetally/contracts/days";
 import { sampleZip } from "../../apps/mobile/test/lib/backup";
 import { unzip, createZip } from "../../packages/services/test/lib/zip";
 
-/** A backup of today that release 1 also restores. It ignores the fields that format 2 has added. */
+/** A backup of today that release 1 also restores. It ignores the fields that later formats have added. */
 export async function createFormat1Zip(business: BusinessRecords): Promise<Buffer> {
   const entries = unzip(await sampleZip(business, localDay(new Date())));
   return createZip(
@@ -12,7 +12,12 @@ export async function createFormat1Zip(business: BusinessRecords): Promise<Buffe
       name,
       content:
         name === DATA_ENTRY
-          ? JSON.stringify({ ...JSON.parse(String(content)), schemaVersion: 1 })
+          ? JSON.stringify({
+              ...JSON.parse(String(content)),
+              schemaVersion: 1,
+              payments: undefined,
+              creditNotes: undefined,
+            })
           : content,
     })),
   );

@@ -6,10 +6,10 @@ import { firstSettings } from "@panetally/contracts/settings/defaults";
 
 import { chanceFrom } from "./chance";
 import { BUSINESS, sampleClient } from "./clients";
+import { createSampleDocuments, SALES_TAX } from "./documents";
 import { sampleExpenses } from "./expenses";
 import { sampleWork } from "./jobs";
 import { SHELVES } from "./materials";
-import { samplePaperwork } from "./paperwork";
 import { samplePhotos } from "./photos";
 import { stagesOf } from "./stages";
 import { sampleStock } from "./stock";
@@ -19,6 +19,8 @@ export type SampleSize = {
   readonly years: number;
   readonly today: Day;
   readonly seed?: number;
+  /** Multiplies the prices on the jobs' lines. */
+  readonly priceFactor?: number;
 };
 
 const JOBS_PER_CLIENT = 5;
@@ -26,11 +28,19 @@ const JOBS_PER_MATERIAL = 20;
 const USAGES_PER_JOB = 4;
 
 /** A made-up glazier's books. At every size, a job brings one invoice and two expenses. */
-export const sampleBusiness = ({ jobs, years, today, seed = 1 }: SampleSize): BusinessRecords => {
+export const sampleBusiness = ({
+  jobs,
+  years,
+  today,
+  seed = 1,
+  priceFactor = 1,
+}: SampleSize): BusinessRecords => {
   const chance = chanceFrom(seed);
   const settings = {
     ...firstSettings({ language: "en", currency: { symbol: "$", decimals: 2 } }),
     defaultTaxPercent: 8000,
+    defaultTaxParts: SALES_TAX,
+    taxes: [SALES_TAX],
     business: BUSINESS,
   };
 
@@ -43,7 +53,7 @@ export const sampleBusiness = ({ jobs, years, today, seed = 1 }: SampleSize): Bu
   const works = stagesOf(jobs, years * 365).map((stage, index) => {
     const isNew = index % JOBS_PER_CLIENT === 0;
     const client = isNew ? newClient(addDays(today, -stage.age)) : chance.pick(clients);
-    return sampleWork(chance, client, stage, today);
+    return sampleWork(chance, client, stage, today, priceFactor);
   });
 
   const lists = {
@@ -55,8 +65,10 @@ export const sampleBusiness = ({ jobs, years, today, seed = 1 }: SampleSize): Bu
       usages: jobs * USAGES_PER_JOB,
     }),
     ...sampleExpenses(chance, works),
-    ...samplePaperwork({ chance, settings, today }, works),
+    ...createSampleDocuments({ chance, settings, today }, works),
   };
-  const documentNumbers = [...lists.invoice, ...lists.quote].map(({ number }) => number);
-  return { settings: advanceSequences(settings, documentNumbers, []), lists };
+  const documentNumbers = [...lists.invoice, ...lists.quote, ...lists.creditNote].map(
+    ({ number }) => number,
+  );
+  return { settings: advanceSequences(settings, documentNumbers), lists };
 };

@@ -34,12 +34,21 @@ const subjectOf = (chance: Chance, isRepair: boolean): readonly [JobType, string
   return [type, chance.pick(TRADES[type].titles)];
 };
 
-export const sampleWork = (chance: Chance, client: Client, stage: Stage, today: Day): Work => {
+export const sampleWork = (
+  chance: Chance,
+  client: Client,
+  stage: Stage,
+  today: Day,
+  priceFactor: number,
+): Work => {
   const { status, age, lead } = stage;
   const isRepair = stage.quote === undefined;
   const [type, title] = subjectOf(chance, isRepair);
   const survey = surveyOf(chance, type, isRepair ? 1 : chance.between(1, 3));
-  const lines = linesFor(chance, type, survey);
+  const lines = linesFor(chance, type, survey).map((line) => ({
+    ...line,
+    unitPrice: line.unitPrice * priceFactor,
+  }));
   const price = sumOf(lines.map(({ quantity, unitPrice }) => priceOf(quantity, unitPrice)));
 
   const enteredOn = addDays(today, -age);
@@ -61,6 +70,8 @@ export const sampleWork = (chance: Chance, client: Client, stage: Stage, today: 
     actualCost:
       isDone && !chance.oneIn(4) ? Math.round((price * chance.between(40, 54)) / 100) : null,
     notes: chance.oneIn(4) ? chance.pick(NOTES) : null,
+    isNoCharge: false,
+    needsInvoice: isDone && stage.invoice === undefined,
     createdAt,
     updatedAt,
   };

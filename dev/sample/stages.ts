@@ -1,7 +1,9 @@
 import type { InvoiceStatus, QuoteStatus } from "@panetally/contracts/billing/records";
+import type { Line } from "@panetally/contracts/billing/records";
 import type { JobStatus } from "@panetally/contracts/jobs/status";
 
 import { nth } from "./chance";
+import type { Settlement } from "./payments";
 
 /** How far a job has come. An invoice that is `sent` and late is stored as overdue. */
 export type Stage = {
@@ -9,6 +11,11 @@ export type Stage = {
   readonly quote?: QuoteStatus;
   readonly deposit?: InvoiceStatus;
   readonly invoice?: InvoiceStatus;
+  /** How `invoice` is settled, if not in one payment. */
+  readonly settlement?: Settlement;
+  /** The state of the quote's optional line, if it has one. */
+  readonly option?: Line["option"];
+  readonly isRevised?: boolean;
   /** Days since the job was entered. */
   readonly age: number;
   /** Days from then to the work. */
@@ -20,13 +27,25 @@ const WITH_DEPOSIT = { ...QUOTED, deposit: "paid", lead: 16 } as const;
 const REPAIR = { status: "completed", invoice: "paid", lead: 0 } as const;
 const LOST = { status: "cancelled", quote: "declined" } as const;
 
-const FINISHED = [QUOTED, REPAIR, QUOTED, QUOTED, LOST, QUOTED, QUOTED, REPAIR, QUOTED];
+const FINISHED = [
+  QUOTED,
+  REPAIR,
+  QUOTED,
+  QUOTED,
+  LOST,
+  { ...QUOTED, settlement: "instalments" },
+  QUOTED,
+  REPAIR,
+  { ...QUOTED, option: "chosen" },
+] as const;
 
-/** However long the books are, this much work is open. */
-const OPEN: ReadonlyArray<Stage> = [
+/** However long the books are, the latest work is this. */
+const RECENT: ReadonlyArray<Stage> = [
+  { age: 75, ...QUOTED, settlement: "writeOff" },
+  { age: 66, ...QUOTED, settlement: "refund" },
   { age: 58, ...QUOTED, invoice: "sent" },
-  { age: 44, ...WITH_DEPOSIT, invoice: "sent" },
-  { age: 36, status: "pending", quote: "sent" },
+  { age: 44, ...WITH_DEPOSIT, invoice: "sent", settlement: "partPaid" },
+  { age: 36, status: "pending", quote: "sent", option: "offered", isRevised: true },
   { age: 27, ...QUOTED, invoice: "sent" },
   { age: 24, ...WITH_DEPOSIT, invoice: "sent" },
   { age: 17, ...QUOTED, invoice: "sent" },
@@ -54,14 +73,14 @@ const finishedStage = (index: number, age: number, invoicesShort: number): Omit<
 
 /** Oldest first. */
 export const stagesOf = (jobs: number, days: number): ReadonlyArray<Stage> => {
-  const open = OPEN.slice(0, jobs);
-  const count = jobs - open.length;
-  let invoicesShort = open.reduce((short, stage) => short + 1 - invoicesAt(stage), 0);
+  const recent = RECENT.slice(0, jobs);
+  const count = jobs - recent.length;
+  let invoicesShort = recent.reduce((short, stage) => short + 1 - invoicesAt(stage), 0);
   const finished = Array.from({ length: count }, (_, index) => {
     const age = 1 + Math.floor((days * index) / count);
     const stage = finishedStage(count - 1 - index, age, invoicesShort);
     invoicesShort += 1 - invoicesAt(stage);
     return { ...stage, age };
   });
-  return [...finished, ...open].sort((one, other) => other.age - one.age);
+  return [...finished, ...recent].sort((one, other) => other.age - one.age);
 };

@@ -110,11 +110,19 @@ export const lineOf = (
   [description, unitPrice]: Item,
   amount: Measured = counted(1),
   unit: string | null = null,
-): Line => ({ id: chance.id(), description, unit, unitPrice, ...amount });
+): Line => ({
+  id: chance.id(),
+  description,
+  unit,
+  unitPrice,
+  taxParts: null,
+  option: null,
+  ...amount,
+});
 
 export const linesFor = (chance: Chance, type: JobType, survey: Survey): ReadonlyArray<Line> => [
   lineOf(chance, TRADES[type].glass, survey.area, "m2"),
   lineOf(chance, TRADES[type].frame, survey.edge, "m"),
-  lineOf(chance, ["Fitting and sealing, per hour", 6500], counted(chance.between(2, 8))),
+  lineOf(chance, ["Fitting and sealing", 6500], counted(chance.between(2, 8)), "hour"),
   ...(chance.oneIn(3) ? [lineOf(chance, ["Remove and recycle the old glass", 6000])] : []),
 ];

@@ -3,12 +3,12 @@ import { randomUUID } from "node:crypto";
 import { writeSync } from "node:fs";
 
 import { aLine, anInvoice } from "@panetally/persistence/test/builders";
-import { markInvoicePaid } from "@panetally/services/billing/invoice-transitions";
 import { deleteInvoice, saveInvoice } from "@panetally/services/billing/invoices";
 import { adjustStock } from "@panetally/services/stock/adjust-stock";
 import { logUsage } from "@panetally/services/stock/usages";
 
 import { openDiskDatabase } from "../../dev/lib/disk-database";
+import { payBalance } from "../../packages/services/test/lib/payments";
 
 const { folder, clientId, jobId, materialId, lineCount } = JSON.parse(process.argv[2]!);
 const { run } = await openDiskDatabase(folder);
@@ -27,7 +27,7 @@ for (;;) {
 
   const { id, number, issueDate } = await run(saveInvoice(invoice));
   confirm(`invoice ${number}`);
-  await run(markInvoicePaid({ id, paidAt: issueDate }));
+  await run(payBalance({ id }, issueDate));
   confirm(`paid ${number}`);
 
   // No index guards the number of a deleted invoice.

@@ -39,3 +39,10 @@ export const localDay = (time: Date): Day =>
 /** Local noon, which no clock change moves to another day. */
 export const localNoon = (day: Day): Date =>
   new Date(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8)), 12);
+
+const MAX_LIKELY_DAYS_AHEAD = 366;
+const MAX_LIKELY_DAYS_BACK = 3660;
+
+/** Whether `day` is so far from `today` that its year was probably mistyped. */
+export const isUnlikelyDay = (day: Day, today: Day): boolean =>
+  daysBetween(today, day) > MAX_LIKELY_DAYS_AHEAD || daysBetween(day, today) > MAX_LIKELY_DAYS_BACK;

@@ -1,13 +1,16 @@
 import * as Record from "effect/Record";
 import type * as Schema from "effect/Schema";
 
-import { Invoice, Quote, type PricedDocument } from "./billing/records";
+import { EditorDraft } from "./billing/editor-draft";
+import { SERIES } from "./billing/numbering";
+import { Invoice, Quote, QuoteRevision, type PricedDocument } from "./billing/records";
 import { calculateTotals } from "./billing/totals";
 import { Client } from "./clients/records";
 import { Expense, ExpenseCategory } from "./expenses/records";
 import { getFieldTypes, listLeafFields, type FieldTypes, type LeafField } from "./field-types";
 import { Job } from "./jobs/records";
 import { MAX_MONEY } from "./numbers";
+import { CreditNote, Payment } from "./payments/records";
 import { JobPhoto } from "./photos/records";
 import { DeviceState, MAX_SEQUENCE, Settings } from "./settings/records";
 import { Material, MaterialUsage, StockAdjustment } from "./stock/records";
@@ -77,20 +80,24 @@ const LIST_DEFINITIONS = {
     uniqueFields: ["number", "jobId"],
     isWithinLimits: areTotalsWithinLimits,
   }),
+  quoteRevision: defineListEntity(QuoteRevision, { listKey: "quoteRevisions" }),
   invoice: defineListEntity(Invoice, {
     listKey: "invoices",
     lineList: { key: "invoiceLines", ownerField: "invoiceId" },
     uniqueFields: ["number"],
     isWithinLimits: areTotalsWithinLimits,
   }),
+  payment: defineListEntity(Payment, { listKey: "payments" }),
+  creditNote: defineListEntity(CreditNote, { listKey: "creditNotes", uniqueFields: ["number"] }),
 };
 
 const DEFINITIONS = {
   settings: defineEntity(Settings, {
-    isWithinLimits: ({ nextInvoiceSeq, nextQuoteSeq }) =>
-      Math.max(nextInvoiceSeq, nextQuoteSeq) <= MAX_SEQUENCE,
+    isWithinLimits: (settings) =>
+      Object.values(SERIES).every(({ next }) => settings[next] <= MAX_SEQUENCE),
   }),
   deviceState: defineEntity(DeviceState),
+  editorDraft: defineEntity(EditorDraft),
   ...LIST_DEFINITIONS,
 };
 

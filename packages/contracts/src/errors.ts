@@ -2,9 +2,10 @@ import * as Data from "effect/Data";
 import * as Effect from "effect/Effect";
 
 import type { BackupError } from "./backup/errors";
+import type { LockReason } from "./billing/invoice-locks";
 import type { Entity } from "./entities";
 import { isCorruptionError, isDiskFullError } from "./error-causes";
-import type { Quantity } from "./numbers";
+import type { Money, Quantity } from "./numbers";
 import type { ValidationIssue } from "./validation";
 
 export class InvalidInput extends Data.TaggedError("InvalidInput")<{
@@ -43,7 +44,33 @@ export class JobClientLocked extends Data.TaggedError("JobClientLocked") {}
 
 export class JobOfAnotherClient extends Data.TaggedError("JobOfAnotherClient") {}
 
-export class InvoiceLocked extends Data.TaggedError("InvoiceLocked")<{ readonly number: string }> {}
+/** With the reason `deducted`, `number` is that of the final invoice. */
+export class InvoiceLocked extends Data.TaggedError("InvoiceLocked")<{
+  readonly reason: LockReason;
+  readonly number: string;
+}> {}
+
+/** The job already has the active final invoice `number`. */
+export class FinalInvoiceExistsError extends Data.TaggedError("FinalInvoiceExistsError")<{
+  readonly number: string;
+}> {}
+
+/** The cancelled final invoice `number` no longer matches its job's deposits. */
+export class StaleDeductionsError extends Data.TaggedError("StaleDeductionsError")<{
+  readonly number: string;
+}> {}
+
+/** A deposit exceeds `remainder`, which is what is left of the quote. */
+export class DepositLimitError extends Data.TaggedError("DepositLimitError")<{
+  readonly remainder: Money;
+}> {}
+
+/** The refunds of the invoice `number` would exceed its payments. */
+export class ExcessRefundError extends Data.TaggedError("ExcessRefundError")<{
+  readonly number: string;
+}> {}
+
+export class NoOpenInvoicesError extends Data.TaggedError("NoOpenInvoicesError") {}
 
 export class NoLines extends Data.TaggedError("NoLines") {}
 
@@ -83,6 +110,11 @@ export type Failure =
   | JobClientLocked
   | JobOfAnotherClient
   | InvoiceLocked
+  | FinalInvoiceExistsError
+  | StaleDeductionsError
+  | DepositLimitError
+  | ExcessRefundError
+  | NoOpenInvoicesError
   | NoLines
   | InvoiceTransitionError
   | DecimalsChangeError

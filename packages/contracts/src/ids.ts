@@ -46,3 +46,14 @@ export type QuoteId = typeof QuoteId.Type;
 
 export const LineId = createIdSchema("line").pipe(Schema.brand("LineId"));
 export type LineId = typeof LineId.Type;
+
+export const QuoteRevisionId = createIdSchema("quoteRevision").pipe(
+  Schema.brand("QuoteRevisionId"),
+);
+export type QuoteRevisionId = typeof QuoteRevisionId.Type;
+
+export const PaymentId = createIdSchema("payment").pipe(Schema.brand("PaymentId"));
+export type PaymentId = typeof PaymentId.Type;
+
+export const CreditNoteId = createIdSchema("creditNote").pipe(Schema.brand("CreditNoteId"));
+export type CreditNoteId = typeof CreditNoteId.Type;

@@ -20,6 +20,10 @@ export const Money = withKind(Natural, { kind: "money" }).check(
   rule("tooLarge", (value) => value <= MAX_MONEY),
 );
 export const PositiveMoney = Money.check(positive);
+export const SignedMoney = withKind(Schema.Number, { kind: "money" }).check(
+  whole,
+  rule("tooLarge", (value) => Math.abs(value) <= MAX_MONEY),
+);
 
 export const Quantity = withKind(Natural, THOUSANDTHS_KIND).check(withinQuantity);
 export const PositiveQuantity = Quantity.check(positive);

@@ -10,7 +10,8 @@ const ISSUE_CODES = [
   "tooLarge",
   "atMost",
   "atLeast",
-  "under",
+  "amountAtMost",
+  "partsOver100",
   "negative",
   "notPositive",
   "notADay",
@@ -18,11 +19,15 @@ const ISSUE_CODES = [
   "beforeIssueDate",
   "inTheFuture",
   "taken",
+  "numberGiven",
   "notMillimetres",
 ] as const;
 export type IssueCode = (typeof ISSUE_CODES)[number];
 
-/** What is wrong with one field. `path` is dotted: `lines.2.quantity`. `limit` is at face value. */
+/**
+ * What is wrong with one field. `path` is dotted: `lines.2.quantity`.
+ * `limit` is at face value, except that of `amountAtMost`, which is in minor units.
+ */
 export type ValidationIssue = {
   readonly path: string;
   readonly code: IssueCode;

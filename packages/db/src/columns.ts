@@ -13,3 +13,6 @@ export const notNegative = (...columns: ReadonlyArray<SQLiteColumn>): SQL =>
     columns.map((column) => sql`${column} >= 0`),
     sql` and `,
   );
+
+// oxlint-disable-next-line typescript/explicit-module-boundary-types -- Drizzle infers the column
+export const createFlagColumn = () => integer({ mode: "boolean" }).notNull().default(false);

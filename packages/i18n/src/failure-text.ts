@@ -28,7 +28,17 @@ export function describeFailure(failure: Failure, localizer: Localizer): string 
     case "JobOfAnotherClient":
       return t("errors.jobOfAnotherClient");
     case "InvoiceLocked":
-      return t("errors.invoiceLocked", { number: failure.number });
+      return t(`errors.invoiceLocks.${failure.reason}`, { number: failure.number });
+    case "FinalInvoiceExistsError":
+      return t("errors.finalInvoiceExists", { number: failure.number });
+    case "StaleDeductionsError":
+      return t("errors.staleDeductions", { number: failure.number });
+    case "DepositLimitError":
+      return t("errors.depositLimit", { amount: format.money(failure.remainder) });
+    case "ExcessRefundError":
+      return t("errors.excessRefund", { number: failure.number });
+    case "NoOpenInvoicesError":
+      return t("errors.noOpenInvoices");
     case "NoLines":
       return t("errors.noLines");
     case "InvoiceTransitionError":

@@ -15,5 +15,6 @@ export const describeProblem = (
 ): string => {
   if (code === "tooPrecise" && limit === 0) return t("errors.field.notWhole");
   if (readings?.length === 1) return t("errors.field.unsure");
+  if (code === "amountAtMost") return t("errors.field.atMost", { limit: format.money(limit) });
   return t(`errors.field.${code}`, { limit: format.count(limit) });
 };

@@ -1,4 +1,6 @@
+import { NOT_FROZEN } from "@panetally/contracts/billing/frozen-details";
 import { ENTITIES, type Entity } from "@panetally/contracts/entities";
+import type { InvoiceId } from "@panetally/contracts/ids";
 import { MAX_MONEY, MAX_QUANTITY } from "@panetally/contracts/numbers";
 import { FIRST_DEVICE_STATE, firstSettings } from "@panetally/contracts/settings/defaults";
 import * as Effect from "effect/Effect";
@@ -42,6 +44,14 @@ describe.each(REPOSITORIES)("the records in the %s repository", (_name, openRepo
     const expenseCategory = aCategory();
     const links = { jobId: job.id, materialId: material.id };
     const lines = [aLine({ description: AWKWARD, sizes, unit: "m2" }), aLine(), aLine()];
+    const { id: quoteId, jobId: _jobId, number, ...content } = aQuote({ jobId: job.id, lines });
+    const entry = {
+      invoiceId: anId<InvoiceId>(),
+      amount: MAX_MONEY,
+      note: AWKWARD,
+      createdAt: job.createdAt,
+    };
+    const groups = [{ parts: [{ name: AWKWARD, percent: 9975 }], base: -1, taxes: [2] }];
     const saved = {
       settings,
       deviceState: FIRST_DEVICE_STATE,
@@ -53,8 +63,32 @@ describe.each(REPOSITORIES)("the records in the %s repository", (_name, openRepo
       stockAdjustment: anAdjustment({ ...links, delta: -MAX_QUANTITY }),
       expenseCategory,
       expense: anExpense({ categoryId: expenseCategory.id }),
-      quote: aQuote({ jobId: job.id, lines: [] }),
-      invoice: anInvoice({ clientId, lines, isDeposit: true, issuedBy: settings.business }),
+      quote: aQuote({ id: quoteId, jobId: job.id, lines: [] }),
+      quoteRevision: { id: anId(), quoteId, number, content },
+      invoice: anInvoice({
+        id: entry.invoiceId,
+        clientId,
+        lines,
+        isDeposit: true,
+        issuedBy: settings.business,
+      }),
+      payment: { ...entry, id: anId(), kind: "refund", paidAt: "2026-03-10", method: "card" },
+      creditNote: {
+        ...entry,
+        ...NOT_FROZEN,
+        id: anId(),
+        number,
+        issueDate: "2026-03-10",
+        reason: "writeOff",
+        groups,
+        isVoid: true,
+      },
+      editorDraft: {
+        id: "/more/invoices/new",
+        kind: "invoice",
+        ownerId: null,
+        valuesJson: JSON.stringify({ note: AWKWARD }),
+      },
     };
     for (const entity of ENTITIES) await put(entity, saved[entity]);
     const stored = await snapshot();

@@ -30,6 +30,7 @@ async function seedEveryRoute(seed: Seed) {
     [`/inventory/${material.id}`]: "figure-quantity",
     [`/inventory/${material.id}/edit`]: "field-unitCost",
     "/more": "open-invoices",
+    "/more/quotes": "figure-unanswered",
     "/more/invoices": "filter-status",
     "/more/invoices/new": "field-dueDate",
     [`/more/invoices/${invoice.id}`]: "action-markPaid",

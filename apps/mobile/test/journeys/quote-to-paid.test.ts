@@ -91,9 +91,9 @@ journey("a job with a deposit is billed in two equal parts", async ({ app }) => 
 
   await app.tap("action-askDeposit");
   await app.expectText("figure-deposit", "$540.00");
-  await fillAll(app, { percent: "100" });
+  await fillAll(app, { amount: "1100" });
   await app.tap("save");
-  await app.expectText("error", "Enter less than 100.");
+  await app.expectText("error", "Enter $1,080.00 or less.");
   await fillAll(app, { percent: "50" });
   await saveSheet(app);
   await app.expectText("figure-total", "$540.00");
@@ -107,7 +107,7 @@ journey("a job with a deposit is billed in two equal parts", async ({ app }) => 
   await takeStep(app, "Create invoice");
   await app.expectText("figure-total", "$540.00");
   await saveInvoice(app);
-  await app.sees("Balance of quote QUO-0001, after INV-0001");
+  await app.expectText("figure-deduction1", "-$540.00");
   await markPaid(app);
   await expectPaidAfterRestart(app, job, "$1,080.00");
 });

@@ -22,7 +22,7 @@ import {
 import { fakeFileStore } from "@panetally/persistence/test/fake-file-store";
 import { openSqlite } from "@panetally/persistence/test/sqlite-connection";
 import type { Action } from "@panetally/services/action";
-import { markInvoicePaid, markInvoiceSent } from "@panetally/services/billing/invoice-transitions";
+import { markInvoiceSent } from "@panetally/services/billing/invoice-transitions";
 import { saveInvoice } from "@panetally/services/billing/invoices";
 import { saveQuote } from "@panetally/services/billing/quotes";
 import { saveClient } from "@panetally/services/clients/clients";
@@ -34,6 +34,7 @@ import { initializeDatabase } from "@panetally/services/settings/initialize-data
 import { createMaterial } from "@panetally/services/stock/materials";
 import type { Database } from "better-sqlite3";
 
+import { payBalance } from "../../../../packages/services/test/lib/payments";
 import type { App } from "./app";
 import { writeDatabase } from "./storage";
 
@@ -78,7 +79,7 @@ function createSeed(run: Run, today: Day) {
     },
     async addPaidInvoice(client: Client, unitPrice: number, paidAt = today) {
       const { id } = await addInvoice(client, { unitPrice });
-      return run(markInvoicePaid({ id, paidAt }));
+      return run(payBalance({ id }, paidAt));
     },
   };
 }

@@ -1,6 +1,6 @@
 import * as Data from "effect/Data";
 
-import type { Entity } from "../entities";
+import type { ListEntity } from "../entities";
 
 export type FileErrorReason =
   | "unreadable"
@@ -42,7 +42,7 @@ export type Fault =
   | "repeated"
   | "brokenReference";
 
-type BackupEntity = Exclude<Entity, "deviceState">;
+type BackupEntity = ListEntity | "settings";
 
 /** `label` is from `getRecordLabel`. */
 export type LabeledRecord = { readonly entity: BackupEntity; readonly label: string | null };

@@ -2,7 +2,11 @@ import type { Day, Timestamp } from "../days";
 import type { ListEntity, Records } from "../entities";
 import type { Settings } from "../settings/records";
 
-export const SCHEMA_VERSION = 2;
+export const SCHEMA_VERSION = 3;
+
+/** Earlier formats have neither payments nor final invoices. */
+export const FIRST_VERSION_WITH_PAYMENTS = 3;
+
 export const DATA_ENTRY = "data.json";
 export const getPhotoEntryPath = (fileName: string): string => `photos/${fileName}`;
 

@@ -1,5 +1,6 @@
 import { isObject } from "effect/Predicate";
 
+import type { UnknownRecord } from "../field-types";
 import type { RecordMapper } from "../record-mapper";
 
 /** Converts the JSON of one format to the next, a record at a time. It does not validate. */
@@ -40,24 +41,57 @@ const upgradeInvoiceFrom1: RecordMapper = (invoice) => {
   };
 };
 
+const addDefaults =
+  (defaults: UnknownRecord): RecordMapper =>
+  (record) => ({ ...record, ...defaults });
+
+const DOCUMENT_DEFAULTS_IN_3 = { isIssueDateFixed: false, pricesIncludeTax: false };
+
+const REQUIRED_LISTS_IN_1 = [
+  "clients",
+  "jobs",
+  "jobPhotos",
+  "materials",
+  "materialUsages",
+  "stockAdjustments",
+  "expenses",
+  "invoices",
+  "invoiceLines",
+];
+
 /** The item at index `n` upgrades format `n + 1`. */
 const UPGRADES: ReadonlyArray<FormatUpgrade> = [
   {
-    requiredLists: [
-      "clients",
-      "jobs",
-      "jobPhotos",
-      "materials",
-      "materialUsages",
-      "stockAdjustments",
-      "expenses",
-      "invoices",
-      "invoiceLines",
-    ],
+    requiredLists: REQUIRED_LISTS_IN_1,
     mappers: {
       settings: upgradeSettingsFrom1,
       quotes: upgradeDocumentFrom1,
       invoices: upgradeInvoiceFrom1,
+    },
+  },
+  {
+    requiredLists: [...REQUIRED_LISTS_IN_1, "expenseCategories", "quotes", "quoteLines"],
+    mappers: {
+      settings: addDefaults({
+        taxes: [],
+        pricesIncludeTax: false,
+        creditNotePrefix: "CN-",
+        nextCreditNoteSeq: 1,
+        skippedSeq: [],
+      }),
+      jobs: addDefaults({ isNoCharge: false, needsInvoice: false }),
+      quotes: addDefaults({ ...DOCUMENT_DEFAULTS_IN_3, revision: 1 }),
+      invoices: addDefaults({
+        ...DOCUMENT_DEFAULTS_IN_3,
+        isFinal: false,
+        isBalanceOnly: false,
+        isQuoteChanged: false,
+        deductions: [],
+        paidAmount: 0,
+        creditedAmount: 0,
+        creditedGroups: [],
+        isCancelled: false,
+      }),
     },
   },
 ];

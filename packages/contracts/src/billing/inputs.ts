@@ -2,11 +2,16 @@ import * as Schema from "effect/Schema";
 import * as Struct from "effect/Struct";
 
 import { Day } from "../day-schemas";
-import { ClientId, InvoiceId, JobId, QuoteId } from "../ids";
+import { ClientId, InvoiceId, JobId, LineId, QuoteId } from "../ids";
+import { JobInput } from "../jobs/inputs";
+import { Percent, PositiveMoney } from "../number-schemas";
+import type { Money } from "../numbers";
+import { rule, type InputSchema } from "../validation";
 import {
   discountInRange,
   dueAfterIssue,
   Line,
+  notDepositAndFinal,
   PricedDocument,
   validAfterIssue,
   withinLineLimit,
@@ -37,8 +42,14 @@ export type QuoteRef = typeof QuoteRef.Type;
 export const QuoteStatusInput = Schema.Struct({
   id: QuoteId,
   status: Schema.Literals(["sent", "accepted", "declined"]),
+  /** The optional lines that the client takes. Without it, the choice stays as it is. */
+  chosenLineIds: Schema.optionalKey(Schema.Array(LineId)),
 });
 export type QuoteStatusInput = typeof QuoteStatusInput.Type;
+
+/** Overrides whether a final invoice takes off the invoice with `number`. */
+const DeductionChoice = Schema.Struct({ number: Schema.String, isDeducted: Schema.Boolean });
+export type DeductionChoice = typeof DeductionChoice.Type;
 
 export const InvoiceInput = Schema.Struct({
   id: Schema.NullOr(InvoiceId),
@@ -47,11 +58,25 @@ export const InvoiceInput = Schema.Struct({
   ...DocumentInput.fields,
   dueDate: Day,
   isDeposit: Schema.Boolean,
-}).check(discountInRange, dueAfterIssue);
+  isFinal: Schema.Boolean,
+  deductionChoices: Schema.optionalKey(Schema.Array(DeductionChoice)),
+}).check(discountInRange, dueAfterIssue, notDepositAndFinal);
 export type InvoiceInput = typeof InvoiceInput.Type;
 
 export const InvoiceRef = Schema.Struct({ id: InvoiceId });
 export type InvoiceRef = typeof InvoiceRef.Type;
 
-export const PaymentInput = Schema.Struct({ id: InvoiceId, paidAt: Day });
-export type PaymentInput = typeof PaymentInput.Type;
+export const QuoteCopyInput = Schema.Struct({ sourceQuoteId: QuoteId, job: JobInput });
+export type QuoteCopyInput = typeof QuoteCopyInput.Type;
+
+/** `percent` is null for a deposit that was asked for as an amount. */
+export type DepositRequest = { readonly amount: Money; readonly percent: Percent | null };
+
+/** `remainder` is what is left of the quote. */
+export const createDepositSchema = (remainder: number): InputSchema<DepositRequest> =>
+  Schema.Struct({
+    percent: Schema.NullOr(Percent),
+    amount: PositiveMoney.check(
+      rule("amountAtMost", (amount) => amount <= remainder, { limit: remainder }),
+    ),
+  });

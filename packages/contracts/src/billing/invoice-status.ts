@@ -1,5 +1,6 @@
 import { addDays, daysBetween, type Day } from "../days";
 import type { Invoice, InvoiceStatus } from "./records";
+import { calculateDocumentTotal } from "./totals";
 
 /** What a client owes. A draft is not owed yet. */
 export const UNPAID_STATUSES: ReadonlyArray<InvoiceStatus> = ["sent", "overdue"];
@@ -7,18 +8,27 @@ export const UNPAID_STATUSES: ReadonlyArray<InvoiceStatus> = ["sent", "overdue"]
 export const isUnpaid = ({ status }: Pick<Invoice, "status">): boolean =>
   UNPAID_STATUSES.includes(status);
 
-/** `change` is an edit or a deletion. */
-export type InvoiceTransition = "send" | "pay" | "revert" | "change";
+export const isIssued = ({ status }: Pick<Invoice, "status">): boolean => status !== "draft";
 
-const ALLOWED_FROM: Readonly<Record<InvoiceTransition, ReadonlyArray<InvoiceStatus>>> = {
-  send: ["draft"],
-  pay: ["draft", ...UNPAID_STATUSES],
-  revert: ["paid"],
-  change: ["draft", ...UNPAID_STATUSES],
+/** A cancelled final invoice settles and deducts nothing. A job has at most one that is active. */
+export const isActiveFinal = ({
+  isFinal,
+  isCancelled,
+}: Pick<Invoice, "isFinal" | "isCancelled">): boolean => isFinal && !isCancelled;
+
+export type InvoiceTransition = "send" | "pay" | "refund" | "credit" | "revert";
+
+const PRECONDITIONS: Readonly<Record<InvoiceTransition, (invoice: Invoice) => boolean>> = {
+  send: (invoice) => !isIssued(invoice),
+  pay: ({ status }) => status !== "paid",
+  refund: ({ paidAmount }) => paidAmount > 0,
+  credit: (invoice) =>
+    isIssued(invoice) && invoice.creditedAmount < calculateDocumentTotal(invoice),
+  revert: ({ status }) => status === "paid",
 };
 
-export const allows = ({ status }: Pick<Invoice, "status">, move: InvoiceTransition): boolean =>
-  ALLOWED_FROM[move].includes(status);
+export const isTransitionAllowed = (invoice: Invoice, transition: InvoiceTransition): boolean =>
+  PRECONDITIONS[transition](invoice);
 
 /** The status of an invoice that is sent and not paid. It is not late on its due date. */
 export const unpaidStatus = (dueDate: Day, today: Day): InvoiceStatus =>

@@ -1,6 +1,5 @@
 import { addDays, type Day } from "../days";
 import type { Quote, QuoteStatus } from "./records";
-import { calculateTotals, type Priced } from "./totals";
 
 const VALID_DAYS = 30;
 
@@ -14,9 +13,10 @@ export const shownQuoteStatus = (
   today: Day,
 ): ShownQuoteStatus => (status === "sent" && validUntil < today ? "expired" : status);
 
-/** The client has not seen a new total, so it makes the quote a draft again. */
-export const statusAfterRevision = (before: Quote, revised: Priced): QuoteStatus =>
-  calculateTotals(before).total === calculateTotals(revised).total ? before.status : "draft";
+/** A declined quote fills no invoice and awaits none. */
+export const isActiveQuote = <Value extends Pick<Quote, "status">>(
+  quote: Value | null,
+): quote is Value => quote !== null && quote.status !== "declined";
 
 /** A quote that ran out without being accepted is offered afresh when it is revised. */
 export const offeredQuoteDates = (

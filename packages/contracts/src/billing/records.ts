@@ -1,12 +1,15 @@
 import * as Schema from "effect/Schema";
+import * as Struct from "effect/Struct";
 
 import { Day } from "../day-schemas";
 import { withKind, type NumberKind } from "../field-kinds";
-import { ClientId, InvoiceId, JobId, LineId, QuoteId } from "../ids";
-import { Money, Percent, PositiveQuantity, THOUSANDTHS_KIND } from "../number-schemas";
+import { ClientId, InvoiceId, JobId, LineId, QuoteId, QuoteRevisionId } from "../ids";
+import { Money, Percent, PositiveQuantity, THOUSANDTHS_KIND, wholeNumber } from "../number-schemas";
 import { HUNDRED_PERCENT } from "../numbers";
+import { PAYMENT_METHODS } from "../payments/methods";
 import { Business, Party } from "../settings/records";
 import { MAX_UNIT, Sizes } from "../stock/records";
+import { Tax, TaxGroup } from "../tax/records";
 import { Note, optionalText, requiredText } from "../text";
 import { rule } from "../validation";
 
@@ -35,6 +38,10 @@ export const Line = Schema.Struct({
   unit: optionalText(MAX_UNIT),
   unitPrice: Money,
   sizes: Schema.NullOr(Sizes),
+  /** Null for the document's tax. */
+  taxParts: Schema.NullOr(Tax),
+  /** Null for a line that is not optional. */
+  option: Schema.NullOr(Schema.Literals(["offered", "chosen"])),
 });
 export type Line = typeof Line.Type;
 
@@ -48,6 +55,8 @@ export const withinLineLimit = rule<ReadonlyArray<unknown>>(
 export const PricedDocument = Schema.Struct({
   number: requiredText(60),
   issueDate: Day,
+  /** Whether the user chose `issueDate`, so that sending the draft keeps it. */
+  isIssueDateFixed: Schema.Boolean,
   discountType: Schema.Literals(DISCOUNT_TYPES),
   discountValue: withKind(Money, {
     kind: "variant",
@@ -55,6 +64,9 @@ export const PricedDocument = Schema.Struct({
     cases: DISCOUNT_KINDS,
   }),
   taxPercent: Percent,
+  /** The named tax that `taxPercent` is the sum of, or null for a typed percent. */
+  taxParts: Schema.NullOr(Tax),
+  pricesIncludeTax: Schema.Boolean,
   note: Note,
   lines: Schema.Array(Line).check(withinLineLimit),
 });
@@ -79,6 +91,20 @@ export const validAfterIssue = rule<{ readonly issueDate: Day; readonly validUnt
   { at: "validUntil" },
 );
 
+/** What a final invoice takes off for an earlier invoice of its job. */
+export const Deduction = Schema.Struct({
+  number: PricedDocument.fields.number,
+  issueDate: Day,
+  groups: Schema.Array(TaxGroup),
+});
+export type Deduction = typeof Deduction.Type;
+
+export const notDepositAndFinal = rule<{ readonly isDeposit: boolean; readonly isFinal: boolean }>(
+  "invalid",
+  ({ isDeposit, isFinal }) => !(isDeposit && isFinal),
+  { at: "isFinal" },
+);
+
 export const Invoice = Schema.Struct({
   id: InvoiceId,
   ...PricedDocument.fields,
@@ -87,13 +113,29 @@ export const Invoice = Schema.Struct({
   dueDate: Day,
   status: Schema.Literals(INVOICE_STATUSES),
   isDeposit: Schema.Boolean,
+  /** An invoice that is neither a deposit nor final is separate work. */
+  isFinal: Schema.Boolean,
+  /** A final invoice from version 1.0.0, whose lines are already net of its job's deposits. */
+  isBalanceOnly: Schema.Boolean,
+  /** A draft final invoice whose quote was repriced after it was written. */
+  isQuoteChanged: Schema.Boolean,
+  deductions: Schema.Array(Deduction),
+  /** Payments less refunds. `applyLedger` calculates this, the next four fields and `status`. */
+  paidAmount: Money,
+  creditedAmount: Money,
+  /** The sum of the `groups` of its credit notes that are not void. */
+  creditedGroups: Schema.Array(TaxGroup),
+  isCancelled: Schema.Boolean,
   paidAt: Schema.NullOr(Day),
+  /** The day and the method of the payment that was last reverted. */
   lastPaidAt: Schema.NullOr(Day),
+  lastPaymentMethod: Schema.NullOr(Schema.Literals(PAYMENT_METHODS)),
   issuedBy: Schema.NullOr(Business),
   issuedTo: Schema.NullOr(Party),
 }).check(
   discountInRange,
   dueAfterIssue,
+  notDepositAndFinal,
   rule("required", ({ status, paidAt }) => status !== "paid" || paidAt !== null, { at: "paidAt" }),
   rule("invalid", ({ status, paidAt }) => status === "paid" || paidAt === null, { at: "paidAt" }),
 );
@@ -105,5 +147,15 @@ export const Quote = Schema.Struct({
   jobId: JobId,
   validUntil: Day,
   status: Schema.Literals(QUOTE_STATUSES),
+  revision: wholeNumber(1, Number.MAX_SAFE_INTEGER),
 }).check(discountInRange, validAfterIssue);
 export type Quote = typeof Quote.Type;
+
+/** A quote as it stood when a later revision replaced it. */
+export const QuoteRevision = Schema.Struct({
+  id: QuoteRevisionId,
+  quoteId: QuoteId,
+  number: Quote.fields.number,
+  content: Schema.Struct(Struct.omit(Quote.fields, ["id", "jobId", "number"])),
+});
+export type QuoteRevision = typeof QuoteRevision.Type;

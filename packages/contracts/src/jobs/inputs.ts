@@ -6,7 +6,13 @@ import { Money } from "../number-schemas";
 import { Job } from "./records";
 
 export const JobInput = Schema.Struct({
-  ...Struct.omit(Job.fields, ["completedAt", "createdAt", "updatedAt"]),
+  ...Struct.omit(Job.fields, [
+    "completedAt",
+    "isNoCharge",
+    "needsInvoice",
+    "createdAt",
+    "updatedAt",
+  ]),
   id: Schema.NullOr(JobId),
   /** An empty estimate is stored as 0. */
   estimatedCost: Schema.NullOr(Money),
@@ -18,3 +24,6 @@ export type JobStatusInput = typeof JobStatusInput.Type;
 
 export const JobDeletionInput = Schema.Struct({ id: JobId, returnMaterials: Schema.Boolean });
 export type JobDeletionInput = typeof JobDeletionInput.Type;
+
+export const NoChargeInput = Schema.Struct({ id: JobId, isNoCharge: Schema.Boolean });
+export type NoChargeInput = typeof NoChargeInput.Type;

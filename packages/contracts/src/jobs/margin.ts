@@ -1,13 +1,14 @@
+import type { Invoice, Quote } from "../billing/records";
 import { exactly, sumOf, type Money } from "../numbers";
-import { isPaidUp, type InvoiceStanding } from "./next-step";
+import { isPaidUp, type InvoiceProgress, type JobStanding } from "./next-step";
 import type { Job } from "./records";
 
 export type JobCosts = Pick<Job, "estimatedCost" | "actualCost">;
 
 type MarginFacts = {
-  readonly job: JobCosts;
-  readonly quote: { readonly total: Money } | null;
-  readonly invoices: ReadonlyArray<InvoiceStanding & { readonly total: Money }>;
+  readonly job: JobCosts & JobStanding["job"];
+  readonly quote: (Pick<Quote, "status"> & { readonly total: Money }) | null;
+  readonly invoices: ReadonlyArray<InvoiceProgress & Pick<Invoice, "paidAmount">>;
   readonly expensesTotal: Money;
 };
 
@@ -26,11 +27,10 @@ export type Margin = {
 export const jobCostOf = (job: JobCosts): Money => job.actualCost ?? job.estimatedCost;
 
 export const marginOf = ({ job, quote, invoices, expensesTotal }: MarginFacts): Margin => {
-  const paid = invoices.filter(({ status }) => status === "paid");
-  const revenue = exactly(sumOf(paid.map(({ total }) => total)));
+  const revenue = exactly(sumOf(invoices.map(({ paidAmount }) => paidAmount)));
   const cost = jobCostOf(job);
   const outlay = exactly(cost + expensesTotal);
-  const isFinal = isPaidUp(invoices);
+  const isFinal = isPaidUp({ job, quote, invoices });
   return {
     revenue,
     cost,

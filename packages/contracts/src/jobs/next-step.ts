@@ -1,18 +1,21 @@
 import { isUnpaid } from "../billing/invoice-status";
 import type { Invoice, Quote, QuoteStatus } from "../billing/records";
+import type { Money } from "../numbers";
+import { isWorkInvoiced, type InvoiceStanding } from "./billing-state";
 import type { Job } from "./records";
 
-export type InvoiceStanding = Pick<Invoice, "status" | "isDeposit">;
+export type InvoiceProgress = InvoiceStanding &
+  Pick<Invoice, "status" | "isQuoteChanged"> & { readonly balance: Money };
 
-export type JobStanding<Bill extends InvoiceStanding = InvoiceStanding> = {
-  readonly job: Pick<Job, "status">;
+export type JobStanding<Bill extends InvoiceProgress = InvoiceProgress> = {
+  readonly job: Pick<Job, "status" | "needsInvoice" | "isNoCharge">;
   readonly quote: Pick<Quote, "status"> | null;
   readonly invoices: ReadonlyArray<Bill>;
 };
 
 type QuoteStep = "writeQuote" | "sendQuote" | "recordAnswer" | "reviseQuote";
 type JobStep = QuoteStep | "startWork" | "completeJob" | "createInvoice";
-type InvoiceStep = "sendInvoice" | "markPaid";
+type InvoiceStep = "reviewInvoice" | "sendInvoice" | "markPaid" | "recordRefund";
 export type Step = JobStep | InvoiceStep;
 
 export type NextStep<Bill> =
@@ -26,26 +29,30 @@ const AFTER_QUOTE: Readonly<Record<QuoteStatus, JobStep>> = {
   declined: "reviseQuote",
 };
 
+/** The work is invoiced or free of charge, and every invoice is paid. */
+export const isPaidUp = (standing: JobStanding): boolean =>
+  (standing.job.isNoCharge || isWorkInvoiced(standing)) &&
+  standing.invoices.every(({ status }) => status === "paid");
+
 /** A suggestion only. A job that is cancelled, or completed and paid, has none. */
-export const getNextStep = <Bill extends InvoiceStanding>({
-  job,
-  quote,
-  invoices,
-}: JobStanding<Bill>): NextStep<Bill> | null => {
+export function getNextStep<Bill extends InvoiceProgress>(
+  standing: JobStanding<Bill>,
+): NextStep<Bill> | null {
+  const { job, quote, invoices } = standing;
+  if (job.needsInvoice) return { step: "createInvoice" };
   const unpaid = invoices.find(isUnpaid);
   if (unpaid !== undefined) return { step: "markPaid", invoice: unpaid };
+  const overpaid = invoices.find(({ balance }) => balance < 0);
+  if (overpaid !== undefined) return { step: "recordRefund", invoice: overpaid };
   if (job.status === "cancelled") return null;
   const draft = invoices.find(({ status }) => status === "draft");
-  if (draft !== undefined) return { step: "sendInvoice", invoice: draft };
+  if (draft !== undefined)
+    return { step: draft.isQuoteChanged ? "reviewInvoice" : "sendInvoice", invoice: draft };
 
   // From here on, every invoice is paid.
-  const paid = isPaidUp(invoices);
-  if (job.status === "completed") return paid ? null : { step: "createInvoice" };
-  if (job.status === "inProgress" || paid) return { step: "completeJob" };
-  if (invoices.length > 0) return { step: "startWork" };
+  if (job.status === "completed") return null;
+  if (job.status === "inProgress" || isWorkInvoiced(standing)) return { step: "completeJob" };
+  if (invoices.some(({ isDeposit, isCancelled }) => isDeposit && !isCancelled))
+    return { step: "startWork" };
   return { step: quote === null ? "writeQuote" : AFTER_QUOTE[quote.status] };
-};
-
-/** A job is paid when it has been billed beyond its deposits and every invoice is paid. */
-export const isPaidUp = (invoices: ReadonlyArray<InvoiceStanding>): boolean =>
-  invoices.some(({ isDeposit }) => !isDeposit) && invoices.every(({ status }) => status === "paid");
+}

@@ -32,6 +32,10 @@ export const Job = Schema.Struct({
   estimatedCost: Money,
   actualCost: Schema.NullOr(Money),
   notes: Note,
+  /** The user has closed the completed job without invoicing it. */
+  isNoCharge: Schema.Boolean,
+  /** "Completed, not invoiced". `calculateBillingState` gives it whenever the job or its documents change. */
+  needsInvoice: Schema.Boolean,
   createdAt: Timestamp,
   updatedAt: Timestamp,
 });

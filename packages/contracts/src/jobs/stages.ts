@@ -1,9 +1,11 @@
-import { isPaidUp, getNextStep, type JobStanding, type Step } from "./next-step";
+import { isIssued } from "../billing/invoice-status";
+import { isWorkInvoiced } from "./billing-state";
+import { getNextStep, isPaidUp, type JobStanding, type Step } from "./next-step";
 
 const STAGES = ["quote", "work", "invoice", "paid"] as const;
 export type Stage = (typeof STAGES)[number];
 
-/** Only the quote is ever skipped: by a job that went ahead with none, or with a declined one. */
+/** A job skips the quote if it goes ahead with no active one, and the invoice if it is free of charge. */
 export type StageState = "done" | "current" | "ahead" | "skipped";
 
 const STAGE_OF: Readonly<Record<Step, Stage>> = {
@@ -14,8 +16,10 @@ const STAGE_OF: Readonly<Record<Step, Stage>> = {
   startWork: "work",
   completeJob: "work",
   createInvoice: "invoice",
+  reviewInvoice: "invoice",
   sendInvoice: "invoice",
   markPaid: "paid",
+  recordRefund: "paid",
 };
 
 const quoteState = ({ job, quote, invoices }: JobStanding): StageState => {
@@ -32,12 +36,14 @@ const doneIf = (done: boolean): StageState => (done ? "done" : "ahead");
 export const stagesOf = (
   standing: JobStanding,
 ): ReadonlyArray<{ readonly stage: Stage; readonly state: StageState }> => {
-  const { job, invoices } = standing;
+  const { job, quote, invoices } = standing;
   const states: Record<Stage, StageState> = {
     quote: quoteState(standing),
     work: doneIf(job.status === "completed"),
-    invoice: doneIf(invoices.some(({ isDeposit, status }) => !isDeposit && status !== "draft")),
-    paid: doneIf(isPaidUp(invoices)),
+    invoice: job.isNoCharge
+      ? "skipped"
+      : doneIf(isWorkInvoiced({ quote, invoices: invoices.filter(isIssued) })),
+    paid: job.isNoCharge && invoices.length === 0 ? "skipped" : doneIf(isPaidUp(standing)),
   };
   const next = getNextStep(standing);
   if (next !== null) states[STAGE_OF[next.step]] = "current";

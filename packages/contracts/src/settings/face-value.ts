@@ -15,9 +15,12 @@ const canHoldMoney = (type: FieldType): boolean =>
 export const hasMoneyFields = (entity: Entity): boolean =>
   ENTITY_DEFINITIONS[entity].leafFields.some(({ type }) => canHoldMoney(type));
 
-/** The total that a client has seen, or zero for any other record. */
-const getIssuedTotal = (record: Records[Entity]): Money =>
-  "lines" in record && record.status !== "draft" ? calculateTotals(record).total : 0;
+/** The total and the tax that a client has seen. Empty for any other record. */
+function listIssuedFigures(record: Records[Entity]): ReadonlyArray<Money> {
+  if (!("lines" in record) || record.status === "draft") return [];
+  const { total, tax } = calculateTotals(record);
+  return [total, tax];
+}
 
 type AmountConverter<Kind extends Entity> = (
   record: Records[Kind],
@@ -43,8 +46,11 @@ export function createAmountConverter<Kind extends Entity>(
     areDigitsLost = false;
     const converted = convertFields(record) as Records[Kind];
     if (areDigitsLost) return "digitsLost";
-    const isTotalUnchanged =
-      BigInt(getIssuedTotal(record)) * newUnit === BigInt(getIssuedTotal(converted)) * oldUnit;
+    const convertedFigures = listIssuedFigures(converted);
+    const isTotalUnchanged = listIssuedFigures(record).every(
+      (figure, index) =>
+        BigInt(figure) * newUnit === BigInt(convertedFigures[index] ?? 0) * oldUnit,
+    );
     return isTotalUnchanged ? converted : "totalChanges";
   };
 }

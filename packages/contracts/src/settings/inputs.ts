@@ -1,7 +1,9 @@
 import * as Schema from "effect/Schema";
 import * as Struct from "effect/Struct";
 
-import { TypedEmail } from "../text";
+import { Percent, wholeNumber } from "../number-schemas";
+import { MAX_NAMED_TAXES, MAX_TAX_NAME_LENGTH } from "../tax/rates";
+import { requiredText, TypedEmail } from "../text";
 import { Business, Settings } from "./records";
 
 const { fields } = Settings;
@@ -23,11 +25,36 @@ export const CurrencyInput = Schema.Struct(
 export type CurrencyInput = typeof CurrencyInput.Type;
 
 export const TermsInput = Schema.Struct(
-  Struct.pick(fields, ["defaultTaxPercent", "paymentTermsDays"]),
+  Struct.pick(fields, [
+    "defaultTaxPercent",
+    "defaultTaxParts",
+    "pricesIncludeTax",
+    "paymentTermsDays",
+  ]),
 );
 export type TermsInput = typeof TermsInput.Type;
 
 export const NumberingInput = Schema.Struct(
-  Struct.pick(fields, ["invoicePrefix", "nextInvoiceSeq", "quotePrefix", "nextQuoteSeq"]),
+  Struct.pick(fields, [
+    "invoicePrefix",
+    "nextInvoiceSeq",
+    "quotePrefix",
+    "nextQuoteSeq",
+    "creditNotePrefix",
+    "nextCreditNoteSeq",
+  ]),
 );
 export type NumberingInput = typeof NumberingInput.Type;
+
+/** A position in `Settings.taxes`. */
+const TaxIndex = wholeNumber(0, MAX_NAMED_TAXES - 1);
+
+export const NamedTaxInput = Schema.Struct({
+  index: Schema.NullOr(TaxIndex),
+  parts: Schema.Array(Schema.Struct({ name: requiredText(MAX_TAX_NAME_LENGTH), percent: Percent })),
+  isDefault: Schema.Boolean,
+});
+export type NamedTaxInput = typeof NamedTaxInput.Type;
+
+export const NamedTaxRef = Schema.Struct({ index: TaxIndex });
+export type NamedTaxRef = typeof NamedTaxRef.Type;

@@ -4,8 +4,11 @@ import { Timestamp } from "../day-schemas";
 import { withKind } from "../field-kinds";
 import { Language } from "../languages";
 import { Percent, wholeNumber } from "../number-schemas";
+import { PAYMENT_METHODS } from "../payments/methods";
 import { FileName } from "../photos/records";
 import { Measure } from "../stock/records";
+import { MAX_NAMED_TAXES } from "../tax/rates";
+import { Tax } from "../tax/records";
 import {
   Email,
   Note,
@@ -16,6 +19,7 @@ import {
   Text,
   trimmedText,
 } from "../text";
+import { rule } from "../validation";
 import { SINGLETON_ID } from "./singleton-id";
 
 export const THEMES = ["light", "dark", "system"] as const;
@@ -53,17 +57,31 @@ export const Settings = Schema.Struct({
   currencySymbol: requiredText(8),
   currencyDecimals: Schema.Literals(CURRENCY_DECIMALS),
   defaultTaxPercent: Percent,
+  /** The named tax that `defaultTaxPercent` is the sum of, or null for a typed percent. */
+  defaultTaxParts: Schema.NullOr(Tax),
+  taxes: Schema.Array(Tax).check(
+    rule("tooMany", (taxes) => taxes.length <= MAX_NAMED_TAXES, { limit: MAX_NAMED_TAXES }),
+  ),
+  pricesIncludeTax: Schema.Boolean,
   paymentTermsDays: wholeNumber(0, 3650),
   invoicePrefix: Prefix,
   nextInvoiceSeq: Sequence,
   quotePrefix: Prefix,
   nextQuoteSeq: Sequence,
+  creditNotePrefix: Prefix,
+  nextCreditNoteSeq: Sequence,
   // A list, since a prefix is the user's text and may be any object key.
   highestSeq: withKind(Schema.Array(Schema.Struct({ prefix: Text, sequence: Sequence })), {
     kind: "dictionary",
     keyField: "prefix",
     valueField: "sequence",
   }),
+  /** The ranges below a prefix's highest sequence that were never given. */
+  skippedSeq: Schema.Array(
+    Schema.Struct({ prefix: Text, first: Sequence, last: Sequence }).check(
+      rule("invalid", ({ first, last }) => first <= last),
+    ),
+  ),
   notifyLowStock: Schema.Boolean,
   business: Business,
 });
@@ -76,6 +94,7 @@ export const DeviceState = Schema.Struct({
   id: Schema.Literal(SINGLETON_ID),
   photoFolder: FileName,
   lastMeasure: Measure,
+  lastPaymentMethod: Schema.Literals(PAYMENT_METHODS),
   lastBackupAt: Schema.NullOr(Timestamp),
   /** The last backup that left out the photos. */
   lastRecordsBackupAt: Schema.NullOr(Timestamp),

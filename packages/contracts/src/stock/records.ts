@@ -7,8 +7,7 @@ import { Money, PositiveQuantity, Quantity, SignedQuantity, wholeNumber } from "
 import { Note, requiredText } from "../text";
 import { rule } from "../validation";
 
-/** Stored as these keys and shown translated. Any other unit is shown as typed. */
-export const BUILT_IN_UNITS = [
+export const MATERIAL_UNITS = [
   "m2",
   "ft2",
   "m",
@@ -23,6 +22,9 @@ export const BUILT_IN_UNITS = [
   "kg",
   "l",
 ] as const;
+
+/** Stored as these keys and shown translated. Any other unit is shown as typed. */
+export const BUILT_IN_UNITS = [...MATERIAL_UNITS, "hour", "day"] as const;
 export type BuiltInUnit = (typeof BUILT_IN_UNITS)[number];
 export const MAX_UNIT = 40;
 

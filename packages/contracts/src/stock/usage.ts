@@ -36,4 +36,6 @@ export const linesFromUsages = (
     unit,
     unitPrice: unitCostAtUse + percentOf(unitCostAtUse, markup),
     sizes,
+    taxParts: null,
+    option: null,
   }));

@@ -3,18 +3,30 @@ import { expect, test } from "vitest";
 
 import { DISCOUNT_TYPES, type DiscountType } from "../../src/billing/records";
 import { calculateTotals } from "../../src/billing/totals";
+import { priceOf } from "../../src/numbers";
 import cases from "../cases/totals.json";
+
+const LINE_DEFAULTS = { taxParts: null, option: null };
+const DOCUMENT_DEFAULTS = { taxParts: null, pricesIncludeTax: false };
 
 const thousandths = (value: number) => Math.round(value * 1000);
 
 test.each(cases)("$why", ({ lines, discountType, discountValue, taxPercent, expect: figures }) => {
   const totals = calculateTotals({
-    lines: lines.map((line) => ({ ...line, quantity: thousandths(line.quantity) })),
+    ...DOCUMENT_DEFAULTS,
+    lines: lines.map((line) => ({
+      ...LINE_DEFAULTS,
+      ...line,
+      quantity: thousandths(line.quantity),
+    })),
     discountType: discountType as DiscountType,
     discountValue: discountType === "percent" ? thousandths(discountValue) : discountValue,
     taxPercent: thousandths(taxPercent),
   });
-  expect(totals).toMatchObject(figures);
+  const lineAmounts = lines.map(({ quantity, unitPrice }) =>
+    priceOf(thousandths(quantity), unitPrice),
+  );
+  expect({ ...totals, lineAmounts }).toMatchObject(figures);
 });
 
 /** Rounded half up, a result is less than a half below the exact value and at most a half above. */
@@ -33,7 +45,12 @@ test("any document's printed figures follow from each other", () => {
   });
   const holds = fc.property(documents, (document) => {
     const { lines, discountType, discountValue, taxPercent } = document;
-    const { lineAmounts, subtotal, discount, taxable, tax, total } = calculateTotals(document);
+    const lineAmounts = lines.map(({ quantity, unitPrice }) => priceOf(quantity, unitPrice));
+    const { subtotal, discount, taxable, tax, total } = calculateTotals({
+      ...DOCUMENT_DEFAULTS,
+      ...document,
+      lines: lines.map((line) => ({ ...LINE_DEFAULTS, ...line })),
+    });
     lines.forEach((line, at) =>
       expectRounded(lineAmounts[at]!, [line.quantity, line.unitPrice], 1000n),
     );

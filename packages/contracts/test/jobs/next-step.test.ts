@@ -1,11 +1,18 @@
 import { expect, test } from "vitest";
 
 import type { InvoiceStatus } from "../../src/billing/records";
+import { calculateBillingState } from "../../src/jobs/billing-state";
 import { getNextStep } from "../../src/jobs/next-step";
 import { stagesOf } from "../../src/jobs/stages";
 
-const bill = (status: InvoiceStatus) => ({ status, isDeposit: false });
-const deposit = (status: InvoiceStatus) => ({ status, isDeposit: true });
+const DEFAULTS = { isCancelled: false, isQuoteChanged: false, balance: 0 };
+const bill = (status: InvoiceStatus) => ({ ...DEFAULTS, status, isDeposit: false, isFinal: true });
+const deposit = (status: InvoiceStatus) => ({
+  ...DEFAULTS,
+  status,
+  isDeposit: true,
+  isFinal: false,
+});
 
 test.each([
   ["pending", null, [], "writeQuote", "current ahead ahead ahead"],
@@ -25,7 +32,11 @@ test.each([
   ["cancelled", null, [bill("draft")], undefined, "skipped ahead ahead ahead"],
   ["cancelled", null, [bill("sent")], "markPaid", "skipped ahead done current"],
 ] as const)("a %s job, quote %s, invoices %j: %s", (status, quoted, invoices, step, strip) => {
-  const standing = { job: { status }, quote: quoted && { status: quoted }, invoices };
+  const documents = { quote: quoted && { status: quoted }, invoices };
+  const standing = {
+    ...documents,
+    job: { status, ...calculateBillingState({ status, isNoCharge: false }, documents) },
+  };
   expect(getNextStep(standing)?.step).toBe(step);
   expect(stagesOf(standing).map(({ state }) => state)).toEqual(strip.split(" "));
 });

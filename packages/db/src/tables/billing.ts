@@ -1,11 +1,23 @@
 import type {
+  Deduction,
   DiscountType,
   InvoiceStatus,
+  Line,
+  QuoteRevision,
   QuoteStatus,
 } from "@panetally/contracts/billing/records";
-import type { ClientId, InvoiceId, JobId, LineId, QuoteId } from "@panetally/contracts/ids";
+import type {
+  ClientId,
+  InvoiceId,
+  JobId,
+  LineId,
+  QuoteId,
+  QuoteRevisionId,
+} from "@panetally/contracts/ids";
+import type { PaymentMethod } from "@panetally/contracts/payments/methods";
 import type { Business, Party } from "@panetally/contracts/settings/records";
 import type { Sizes } from "@panetally/contracts/stock/records";
+import type { Tax, TaxGroup } from "@panetally/contracts/tax/records";
 import { sql, type SQL } from "drizzle-orm";
 import {
   check,
@@ -17,7 +29,7 @@ import {
   type SQLiteColumn,
 } from "drizzle-orm/sqlite-core";
 
-import { identity, notNegative } from "../columns";
+import { createFlagColumn, identity, notNegative } from "../columns";
 import { clients } from "./clients";
 import { jobs } from "./jobs";
 
@@ -31,6 +43,9 @@ const pricedDocument = () => ({
   taxable: integer().notNull(),
   total: integer().notNull(),
   note: text(),
+  isIssueDateFixed: createFlagColumn(),
+  pricesIncludeTax: createFlagColumn(),
+  taxParts: text({ mode: "json" }).$type<Tax>(),
 });
 
 export const quotes = snakeCase.table(
@@ -45,15 +60,34 @@ export const quotes = snakeCase.table(
     status: text().$type<QuoteStatus>().notNull(),
     validUntil: text().notNull(),
     ...pricedDocument(),
+    revision: integer().notNull().default(1),
+    /** The folded number. */
+    searchText: text().notNull().default(""),
   },
   (quote) => [
+    index("quotes_by_age").on(quote.issueDate, quote.seq, quote.searchText, quote.jobId),
+    index("quotes_by_status").on(quote.status, quote.issueDate, quote.seq, quote.total),
     check("quote_figures", notNegative(quote.discountValue, quote.taxPercent, quote.total)),
     check("quote_dates", sql`${quote.validUntil} >= ${quote.issueDate}`),
   ],
 );
 
+export const quoteRevisions = snakeCase.table(
+  "quote_revisions",
+  {
+    ...identity<QuoteRevisionId>(),
+    quoteId: text()
+      .$type<QuoteId>()
+      .notNull()
+      .references(() => quotes.id),
+    number: text().notNull(),
+    content: text({ mode: "json" }).$type<QuoteRevision["content"]>().notNull(),
+  },
+  (revision) => [index("quote_revisions_by_quote").on(revision.quoteId)],
+);
+
 /** SQLite uses a partial index only for a query that has its very condition, with no bound value. */
-export const IS_NO_PAID_DEPOSIT: SQL = sql`(is_deposit = 0 or status <> 'paid')`;
+export const IS_OVERPAID: SQL = sql`balance < 0`;
 
 export const invoices = snakeCase.table(
   "invoices",
@@ -76,6 +110,17 @@ export const invoices = snakeCase.table(
     ...pricedDocument(),
     issuedBy: text({ mode: "json" }).$type<Business>(),
     issuedTo: text({ mode: "json" }).$type<Party>(),
+    isFinal: createFlagColumn(),
+    isBalanceOnly: createFlagColumn(),
+    isQuoteChanged: createFlagColumn(),
+    isCancelled: createFlagColumn(),
+    paidAmount: integer().notNull().default(0),
+    creditedAmount: integer().notNull().default(0),
+    creditedGroups: text({ mode: "json" }).$type<ReadonlyArray<TaxGroup>>().notNull().default([]),
+    /** Negative if the invoice is overpaid. */
+    balance: integer().notNull().default(0),
+    lastPaymentMethod: text().$type<PaymentMethod>(),
+    deductions: text({ mode: "json" }).$type<ReadonlyArray<Deduction>>().notNull().default([]),
   },
   (invoice) => [
     index("invoices_by_age").on(
@@ -87,24 +132,20 @@ export const invoices = snakeCase.table(
     ),
     // The narrowest that starts with the status, so that SQLite takes it for the unpaid list too.
     index("invoices_by_status").on(invoice.status, invoice.issueDate),
-    index("invoices_by_due_date").on(invoice.status, invoice.dueDate, invoice.total),
-    index("invoices_by_payment").on(
-      invoice.status,
-      invoice.paidAt,
-      invoice.seq,
-      invoice.total,
-      invoice.clientId,
-    ),
+    index("invoices_by_due_date").on(invoice.status, invoice.dueDate, invoice.balance),
     index("invoices_by_client").on(invoice.clientId, invoice.issueDate),
     index("invoices_by_client_and_status").on(
       invoice.clientId,
       invoice.status,
       invoice.issueDate,
       invoice.seq,
-      invoice.total,
+      invoice.balance,
+      invoice.paidAmount,
     ),
     index("invoices_by_job").on(invoice.jobId, invoice.issueDate),
-    index("invoiced_job_ids").on(invoice.jobId).where(IS_NO_PAID_DEPOSIT),
+    index("overpaid_invoices")
+      .on(invoice.issueDate, invoice.seq, invoice.balance)
+      .where(IS_OVERPAID),
     check("invoice_figures", notNegative(invoice.discountValue, invoice.taxPercent, invoice.total)),
     check("invoice_dates", sql`${invoice.dueDate} >= ${invoice.issueDate}`),
     check(
@@ -131,6 +172,8 @@ const linesOf = (name: string, documentId: SQLiteColumn) =>
       /** The folded description. */
       searchText: text().notNull(),
       sizes: text({ mode: "json" }).$type<Sizes>(),
+      taxParts: text({ mode: "json" }).$type<Tax>(),
+      option: text().$type<Line["option"]>(),
     },
     (line) => [
       uniqueIndex(`${name}_by_document`).on(line.documentId, line.position),

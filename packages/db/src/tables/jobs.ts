@@ -1,10 +1,14 @@
 import type { ClientId, JobId, JobPhotoId } from "@panetally/contracts/ids";
 import type { JobType } from "@panetally/contracts/jobs/records";
 import type { JobStatus } from "@panetally/contracts/jobs/status";
+import { sql, type SQL } from "drizzle-orm";
 import { check, index, integer, snakeCase, text } from "drizzle-orm/sqlite-core";
 
-import { identity, notNegative } from "../columns";
+import { createFlagColumn, identity, notNegative } from "../columns";
 import { clients } from "./clients";
+
+/** The condition of a partial index, which a query must repeat exactly. */
+export const NEEDS_INVOICE: SQL = sql`needs_invoice = 1`;
 
 export const jobs = snakeCase.table(
   "jobs",
@@ -29,6 +33,8 @@ export const jobs = snakeCase.table(
     updatedAt: text().notNull(),
     siteAddress: text(),
     notes: text(),
+    isNoCharge: createFlagColumn(),
+    needsInvoice: createFlagColumn(),
   },
   (job) => [
     // These two hold what a search looks at, so that it reads no row that it does not find.
@@ -39,7 +45,7 @@ export const jobs = snakeCase.table(
     index("jobs_by_client").on(job.clientId, job.createdAt),
     index("jobs_by_schedule").on(job.status, job.scheduledDate),
     index("jobs_by_report_day").on(job.reportDay, job.status, job.type),
-    index("job_ids_by_status").on(job.status, job.id),
+    index("uninvoiced_jobs").on(job.createdAt).where(NEEDS_INVOICE),
     check("job_costs", notNegative(job.estimatedCost, job.actualCost)),
   ],
 );

@@ -1,14 +1,16 @@
 import type { Language } from "@panetally/contracts/languages";
+import type { PaymentMethod } from "@panetally/contracts/payments/methods";
 import type {
-  Theme,
   Business,
   CurrencyDecimals,
   Settings,
+  Theme,
 } from "@panetally/contracts/settings/records";
 import type { Measure } from "@panetally/contracts/stock/records";
+import type { Tax } from "@panetally/contracts/tax/records";
 import { integer, snakeCase, text } from "drizzle-orm/sqlite-core";
 
-import { identity } from "../columns";
+import { createFlagColumn, identity } from "../columns";
 
 export const settings = snakeCase.table("settings", {
   ...identity<Settings["id"]>(),
@@ -25,6 +27,12 @@ export const settings = snakeCase.table("settings", {
   highestSeq: text({ mode: "json" }).$type<Settings["highestSeq"]>().notNull(),
   notifyLowStock: integer({ mode: "boolean" }).notNull(),
   business: text({ mode: "json" }).$type<Business>().notNull(),
+  defaultTaxParts: text({ mode: "json" }).$type<Tax>(),
+  taxes: text({ mode: "json" }).$type<Settings["taxes"]>().notNull().default([]),
+  pricesIncludeTax: createFlagColumn(),
+  creditNotePrefix: text().notNull().default("CN-"),
+  nextCreditNoteSeq: integer().notNull().default(1),
+  skippedSeq: text({ mode: "json" }).$type<Settings["skippedSeq"]>().notNull().default([]),
 });
 
 export const deviceState = snakeCase.table("device_state", {
@@ -36,4 +44,5 @@ export const deviceState = snakeCase.table("device_state", {
   changeCount: integer().notNull().default(0),
   lastRecordsBackupAt: text(),
   pendingParts: text({ mode: "json" }).$type<ReadonlyArray<number>>().notNull().default([]),
+  lastPaymentMethod: text().$type<PaymentMethod>().notNull().default("transfer"),
 });

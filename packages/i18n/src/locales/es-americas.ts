@@ -1,7 +1,7 @@
 import type { Overlay } from "../catalogue";
 
 export const spanishOfTheAmericas = (): Overlay<"es"> => ({
-  backup: { counted: { quote: "Cotizaciones" } },
+  backup: { counted: { quote: "Cotizaciones", quoteRevision: "Revisiones de cotizaciones" } },
   billing: {
     businessNameHint: "Encabeza tus cotizaciones y facturas.",
     quotes: {
@@ -17,24 +17,38 @@ export const spanishOfTheAmericas = (): Overlay<"es"> => ({
       decline: "Marcar como rechazada",
       cancelJobHint: "La cotización fue rechazada. Si piensas modificarla, conserva el trabajo.",
       delete: "Eliminar cotización",
+      empty: "Aún no hay cotizaciones",
     },
     deposit: {
       line: "Anticipo del {{percent}} sobre la cotización {{quote}}",
-      balanceLine: "Saldo de la cotización {{quote}} (ya facturado: {{invoices}})",
+      amountLine: "Anticipo sobre la cotización {{quote}}",
+      remainder: "Como máximo {{amount}}, el resto de la cotización.",
+    },
+    editor: { unfinished: { quote: "Tienes una cotización sin guardar. Continúa con ella." } },
+    invoices: {
+      kindMessage:
+        "No queda ninguna línea de la cotización. Una factura final la liquida. Con un trabajo aparte, sigue pendiente de facturar.",
+      quoteChanged: "La cotización cambió después de preparar la factura.",
     },
   },
   clients: {
     taxNumber: "Identificación fiscal",
     documentLanguage: "Idioma de cotizaciones y facturas",
   },
-  common: { more: { reports: "Reportes" } },
+  common: { more: { reports: "Reportes", quotes: "Cotizaciones" } },
   document: {
     quote: "Cotización",
     quoteName: "Cotización {{number}}",
     taxNumber: "Id. fiscal: {{number}}",
     validUntil: "Válida hasta",
     taxable: "Subtotal con descuento",
+    beforeTax: "Antes de impuestos",
+    reminder: {
+      quote:
+        "¿Ha podido revisar la cotización {{number}} del {{date}}, por {{amount}}? Con gusto resolveremos cualquier duda.",
+    },
   },
+  errors: { depositLimit: "Este anticipo no puede superar {{amount}}, el resto de la cotización." },
   expenses: { amount: "Monto" },
   inventory: {
     nameExample: "Vidrio flotado claro 6 mm",

@@ -1,6 +1,9 @@
+import { fold } from "@panetally/contracts/search";
 import { MIGRATIONS as SQL_MIGRATIONS } from "@panetally/db/migrations";
 
 import type { Connection } from "../connection";
+import { reconcileBilling } from "../sqlite/reconcile-billing";
+import { convertLegacyBilling } from "./legacy-billing";
 import type { Migration } from "./run-migrations";
 
 /** Version 1 stores only when the first change since the backup was, so the count is a lower bound. */
@@ -22,11 +25,27 @@ async function estimateChangeCount(
   );
 }
 
+async function fillQuoteSearchText(connection: Connection): Promise<void> {
+  const rows = await connection.rows("SELECT seq, number FROM quotes", []);
+  await connection.run(
+    "UPDATE quotes SET search_text = item.value ->> 1 FROM json_each(?) AS item WHERE seq = item.value ->> 0",
+    [JSON.stringify(rows.map(([seq, number]) => [seq, fold(String(number))]))],
+  );
+}
+
 /**
  * By version: the steps that follow its generated SQL. They use plain SQL, because the Drizzle
  * tables describe the latest version.
  */
-const DATA_STEPS: Readonly<Record<number, Migration>> = { 2: [estimateChangeCount] };
+const DATA_STEPS: Readonly<Record<number, Migration>> = {
+  2: [estimateChangeCount],
+  3: [
+    "UPDATE invoices SET paid_amount = iif(status = 'paid', total, 0), balance = iif(status = 'paid', 0, total)",
+    convertLegacyBilling,
+    reconcileBilling,
+    fillQuoteSearchText,
+  ],
+};
 
 export const MIGRATIONS: ReadonlyArray<Migration> = SQL_MIGRATIONS.map((sql, index) => [
   sql,

@@ -1,14 +1,14 @@
 import type { Client } from "@panetally/contracts/clients/records";
 import type { Money } from "@panetally/contracts/numbers";
 import { bareDigits, looksLikePhone } from "@panetally/contracts/search";
-import { invoices } from "@panetally/db/tables/billing";
+import { invoices, IS_OVERPAID } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
 import { jobs } from "@panetally/db/tables/jobs";
-import { and, or } from "drizzle-orm";
+import { and, or, sql } from "drizzle-orm";
 
 import type { PagedQuery, Query } from "../query";
 import { getRecordColumns } from "../sqlite/tables";
-import { IS_OWED, IS_PAID } from "./conditions";
+import { IS_OWED } from "./conditions";
 import { contains, everyWord, exactSumIn, hasId } from "./fragments";
 
 const isFound = (word: string) =>
@@ -34,6 +34,7 @@ export type ClientDetail = {
   readonly client: Client;
   readonly revenue: Money;
   readonly owed: Money;
+  readonly toRefund: Money;
   readonly jobCount: number;
   readonly invoiceCount: number;
 };
@@ -45,8 +46,9 @@ export const clientDetail: Query<{ readonly id: string }, ClientDetail | null> =
     const [detail] = await db
       .select({
         client: getRecordColumns("client"),
-        revenue: exactSumIn(invoices, invoices.total, and(billed, IS_PAID)),
-        owed: exactSumIn(invoices, invoices.total, and(billed, IS_OWED)),
+        revenue: exactSumIn(invoices, invoices.paidAmount, billed),
+        owed: exactSumIn(invoices, invoices.balance, and(billed, IS_OWED)),
+        toRefund: exactSumIn(invoices, sql`-${invoices.balance}`, and(billed, IS_OVERPAID)),
         jobCount: db.$count(jobs, hasId(jobs.clientId, id)),
         invoiceCount: db.$count(invoices, billed),
       })

@@ -1,15 +1,16 @@
 import { monthOf, type Day } from "@panetally/contracts/days";
 import type { JobStatus } from "@panetally/contracts/jobs/status";
 import type { Money } from "@panetally/contracts/numbers";
-import { invoices } from "@panetally/db/tables/billing";
+import { invoices, IS_OVERPAID } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
 import { expenses } from "@panetally/db/tables/expenses";
-import { jobs } from "@panetally/db/tables/jobs";
+import { jobs, NEEDS_INVOICE } from "@panetally/db/tables/jobs";
+import { payments } from "@panetally/db/tables/payments";
 import { materials } from "@panetally/db/tables/stock";
 import { and, eq, lt, sql } from "drizzle-orm";
 
 import type { Query } from "../query";
-import { IS_OWED, NOT_INVOICED_IDS, paidIn } from "./conditions";
+import { IS_OWED, paidIn } from "./conditions";
 import { exactSumIn, onlyRow } from "./fragments";
 
 export type DashboardFigures = {
@@ -18,6 +19,7 @@ export type DashboardFigures = {
   readonly owed: Money;
   readonly overdueCount: number;
   readonly draftCount: number;
+  readonly refundCount: number;
   readonly lowStockCount: number;
   readonly notInvoicedCount: number;
   readonly hasData: boolean;
@@ -32,7 +34,7 @@ const HAS_DATA = sql
   .mapWith(Boolean);
 
 export const dashboardFigures: Query<{ readonly today: Day }, DashboardFigures> = {
-  reads: ["client", "job", "invoice", "material", "expense"],
+  reads: ["client", "job", "invoice", "payment", "material", "expense"],
   run: (db, { today }) => {
     const jobCount = (status: JobStatus) => db.$count(jobs, eq(jobs.status, status));
     const figures = db.select({
@@ -42,13 +44,14 @@ export const dashboardFigures: Query<{ readonly today: Day }, DashboardFigures> 
         completed: jobCount("completed"),
         cancelled: jobCount("cancelled"),
       },
-      revenueThisMonth: exactSumIn(invoices, invoices.total, paidIn(monthOf(today))),
-      owed: exactSumIn(invoices, invoices.total, IS_OWED),
+      revenueThisMonth: exactSumIn(payments, payments.revenue, paidIn(monthOf(today))),
+      owed: exactSumIn(invoices, invoices.balance, IS_OWED),
       // By due date, so that the count is correct before `refreshOverdue` has run.
       overdueCount: db.$count(invoices, and(IS_OWED, lt(invoices.dueDate, today))),
       draftCount: db.$count(invoices, eq(invoices.status, "draft")),
       lowStockCount: db.$count(materials, eq(materials.isLow, true)),
-      notInvoicedCount: db.$count(NOT_INVOICED_IDS),
+      notInvoicedCount: db.$count(jobs, NEEDS_INVOICE),
+      refundCount: db.$count(invoices, IS_OVERPAID),
       hasData: HAS_DATA,
     });
     return onlyRow(figures.from(sql`(select 1)`));

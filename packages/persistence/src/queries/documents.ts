@@ -1,29 +1,48 @@
+import { isDeductible } from "@panetally/contracts/billing/deductions";
+import {
+  isDeductedOnIssued,
+  type InvoiceContext,
+} from "@panetally/contracts/billing/invoice-locks";
 import type { Invoice } from "@panetally/contracts/billing/records";
 import type { Client } from "@panetally/contracts/clients/records";
 import type { Job } from "@panetally/contracts/jobs/records";
 import { invoiceLines, invoices } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
 import { jobs } from "@panetally/db/tables/jobs";
-import { eq } from "drizzle-orm";
+import { and, eq, isNull } from "drizzle-orm";
 
-import type { Query } from "../query";
+import type { Query, Sql } from "../query";
 import { linesOf } from "../sqlite/lines";
 import { getRecordColumns } from "../sqlite/tables";
 import { hasId } from "./fragments";
+import { selectLedger } from "./payments";
 
 /** The client and the job are as they are now. */
-export type InvoiceDetail = {
-  readonly client: Client;
-  readonly invoice: Invoice;
-  readonly job: Job | null;
-};
+export type InvoiceDetail = InvoiceContext & { readonly client: Client; readonly job: Job | null };
+
+async function findDeductingNumber(
+  db: Sql,
+  invoice: Omit<Invoice, "lines">,
+): Promise<string | null> {
+  if (!isDeductible(invoice)) return null;
+  const { number, status, isFinal, isCancelled, deductions, jobId, clientId } = invoices;
+  const isSibling =
+    invoice.jobId === null
+      ? and(isNull(jobId), eq(clientId, invoice.clientId))
+      : eq(jobId, invoice.jobId);
+  const finals = await db
+    .select({ number, status, isFinal, isCancelled, deductions })
+    .from(invoices)
+    .where(and(isSibling, eq(isFinal, true)));
+  return finals.find((final) => isDeductedOnIssued(final, invoice.number))?.number ?? null;
+}
 
 export const invoiceDetail: Query<{ readonly id: string }, InvoiceDetail | null> = {
-  reads: ["invoice", "client", "job"],
+  reads: ["invoice", "payment", "creditNote", "client", "job"],
   run: async (db, { id }) => {
     const [found] = await db
       .select({
-        head: getRecordColumns("invoice"),
+        invoice: getRecordColumns("invoice"),
         client: getRecordColumns("client"),
         job: getRecordColumns("job"),
       })
@@ -32,7 +51,12 @@ export const invoiceDetail: Query<{ readonly id: string }, InvoiceDetail | null>
       .leftJoin(jobs, eq(jobs.id, invoices.jobId))
       .where(hasId(invoices.id, id));
     if (found === undefined) return null;
-    const { head, ...context } = found;
-    return { ...context, invoice: { ...head, lines: await linesOf(db, invoiceLines, head.id) } };
+    const { invoice } = found;
+    return {
+      ...found,
+      invoice: { ...invoice, lines: await linesOf(db, invoiceLines, invoice.id) },
+      ledger: await selectLedger(db, [invoice.id]),
+      deductedBy: await findDeductingNumber(db, invoice),
+    };
   },
 };

@@ -13,7 +13,7 @@ export const exactSum = (amount: SQLWrapper): SQL<number> =>
 /** `exactSum` as a subquery, for a statement that gathers several figures. */
 export const exactSumIn = (
   table: SQLiteTable,
-  amount: SQLiteColumn,
+  amount: SQLWrapper,
   where: SQL | undefined,
 ): SQL<number> =>
   sql`(select ${exactSum(amount)} from ${table} where ${where ?? sql`true`})`.mapWith(readSum);

@@ -1,11 +1,15 @@
 import type { Invoice, InvoiceStatus } from "@panetally/contracts/billing/records";
 import type { Month } from "@panetally/contracts/days";
 import type { Money } from "@panetally/contracts/numbers";
-import { invoices } from "@panetally/db/tables/billing";
-import { and, desc, getColumns, sql } from "drizzle-orm";
+import type { InvoiceFigures } from "@panetally/contracts/payments/ledger";
+import { invoiceLines, invoices, IS_OVERPAID } from "@panetally/db/tables/billing";
+import { payments } from "@panetally/db/tables/payments";
+import { and, desc, eq, getColumns, max, sql } from "drizzle-orm";
 import * as Struct from "effect/Struct";
 
 import type { PagedQuery, Query, Sql } from "../query";
+import { withLines } from "../sqlite/lines";
+import { getRecordColumns } from "../sqlite/tables";
 import { clientNameOf, foundWithClient, IS_OWED, paidIn } from "./conditions";
 import { exactSum, filterBy, hasId, onlyRow } from "./fragments";
 
@@ -15,65 +19,113 @@ const ROW_FIELDS = [
   "clientId",
   "status",
   "isDeposit",
+  "isCancelled",
   "issueDate",
   "dueDate",
   "paidAt",
-  "lastPaidAt",
+  "paidAmount",
 ] as const;
 
 export type InvoiceRow = Pick<Invoice, (typeof ROW_FIELDS)[number]> & {
   readonly clientName: string;
-  /** After discount and before tax. */
-  readonly taxable: Money;
   readonly total: Money;
+  readonly balance: Money;
+  /** Its payments less refunds in `InvoiceFilter.paidMonth`. */
+  readonly monthRevenue?: Money;
 };
 
 export type InvoiceFilter = {
   readonly search?: string;
   /** `unpaid` is sent and overdue together. */
-  readonly status?: InvoiceStatus | "unpaid" | null;
+  readonly status?: InvoiceStatus | "unpaid" | "toRefund" | null;
+  /** Only the invoices with a payment or a refund in this month. */
   readonly paidMonth?: Month | null;
   readonly clientId?: string | null;
 };
 
-const invoiceRows = (db: Sql) =>
-  db
-    .select({
-      ...Struct.pick(getColumns(invoices), [...ROW_FIELDS, "taxable", "total"]),
-      clientName: clientNameOf(invoices),
-    })
-    .from(invoices);
+const getRowColumns = () => ({
+  ...Struct.pick(getColumns(invoices), [...ROW_FIELDS, "total", "balance"]),
+  clientName: clientNameOf(invoices),
+});
 
 // The plus keeps SQLite on the index that holds the searched text, and so out of the table.
 const UNINDEXED_STATUS = sql`+${invoices.status}`;
 
-const passing = ({ search, status, paidMonth, clientId }: InvoiceFilter) =>
+function matchStatus({ search, status }: InvoiceFilter) {
+  if (status === "unpaid") return IS_OWED;
+  if (status === "toRefund") return IS_OVERPAID;
+  return filterBy(search ? UNINDEXED_STATUS : invoices.status, status);
+}
+
+const matchFilter = (filter: InvoiceFilter) =>
   and(
-    status === "unpaid" ? IS_OWED : filterBy(search ? UNINDEXED_STATUS : invoices.status, status),
-    paidMonth ? paidIn(paidMonth) : undefined,
-    filterBy(invoices.clientId, clientId),
-    foundWithClient(invoices, search),
+    matchStatus(filter),
+    filterBy(invoices.clientId, filter.clientId),
+    foundWithClient(invoices, filter.search),
   );
 
-/** Newest first: by the day of issue, or by the day of payment for one month's payments. */
+const selectByIssueDate = (db: Sql, filter: InvoiceFilter) =>
+  db
+    .select(getRowColumns())
+    .from(invoices)
+    .where(matchFilter(filter))
+    .orderBy(desc(invoices.issueDate), desc(invoices.seq));
+
+function selectPaidInMonth(db: Sql, filter: InvoiceFilter, month: Month) {
+  const received = db
+    .select({
+      invoiceId: payments.invoiceId,
+      revenue: exactSum(payments.revenue).as("month_revenue"),
+      lastDay: max(payments.paidAt).as("last_day"),
+    })
+    .from(payments)
+    .where(paidIn(month))
+    .groupBy(payments.invoiceId)
+    .as("received");
+  return db
+    .select({ ...getRowColumns(), monthRevenue: received.revenue })
+    .from(received)
+    .innerJoin(invoices, eq(invoices.id, received.invoiceId))
+    .where(matchFilter(filter))
+    .orderBy(desc(received.lastDay), desc(invoices.seq));
+}
+
+/** Newest first: by the day of issue, or by the day of the last payment for one month's payments. */
 export const invoiceList: PagedQuery<InvoiceFilter, InvoiceRow> = {
-  reads: ["invoice", "client"],
+  reads: ["invoice", "payment", "client"],
   run: (db, { limit, offset, ...filter }) =>
-    invoiceRows(db)
-      .where(passing(filter))
-      .orderBy(desc(filter.paidMonth ? invoices.paidAt : invoices.issueDate), desc(invoices.seq))
-      .limit(limit)
-      .offset(offset),
+    filter.paidMonth
+      ? selectPaidInMonth(db, filter, filter.paidMonth).limit(limit).offset(offset)
+      : selectByIssueDate(db, filter).limit(limit).offset(offset),
 };
 
+/** The revenue of `paidMonth`, or else what is to be refunded for the status `toRefund`, or else what is owed. */
 export const invoicesTotal: Query<Pick<InvoiceFilter, "status" | "paidMonth">, Money> = {
-  reads: ["invoice"],
-  run: async (db, filter) => {
-    const sum = db.select({ total: exactSum(invoices.total) }).from(invoices);
-    return (await onlyRow(sum.where(passing(filter)))).total;
+  reads: ["invoice", "payment"],
+  run: async (db, { status, paidMonth }) => {
+    if (paidMonth) {
+      const revenue = db.select({ total: exactSum(payments.revenue) }).from(payments);
+      return (await onlyRow(revenue.where(paidIn(paidMonth)))).total;
+    }
+    const balances = db.select({ total: exactSum(invoices.balance) }).from(invoices);
+    return Math.abs(
+      (await onlyRow(balances.where(status === "toRefund" ? IS_OVERPAID : IS_OWED))).total,
+    );
   },
 };
 
+/** A whole invoice with its stored figures. */
+export type JobInvoice = Invoice & InvoiceFigures;
+
 /** Oldest first. */
-export const invoicesOfJob = (db: Sql, jobId: string): Promise<ReadonlyArray<InvoiceRow>> =>
-  invoiceRows(db).where(hasId(invoices.jobId, jobId)).orderBy(invoices.issueDate, invoices.seq);
+export async function listJobInvoices(db: Sql, jobId: string): Promise<ReadonlyArray<JobInvoice>> {
+  const rows = await db
+    .select({
+      ...getRecordColumns("invoice"),
+      ...Struct.pick(getColumns(invoices), ["taxable", "total", "balance"]),
+    })
+    .from(invoices)
+    .where(hasId(invoices.jobId, jobId))
+    .orderBy(invoices.issueDate, invoices.seq);
+  return withLines(db, invoiceLines, rows);
+}

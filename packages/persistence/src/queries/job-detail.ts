@@ -12,14 +12,14 @@ import type { Query } from "../query";
 import { linesOf } from "../sqlite/lines";
 import { getRecordColumns } from "../sqlite/tables";
 import { exactSumIn, hasId } from "./fragments";
-import { invoicesOfJob, type InvoiceRow } from "./invoices";
+import { listJobInvoices, type JobInvoice } from "./invoices";
 
 /** This is all that the rules for the next step, the stages, the margin and a new invoice take. */
 export type JobDetail = {
   readonly job: Job;
   readonly client: Client;
   readonly quote: (Quote & { readonly total: Money }) | null;
-  readonly invoices: ReadonlyArray<InvoiceRow>;
+  readonly invoices: ReadonlyArray<JobInvoice>;
   readonly expensesTotal: Money;
 };
 
@@ -42,6 +42,6 @@ export const jobDetail: Query<{ readonly id: string }, JobDetail | null> = {
       ...found.quote,
       lines: await linesOf(db, quoteLines, found.quote.id),
     };
-    return { ...found, quote, invoices: await invoicesOfJob(db, id) };
+    return { ...found, quote, invoices: await listJobInvoices(db, id) };
   },
 };

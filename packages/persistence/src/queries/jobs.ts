@@ -1,12 +1,11 @@
 import type { Day } from "@panetally/contracts/days";
 import type { Job, JobType } from "@panetally/contracts/jobs/records";
-import type { JobStatus } from "@panetally/contracts/jobs/status";
-import { OPEN_STATUSES } from "@panetally/contracts/jobs/status";
-import { jobs } from "@panetally/db/tables/jobs";
+import { OPEN_STATUSES, type JobStatus } from "@panetally/contracts/jobs/status";
+import { jobs, NEEDS_INVOICE } from "@panetally/db/tables/jobs";
 import { and, desc, gte, inArray } from "drizzle-orm";
 
 import type { PagedQuery, Query, Sql } from "../query";
-import { clientNameOf, foundWithClient, NOT_INVOICED_IDS } from "./conditions";
+import { clientNameOf, foundWithClient } from "./conditions";
 import { filterBy } from "./fragments";
 
 const UPCOMING = 5;
@@ -42,7 +41,7 @@ const jobRows = (db: Sql) =>
 
 /** Newest first. */
 export const jobList: PagedQuery<JobFilter, JobRow> = {
-  reads: ["job", "client", "invoice"],
+  reads: ["job", "client"],
   run: (db, { search, status, type, clientId, notInvoiced, limit, offset }) =>
     jobRows(db)
       .where(
@@ -50,7 +49,7 @@ export const jobList: PagedQuery<JobFilter, JobRow> = {
           filterBy(jobs.status, status),
           filterBy(jobs.type, type),
           filterBy(jobs.clientId, clientId),
-          notInvoiced === true ? inArray(jobs.id, NOT_INVOICED_IDS) : undefined,
+          notInvoiced === true ? NEEDS_INVOICE : undefined,
           foundWithClient(jobs, search),
         ),
       )

@@ -4,11 +4,11 @@ import { exactly, sumOf, type Money } from "@panetally/contracts/numbers";
 import { invoices } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
 import { jobs } from "@panetally/db/tables/jobs";
+import { payments } from "@panetally/db/tables/payments";
 import { and, between, count, desc, eq, ne, sql } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import type { Query, Sql } from "../query";
-import { IS_PAID } from "./conditions";
 import { exactSum } from "./fragments";
 import { periodsOf } from "./periods";
 
@@ -23,7 +23,7 @@ export type YearReport = {
   readonly monthlyRevenue: ReadonlyArray<Money>;
   /** The types that have jobs, most first. */
   readonly jobsByType: ReadonlyArray<{ readonly type: JobType; readonly count: number }>;
-  /** Empty only when no invoice was paid in the year. */
+  /** Empty only when the year has no payment or refund. */
   readonly topClients: ReadonlyArray<{
     readonly clientId: ClientId;
     readonly name: string;
@@ -33,13 +33,13 @@ export type YearReport = {
 
 const inYear = (day: SQLiteColumn, year: number) => between(day, `${year}-01-01`, `${year}-12-31`);
 
-const paidInYear = (year: number) => and(IS_PAID, inYear(invoices.paidAt, year));
+const paidInYear = (year: number) => inYear(payments.paidAt, year);
 
 const revenueByMonth = async (db: Sql, year: number) => {
-  const month = sql<number>`cast(substr(${invoices.paidAt}, 6, 2) as integer)`;
+  const month = sql<number>`cast(substr(${payments.paidAt}, 6, 2) as integer)`;
   const sums = await db
-    .select({ month, revenue: exactSum(invoices.total) })
-    .from(invoices)
+    .select({ month, revenue: exactSum(payments.revenue) })
+    .from(payments)
     .where(paidInYear(year))
     .groupBy(month);
   return Array.from(
@@ -57,10 +57,11 @@ const jobsByType = (db: Sql, year: number) =>
     .orderBy(desc(count()), jobs.type);
 
 const topClients = (db: Sql, year: number) => {
-  const revenue = exactSum(invoices.total);
+  const revenue = exactSum(payments.revenue);
   const best = db
     .select({ clientId: invoices.clientId, revenue: revenue.as("revenue") })
-    .from(invoices)
+    .from(payments)
+    .innerJoin(invoices, eq(invoices.id, payments.invoiceId))
     .where(paidInYear(year))
     .groupBy(invoices.clientId)
     .orderBy(desc(revenue), invoices.clientId)
@@ -74,7 +75,7 @@ const topClients = (db: Sql, year: number) => {
 };
 
 export const yearReport: Query<{ readonly year: number }, YearReport> = {
-  reads: ["invoice", "job", "client"],
+  reads: ["payment", "job", "client"],
   run: async (db, { year }) => {
     const monthlyRevenue = await revenueByMonth(db, year);
     return {
@@ -89,10 +90,10 @@ export const yearReport: Query<{ readonly year: number }, YearReport> = {
 
 /** This year and each year that has something to report, latest first. */
 export const reportYears: Query<{ readonly thisYear: number }, ReadonlyArray<number>> = {
-  reads: ["invoice", "job"],
+  reads: ["payment", "job"],
   run: async (db, { thisYear }) => {
     const years = [
-      ...(await periodsOf(db, "year", { table: invoices, day: invoices.paidAt, where: IS_PAID })),
+      ...(await periodsOf(db, "year", { table: payments, day: payments.paidAt })),
       ...(await periodsOf(db, "year", { table: jobs, day: jobs.reportDay, where: IS_COUNTED })),
     ];
     return [...new Set([thisYear, ...years.map(Number)])].sort((left, right) => right - left);

@@ -5,6 +5,7 @@ import * as Effect from "effect/Effect";
 import type { Connection } from "../connection";
 import type { Repository } from "../repository";
 import { insertRecords } from "./insert";
+import { reconcileRestoredBilling } from "./reconcile-billing";
 
 /** The caller has validated `records`: their limits, their uniqueness and their references. */
 export type InsertRecords = <Kind extends Entity>(
@@ -17,10 +18,11 @@ type Loader<Value, Failure, Needs> = (
 ) => Effect.Effect<Value, Failure, Needs>;
 
 /**
- * Fills a new database in one transaction, in any order of entities. There is no journal on disk,
- * so the file must be discarded unless this succeeds.
+ * Fills a new database from a backup of `schemaVersion`, in one transaction and in any order of entities.
+ * There is no journal on disk, so the file must be discarded unless this succeeds.
  */
 export type BulkLoad = <Value, Failure, Needs>(
+  schemaVersion: number,
   load: Loader<Value, Failure, Needs>,
 ) => Effect.Effect<Value, Failure | StorageFailed, Needs>;
 
@@ -29,6 +31,7 @@ const INDEXES_SQL = "SELECT name, sql FROM sqlite_schema WHERE type = 'index' AN
 export const runBulkLoad = <Value, Failure, Needs>(
   connection: Connection,
   repository: Repository["Service"],
+  schemaVersion: number,
   load: Loader<Value, Failure, Needs>,
 ): Effect.Effect<Value, Failure | StorageFailed, Needs> =>
   Effect.gen(function* () {
@@ -43,6 +46,7 @@ export const runBulkLoad = <Value, Failure, Needs>(
           attempt(() => insertRecords(connection, entity, records, "fail")),
         );
         yield* exec(indexes.map(([, sql]) => `${sql};`).join(""));
+        yield* attempt(() => reconcileRestoredBilling(connection, schemaVersion));
         return value;
       }),
     );

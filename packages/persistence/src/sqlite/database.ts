@@ -100,7 +100,7 @@ export function createSqliteDatabase(
     readSizeBytes: runLocked(() => readSizeBytes(connection)),
     copyTo: (name) => readWholeFile((reader) => copyDatabase(reader, name)),
     salvageRows: (entity) => runLocked(() => salvageRows(connection, entity)),
-    bulkLoad: (load) => runBulkLoad(connection, repository, load),
+    bulkLoad: (schemaVersion, load) => runBulkLoad(connection, repository, schemaVersion, load),
     close: semaphore.withPermit(attempt(() => connection.close())),
   };
 }

@@ -74,14 +74,14 @@ const saveBatch = Effect.fnUntraced(function* <Kind extends Entity>(
   yield* requireStorable(entity, records);
   const tables = DOCUMENT_TABLES[entity];
   if (tables !== undefined) {
-    const { heads, lines } = tables;
+    const { documents: table, lines } = tables;
     const documents = filterDocuments(records);
     const numbers = documents.map(({ number }) => number);
     const storedDocuments = yield* attempt(() =>
       db
-        .select({ id: heads.id, number: heads.number })
-        .from(heads)
-        .where(inArray(heads.number, numbers)),
+        .select({ id: table.id, number: table.number })
+        .from(table)
+        .where(inArray(table.number, numbers)),
     );
     yield* requireUniqueNumbers([...storedDocuments, ...documents]);
     const ids = documents.map(({ id }) => id);

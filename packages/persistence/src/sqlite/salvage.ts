@@ -49,7 +49,15 @@ async function listRowKeys(
 
 async function salvageTable(connection: Connection, table: SQLiteTable): Promise<SalvagedRows> {
   const tableName = getTableName(table);
-  const columns = Object.entries(getColumns(table));
+  // The migration of a damaged file may have failed to add a column.
+  const storedNames = (
+    await connection.rows("SELECT name FROM pragma_table_info(?)", [tableName])
+  ).flat();
+  const allColumns = Object.entries(getColumns(table));
+  const columns = allColumns.filter(([, { name }]) => storedNames.includes(name));
+  const defaults = Object.fromEntries(
+    allColumns.map(([field, column]) => [field, column.default ?? null]),
+  );
   const names = columns.map(([, { name }]) => `"${name}"`).join();
   const sql = `SELECT ${names} FROM "${tableName}" NOT INDEXED WHERE seq BETWEEN ? AND ? LIMIT ?`;
   const rowsByKey = new Map<unknown, UnknownRecord>();
@@ -66,7 +74,7 @@ async function salvageTable(connection: Connection, table: SQLiteTable): Promise
           decodeValue(column, rowValues[index] ?? null),
         ]),
       );
-      rowsByKey.set(row.seq, row);
+      rowsByKey.set(row.seq, { ...defaults, ...row });
     }
     const unreadKeys = keys.filter((key) => !rowsByKey.has(key));
     if (keys.length === 1 || unreadKeys.length === 0) return;

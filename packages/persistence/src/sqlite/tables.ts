@@ -1,19 +1,26 @@
-import type { PricedDocument } from "@panetally/contracts/billing/records";
-import { calculateTotals } from "@panetally/contracts/billing/totals";
+import {
+  calculateDocumentTotal,
+  calculateNetTotals,
+  calculateTotals,
+} from "@panetally/contracts/billing/totals";
 import type { Entity, Records } from "@panetally/contracts/entities";
 import { reportDayOf } from "@panetally/contracts/jobs/report-day";
+import { calculateBalance, getRevenue } from "@panetally/contracts/payments/ledger";
 import { bareDigits, fold } from "@panetally/contracts/search";
 import { isLow, valueOf } from "@panetally/contracts/stock/value";
 import {
   invoiceLines,
   invoices,
   quoteLines,
+  quoteRevisions,
   quotes,
   type LineTable,
 } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
+import { editorDrafts } from "@panetally/db/tables/editor-drafts";
 import { expenseCategories, expenses } from "@panetally/db/tables/expenses";
 import { jobPhotos, jobs } from "@panetally/db/tables/jobs";
+import { creditNotes, payments } from "@panetally/db/tables/payments";
 import { deviceState, settings } from "@panetally/db/tables/settings";
 import { materials, materialUsages, stockAdjustments } from "@panetally/db/tables/stock";
 import { getColumns } from "drizzle-orm";
@@ -33,7 +40,11 @@ const TABLES = {
   expenseCategory: expenseCategories,
   expense: expenses,
   quote: quotes,
+  quoteRevision: quoteRevisions,
   invoice: invoices,
+  payment: payments,
+  creditNote: creditNotes,
+  editorDraft: editorDrafts,
 } as const satisfies { [Kind in Entity]: { $inferSelect: Omit<Records[Kind], "lines"> } };
 type Tables = typeof TABLES;
 
@@ -47,11 +58,6 @@ type DerivedColumns = {
   };
 };
 
-const TOTAL_COLUMNS = {
-  taxable: (document: PricedDocument) => calculateTotals(document).taxable,
-  total: (document: PricedDocument) => calculateTotals(document).total,
-};
-
 /** The rules' results are stored, so that SQL can filter and sum without repeating a rule. */
 const DERIVED_COLUMNS: DerivedColumns = {
   client: {
@@ -61,8 +67,18 @@ const DERIVED_COLUMNS: DerivedColumns = {
   },
   job: { searchText: ({ title }) => fold(title), reportDay: reportDayOf },
   material: { searchText: ({ name }) => fold(name), value: valueOf, isLow },
-  quote: TOTAL_COLUMNS,
-  invoice: { ...TOTAL_COLUMNS, searchText: ({ number }) => fold(number) },
+  quote: {
+    taxable: (quote) => calculateTotals(quote).taxable,
+    total: calculateDocumentTotal,
+    searchText: ({ number }) => fold(number),
+  },
+  invoice: {
+    taxable: (invoice) => calculateNetTotals(invoice).taxable,
+    total: calculateDocumentTotal,
+    balance: calculateBalance,
+    searchText: ({ number }) => fold(number),
+  },
+  payment: { revenue: getRevenue },
 };
 
 type ColumnCalculators<Kind extends Entity> = Readonly<
@@ -77,13 +93,13 @@ export function getDerivedColumns<Kind extends Entity>(entity: Kind): ColumnCalc
 export const getTable = <Kind extends Entity>(entity: Kind): Tables[Kind] => TABLES[entity];
 
 export type DocumentTables = {
-  readonly heads: Tables["quote" | "invoice"];
+  readonly documents: Tables["quote" | "invoice"];
   readonly lines: LineTable;
 };
 
 export const DOCUMENT_TABLES: Readonly<Partial<Record<Entity, DocumentTables>>> = {
-  invoice: { heads: invoices, lines: invoiceLines },
-  quote: { heads: quotes, lines: quoteLines },
+  invoice: { documents: invoices, lines: invoiceLines },
+  quote: { documents: quotes, lines: quoteLines },
 };
 
 type RecordColumns<Kind extends Entity> = Omit<

@@ -44,6 +44,8 @@ export const aJob = builder<"job", "clientId">(() => ({
   completedAt: null,
   estimatedCost: 0,
   actualCost: null,
+  isNoCharge: false,
+  needsInvoice: false,
   notes: null,
   createdAt: MOMENT,
   updatedAt: MOMENT,
@@ -57,6 +59,8 @@ export const aLine = (fields?: Partial<Line>): Line => ({
   unit: null,
   unitPrice: 10_000,
   sizes: null,
+  taxParts: null,
+  option: null,
   ...fields,
 });
 
@@ -67,6 +71,9 @@ const aDocument = () => ({
   discountType: "none" as const,
   discountValue: 0,
   taxPercent: 0,
+  taxParts: null,
+  pricesIncludeTax: false,
+  isIssueDateFixed: true,
   note: null,
   lines: [aLine()],
 });
@@ -74,6 +81,7 @@ const aDocument = () => ({
 export const aQuote = builder<"quote", "jobId">(() => ({
   ...aDocument(),
   validUntil: "2026-04-09",
+  revision: 1,
 }));
 
 export const anInvoice = builder<"invoice", "clientId">(() => ({
@@ -81,6 +89,15 @@ export const anInvoice = builder<"invoice", "clientId">(() => ({
   jobId: null,
   dueDate: "2026-03-24",
   isDeposit: false,
+  isFinal: false,
+  isBalanceOnly: false,
+  isQuoteChanged: false,
+  deductions: [],
+  paidAmount: 0,
+  creditedAmount: 0,
+  creditedGroups: [],
+  isCancelled: false,
+  lastPaymentMethod: null,
   paidAt: null,
   lastPaidAt: null,
   issuedBy: null,

@@ -1,6 +1,9 @@
+import type { Invoice } from "@panetally/contracts/billing/records";
+import { calculateDocumentTotal } from "@panetally/contracts/billing/totals";
 import { firstSettings } from "@panetally/contracts/settings/defaults";
 
 import type { Page, PagedQuery } from "../../src/query";
+import { anId } from "./builders";
 import { recordsIn } from "./repositories";
 import { openSqlite } from "./sqlite-connection";
 
@@ -20,5 +23,24 @@ export const queryable = async () => {
     args: Args & Partial<Page>,
   ) => (await read(query, { limit: 1000, offset: 0, ...args })).map((row) => row[field]);
 
-  return { put, list, read, column, connection, settings };
+  /** Saves `invoices`, each paid one with a payment of its total. */
+  async function putInvoices(...invoices: Invoice[]) {
+    for (const invoice of invoices) {
+      const { id: invoiceId, paidAt } = invoice;
+      const amount = paidAt === null ? 0 : calculateDocumentTotal(invoice);
+      await put("invoice", { ...invoice, paidAmount: amount });
+      if (paidAt === null) continue;
+      await put("payment", {
+        id: anId(),
+        invoiceId,
+        kind: "payment",
+        paidAt,
+        amount,
+        method: "cash",
+        note: null,
+        createdAt: `${paidAt}T12:00:00.000Z`,
+      });
+    }
+  }
+  return { put, putInvoices, list, read, column, connection, settings };
 };

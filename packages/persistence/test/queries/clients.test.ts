@@ -28,16 +28,16 @@ test("a client is found by email, and by phone however it is typed", async () =>
 });
 
 test("a client's revenue is their paid invoices, and they owe the sent and overdue ones", async () => {
-  const { put, read } = await queryable();
+  const { put, putInvoices, read } = await queryable();
   const [client, other] = [aClient(), aClient()];
   await put("client", client, other);
   for (const { id: clientId } of [client, other]) {
     await put("job", aJob({ clientId }));
-    await put("invoice", anInvoice({ clientId, status: "paid", paidAt: "2026-03-10" }));
+    await putInvoices(anInvoice({ clientId, status: "paid", paidAt: "2026-03-10" }));
     for (const status of ["draft", "sent", "overdue"] as const)
-      await put("invoice", anInvoice({ clientId, status }));
+      await putInvoices(anInvoice({ clientId, status }));
   }
-  const figures = { revenue: 10_000, owed: 20_000, jobCount: 1, invoiceCount: 4 };
+  const figures = { revenue: 10_000, owed: 20_000, toRefund: 0, jobCount: 1, invoiceCount: 4 };
   expect(await read(clientDetail, { id: client.id })).toEqual({ client, ...figures });
   expect(await read(clientDetail, { id: "nobody" })).toBeNull();
 });

@@ -17,6 +17,7 @@ test("empty books show zeros, and a first material already counts as data", asyn
     draftCount: 0,
     lowStockCount: 0,
     notInvoicedCount: 0,
+    refundCount: 0,
     hasData: false,
   });
   await put("material", aMaterial());
@@ -24,7 +25,7 @@ test("empty books show zeros, and a first material already counts as data", asyn
 });
 
 test("each figure counts its own records", async () => {
-  const { put, read } = await queryable();
+  const { put, putInvoices, read } = await queryable();
   const { id: clientId } = await put("client", aClient());
   for (const status of [
     "pending",
@@ -34,17 +35,14 @@ test("each figure counts its own records", async () => {
     "completed",
     "cancelled",
   ] as const) {
-    await put("job", aJob({ clientId, status }));
+    await put("job", aJob({ clientId, status, needsInvoice: status === "completed" }));
   }
   for (const paidAt of ["2026-02-28", "2026-03-01", "2026-03-10", "2025-03-10"]) {
-    await put("invoice", anInvoice({ clientId, status: "paid", paidAt }));
+    await putInvoices(anInvoice({ clientId, status: "paid", paidAt }));
   }
   for (const status of ["draft", "sent", "sent"] as const)
-    await put("invoice", anInvoice({ clientId, status }));
-  await put(
-    "invoice",
-    anInvoice({ clientId, status: "overdue", issueDate, dueDate: "2026-03-09" }),
-  );
+    await putInvoices(anInvoice({ clientId, status }));
+  await putInvoices(anInvoice({ clientId, status: "overdue", issueDate, dueDate: "2026-03-09" }));
   await put(
     "material",
     aMaterial(),
@@ -60,6 +58,7 @@ test("each figure counts its own records", async () => {
     draftCount: 1,
     lowStockCount: 1,
     notInvoicedCount: 2,
+    refundCount: 0,
     hasData: true,
   });
 });

@@ -14,7 +14,13 @@ test("an invoice comes with its lines in order, its client and its job", async (
   const lines = [aLine(), aLine(), aLine()];
   const invoice = await put("invoice", anInvoice({ clientId: client.id, jobId: job.id, lines }));
   const loose = await put("invoice", anInvoice({ clientId: client.id }));
-  expect(await read(invoiceDetail, { id: invoice.id })).toEqual({ invoice, client, job });
+  expect(await read(invoiceDetail, { id: invoice.id })).toEqual({
+    invoice,
+    client,
+    job,
+    ledger: { payments: [], creditNotes: [] },
+    deductedBy: null,
+  });
   expect(await read(invoiceDetail, { id: loose.id })).toMatchObject({ invoice: loose, job: null });
   expect(await read(currentSettings, {})).toEqual(settings);
 });

@@ -6,7 +6,7 @@ import { aClient, anInvoice } from "../lib/builders";
 import { queryable } from "../lib/queryable";
 
 test("invoices are listed newest first, and the total owed follows the filter", async () => {
-  const { put, read, column } = await queryable();
+  const { put, putInvoices, read, column } = await queryable();
   const { id: ana } = await put("client", aClient());
   const { id: bo } = await put("client", aClient({ name: "Bo" }));
   const invoices: Array<Partial<Invoice>> = [
@@ -17,7 +17,7 @@ test("invoices are listed newest first, and the total owed follows the filter", 
     { number: "5", status: "overdue", issueDate: "2026-01-01" },
     { number: "6", status: "draft" },
   ];
-  await put("invoice", ...invoices.map((fields) => anInvoice({ clientId: ana, ...fields })));
+  await putInvoices(...invoices.map((fields) => anInvoice({ clientId: ana, ...fields })));
 
   for (const [filter, numbers] of [
     [{}, "643215"],

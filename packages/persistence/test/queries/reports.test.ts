@@ -7,17 +7,16 @@ import { aClient, aJob, aLine, anInvoice } from "../lib/builders";
 import { queryable } from "../lib/queryable";
 
 const open = async () => {
-  const { put, read } = await queryable();
-  return { put, read, clientId: (await put("client", aClient())).id };
+  const { put, putInvoices, read } = await queryable();
+  return { put, putInvoices, read, clientId: (await put("client", aClient())).id };
 };
 
 const paid = (clientId: ClientId, paidAt: string, unitPrice: number) =>
   anInvoice({ clientId, status: "paid", paidAt, lines: [aLine({ unitPrice })] });
 
-test("revenue is the paid invoices, by the month of payment", async () => {
-  const { put, read, clientId } = await open();
-  await put(
-    "invoice",
+test("revenue is the payments, by their month", async () => {
+  const { putInvoices, read, clientId } = await open();
+  await putInvoices(
     paid(clientId, "2025-12-31", 1),
     paid(clientId, "2026-01-01", 20),
     paid(clientId, "2026-01-31", 300),
@@ -35,11 +34,11 @@ test("revenue is the paid invoices, by the month of payment", async () => {
 });
 
 test("the top clients are the five who paid most in that year", async () => {
-  const { put, read, clientId } = await open();
-  await put("invoice", paid(clientId, "2025-06-01", 9000));
+  const { put, putInvoices, read, clientId } = await open();
+  await putInvoices(paid(clientId, "2025-06-01", 9000));
   for (const price of [300, 100, 600, 200, 500, 400]) {
     const { id } = await put("client", aClient());
-    await put("invoice", paid(id, "2026-02-01", price), paid(id, "2026-09-01", 1));
+    await putInvoices(paid(id, "2026-02-01", price), paid(id, "2026-09-01", 1));
   }
   const { topClients } = await read(yearReport, { year: 2026 });
   expect(topClients.map(({ revenue }) => revenue)).toEqual([601, 501, 401, 301, 201]);
@@ -64,10 +63,10 @@ test("jobs count by their scheduled day, else the day they were made, unless can
 });
 
 test("the years on offer are this one and those with payments or jobs", async () => {
-  const { put, read, clientId } = await open();
+  const { put, putInvoices, read, clientId } = await open();
   expect(await read(reportYears, { thisYear: 2026 })).toEqual([2026]);
 
-  await put("invoice", paid(clientId, "2019-01-01", 1), paid(clientId, "2026-01-01", 1));
+  await putInvoices(paid(clientId, "2019-01-01", 1), paid(clientId, "2026-01-01", 1));
   await put(
     "job",
     aJob({ clientId, scheduledDate: "2027-02-01" }),
@@ -77,17 +76,17 @@ test("the years on offer are this one and those with payments or jobs", async ()
 });
 
 test("a year's total that cannot be exact fails, though each month's can", async () => {
-  const { put, read, clientId } = await open();
+  const { putInvoices, read, clientId } = await open();
   const huge = Array.from({ length: 99 }, (_, n) =>
     paid(clientId, `2026-0${(n % 9) + 1}-01`, MAX_MONEY),
   );
-  await put("invoice", ...huge);
+  await putInvoices(...huge);
   await expect(read(yearReport, { year: 2026 })).rejects.toMatchObject({ _tag: "StorageFailed" });
 });
 
-test("a report reads only its own year, from indexes alone", async () => {
+test("a report reads only its own year", async () => {
   const { read, connection } = await queryable();
   const plan = await connection.planOf(() => read(yearReport, { year: 2026 }));
   const withinYear = expect.stringMatching(/^SEARCH .* COVERING INDEX .*>\? AND \w+<\?\)$/);
-  expect(plan.match(/^\w+ (invoices|jobs) .*/gm)).toEqual([withinYear, withinYear, withinYear]);
+  expect(plan.match(/^\w+ (payments|jobs) .*/gm)).toEqual([withinYear, withinYear, withinYear]);
 });

@@ -1,73 +1,91 @@
-import { frozenDetails } from "@panetally/contracts/billing/frozen-details";
-import { InvoiceRef, PaymentInput } from "@panetally/contracts/billing/inputs";
-import {
-  allows,
-  unpaidStatus,
-  type InvoiceTransition,
-} from "@panetally/contracts/billing/invoice-status";
+import { NOT_FROZEN } from "@panetally/contracts/billing/frozen-details";
+import { InvoiceRef } from "@panetally/contracts/billing/inputs";
+import { isIssued } from "@panetally/contracts/billing/invoice-status";
+import { redateInvoice } from "@panetally/contracts/billing/issue-date";
 import type { Invoice } from "@panetally/contracts/billing/records";
-import { InvoiceTransitionError } from "@panetally/contracts/errors";
-import type { InvoiceId } from "@panetally/contracts/ids";
-import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
+import type { Day } from "@panetally/contracts/days";
+import { FinalInvoiceExistsError, InvoiceLocked } from "@panetally/contracts/errors";
+import { findRevertibleEntry, isCreditNote, UNSETTLED } from "@panetally/contracts/payments/ledger";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
-import { getRecordOrFail, failValidation, service, type Action, type Service } from "../action";
+import { getRecordOrFail, service, transact, type Action, type Service } from "../action";
 import { today } from "../environment";
+import { markCreditNoteVoid } from "./credit-notes";
+import { creditExcessDeposits, voidExcessCredits } from "./excess-deposits";
+import {
+  findDeductingInvoice,
+  getInvoiceForTransition,
+  listActiveFinals,
+  readLedger,
+  readPartyDetails,
+} from "./invoice-context";
+import { refreshDraftDeductions, requireDepositWithinQuote } from "./job-billing";
 import { requireLines } from "./lines";
+import { settleInvoice } from "./settle-invoice";
 
-/** The invoice as it goes to the client today: owed, and with the present details frozen. */
-export const issued = (transaction: Transaction, invoice: Invoice): Action<Invoice> =>
+const requireIssuable = Effect.fnUntraced(function* (transaction: Transaction, draft: Invoice) {
+  const sent: Invoice = { ...draft, status: "sent" };
+  yield* requireLines(sent);
+  if (!sent.isDeposit || sent.jobId === null) return;
+  const [final] = yield* listActiveFinals(transaction, sent);
+  if (final !== undefined && isIssued(final) && !final.isBalanceOnly)
+    yield* new FinalInvoiceExistsError({ number: final.number });
+  yield* requireDepositWithinQuote(transaction, sent);
+});
+
+/** Saves `draft` as it goes to the client on `day`, with the present details frozen. */
+export const issueInvoice = (transaction: Transaction, draft: Invoice, day: Day): Action<Invoice> =>
   Effect.gen(function* () {
-    const client = yield* getRecordOrFail(transaction, "client", invoice.clientId);
-    const { business } = yield* getRecordOrFail(transaction, "settings", SINGLETON_ID);
-    const status = unpaidStatus(invoice.dueDate, yield* today);
-    const sent = { ...invoice, ...frozenDetails(client, business), status };
-    yield* requireLines(sent);
-    return sent;
+    yield* requireIssuable(transaction, draft);
+    const invoice = yield* creditExcessDeposits(transaction, redateInvoice(draft, day));
+    const details = yield* readPartyDetails(transaction, draft.clientId);
+    return yield* settleInvoice(transaction, { ...invoice, ...details, isQuoteChanged: false });
   });
 
-const readyTo = Effect.fnUntraced(function* (
-  move: InvoiceTransition,
-  transaction: Transaction,
-  id: InvoiceId,
-) {
-  const invoice = yield* getRecordOrFail(transaction, "invoice", id);
-  return allows(invoice, move)
-    ? invoice
-    : yield* new InvoiceTransitionError({ number: invoice.number });
-});
+/** Fails as `markInvoiceSent` would, and changes nothing. Run it before a draft's PDF is shared. */
+export const checkInvoiceSendable: Service<InvoiceRef> = ({ id }) =>
+  transact((transaction) =>
+    Effect.flatMap(getInvoiceForTransition(transaction, id, "send"), (draft) =>
+      requireIssuable(transaction, draft),
+    ),
+  );
 
 export const markInvoiceSent: Service<InvoiceRef, Invoice> = service(
   InvoiceRef,
   function* ({ id }, transaction) {
-    const sent = yield* issued(transaction, yield* readyTo("send", transaction, id));
-    yield* transaction.save("invoice", [sent]);
-    return sent;
+    return yield* issueInvoice(
+      transaction,
+      yield* getInvoiceForTransition(transaction, id, "send"),
+      yield* today,
+    );
   },
 );
 
-/** A draft is sent and paid in the one transaction. */
-export const markInvoicePaid: Service<PaymentInput, Invoice> = service(
-  PaymentInput,
-  function* ({ id, paidAt }, transaction) {
-    if (paidAt > (yield* today))
-      return yield* failValidation({ path: "paidAt", code: "inTheFuture" });
-    const before = yield* readyTo("pay", transaction, id);
-    const sent = before.status === "draft" ? yield* issued(transaction, before) : before;
-    const paid: Invoice = { ...sent, status: "paid", paidAt };
-    yield* transaction.save("invoice", [paid]);
-    return paid;
-  },
-);
+const revertToDraft = Effect.fnUntraced(function* (transaction: Transaction, invoice: Invoice) {
+  const draft: Invoice = { ...invoice, ...NOT_FROZEN, ...UNSETTLED, status: "draft" };
+  const final = yield* findDeductingInvoice(transaction, invoice);
+  if (final !== undefined)
+    return yield* new InvoiceLocked({ reason: "deducted", number: final.number });
+  yield* transaction.save("invoice", [draft]);
+  yield* refreshDraftDeductions(transaction, invoice);
+  yield* voidExcessCredits(transaction, draft);
+  return yield* getRecordOrFail(transaction, "invoice", invoice.id);
+});
 
+/** Undoes the latest payment or credit note. An invoice for 0 has neither, and becomes a draft. */
 export const revertInvoice: Service<InvoiceRef, Invoice> = service(
   InvoiceRef,
   function* ({ id }, transaction) {
-    const paid = yield* readyTo("revert", transaction, id);
-    const status = unpaidStatus(paid.dueDate, yield* today);
-    const unpaid = { ...paid, status, paidAt: null, lastPaidAt: paid.paidAt };
-    yield* transaction.save("invoice", [unpaid]);
-    return unpaid;
+    const invoice = yield* getInvoiceForTransition(transaction, id, "revert");
+    const entry = findRevertibleEntry(yield* readLedger(transaction, id));
+    if (entry === undefined) return yield* revertToDraft(transaction, invoice);
+    if (isCreditNote(entry)) return yield* markCreditNoteVoid(transaction, entry);
+    yield* transaction.delete("payment", { id: entry.id });
+    return yield* settleInvoice(transaction, {
+      ...invoice,
+      lastPaidAt: entry.paidAt,
+      lastPaymentMethod: entry.method,
+    });
   },
 );

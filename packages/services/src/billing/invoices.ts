@@ -1,44 +1,144 @@
+import { selectDeductions } from "@panetally/contracts/billing/deductions";
 import { NOT_FROZEN } from "@panetally/contracts/billing/frozen-details";
 import { InvoiceInput, InvoiceRef } from "@panetally/contracts/billing/inputs";
-import { allows } from "@panetally/contracts/billing/invoice-status";
+import {
+  getDeleteLock,
+  getEditLock,
+  type LockReason,
+} from "@panetally/contracts/billing/invoice-locks";
+import { isIssued } from "@panetally/contracts/billing/invoice-status";
 import type { Invoice } from "@panetally/contracts/billing/records";
+import { calculateDocumentTotal } from "@panetally/contracts/billing/totals";
 import { InvoiceLocked, JobOfAnotherClient } from "@panetally/contracts/errors";
 import type { InvoiceId } from "@panetally/contracts/ids";
+import { UNSETTLED } from "@panetally/contracts/payments/ledger";
+import { getTax, getTaxFields } from "@panetally/contracts/tax/rates";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
+import * as Struct from "effect/Struct";
 
-import { getRecordOrFail, service, type Service } from "../action";
+import { getRecordOrFail, service, type Action, type Service } from "../action";
 import { newId } from "../environment";
-import { issued } from "./invoice-transitions";
-import { withLineIds } from "./lines";
+import { creditExcessDeposits } from "./excess-deposits";
+import {
+  findDeductingInvoice,
+  listSiblingInvoices,
+  readLedger,
+  readPartyDetails,
+} from "./invoice-context";
+import {
+  refreshBillingState,
+  refreshDraftDeductions,
+  requireDepositWithinQuote,
+  requireNoOtherFinal,
+} from "./job-billing";
+import { requireLines, withLineIds } from "./lines";
+import { settleInvoice } from "./settle-invoice";
 import { takeNumber } from "./take-number";
 
-const unlocked = Effect.fnUntraced(function* (transaction: Transaction, id: InvoiceId) {
+const requireUnlocked = (reason: LockReason | null, number: string): Action =>
+  reason === null ? Effect.void : Effect.fail(new InvoiceLocked({ reason, number }));
+
+const getEditableInvoice = Effect.fnUntraced(function* (transaction: Transaction, id: InvoiceId) {
   const invoice = yield* getRecordOrFail(transaction, "invoice", id);
-  return allows(invoice, "change") ? invoice : yield* new InvoiceLocked({ number: invoice.number });
+  const deductedBy = (yield* findDeductingInvoice(transaction, invoice))?.number ?? null;
+  yield* requireUnlocked(getEditLock({ invoice, deductedBy }), deductedBy ?? invoice.number);
+  return invoice;
 });
+
+/** For an editable invoice that is about to leave its client's account. */
+const requireNoEntries = Effect.fnUntraced(function* (transaction: Transaction, invoice: Invoice) {
+  const ledger = yield* readLedger(transaction, invoice.id);
+  yield* requireUnlocked(getDeleteLock({ invoice, ledger, deductedBy: null }), invoice.number);
+});
+
+const requireJobOfClient = Effect.fnUntraced(function* (
+  transaction: Transaction,
+  { clientId, jobId }: InvoiceInput,
+) {
+  yield* getRecordOrFail(transaction, "client", clientId);
+  if (jobId === null) return;
+  const job = yield* getRecordOrFail(transaction, "job", jobId);
+  if (job.clientId !== clientId) yield* new JobOfAnotherClient();
+});
+
+/** Checks only what the edit from `stored` to `edited` changes, so that a later quote blocks no correction. */
+const requireRoomOnJob = Effect.fnUntraced(function* (
+  transaction: Transaction,
+  edited: Invoice,
+  stored: Invoice | null,
+) {
+  const previous = stored?.jobId === edited.jobId ? stored : null;
+  if ((edited.isFinal && !previous?.isFinal) || (edited.isDeposit && !previous?.isDeposit))
+    yield* requireNoOtherFinal(transaction, edited);
+  if (!edited.isDeposit) return;
+  const previousTotal = previous?.isDeposit ? calculateDocumentTotal(previous) : 0;
+  if (calculateDocumentTotal(edited) > previousTotal)
+    yield* requireDepositWithinQuote(transaction, edited);
+});
+
+/** Editing an issued invoice renews its copy of the parties' details. */
+const storeInvoice = Effect.fnUntraced(function* (transaction: Transaction, invoice: Invoice) {
+  if (!isIssued(invoice)) return yield* Effect.as(transaction.save("invoice", [invoice]), invoice);
+  yield* requireLines(invoice);
+  const details = yield* readPartyDetails(transaction, invoice.clientId);
+  return yield* settleInvoice(transaction, {
+    ...(yield* creditExcessDeposits(transaction, invoice)),
+    ...details,
+  });
+});
+
+const readDeductions = Effect.fnUntraced(function* (
+  transaction: Transaction,
+  input: InvoiceInput,
+  stored: Invoice | null,
+) {
+  const storedNumbers = stored?.deductions.map(({ number }) => number) ?? [];
+  const siblings =
+    input.jobId === null
+      ? yield* listSiblingInvoices(transaction, input, storedNumbers)
+      : yield* transaction.list("invoice", { jobId: input.jobId });
+  return selectDeductions(
+    siblings.filter(({ id }) => id !== input.id),
+    stored,
+    input.deductionChoices,
+  );
+});
+
+const NEW_INVOICE_FIELDS = {
+  ...NOT_FROZEN,
+  ...UNSETTLED,
+  status: "draft",
+  lastPaidAt: null,
+  lastPaymentMethod: null,
+} as const;
 
 export const saveInvoice: Service<InvoiceInput, Invoice> = service(
   InvoiceInput,
   function* (input, transaction) {
-    const before = input.id === null ? undefined : yield* unlocked(transaction, input.id);
-    yield* getRecordOrFail(transaction, "client", input.clientId);
-    if (input.jobId !== null) {
-      const job = yield* getRecordOrFail(transaction, "job", input.jobId);
-      if (job.clientId !== input.clientId) return yield* new JobOfAnotherClient();
-    }
+    const stored = input.id === null ? null : yield* getEditableInvoice(transaction, input.id);
+    yield* requireJobOfClient(transaction, input);
+    if (stored !== null && stored.clientId !== input.clientId)
+      yield* requireNoEntries(transaction, stored);
+
+    const isSameFinal = input.isFinal && stored !== null && stored.jobId === input.jobId;
     const edited: Invoice = {
-      ...input,
-      ...NOT_FROZEN,
+      ...(stored ?? NEW_INVOICE_FIELDS),
+      ...Struct.omit(input, ["deductionChoices"]),
+      ...getTaxFields(getTax(input)),
       id: input.id ?? (yield* newId<InvoiceId>()),
-      number: before?.number ?? (yield* takeNumber(transaction, "invoice")),
-      status: before?.status ?? "draft",
-      paidAt: null,
-      lastPaidAt: before?.lastPaidAt ?? null,
-      lines: yield* withLineIds(input.lines),
+      number: stored?.number ?? (yield* takeNumber(transaction, "invoice")),
+      isBalanceOnly: isSameFinal && stored.isBalanceOnly,
+      isQuoteChanged: isSameFinal && stored.isQuoteChanged,
+      deductions: input.isFinal ? yield* readDeductions(transaction, input, stored) : [],
+      lines: yield* withLineIds(input.lines.map((line) => ({ ...line, option: null }))),
     };
-    const invoice = edited.status === "draft" ? edited : yield* issued(transaction, edited);
-    yield* transaction.save("invoice", [invoice]);
+    yield* requireRoomOnJob(transaction, edited, stored);
+    const invoice = yield* storeInvoice(transaction, edited);
+
+    if (stored !== null) yield* refreshDraftDeductions(transaction, stored);
+    for (const jobId of new Set([invoice.jobId, stored?.jobId ?? null]))
+      yield* refreshBillingState(transaction, jobId);
     return invoice;
   },
 );
@@ -46,7 +146,11 @@ export const saveInvoice: Service<InvoiceInput, Invoice> = service(
 export const deleteInvoice: Service<InvoiceRef> = service(
   InvoiceRef,
   function* ({ id }, transaction) {
-    yield* unlocked(transaction, id);
+    const invoice = yield* getEditableInvoice(transaction, id);
+    yield* requireNoEntries(transaction, invoice);
     yield* transaction.delete("invoice", { id });
+    yield* transaction.delete("editorDraft", { ownerId: id });
+    yield* refreshDraftDeductions(transaction, invoice);
+    yield* refreshBillingState(transaction, invoice.jobId);
   },
 );

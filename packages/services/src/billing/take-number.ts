@@ -1,10 +1,11 @@
 import {
-  afterGiving,
   documentNumber,
-  freeSequence,
+  findFreeSequence,
+  recordGivenNumber,
   SERIES,
   type DocumentKind,
 } from "@panetally/contracts/billing/numbering";
+import { listUsedRanges } from "@panetally/contracts/billing/used-numbers";
 import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
@@ -16,14 +17,15 @@ export const takeNumber = (transaction: Transaction, kind: DocumentKind): Action
   Effect.gen(function* () {
     const settings = yield* getRecordOrFail(transaction, "settings", SINGLETON_ID);
     const prefix = settings[SERIES[kind].prefix];
-    const holders = (sequence: number) =>
+    const usedRanges = listUsedRanges(settings);
+    const listHolders = (sequence: number) =>
       transaction.list(kind, { number: documentNumber(prefix, sequence) });
 
     // A number made under another prefix, or brought in by a restore, can still be in the way.
-    let sequence = freeSequence(settings.highestSeq, prefix, settings[SERIES[kind].next]);
-    while ((yield* holders(sequence)).length > 0) {
-      sequence = freeSequence(settings.highestSeq, prefix, sequence + 1);
+    let sequence = findFreeSequence(usedRanges, prefix, settings[SERIES[kind].next]);
+    while ((yield* listHolders(sequence)).length > 0) {
+      sequence = findFreeSequence(usedRanges, prefix, sequence + 1);
     }
-    yield* transaction.save("settings", [afterGiving(settings, prefix, sequence)]);
+    yield* transaction.save("settings", [recordGivenNumber(settings, prefix, sequence)]);
     return documentNumber(prefix, sequence);
   });

@@ -25,4 +25,5 @@ export const saveClient: Service<ClientInput, Client> = service(
 export const deleteClient: Service<ClientRef> = service(ClientRef, function* ({ id }, transaction) {
   yield* getRecordOrFail(transaction, "client", id);
   yield* transaction.delete("client", { id });
+  yield* transaction.delete("editorDraft", { ownerId: id });
 });

@@ -1,5 +1,5 @@
-import { advanceSequences } from "@panetally/contracts/backup/sequences";
-import { highestUnder } from "@panetally/contracts/billing/numbering";
+import { recordUsedRanges, SERIES } from "@panetally/contracts/billing/numbering";
+import { isRangeUsed, listUsedRanges } from "@panetally/contracts/billing/used-numbers";
 import { ENTITY_DEFINITIONS, LIST_ENTITIES, type Entity } from "@panetally/contracts/entities";
 import { listReferences } from "@panetally/contracts/field-types";
 import type { SqliteDatabase } from "@panetally/persistence/sqlite/database";
@@ -30,16 +30,18 @@ const haveCommonRecord = Effect.fnUntraced(function* (left: SqliteDatabase, righ
 export const mergeSequences = (outgoing: SqliteDatabase, incoming: SqliteDatabase): DeviceAction =>
   Effect.gen(function* () {
     // `outgoing` may be damaged. Skipping numbers is safer than issuing one twice.
-    const { highestSeq } = yield* Effect.orElseSucceed(readSingleton(outgoing, "settings"), () => ({
-      highestSeq: [],
-    }));
-    const settings = yield* readSingleton(incoming, "settings");
-    if (
-      highestSeq.every(
-        ({ prefix, sequence }) => sequence <= highestUnder(settings.highestSeq, prefix),
-      )
-    )
-      return;
+    const outgoingSettings = yield* Effect.orElseSucceed(
+      readSingleton(outgoing, "settings"),
+      () => null,
+    );
+    if (outgoingSettings === null) return;
+    const usedRanges = listUsedRanges(outgoingSettings);
+    const settings = { ...(yield* readSingleton(incoming, "settings")) };
+    if (usedRanges.every((range) => isRangeUsed(settings, range))) return;
     if (!(yield* Effect.orElseSucceed(haveCommonRecord(outgoing, incoming), () => true))) return;
-    yield* updateSingleton(incoming, "settings", () => advanceSequences(settings, [], highestSeq));
+    for (const { prefix, next } of Object.values(SERIES)) {
+      if (settings[prefix] === outgoingSettings[prefix])
+        settings[next] = Math.max(settings[next], outgoingSettings[next]);
+    }
+    yield* updateSingleton(incoming, "settings", () => recordUsedRanges(settings, usedRanges));
   });

@@ -3,8 +3,9 @@ import type { Paper } from "@panetally/i18n/regions";
 import type { Translate } from "@panetally/i18n/translator";
 
 import { markup, type Markup } from "./markup";
+import type { Labelled, PageView, PartyView, TableView, TabularView } from "./page-view";
 import { stylesheet } from "./stylesheet";
-import type { DocumentView, Labelled, LineView, PartyView } from "./view";
+import type { DocumentView, LineView } from "./view";
 
 const SHORT_REMARK = 300;
 
@@ -16,21 +17,27 @@ const party = ({ name, details }: PartyView): Markup =>
 const section = (heading: string, body: Markup): Markup =>
   markup`<section><h2>${heading}</h2>${body}</section>`;
 
-const entry = ({ key, label, value }: Labelled): Markup =>
-  markup`<div class="${key}"><dt>${label}</dt><dd>${value}</dd></div>`;
+const entry = ({ key, label, note, value }: Labelled): Markup =>
+  markup`<div class="${key}"><dt>${label}${note === undefined ? null : markup` <small>${note}</small>`}</dt><dd>${value}</dd></div>`;
 
 const remark = ({ label, value }: Labelled): Markup => section(label, markup`<p>${value}</p>`);
 
-const jobSection = ({ job }: DocumentView, t: Translate): Markup | null =>
+const jobSection = ({ job }: PageView, t: Translate): Markup | null =>
   job &&
   section(
     t("document.job"),
     party({ name: job.title, details: job.site === null ? [] : [job.site] }),
   );
 
-const lineRow = (line: LineView): Markup => markup`
+const renderRow = ({ text, details, figures }: TableView["rows"][number]): Markup => markup`
 <tr>
-  <td><p>${line.description}</p>${line.sizes.map(detail)}</td>
+  <td><p>${text}</p>${details.map(detail)}</td>
+  ${figures.map((figure) => markup`<td class="figure">${figure}</td> `)}
+</tr>`;
+
+const renderLine = (line: LineView): Markup => markup`
+<tr>
+  <td><p>${line.description}</p>${line.sizes.map(detail)}${line.tax && detail(line.tax)}</td>
   <td class="figure"><p>${line.quantity}</p></td>
   <td class="figure">${line.unitPrice}</td>
   <td class="figure">${line.amount}</td>
@@ -43,32 +50,53 @@ const remarkBelow = (each: Labelled): Markup | null =>
   fitsBesideTotals(each) ? null : markup`<div class="remark">${remark(each)}</div>`;
 
 // As the table's last row, the totals move to a new page whole and take a line with them.
-const closingRow = ({ remarks, breakdown, total }: DocumentView): Markup => markup`
+const closingRow = (
+  { remarks, breakdown, total, afterTotal }: PageView,
+  columnCount: number,
+): Markup => markup`
 <tr class="closing">
-  <td colspan="4">
+  <td colspan="${String(columnCount)}">
     <div class="columns">
       <aside>${remarks.filter(fitsBesideTotals).map(remark)}</aside>
-      <dl class="totals">${[...breakdown, total].map(entry)}</dl>
+      <dl class="totals">${[...breakdown, total, ...afterTotal].map(entry)}</dl>
     </div>
   </td>
 </tr>`;
 
-const lineTable = (view: DocumentView, t: Translate): Markup => markup`
+const renderTable = (
+  [textHeading = "", ...figureHeadings]: TableView["headings"],
+  rows: ReadonlyArray<Markup>,
+): Markup => markup`
 <table>
   <thead>
-    <tr>
-      <th>${t("document.description")}</th>
-      <th class="figure">${t("document.quantity")}</th>
-      <th class="figure">${t("document.unitPrice")}</th>
-      <th class="figure">${t("document.amount")}</th>
-    </tr>
+    <tr><th>${textHeading}</th> ${figureHeadings.map((heading) => markup`<th class="figure">${heading}</th> `)}</tr>
   </thead>
-  <tbody>${view.lines.map(lineRow)}${closingRow(view)}</tbody>
+  <tbody>${rows}</tbody>
 </table>`;
+
+function renderLineTables(view: DocumentView, t: Translate): ReadonlyArray<Markup> {
+  const figureHeadings = [t("document.quantity"), view.unitPriceLabel, t("document.amount")];
+  const headings = [t("document.description"), ...figureHeadings];
+  const lineTable = renderTable(headings, [
+    ...view.lines.map(renderLine),
+    closingRow(view, headings.length),
+  ]);
+  if (view.options.length === 0) return [lineTable];
+  return [
+    lineTable,
+    renderTable([t("document.options"), ...figureHeadings], view.options.map(renderLine)),
+  ];
+}
+
+const renderEntryTable = (view: TabularView): Markup =>
+  renderTable(view.table.headings, [
+    ...view.table.rows.map(renderRow),
+    closingRow(view, view.table.headings.length),
+  ]);
 
 /** One self-contained HTML page: it loads nothing and runs nothing. */
 export const documentPage = (
-  view: DocumentView,
+  view: DocumentView | TabularView,
   { t, language }: Localizer,
   paper: Paper,
 ): Markup =>
@@ -87,8 +115,8 @@ export const documentPage = (
     <div class="heading"><h1>${view.title}</h1><p>${view.number}</p></div>
   </header>
   <div class="columns">${section(view.toLabel, party(view.to))}${jobSection(view, t)}</div>
-  <dl class="panes">${[...view.dates, { ...view.total, label: view.totalCaption }].map(entry)}</dl>
-  ${lineTable(view, t)}
+  <dl class="panes">${[...view.facts, view.headline].map(entry)}</dl>
+  ${"table" in view ? renderEntryTable(view) : renderLineTables(view, t)}
   ${view.remarks.map(remarkBelow)}
 </body>
 </html>`;

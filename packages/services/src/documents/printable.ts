@@ -1,15 +1,20 @@
 import type { Localizer } from "@panetally/i18n/localizer";
 import { regionPaper, type Paper } from "@panetally/i18n/regions";
 
+import { createCreditNoteView, createReceiptView, createStatementView } from "./ledger-views";
 import { documentPage } from "./page";
+import type { TabularView } from "./page-view";
 import {
   documentLocalizer,
+  type CreditNoteSources,
   type DocumentSources,
   type InRegion,
   type InvoiceSources,
   type QuoteSources,
+  type ReceiptSources,
+  type StatementSources,
 } from "./sources";
-import { invoiceView, quoteView, type DocumentView } from "./view";
+import { createInvoiceView, createQuoteView, type DocumentView } from "./view";
 
 export type Printable = {
   readonly html: string;
@@ -27,22 +32,31 @@ const fileNameOf = (name: string): string => {
   return `${Array.from(words.join("-")).slice(-MAX_NAME_CHARACTERS).join("")}.pdf`;
 };
 
-const printable = <Sources extends DocumentSources>(
-  viewOf: (sources: Sources, localizer: Localizer) => DocumentView,
+function createPrintable<Sources extends DocumentSources>(
+  createView: (sources: Sources, localizer: Localizer) => DocumentView | TabularView,
   sources: InRegion<Sources>,
-): Printable => {
+): Printable {
   const localizer = documentLocalizer(sources);
-  const view = viewOf(sources, localizer);
+  const view = createView(sources, localizer);
   const paper = regionPaper(sources.region);
   return {
     html: documentPage(view, localizer, paper).html,
     fileName: fileNameOf(view.name),
     paper,
   };
-};
+}
 
-export const printableQuote = (sources: InRegion<QuoteSources>): Printable =>
-  printable(quoteView, sources);
+export const renderQuote = (sources: InRegion<QuoteSources>): Printable =>
+  createPrintable(createQuoteView, sources);
 
-export const printableInvoice = (sources: InRegion<InvoiceSources>): Printable =>
-  printable(invoiceView, sources);
+export const renderInvoice = (sources: InRegion<InvoiceSources>): Printable =>
+  createPrintable(createInvoiceView, sources);
+
+export const renderReceipt = (sources: InRegion<ReceiptSources>): Printable =>
+  createPrintable(createReceiptView, sources);
+
+export const renderCreditNote = (sources: InRegion<CreditNoteSources>): Printable =>
+  createPrintable(createCreditNoteView, sources);
+
+export const renderStatement = (sources: InRegion<StatementSources>): Printable =>
+  createPrintable(createStatementView, sources);

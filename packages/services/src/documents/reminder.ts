@@ -1,29 +1,75 @@
 import { calculateTotals } from "@panetally/contracts/billing/totals";
+import type { Day } from "@panetally/contracts/days";
+import { calculateInvoiceFigures } from "@panetally/contracts/payments/ledger";
+import type { Localizer } from "@panetally/i18n/localizer";
 
-import { documentLocalizer, type InRegion, type InvoiceSources } from "./sources";
+import {
+  documentLocalizer,
+  type DocumentSources,
+  type InRegion,
+  type InvoiceSources,
+  type QuoteSources,
+} from "./sources";
+import { formatQuoteNumber } from "./view";
 
 export type Reminder = { readonly title: string; readonly text: string };
 
+function composeMessage(
+  { client, settings }: Omit<DocumentSources, "job">,
+  paragraphs: ReadonlyArray<string>,
+  { t }: Localizer,
+): string {
+  const { name } = settings.business;
+  return [
+    t("document.reminder.greeting", { name: client.name }),
+    ...paragraphs,
+    name === null ? t("document.reminder.thanks") : t("document.reminder.signedThanks", { name }),
+  ].join("\n\n");
+}
+
 /** Uses today's details, not the frozen ones, so that the money goes to the account now in use. */
-export const reminderMessage = (sources: InRegion<Omit<InvoiceSources, "job">>): Reminder => {
-  const { invoice, client, settings } = sources;
-  const { name, paymentInstructions: instructions } = settings.business;
-  const { t, format } = documentLocalizer(sources);
+export function createInvoiceReminder(sources: InRegion<Omit<InvoiceSources, "job">>): Reminder {
+  const { invoice, settings } = sources;
+  const instructions = settings.business.paymentInstructions;
+  const localizer = documentLocalizer(sources);
+  const { t, format } = localizer;
+  const { total, balance } = calculateInvoiceFigures(invoice);
   const debt = {
     number: invoice.number,
-    amount: format.money(calculateTotals(invoice).total),
+    amount: format.money(balance),
     date: format.day(invoice.dueDate),
   };
+  const timing = invoice.status === "overdue" ? "overdue" : "due";
   const paragraphs = [
-    t("document.reminder.greeting", { name: client.name }),
-    invoice.status === "overdue"
-      ? t("document.reminder.overdue", debt)
-      : t("document.reminder.due", debt),
+    balance === total
+      ? t(`document.reminder.${timing}`, debt)
+      : t(`document.reminder.${timing}Balance`, debt),
     ...(instructions === null ? [] : [t("document.reminder.howToPay", { instructions })]),
-    name === null ? t("document.reminder.thanks") : t("document.reminder.signedThanks", { name }),
   ];
   return {
     title: t("document.reminder.title", { number: invoice.number }),
-    text: paragraphs.join("\n\n"),
+    text: composeMessage(sources, paragraphs, localizer),
   };
-};
+}
+
+/** Asks for an answer to a sent quote. */
+export function createQuoteReminder(sources: InRegion<QuoteSources>, today: Day): Reminder {
+  const { quote } = sources;
+  const localizer = documentLocalizer(sources);
+  const { t, format } = localizer;
+  const number = formatQuoteNumber(quote, localizer);
+  const paragraphs = [
+    t("document.reminder.quote", {
+      number,
+      amount: format.money(calculateTotals(quote).total),
+      date: format.day(quote.issueDate),
+    }),
+    ...(quote.validUntil < today
+      ? []
+      : [t("document.reminder.quoteValid", { date: format.day(quote.validUntil) })]),
+  ];
+  return {
+    title: t("document.quoteName", { number }),
+    text: composeMessage(sources, paragraphs, localizer),
+  };
+}

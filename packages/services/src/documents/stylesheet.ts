@@ -70,7 +70,10 @@ aside section + section, .remark { margin-top: 12pt; }
 .totals div { display: flex; justify-content: space-between; gap: 22pt; padding: 2.5pt 0; }
 .totals dt { color: ${GREY}; }
 .totals .total { font-size: 12pt; font-weight: 600; }
-.totals .total dt { color: inherit; }
+.totals small { font-size: 8pt; white-space: nowrap; }
+.totals .total dt, .totals .fullPrice dt, .totals .balance dt { color: inherit; }
+.totals .fullPrice, .totals .balance { font-weight: 600; }
+.totals div + .fullPrice, .totals .balance { margin-top: 3pt; padding-top: 5pt; border-top: ${HAIRLINE}; }
 .totals div + .total { margin-top: 6pt; padding-top: 7pt; border-top: 1pt solid ${INK}; }
 `;
 

@@ -1,27 +1,27 @@
-import type { PricedDocument } from "@panetally/contracts/billing/records";
-import { calculateTotals, type Totals } from "@panetally/contracts/billing/totals";
-import type { Day } from "@panetally/contracts/days";
+import type { Invoice, Line, PricedDocument, Quote } from "@panetally/contracts/billing/records";
+import {
+  calculateTotals,
+  isCountedLine,
+  subtractDeductions,
+} from "@panetally/contracts/billing/totals";
 import type { LineId } from "@panetally/contracts/ids";
 import { priceOf, type Money } from "@panetally/contracts/numbers";
-import type { Business, Party } from "@panetally/contracts/settings/records";
+import { calculateInvoiceFigures } from "@panetally/contracts/payments/ledger";
+import { getTax, getTaxKey, sumTaxPercents } from "@panetally/contracts/tax/rates";
 import type { Localizer } from "@panetally/i18n/localizer";
+import { describeTax } from "@panetally/i18n/tax-text";
+import * as Struct from "effect/Struct";
 
-import type { DocumentSources, InvoiceSources, QuoteSources } from "./sources";
-
-export type Labelled<Key extends string = string> = {
-  readonly key: Key;
-  readonly label: string;
-  readonly value: string;
-};
-
-type DateKey = "issueDate" | "dueDate" | "validUntil" | "paidAt";
-type BreakdownKey = "subtotal" | "discount" | "taxable" | "tax";
-
-export type PartyView = {
-  readonly name: string | null;
-  /** Address, phone, email and tax number, where given. */
-  readonly details: ReadonlyArray<string>;
-};
+import { hasTaxRate, listDeductionRows, listNetTaxRows, listPriceRows } from "./breakdown";
+import {
+  createPartiesView,
+  getParties,
+  listDates,
+  listRemarks,
+  type Labelled,
+  type PageView,
+} from "./page-view";
+import type { InvoiceSources, QuoteSources } from "./sources";
 
 export type LineView = {
   readonly id: LineId;
@@ -31,169 +31,147 @@ export type LineView = {
   readonly quantity: string;
   readonly unitPrice: string;
   readonly amount: string;
-};
-
-type SharedView = {
-  readonly number: string;
-  readonly from: PartyView;
-  readonly to: PartyView;
-  readonly job: { readonly title: string; readonly site: string | null } | null;
-  readonly lines: ReadonlyArray<LineView>;
-  /** The steps from the lines to the total. Empty when there is no discount and no tax. */
-  readonly breakdown: ReadonlyArray<Labelled<BreakdownKey>>;
-  readonly total: Labelled<"total">;
-  readonly remarks: ReadonlyArray<Labelled<"note" | "payment">>;
+  /** Null unless the document's lines differ in tax. */
+  readonly tax: string | null;
 };
 
 /** A quote or an invoice as finished text, for the screen and the PDF alike. */
-export type DocumentView = SharedView & {
-  /** "Invoice" */
-  readonly title: string;
-  /** "Invoice INV-0001" */
-  readonly name: string;
-  readonly toLabel: string;
-  readonly dates: ReadonlyArray<Labelled<DateKey>>;
-  /** What the total means to the client: "Amount due". */
-  readonly totalCaption: string;
+export type DocumentView = PageView & {
+  readonly lines: ReadonlyArray<LineView>;
+  /** The optional lines that are not chosen. */
+  readonly options: ReadonlyArray<LineView>;
+  /** "Unit price", or "Unit price with tax". */
+  readonly unitPriceLabel: string;
 };
 
-type Parts = Pick<DocumentSources, "job"> & {
-  readonly priced: PricedDocument;
-  readonly business: Business;
-  readonly recipient: Party;
-};
-
-const partyView = (
-  { name, address, phone, email, taxNumber }: Party,
-  { t }: Localizer,
-): PartyView => {
-  const taxLine = taxNumber === null ? null : t("document.taxNumber", { number: taxNumber });
-  return { name, details: [address, phone, email, taxLine].filter((detail) => detail !== null) };
-};
-
-const labelled = <Key extends DateKey | "note" | "payment">(
-  key: Key,
-  value: string | null,
-  { t }: Localizer,
-): ReadonlyArray<Labelled<Key>> => {
-  const name: DateKey | "note" | "payment" = key;
-  return value === null ? [] : [{ key, label: t(`document.${name}`), value }];
-};
-
-const datesOf = <Key extends DateKey>(
-  record: Readonly<Record<NoInfer<Key>, Day | null>>,
-  keys: ReadonlyArray<Key>,
-  localizer: Localizer,
-): ReadonlyArray<Labelled<Key>> =>
-  keys.flatMap((key) => {
-    const day = record[key];
-    return labelled(key, day === null ? null : localizer.format.day(day), localizer);
-  });
-
-const breakdownOf = (
-  { priced, business: { taxName } }: Parts,
-  totals: Totals,
-  { t, format }: Localizer,
-): SharedView["breakdown"] => {
-  const row = (key: BreakdownKey, label: string, amount: Money): Labelled<BreakdownKey> => ({
-    key,
-    label,
-    value: format.money(amount),
-  });
-  const discountLabel =
-    priced.discountType === "percent"
-      ? t("document.percentDiscount", { percent: format.percent(priced.discountValue) })
-      : t("document.discount");
-  const percent = format.percent(priced.taxPercent);
-  const taxLabel =
-    taxName === null
-      ? t("document.tax", { percent })
-      : t("document.namedTax", { taxName, percent });
-  const discounted = totals.discount > 0;
-  const taxed = priced.taxPercent > 0;
-  return [
-    (discounted || taxed) && row("subtotal", t("document.subtotal"), totals.subtotal),
-    discounted && row("discount", discountLabel, -totals.discount),
-    discounted && taxed && row("taxable", t("document.taxable"), totals.taxable),
-    taxed && row("tax", taxLabel, totals.tax),
-  ].filter((step) => step !== false);
-};
-
-// Japanese and Korean give a company another honorific than a person.
-const COMPANY_FORM = /会社|회사|\([株有주]\)/;
-
-const addressed = (name: string, { t }: Localizer): string =>
-  t(
-    COMPANY_FORM.test(name.normalize("NFKC")) ? "document.companyRecipient" : "document.recipient",
-    { name },
-  );
-
-const sharedView = (parts: Parts, localizer: Localizer): SharedView => {
-  const { priced, business, recipient, job } = parts;
+function createLineViews(priced: PricedDocument, taxName: string | null, localizer: Localizer) {
   const { t, format } = localizer;
-  const totals = calculateTotals(priced);
-  const addressee = recipient.name && addressed(recipient.name, localizer);
-  return {
-    number: priced.number,
-    from: partyView(business, localizer),
-    to: partyView({ ...recipient, name: addressee }, localizer),
-    job: job && {
-      title: job.title,
-      site: job.siteAddress === null ? null : t("document.site", { address: job.siteAddress }),
-    },
-    lines: priced.lines.map(({ id, description, sizes, quantity, unit, unitPrice }) => ({
+  const getLineTax = ({ taxParts }: Line) => taxParts ?? getTax(priced);
+  const taxes = priced.lines.map(getLineTax);
+  const hasMixedTaxes = new Set(taxes.map(getTaxKey)).size > 1;
+  const isTaxIncluded = priced.pricesIncludeTax && taxes.some((tax) => sumTaxPercents(tax) > 0);
+  const createLineView = (line: Line): LineView => {
+    const { id, description, sizes, quantity, unit, unitPrice } = line;
+    return {
       id,
       description,
       sizes: sizes?.rows.map((row) => format.sizeRow(row, sizes.measure)) ?? [],
       quantity: format.quantityOf(quantity, unit),
       unitPrice: format.money(unitPrice),
       amount: format.money(priceOf(quantity, unitPrice)),
-    })),
-    breakdown: breakdownOf(parts, totals, localizer),
-    total: {
-      key: "total",
-      label: t(priced.taxPercent > 0 ? "document.totalWithTax" : "document.total"),
-      value: format.money(totals.total),
-    },
-    remarks: [
-      ...labelled("note", priced.note, localizer),
-      ...labelled("payment", business.paymentInstructions, localizer),
-    ],
+      tax: hasMixedTaxes ? describeTax(getLineTax(line), taxName, localizer) : null,
+    };
   };
-};
-
-export const quoteView = (
-  { quote, client, job, settings }: QuoteSources,
-  localizer: Localizer,
-): DocumentView => {
-  const { t } = localizer;
   return {
-    ...sharedView(
-      { priced: quote, business: settings.business, recipient: client, job },
-      localizer,
-    ),
+    lines: priced.lines.filter(isCountedLine).map(createLineView),
+    options: priced.lines.filter((line) => !isCountedLine(line)).map(createLineView),
+    unitPriceLabel: t(isTaxIncluded ? "document.unitPriceWithTax" : "document.unitPrice"),
+  };
+}
+
+/** "QUO-0007", or from the second revision on "QUO-0007 rev. 2". */
+export const formatQuoteNumber = (
+  { number, revision }: Pick<Quote, "number" | "revision">,
+  { t, format }: Localizer,
+): string =>
+  revision === 1
+    ? number
+    : t("document.revisedNumber", { number, revision: format.count(revision) });
+
+export function createQuoteView(sources: QuoteSources, localizer: Localizer): DocumentView {
+  const { t, format } = localizer;
+  const { quote } = sources;
+  const parties = getParties(sources);
+  const { taxName, paymentInstructions } = parties.business;
+  const totals = calculateTotals(quote);
+  const number = formatQuoteNumber(quote, localizer);
+  const total = { key: "total", label: t("document.total"), value: format.money(totals.total) };
+  return {
+    ...createPartiesView(parties, localizer),
+    ...createLineViews(quote, taxName, localizer),
     title: t("document.quote"),
-    name: t("document.quoteName", { number: quote.number }),
+    number,
+    name: t("document.quoteName", { number }),
     toLabel: t("document.quoteFor"),
-    dates: datesOf(quote, ["issueDate", "validUntil"], localizer),
-    totalCaption: t("document.total"),
+    facts: listDates(Struct.pick(quote, ["issueDate", "validUntil"]), localizer),
+    headline: total,
+    breakdown: listPriceRows(quote, totals, { localizer, taxName }),
+    total: hasTaxRate(totals.groups) ? { ...total, label: t("document.totalWithTax") } : total,
+    afterTotal: [],
+    remarks: listRemarks({ note: quote.note, payment: paymentInstructions }, localizer),
   };
-};
+}
 
-/** Shows the details frozen on the invoice, and the current ones where none are. */
-export const invoiceView = (
-  { invoice, client, job, settings }: InvoiceSources,
-  localizer: Localizer,
-): DocumentView => {
-  const { t } = localizer;
-  const business = invoice.issuedBy ?? settings.business;
-  const recipient = invoice.issuedTo ?? client;
+function createInvoiceHeadline(
+  invoice: Invoice,
+  balance: Money,
+  { t, format }: Localizer,
+): Labelled {
+  const createRow = (label: string, amount: Money) => ({
+    key: "total",
+    label,
+    value: format.money(amount),
+  });
+  if (balance < 0) return createRow(t("document.refundDue"), -balance);
+  if (invoice.isCancelled) return createRow(t("billing.invoices.statuses.cancelled"), balance);
+  const isPaidInFull = invoice.status === "paid" && invoice.creditedAmount === 0;
+  return isPaidInFull
+    ? createRow(t("document.amountPaid"), invoice.paidAmount)
+    : createRow(t("document.amountDue"), balance);
+}
+
+/** Empty while nothing is settled, and once payments alone have settled everything. */
+function listSettlementRows(
+  { paidAmount, creditedAmount }: Invoice,
+  balance: Money,
+  { t, format }: Localizer,
+): ReadonlyArray<Labelled> {
+  if (creditedAmount === 0 && (paidAmount === 0 || balance === 0)) return [];
+  return [
+    creditedAmount > 0 && {
+      key: "credited",
+      label: t("document.credited"),
+      value: format.money(-creditedAmount),
+    },
+    paidAmount > 0 && {
+      key: "received",
+      label: t("document.received"),
+      value: format.money(-paidAmount),
+    },
+    { key: "balance", label: t("document.balance"), value: format.money(balance) },
+  ].filter((row) => row !== false);
+}
+
+export function createInvoiceView(sources: InvoiceSources, localizer: Localizer): DocumentView {
+  const { t, format } = localizer;
+  const { invoice } = sources;
+  const parties = getParties(sources, invoice);
+  const { taxName, paymentInstructions } = parties.business;
+  const fullPrice = calculateTotals(invoice);
+  const { total, balance } = calculateInvoiceFigures(invoice);
+  const deductionRows = listDeductionRows(fullPrice.total, invoice.deductions, localizer);
+  const netTaxRows =
+    deductionRows.length === 0 || total === 0
+      ? []
+      : listNetTaxRows(subtractDeductions(fullPrice, invoice.deductions), { localizer, taxName });
+  // An invoice that credit notes alone have settled was never paid.
+  const paidAt = invoice.creditedAmount > 0 && invoice.paidAmount === 0 ? null : invoice.paidAt;
   return {
-    ...sharedView({ priced: invoice, business, recipient, job }, localizer),
+    ...createPartiesView(parties, localizer),
+    ...createLineViews(invoice, taxName, localizer),
     title: invoice.isDeposit ? t("document.depositInvoice") : t("document.invoice"),
+    number: invoice.number,
     name: t("document.invoiceName", { number: invoice.number }),
     toLabel: t("document.billTo"),
-    dates: datesOf(invoice, ["issueDate", "dueDate", "paidAt"], localizer),
-    totalCaption: invoice.status === "paid" ? t("document.amountPaid") : t("document.amountDue"),
+    facts: listDates({ issueDate: invoice.issueDate, dueDate: invoice.dueDate, paidAt }, localizer),
+    headline: createInvoiceHeadline(invoice, balance, localizer),
+    breakdown: [...listPriceRows(invoice, fullPrice, { localizer, taxName }), ...deductionRows],
+    total: {
+      key: "total",
+      label: t(hasTaxRate(fullPrice.groups) ? "document.totalWithTax" : "document.total"),
+      value: format.money(total),
+    },
+    afterTotal: [...netTaxRows, ...listSettlementRows(invoice, balance, localizer)],
+    remarks: listRemarks({ note: invoice.note, payment: paymentInstructions }, localizer),
   };
-};
+}

@@ -5,6 +5,8 @@ import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
 import { getRecordOrFail, service, type Service } from "../action";
+import { findQuote } from "../billing/invoice-context";
+import { removeQuote } from "../billing/quotes";
 import { discardFile } from "../files";
 import { moveStock } from "../stock/move-stock";
 
@@ -28,12 +30,20 @@ export const deleteJob: Service<JobDeletionInput> = service(
     const photos = yield* transaction.list("jobPhoto", { jobId: id });
     if (returnMaterials) yield* returnToStock(transaction, id);
 
-    for (const entity of ["expense", "stockAdjustment", "invoice"] as const) {
+    const invoices = yield* transaction.list("invoice", { jobId: id });
+    yield* transaction.save(
+      "invoice",
+      invoices.map((invoice) => ({ ...invoice, jobId: null, isQuoteChanged: false })),
+    );
+    for (const entity of ["expense", "stockAdjustment"] as const) {
       const linked = yield* transaction.list(entity, { jobId: id });
       const unlinked = linked.map((record) => ({ ...record, jobId: null }));
       yield* transaction.save(entity, unlinked);
     }
-    for (const entity of ["quote", "jobPhoto", "materialUsage"] as const) {
+    const quote = yield* findQuote(transaction, id);
+    if (quote !== null) yield* removeQuote(transaction, quote.id);
+    yield* transaction.delete("editorDraft", { ownerId: id });
+    for (const entity of ["jobPhoto", "materialUsage"] as const) {
       yield* transaction.delete(entity, { jobId: id });
     }
     yield* transaction.delete("job", { id });

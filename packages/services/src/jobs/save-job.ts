@@ -5,6 +5,7 @@ import type { Job } from "@panetally/contracts/jobs/records";
 import { statusFields } from "@panetally/contracts/jobs/status";
 
 import { getRecordOrFail, service, type Service } from "../action";
+import { applyBillingState } from "../billing/job-billing";
 import { newId, now } from "../environment";
 
 export const saveJob: Service<JobInput, Job> = service(JobInput, function* (input, transaction) {
@@ -16,13 +17,15 @@ export const saveJob: Service<JobInput, Job> = service(JobInput, function* (inpu
     if (invoices.length > 0) return yield* new JobClientLocked();
   }
   const moment = yield* now;
-  const job = {
+  const job = yield* applyBillingState(transaction, {
     ...input,
     ...statusFields(input.status, before, moment),
     id: input.id ?? (yield* newId<JobId>()),
     estimatedCost: input.estimatedCost ?? 0,
     createdAt: before?.createdAt ?? moment,
-  };
+    isNoCharge: before?.isNoCharge ?? false,
+    needsInvoice: false,
+  });
   yield* transaction.save("job", [job]);
   return job;
 });

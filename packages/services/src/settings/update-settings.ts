@@ -1,9 +1,10 @@
-import { highestUnder, SERIES } from "@panetally/contracts/billing/numbering";
+import { findFreeSequence, SERIES } from "@panetally/contracts/billing/numbering";
+import { isRangeUsed, listUsedRanges } from "@panetally/contracts/billing/used-numbers";
 import {
-  PreferencesInput,
   BusinessInput,
   CurrencyInput,
   NumberingInput,
+  PreferencesInput,
   TermsInput,
 } from "@panetally/contracts/settings/inputs";
 import type { Settings } from "@panetally/contracts/settings/records";
@@ -13,8 +14,8 @@ import * as Effect from "effect/Effect";
 
 import {
   decode,
-  getRecordOrFail,
   failValidation,
+  getRecordOrFail,
   service,
   transact,
   type Action,
@@ -68,11 +69,13 @@ export const updateCurrency: Service<CurrencyInput, Settings> = service(
 export const updateNumbering: Service<NumberingInput, Settings> = service(
   NumberingInput,
   function* (numbering, transaction) {
-    const { highestSeq } = yield* getRecordOrFail(transaction, "settings", SINGLETON_ID);
+    const settings = yield* getRecordOrFail(transaction, "settings", SINGLETON_ID);
     for (const { prefix, next } of Object.values(SERIES)) {
-      const limit = highestUnder(highestSeq, numbering[prefix]) + 1;
-      if (numbering[next] < limit)
-        return yield* failValidation({ path: next, code: "atLeast", limit });
+      const range = { prefix: numbering[prefix], first: numbering[next], last: numbering[next] };
+      if (isRangeUsed(settings, range)) {
+        const limit = findFreeSequence(listUsedRanges(settings), range.prefix, range.first);
+        return yield* failValidation({ path: next, code: "numberGiven", limit });
+      }
     }
     return yield* amend(transaction, numbering);
   },

@@ -86,7 +86,7 @@ test.each<[string, () => Uint8Array, string]>([
   ["broken JSON", () => withData('{"schemaVersion": 1,'), "cannot be read as records"],
   ["JSON that is no object", () => withData("[]"), "not a Panetally backup"],
   ["Latin-1 text", () => withData(Buffer.from('{"a":"Élodie"}', "latin1")), "not UTF-8"],
-  ["a newer version", () => withData('{"schemaVersion": 3}'), "A newer version"],
+  ["a newer version", () => withData('{"schemaVersion": 99}'), "A newer version"],
   [
     "records declared over the limit",
     () => createZip([{ name: "data.json", content: "{}", declaredSize: MAX_DATA_BYTES + 1 }]),

@@ -3,16 +3,13 @@ import { localDay, localNoon } from "@panetally/contracts/days";
 import { dashboardFigures } from "@panetally/persistence/queries/dashboard";
 import { afterEach, expect, test, vi } from "vitest";
 
-import {
-  markInvoicePaid,
-  markInvoiceSent,
-  revertInvoice,
-} from "../../src/billing/invoice-transitions";
+import { markInvoiceSent, revertInvoice } from "../../src/billing/invoice-transitions";
 import { saveInvoice } from "../../src/billing/invoices";
 import { refreshOverdue } from "../../src/billing/refresh-overdue";
 import { today } from "../../src/environment";
 import { withJob } from "../lib/billing";
 import { sqliteBooks } from "../lib/books";
+import { payAmount, payBalance } from "../lib/payments";
 import { onEachRepository } from "../lib/suites";
 
 afterEach(() => void vi.unstubAllEnvs());
@@ -21,10 +18,10 @@ onEachRepository("an invoice's status", (open) => {
   test("goes from draft to paid at once, but never on a later day than today", async () => {
     const { run, refusal, get, newInvoice } = await withJob(open());
     const { id } = await run(newInvoice());
-    expect(await refusal(markInvoicePaid({ id, paidAt: "2026-03-11" }))).toMatchObject({
+    expect(await refusal(payBalance({ id }, "2026-03-11"))).toMatchObject({
       validationIssues: [{ path: "paidAt", code: "inTheFuture" }],
     });
-    await run(markInvoicePaid({ id, paidAt: "2026-03-10" }));
+    await run(payBalance({ id }, "2026-03-10"));
     expect(await get("invoice", id)).toMatchObject({
       status: "paid",
       paidAt: "2026-03-10",
@@ -37,7 +34,7 @@ onEachRepository("an invoice's status", (open) => {
     const { id, number } = await run(newInvoice());
     for (const move of [
       markInvoiceSent({ id }),
-      markInvoicePaid({ id, paidAt: "2026-03-10" }),
+      payAmount({ id }, 100_00),
       revertInvoice({ id }),
     ]) {
       await run(move);
@@ -92,7 +89,7 @@ onEachRepository("an invoice's status", (open) => {
   test("offers the first day of payment again after a revert and an edit", async () => {
     const { run, setClock, newInvoice } = await withJob(open());
     const { id } = await run(newInvoice({ issueDate: "2026-03-01" }));
-    await run(markInvoicePaid({ id, paidAt: "2026-03-03" }));
+    await run(payBalance({ id }, "2026-03-03"));
     setClock("2026-05-20T12:00");
     const reverted = await run(revertInvoice({ id }));
     expect(reverted).toMatchObject({ status: "overdue", paidAt: null });
@@ -120,7 +117,7 @@ test("a payment at 00:30 on 1 January in Jakarta counts in the new year", async 
   const { run, read, setClock, newInvoice } = await withJob(sqliteBooks());
   const { id } = await run(newInvoice());
   setClock("2027-01-01T00:30+07:00");
-  expect(await run(markInvoicePaid({ id, paidAt: await run(today) }))).toMatchObject({
+  expect(await run(payBalance({ id }, await run(today)))).toMatchObject({
     paidAt: "2027-01-01",
   });
   expect(await read(dashboardFigures, { today: "2027-01-01" })).toMatchObject({

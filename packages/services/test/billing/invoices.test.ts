@@ -1,15 +1,12 @@
 import { aClient, aLine } from "@panetally/persistence/test/builders";
 import { expect, test } from "vitest";
 
-import {
-  markInvoicePaid,
-  markInvoiceSent,
-  revertInvoice,
-} from "../../src/billing/invoice-transitions";
+import { markInvoiceSent, revertInvoice } from "../../src/billing/invoice-transitions";
 import { deleteInvoice, saveInvoice } from "../../src/billing/invoices";
 import { saveClient } from "../../src/clients/clients";
 import { updateBusiness } from "../../src/settings/update-settings";
 import { withJob } from "../lib/billing";
+import { payAmount, payBalance } from "../lib/payments";
 import { onEachRepository } from "../lib/suites";
 
 const paidAt = "2026-03-10";
@@ -38,7 +35,7 @@ onEachRepository("an invoice", (open) => {
     const sent = await run(markInvoiceSent(await run(newInvoice())));
     for (const action of [
       markInvoiceSent({ id }),
-      markInvoicePaid({ id, paidAt }),
+      payAmount({ id }, 100_00),
       saveInvoice({ ...sent, lines: [] }),
     ]) {
       expect(await refusal(action)).toMatchObject({ _tag: "NoLines" });
@@ -48,7 +45,7 @@ onEachRepository("an invoice", (open) => {
   test("cannot be edited or deleted while it is paid", async () => {
     const { run, refusal, list, newInvoice } = await withJob(open());
     const invoice = await run(newInvoice());
-    await run(markInvoicePaid({ id: invoice.id, paidAt }));
+    await run(payBalance(invoice, paidAt));
     const locked = { _tag: "InvoiceLocked", number: "INV-0001" };
     expect(await refusal(saveInvoice(invoice))).toMatchObject(locked);
     expect(await refusal(deleteInvoice(invoice))).toMatchObject(locked);
@@ -66,7 +63,7 @@ onEachRepository("an invoice", (open) => {
     const { business } = (await get("settings", "only"))!;
     await run(saveClient({ ...client, address: "2 New Road" }));
     await run(updateBusiness({ ...business, name: "Clear View" }));
-    await run(markInvoicePaid({ id: draft.id, paidAt }));
+    await run(payBalance(draft, paidAt));
     const reverted = await run(revertInvoice(draft));
     expect(reverted).toMatchObject({ issuedBy: null, issuedTo: { address: "1 Old Road" } });
 

@@ -35,7 +35,7 @@ onEachRepository("a number", (openBooks) => {
     expect(await nextNumber()).toBe("INV-0001");
   });
 
-  test("grows past four digits, and can be set only above its prefix's highest", async () => {
+  test("grows past four digits, and cannot be set to one that was given", async () => {
     const { nextNumber, renumber } = await open();
     await renumber({ nextInvoiceSeq: 9999 });
     expect([await nextNumber(), await nextNumber()]).toEqual(["INV-9999", "INV-10000"]);
@@ -43,7 +43,7 @@ onEachRepository("a number", (openBooks) => {
     expect(await nextNumber()).toBe("__proto__0001");
     await expect(renumber({ invoicePrefix: "INV-", nextInvoiceSeq: 10_000 })).rejects.toMatchObject(
       {
-        validationIssues: [{ path: "nextInvoiceSeq", code: "atLeast", limit: 10_001 }],
+        validationIssues: [{ path: "nextInvoiceSeq", code: "numberGiven", limit: 10_001 }],
       },
     );
   });
@@ -54,6 +54,22 @@ onEachRepository("a number", (openBooks) => {
     const numbers = [await nextNumber(), (await run(newQuote())).number, await nextNumber()];
     expect(numbers).toEqual(["0001", "0002", "0003"]);
     expect(await renumber({})).toMatchObject({ nextInvoiceSeq: 4, nextQuoteSeq: 4 });
+  });
+
+  test("can be set back after a mistyped one was given and deleted", async () => {
+    const { run, newInvoice, nextNumber, renumber } = await open();
+    await renumber({ nextInvoiceSeq: 4100 });
+    await run(deleteInvoice(await run(newInvoice())));
+    await renumber({ nextInvoiceSeq: 410 });
+    expect([await nextNumber(), await nextNumber()]).toEqual(["INV-0410", "INV-0411"]);
+  });
+
+  test("steps over a deleted one when the sequence reaches it", async () => {
+    const { run, newInvoice, nextNumber, renumber } = await open();
+    await renumber({ nextInvoiceSeq: 3 });
+    await run(deleteInvoice(await run(newInvoice())));
+    await renumber({ nextInvoiceSeq: 2 });
+    expect([await nextNumber(), await nextNumber()]).toEqual(["INV-0002", "INV-0004"]);
   });
 
   const inThePrefix = { invoicePrefix: "A-2026", nextInvoiceSeq: 1 };

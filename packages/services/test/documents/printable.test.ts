@@ -1,13 +1,27 @@
 import { join } from "node:path";
 
+import { LANGUAGES } from "@panetally/contracts/languages";
 import type { Browser, Page } from "playwright-core";
 import { extractText, getDocumentProxy } from "unpdf";
 import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { launchChromium } from "../../../../test/lib/chromium";
 import { PAGE_MARGIN, PAPER_SIZES } from "../../src/documents/paper";
-import { printableInvoice, printableQuote, type Printable } from "../../src/documents/printable";
-import { documentLine, HOSTILE_NAME, sources, withInvoice } from "../lib/document-sources";
+import {
+  renderCreditNote,
+  renderInvoice,
+  renderQuote,
+  renderReceipt,
+  renderStatement,
+  type Printable,
+} from "../../src/documents/printable";
+import {
+  documentLine,
+  HOSTILE_NAME,
+  ledgerSources,
+  sources,
+  withInvoice,
+} from "../lib/document-sources";
 
 const KEPT = join(import.meta.dirname, "../../../../.cache/pdf");
 const PIXELS_PER_POINT = 96 / 72;
@@ -55,7 +69,7 @@ const filledWith = (text: string) => {
 };
 
 test("a 60-line invoice repeats the table's head and splits no row", async () => {
-  const { pages } = await print(printableInvoice(withInvoice({ lines: paneLines(60) })));
+  const { pages } = await print(renderInvoice(withInvoice({ lines: paneLines(60) })));
   const wholeRow = /Pane (\d+) polished 1200 × 900 mm × 2 2\.16 m² £125\.00 £270\.00/g;
   const rowsByPage = pages.map((text) =>
     Array.from(text.matchAll(wholeRow), ([, pane]) => Number(pane)),
@@ -73,7 +87,7 @@ test("a 60-line invoice repeats the table's head and splits no row", async () =>
 test.each([5, 6, 7, 8, 20])(
   "the totals of %d lines stay together, under the last line",
   async (count) => {
-    const { pages } = await print(printableInvoice(withInvoice({ lines: paneLines(count) })));
+    const { pages } = await print(renderInvoice(withInvoice({ lines: paneLines(count) })));
     const last = pages.find((text) => text.includes(`Pane ${count} `));
     expect(last).toMatch(/Subtotal .* Discount \(10%\) .* VAT \(20%\) .* Total £/);
   },
@@ -83,7 +97,7 @@ test.each([
   ["GB", "A4"],
   ["US", "Letter"],
 ] as const)("a quote in %s is one %s page", async (region, paper) => {
-  const quote = printableQuote({ ...sources, region });
+  const quote = renderQuote({ ...sources, region });
   const { pages, width, height } = await print(quote);
   expect(quote).toMatchObject({ paper, fileName: "Quote-QUO-0003.pdf" });
   expect({ width: Math.round(width), height: Math.round(height) }).toEqual(PAPER_SIZES[paper]);
@@ -91,21 +105,21 @@ test.each([
 });
 
 test("the longest note is printed whole, after the totals", async () => {
-  const { pages } = await print(printableInvoice(withInvoice({ note: "term ".repeat(2000) })));
+  const { pages } = await print(renderInvoice(withInvoice({ note: "term ".repeat(2000) })));
   expect(pages[0]).toContain("Total £324.00 Note term");
   expect(pages.join(" ").match(/term/g)).toHaveLength(2000);
 });
 
 test("a sent invoice prints the address that it was sent to", async () => {
   const issuedTo = { ...sources.client, address: "1 Old Road" };
-  const { pages } = await print(printableInvoice(withInvoice({ issuedTo })));
+  const { pages } = await print(renderInvoice(withInvoice({ issuedTo })));
   expect(pages[0]).toContain("1 Old Road");
   expect(pages[0]).not.toContain("Orchard Lane");
 });
 
 test("the client's document language comes before the app's", async () => {
   const client = { ...sources.client, name: "ガラス工房 유리", documentLanguage: "ja" } as const;
-  const { pages } = await print(printableInvoice({ ...sources, client }));
+  const { pages } = await print(renderInvoice({ ...sources, client }));
   expect(await page.locator("html").getAttribute("lang")).toBe("ja");
   expect(pages[0]!.normalize("NFKC").replaceAll(" ", "")).toMatch(/ガラス工房유리.*2026年3月15日/);
 });
@@ -127,7 +141,7 @@ test.each([
   async (documentLanguage, title) => {
     const client = { ...sources.client, name: "Đức 玻璃 ガラス 유리 काम", documentLanguage };
     const { pages } = await print(
-      printableInvoice({ ...sources, client }),
+      renderInvoice({ ...sources, client }),
       join(KEPT, `${documentLanguage}.pdf`),
     );
     expect(pages).toHaveLength(1);
@@ -138,7 +152,7 @@ test.each([
 );
 
 test.each([HOSTILE_NAME, `"}</style></title><b>&amp;\\`])("%s stays text", async (text) => {
-  const { pages } = await print(printableInvoice(filledWith(text)));
+  const { pages } = await print(renderInvoice(filledWith(text)));
   expect(await page.locator("b").count()).toBe(0);
   expect(await page.locator(".name").allInnerTexts()).toEqual([text, text, text]);
   expect(await page.title()).toBe(`Invoice ${text}`);
@@ -146,7 +160,7 @@ test.each([HOSTILE_NAME, `"}</style></title><b>&amp;\\`])("%s stays text", async
 });
 
 test("unbroken text and the largest amounts stay inside the page", async () => {
-  await page.setContent(printableInvoice(filledWith("W".repeat(200))).html);
+  await page.setContent(renderInvoice(filledWith("W".repeat(200))).html);
   const overflowing = await page
     .locator("body, body *")
     .evaluateAll((all) =>
@@ -162,5 +176,35 @@ test.each([
   ["請求 बिल-0007", "Invoice-請求-बिल-0007.pdf"],
   [`${"𠮷".repeat(56)}0007`, `${"𠮷".repeat(56)}0007.pdf`],
 ])("invoice %s is saved as %s", (number, fileName) => {
-  expect(printableInvoice(withInvoice({ number })).fileName).toBe(fileName);
+  expect(renderInvoice(withInvoice({ number })).fileName).toBe(fileName);
 });
+
+const LEDGER_DOCUMENTS = [
+  ["final", renderInvoice, /324[.,]00/],
+  ["receipt", renderReceipt, /405[.,]00/],
+  ["credit-note", renderCreditNote, /81[.,]00/],
+  ["statement", renderStatement, /324[.,]00/],
+] as const;
+
+test.each(LANGUAGES)(
+  "each document of a ledger prints its amount in the client's language, %s",
+  async (documentLanguage) => {
+    const client = { ...sources.client, documentLanguage };
+    for (const [name, render, amount] of LEDGER_DOCUMENTS) {
+      const { pages } = await print(
+        render({ ...ledgerSources, client }),
+        join(KEPT, `${documentLanguage}-${name}.pdf`),
+      );
+      expect(await page.locator("html").getAttribute("lang")).toContain(documentLanguage);
+      expect(pages[0]).toMatch(amount);
+    }
+  },
+);
+
+test.each([renderReceipt, renderCreditNote])(
+  "the note of a ledger entry stays text",
+  async (render) => {
+    await page.setContent(render(ledgerSources).html);
+    expect(await page.locator("aside p").innerText()).toBe(HOSTILE_NAME);
+  },
+);

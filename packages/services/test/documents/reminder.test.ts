@@ -1,11 +1,11 @@
 import { expect, test } from "vitest";
 
-import { reminderMessage } from "../../src/documents/reminder";
+import { createInvoiceReminder } from "../../src/documents/reminder";
 import { HOSTILE_NAME, sources, withInvoice } from "../lib/document-sources";
 
 test("a reminder gives the number, the amount, the due date and today's way to pay", () => {
   const issuedBy = { ...sources.settings.business, paymentInstructions: "A closed account" };
-  expect(reminderMessage(withInvoice({ status: "overdue", issuedBy }))).toEqual({
+  expect(createInvoiceReminder(withInvoice({ status: "overdue", issuedBy }))).toEqual({
     title: "Reminder: invoice INV-0007",
     text: [
       "Hello Maya Okafor,",
@@ -18,13 +18,16 @@ test("a reminder gives the number, the amount, the due date and today's way to p
 
 test("details that the business has not given leave no gap", () => {
   const business = { ...sources.settings.business, name: null, paymentInstructions: null };
-  const { text } = reminderMessage({ ...sources, settings: { ...sources.settings, business } });
+  const { text } = createInvoiceReminder({
+    ...sources,
+    settings: { ...sources.settings, business },
+  });
   expect(text).toMatch(/is due on 29 Mar 2026\.\n\nThank you\.$/);
 });
 
 test("it is in the client's language, with the name exactly as typed", () => {
   const client = { ...sources.client, name: HOSTILE_NAME, documentLanguage: "ja" } as const;
-  const { text } = reminderMessage({ ...sources, client });
+  const { text } = createInvoiceReminder({ ...sources, client });
   expect(text).toContain(HOSTILE_NAME);
   expect(text).toContain("2026年3月29日");
 });

@@ -1,12 +1,14 @@
 import type { Invoice } from "@panetally/contracts/billing/records";
 import { expect, test } from "vitest";
 
+import type { Labelled } from "../../src/documents/page-view";
 import { documentLocalizer } from "../../src/documents/sources";
-import { invoiceView, quoteView, type Labelled } from "../../src/documents/view";
+import { createInvoiceView, createQuoteView } from "../../src/documents/view";
 import { sources, withInvoice } from "../lib/document-sources";
 
 const localizer = documentLocalizer(sources);
-const viewOf = (changes: Partial<Invoice> = {}) => invoiceView(withInvoice(changes), localizer);
+const viewOf = (changes: Partial<Invoice> = {}) =>
+  createInvoiceView(withInvoice(changes), localizer);
 const read = (rows: ReadonlyArray<Labelled>) => rows.map(({ label, value }) => `${label} ${value}`);
 
 test("lines carry their sizes and units, and add up step by step to the total", () => {
@@ -62,14 +64,22 @@ test.each([
   ["ko", "주식회사 한빛", "주식회사 한빛 귀중"],
 ] as const)("in %s, %s is addressed as %s", (documentLanguage, name, addressed) => {
   const theirs = { ...sources, client: { ...sources.client, name, documentLanguage } };
-  expect(invoiceView(theirs, documentLocalizer(theirs)).to.name).toBe(addressed);
+  expect(createInvoiceView(theirs, documentLocalizer(theirs)).to.name).toBe(addressed);
 });
 
 test("a paid invoice says when, and asks for nothing", () => {
-  expect(viewOf().totalCaption).toBe("Amount due");
-  const paid = viewOf({ status: "paid", paidAt: "2026-03-20", isDeposit: true });
-  expect(paid).toMatchObject({ title: "Deposit invoice", totalCaption: "Paid in full" });
-  expect(read(paid.dates)).toEqual([
+  expect(viewOf().headline.label).toBe("Amount due");
+  const paid = viewOf({
+    status: "paid",
+    paidAt: "2026-03-20",
+    paidAmount: 324_00,
+    isDeposit: true,
+  });
+  expect(paid).toMatchObject({
+    title: "Deposit invoice",
+    headline: { label: "Paid in full", value: "£324.00" },
+  });
+  expect(read(paid.facts)).toEqual([
     "Issue date 15 Mar 2026",
     "Due date 29 Mar 2026",
     "Paid on 20 Mar 2026",
@@ -77,7 +87,7 @@ test("a paid invoice says when, and asks for nothing", () => {
 });
 
 test("a quote says how long it is valid", () => {
-  const view = quoteView(sources, localizer);
+  const view = createQuoteView(sources, localizer);
   expect(view.name).toBe("Quote QUO-0003");
-  expect(read(view.dates)).toEqual(["Issue date 15 Mar 2026", "Valid until 14 Apr 2026"]);
+  expect(read(view.facts)).toEqual(["Issue date 15 Mar 2026", "Valid until 14 Apr 2026"]);
 });

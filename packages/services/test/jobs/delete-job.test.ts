@@ -10,10 +10,10 @@ import {
 } from "@panetally/persistence/test/builders";
 import { expect, test, vi } from "vitest";
 
-import { markInvoicePaid } from "../../src/billing/invoice-transitions";
 import { deleteJob } from "../../src/jobs/delete-job";
 import { withJob } from "../lib/billing";
 import { sqliteBooks, type Books } from "../lib/books";
+import { payBalance } from "../lib/payments";
 import { expectAllOrNothing, onEachRepository } from "../lib/suites";
 
 /** A job with something of everything, whose two usages emptied a material that is now archived. */
@@ -38,7 +38,7 @@ const withBusyJob = async <Opened extends Books>(opening: Promise<Opened>) => {
   }
   await run(books.newQuote());
   const { id } = await run(books.newInvoice());
-  const invoice = await run(markInvoicePaid({ id, paidAt: "2026-03-10" }));
+  const invoice = await run(payBalance({ id }, "2026-03-10"));
   return { ...books, other, expense, invoice };
 };
 

@@ -1,5 +1,7 @@
 import type { BusinessRecords, Lists } from "@panetally/contracts/backup/format";
 import { advanceSequences } from "@panetally/contracts/backup/sequences";
+import type { Invoice } from "@panetally/contracts/billing/records";
+import { calculateDocumentTotal } from "@panetally/contracts/billing/totals";
 import {
   ENTITY_DEFINITIONS,
   LIST_ENTITIES,
@@ -7,11 +9,13 @@ import {
   type Records,
 } from "@panetally/contracts/entities";
 import { getFieldType, type FieldType, type FieldTypes } from "@panetally/contracts/field-types";
+import { calculateBillingState } from "@panetally/contracts/jobs/billing-state";
 import { LANGUAGES } from "@panetally/contracts/languages";
+import type { Payment } from "@panetally/contracts/payments/records";
 import { isStorable } from "@panetally/contracts/record-limits";
 import type { Settings } from "@panetally/contracts/settings/records";
 import { check } from "@panetally/contracts/validation";
-import { anAdjustment, seededIds } from "@panetally/persistence/test/builders";
+import { anAdjustment, anId, seededIds } from "@panetally/persistence/test/builders";
 import * as Schema from "effect/Schema";
 import type { Arrays } from "effect/SchemaAST";
 import fc from "fast-check";
@@ -59,6 +63,38 @@ const balanceStock = ({ material, stockAdjustment }: Lists) => [
   ]),
   ...material.map(({ id, quantity }) => anAdjustment({ materialId: id, delta: quantity })),
 ];
+
+// A restore would also make the next three changes.
+const settlePaidInvoice = (invoice: Invoice) =>
+  invoice.status === "paid" ? { ...invoice, paidAmount: calculateDocumentTotal(invoice) } : invoice;
+
+const balancePayments = (
+  payments: Lists["payment"],
+  invoices: Lists["invoice"],
+): Lists["payment"] => [
+  ...payments.flatMap((payment): Payment[] => [
+    { ...payment, kind: "payment" },
+    { ...payment, id: anId(), kind: "refund" },
+  ]),
+  ...invoices
+    .filter(({ paidAmount }) => paidAmount > 0)
+    .map(({ id, paidAmount }): Payment => ({
+      ...payments[0]!,
+      id: anId(),
+      kind: "payment",
+      invoiceId: id,
+      amount: paidAmount,
+    })),
+];
+
+const updateBillingStates = (lists: Lists) =>
+  lists.job.map((job) => ({
+    ...job,
+    ...calculateBillingState(job, {
+      quote: lists.quote.find(({ jobId }) => jobId === job.id) ?? null,
+      invoices: lists.invoice.filter(({ jobId }) => jobId === job.id),
+    }),
+  }));
 
 /** One to three records of every entity, generated from the kinds of their fields alone. */
 export function generateBusiness(generate: fc.GeneratorValue): BusinessRecords {
@@ -146,9 +182,18 @@ export function generateBusiness(generate: fc.GeneratorValue): BusinessRecords {
       Array.from({ length: recordCount }, () => addRecord(entity)),
     ]),
   ) as unknown as Lists;
-  const documentNumbers = [...lists.quote, ...lists.invoice].map(({ number }) => number);
+  const invoices = lists.invoice.map(settlePaidInvoice);
+  const documentNumbers = [...lists.quote, ...invoices, ...lists.creditNote].map(
+    ({ number }) => number,
+  );
   return {
-    settings: advanceSequences(addRecord("settings") as Settings, documentNumbers, []),
-    lists: { ...lists, stockAdjustment: balanceStock(lists) },
+    settings: advanceSequences(addRecord("settings") as Settings, documentNumbers),
+    lists: {
+      ...lists,
+      stockAdjustment: balanceStock(lists),
+      job: updateBillingStates(lists),
+      invoice: invoices,
+      payment: balancePayments(lists.payment, invoices),
+    },
   };
 }

@@ -85,7 +85,7 @@ export async function backUp(device: TestDevice, request?: Partial<BackupRequest
 
 /** Every record except the device's own state, and each photo's bytes by its name. */
 export async function readUserData(device: TestDevice) {
-  const { deviceState, ...records } = await device.records.snapshot();
+  const { deviceState, editorDraft: _editorDrafts, ...records } = await device.records.snapshot();
   const photos = records.jobPhoto.map(({ fileName }) => {
     const bytes = device.files.contents.get(`${deviceState[0]!.photoFolder}/${fileName}`);
     return [fileName, bytes && Buffer.from(bytes).toString("base64")];

@@ -1,7 +1,13 @@
 import { randomUUID } from "node:crypto";
 
+import { NOT_FROZEN } from "@panetally/contracts/billing/frozen-details";
 import type { Invoice, Line, Quote } from "@panetally/contracts/billing/records";
+import { calculateNetTotals } from "@panetally/contracts/billing/totals";
 import { ClientId, InvoiceId, JobId, LineId, QuoteId } from "@panetally/contracts/ids";
+import type { CreditNote, Payment } from "@panetally/contracts/payments/records";
+import { calculatePortionBetween } from "@panetally/contracts/tax/groups";
+import { createUnnamedTax } from "@panetally/contracts/tax/rates";
+import { aLine, anId, anInvoice, aQuote } from "@panetally/persistence/test/builders";
 
 import type { DocumentSources, InRegion } from "../../src/documents/sources";
 
@@ -14,6 +20,8 @@ export const documentLine = (changes: Partial<Line> = {}): Line => ({
   unit: "m2",
   unitPrice: 12_500,
   sizes: { measure: "mm", rows: [{ sides: [1200e6, 900e6], pieces: 2 }] },
+  taxParts: null,
+  option: null,
   ...changes,
 });
 
@@ -61,29 +69,80 @@ export const sources: InRegion<DocumentSources> & { invoice: Invoice; quote: Quo
       paymentInstructions: "Sort code 00-00-00\nAccount 12345678",
     },
   },
-  quote: {
+  quote: aQuote({
     ...priced,
     id: QuoteId.make(randomUUID()),
     number: "QUO-0003",
     validUntil: "2026-04-14",
     status: "sent",
-  },
-  invoice: {
+  }),
+  invoice: anInvoice({
     ...priced,
     id: InvoiceId.make(randomUUID()),
     clientId: ClientId.make(randomUUID()),
     number: "INV-0007",
     dueDate: "2026-03-29",
     status: "sent",
-    isDeposit: false,
-    paidAt: null,
-    lastPaidAt: null,
-    issuedBy: null,
-    issuedTo: null,
-  },
+  }),
 };
 
 export const withInvoice = (changes: Partial<Invoice>) => ({
   ...sources,
   invoice: { ...sources.invoice, ...changes },
 });
+
+const finalInvoice: Invoice = {
+  ...sources.invoice,
+  isFinal: true,
+  discountType: "none",
+  paidAmount: 405_00,
+  creditedAmount: 81_00,
+  lines: [
+    documentLine({ quantity: 8000 }),
+    aLine({ description: "Fitting", unitPrice: 200_00, taxParts: createUnnamedTax(5000) }),
+  ],
+  deductions: [
+    {
+      number: "INV-0006",
+      issueDate: "2026-03-01",
+      groups: [{ parts: createUnnamedTax(20_000), base: 500_00, taxes: [100_00] }],
+    },
+  ],
+};
+const entryFields = {
+  invoiceId: finalInvoice.id,
+  note: HOSTILE_NAME,
+  createdAt: "2026-03-20T12:00:00.000Z",
+};
+const payment: Payment = {
+  ...entryFields,
+  id: anId(),
+  kind: "payment",
+  paidAt: "2026-03-18",
+  amount: 405_00,
+  method: "transfer",
+};
+const creditNote: CreditNote = {
+  ...entryFields,
+  ...NOT_FROZEN,
+  id: anId(),
+  number: "CN-0001",
+  issueDate: "2026-03-20",
+  reason: "correction",
+  amount: 81_00,
+  groups: calculatePortionBetween(calculateNetTotals(finalInvoice), 729_00, 810_00),
+  isVoid: false,
+};
+const ledger = { payments: [payment], creditNotes: [creditNote] };
+
+/** A final invoice of 810.00 at two rates, of which half is paid and a tenth credited. */
+export const ledgerSources = {
+  ...sources,
+  invoice: finalInvoice,
+  payment,
+  creditNote,
+  ledger,
+  account: { ...ledger, invoices: [{ ...finalInvoice, total: 810_00 }] },
+  fromDay: null,
+  today: "2026-03-31",
+};

@@ -18,7 +18,12 @@ onEachRepository("settings", (open) => {
     await run(updatePreferences({ language: "ja" }));
     await run(updatePreferences({ theme: "dark" }));
     expect(await get("deviceState", "only")).toMatchObject({ changedSince: null });
-    const terms = { defaultTaxPercent: 9975, paymentTermsDays: 0 };
+    const terms = {
+      defaultTaxPercent: 9975,
+      defaultTaxParts: null,
+      pricesIncludeTax: true,
+      paymentTermsDays: 0,
+    };
     await run(updateTerms(terms));
     expect(await get("settings", "only")).toEqual({
       ...before,

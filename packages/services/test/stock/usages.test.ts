@@ -117,7 +117,15 @@ onEachRepository("usages", (open) => {
     const { glass, logged } = await stockroom(await open(), { unitCost: 1004 });
     const usage = { ...glass, ...(await logged(2160, { sizes: TWO_PANES })) };
     expect(linesFromUsages([usage], 112_500)).toEqual([
-      { description: "Float glass", quantity: 2160, unit: "m2", unitPrice: 2134, sizes: TWO_PANES },
+      {
+        description: "Float glass",
+        quantity: 2160,
+        unit: "m2",
+        unitPrice: 2134,
+        sizes: TWO_PANES,
+        taxParts: null,
+        option: null,
+      },
     ]);
   });
 });

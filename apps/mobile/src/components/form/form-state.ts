@@ -10,6 +10,8 @@ export type FormSnapshot = {
   /** The problem whose field should come into view. */
   readonly sought: FieldProblem | null;
   readonly isSaving: boolean;
+  /** Whether the user has chosen to leave without the changes. */
+  readonly isDiscarded?: true;
 };
 
 /** One place in a form's values. Each field follows only its own, so a keystroke draws one field. */

@@ -8,6 +8,7 @@ import type { Action } from "@panetally/services/action";
 import { useLayoutEffect, useState } from "react";
 
 import { createFields, topmost, valueAt, type Field } from "@/components/form/form-state";
+import { confirmAll, type Question } from "@/components/ui/dialog";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useWrite } from "@/hooks/use-write";
 import { createStore } from "@/lib/store";
@@ -17,10 +18,16 @@ export type TypedKind = NumberKind | { readonly side: Measure };
 /** The number typed at a dotted path: null when blank, and when unreadable, which marks the field. */
 export type ReadNumber = (path: string, kind: TypedKind) => number | null;
 
-type FormOptions<Values, Input, Saved> = {
+export type FormOptions<Values, Input, Saved> = {
   /** What the fields hold at first, in their order on the screen. Numbers are text. */
   readonly initial: Values;
+  /** Unsaved values to open with. They count as changes from `initial`. */
+  readonly restored?: NoInfer<Values>;
   readonly schema: InputSchema<Input>;
+  /** The field that shows an issue, where its path in the input is another. */
+  readonly getFieldPath?: (inputPath: string) => string;
+  /** Asked before a valid input is saved. */
+  readonly listQuestions?: (input: NoInfer<Input>) => ReadonlyArray<Question>;
   readonly toInput: (values: Values, number: ReadNumber) => Record<keyof NoInfer<Input>, unknown>;
   /** Null for a form that hands its input on without storing anything. */
   readonly save: ((input: Input) => Action<Saved>) | null;
@@ -47,8 +54,10 @@ function review<Values, Input>(
   {
     schema,
     toInput,
+    getFieldPath = (inputPath) => inputPath,
     numbers,
-  }: Pick<FormOptions<Values, Input, unknown>, "schema" | "toInput"> & Pick<Localizer, "numbers">,
+  }: Pick<FormOptions<Values, Input, unknown>, "schema" | "toInput" | "getFieldPath"> &
+    Pick<Localizer, "numbers">,
 ): Reviewed<Input> {
   const unread: Array<FieldProblem> = [];
   const number: ReadNumber = (path, kind) => {
@@ -61,7 +70,13 @@ function review<Values, Input>(
     return null;
   };
   const checked = check(schema, toInput(values, number));
-  if (!checked.ok) return { validationIssues: [...unread, ...checked.validationIssues] };
+  if (!checked.ok) {
+    const issues = checked.validationIssues.map((issue) => ({
+      ...issue,
+      path: getFieldPath(issue.path),
+    }));
+    return { validationIssues: [...unread, ...issues] };
+  }
   return unread.length > 0
     ? { validationIssues: unread }
     : { input: checked.value, validationIssues: [] };
@@ -69,8 +84,11 @@ function review<Values, Input>(
 
 export function useForm<Values, Input, Saved = Input>({
   initial,
+  restored,
   schema,
   toInput,
+  getFieldPath,
+  listQuestions,
   save,
   onSaved,
 }: FormOptions<Values, Input, Saved>): Form<Values, Saved> {
@@ -78,14 +96,12 @@ export function useForm<Values, Input, Saved = Input>({
   const write = useWrite();
   const [failure, setFailure] = useState<Failure | null>(null);
   const [{ root, reviewer, closed }] = useState(() => {
-    const latest = createStore({ schema, toInput, numbers });
-    return {
-      root: createFields(initial, (values) => review(values, latest.get()).validationIssues),
-      reviewer: latest,
-      closed: createStore(false),
-    };
+    const latest = createStore({ schema, toInput, getFieldPath, numbers });
+    const fields = createFields(initial, (values) => review(values, latest.get()).validationIssues);
+    if (restored !== undefined) fields.set(restored);
+    return { root: fields, reviewer: latest, closed: createStore(false) };
   });
-  useLayoutEffect(() => reviewer.set({ schema, toInput, numbers }));
+  useLayoutEffect(() => reviewer.set({ schema, toInput, getFieldPath, numbers }));
   const { state } = root;
 
   const mark = (validationIssues: ReadonlyArray<FieldProblem>): void => {
@@ -109,16 +125,19 @@ export function useForm<Values, Input, Saved = Input>({
         state.set({ ...state.get(), clean: root.get(), isSaving: false });
         (instead ?? onSaved)(saved, root.get());
       };
-      if (save === null) return finish(input as Saved);
-      state.set({ ...state.get(), isSaving: true });
-      write.run(save(input), {
-        onDone: finish,
-        onFailure: (reason) => {
-          state.set({ ...state.get(), isSaving: false });
-          if (reason._tag === "InvalidInput") mark(reason.validationIssues);
-          else setFailure(reason);
-        },
-      });
+      const saveInput = (): void => {
+        if (save === null) return finish(input as Saved);
+        state.set({ ...state.get(), isSaving: true });
+        write.run(save(input), {
+          onDone: finish,
+          onFailure: (reason) => {
+            state.set({ ...state.get(), isSaving: false });
+            if (reason._tag === "InvalidInput") mark(reason.validationIssues);
+            else setFailure(reason);
+          },
+        });
+      };
+      confirmAll(listQuestions?.(input) ?? [], saveInput);
     },
     reset: (values) => {
       closed.set(false);

@@ -20,6 +20,8 @@ export type Question = {
   readonly action: string;
   /** The label of the cancelling button. Null omits that button. */
   readonly dismiss?: string | null;
+  /** A third answer, above the other two. */
+  readonly alternative?: { readonly label: string; readonly onPress: () => void };
   readonly variant?: "filled" | "danger";
 };
 
@@ -46,6 +48,7 @@ export function Dialog({
   message,
   action,
   dismiss,
+  alternative,
   variant = "filled",
   onConfirm,
   onClose,
@@ -71,14 +74,24 @@ export function Dialog({
             </Column>
             {children}
           </ScrollView>
-          <View style={styles.answers}>
+          <Column style={styles.answers}>
+            {alternative ? (
+              <Button
+                label={alternative.label}
+                onPress={() => {
+                  onClose();
+                  alternative.onPress();
+                }}
+                testID="alternative"
+              />
+            ) : null}
             <Shares gap={8} least={140}>
               {dismiss === null ? null : (
                 <Button label={dismiss ?? t("common.cancel")} onPress={onClose} testID="cancel" />
               )}
               <Button label={action} onPress={onConfirm} testID="confirm" variant={variant} />
             </Shares>
-          </View>
+          </Column>
         </View>
       </DialogArea>
     </Overlay>
@@ -90,6 +103,15 @@ const asked = createStore<(Question & { readonly onConfirm: () => void }) | null
 /** Asks before something is done. */
 export const confirm = (question: Question, onConfirm: () => void): void =>
   asked.set({ ...question, onConfirm });
+
+/** Asks each of `questions` in turn, and stops at the first that is not confirmed. */
+export function confirmAll(
+  [question, ...remaining]: ReadonlyArray<Question>,
+  onConfirm: () => void,
+): void {
+  if (question === undefined) onConfirm();
+  else confirm(question, () => confirmAll(remaining, onConfirm));
+}
 
 export const closeConfirmation = (): void => asked.set(null);
 

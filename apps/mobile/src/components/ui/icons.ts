@@ -2,10 +2,12 @@ import Add01Icon from "@hugeicons/core-free-icons/Add01Icon";
 import Alert02Icon from "@hugeicons/core-free-icons/Alert02Icon";
 import ArchiveIcon from "@hugeicons/core-free-icons/ArchiveIcon";
 import ArrowDown01Icon from "@hugeicons/core-free-icons/ArrowDown01Icon";
+import ArrowDown02Icon from "@hugeicons/core-free-icons/ArrowDown02Icon";
 import ArrowLeft01Icon from "@hugeicons/core-free-icons/ArrowLeft01Icon";
 import ArrowLeft02Icon from "@hugeicons/core-free-icons/ArrowLeft02Icon";
 import ArrowRight01Icon from "@hugeicons/core-free-icons/ArrowRight01Icon";
 import ArrowTurnBackwardIcon from "@hugeicons/core-free-icons/ArrowTurnBackwardIcon";
+import ArrowUp02Icon from "@hugeicons/core-free-icons/ArrowUp02Icon";
 import Calendar03Icon from "@hugeicons/core-free-icons/Calendar03Icon";
 import CallIcon from "@hugeicons/core-free-icons/CallIcon";
 import Camera01Icon from "@hugeicons/core-free-icons/Camera01Icon";
@@ -14,6 +16,7 @@ import ChartHistogramIcon from "@hugeicons/core-free-icons/ChartHistogramIcon";
 import CheckmarkCircle02Icon from "@hugeicons/core-free-icons/CheckmarkCircle02Icon";
 import Clock01Icon from "@hugeicons/core-free-icons/Clock01Icon";
 import Coins01Icon from "@hugeicons/core-free-icons/Coins01Icon";
+import Copy01Icon from "@hugeicons/core-free-icons/Copy01Icon";
 import DashboardSquare01Icon from "@hugeicons/core-free-icons/DashboardSquare01Icon";
 import Delete02Icon from "@hugeicons/core-free-icons/Delete02Icon";
 import Download04Icon from "@hugeicons/core-free-icons/Download04Icon";
@@ -61,6 +64,7 @@ export const ICONS = {
   clients: UserMultipleIcon,
   clock: Clock01Icon,
   close: Cancel01Icon,
+  copy: Copy01Icon,
   dashboard: DashboardSquare01Icon,
   delete: Delete02Icon,
   down: ArrowDown01Icon,
@@ -75,6 +79,8 @@ export const ICONS = {
   minus: MinusSignIcon,
   money: Coins01Icon,
   more: MoreHorizontalIcon,
+  moveDown: ArrowDown02Icon,
+  moveUp: ArrowUp02Icon,
   number: HashtagIcon,
   paid: CheckmarkCircle02Icon,
   percent: PercentIcon,

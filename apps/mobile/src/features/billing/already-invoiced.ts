@@ -1,14 +1,15 @@
+import type { Invoice } from "@panetally/contracts/billing/records";
 import { sumOf } from "@panetally/contracts/numbers";
+import { calculateUncreditedAmount } from "@panetally/contracts/payments/ledger";
 import type { Localizer } from "@panetally/i18n/localizer";
-import type { InvoiceRow } from "@panetally/persistence/queries/invoices";
 
-/** A hint for whoever bills a job once more. */
-export const alreadyInvoiced = (
-  invoices: ReadonlyArray<InvoiceRow>,
+/** A hint for whoever bills a job once more. It counts drafts, and leaves out what was credited. */
+export const describeInvoicedAmount = (
+  invoices: ReadonlyArray<Invoice>,
   { t, format }: Pick<Localizer, "t" | "format">,
 ): string | undefined =>
   invoices.length === 0
     ? undefined
     : t("billing.alreadyInvoiced", {
-        amount: format.money(sumOf(invoices.map(({ total }) => total))),
+        amount: format.money(sumOf(invoices.map(calculateUncreditedAmount))),
       });

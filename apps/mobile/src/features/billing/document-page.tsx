@@ -1,10 +1,12 @@
-import type { DocumentView, LineView, PartyView } from "@panetally/services/documents/view";
+import type { PartyView } from "@panetally/services/documents/page-view";
+import type { DocumentView, LineView } from "@panetally/services/documents/view";
 import { Fragment, type ReactNode } from "react";
 
 import { Card } from "@/components/ui/card";
 import { Column, Divider, Shares, Split } from "@/components/ui/layout";
-import { SumLine } from "@/components/ui/sum-line";
 import { Figure, Text } from "@/components/ui/text";
+import { SumRows } from "@/features/billing/sum-rows";
+import { useLocalizer } from "@/hooks/use-localizer";
 import { textWidth } from "@/theme/typography";
 
 type FactProps = {
@@ -37,7 +39,10 @@ function Fact({ label, value, details = [], testID }: FactProps): ReactNode {
 function PricedLine({ line }: { readonly line: LineView }): ReactNode {
   return (
     <Column gap={0}>
-      <Fact details={line.sizes} value={line.description} />
+      <Fact
+        details={line.tax === null ? line.sizes : [...line.sizes, line.tax]}
+        value={line.description}
+      />
       <Split
         end={<Figure>{line.amount}</Figure>}
         least={Math.max(96, textWidth(line.unitPrice.length, "small"))}
@@ -50,6 +55,7 @@ function PricedLine({ line }: { readonly line: LineView }): ReactNode {
 
 /** A quote or an invoice as a page to read, with what its PDF says. */
 export function DocumentPage({ view }: { readonly view: DocumentView }): ReactNode {
+  const { t } = useLocalizer();
   return (
     <Card>
       {view.from.name ? (
@@ -60,7 +66,7 @@ export function DocumentPage({ view }: { readonly view: DocumentView }): ReactNo
       ) : null}
       <Fact details={view.to.details} label={view.toLabel} value={view.to.name} />
       <Shares least={136}>
-        {view.dates.map(({ key, label, value }) => (
+        {view.facts.map(({ key, label, value }) => (
           <Fact key={key} label={label} testID={`figure-${key}`} value={value} />
         ))}
       </Shares>
@@ -72,11 +78,19 @@ export function DocumentPage({ view }: { readonly view: DocumentView }): ReactNo
         </Fragment>
       ))}
       <Column gap={4}>
-        {view.breakdown.map(({ key, label, value }) => (
-          <SumLine key={key} label={label} name={key} value={value} />
-        ))}
-        <SumLine label={view.total.label} name="total" value={view.total.value} variant="result" />
+        <SumRows rows={[...view.breakdown, view.total, ...view.afterTotal]} />
       </Column>
+      {view.options.length > 0 ? (
+        <Column gap={12} testID="options">
+          <Divider />
+          <Text tone="neutral" variant="label">
+            {t("document.options")}
+          </Text>
+          {view.options.map((line) => (
+            <PricedLine key={line.id} line={line} />
+          ))}
+        </Column>
+      ) : null}
       {view.remarks.map(({ key, label, value }) => (
         <Fact key={key} label={label} value={value} />
       ))}

@@ -1,14 +1,16 @@
 import type { Client } from "@panetally/contracts/clients/records";
 import type { Job } from "@panetally/contracts/jobs/records";
+import type { Translate } from "@panetally/i18n/translator";
 import type { Action } from "@panetally/services/action";
 import type { DocumentView } from "@panetally/services/documents/view";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 
+import { ActionSheet, type SheetAction } from "@/components/ui/action-sheet";
+import { IconButton } from "@/components/ui/button";
 import { Rows } from "@/components/ui/card";
-import { confirm } from "@/components/ui/dialog";
+import { confirm, type Question } from "@/components/ui/dialog";
 import { Column, Inline } from "@/components/ui/layout";
-import { RecordActions } from "@/components/ui/record-actions";
 import { Row } from "@/components/ui/row";
 import { Screen } from "@/components/ui/screen";
 import { FittedFigure, Text } from "@/components/ui/text";
@@ -18,22 +20,35 @@ import { useLocalizer } from "@/hooks/use-localizer";
 import { useWrite } from "@/hooks/use-write";
 import type { RouteMatcher } from "@/lib/obsolete-routes";
 
-type Changes = {
-  readonly editLabel: string;
-  readonly editRoute: string;
-  readonly deleteLabel: string;
-  readonly deletion: Action;
+type Deletion = {
+  readonly label: string;
+  readonly action: Action;
   readonly showsDocument: RouteMatcher;
-  readonly afterDeletion: string;
+  readonly nextRoute: string;
+  /** Overrides parts of the usual question. */
+  readonly question?: Partial<Question>;
 };
+
+export const createDeleteQuestion = (number: string, t: Translate): Question => ({
+  title: t("billing.deleteTitle", { number }),
+  message: t("billing.deleteMessage"),
+  action: t("common.delete"),
+  variant: "danger",
+});
 
 type DocumentScreenProps = {
   readonly view: DocumentView;
   readonly client: Client;
   readonly job: Job | null;
   readonly status: ReactNode;
-  /** Null while the document is locked. */
-  readonly changes: Changes | null;
+  /** Shown under the total. */
+  readonly totalNote?: string | null;
+  /** Null while the document is locked, as is `deletion`. */
+  readonly edit: { readonly label: string; readonly route: string } | null;
+  readonly deletion: Deletion | null;
+  readonly moreActions: ReadonlyArray<SheetAction | false>;
+  /** Shown under the page. */
+  readonly footer: ReactNode;
   /** What can be done with it now. */
   readonly children: ReactNode;
 };
@@ -43,7 +58,11 @@ export function DocumentScreen({
   client,
   job,
   status,
-  changes,
+  totalNote,
+  edit,
+  deletion,
+  moreActions,
+  footer,
   children,
 }: DocumentScreenProps): ReactNode {
   const { t } = useLocalizer();
@@ -51,24 +70,46 @@ export function DocumentScreen({
   const leaveDeleted = useLeaveDeleted();
   const { number } = view;
 
-  const remove = ({ deletion, showsDocument, afterDeletion }: Changes): void =>
-    confirm(
-      {
-        title: t("billing.deleteTitle", { number }),
-        message: t("billing.deleteMessage"),
-        action: t("common.delete"),
-        variant: "danger",
-      },
-      () =>
-        write.run(deletion, {
-          done: t("billing.deleted", { number }),
-          onDone: () => leaveDeleted(showsDocument, afterDeletion),
-        }),
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  const offerDeletion = ({ action, showsDocument, nextRoute, question }: Deletion): void =>
+    confirm({ ...createDeleteQuestion(number, t), ...question }, () =>
+      write.run(action, {
+        done: t("billing.deleted", { number }),
+        onDone: () => leaveDeleted(showsDocument, nextRoute),
+      }),
     );
 
   return (
     <Screen
-      actions={changes && <RecordActions {...changes} onDelete={() => remove(changes)} />}
+      actions={
+        <>
+          {edit ? (
+            <IconButton
+              icon="edit"
+              label={edit.label}
+              onPress={() => router.navigate(edit.route)}
+              testID="action-edit"
+            />
+          ) : null}
+          {deletion ? (
+            <IconButton
+              icon="delete"
+              label={deletion.label}
+              onPress={() => offerDeletion(deletion)}
+              testID="action-delete"
+            />
+          ) : null}
+          {moreActions.some(Boolean) ? (
+            <IconButton
+              icon="more"
+              label={t("common.moreActions")}
+              onPress={() => setIsMenuOpen(true)}
+              testID="action-more"
+            />
+          ) : null}
+        </>
+      }
       title={view.title}
     >
       <Column gap={16}>
@@ -80,10 +121,12 @@ export function DocumentScreen({
             {status}
           </Inline>
           <FittedFigure variant="title">{view.total.value}</FittedFigure>
+          {totalNote ? <Text variant="strong">{totalNote}</Text> : null}
         </Column>
         <Column>{children}</Column>
       </Column>
       <DocumentPage view={view} />
+      {footer}
       <Rows>
         {job ? (
           <Row
@@ -101,6 +144,9 @@ export function DocumentScreen({
           title={client.name}
         />
       </Rows>
+      {isMenuOpen ? (
+        <ActionSheet actions={moreActions} onClose={() => setIsMenuOpen(false)} title={number} />
+      ) : null}
     </Screen>
   );
 }

@@ -1,37 +1,55 @@
+import { redateInvoice, redateQuote } from "@panetally/contracts/billing/issue-date";
 import type { Settings } from "@panetally/contracts/settings/records";
-import { markInvoiceSent } from "@panetally/services/billing/invoice-transitions";
-import { setQuoteStatus } from "@panetally/services/billing/quotes";
-import { printableInvoice, printableQuote } from "@panetally/services/documents/printable";
+import {
+  checkInvoiceSendable,
+  markInvoiceSent,
+} from "@panetally/services/billing/invoice-transitions";
+import { checkQuoteSendable, setQuoteStatus } from "@panetally/services/billing/quotes";
+import {
+  renderInvoice,
+  renderQuote,
+  type Printable,
+} from "@panetally/services/documents/printable";
 import type { InvoiceSources, QuoteSources } from "@panetally/services/documents/sources";
-import { useState, type ReactNode } from "react";
+import { formatQuoteNumber } from "@panetally/services/documents/view";
+import type { ReactNode } from "react";
 
 import { Button, type ButtonLook } from "@/components/ui/button";
 import { confirm } from "@/components/ui/dialog";
-import { BusinessSheet } from "@/features/billing/business-sheet";
+import { useSharePdf } from "@/features/billing/use-share-pdf";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useSettings } from "@/hooks/use-settings";
+import { useToday } from "@/hooks/use-today";
 import { useWrite } from "@/hooks/use-write";
-import { isCausedByFullDisk } from "@/lib/device";
-import { sharePdf } from "@/lib/print";
-import { toast } from "@/lib/toast-queue";
 
 type SharePdfButtonProps = ButtonLook & {
   readonly subject: Omit<QuoteSources, "settings"> | Omit<InvoiceSources, "settings">;
 };
 
 export function SharePdfButton({ subject, ...look }: SharePdfButtonProps): ReactNode {
-  const { t, region } = useLocalizer();
-  const current = useSettings();
+  const localizer = useLocalizer();
+  const { t, region } = localizer;
+  const today = useToday();
   const write = useWrite();
-  const [phase, setPhase] = useState<"resting" | "naming" | "sharing">("resting");
+  const { share, isPending, businessSheet } = useSharePdf();
   const isQuote = "quote" in subject;
-  const { number, status } = isQuote ? subject.quote : subject.invoice;
+
+  const render = (settings: Settings): Printable =>
+    isQuote
+      ? renderQuote({ ...subject, quote: redateQuote(subject.quote, today), settings, region })
+      : renderInvoice({
+          ...subject,
+          invoice: redateInvoice(subject.invoice, today),
+          settings,
+          region,
+        });
 
   // A share sheet does not report whether anything was sent.
   const offerMarkSent = (): void =>
     confirm(
       {
-        title: t("billing.sentTitle", { number }),
+        title: t("billing.sentTitle", {
+          number: isQuote ? formatQuoteNumber(subject.quote, localizer) : subject.invoice.number,
+        }),
         message: t("billing.sentHint"),
         action: t("billing.markSent"),
         dismiss: t("common.notNow"),
@@ -41,40 +59,22 @@ export function SharePdfButton({ subject, ...look }: SharePdfButtonProps): React
           isQuote
             ? setQuoteStatus({ id: subject.quote.id, status: "sent" })
             : markInvoiceSent({ id: subject.invoice.id }),
-          {
-            done: t("billing.markedSent"),
-          },
+          { done: t("billing.markedSent") },
         ),
     );
 
-  const share = (settings: Settings): void => {
-    setPhase("sharing");
-    void sharePdf(
-      isQuote
-        ? printableQuote({ ...subject, settings, region })
-        : printableInvoice({ ...subject, settings, region }),
-    )
-      .then(status === "draft" ? offerMarkSent : null, async (error: unknown) =>
-        toast(
-          t((await isCausedByFullDisk(error)) ? "errors.diskFull" : "common.shareFailed"),
-          "danger",
-        ),
-      )
-      .finally(() => setPhase("resting"));
-  };
-
-  const start = (): void => {
-    if (phase !== "resting") return;
-    if (current.business.name === null) setPhase("naming");
-    else share(current);
+  const startSharing = (): void => {
+    const { status } = isQuote ? subject.quote : subject.invoice;
+    if (status !== "draft") return share({ render });
+    write.run(isQuote ? checkQuoteSendable(subject.quote) : checkInvoiceSendable(subject.invoice), {
+      onDone: () => share({ render, onShared: offerMarkSent }),
+    });
   };
 
   return (
     <>
-      <Button onPress={start} pending={phase === "sharing"} {...look} />
-      {phase === "naming" ? (
-        <BusinessSheet onClose={() => setPhase("resting")} onSaved={share} />
-      ) : null}
+      <Button onPress={startSharing} pending={isPending} {...look} />
+      {businessSheet}
     </>
   );
 }

@@ -14,6 +14,7 @@ import { Screen } from "@/components/ui/screen";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { Tiles } from "@/components/ui/tile";
+import { ClientAccountRows } from "@/features/clients/client-account";
 import { ClientContact } from "@/features/clients/client-contact";
 import { ClientHistory } from "@/features/clients/client-history";
 import { useLeaveDeleted } from "@/hooks/use-deleted-routes";
@@ -28,7 +29,7 @@ function ClientPage({ detail }: { readonly detail: ClientDetail }): ReactNode {
   const write = useWrite();
   const leaveDeleted = useLeaveDeleted();
   const [blocked, setBlocked] = useState(false);
-  const { client, revenue, owed, jobCount, invoiceCount } = detail;
+  const { client, revenue, owed, toRefund, jobCount, invoiceCount } = detail;
   const { id, name } = client;
 
   const remove = (): void => {
@@ -68,6 +69,9 @@ function ClientPage({ detail }: { readonly detail: ClientDetail }): ReactNode {
           tiles={[
             { name: "clientRevenue", label: t("clients.revenue"), value: format.money(revenue) },
             { name: "owed", label: t("clients.owed"), value: format.money(owed) },
+            ...(toRefund > 0
+              ? [{ name: "toRefund", label: t("payments.toRefund"), value: format.money(toRefund) }]
+              : []),
           ]}
         />
         <Shares gap={8}>
@@ -84,6 +88,7 @@ function ClientPage({ detail }: { readonly detail: ClientDetail }): ReactNode {
           />
         </Shares>
       </Column>
+      <ClientAccountRows detail={detail} />
       <ClientContact client={client} />
       <Notes text={client.notes} />
       <ClientHistory detail={detail} />

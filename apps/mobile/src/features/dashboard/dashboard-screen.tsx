@@ -14,6 +14,7 @@ import { DamageBanner, PendingPartsBanner } from "@/features/backup/storage-bann
 import { openInvoices } from "@/features/billing/invoices/invoice-views";
 import { FirstRun } from "@/features/dashboard/first-run";
 import { FollowUps } from "@/features/dashboard/follow-ups";
+import { UnfinishedDraftBanners } from "@/features/dashboard/unfinished-drafts";
 import { LowStockBanner } from "@/features/inventory/low-stock-banner";
 import { openJobs } from "@/features/jobs/job-filter";
 import { JobListRow } from "@/features/jobs/job-row";
@@ -34,6 +35,7 @@ export function DashboardScreen(): ReactNode {
             {figures.hasData ? null : <FirstRun />}
             <Column>
               <DamageBanner />
+              <UnfinishedDraftBanners />
               <LowStockBanner count={figures.lowStockCount} />
               <BackupReminder />
               <PendingPartsBanner />

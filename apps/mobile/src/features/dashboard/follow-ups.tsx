@@ -38,6 +38,13 @@ const FOLLOW_UPS = [
     tone: "info",
     open: () => openInvoices("draft"),
   },
+  {
+    name: "refundCount",
+    label: "payments.toRefund",
+    icon: "undo",
+    tone: "warning",
+    open: () => openInvoices("toRefund"),
+  },
 ] as const;
 
 export function FollowUps({ figures }: { readonly figures: DashboardFigures }): ReactNode {
@@ -45,23 +52,25 @@ export function FollowUps({ figures }: { readonly figures: DashboardFigures }): 
   return (
     <Section title={t("dashboard.attention")}>
       <Rows>
-        {FOLLOW_UPS.map(({ name, label, icon, tone, open }) => (
-          <Row
-            end={
-              <Figure
-                testID={`figure-${name}`}
-                tone={figures[name] > 0 ? tone : "neutral"}
-                variant="strong"
-              >
-                {format.count(figures[name])}
-              </Figure>
-            }
-            icon={icon}
-            key={name}
-            onPress={open}
-            title={t(label)}
-          />
-        ))}
+        {FOLLOW_UPS.filter(({ name }) => name !== "refundCount" || figures[name] > 0).map(
+          ({ name, label, icon, tone, open }) => (
+            <Row
+              end={
+                <Figure
+                  testID={`figure-${name}`}
+                  tone={figures[name] > 0 ? tone : "neutral"}
+                  variant="strong"
+                >
+                  {format.count(figures[name])}
+                </Figure>
+              }
+              icon={icon}
+              key={name}
+              onPress={open}
+              title={t(label)}
+            />
+          ),
+        )}
       </Rows>
     </Section>
   );

@@ -9,6 +9,7 @@ import type { ReactNode } from "react";
 import { DayField } from "@/components/form/day-field";
 import { FormScreen } from "@/components/form/form-screen";
 import { NumberField } from "@/components/form/number-field";
+import { listDayQuestions } from "@/components/form/questions";
 import { TextField } from "@/components/form/text-field";
 import { useForm } from "@/components/form/use-form";
 import { IconButton } from "@/components/ui/button";
@@ -65,7 +66,8 @@ type ExpenseFormProps = {
 };
 
 export function ExpenseForm({ expense, job }: ExpenseFormProps): ReactNode {
-  const { t, numbers } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t, numbers } = localizer;
   const today = useToday();
   const initial: Values = {
     amount: expense ? numbers.toField(expense.amount, "money") : "",
@@ -84,6 +86,8 @@ export function ExpenseForm({ expense, job }: ExpenseFormProps): ReactNode {
       categoryId: values.categoryId?.id,
       jobId: values.jobId?.id ?? null,
     }),
+    listQuestions: ({ date }) =>
+      date === expense?.date ? [] : listDayQuestions(date, today, localizer),
     save: saveExpense,
     onSaved: () => {
       toast(t("common.saved"));

@@ -1,6 +1,6 @@
 import { fold } from "@panetally/contracts/search";
 import { TypedUnit } from "@panetally/contracts/stock/inputs";
-import { BUILT_IN_UNITS } from "@panetally/contracts/stock/records";
+import { BUILT_IN_UNITS, MATERIAL_UNITS } from "@panetally/contracts/stock/records";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -60,18 +60,19 @@ function OtherUnitSheet({ onPick, onClose }: UnitSheetProps): ReactNode {
 function UnitSheet({
   title,
   value,
+  units,
   optional,
   onPick,
   onClose,
 }: UnitSheetProps & {
   readonly title: string;
   readonly value: string | null;
+  readonly units: ReadonlyArray<string>;
   readonly optional?: boolean;
 }): ReactNode {
   const { t, format } = useLocalizer();
   const [typing, setTyping] = useState(false);
-  const units = new Set([...BUILT_IN_UNITS, value, null]);
-  const offered = [...units].filter((unit) => optional || unit !== null);
+  const offered = [...new Set([...units, value, null])].filter((unit) => optional || unit !== null);
   if (typing) return <OtherUnitSheet onClose={() => setTyping(false)} onPick={onPick} />;
   return (
     <Sheet onClose={onClose} title={title} variant="rows">
@@ -102,11 +103,18 @@ function UnitSheet({
 type UnitFieldProps = Labelled & {
   readonly field: Field<string | null>;
   readonly optional?: boolean;
+  readonly units?: ReadonlyArray<string>;
   readonly disabled?: boolean;
   readonly onChange?: (unit: string | null) => void;
 };
 
-export function UnitField({ field, optional, onChange, ...picker }: UnitFieldProps): ReactNode {
+export function UnitField({
+  field,
+  optional,
+  units = MATERIAL_UNITS,
+  onChange,
+  ...picker
+}: UnitFieldProps): ReactNode {
   const { t, format } = useLocalizer();
   const value = useValue(field);
   return (
@@ -126,6 +134,7 @@ export function UnitField({ field, optional, onChange, ...picker }: UnitFieldPro
           }}
           optional={optional}
           title={picker.label}
+          units={units}
           value={value}
         />
       )}

@@ -75,17 +75,22 @@ type JobFieldProps = {
   /** Offers only this client's jobs. */
   readonly client?: PickedClient | null;
   readonly onPick?: JobPickerProps["onPick"];
+  readonly onClear?: () => void;
 };
 
 /** An optional link to a job. */
-export function JobField({ field, client = null, onPick }: JobFieldProps): ReactNode {
+export function JobField({ field, client = null, onPick, onClear }: JobFieldProps): ReactNode {
   const { t } = useLocalizer();
   const chosen = useValue(field);
+  const clearJob = (): void => {
+    field.set(null);
+    onClear?.();
+  };
   return (
     <PickerField
       field={field}
       label={t("jobs.one")}
-      onClear={chosen ? () => field.set(null) : undefined}
+      onClear={chosen ? clearJob : undefined}
       placeholder={t("jobs.none")}
       shown={chosen?.title}
     >

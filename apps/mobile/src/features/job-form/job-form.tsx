@@ -58,10 +58,14 @@ function EssentialFields({
   );
 }
 
-export function JobForm(start: JobFormProps): ReactNode {
+/** `nextPath` is the screen under the job's own that opens after the save. */
+export function JobForm({
+  nextPath = "",
+  ...start
+}: JobFormProps & { readonly nextPath?: string }): ReactNode {
   const { t } = useLocalizer();
   const showSaved = useShowSaved(start.job !== undefined);
-  const form = useJobForm(start, ({ id }) => showSaved(`/jobs/${id}`));
+  const form = useJobForm(start, ({ id }) => showSaved(`/jobs/${id}${nextPath}`));
   return (
     <FormScreen form={form} title={t(start.job ? "jobs.edit" : "jobs.add")}>
       <EssentialFields form={form} {...start} />

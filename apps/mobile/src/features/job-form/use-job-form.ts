@@ -1,6 +1,8 @@
 import type { Client } from "@panetally/contracts/clients/records";
+import type { QuoteId } from "@panetally/contracts/ids";
 import { JobInput } from "@panetally/contracts/jobs/inputs";
 import type { Job } from "@panetally/contracts/jobs/records";
+import { copyQuoteToNewJob } from "@panetally/services/jobs/copy-quote";
 import { saveJob } from "@panetally/services/jobs/save-job";
 
 import { useForm, type Form } from "@/components/form/use-form";
@@ -14,11 +16,13 @@ export type JobValues = Pick<Job, "title" | "type" | "status" | "scheduledDate">
 
 export type JobStart = {
   readonly job?: Partial<Job>;
+  /** The quote that the new job gets a copy of. */
+  readonly sourceQuoteId?: QuoteId;
   readonly client?: (PickedClient & Partial<Pick<Client, "address">>) | null;
 };
 
 export function useJobForm(
-  { job = {}, client = null }: JobStart,
+  { job = {}, client = null, sourceQuoteId }: JobStart,
   onSaved: (saved: Job, values: JobValues) => void,
 ): Form<JobValues, Job> {
   const { numbers } = useLocalizer();
@@ -42,7 +46,7 @@ export function useJobForm(
       estimatedCost: number("estimatedCost", "money"),
       actualCost: number("actualCost", "money"),
     }),
-    save: saveJob,
+    save: sourceQuoteId ? (input) => copyQuoteToNewJob({ job: input, sourceQuoteId }) : saveJob,
     onSaved,
   });
 }

@@ -1,6 +1,8 @@
-import { takesDeposit } from "@panetally/contracts/billing/invoice-plan";
+import { canTakeDeposit } from "@panetally/contracts/billing/deposits";
 import { getNextStep } from "@panetally/contracts/jobs/next-step";
 import type { JobDetail } from "@panetally/persistence/queries/job-detail";
+import { formatQuoteNumber } from "@panetally/services/documents/view";
+import { setJobNoCharge } from "@panetally/services/jobs/set-job-status";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 
@@ -10,10 +12,14 @@ import { Amount } from "@/components/ui/text";
 import { InvoiceListRow } from "@/features/billing/invoices/invoice-row";
 import { DepositSheet } from "@/features/billing/quotes/deposit-sheet";
 import { QuoteBadge } from "@/features/billing/quotes/quote-badge";
+import { JobMoneyCard } from "@/features/jobs/job-money";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { useWrite } from "@/hooks/use-write";
 
 export function JobDocuments({ detail }: { readonly detail: JobDetail }): ReactNode {
-  const { t } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const write = useWrite();
   const [asking, setAsking] = useState(false);
   const { job, quote, invoices } = detail;
   return (
@@ -31,7 +37,7 @@ export function JobDocuments({ detail }: { readonly detail: JobDetail }): ReactN
             mark={null}
             onPress={() => router.navigate(`/jobs/${job.id}/quote`)}
             testID="row"
-            title={quote.number}
+            title={formatQuoteNumber(quote, localizer)}
             variant="record"
           />
         ) : null}
@@ -47,7 +53,7 @@ export function JobDocuments({ detail }: { readonly detail: JobDetail }): ReactN
             variant="action"
           />
         ) : null}
-        {quote && takesDeposit(detail) ? (
+        {quote && canTakeDeposit(detail) ? (
           <Row
             icon="percent"
             onPress={() => setAsking(true)}
@@ -63,7 +69,22 @@ export function JobDocuments({ detail }: { readonly detail: JobDetail }): ReactN
           title={t("jobs.steps.createInvoice")}
           variant="action"
         />
+        {job.needsInvoice ? (
+          <Row
+            details={[t("jobs.noChargeHint")]}
+            icon="tick"
+            onPress={() =>
+              write.run(setJobNoCharge({ id: job.id, isNoCharge: true }), {
+                done: t("jobs.closed"),
+              })
+            }
+            testID="action-noCharge"
+            title={t("jobs.noCharge")}
+            variant="action"
+          />
+        ) : null}
       </Rows>
+      <JobMoneyCard detail={detail} />
       {asking && quote ? (
         <DepositSheet invoices={invoices} onClose={() => setAsking(false)} quote={quote} />
       ) : null}

@@ -1,40 +1,30 @@
-import { uninvoicedOf } from "@panetally/contracts/billing/invoice-plan";
 import { getNextStep } from "@panetally/contracts/jobs/next-step";
-import { invoiceDetail } from "@panetally/persistence/queries/documents";
+import type { Job } from "@panetally/contracts/jobs/records";
 import type { JobDetail } from "@panetally/persistence/queries/job-detail";
-import { setJobStatus } from "@panetally/services/jobs/set-job-status";
+import { setJobNoCharge, setJobStatus } from "@panetally/services/jobs/set-job-status";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/banner";
-import { Button, type ButtonLook } from "@/components/ui/button";
-import { Loaded } from "@/components/ui/loaded";
-import { MarkPaidButton } from "@/features/billing/invoices/mark-paid-button";
+import { Button } from "@/components/ui/button";
+import { MarkPaidButton } from "@/features/billing/payments/mark-paid-button";
+import { RefundButton } from "@/features/billing/payments/refund-sheet";
 import { RecordAnswerButton } from "@/features/billing/quotes/quote-answer";
 import { SharePdfButton } from "@/features/billing/share-pdf-button";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useQuery } from "@/hooks/use-query";
 import { useWrite } from "@/hooks/use-write";
-
-function SendInvoiceButton({ id, ...look }: ButtonLook & { readonly id: string }): ReactNode {
-  const queryResult = useQuery(invoiceDetail, { id });
-  return (
-    <Loaded queryResult={queryResult}>
-      {(detail) => detail && <SharePdfButton subject={detail} {...look} />}
-    </Loaded>
-  );
-}
 
 const createInvoice = (jobId: string): void => router.navigate(`/more/invoices/new?jobId=${jobId}`);
 
-function FinishedBanner(detail: JobDetail): ReactNode {
-  const { t, format } = useLocalizer();
-  const left = uninvoicedOf(detail);
-  if (left === 0) return <Banner message={t("jobs.finished")} tone="success" />;
+function FinishedBanner({ job }: { readonly job: Job }): ReactNode {
+  const { t } = useLocalizer();
+  const write = useWrite();
+  if (!job.isNoCharge) return <Banner message={t("jobs.finished")} tone="success" />;
   return (
     <Banner
-      message={t("jobs.partlyInvoiced", { amount: format.money(left) })}
-      onPress={() => createInvoice(detail.job.id)}
+      detail={t("jobs.closedHint")}
+      message={t("jobs.closed")}
+      onPress={() => write.run(setJobNoCharge({ id: job.id, isNoCharge: false }))}
       testID="uninvoiced"
       tone="info"
     />
@@ -47,7 +37,7 @@ export function NextStepButton({ detail }: { readonly detail: JobDetail }): Reac
   const write = useWrite();
   const { job, client, quote } = detail;
   const next = getNextStep(detail);
-  if (next === null) return job.status === "completed" ? <FinishedBanner {...detail} /> : null;
+  if (next === null) return job.status === "completed" ? <FinishedBanner job={job} /> : null;
 
   const look = {
     label: t(`jobs.steps.${next.step}`),
@@ -79,7 +69,16 @@ export function NextStepButton({ detail }: { readonly detail: JobDetail }): Reac
     case "createInvoice":
       return <Button onPress={() => createInvoice(job.id)} {...look} />;
     case "sendInvoice":
-      return <SendInvoiceButton id={next.invoice.id} {...look} />;
+      return <SharePdfButton subject={{ invoice: next.invoice, client, job }} {...look} />;
+    case "reviewInvoice":
+      return (
+        <>
+          <Banner message={t("billing.invoices.quoteChanged")} tone="warning" />
+          <Button onPress={() => router.navigate(`/more/invoices/${next.invoice.id}`)} {...look} />
+        </>
+      );
+    case "recordRefund":
+      return <RefundButton invoice={next.invoice} {...look} />;
     case "markPaid":
       return <MarkPaidButton invoice={next.invoice} {...look} />;
   }

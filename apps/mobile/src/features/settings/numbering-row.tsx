@@ -14,26 +14,36 @@ import { useSettings } from "@/hooks/use-settings";
 
 function NumberingSheet(sheet: SettingSheetProps): ReactNode {
   const { t, numbers } = useLocalizer();
-  const { quotePrefix, nextQuoteSeq, invoicePrefix, nextInvoiceSeq } = useSettings();
+  const {
+    quotePrefix,
+    nextQuoteSeq,
+    invoicePrefix,
+    nextInvoiceSeq,
+    creditNotePrefix,
+    nextCreditNoteSeq,
+  } = useSettings();
   const form = useForm({
     initial: {
       quotePrefix,
       nextQuoteSeq: numbers.toField(nextQuoteSeq, "whole"),
       invoicePrefix,
       nextInvoiceSeq: numbers.toField(nextInvoiceSeq, "whole"),
+      creditNotePrefix,
+      nextCreditNoteSeq: numbers.toField(nextCreditNoteSeq, "whole"),
     },
     schema: NumberingInput,
     toInput: (values, number) => ({
       ...values,
       nextQuoteSeq: number("nextQuoteSeq", "whole"),
       nextInvoiceSeq: number("nextInvoiceSeq", "whole"),
+      nextCreditNoteSeq: number("nextCreditNoteSeq", "whole"),
     }),
     save: updateNumbering,
     onSaved: sheet.onClose,
   });
   return (
     <FormSheet form={form} {...sheet}>
-      {[SERIES.quote, SERIES.invoice].map(({ prefix, next }) => (
+      {Object.values(SERIES).map(({ prefix, next }) => (
         <Shares key={prefix} least={160}>
           <TextField
             content="code"

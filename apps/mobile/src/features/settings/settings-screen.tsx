@@ -18,6 +18,7 @@ import { NotificationSetting } from "@/features/inventory/notification-setting";
 import { CurrencyRow } from "@/features/settings/currency-row";
 import { NumberingRow } from "@/features/settings/numbering-row";
 import { SettingRow } from "@/features/settings/setting-row";
+import { TaxesRow } from "@/features/settings/taxes-row";
 import { TermsRow } from "@/features/settings/terms-row";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
@@ -75,6 +76,7 @@ export function SettingsScreen(): ReactNode {
           />
           <CurrencyRow />
           <TermsRow />
+          <TaxesRow />
           <NumberingRow />
         </Rows>
       </Section>

@@ -4,21 +4,26 @@ import type { ReactNode } from "react";
 
 import { FormSheet } from "@/components/form/form-sheet";
 import { NumberField } from "@/components/form/number-field";
+import { SwitchField } from "@/components/form/switch-field";
 import { useForm } from "@/components/form/use-form";
+import { TaxField } from "@/features/billing/tax-field";
 import { SettingRow, type SettingSheetProps } from "@/features/settings/setting-row";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
 
 function TermsSheet(sheet: SettingSheetProps): ReactNode {
   const { t, numbers } = useLocalizer();
-  const { defaultTaxPercent, paymentTermsDays } = useSettings();
+  const { defaultTaxPercent, defaultTaxParts, pricesIncludeTax, paymentTermsDays } = useSettings();
   const form = useForm({
     initial: {
       defaultTaxPercent: numbers.toField(defaultTaxPercent, "percent"),
+      defaultTaxParts,
+      pricesIncludeTax,
       paymentTermsDays: numbers.toField(paymentTermsDays, "whole"),
     },
     schema: TermsInput,
-    toInput: (_, number) => ({
+    toInput: (values, number) => ({
+      ...values,
       defaultTaxPercent: number("defaultTaxPercent", "percent") ?? 0,
       paymentTermsDays: number("paymentTermsDays", "whole"),
     }),
@@ -27,10 +32,14 @@ function TermsSheet(sheet: SettingSheetProps): ReactNode {
   });
   return (
     <FormSheet form={form} {...sheet}>
-      <NumberField
-        field={form.at("defaultTaxPercent")}
-        kind="percent"
+      <TaxField
         label={t("settings.terms.tax")}
+        parts={form.at("defaultTaxParts")}
+        percent={form.at("defaultTaxPercent")}
+      />
+      <SwitchField
+        field={form.at("pricesIncludeTax")}
+        label={t("billing.editor.pricesIncludeTax")}
       />
       <NumberField
         field={form.at("paymentTermsDays")}

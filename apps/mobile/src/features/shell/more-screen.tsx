@@ -7,6 +7,7 @@ import { Screen } from "@/components/ui/screen";
 import { useLocalizer } from "@/hooks/use-localizer";
 
 const PLACES = [
+  { name: "quotes", icon: "quote" },
   { name: "invoices", icon: "invoice" },
   { name: "expenses", icon: "expense" },
   { name: "reports", icon: "report" },

@@ -24,7 +24,8 @@ async function emptyApp({ app, see, visit }: Tour) {
   await see("first-run");
   for (const tab of ["jobs", "clients", "inventory", "more"])
     await see(`empty-${tab}`, `tab-${tab}`);
-  await see("empty-invoices", "open-invoices");
+  await see("empty-quotes", "open-quotes");
+  await see("empty-invoices", "back", "open-invoices");
   await see("empty-expenses", "back", "open-expenses");
   await see("empty-reports", "back", "open-reports");
   await visit("not-found", "/nowhere");
@@ -75,6 +76,9 @@ async function billing({ app, see, visit, inspectOverlay, dismiss }: Tour, books
   await inspectOverlay("deposit", "action-askDeposit");
   await inspectOverlay("cancel-job", "action-declineQuote");
   await see("quote-editor", "action-edit", "option-fixed");
+  await see("open-line", "folded-line");
+  await see("line-menu", "action-more");
+  await see("line-tax", "action-lineTax");
   await inspectOverlay("remove-line", "action-removeLine");
   await fillAll(app, { note: "Frosted" });
   await see("discard", "back");
@@ -96,6 +100,32 @@ async function billing({ app, see, visit, inspectOverlay, dismiss }: Tour, books
   await see("mark-paid", "action-markPaid");
   await visit("paid-invoice", books.invoice("paid"));
   await inspectOverlay("revert", "action-revert");
+}
+
+async function inspectPayments(
+  { app, see, visit, inspectOverlay, dismiss }: Tour,
+  { partPaidInvoice, creditedInvoice }: Books,
+) {
+  await visit("quotes", "/more/quotes");
+  await visit("part-paid-invoice", `/more/invoices/${partPaidInvoice.id}`);
+  await see("invoice-menu", "action-more");
+  await inspectOverlay("cancel-invoice", "action-cancelInvoice");
+  await app.tap("action-more");
+  await inspectOverlay("refund", "action-refund");
+  await see("payment-menu", "payment");
+  await inspectOverlay("delete-payment", "action-delete");
+  await see("final-invoice-editor", "action-edit");
+  await visit("part-paid-job", `/jobs/${partPaidInvoice.jobId}`);
+  await visit("owing-client", `/clients/${partPaidInvoice.clientId}`);
+  await inspectOverlay("client-payment", "action-recordPayment");
+  await inspectOverlay("statement", "action-statement");
+  await visit("credited-invoice", creditedInvoice);
+  await see("void-credit-note", "credit-note", "action-void");
+  await dismiss();
+  await app.navigate("/more/settings");
+  await see("taxes", "open-taxes");
+  await see("tax", "row");
+  await dismiss();
 }
 
 async function stock(
@@ -183,7 +213,7 @@ export async function sweep(app: App, { language, screenshotDirectory, findFault
     }
   });
   const books = largeBooks(language);
-  for (const part of [emptyApp, restoring, clientsAndJobs, billing, stock, more])
+  for (const part of [emptyApp, restoring, clientsAndJobs, billing, inspectPayments, stock, more])
     await part(tour, books);
   expect(faults).toEqual([]);
   expect(ROUTES.filter((route) => !visitedRoutes.has(route))).toEqual([]);

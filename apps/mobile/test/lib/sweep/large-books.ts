@@ -6,21 +6,17 @@ export const TODAY = "2027-09-28";
 
 // Cents become rupiah, so that a month's revenue runs to billions.
 const INFLATION = 1000;
-const MONEY_FIELDS = new Set([
-  "estimatedCost",
-  "actualCost",
-  "unitCost",
-  "unitCostAtUse",
-  "unitPrice",
-  "amount",
-]);
+const MONEY_FIELDS = new Set(["unitCost", "unitCostAtUse", "amount"]);
 
 /** A sample business with long amounts, and the records that show each state of a screen. */
 export function largeBooks(language: Language) {
-  const sample = sampleBusiness({ jobs: 100, years: 1, today: TODAY });
-  const lists: typeof sample.lists = JSON.parse(JSON.stringify(sample.lists), (key, value) =>
-    MONEY_FIELDS.has(key) && value !== null ? value * INFLATION : value,
+  const sample = sampleBusiness({ jobs: 100, years: 1, today: TODAY, priceFactor: INFLATION });
+  const { material, materialUsage, expense } = sample.lists;
+  const costLists = JSON.parse(
+    JSON.stringify({ material, materialUsage, expense }),
+    (key, value) => (MONEY_FIELDS.has(key) ? value * INFLATION : value),
   );
+  const lists: typeof sample.lists = { ...sample.lists, ...costLists };
   const settings = {
     ...sample.settings,
     language,
@@ -47,5 +43,9 @@ export function largeBooks(language: Language) {
     quotedJob: `/jobs/${lists.quote.find(({ status }) => status === "sent")!.jobId}`,
     glass: lists.material.find(({ unit }) => unit === "m2")!,
     invoice,
+    partPaidInvoice: lists.invoice.find(
+      ({ status, paidAmount }) => status !== "paid" && paidAmount > 0,
+    )!,
+    creditedInvoice: `/more/invoices/${lists.creditNote.at(-1)!.invoiceId}`,
   };
 }

@@ -1,8 +1,9 @@
 import { COUNTED, type RecordCounts } from "@panetally/contracts/backup/format";
 import { advanceSequences } from "@panetally/contracts/backup/sequences";
+import { SERIES } from "@panetally/contracts/billing/numbering";
+import { getLeafValues } from "@panetally/contracts/field-types";
 import { listFileNames } from "@panetally/contracts/record-files";
 import type { Settings } from "@panetally/contracts/settings/records";
-import { filterDocuments } from "@panetally/persistence/constraints";
 import type { InsertRecords } from "@panetally/persistence/sqlite/bulk-load";
 import * as Effect from "effect/Effect";
 
@@ -52,7 +53,10 @@ export const importRecords = (
       stockBalances.addBatch(batch);
       const { entity, records } = omitLostPhotos(batch);
       countsByEntity.set(entity, (countsByEntity.get(entity) ?? 0) + records.length);
-      filterDocuments(records).forEach(({ number }) => documentNumbers.push(number));
+      if (entity in SERIES)
+        getLeafValues(records, ["number"]).forEach((number) =>
+          documentNumbers.push(String(number)),
+        );
       listFileNames(entity, records).forEach((fileName) => fileNames.add(fileName));
       return insert(entity, records);
     });
@@ -60,7 +64,7 @@ export const importRecords = (
     if (!listedEntities.includes("expenseCategory"))
       yield* insert("expenseCategory", yield* firstCategories);
     yield* insert("stockAdjustment", yield* stockBalances.createOpeningCorrections);
-    yield* insert("settings", [advanceSequences(source.settings, documentNumbers, [])]);
+    yield* insert("settings", [advanceSequences(source.settings, documentNumbers)]);
     const counts = Object.fromEntries(
       COUNTED.map((entity) => [entity, countsByEntity.get(entity) ?? 0]),
     );

@@ -72,6 +72,7 @@ export const stageBackup = (
     const recordsEnd =
       (firstPartEnd * data.size) / (data.size + archive.entryCount * DATA_BYTES_PER_PHOTO);
     const { counts, lostPhotoCount, fileNames } = yield* database.bulkLoad(
+      schemaVersion,
       Effect.fnUntraced(function* (insert) {
         const pendingParts = Array.from({ length: part.count - 1 }, (_, index) => index + 2);
         yield* insert("deviceState", [

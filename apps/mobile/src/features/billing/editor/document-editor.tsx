@@ -1,3 +1,4 @@
+import type { Deduction } from "@panetally/contracts/billing/records";
 import { isDay, type Day } from "@panetally/contracts/days";
 import { useState, type ReactNode } from "react";
 
@@ -5,16 +6,19 @@ import { DayField } from "@/components/form/day-field";
 import { FormScreen } from "@/components/form/form-screen";
 import type { Field } from "@/components/form/form-state";
 import { TextField } from "@/components/form/text-field";
-import type { Form } from "@/components/form/use-form";
 import { Card, Section } from "@/components/ui/card";
 import { Shares } from "@/components/ui/layout";
-import { isUntouched, type DocumentValues } from "@/features/billing/editor/document-values";
+import { isUntouched } from "@/features/billing/editor/document-values";
 import { LinesEditor, type LinesEditorProps } from "@/features/billing/editor/lines-editor";
+import { RestoredDraftBanner } from "@/features/billing/editor/restored-draft-banner";
 import { LiveTotal, TotalsCard } from "@/features/billing/editor/totals-card";
+import type { DocumentForm } from "@/features/billing/editor/use-document-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 
-type DocumentEditorProps = Omit<LinesEditorProps, "field"> & {
-  readonly form: Form<DocumentValues>;
+type DocumentEditorProps = Omit<LinesEditorProps, "form"> & {
+  readonly form: DocumentForm;
+  /** What a final invoice takes off. */
+  readonly deductions?: ReadonlyArray<Deduction>;
   readonly title: string;
   /** The due or valid-until date, which follows the issue date until the user sets it. */
   readonly lastDay: {
@@ -29,6 +33,7 @@ type DocumentEditorProps = Omit<LinesEditorProps, "field"> & {
 export function DocumentEditor({
   form,
   title,
+  deductions = [],
   lastDay,
   children,
   ...lineOptions
@@ -48,11 +53,16 @@ export function DocumentEditor({
   };
 
   return (
-    <FormScreen footer={<LiveTotal form={form} />} form={{ ...form, submit }} title={title}>
+    <FormScreen
+      footer={<LiveTotal deductions={deductions} form={form} />}
+      form={{ ...form, submit }}
+      title={title}
+    >
+      <RestoredDraftBanner form={form} />
       {children}
-      <LinesEditor field={lines} {...lineOptions} />
+      <LinesEditor form={form} {...lineOptions} />
       <Section title={t("billing.editor.adjustments")}>
-        <TotalsCard form={form} />
+        <TotalsCard deductions={deductions} form={form} />
       </Section>
       <Section title={t("billing.editor.details")}>
         <Card>
@@ -61,6 +71,7 @@ export function DocumentEditor({
               field={form.at("issueDate")}
               label={t("document.issueDate")}
               onChange={(day) => {
+                form.at("isIssueDateFixed").set(true);
                 if (follows && day !== null && isDay(day)) lastDay.field.set(lastDay.after(day));
               }}
             />

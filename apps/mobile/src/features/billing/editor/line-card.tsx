@@ -1,19 +1,21 @@
-import { memo, useState, type ReactNode } from "react";
+import { BUILT_IN_UNITS } from "@panetally/contracts/stock/records";
+import type { LineSuggestion } from "@panetally/persistence/queries/line-suggestions";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Field } from "@/components/form/form-state";
 import { NumberField } from "@/components/form/number-field";
 import { TextField } from "@/components/form/text-field";
-import { useSought, useValue } from "@/components/form/use-field";
+import { usePicked, useValue } from "@/components/form/use-field";
 import { IconButton } from "@/components/ui/button";
-import { Card, Rows } from "@/components/ui/card";
-import { Icon } from "@/components/ui/icon";
-import { Shares, Split } from "@/components/ui/layout";
-import { Row } from "@/components/ui/row";
+import { Column, Shares, Split } from "@/components/ui/layout";
+import { dotted } from "@/components/ui/row";
 import { FittedFigure, Text } from "@/components/ui/text";
-import type { LineValues } from "@/features/billing/editor/document-values";
+import type { DocumentValues } from "@/features/billing/editor/document-values";
+import { LineMenu } from "@/features/billing/editor/line-menu";
 import { LineSuggestions } from "@/features/billing/editor/line-suggestions";
-import { liveLineAmount, shownAmount } from "@/features/billing/editor/live-totals";
+import { hasTypedTax, liveLineAmount, shownAmount } from "@/features/billing/editor/live-totals";
+import { TaxField } from "@/features/billing/tax-field";
 import { UnitField } from "@/features/inventory/unit-field";
 import { applySizes } from "@/features/sizes/apply-sizes";
 import { QuantityField } from "@/features/sizes/quantity-field";
@@ -21,102 +23,119 @@ import { SizeRows } from "@/features/sizes/size-rows";
 import { useLocalizer } from "@/hooks/use-localizer";
 
 type LineCardProps = {
-  readonly field: Field<LineValues>;
-  readonly position: number;
-  /** `folded` is a row to tap, which keeps a long document quick to open and to scan. */
-  readonly start: "folded" | "open" | "focused";
+  readonly form: Field<DocumentValues>;
+  readonly index: number;
+  readonly lineCount: number;
+  readonly autoFocus: boolean;
+  readonly allowsOptions: boolean;
   readonly priceHint?: string;
-  readonly onRemove: (line: LineValues, name: string) => void;
+  readonly onMove: (offset: -1 | 1) => void;
+  readonly onDuplicate: () => void;
+  readonly onRemove: (name: string) => void;
 };
 
-export const LineCard: (props: LineCardProps) => ReactNode = memo(function LineCard({
-  field,
-  position,
-  start,
+/** The one line that is being edited. */
+export function LineCard({
+  form,
+  index,
+  lineCount,
+  autoFocus,
+  allowsOptions,
   priceHint,
+  onMove,
+  onDuplicate,
   onRemove,
-}: LineCardProps) {
+}: LineCardProps): ReactNode {
   const localizer = useLocalizer();
   const { t, format, numbers } = localizer;
+  const field = form.at("lines").at(index);
   const line = useValue(field);
-  const sought = useSought(field);
-  const [folded, setFolded] = useState(start === "folded");
-  const [suggesting, setSuggesting] = useState(false);
-  if (folded && sought) setFolded(false);
-  const amount = (
-    <FittedFigure beside={36} testID="figure-lineAmount" variant="strong">
-      {shownAmount(liveLineAmount(line, numbers), localizer)}
-    </FittedFigure>
+  const isTaxIncluded = usePicked(
+    form,
+    (values) => values.pricesIncludeTax && hasTypedTax(values, numbers),
   );
-
-  if (folded) {
-    return (
-      <Rows>
-        <Row
-          end={amount}
-          mark={<Icon name="down" size={16} tone="neutral" />}
-          onPress={() => setFolded(false)}
-          testID="folded-line"
-          title={line.description}
-        />
-      </Rows>
-    );
-  }
+  const [isSuggesting, setIsSuggesting] = useState(false);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   // Not on blur, which would take a suggestion away from under the tap that picks it.
-  const stopSuggesting = (): void => setSuggesting(false);
+  const stopSuggesting = (): void => setIsSuggesting(false);
   const measured = { quantity: field.at("quantity"), sizes: field.at("sizes") };
-  const refit = (unit: string | null): void => applySizes({ ...measured, unit }, numbers);
-  const place = { position: format.count(position) };
+  const applyUnit = (unit: string | null): void => applySizes({ ...measured, unit }, numbers);
+  const applySuggestion = ({ description, unit, unitPrice }: LineSuggestion): void => {
+    field.set({
+      ...field.get(),
+      description,
+      unit,
+      unitPrice: numbers.toField(unitPrice, "money"),
+    });
+    applyUnit(unit);
+    stopSuggesting();
+  };
+  const position = format.count(index + 1);
+  const name = t("billing.editor.line", { position });
   return (
-    <Card style={styles.card}>
-      <View style={styles.head}>
-        <View style={styles.summary}>
-          <Split end={amount} least={56}>
-            <Text tone="neutral" variant="small">
-              {t("billing.editor.line", place)}
-            </Text>
-          </Split>
-        </View>
+    <Column gap={12} style={styles.card}>
+      <View style={styles.header}>
+        <Text style={styles.name} tone="neutral" variant="small">
+          {dotted(name, line.option !== null && t(`billing.editor.optionStates.${line.option}`))}
+        </Text>
+        {index > 0 ? (
+          <IconButton
+            icon="moveUp"
+            label={t("billing.editor.moveUp")}
+            onPress={() => onMove(-1)}
+            testID="action-moveLineUp"
+            tone="neutral"
+          />
+        ) : null}
+        {index < lineCount - 1 ? (
+          <IconButton
+            icon="moveDown"
+            label={t("billing.editor.moveDown")}
+            onPress={() => onMove(1)}
+            testID="action-moveLineDown"
+            tone="neutral"
+          />
+        ) : null}
+        <IconButton
+          icon="more"
+          label={t("common.moreActions")}
+          onPress={() => setIsMenuOpen(true)}
+          testID="action-more"
+          tone="neutral"
+        />
         <IconButton
           icon="delete"
-          label={t("billing.editor.removeLine", place)}
-          onPress={() => onRemove(field.get(), t("billing.editor.line", place))}
+          label={t("billing.editor.removeLine", { position })}
+          onPress={() => onRemove(name)}
           testID="action-removeLine"
           tone="neutral"
         />
       </View>
       <TextField
-        autoFocus={start === "focused"}
+        autoFocus={autoFocus}
         below={
-          suggesting ? (
+          isSuggesting ? (
             <LineSuggestions
               description={field.at("description")}
-              onPick={({ description, unit, unitPrice }) => {
-                field.set({
-                  ...field.get(),
-                  description,
-                  unit,
-                  unitPrice: numbers.toField(unitPrice, "money"),
-                });
-                refit(unit);
-                stopSuggesting();
-              }}
+              onPick={applySuggestion}
+              pricesIncludeTax={isTaxIncluded}
             />
           ) : null
         }
         content="lines"
         field={field.at("description")}
         label={t("document.description")}
-        onChangeText={(text) => setSuggesting(text.trim() !== "" && field.get().unitPrice === "")}
+        onChangeText={(text) => setIsSuggesting(text.trim() !== "" && field.get().unitPrice === "")}
       />
       <Shares least={112}>
         <QuantityField label={t("document.quantity")} unit={line.unit} {...measured} />
         <UnitField
           field={field.at("unit")}
           label={t("billing.editor.unit")}
-          onChange={refit}
+          onChange={applyUnit}
           optional
+          units={BUILT_IN_UNITS}
         />
       </Shares>
       {line.sizes ? <SizeRows sizes={line.sizes} /> : null}
@@ -124,15 +143,49 @@ export const LineCard: (props: LineCardProps) => ReactNode = memo(function LineC
         field={field.at("unitPrice")}
         hint={priceHint}
         kind="money"
-        label={t("document.unitPrice")}
+        label={t(isTaxIncluded ? "document.unitPriceWithTax" : "document.unitPrice")}
         onChangeText={stopSuggesting}
       />
-    </Card>
+      {line.hasOwnTax ? (
+        <TaxField
+          label={t("billing.editor.lineTax")}
+          parts={field.at("taxParts")}
+          percent={field.at("lineTaxPercent")}
+        />
+      ) : null}
+      <Split
+        end={
+          <FittedFigure beside={36} testID="figure-lineAmount" variant="strong">
+            {shownAmount(liveLineAmount(line, numbers), localizer)}
+          </FittedFigure>
+        }
+        least={56}
+      >
+        <Text tone="neutral">{t("document.amount")}</Text>
+      </Split>
+      {isMenuOpen ? (
+        <LineMenu
+          allowsOptions={allowsOptions}
+          field={field}
+          form={form}
+          onClose={() => setIsMenuOpen(false)}
+          onDuplicate={onDuplicate}
+          title={name}
+        />
+      ) : null}
+    </Column>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 4 },
-  head: { alignItems: "center", flexDirection: "row", marginBottom: -12, marginEnd: -12 },
-  summary: { flex: 1 },
+  card: { padding: 16, paddingTop: 4 },
+  header: {
+    alignItems: "center",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    marginBottom: -12,
+    marginEnd: -12,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -14,13 +14,21 @@ import { useQuery } from "@/hooks/use-query";
 
 type LineSuggestionsProps = {
   readonly description: Field<string>;
+  readonly pricesIncludeTax: boolean;
   readonly onPick: (line: LineSuggestion) => void;
 };
 
 /** Earlier lines that match what is being typed, each with its last price. */
-export function LineSuggestions({ description, onPick }: LineSuggestionsProps): ReactNode {
+export function LineSuggestions({
+  description,
+  pricesIncludeTax,
+  onPick,
+}: LineSuggestionsProps): ReactNode {
   const { format } = useLocalizer();
-  const { data = [] } = useQuery(lineSuggestions, { search: useValue(description) });
+  const { data = [] } = useQuery(lineSuggestions, {
+    search: useValue(description),
+    pricesIncludeTax,
+  });
   if (data.length === 0) return null;
   return (
     <Rows>

@@ -1,78 +1,157 @@
 import {
-  depositPlanOf,
-  depositRules,
-  invoicePlanOf,
-  type InvoicePlan,
-} from "@panetally/contracts/billing/invoice-plan";
+  calculateDepositAmount,
+  calculateQuoteRemainder,
+  canTakeDeposit,
+} from "@panetally/contracts/billing/deposits";
+import { createDepositSchema, type DepositRequest } from "@panetally/contracts/billing/inputs";
+import { isActiveQuote } from "@panetally/contracts/billing/quote-status";
+import type { Client } from "@panetally/contracts/clients/records";
+import { isFinalInvoiceDue } from "@panetally/contracts/jobs/billing-state";
+import { jobCostOf } from "@panetally/contracts/jobs/margin";
+import { Percent } from "@panetally/contracts/number-schemas";
+import { percentOf } from "@panetally/contracts/numbers";
 import { check } from "@panetally/contracts/validation";
 import { clientDetail } from "@panetally/persistence/queries/clients";
-import { invoiceDetail } from "@panetally/persistence/queries/documents";
+import { invoiceDetail, type InvoiceDetail } from "@panetally/persistence/queries/documents";
 import { jobDetail, type JobDetail } from "@panetally/persistence/queries/job-detail";
-import { wordedPlan } from "@panetally/services/documents/worded-plan";
+import { composeDeposit } from "@panetally/services/documents/deposit-lines";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Loaded } from "@/components/ui/loaded";
 import { Found } from "@/components/ui/not-found";
-import { alreadyInvoiced } from "@/features/billing/already-invoiced";
+import { describeInvoicedAmount } from "@/features/billing/already-invoiced";
+import { DraftLoader } from "@/features/billing/editor/draft-loader";
 import { InvoiceEditor } from "@/features/billing/invoices/invoice-editor";
+import {
+  createPrefill,
+  getDefaultKind,
+  getInvoiceKind,
+  type InvoicePrefill,
+} from "@/features/billing/invoices/invoice-values";
+import {
+  getNewInvoiceRoute,
+  type NewInvoiceParams,
+} from "@/features/billing/invoices/new-invoice-route";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
 import { useSettings } from "@/hooks/use-settings";
 
-/** `deposit` is a percent in thousandths. */
-type Origin = { readonly jobId?: string; readonly clientId?: string; readonly deposit?: string };
-
-function planFor(detail: JobDetail, deposit: string | undefined): InvoicePlan {
+/** Null unless the route asks for a deposit that the job can take. */
+function getDepositRequest(detail: JobDetail, params: NewInvoiceParams): DepositRequest | null {
   const { quote, invoices } = detail;
-  const asked = quote && check(depositRules(quote, invoices), { percent: Number(deposit) });
-  return quote && asked?.ok ? depositPlanOf(quote, asked.value.percent) : invoicePlanOf(detail);
+  if (quote === null || !canTakeDeposit(detail)) return null;
+  const remainder = calculateQuoteRemainder(quote, invoices);
+  const percent = check(Percent, Number(params.deposit));
+  const amount = percent.ok
+    ? calculateDepositAmount(quote, percent.value, remainder)
+    : Number(params.depositAmount);
+  const isPercentExact = percent.ok && percentOf(quote.total, percent.value) === amount;
+  const request = check(createDepositSchema(remainder), {
+    amount,
+    percent: isPercentExact ? percent.value : null,
+  });
+  return request.ok ? request.value : null;
 }
 
-function InvoiceForJob({ jobId = "", deposit }: Origin): ReactNode {
+type NewInvoiceProps = {
+  readonly params: NewInvoiceParams;
+  readonly detail: JobDetail | null;
+  readonly client: Client | null;
+};
+
+function NewInvoiceEditor({ params, detail, client }: NewInvoiceProps): ReactNode {
   const { t, format, region } = useLocalizer();
   const settings = useSettings();
-  const queryResult = useQuery(jobDetail, { id: jobId });
-  const costHint = (cost: number): string | undefined =>
-    cost > 0 ? t("billing.editor.costHint", { amount: format.money(cost) }) : undefined;
+  const route = getNewInvoiceRoute(params);
+
+  const getPrefill = (): InvoicePrefill => {
+    const request = detail && getDepositRequest(detail, params);
+    if (!detail?.quote || request === null)
+      return createPrefill(detail, getDefaultKind(detail), settings);
+    return {
+      ...composeDeposit({ quote: detail.quote, client: detail.client, settings, region }, request),
+      kind: "deposit",
+      note: detail.quote.note,
+    };
+  };
+  const getPriceHint = (): string | undefined => {
+    if (detail === null || (isActiveQuote(detail.quote) && isFinalInvoiceDue(detail)))
+      return undefined;
+    const cost = jobCostOf(detail.job);
+    return (
+      describeInvoicedAmount(detail.invoices, { t, format }) ??
+      (cost > 0 ? t("billing.editor.costHint", { amount: format.money(cost) }) : undefined)
+    );
+  };
+
+  return (
+    <DraftLoader id={route}>
+      {(draftJson) => (
+        <InvoiceEditor
+          client={client}
+          draftJson={draftJson}
+          initialJob={detail}
+          prefill={getPrefill()}
+          priceHint={getPriceHint()}
+          route={route}
+          stored={null}
+        />
+      )}
+    </DraftLoader>
+  );
+}
+
+function InvoiceForJob({ params }: Pick<NewInvoiceProps, "params">): ReactNode {
+  const queryResult = useQuery(jobDetail, { id: params.jobId ?? "" });
   return (
     <Found backTo="/jobs" queryResult={queryResult}>
-      {(detail) => {
-        const { client, job } = detail;
-        const plan = planFor(detail, deposit);
-        return (
-          <InvoiceEditor
-            client={client}
-            job={job}
-            priceHint={
-              plan.kind === "title"
-                ? (alreadyInvoiced(detail.invoices, { t, format }) ?? costHint(plan.costHint))
-                : undefined
-            }
-            start={wordedPlan(plan, { client, settings, region })}
-          />
-        );
-      }}
+      {(detail) => <NewInvoiceEditor client={detail.client} detail={detail} params={params} />}
     </Found>
   );
 }
 
-function InvoiceForClient({ clientId = "" }: Origin): ReactNode {
-  const queryResult = useQuery(clientDetail, { id: clientId });
+function InvoiceForClient({ params }: Pick<NewInvoiceProps, "params">): ReactNode {
+  const queryResult = useQuery(clientDetail, { id: params.clientId ?? "" });
   return (
     <Loaded queryResult={queryResult}>
-      {(detail) => <InvoiceEditor client={detail?.client} />}
+      {(detail) => (
+        <NewInvoiceEditor client={detail?.client ?? null} detail={null} params={params} />
+      )}
     </Loaded>
   );
 }
 
 export function NewInvoiceScreen(): ReactNode {
-  const origin = useLocalSearchParams<Origin>();
-  return origin.jobId === undefined ? (
-    <InvoiceForClient {...origin} />
+  const params = useLocalSearchParams<NewInvoiceParams>();
+  return params.jobId === undefined ? (
+    <InvoiceForClient params={params} />
   ) : (
-    <InvoiceForJob {...origin} />
+    <InvoiceForJob params={params} />
+  );
+}
+
+function StoredInvoiceEditor({ invoice, client }: InvoiceDetail): ReactNode {
+  const queryResult = useQuery(jobDetail, { id: invoice.jobId ?? "" });
+  const route = `/more/invoices/${invoice.id}/edit`;
+  return (
+    <Loaded queryResult={queryResult}>
+      {(detail) => (
+        <DraftLoader id={route}>
+          {(draftJson) => (
+            <InvoiceEditor
+              client={client}
+              draftJson={draftJson}
+              initialJob={detail}
+              prefill={{ ...invoice, kind: getInvoiceKind(invoice) }}
+              route={route}
+              stored={invoice}
+            />
+          )}
+        </DraftLoader>
+      )}
+    </Loaded>
   );
 }
 
@@ -80,7 +159,7 @@ export function EditInvoiceScreen(): ReactNode {
   const queryResult = useQuery(invoiceDetail, { id: useRouteId() });
   return (
     <Found backTo="/more/invoices" queryResult={queryResult}>
-      {({ invoice, client, job }) => <InvoiceEditor client={client} job={job} start={invoice} />}
+      {(detail) => <StoredInvoiceEditor {...detail} />}
     </Found>
   );
 }

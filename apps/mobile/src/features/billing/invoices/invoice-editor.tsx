@@ -1,99 +1,199 @@
+import { selectDeductions } from "@panetally/contracts/billing/deductions";
 import { InvoiceInput } from "@panetally/contracts/billing/inputs";
 import { dueDateFor } from "@panetally/contracts/billing/invoice-status";
+import { hasCommonLine } from "@panetally/contracts/billing/quote-pricing";
+import { isActiveQuote } from "@panetally/contracts/billing/quote-status";
 import type { Invoice } from "@panetally/contracts/billing/records";
 import type { Day } from "@panetally/contracts/days";
+import { canHaveFinalInvoice } from "@panetally/contracts/jobs/billing-state";
+import { jobDetail, type JobDetail } from "@panetally/persistence/queries/job-detail";
 import { saveInvoice } from "@panetally/services/billing/invoices";
 import type { ReactNode } from "react";
 
+import { FieldFrame } from "@/components/form/field-frame";
 import { useValue } from "@/components/form/use-field";
-import { useForm } from "@/components/form/use-form";
+import { confirm } from "@/components/ui/dialog";
+import { Segments } from "@/components/ui/segments";
 import { DocumentEditor } from "@/features/billing/editor/document-editor";
 import {
-  documentInput,
-  documentValues,
-  type DocumentStart,
-  type DocumentValues,
+  createDocumentInput,
+  createDocumentValues,
+  isUntouched,
 } from "@/features/billing/editor/document-values";
-import { useQuotedLines } from "@/features/billing/invoices/use-quoted-lines";
+import { useDocumentForm } from "@/features/billing/editor/use-document-form";
+import { DeductionSwitches } from "@/features/billing/invoices/deduction-switches";
+import { DraftDepositBanners } from "@/features/billing/invoices/draft-deposit-banners";
+import type {
+  InvoiceKind,
+  InvoicePrefill,
+  InvoiceValues,
+} from "@/features/billing/invoices/invoice-values";
+import { useInvoicePrefill } from "@/features/billing/invoices/use-invoice-prefill";
 import { ClientField, type PickedClient } from "@/features/client-form/client-field";
-import { JobField, type PickedJob } from "@/features/job-form/job-field";
+import { JobField } from "@/features/job-form/job-field";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { useQuery } from "@/hooks/use-query";
 import { useSettings } from "@/hooks/use-settings";
 import { useShowSaved } from "@/hooks/use-show-saved";
 import { useToday } from "@/hooks/use-today";
 
-type InvoiceValues = DocumentValues & {
-  readonly clientId: PickedClient | null;
-  readonly jobId: PickedJob | null;
-  readonly dueDate: Day | null;
-};
-
 type InvoiceEditorProps = {
-  /** A stored invoice, or as much of a new one as is known. */
-  readonly start?: Partial<DocumentStart & Pick<Invoice, "id" | "dueDate" | "isDeposit">>;
-  readonly client?: PickedClient;
-  readonly job?: PickedJob | null;
+  /** Null for a new invoice. */
+  readonly stored: Invoice | null;
+  readonly prefill: InvoicePrefill;
+  readonly client: PickedClient | null;
+  /** The job that the editor opens with. */
+  readonly initialJob: JobDetail | null;
   readonly priceHint?: string;
+  readonly route: string;
+  readonly draftJson: string | null;
 };
 
 export function InvoiceEditor({
-  start = {},
+  stored,
+  prefill,
   client,
-  job,
+  initialJob,
   priceHint,
+  route,
+  draftJson,
 }: InvoiceEditorProps): ReactNode {
   const { t, numbers } = useLocalizer();
-  const { defaultTaxPercent, paymentTermsDays } = useSettings();
+  const { paymentTermsDays } = useSettings();
   const today = useToday();
-  const { id = null, isDeposit = false } = start;
-  const showSaved = useShowSaved(id !== null);
-  const dueAfter = (issueDate: Day): Day => dueDateFor(issueDate, paymentTermsDays);
+  const showSaved = useShowSaved(stored !== null);
+  const getDueDate = (issueDate: Day): Day => dueDateFor(issueDate, paymentTermsDays);
 
-  const form = useForm<InvoiceValues, InvoiceInput, Invoice>({
+  const form = useDocumentForm<InvoiceValues, InvoiceInput, Invoice>({
     initial: {
-      clientId: client ?? null,
-      jobId: job ?? null,
-      ...documentValues({ issueDate: today, taxPercent: defaultTaxPercent, ...start }, numbers),
-      dueDate: start.dueDate ?? dueAfter(today),
+      clientId: client && { id: client.id, name: client.name },
+      jobId: initialJob && { id: initialJob.job.id, title: initialJob.job.title },
+      kind: prefill.kind,
+      isKindConfirmed: false,
+      deductionChoices: [],
+      ...createDocumentValues(
+        stored ?? { ...prefill, issueDate: today, isIssueDateFixed: false },
+        numbers,
+      ),
+      dueDate: stored?.dueDate ?? getDueDate(today),
     },
     schema: InvoiceInput,
-    toInput: (values, number) => ({
-      ...documentInput(values, number),
-      id,
-      isDeposit,
+    toInput: (values, readNumber) => ({
+      ...createDocumentInput(values, readNumber),
+      id: stored?.id ?? null,
+      isDeposit: values.kind === "deposit",
+      isFinal: values.kind === "final",
+      deductionChoices: values.deductionChoices,
       clientId: values.clientId?.id,
       jobId: values.jobId?.id ?? null,
       dueDate: values.dueDate,
     }),
     save: saveInvoice,
     onSaved: (saved) => showSaved(`/more/invoices/${saved.id}`),
+    draftKey: {
+      id: route,
+      kind: "invoice",
+      ownerId: stored?.id ?? initialJob?.job.id ?? client?.id ?? null,
+    },
+    draftJson,
   });
-  const fillFromQuote = useQuotedLines(form);
-  const billed = useValue(form.at("clientId"));
-  const linked = useValue(form.at("jobId"));
+  const { applyJob, applyKind } = useInvoicePrefill(form, stored === null);
+  const selectedClient = useValue(form.at("clientId"));
+  const jobId = useValue(form.at("jobId"))?.id;
+  const kind = useValue(form.at("kind"));
+  const deductionChoices = useValue(form.at("deductionChoices"));
+
+  const loadedJob = useQuery(jobDetail, { id: jobId ?? "" }).data;
+  const detail =
+    [loadedJob, initialJob].find(
+      (candidate) => jobId !== undefined && candidate?.job.id === jobId,
+    ) ?? null;
+  const otherInvoices = detail?.invoices.filter(({ id }) => id !== stored?.id) ?? [];
+  const isKindShown =
+    detail !== null &&
+    kind !== "deposit" &&
+    (kind === "final" || canHaveFinalInvoice({ quote: detail.quote, invoices: otherInvoices }));
+  // A final invoice keeps its deductions after its job is deleted.
+  const finalDeductions =
+    detail === null
+      ? (stored?.deductions ?? [])
+      : selectDeductions(otherInvoices, stored, deductionChoices);
+
+  const submitAs = (chosenKind: InvoiceKind): void => {
+    form.set({ ...form.get(), kind: chosenKind, isKindConfirmed: true });
+    form.submit();
+  };
+  const submit = (): void => {
+    const values = form.get();
+    const quote = detail?.quote ?? null;
+    const isQuoteReplaced =
+      isActiveQuote(quote) &&
+      hasCommonLine(quote, stored ?? quote) &&
+      !hasCommonLine(quote, values) &&
+      !values.lines.every(isUntouched);
+    if (values.kind !== "final" || values.isKindConfirmed || !isQuoteReplaced) return form.submit();
+    confirm(
+      {
+        title: t("billing.invoices.kindTitle"),
+        message: t("billing.invoices.kindMessage"),
+        action: t("billing.invoices.kinds.separate"),
+        alternative: { label: t("billing.invoices.kinds.final"), onPress: () => submitAs("final") },
+        dismiss: t("common.keepEditing"),
+      },
+      () => submitAs("separate"),
+    );
+  };
 
   return (
     <DocumentEditor
-      form={form}
-      lastDay={{ field: form.at("dueDate"), label: t("document.dueDate"), after: dueAfter }}
-      materialsOf={linked?.id}
-      priceHint={priceHint}
-      title={t(id ? "billing.invoices.edit" : "billing.invoices.add")}
+      deductions={kind === "final" ? finalDeductions : []}
+      form={{ ...form, submit }}
+      lastDay={{ field: form.at("dueDate"), label: t("document.dueDate"), after: getDueDate }}
+      materialsOf={jobId}
+      priceHint={jobId === initialJob?.job.id ? priceHint : undefined}
+      title={t(stored ? "billing.invoices.edit" : "billing.invoices.add")}
     >
       <ClientField
         field={form.at("clientId")}
         onPick={(picked) => {
-          if (picked.id !== billed?.id) form.at("jobId").set(null);
+          if (picked.id === selectedClient?.id || jobId === undefined) return;
+          form.at("jobId").set(null);
+          void applyJob(null);
         }}
       />
       <JobField
-        client={billed}
+        client={selectedClient}
         field={form.at("jobId")}
+        onClear={() => void applyJob(null)}
         onPick={(picked, owner) => {
           form.at("clientId").set(owner);
-          if (id === null) void fillFromQuote(picked.id);
+          if (picked.id !== jobId) void applyJob(picked.id);
         }}
       />
+      {isKindShown ? (
+        <FieldFrame field={form.at("kind")} hint={t(`billing.invoices.kindHints.${kind}`)}>
+          <Segments
+            choices={(["final", "separate"] as const).map((value) => ({
+              value,
+              label: t(`billing.invoices.kinds.${value}`),
+            }))}
+            label={t("billing.invoices.kindTitle")}
+            onChange={(value) => applyKind(detail, value)}
+            testID="field-kind"
+            value={kind}
+          />
+        </FieldFrame>
+      ) : null}
+      {kind === "final" && detail !== null && !stored?.isBalanceOnly ? (
+        <>
+          <DraftDepositBanners jobId={detail.job.id} />
+          <DeductionSwitches
+            candidates={otherInvoices}
+            choices={form.at("deductionChoices")}
+            deductions={finalDeductions}
+          />
+        </>
+      ) : null}
     </DocumentEditor>
   );
 }

@@ -13,23 +13,58 @@ import { useLocalizer } from "@/hooks/use-localizer";
 import { useToday } from "@/hooks/use-today";
 import type { Tone } from "@/theme/tokens";
 
-const TONES: Record<InvoiceStatus, Tone> = {
+type InvoiceLabel = InvoiceStatus | "partPaid" | "cancelled";
+
+const TONES: Record<InvoiceLabel, Tone> = {
   draft: "neutral",
   sent: "info",
   paid: "success",
   overdue: "danger",
+  partPaid: "warning",
+  cancelled: "neutral",
 };
 
-export function InvoiceBadge({ status }: { readonly status: InvoiceStatus }): ReactNode {
-  const { t } = useLocalizer();
-  return <Badge label={t(`billing.invoices.statuses.${status}`)} tone={TONES[status]} />;
+type BadgeProps = { readonly invoice: Pick<InvoiceRow, "status" | "isCancelled" | "paidAmount"> };
+
+function listLabels({
+  status,
+  isCancelled,
+  paidAmount,
+}: BadgeProps["invoice"]): ReadonlyArray<InvoiceLabel> {
+  if (isCancelled) return ["cancelled"];
+  if (paidAmount === 0 || status === "paid") return [status];
+  return status === "overdue" ? ["partPaid", status] : ["partPaid"];
 }
 
+export function InvoiceBadge({ invoice }: BadgeProps): ReactNode {
+  const { t } = useLocalizer();
+  return listLabels(invoice).map((label) => (
+    <Badge key={label} label={t(`billing.invoices.statuses.${label}`)} tone={TONES[label]} />
+  ));
+}
+
+/** Null where the status and the total already say what is owed. */
+export function describeBalance(
+  { total, balance }: Pick<InvoiceRow, "total" | "balance">,
+  { t, format }: Localizer,
+): string | null {
+  if (balance < 0)
+    return t("common.labelled", { label: t("payments.toRefund"), value: format.money(-balance) });
+  return balance === 0 || balance === total
+    ? null
+    : t("payments.stillOwed", { amount: format.money(balance) });
+}
+
+type ListedInvoice = Omit<InvoiceRow, "clientName"> & { readonly clientName?: string };
+
 /** The one date that matters for an invoice in its present state. */
-function timing(invoice: InvoiceRow, today: Day, { t, format }: Localizer): string {
+function describeTiming(invoice: ListedInvoice, today: Day, { t, format }: Localizer): string {
   const count = daysOverdue(invoice, today);
   if (count > 0) return t("billing.invoices.daysOverdue", { count });
-  if (invoice.status === "draft")
+  if (
+    invoice.status === "draft" ||
+    (invoice.status === "paid" && (invoice.isCancelled || invoice.paidAmount === 0))
+  )
     return t("billing.invoices.issuedOn", { date: format.day(invoice.issueDate) });
   return invoice.paidAt === null
     ? t("billing.invoices.dueOn", { date: format.day(invoice.dueDate) })
@@ -37,7 +72,7 @@ function timing(invoice: InvoiceRow, today: Day, { t, format }: Localizer): stri
 }
 
 type InvoiceListRowProps = {
-  readonly invoice: InvoiceRow;
+  readonly invoice: ListedInvoice;
   readonly withClient?: boolean;
   readonly onOpen?: () => void;
 };
@@ -56,12 +91,13 @@ export function InvoiceListRow({
           withClient && invoice.clientName,
           invoice.isDeposit && localizer.t("billing.deposit.name"),
         ),
-        timing(invoice, today, localizer),
+        describeTiming(invoice, today, localizer),
+        describeBalance(invoice, localizer),
       ]}
       end={
         <>
-          <Amount value={invoice.total} variant="strong" />
-          <InvoiceBadge status={invoice.status} />
+          <Amount value={invoice.monthRevenue ?? invoice.total} variant="strong" />
+          <InvoiceBadge invoice={invoice} />
         </>
       }
       mark={null}

@@ -1,14 +1,26 @@
-import { allows, daysOverdue } from "@panetally/contracts/billing/invoice-status";
+import { getDeleteLock, getEditLock } from "@panetally/contracts/billing/invoice-locks";
+import {
+  daysOverdue,
+  isIssued,
+  isTransitionAllowed,
+} from "@panetally/contracts/billing/invoice-status";
+import { calculateBalance, calculateInvoiceFigures } from "@panetally/contracts/payments/ledger";
 import { invoiceDetail, type InvoiceDetail } from "@panetally/persistence/queries/documents";
 import { deleteInvoice } from "@panetally/services/billing/invoices";
-import { invoiceView } from "@panetally/services/documents/view";
-import type { ReactNode } from "react";
+import { createInvoiceView } from "@panetally/services/documents/view";
+import { useState, type ReactNode } from "react";
 
 import { Found } from "@/components/ui/not-found";
 import { Text } from "@/components/ui/text";
 import { DocumentScreen } from "@/features/billing/document-screen";
 import { InvoiceActions } from "@/features/billing/invoices/invoice-actions";
-import { InvoiceBadge } from "@/features/billing/invoices/invoice-row";
+import { describeBalance, InvoiceBadge } from "@/features/billing/invoices/invoice-row";
+import {
+  CreditNoteSheet,
+  type ManualCreditReason,
+} from "@/features/billing/payments/credit-note-sheet";
+import { LedgerSection } from "@/features/billing/payments/ledger-section";
+import { RefundSheet } from "@/features/billing/payments/refund-sheet";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
@@ -18,26 +30,85 @@ import { matchRecordRoutes } from "@/lib/obsolete-routes";
 
 function InvoicePage({ detail }: { readonly detail: InvoiceDetail }): ReactNode {
   const localizer = useLocalizer();
-  const { t } = localizer;
+  const { t, format } = localizer;
   const settings = useSettings();
-  const { invoice, client, job } = detail;
+  const { invoice, client, job, deductedBy } = detail;
+  const [openSheet, setOpenSheet] = useState<ManualCreditReason | "refund" | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
   const count = daysOverdue(invoice, useToday());
-  const changes = {
-    editLabel: t("billing.invoices.edit"),
-    editRoute: `/more/invoices/${invoice.id}/edit`,
-    deleteLabel: t("billing.invoices.delete"),
-    deletion: deleteInvoice({ id: invoice.id }),
-    showsDocument: matchRecordRoutes(invoice.id),
-    afterDeletion: "/more/invoices",
+  const balance = calculateBalance(invoice);
+  const editLock = getEditLock(detail);
+  const canCredit = isTransitionAllowed(invoice, "credit");
+  const cancel = {
+    label: t("payments.cancelInvoice"),
+    onPress: () => setOpenSheet("cancellation"),
   };
+
+  // The PDF has a balance row only where it differs from the headline. The screen always has one.
+  const view = createInvoiceView({ invoice, client, job, settings }, localizer);
+  const balanceRow = { key: "balance", label: t("document.balance"), value: format.money(balance) };
+  const afterTotal = [...view.afterTotal.filter(({ key }) => key !== balanceRow.key), balanceRow];
+
   return (
     <DocumentScreen
-      changes={allows(invoice, "change") ? changes : null}
       client={client}
+      deletion={
+        getDeleteLock(detail) === null
+          ? {
+              label: t("billing.invoices.delete"),
+              action: deleteInvoice({ id: invoice.id }),
+              showsDocument: matchRecordRoutes(invoice.id),
+              nextRoute: "/more/invoices",
+              question: canCredit
+                ? {
+                    message: t("billing.invoices.deleteIssued"),
+                    alternative: cancel,
+                    dismiss: t("common.notNow"),
+                  }
+                : {},
+            }
+          : null
+      }
+      edit={
+        editLock === null
+          ? { label: t("billing.invoices.edit"), route: `/more/invoices/${invoice.id}/edit` }
+          : null
+      }
+      footer={<LedgerSection detail={detail} />}
       job={job}
+      moreActions={[
+        canCredit && {
+          icon: "invoice",
+          title: t("payments.addCreditNote"),
+          details: [t("payments.creditHints.correction")],
+          onPress: () => setOpenSheet("correction"),
+          testID: "action-creditNote",
+        },
+        isTransitionAllowed(invoice, "refund") && {
+          icon: "undo",
+          title: t("jobs.steps.recordRefund"),
+          onPress: () => setOpenSheet("refund"),
+          testID: "action-refund",
+        },
+        canCredit &&
+          balance > 0 && {
+            icon: "minus",
+            title: t("payments.writeOff"),
+            details: [t("payments.creditHints.writeOff")],
+            onPress: () => setOpenSheet("writeOff"),
+            testID: "action-writeOff",
+          },
+        canCredit && {
+          icon: "close",
+          title: cancel.label,
+          details: [t("payments.creditHints.cancellation")],
+          onPress: cancel.onPress,
+          testID: "action-cancelInvoice",
+        },
+      ]}
       status={
         <>
-          <InvoiceBadge status={invoice.status} />
+          <InvoiceBadge invoice={invoice} />
           {count > 0 ? (
             <Text tone="danger" variant="small">
               {t("billing.invoices.daysOverdue", { count })}
@@ -45,9 +116,19 @@ function InvoicePage({ detail }: { readonly detail: InvoiceDetail }): ReactNode 
           ) : null}
         </>
       }
-      view={invoiceView({ invoice, client, job, settings }, localizer)}
+      totalNote={describeBalance(calculateInvoiceFigures(invoice), localizer)}
+      view={isIssued(invoice) ? { ...view, afterTotal } : view}
     >
       <InvoiceActions detail={detail} />
+      {editLock === null || invoice.isCancelled ? null : (
+        <Text tone="neutral" variant="caption">
+          {t(`errors.invoiceLocks.${editLock}`, { number: deductedBy ?? invoice.number })}
+        </Text>
+      )}
+      {openSheet === "refund" ? <RefundSheet invoice={invoice} onClose={closeSheet} /> : null}
+      {openSheet !== null && openSheet !== "refund" ? (
+        <CreditNoteSheet invoice={invoice} onClose={closeSheet} reason={openSheet} />
+      ) : null}
     </DocumentScreen>
   );
 }

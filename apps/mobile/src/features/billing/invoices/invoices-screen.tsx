@@ -13,7 +13,7 @@ import { ListScreen } from "@/components/ui/list-screen";
 import { SearchField } from "@/components/ui/search-field";
 import { Tiles } from "@/components/ui/tile";
 import { InvoiceListRow } from "@/features/billing/invoices/invoice-row";
-import { INVOICE_VIEWS } from "@/features/billing/invoices/invoice-views";
+import { INVOICE_VIEWS, type InvoiceView } from "@/features/billing/invoices/invoice-views";
 import { useOverdueCheck } from "@/features/billing/invoices/use-overdue-check";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedQuery } from "@/hooks/use-paged-query";
@@ -30,9 +30,17 @@ export function InvoicesScreen(): ReactNode {
   const filter: InvoiceFilter = view === "paidThisMonth" ? { paidMonth: month } : { status: view };
 
   useOverdueCheck();
-  const { paidMonth } = filter;
-  const name = paidMonth ? "revenueThisMonth" : "owed";
-  const total = useQuery(invoicesTotal, paidMonth ? { paidMonth } : { status: "unpaid" }).data;
+  const total = useQuery(invoicesTotal, filter).data;
+  const getViewLabel = (value: InvoiceView): string => {
+    if (value === "paidThisMonth") return t("dashboard.revenueThisMonth");
+    return value === "toRefund" ? t("payments.toRefund") : t(`billing.invoices.statuses.${value}`);
+  };
+  const getTotalHeading = () => {
+    if (view === "paidThisMonth") return { name: "revenueThisMonth", label: getViewLabel(view) };
+    return view === "toRefund"
+      ? { name: view, label: getViewLabel(view) }
+      : { name: "owed", label: t("dashboard.owed") };
+  };
   const queryResult = usePagedQuery(invoiceList, filter, { searchStore });
   const showAll = (): void => {
     searchStore.set("");
@@ -53,17 +61,14 @@ export function InvoicesScreen(): ReactNode {
       header={
         <>
           {total === undefined ? null : (
-            <Tiles tiles={[{ name, label: t(`dashboard.${name}`), value: format.money(total) }]} />
+            <Tiles tiles={[{ ...getTotalHeading(), value: format.money(total) }]} />
           )}
           <SearchField label={t("billing.invoices.search")} store={searchStore} />
           <Inline>
             <FilterChip
               choices={INVOICE_VIEWS.map((value) => ({
                 value,
-                label:
-                  value === "paidThisMonth"
-                    ? t("dashboard.revenueThisMonth")
-                    : t(`billing.invoices.statuses.${value}`),
+                label: getViewLabel(value),
               }))}
               label={t("jobs.status")}
               onChange={setView}

@@ -1,44 +1,78 @@
 import {
-  depositPlanOf,
-  depositRules,
-  offeredDeposit,
-  sharePricing,
-} from "@panetally/contracts/billing/invoice-plan";
-import type { Quote } from "@panetally/contracts/billing/records";
-import { calculateTotals } from "@panetally/contracts/billing/totals";
-import type { InvoiceRow } from "@panetally/persistence/queries/invoices";
+  calculateDepositAmount,
+  calculateDepositPercent,
+  calculateQuoteRemainder,
+  suggestDepositPercent,
+} from "@panetally/contracts/billing/deposits";
+import { createDepositSchema } from "@panetally/contracts/billing/inputs";
+import type { Invoice, Quote } from "@panetally/contracts/billing/records";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 
 import { FormSheet } from "@/components/form/form-sheet";
 import { NumberField } from "@/components/form/number-field";
 import { useForm } from "@/components/form/use-form";
-import { useTypedNumber } from "@/components/form/use-typed-number";
+import { parseOrZero, useTypedNumber } from "@/components/form/use-typed-number";
 import { SumLine } from "@/components/ui/sum-line";
-import { alreadyInvoiced } from "@/features/billing/already-invoiced";
+import { describeInvoicedAmount } from "@/features/billing/already-invoiced";
 import { UNKNOWN_AMOUNT } from "@/features/billing/editor/live-totals";
+import { getNewInvoiceRoute } from "@/features/billing/invoices/new-invoice-route";
 import { useLocalizer } from "@/hooks/use-localizer";
 
 type DepositSheetProps = {
   readonly quote: Quote;
-  readonly invoices: ReadonlyArray<InvoiceRow>;
+  readonly invoices: ReadonlyArray<Invoice>;
   readonly onClose: () => void;
 };
 
 export function DepositSheet({ quote, invoices, onClose }: DepositSheetProps): ReactNode {
   const { t, format, numbers } = useLocalizer();
+  const remainder = calculateQuoteRemainder(quote, invoices);
+  const suggestedPercent = suggestDepositPercent(quote, remainder);
+  const [isAmountTyped, setIsAmountTyped] = useState(false);
+  const formatAmount = (percent: number): string =>
+    numbers.toField(calculateDepositAmount(quote, percent, remainder), "money");
+
   const form = useForm({
-    initial: { percent: numbers.toField(offeredDeposit(quote, invoices), "percent") },
-    schema: depositRules(quote, invoices),
-    toInput: (_, number) => ({ percent: number("percent", "percent") }),
+    initial: {
+      percent: numbers.toField(suggestedPercent, "percent"),
+      amount: formatAmount(suggestedPercent),
+    },
+    schema: createDepositSchema(remainder),
+    toInput: (_, readNumber) => ({
+      percent: isAmountTyped ? null : readNumber("percent", "percent"),
+      amount: readNumber("amount", "money"),
+    }),
     save: null,
-    onSaved: ({ percent }) => {
+    onSaved: ({ percent, amount }) => {
       onClose();
-      router.navigate(`/more/invoices/new?jobId=${quote.jobId}&deposit=${percent}`);
+      router.navigate(
+        getNewInvoiceRoute({
+          jobId: quote.jobId,
+          ...(percent === null ? { depositAmount: String(amount) } : { deposit: String(percent) }),
+        }),
+      );
     },
   });
-  const percent = useTypedNumber(form.at("percent"), "percent");
-  const { total } = calculateTotals(sharePricing(depositPlanOf(quote, percent), ""));
+  const amount = useTypedNumber(form.at("amount"), "money");
+
+  const fillAmount = (text: string): void => {
+    const percent = parseOrZero(text, "percent", numbers);
+    setIsAmountTyped(false);
+    form.at("amount").set(percent === 0 ? "" : formatAmount(percent));
+  };
+  const fillPercent = (text: string): void => {
+    const typedAmount = parseOrZero(text, "money", numbers);
+    setIsAmountTyped(true);
+    form
+      .at("percent")
+      .set(
+        typedAmount === 0 || typedAmount > remainder
+          ? ""
+          : numbers.toField(calculateDepositPercent(quote, typedAmount), "percent"),
+      );
+  };
+
   return (
     <FormSheet
       form={form}
@@ -48,14 +82,25 @@ export function DepositSheet({ quote, invoices, onClose }: DepositSheetProps): R
     >
       <NumberField
         field={form.at("percent")}
-        hint={alreadyInvoiced(invoices, { t, format })}
+        hint={describeInvoicedAmount(
+          invoices.filter(({ isDeposit }) => isDeposit),
+          { t, format },
+        )}
         kind="percent"
         label={t("billing.deposit.percent")}
+        onChangeText={fillAmount}
+      />
+      <NumberField
+        field={form.at("amount")}
+        hint={t("billing.deposit.remainder", { amount: format.money(remainder) })}
+        kind="money"
+        label={t("expenses.amount")}
+        onChangeText={fillPercent}
       />
       <SumLine
         label={t("billing.deposit.due")}
         name="deposit"
-        value={percent === 0 ? UNKNOWN_AMOUNT : format.money(total)}
+        value={amount === 0 ? UNKNOWN_AMOUNT : format.money(amount)}
         variant="result"
       />
     </FormSheet>

@@ -1,26 +1,41 @@
+import { chooseOptions } from "@panetally/contracts/billing/quote-pricing";
 import type { Quote } from "@panetally/contracts/billing/records";
+import { calculateTotals, isCountedLine } from "@panetally/contracts/billing/totals";
+import type { LineId } from "@panetally/contracts/ids";
 import type { Job } from "@panetally/contracts/jobs/records";
+import { priceOf } from "@panetally/contracts/numbers";
 import { setQuoteStatus } from "@panetally/services/billing/quotes";
 import { setJobStatus } from "@panetally/services/jobs/set-job-status";
 import { useState, type ReactNode } from "react";
 
 import { Button, type ButtonLook, type ButtonProps } from "@/components/ui/button";
+import { Rows, Section } from "@/components/ui/card";
 import { confirm } from "@/components/ui/dialog";
 import { Column } from "@/components/ui/layout";
 import { Sheet } from "@/components/ui/sheet";
+import { SumLine } from "@/components/ui/sum-line";
+import { SwitchRow } from "@/components/ui/switch-row";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useWrite } from "@/hooks/use-write";
 
 type Quoted = { readonly quote: Quote; readonly job: Job };
 
-/** The buttons for a client's yes and no. A no offers to cancel the job. */
+type AnswerOptions = Quoted & {
+  readonly chosenLineIds?: ReadonlyArray<LineId>;
+  readonly onAnswered?: () => void;
+};
+
+/** The buttons for a client's yes and no. A no offers to cancel the job, and a yes to reopen it. */
 export function useQuoteAnswers({
   quote: { id },
   job,
-}: Quoted): Record<"accept" | "decline", ButtonProps> {
+  chosenLineIds,
+  onAnswered,
+}: AnswerOptions): Record<"accept" | "decline", ButtonProps> {
   const { t } = useLocalizer();
   const write = useWrite();
-  const offerToCancel = (): void => {
+  const handleDeclined = (): void => {
+    onAnswered?.();
     if (job.status === "cancelled") return;
     confirm(
       {
@@ -33,40 +48,93 @@ export function useQuoteAnswers({
       () => write.run(setJobStatus({ id: job.id, status: "cancelled" })),
     );
   };
+  const handleAccepted = (): void => {
+    onAnswered?.();
+    if (job.status !== "cancelled") return;
+    confirm(
+      {
+        title: t("billing.quotes.reopenJobTitle"),
+        message: t("billing.quotes.reopenJobHint"),
+        action: t("billing.quotes.reopenJob"),
+        dismiss: t("common.notNow"),
+      },
+      () => write.run(setJobStatus({ id: job.id, status: "pending" })),
+    );
+  };
   return {
     accept: {
       label: t("billing.quotes.accept"),
       onPress: () =>
-        write.run(setQuoteStatus({ id, status: "accepted" }), {
-          done: t("billing.quotes.accepted"),
-        }),
+        write.run(
+          setQuoteStatus({ id, status: "accepted", ...(chosenLineIds && { chosenLineIds }) }),
+          { done: t("billing.quotes.accepted"), onDone: handleAccepted },
+        ),
       testID: "action-acceptQuote",
     },
     decline: {
       label: t("billing.quotes.decline"),
       onPress: () =>
-        write.run(setQuoteStatus({ id, status: "declined" }), { onDone: offerToCancel }),
+        write.run(setQuoteStatus({ id, status: "declined" }), { onDone: handleDeclined }),
       testID: "action-declineQuote",
     },
   };
 }
 
-/** An answer changes the job's next step, which takes this button and its sheet away. */
+/** Takes the client's answer, with the optional lines that they chose. */
+export function AnswerSheet({
+  quote,
+  job,
+  onClose,
+}: Quoted & { readonly onClose: () => void }): ReactNode {
+  const { t, format } = useLocalizer();
+  const options = quote.lines.filter(({ option }) => option !== null);
+  const [chosenLineIds, setChosenLineIds] = useState(
+    options.filter(isCountedLine).map(({ id }) => id),
+  );
+  const { accept, decline } = useQuoteAnswers({ quote, job, chosenLineIds, onAnswered: onClose });
+  const { total } = calculateTotals({ ...quote, lines: chooseOptions(quote.lines, chosenLineIds) });
+  return (
+    <Sheet onClose={onClose} title={t("billing.quotes.answerTitle")}>
+      {options.length > 0 ? (
+        <Section title={t("billing.quotes.options")}>
+          <Rows>
+            {options.map(({ id, description, quantity, unitPrice }) => (
+              <SwitchRow
+                details={[format.money(priceOf(quantity, unitPrice))]}
+                key={id}
+                onChange={(isChosen) =>
+                  setChosenLineIds((ids) =>
+                    isChosen ? [...ids, id] : ids.filter((other) => other !== id),
+                  )
+                }
+                testID="field-option"
+                title={description}
+                value={chosenLineIds.includes(id)}
+              />
+            ))}
+          </Rows>
+          <SumLine
+            label={t("document.total")}
+            name="acceptedTotal"
+            value={format.money(total)}
+            variant="result"
+          />
+        </Section>
+      ) : null}
+      <Column>
+        <Button variant="filled" {...accept} />
+        <Button {...decline} />
+      </Column>
+    </Sheet>
+  );
+}
+
 export function RecordAnswerButton({ quote, job, ...look }: Quoted & ButtonLook): ReactNode {
-  const { t } = useLocalizer();
-  const [open, setOpen] = useState(false);
-  const { accept, decline } = useQuoteAnswers({ quote, job });
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button onPress={() => setOpen(true)} {...look} />
-      {open ? (
-        <Sheet onClose={() => setOpen(false)} title={t("billing.quotes.answerTitle")}>
-          <Column>
-            <Button variant="filled" {...accept} />
-            <Button {...decline} />
-          </Column>
-        </Sheet>
-      ) : null}
+      <Button onPress={() => setIsOpen(true)} {...look} />
+      {isOpen ? <AnswerSheet job={job} onClose={() => setIsOpen(false)} quote={quote} /> : null}
     </>
   );
 }

@@ -15,7 +15,11 @@ const TONES: Record<ShownQuoteStatus, Tone> = {
   expired: "warning",
 };
 
-export function QuoteBadge({ quote }: { readonly quote: Quote }): ReactNode {
+export function QuoteBadge({
+  quote,
+}: {
+  readonly quote: Pick<Quote, "status" | "validUntil">;
+}): ReactNode {
   const { t } = useLocalizer();
   const status = shownQuoteStatus(quote, useToday());
   return <Badge label={t(`billing.quotes.statuses.${status}`)} tone={TONES[status]} />;

@@ -6,16 +6,18 @@ import { jobDetail, type JobDetail } from "@panetally/persistence/queries/job-de
 import { saveQuote } from "@panetally/services/billing/quotes";
 import type { ReactNode } from "react";
 
-import { useForm } from "@/components/form/use-form";
 import { Found } from "@/components/ui/not-found";
 import { dotted } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { DocumentEditor } from "@/features/billing/editor/document-editor";
 import {
-  documentInput,
-  documentValues,
+  createBlankPricing,
+  createDocumentInput,
+  createDocumentValues,
   type DocumentValues,
 } from "@/features/billing/editor/document-values";
+import { DraftLoader } from "@/features/billing/editor/draft-loader";
+import { useDocumentForm } from "@/features/billing/editor/use-document-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
@@ -25,27 +27,46 @@ import { useToday } from "@/hooks/use-today";
 
 type QuoteValues = DocumentValues & { readonly validUntil: Day | null };
 
-function QuoteEditor({ job, client, quote }: JobDetail): ReactNode {
+type QuoteEditorProps = {
+  readonly detail: JobDetail;
+  readonly route: string;
+  readonly draftJson: string | null;
+};
+
+function QuoteEditor({
+  detail: { job, client, quote },
+  route,
+  draftJson,
+}: QuoteEditorProps): ReactNode {
   const { t, numbers } = useLocalizer();
-  const { defaultTaxPercent } = useSettings();
+  const settings = useSettings();
   const { issueDate, validUntil } = offeredQuoteDates(quote, useToday());
   const showSaved = useShowSaved(quote !== null);
-  const form = useForm<QuoteValues, QuoteInput, Quote>({
+  // A date that was chosen for one revision does not bind the next.
+  const isIssueDateFixed =
+    quote?.status === "draft" && quote.issueDate === issueDate && quote.isIssueDateFixed;
+  const form = useDocumentForm<QuoteValues, QuoteInput, Quote>({
     initial: {
-      ...documentValues({ taxPercent: defaultTaxPercent, ...quote, issueDate }, numbers),
+      ...createDocumentValues(
+        { ...createBlankPricing(settings), note: null, ...quote, issueDate, isIssueDateFixed },
+        numbers,
+      ),
       validUntil,
     },
     schema: QuoteInput,
-    toInput: (values, number) => ({
-      ...documentInput(values, number),
+    toInput: (values, readNumber) => ({
+      ...createDocumentInput(values, readNumber),
       jobId: job.id,
       validUntil: values.validUntil,
     }),
     save: saveQuote,
     onSaved: () => showSaved(`/jobs/${job.id}/quote`),
+    draftKey: { id: route, kind: "quote", ownerId: job.id },
+    draftJson,
   });
   return (
     <DocumentEditor
+      allowsOptions
       form={form}
       lastDay={{
         field: form.at("validUntil"),
@@ -60,10 +81,16 @@ function QuoteEditor({ job, client, quote }: JobDetail): ReactNode {
 }
 
 export function QuoteEditorScreen(): ReactNode {
-  const queryResult = useQuery(jobDetail, { id: useRouteId() });
+  const id = useRouteId();
+  const queryResult = useQuery(jobDetail, { id });
+  const route = `/jobs/${id}/quote/edit`;
   return (
     <Found backTo="/jobs" queryResult={queryResult}>
-      {(detail) => <QuoteEditor {...detail} />}
+      {(detail) => (
+        <DraftLoader id={route}>
+          {(draftJson) => <QuoteEditor detail={detail} draftJson={draftJson} route={route} />}
+        </DraftLoader>
+      )}
     </Found>
   );
 }

@@ -1,66 +1,122 @@
-import { takesDeposit } from "@panetally/contracts/billing/invoice-plan";
+import { canTakeDeposit } from "@panetally/contracts/billing/deposits";
 import type { Quote } from "@panetally/contracts/billing/records";
 import { jobDetail, type JobDetail } from "@panetally/persistence/queries/job-detail";
-import { deleteQuote, setQuoteStatus } from "@panetally/services/billing/quotes";
-import { quoteView } from "@panetally/services/documents/view";
+import { deleteQuote, keepQuoteDate, setQuoteStatus } from "@panetally/services/billing/quotes";
+import { createQuoteReminder } from "@panetally/services/documents/reminder";
+import { createQuoteView } from "@panetally/services/documents/view";
+import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 
-import { Button } from "@/components/ui/button";
+import { Button, type ButtonProps } from "@/components/ui/button";
+import { Rows } from "@/components/ui/card";
+import type { IconName } from "@/components/ui/icon";
 import { Shares } from "@/components/ui/layout";
 import { Found, NotFound } from "@/components/ui/not-found";
+import { Row } from "@/components/ui/row";
 import { DocumentScreen } from "@/features/billing/document-screen";
 import { DepositSheet } from "@/features/billing/quotes/deposit-sheet";
-import { useQuoteAnswers } from "@/features/billing/quotes/quote-answer";
+import { EarlierRevisions } from "@/features/billing/quotes/earlier-revisions";
+import { AnswerSheet, useQuoteAnswers } from "@/features/billing/quotes/quote-answer";
 import { QuoteBadge } from "@/features/billing/quotes/quote-badge";
 import { SharePdfButton } from "@/features/billing/share-pdf-button";
+import { StaleDateBanner } from "@/features/billing/stale-date-banner";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
 import { useSettings } from "@/hooks/use-settings";
+import { useShareText } from "@/hooks/use-share-text";
+import { useToday } from "@/hooks/use-today";
 import { useWrite } from "@/hooks/use-write";
 import { matchQuoteRoutes } from "@/lib/obsolete-routes";
 
-function QuotePage({
-  quote,
-  detail: { job, client, invoices },
-}: {
-  readonly quote: Quote;
-  readonly detail: JobDetail;
-}): ReactNode {
-  const localizer = useLocalizer();
-  const { t } = localizer;
-  const settings = useSettings();
-  const write = useWrite();
-  const { accept, decline } = useQuoteAnswers({ quote, job });
-  const [asking, setAsking] = useState(false);
-  const { id, status } = quote;
+type QuotePageProps = { readonly quote: Quote; readonly detail: JobDetail };
 
-  const share = (
+function QuotePage({ quote, detail }: QuotePageProps): ReactNode {
+  const localizer = useLocalizer();
+  const { t, region } = localizer;
+  const settings = useSettings();
+  const today = useToday();
+  const write = useWrite();
+  const shareText = useShareText();
+  const { job, client, invoices } = detail;
+  const { id, status } = quote;
+  const subject = { quote, client, job };
+  const answers = useQuoteAnswers({ quote, job });
+  const [openSheet, setOpenSheet] = useState<"deposit" | "answer" | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  const hasOptions = quote.lines.some(({ option }) => option !== null);
+  const accept = hasOptions
+    ? { ...answers.accept, onPress: () => setOpenSheet("answer") }
+    : answers.accept;
+  const askDeposit = canTakeDeposit(detail) && {
+    label: t("billing.deposit.ask"),
+    onPress: () => setOpenSheet("deposit"),
+    testID: "action-askDeposit",
+  };
+  const shareButton = (
     <SharePdfButton
       label={t(status === "draft" ? "jobs.steps.sendQuote" : "billing.sharePdf")}
-      subject={{ quote, client, job }}
+      subject={subject}
       testID="action-sharePdf"
       variant={status === "sent" ? "outline" : "filled"}
     />
   );
+  const renderActionRow = ({ label, onPress, testID }: ButtonProps, icon: IconName): ReactNode => (
+    <Row icon={icon} onPress={onPress} testID={testID} title={label} variant="action" />
+  );
+
   return (
     <DocumentScreen
-      changes={{
-        editLabel: t("jobs.steps.reviseQuote"),
-        editRoute: `/jobs/${job.id}/quote/edit`,
-        deleteLabel: t("billing.quotes.delete"),
-        deletion: deleteQuote({ id }),
-        showsDocument: matchQuoteRoutes(job.id),
-        afterDeletion: `/jobs/${job.id}`,
-      }}
       client={client}
+      deletion={{
+        label: t("billing.quotes.delete"),
+        action: deleteQuote({ id }),
+        showsDocument: matchQuoteRoutes(job.id),
+        nextRoute: `/jobs/${job.id}`,
+      }}
+      edit={{ label: t("jobs.steps.reviseQuote"), route: `/jobs/${job.id}/quote/edit` }}
+      footer={
+        <>
+          {status === "declined" ? null : (
+            <Rows>
+              {status !== "accepted" && askDeposit ? renderActionRow(askDeposit, "percent") : null}
+              {renderActionRow(answers.decline, "close")}
+            </Rows>
+          )}
+          {quote.revision > 1 ? <EarlierRevisions {...subject} /> : null}
+        </>
+      }
       job={job}
+      moreActions={[
+        hasOptions &&
+          status === "accepted" && {
+            icon: "tag",
+            title: t("billing.quotes.changeOptions"),
+            onPress: () => setOpenSheet("answer"),
+            testID: "action-changeOptions",
+          },
+        {
+          icon: "copy",
+          title: t("billing.quotes.copy"),
+          onPress: () => router.navigate(`/jobs/new?copyOf=${job.id}`),
+          testID: "action-copyQuote",
+        },
+      ]}
       status={<QuoteBadge quote={quote} />}
-      view={quoteView({ quote, client, job, settings }, localizer)}
+      view={createQuoteView({ ...subject, settings }, localizer)}
     >
-      {status === "sent" ? <Button variant="filled" {...accept} /> : share}
+      <StaleDateBanner document={quote} keepDate={keepQuoteDate({ id })} />
+      {status === "sent" ? <Button variant="filled" {...accept} /> : shareButton}
       <Shares gap={8} least={160}>
-        {status === "sent" ? share : null}
+        {status === "sent" ? shareButton : null}
+        {status === "sent" ? (
+          <Button
+            label={t("billing.invoices.remind")}
+            onPress={() => shareText(createQuoteReminder({ ...subject, settings, region }, today))}
+            testID="action-remind"
+          />
+        ) : null}
         {status === "draft" ? (
           <Button
             label={t("billing.markSent")}
@@ -71,18 +127,12 @@ function QuotePage({
           />
         ) : null}
         {status === "draft" || status === "declined" ? <Button {...accept} /> : null}
-        {status === "declined" ? null : <Button {...decline} />}
-        {takesDeposit({ job, quote, invoices }) ? (
-          <Button
-            label={t("billing.deposit.ask")}
-            onPress={() => setAsking(true)}
-            testID="action-askDeposit"
-          />
-        ) : null}
+        {status === "accepted" && askDeposit ? <Button {...askDeposit} /> : null}
       </Shares>
-      {asking ? (
-        <DepositSheet invoices={invoices} onClose={() => setAsking(false)} quote={quote} />
+      {openSheet === "deposit" ? (
+        <DepositSheet invoices={invoices} onClose={closeSheet} quote={quote} />
       ) : null}
+      {openSheet === "answer" ? <AnswerSheet job={job} onClose={closeSheet} quote={quote} /> : null}
     </DocumentScreen>
   );
 }

@@ -1,0 +1,46 @@
+import { isIssued, isUnpaid } from "@panetally/contracts/billing/invoice-status";
+import { calculateJobMoney } from "@panetally/contracts/jobs/money";
+import { sumOf } from "@panetally/contracts/numbers";
+import type { JobDetail } from "@panetally/persistence/queries/job-detail";
+import type { ReactNode } from "react";
+
+import { Card } from "@/components/ui/card";
+import { Divider } from "@/components/ui/layout";
+import { SumLine } from "@/components/ui/sum-line";
+import { useLocalizer } from "@/hooks/use-localizer";
+
+/** Price, invoiced, received and still to come. It appears with the job's first issued invoice. */
+export function JobMoneyCard({ detail }: { readonly detail: JobDetail }): ReactNode {
+  const { t, format } = useLocalizer();
+  if (!detail.invoices.some(isIssued)) return null;
+  const { price, invoiced, received, toCome, toRefund } = calculateJobMoney(detail);
+  const owed = sumOf(detail.invoices.filter(isUnpaid).map(({ balance }) => balance));
+  return (
+    <Card>
+      <SumLine label={t("jobs.money.price")} name="price" value={format.money(price)} />
+      <SumLine label={t("jobs.money.invoiced")} name="invoiced" value={format.money(invoiced)} />
+      <SumLine label={t("jobs.margin.revenue")} name="received" value={format.money(received)} />
+      {owed > 0 ? (
+        <SumLine label={t("dashboard.owed")} name="owed" value={format.money(owed)} />
+      ) : null}
+      <Divider />
+      {toCome > 0 || toRefund === 0 ? (
+        <SumLine
+          label={t("jobs.money.toCome")}
+          name="toCome"
+          value={format.money(toCome)}
+          variant="result"
+        />
+      ) : null}
+      {toRefund > 0 ? (
+        <SumLine
+          label={t("payments.toRefund")}
+          name="toRefund"
+          tone="warning"
+          value={format.money(toRefund)}
+          variant="result"
+        />
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,89 @@
+import type { Invoice } from "@panetally/contracts/billing/records";
+import { calculateNetTotals } from "@panetally/contracts/billing/totals";
+import { addDays, daysBetween, type Day } from "@panetally/contracts/days";
+import type { Money } from "@panetally/contracts/numbers";
+import type { Ledger } from "@panetally/contracts/payments/ledger";
+import type { CreditNote, CreditReason, Payment } from "@panetally/contracts/payments/records";
+import { calculatePortionBetween } from "@panetally/contracts/tax/groups";
+
+import type { SampleContext } from "./documents";
+
+export type Settlement = "none" | "inFull" | "instalments" | "partPaid" | "refund" | "writeOff";
+
+const CREDIT_AMOUNT = 2500;
+
+/** The credit notes are numbered later, across all invoices. */
+export function createSampleLedger(
+  { chance, today }: SampleContext,
+  invoice: Invoice,
+  settlement: Settlement,
+): Ledger {
+  const { id: invoiceId, issueDate, issuedBy, issuedTo } = invoice;
+  const netTotals = calculateNetTotals(invoice);
+  const { total } = netTotals;
+  const isRepair = !invoice.isDeposit && !invoice.isFinal;
+  const lastDay = addDays(
+    issueDate,
+    Math.min(isRepair ? 0 : chance.between(1, 15), daysBetween(issueDate, today)),
+  );
+  const firstAmount = Math.round(total / 200) * 100;
+
+  const createPayment = (
+    amount: Money,
+    paidAt: Day,
+    kind: Payment["kind"] = "payment",
+  ): Payment => ({
+    id: chance.id(),
+    invoiceId,
+    kind,
+    paidAt,
+    amount,
+    method: isRepair ? chance.pick(["cash", "card"] as const) : "transfer",
+    note: null,
+    createdAt: `${paidAt}T${kind === "refund" ? 14 : 12}:00:00.000Z`,
+  });
+  const createCreditNote = (reason: CreditReason, note: string | null): CreditNote => ({
+    id: chance.id(),
+    number: "",
+    invoiceId,
+    issueDate: lastDay,
+    reason,
+    note,
+    amount: CREDIT_AMOUNT,
+    groups: calculatePortionBetween(netTotals, total - CREDIT_AMOUNT, total),
+    isVoid: false,
+    issuedBy,
+    issuedTo,
+    createdAt: `${lastDay}T13:00:00.000Z`,
+  });
+
+  switch (settlement) {
+    case "none":
+      return { payments: [], creditNotes: [] };
+    case "inFull":
+      return { payments: [createPayment(total, lastDay)], creditNotes: [] };
+    case "partPaid":
+      return { payments: [createPayment(firstAmount, lastDay)], creditNotes: [] };
+    case "instalments":
+      return {
+        payments: [
+          createPayment(firstAmount, issueDate),
+          createPayment(total - firstAmount, lastDay),
+        ],
+        creditNotes: [],
+      };
+    case "refund":
+      return {
+        payments: [
+          createPayment(total, issueDate),
+          createPayment(CREDIT_AMOUNT, lastDay, "refund"),
+        ],
+        creditNotes: [createCreditNote("correction", "Small scratch on the frame")],
+      };
+    case "writeOff":
+      return {
+        payments: [createPayment(total - CREDIT_AMOUNT, issueDate)],
+        creditNotes: [createCreditNote("writeOff", null)],
+      };
+  }
+}

@@ -1,0 +1,38 @@
+import type { Ledger } from "../payments/ledger";
+import { findDeduction } from "./deductions";
+import { isActiveFinal, isIssued } from "./invoice-status";
+import type { Invoice } from "./records";
+
+/** An invoice with what can prevent a change to it. */
+export type InvoiceContext = {
+  readonly invoice: Invoice;
+  readonly ledger: Ledger;
+  /** The number of the issued final invoice that deducts it. */
+  readonly deductedBy: string | null;
+};
+
+export type LockReason = "paid" | "deducted" | "credited" | "hasEntries";
+
+/** Whether `finalInvoice` locks the invoice with `invoiceNumber`. */
+export const isDeductedOnIssued = (
+  finalInvoice: Pick<Invoice, "status" | "isFinal" | "isCancelled" | "deductions">,
+  invoiceNumber: string,
+): boolean =>
+  isActiveFinal(finalInvoice) &&
+  isIssued(finalInvoice) &&
+  findDeduction(finalInvoice, invoiceNumber) !== undefined;
+
+export function getEditLock({
+  invoice,
+  deductedBy,
+}: Omit<InvoiceContext, "ledger">): LockReason | null {
+  if (deductedBy !== null) return "deducted";
+  if (invoice.status === "paid") return "paid";
+  // A credit note's tax is a share of the invoice's, and would no longer match.
+  return invoice.creditedAmount > 0 ? "credited" : null;
+}
+
+export function getDeleteLock(context: InvoiceContext): LockReason | null {
+  const { payments, creditNotes } = context.ledger;
+  return getEditLock(context) ?? (payments.length + creditNotes.length > 0 ? "hasEntries" : null);
+}

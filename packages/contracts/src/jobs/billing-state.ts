@@ -1,0 +1,40 @@
+import { isActiveFinal } from "../billing/invoice-status";
+import { isActiveQuote } from "../billing/quote-status";
+import type { Invoice, Quote } from "../billing/records";
+import type { Job } from "./records";
+
+export type InvoiceStanding = Pick<Invoice, "isDeposit" | "isFinal" | "isCancelled">;
+
+export type JobDocuments = {
+  readonly quote: Pick<Quote, "status"> | null;
+  readonly invoices: ReadonlyArray<InvoiceStanding>;
+};
+
+/** Only a final invoice settles a quote. With no active quote, any invoice beyond a deposit will do. */
+export const isWorkInvoiced = ({ quote, invoices }: JobDocuments): boolean =>
+  isActiveQuote(quote)
+    ? invoices.some(isActiveFinal)
+    : invoices.some(({ isDeposit, isCancelled }) => !isDeposit && !isCancelled);
+
+export type BillingState = Pick<Job, "isNoCharge" | "needsInvoice">;
+
+/** "No charge" lasts only while the job would otherwise need an invoice. */
+export function calculateBillingState(
+  job: Pick<Job, "status" | "isNoCharge">,
+  documents: JobDocuments,
+): BillingState {
+  const isUninvoiced = job.status === "completed" && !isWorkInvoiced(documents);
+  return {
+    isNoCharge: isUninvoiced && job.isNoCharge,
+    needsInvoice: isUninvoiced && !job.isNoCharge,
+  };
+}
+
+/** Whether a final invoice would have a quote to settle or an earlier invoice to deduct. */
+export const canHaveFinalInvoice = ({ quote, invoices }: JobDocuments): boolean =>
+  !invoices.some(isActiveFinal) &&
+  (isActiveQuote(quote) || invoices.some(({ isCancelled }) => !isCancelled));
+
+/** Whether the job's next invoice starts as its final one. */
+export const isFinalInvoiceDue = (documents: JobDocuments): boolean =>
+  canHaveFinalInvoice(documents) && !isWorkInvoiced(documents);

@@ -1,0 +1,42 @@
+import * as Schema from "effect/Schema";
+
+import { Invoice } from "../billing/records";
+import { Day, Timestamp } from "../day-schemas";
+import { CreditNoteId, InvoiceId, PaymentId } from "../ids";
+import { PositiveMoney } from "../number-schemas";
+import { TaxGroup } from "../tax/records";
+import { Note } from "../text";
+import { PAYMENT_METHODS } from "./methods";
+
+export const Payment = Schema.Struct({
+  id: PaymentId,
+  invoiceId: InvoiceId,
+  kind: Schema.Literals(["payment", "refund"]),
+  paidAt: Day,
+  amount: PositiveMoney,
+  method: Schema.Literals(PAYMENT_METHODS),
+  note: Note,
+  createdAt: Timestamp,
+});
+export type Payment = typeof Payment.Type;
+
+/** A final invoice makes an `excessDeposit` credit note when its deductions exceed its price. */
+const CREDIT_REASONS = ["correction", "writeOff", "cancellation", "excessDeposit"] as const;
+export type CreditReason = (typeof CREDIT_REASONS)[number];
+
+export const CreditNote = Schema.Struct({
+  id: CreditNoteId,
+  number: Invoice.fields.number,
+  invoiceId: InvoiceId,
+  issueDate: Day,
+  reason: Schema.Literals(CREDIT_REASONS),
+  note: Note,
+  /** Tax included. */
+  amount: PositiveMoney,
+  groups: Schema.Array(TaxGroup),
+  isVoid: Schema.Boolean,
+  issuedBy: Invoice.fields.issuedBy,
+  issuedTo: Invoice.fields.issuedTo,
+  createdAt: Timestamp,
+});
+export type CreditNote = typeof CreditNote.Type;

@@ -1,0 +1,73 @@
+import type { InvoiceId } from "@panetally/contracts/ids";
+import type { Ledger } from "@panetally/contracts/payments/ledger";
+import type { PaymentMethod } from "@panetally/contracts/payments/methods";
+import type { ClientAccount } from "@panetally/contracts/payments/statement";
+import { invoices } from "@panetally/db/tables/billing";
+import { creditNotes, payments } from "@panetally/db/tables/payments";
+import { deviceState } from "@panetally/db/tables/settings";
+import { and, inArray, ne, type SQLWrapper } from "drizzle-orm";
+
+import type { Query, Sql } from "../query";
+import { getRecordColumns } from "../sqlite/tables";
+import { IS_OWED } from "./conditions";
+import { hasId, onlyRow } from "./fragments";
+import type { InvoiceRow } from "./invoices";
+
+/** `invoiceIds` is a list or a subquery. */
+export async function selectLedger(
+  db: Sql,
+  invoiceIds: Array<InvoiceId> | SQLWrapper,
+): Promise<Ledger> {
+  return {
+    payments: await db
+      .select(getRecordColumns("payment"))
+      .from(payments)
+      .where(inArray(payments.invoiceId, invoiceIds))
+      .orderBy(payments.seq),
+    creditNotes: await db
+      .select(getRecordColumns("creditNote"))
+      .from(creditNotes)
+      .where(inArray(creditNotes.invoiceId, invoiceIds))
+      .orderBy(creditNotes.seq),
+  };
+}
+
+export const clientAccount: Query<{ readonly clientId: string }, ClientAccount> = {
+  reads: ["invoice", "payment", "creditNote"],
+  run: async (db, { clientId }) => {
+    const { id, number, issueDate, total } = invoices;
+    const isIncluded = and(hasId(invoices.clientId, clientId), ne(invoices.status, "draft"));
+    return {
+      invoices: await db
+        .select({ id, number, issueDate, total })
+        .from(invoices)
+        .where(isIncluded)
+        .orderBy(issueDate, invoices.seq),
+      ...(await selectLedger(db, db.select({ id }).from(invoices).where(isIncluded))),
+    };
+  },
+};
+
+export type OpenInvoiceRow = Pick<InvoiceRow, "id" | "number" | "issueDate" | "balance">;
+
+/** A client's unpaid invoices, in the order in which they were first saved. */
+export const openInvoicesOfClient: Query<
+  { readonly clientId: string },
+  ReadonlyArray<OpenInvoiceRow>
+> = {
+  reads: ["invoice"],
+  run: (db, { clientId }) => {
+    const { id, number, issueDate, balance } = invoices;
+    return db
+      .select({ id, number, issueDate, balance })
+      .from(invoices)
+      .where(and(hasId(invoices.clientId, clientId), IS_OWED))
+      .orderBy(invoices.seq);
+  },
+};
+
+export const lastPaymentMethod: Query<null, PaymentMethod> = {
+  reads: ["deviceState"],
+  run: async (db) =>
+    (await onlyRow(db.select({ method: deviceState.lastPaymentMethod }).from(deviceState))).method,
+};

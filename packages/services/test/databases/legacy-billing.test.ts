@@ -1,0 +1,194 @@
+import { getInvoicePricing } from "@panetally/contracts/billing/quote-pricing";
+import type { Invoice } from "@panetally/contracts/billing/records";
+import { calculateDocumentTotal, calculateNetTotals } from "@panetally/contracts/billing/totals";
+import { isFinalInvoiceDue } from "@panetally/contracts/jobs/billing-state";
+import type { JobStatus } from "@panetally/contracts/jobs/status";
+import { dashboardFigures } from "@panetally/persistence/queries/dashboard";
+import { invoicesTotal } from "@panetally/persistence/queries/invoices";
+import { jobDetail } from "@panetally/persistence/queries/job-detail";
+import { jobList } from "@panetally/persistence/queries/jobs";
+import { lineSuggestions } from "@panetally/persistence/queries/line-suggestions";
+import { quoteList } from "@panetally/persistence/queries/quotes";
+import { aJob, aLine, anInvoice, aQuote } from "@panetally/persistence/test/builders";
+import { copyToVersion1 } from "@panetally/persistence/test/version-1";
+import { describe, expect, test } from "vitest";
+
+import { markInvoiceSent } from "../../src/billing/invoice-transitions";
+import { saveInvoice } from "../../src/billing/invoices";
+import { addClient, backUp, dataIn, restoreOnNewDevice } from "../lib/backups";
+import { zeroSector } from "../lib/damage";
+import { startDevice, TestDevice } from "../lib/device";
+import { createLines } from "../lib/job-billing";
+import { createZip } from "../lib/zip";
+
+const PAID = { status: "paid", paidAt: "2026-03-10" } as const;
+const createDeposit = (fields?: Partial<Invoice>) => ({
+  ...PAID,
+  isDeposit: true,
+  lines: [aLine({ description: "Deposit", unitPrice: 600_00 })],
+  ...fields,
+});
+const createBalance = (unitPrice: number, fields?: Partial<Invoice>) => ({
+  ...PAID,
+  lines: [aLine({ description: "Balance of quote QUOTE", unitPrice })],
+  ...fields,
+});
+const createExtra = () => ({
+  ...PAID,
+  lines: [aLine({ description: "Extra", unitPrice: 200_00 })],
+});
+
+/** By title, jobs as version 1.0.0 billed them. Each has a quote of 2,000.00 plus 10%. */
+const LEGACY_JOBS: Record<string, { status: JobStatus; invoices: Array<Partial<Invoice>> }> = {
+  depositOnly: { status: "completed", invoices: [createDeposit()] },
+  openWithExtra: { status: "inProgress", invoices: [createDeposit(), createExtra()] },
+  completedWithExtra: { status: "completed", invoices: [createDeposit(), createExtra()] },
+  finished: { status: "completed", invoices: [createDeposit(), createBalance(1400_00)] },
+  finishedWithDiscount: {
+    status: "completed",
+    invoices: [createDeposit(), createBalance(1350_00)],
+  },
+  drafts: {
+    status: "inProgress",
+    invoices: [
+      createDeposit({ status: "draft", paidAt: null }),
+      createBalance(1400_00, { status: "draft", paidAt: null }),
+    ],
+  },
+  zero: {
+    status: "pending",
+    invoices: [{ status: "overdue", lines: [aLine({ description: "Survey", unitPrice: 0 })] }],
+  },
+};
+
+const source = await startDevice();
+const { id: clientId } = await addClient(source);
+for (const [title, { status, invoices }] of Object.entries(LEGACY_JOBS)) {
+  const { put } = source.records;
+  const { id: jobId } = await put("job", aJob({ clientId, title, status }));
+  const { number } = await put(
+    "quote",
+    aQuote({ jobId, status: "accepted", taxPercent: 10_000, lines: createLines(2000_00) }),
+  );
+  for (const fields of invoices) {
+    const lines = fields.lines!.map((line) => ({
+      ...line,
+      description: line.description.replace("QUOTE", number),
+    }));
+    await put("invoice", anInvoice({ clientId, jobId, taxPercent: 10_000, ...fields, lines }));
+  }
+}
+const EXPECTED_REVENUE = 6765_00;
+
+function createVersion1Device() {
+  const device = new TestDevice();
+  device.databaseName = "panetally.db";
+  copyToVersion1(source.sqlite.name, device.databaseFiles.getPath(device.databaseName));
+  device.files.contents.set("databases/1", new Uint8Array());
+  return device;
+}
+
+async function restoreAsFormat(schemaVersion: number) {
+  const data = { ...dataIn((await backUp(source)).zip), schemaVersion };
+  return restoreOnNewDevice(
+    await createZip([{ name: "data.json", content: JSON.stringify(data) }]),
+  );
+}
+
+describe.each([
+  ["a version 1 database", () => createVersion1Device().restart()],
+  ["a format 1 backup", () => restoreAsFormat(1)],
+  ["a format 2 backup", () => restoreAsFormat(2)],
+])("from %s", async (_source, openDevice) => {
+  const device = await openDevice();
+  const { read } = device.database;
+  const readJob = async (title: string) =>
+    (await read(jobDetail, (await device.records.list("job", { title }))[0]!))!;
+  const payments = await device.records.list("payment");
+  const figures = await read(dashboardFigures, { today: "2026-03-10" });
+  const uninvoicedJobs = await read(jobList, { notInvoiced: true, limit: 10, offset: 0 });
+
+  test("each paid invoice has one payment on its paid day", async () => {
+    const paidInvoices = await source.records.list("invoice", { status: "paid" });
+    expect(payments).toMatchObject(
+      paidInvoices.map((invoice) => ({
+        invoiceId: invoice.id,
+        paidAt: invoice.paidAt,
+        amount: calculateDocumentTotal(invoice),
+      })),
+    );
+  });
+
+  test("revenue and the amount owed read as before", () => {
+    expect(figures).toMatchObject({ revenueThisMonth: EXPECTED_REVENUE, owed: 0 });
+  });
+
+  test("no job that had an invoice beyond its deposits becomes not invoiced", () => {
+    expect(uninvoicedJobs).toMatchObject([{ title: "depositOnly" }]);
+  });
+
+  test.each(["finished", "finishedWithDiscount"])(
+    "the job %s has its final invoice",
+    async (title) => {
+      expect(isFinalInvoiceDue(await readJob(title))).toBe(false);
+    },
+  );
+
+  test.each(["depositOnly", "openWithExtra", "completedWithExtra"])(
+    "the job %s is finished with the rest of its quote",
+    async (title) => {
+      const { job, quote } = await readJob(title);
+      const input = {
+        ...anInvoice({ clientId, jobId: job.id, isFinal: true }),
+        ...getInvoicePricing(quote!),
+        id: null,
+      };
+      expect(calculateNetTotals(await device.run(saveInvoice(input)))).toMatchObject({
+        taxable: 1400_00,
+        tax: 140_00,
+      });
+    },
+  );
+
+  test("a draft balance does not take its deposit off twice", async () => {
+    await device.run(markInvoiceSent((await readJob("drafts")).invoices[0]!));
+    expect((await readJob("drafts")).invoices).toMatchObject([
+      { total: 660_00 },
+      { total: 1540_00 },
+    ]);
+  });
+
+  test("an overdue invoice for 0 is paid", async () => {
+    expect((await readJob("zero")).invoices).toMatchObject([{ status: "paid" }]);
+  });
+
+  test("a balance line is not suggested", async () => {
+    expect(await read(lineSuggestions, { search: "balance" })).toEqual([]);
+  });
+
+  test("a quote is found by its number", async () => {
+    expect(await read(quoteList, { search: "doc-", limit: 10, offset: 0 })).toHaveLength(7);
+  });
+});
+
+test.each([
+  "clients",
+  "jobs",
+  "quotes",
+  "quote_lines",
+  "invoices_by_payment",
+  "invoices_by_job",
+  "invoices_by_due_date",
+])("a version 1 database with damage in %s keeps its revenue through a salvage", async (name) => {
+  const device = createVersion1Device();
+  const { database } = await device.databaseFiles.connect(device.databaseName);
+  zeroSector(
+    device,
+    database.prepare("SELECT pgoffset FROM dbstat WHERE name = ?").pluck().get(name) as number,
+  );
+  const { zip } = await backUp(await device.restart(), { confirmSalvage: async () => true });
+  const restored = await restoreOnNewDevice(zip);
+  expect(await restored.database.read(invoicesTotal, { paidMonth: "2026-03" })).toBe(
+    EXPECTED_REVENUE,
+  );
+});

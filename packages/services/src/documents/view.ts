@@ -10,7 +10,6 @@ import { calculateInvoiceFigures } from "@panetally/contracts/payments/ledger";
 import { getTax, getTaxKey, sumTaxPercents } from "@panetally/contracts/tax/rates";
 import type { Localizer } from "@panetally/i18n/localizer";
 import { describeTax } from "@panetally/i18n/tax-text";
-import * as Struct from "effect/Struct";
 
 import { hasTaxRate, listDeductionRows, listNetTaxRows, listPriceRows } from "./breakdown";
 import {
@@ -93,7 +92,7 @@ export function createQuoteView(sources: QuoteSources, localizer: Localizer): Do
     number,
     name: t("document.quoteName", { number }),
     toLabel: t("document.quoteFor"),
-    facts: listDates(Struct.pick(quote, ["issueDate", "validUntil"]), localizer),
+    facts: listDates({ issueDate: quote.issueDate, validUntil: quote.validUntil }, localizer),
     headline: total,
     breakdown: listPriceRows(quote, totals, { localizer, taxName }),
     total: hasTaxRate(totals.groups) ? { ...total, label: t("document.totalWithTax") } : total,

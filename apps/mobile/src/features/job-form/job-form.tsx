@@ -64,10 +64,11 @@ export function JobForm({
   ...start
 }: JobFormProps & { readonly nextPath?: string }): ReactNode {
   const { t } = useLocalizer();
-  const showSaved = useShowSaved(start.job !== undefined);
+  const isEdit = start.job?.id !== undefined;
+  const showSaved = useShowSaved(isEdit);
   const form = useJobForm(start, ({ id }) => showSaved(`/jobs/${id}${nextPath}`));
   return (
-    <FormScreen form={form} title={t(start.job ? "jobs.edit" : "jobs.add")}>
+    <FormScreen form={form} title={t(isEdit ? "jobs.edit" : "jobs.add")}>
       <EssentialFields form={form} {...start} />
       <TextField content="lines" field={form.at("siteAddress")} label={t("jobs.siteAddress")} />
       <DayField field={form.at("scheduledDate")} label={t("jobs.scheduledDate")} optional />

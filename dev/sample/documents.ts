@@ -139,7 +139,7 @@ function createInvoice(
     lines: pricing.lines.map((line) => ({ ...line, id: chance.id() })),
     isDeposit,
     isFinal: quote !== undefined && !isDeposit,
-    isBalanceOnly: false,
+    isQuoteShare: false,
     isQuoteChanged: false,
     deductions: deposit === undefined ? [] : [createDeduction(deposit)],
     lastPaidAt: null,

@@ -10,7 +10,7 @@ import { startUsage } from "../lib/stock-steps";
 journey("a double tap on Accept does not decline the quote", async ({ app }) => {
   await startOnQuote(app, { unitPrice: 150_00 });
   await app.tap("action-declineQuote");
-  await app.tap("confirm");
+  await app.tap("cancel");
 
   await doubleTapElement(app, app.id("action-acceptQuote"));
 

@@ -1,16 +1,8 @@
 import { expect } from "vitest";
 
-import type { App } from "../lib/app";
 import { journey } from "../lib/journey";
 import { startOnJob, startOnQuote } from "../lib/seeded-starts";
-import { fillAll, fillLines, saveQuote, searchFor } from "../lib/steps";
-
-/** A phone sends the app to the background before it kills it. */
-async function killApp(app: App) {
-  await app.page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
-  await app.waitForIdle();
-  await app.restart();
-}
+import { fillAll, fillLines, killApp, saveQuote, searchFor } from "../lib/steps";
 
 journey("an unsaved quote outlives the app being killed", async ({ app }) => {
   await startOnJob(app);

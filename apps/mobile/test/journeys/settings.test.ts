@@ -26,7 +26,7 @@ journey("new invoices follow the settings", { clock: "2027-05-10T12:00:00Z" }, a
   await app.tap("open-numbering");
   await fillAll(app, { nextInvoiceSeq: "41" });
   await app.tap("save");
-  await app.expectText("error", "Enter 42 or more.");
+  await app.expectText("error", "This number has been used. The next free one is 42.");
 });
 
 journey("amounts keep their face value when the decimals change", async ({ app }) => {

@@ -81,3 +81,10 @@ export async function markPaid(app: App, paidAt?: string) {
 
 /** The page that was last sent to the print dialog. */
 export const printedPage = (app: App) => app.page.frameLocator("#print-frame").locator("html");
+
+/** A phone sends the app to the background before it kills it. */
+export async function killApp(app: App) {
+  await app.page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+  await app.waitForIdle();
+  await app.restart();
+}

@@ -65,3 +65,14 @@ phoneTest("a deposit above the final price is refunded", async (app) => {
   await app.launch();
   await app.id("figure-revenueThisMonth", "$240.00");
 });
+
+phoneTest("an unsaved quote is stored while it is typed", async (app, { sqlite }) => {
+  await app.launch();
+  await addClientAndJob(app);
+  await app.tap("action-next", "Write quote");
+  await app.fill({ description: "Sealed unit", unitPrice: "1000" });
+  await eventually(() => expect(sqlite.countRows("editor_drafts")).toBe(1));
+  await app.launch();
+  await app.tap("action-resumeDraft");
+  await app.id("figure-total", "$1,000.00");
+});

@@ -84,7 +84,7 @@ const UPGRADES: ReadonlyArray<FormatUpgrade> = [
       invoices: addDefaults({
         ...DOCUMENT_DEFAULTS_IN_3,
         isFinal: false,
-        isBalanceOnly: false,
+        isQuoteShare: false,
         isQuoteChanged: false,
         deductions: [],
         paidAmount: 0,

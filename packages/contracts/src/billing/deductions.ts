@@ -5,7 +5,7 @@ import type { Money } from "../numbers";
 import { calculateUncreditedGroups } from "../payments/ledger";
 import { summarizeGroups } from "../tax/groups";
 import type { DeductionChoice } from "./inputs";
-import { isIssued } from "./invoice-status";
+import { isAdvance, isIssued } from "./invoice-status";
 import type { Deduction, Invoice } from "./records";
 import { calculateNetTotals } from "./totals";
 
@@ -57,17 +57,17 @@ export function allocateExcess(
 
 /**
  * The deductions of a final invoice, from the other invoices of its job. Without a choice, a new one
- * takes off the deposits, and `stored` what it took off before.
+ * deducts the deposits, and `stored` what it deducted before.
  */
 export function selectDeductions(
   candidates: ReadonlyArray<Invoice>,
   stored: Invoice | null,
   choices: ReadonlyArray<DeductionChoice> = [],
 ): ReadonlyArray<Deduction> {
-  const isDeductedByDefault = ({ jobId, number, isDeposit }: Invoice) =>
-    stored?.isFinal && stored.jobId === jobId
-      ? findDeduction(stored, number) !== undefined
-      : isDeposit;
+  const isDeductedByDefault = (candidate: Invoice) =>
+    stored?.isFinal && stored.jobId === candidate.jobId
+      ? findDeduction(stored, candidate.number) !== undefined
+      : isAdvance(candidate);
   const deducted = candidates.filter(
     (candidate) =>
       choices.find(({ number }) => number === candidate.number)?.isDeducted ??

@@ -1,6 +1,5 @@
 import { allocateAmount, prorateAmount } from "../allocation";
 import type { Job } from "../jobs/records";
-import { OPEN_STATUSES } from "../jobs/status";
 import {
   HUNDRED_PERCENT,
   percentOf,
@@ -12,7 +11,7 @@ import {
 import { calculateUncreditedAmount } from "../payments/ledger";
 import { getGrossAmount } from "../tax/groups";
 import { getTax, getTaxFields } from "../tax/rates";
-import { isActiveFinal } from "./invoice-status";
+import { isActiveFinal, isAdvance } from "./invoice-status";
 import type { Pricing } from "./quote-pricing";
 import { isActiveQuote } from "./quote-status";
 import type { Invoice, Quote } from "./records";
@@ -20,17 +19,17 @@ import { calculateTotals } from "./totals";
 
 /** The quote's total less `invoices`' deposits, net of their credit notes. It is negative if they exceed it. */
 export const calculateQuoteRemainder = (quote: Quote, invoices: ReadonlyArray<Invoice>): Money =>
-  calculateTotals(quote).total -
-  sumOf(invoices.filter(({ isDeposit }) => isDeposit).map(calculateUncreditedAmount));
+  calculateTotals(quote).total - sumOf(invoices.filter(isAdvance).map(calculateUncreditedAmount));
 
-type JobBilling = {
-  readonly job: Pick<Job, "status">;
+export type JobBilling = {
+  readonly job: Pick<Job, "status" | "isNoCharge">;
   readonly quote: Quote | null;
   readonly invoices: ReadonlyArray<Invoice>;
 };
 
 export const canTakeDeposit = ({ job, quote, invoices }: JobBilling): boolean =>
-  OPEN_STATUSES.includes(job.status) &&
+  job.status !== "cancelled" &&
+  !job.isNoCharge &&
   isActiveQuote(quote) &&
   !invoices.some(isActiveFinal) &&
   calculateQuoteRemainder(quote, invoices) > 0;

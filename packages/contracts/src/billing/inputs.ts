@@ -47,7 +47,7 @@ export const QuoteStatusInput = Schema.Struct({
 });
 export type QuoteStatusInput = typeof QuoteStatusInput.Type;
 
-/** Overrides whether a final invoice takes off the invoice with `number`. */
+/** Overrides whether a final invoice deducts the invoice with `number`. */
 const DeductionChoice = Schema.Struct({ number: Schema.String, isDeducted: Schema.Boolean });
 export type DeductionChoice = typeof DeductionChoice.Type;
 

@@ -1,6 +1,6 @@
 import type { Ledger } from "../payments/ledger";
 import { findDeduction } from "./deductions";
-import { isActiveFinal, isIssued } from "./invoice-status";
+import { isActiveFinal, isAdvance, isIssued } from "./invoice-status";
 import type { Invoice } from "./records";
 
 /** An invoice with what can prevent a change to it. */
@@ -13,14 +13,16 @@ export type InvoiceContext = {
 
 export type LockReason = "paid" | "deducted" | "credited" | "hasEntries";
 
-/** Whether `finalInvoice` locks the invoice with `invoiceNumber`. */
-export const isDeductedOnIssued = (
-  finalInvoice: Pick<Invoice, "status" | "isFinal" | "isCancelled" | "deductions">,
-  invoiceNumber: string,
-): boolean =>
-  isActiveFinal(finalInvoice) &&
-  isIssued(finalInvoice) &&
-  findDeduction(finalInvoice, invoiceNumber) !== undefined;
+/** Whether `final` locks `invoice`, an issued invoice of the same job. */
+export function isDeductedOnIssued(
+  final: Pick<Invoice, "status" | "isFinal" | "isCancelled" | "isQuoteShare" | "deductions">,
+  invoice: Omit<Invoice, "lines">,
+): boolean {
+  if (!isActiveFinal(final) || !isIssued(final)) return false;
+  return final.isQuoteShare
+    ? isAdvance(invoice)
+    : findDeduction(final, invoice.number) !== undefined;
+}
 
 export function getEditLock({
   invoice,

@@ -16,6 +16,30 @@ export const isActiveFinal = ({
   isCancelled,
 }: Pick<Invoice, "isFinal" | "isCancelled">): boolean => isFinal && !isCancelled;
 
+/** Whether the invoice bills part of the quote ahead of the final invoice. */
+export const isAdvance = ({
+  isDeposit,
+  isFinal,
+  isQuoteShare,
+}: Pick<Invoice, "isDeposit" | "isFinal" | "isQuoteShare">): boolean =>
+  isDeposit || (isQuoteShare && !isFinal);
+
+type InvoiceRole = Pick<
+  Invoice,
+  "status" | "isDeposit" | "isFinal" | "isCancelled" | "isQuoteShare"
+>;
+
+/** After such an invoice, a deposit that is still a draft can only be deleted. */
+export const isFullPriceIssued = (invoice: InvoiceRole): boolean =>
+  isActiveFinal(invoice) && isIssued(invoice) && !invoice.isQuoteShare;
+
+export const omitObsoleteDrafts = <Value extends InvoiceRole>(
+  jobInvoices: ReadonlyArray<Value>,
+): ReadonlyArray<Value> =>
+  jobInvoices.some(isFullPriceIssued)
+    ? jobInvoices.filter((invoice) => isIssued(invoice) || !isAdvance(invoice))
+    : jobInvoices;
+
 export type InvoiceTransition = "send" | "pay" | "refund" | "credit" | "revert";
 
 const PRECONDITIONS: Readonly<Record<InvoiceTransition, (invoice: Invoice) => boolean>> = {

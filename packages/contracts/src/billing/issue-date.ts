@@ -14,7 +14,7 @@ const LAST_DAY = "9999-12-31";
 const shiftDeadline = (deadline: Day, issueDate: Day, day: Day): Day =>
   addDays(deadline, Math.min(daysBetween(issueDate, day), daysBetween(deadline, LAST_DAY)));
 
-/** Returns `invoice` as it goes out on `day`, with the same number of days to pay. */
+/** Returns `invoice` as it is issued on `day`, with the same number of days to pay. */
 export const redateInvoice = (invoice: Invoice, day: Day): Invoice =>
   hasStaleIssueDate(invoice, day)
     ? {
@@ -24,7 +24,7 @@ export const redateInvoice = (invoice: Invoice, day: Day): Invoice =>
       }
     : invoice;
 
-/** Returns `quote` as it goes out on `day`, valid for the same number of days. */
+/** Returns `quote` as it is issued on `day`, valid for the same number of days. */
 export const redateQuote = (quote: Quote, day: Day): Quote =>
   hasStaleIssueDate(quote, day)
     ? {

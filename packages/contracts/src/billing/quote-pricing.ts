@@ -1,3 +1,4 @@
+import * as Equal from "effect/Equal";
 import * as Struct from "effect/Struct";
 
 import type { LineId } from "../ids";
@@ -50,9 +51,12 @@ export const chooseOptions = (
     return { ...line, option: chosenLineIds.includes(line.id) ? "chosen" : "offered" };
   });
 
-type Described = { readonly lines: ReadonlyArray<Pick<Line, "description">> };
+type DocumentLines = { readonly lines: ReadonlyArray<Pick<Line, "description">> };
 
-export const hasCommonLine = (left: Described, right: Described): boolean => {
+export const hasCommonLine = (left: DocumentLines, right: DocumentLines): boolean => {
   const descriptions = new Set(left.lines.map(({ description }) => description));
   return right.lines.some(({ description }) => descriptions.has(description));
 };
+
+export const hasSameInvoicePricing = (left: Pricing, right: Pricing): boolean =>
+  Equal.equals(getInvoicePricing(left), getInvoicePricing(right));

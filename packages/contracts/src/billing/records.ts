@@ -91,7 +91,7 @@ export const validAfterIssue = rule<{ readonly issueDate: Day; readonly validUnt
   { at: "validUntil" },
 );
 
-/** What a final invoice takes off for an earlier invoice of its job. */
+/** What a final invoice deducts for an earlier invoice of its job. */
 export const Deduction = Schema.Struct({
   number: PricedDocument.fields.number,
   issueDate: Day,
@@ -115,8 +115,8 @@ export const Invoice = Schema.Struct({
   isDeposit: Schema.Boolean,
   /** An invoice that is neither a deposit nor final is separate work. */
   isFinal: Schema.Boolean,
-  /** A final invoice from version 1.0.0, whose lines are already net of its job's deposits. */
-  isBalanceOnly: Schema.Boolean,
+  /** From version 1.0.0: its lines bill only a share of the quote. If it is final, it is already net of the other shares and the deposits. */
+  isQuoteShare: Schema.Boolean,
   /** A draft final invoice whose quote was repriced after it was written. */
   isQuoteChanged: Schema.Boolean,
   deductions: Schema.Array(Deduction),

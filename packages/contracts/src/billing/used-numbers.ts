@@ -4,7 +4,7 @@ import type { Settings } from "../settings/records";
 export type SequenceRange = Settings["skippedSeq"][number];
 
 /** Every sequence up to a prefix's highest has been given, except the skipped ones. */
-export type UsedNumbers = Pick<Settings, "highestSeq" | "skippedSeq">;
+type UsedNumbers = Pick<Settings, "highestSeq" | "skippedSeq">;
 
 const sortRanges = (ranges: ReadonlyArray<SequenceRange>) =>
   [...ranges].sort((left, right) => left.first - right.first);

@@ -16,7 +16,7 @@ export const isWorkInvoiced = ({ quote, invoices }: JobDocuments): boolean =>
     ? invoices.some(isActiveFinal)
     : invoices.some(({ isDeposit, isCancelled }) => !isDeposit && !isCancelled);
 
-export type BillingState = Pick<Job, "isNoCharge" | "needsInvoice">;
+type BillingState = Pick<Job, "isNoCharge" | "needsInvoice">;
 
 /** "No charge" lasts only while the job would otherwise need an invoice. */
 export function calculateBillingState(

@@ -1,11 +1,11 @@
-import { isUnpaid } from "../billing/invoice-status";
+import { isUnpaid, omitObsoleteDrafts } from "../billing/invoice-status";
 import type { Invoice, Quote, QuoteStatus } from "../billing/records";
 import type { Money } from "../numbers";
 import { isWorkInvoiced, type InvoiceStanding } from "./billing-state";
 import type { Job } from "./records";
 
 export type InvoiceProgress = InvoiceStanding &
-  Pick<Invoice, "status" | "isQuoteChanged"> & { readonly balance: Money };
+  Pick<Invoice, "status" | "isQuoteChanged" | "isQuoteShare"> & { readonly balance: Money };
 
 export type JobStanding<Bill extends InvoiceProgress = InvoiceProgress> = {
   readonly job: Pick<Job, "status" | "needsInvoice" | "isNoCharge">;
@@ -32,13 +32,14 @@ const AFTER_QUOTE: Readonly<Record<QuoteStatus, JobStep>> = {
 /** The work is invoiced or free of charge, and every invoice is paid. */
 export const isPaidUp = (standing: JobStanding): boolean =>
   (standing.job.isNoCharge || isWorkInvoiced(standing)) &&
-  standing.invoices.every(({ status }) => status === "paid");
+  omitObsoleteDrafts(standing.invoices).every(({ status }) => status === "paid");
 
 /** A suggestion only. A job that is cancelled, or completed and paid, has none. */
 export function getNextStep<Bill extends InvoiceProgress>(
   standing: JobStanding<Bill>,
 ): NextStep<Bill> | null {
-  const { job, quote, invoices } = standing;
+  const { job, quote } = standing;
+  const invoices = omitObsoleteDrafts(standing.invoices);
   if (job.needsInvoice) return { step: "createInvoice" };
   const unpaid = invoices.find(isUnpaid);
   if (unpaid !== undefined) return { step: "markPaid", invoice: unpaid };

@@ -17,7 +17,7 @@ type IssuedInvoice = Pick<Invoice, "id" | "number" | "issueDate"> & { readonly t
 /** A client's issued invoices with their ledgers. */
 export type ClientAccount = Ledger & { readonly invoices: ReadonlyArray<IssuedInvoice> };
 
-export type StatementRow = {
+type StatementRow = {
   readonly day: Day;
   readonly invoiceNumber: string;
   /** Null in the row of the invoice itself. */

@@ -111,7 +111,7 @@ export const invoices = snakeCase.table(
     issuedBy: text({ mode: "json" }).$type<Business>(),
     issuedTo: text({ mode: "json" }).$type<Party>(),
     isFinal: createFlagColumn(),
-    isBalanceOnly: createFlagColumn(),
+    isQuoteShare: createFlagColumn(),
     isQuoteChanged: createFlagColumn(),
     isCancelled: createFlagColumn(),
     paidAmount: integer().notNull().default(0),

@@ -184,6 +184,8 @@ export const english = {
         quote: "You have an unsaved quote. Carry on with it.",
         invoice: "You have an unsaved invoice. Carry on with it.",
       },
+      restoredOutdated:
+        "Your unsaved work is back, but it is older than the saved records. Check it before you save.",
     },
     quotes: {
       add: "New quote",
@@ -273,6 +275,8 @@ export const english = {
       revertCredit: "This voids credit note {{number}}, for {{amount}}.",
       deleteIssued:
         "This invoice has gone out. Cancelling keeps it on record. Deleting leaves a gap in your numbers, and cannot be undone.",
+      belowSettled:
+        "The new price is {{amount}} below its deposits and payments. That amount goes back to the client.",
     },
     deleteTitle: "Delete {{number}}?",
     deleteMessage: "Its number will not be used again. This cannot be undone.",
@@ -784,7 +788,12 @@ export const english = {
       "Its quote, photos and materials used are deleted with it. Its invoices and expenses are kept.",
     returnMaterials: "Return materials to stock",
     deleted: "Job deleted",
-    money: { price: "Price", invoiced: "Invoiced", toCome: "Still to come" },
+    money: {
+      price: "Price",
+      invoiced: "Invoiced",
+      toCome: "Still to come",
+      refundPending: "Issue the final invoice first",
+    },
     noCharge: "No charge",
     noChargeHint: "Closes the job with no further invoice",
     closed: "Closed with no further invoice",
@@ -834,6 +843,8 @@ export const english = {
     voidAction: "Void credit note",
     voidTitle: "Void {{number}}?",
     voidMessage: "It keeps its number, but no longer lowers the invoice. This cannot be undone.",
+    amount: "Amount",
+    moreInvoices: "Other invoices: {{total}}",
   },
   photos: {
     title: "Photos",
@@ -969,6 +980,7 @@ export const english = {
       removePart: "Remove the last part",
       isDefault: "Default tax",
       deleteMessage: "Documents that already use it keep it.",
+      deleteTitle: "Delete {{name}}?",
     },
   },
   units: {

@@ -86,6 +86,7 @@ export const spanishOfTheAmericas = (): Overlay<"es"> => ({
     deleteMessage:
       "Se eliminarán su cotización, sus fotos y sus materiales usados. Sus facturas y gastos se conservan.",
   },
+  payments: { amount: "Monto" },
   settings: {
     billing: "Cotizaciones y facturas",
     business: {

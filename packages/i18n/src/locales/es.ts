@@ -197,6 +197,8 @@ export const spanish = (): Catalogue<"es"> => ({
         quote: "Tienes un presupuesto sin guardar. Continúa con él.",
         invoice: "Tienes una factura sin guardar. Continúa con ella.",
       },
+      restoredOutdated:
+        "Se recuperó lo que no habías guardado, pero es anterior a los datos guardados. Revísalo antes de guardar.",
     },
     quotes: {
       add: "Nuevo presupuesto",
@@ -287,6 +289,8 @@ export const spanish = (): Catalogue<"es"> => ({
       revertCredit: "Se anula la nota de crédito {{number}}, de {{amount}}.",
       deleteIssued:
         "Esta factura ya se emitió. Si la anulas, queda registrada. Si la eliminas, deja un hueco en la numeración y no se puede deshacer.",
+      belowSettled:
+        "El nuevo precio queda {{amount}} por debajo de sus anticipos y pagos. Ese importe queda a favor del cliente.",
     },
     deleteTitle: "¿Eliminar {{number}}?",
     deleteMessage: "Su número no volverá a usarse. No se puede deshacer.",
@@ -806,7 +810,12 @@ export const spanish = (): Catalogue<"es"> => ({
       "Se eliminarán su presupuesto, sus fotos y sus materiales usados. Sus facturas y gastos se conservan.",
     returnMaterials: "Devolver materiales al inventario",
     deleted: "Trabajo eliminado",
-    money: { price: "Precio", invoiced: "Facturado", toCome: "Falta por cobrar" },
+    money: {
+      price: "Precio",
+      invoiced: "Facturado",
+      toCome: "Falta por cobrar",
+      refundPending: "Emite antes la factura final",
+    },
     noCharge: "Sin cargo",
     noChargeHint: "Cierra el trabajo sin más facturas",
     closed: "Cerrado sin más facturas",
@@ -862,6 +871,8 @@ export const spanish = (): Catalogue<"es"> => ({
     voidAction: "Anular la nota",
     voidTitle: "¿Anular {{number}}?",
     voidMessage: "Conserva su número, pero deja de reducir la factura. No se puede deshacer.",
+    amount: "Importe",
+    moreInvoices: "Otras facturas: {{total}}",
   },
   photos: {
     title: "Fotos",
@@ -1003,6 +1014,7 @@ export const spanish = (): Catalogue<"es"> => ({
       removePart: "Quitar la última",
       isDefault: "Impuesto habitual",
       deleteMessage: "Los documentos que ya lo usan lo conservan.",
+      deleteTitle: "¿Eliminar {{name}}?",
     },
   },
   units: {

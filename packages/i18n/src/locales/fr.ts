@@ -202,6 +202,8 @@ export const french = (): Catalogue<"fr"> => ({
         quote: "Un devis n’est pas enregistré. Reprenez-le.",
         invoice: "Une facture n’est pas enregistrée. Reprenez-la.",
       },
+      restoredOutdated:
+        "Votre saisie a été récupérée, mais elle est plus ancienne que les données enregistrées. Vérifiez-la avant d’enregistrer.",
     },
     quotes: {
       add: "Nouveau devis",
@@ -293,6 +295,8 @@ export const french = (): Catalogue<"fr"> => ({
       revertCredit: "L’avoir {{number}} de {{amount}} sera annulé.",
       deleteIssued:
         "Cette facture a été émise. L’annuler en garde la trace. La supprimer laisse un trou dans la numérotation, sans retour possible.",
+      belowSettled:
+        "Le nouveau prix est inférieur de {{amount}} aux acomptes et paiements. Cette somme revient au client.",
     },
     deleteTitle: "Supprimer {{number}} ?",
     deleteMessage: "Son numéro ne sera pas réutilisé. Cette action est définitive.",
@@ -809,7 +813,12 @@ export const french = (): Catalogue<"fr"> => ({
       "Son devis, ses photos et ses fournitures seront supprimés. Ses factures et dépenses sont conservées.",
     returnMaterials: "Remettre les fournitures en stock",
     deleted: "Chantier supprimé",
-    money: { price: "Prix", invoiced: "Facturé", toCome: "Reste à percevoir" },
+    money: {
+      price: "Prix",
+      invoiced: "Facturé",
+      toCome: "Reste à percevoir",
+      refundPending: "Émettez d’abord la facture de solde",
+    },
     noCharge: "Ne pas facturer",
     noChargeHint: "Clôt le chantier sans autre facture",
     closed: "Clos sans autre facture",
@@ -866,6 +875,8 @@ export const french = (): Catalogue<"fr"> => ({
     voidTitle: "Annuler {{number}} ?",
     voidMessage:
       "Il garde son numéro, mais ne réduit plus la facture. Cette action est définitive.",
+    amount: "Montant",
+    moreInvoices: "Autres factures : {{total}}",
   },
   photos: {
     title: "Photos",
@@ -1011,6 +1022,7 @@ export const french = (): Catalogue<"fr"> => ({
       removePart: "Retirer le dernier",
       isDefault: "Taxe par défaut",
       deleteMessage: "Les documents qui l’utilisent déjà la conservent.",
+      deleteTitle: "Supprimer {{name}} ?",
     },
   },
   units: {

@@ -175,6 +175,8 @@ export const hindi = (): Catalogue<"hi"> => ({
         quote: "एक कोटेशन सेव नहीं हुआ है। उसे पूरा करें।",
         invoice: "एक बिल सेव नहीं हुआ है। उसे पूरा करें।",
       },
+      restoredOutdated:
+        "आपका बिना सेव किया काम वापस आ गया है, पर यह सेव किए रिकॉर्ड से पुराना है। सेव करने से पहले जाँच लें।",
     },
     quotes: {
       add: "नया कोटेशन",
@@ -264,6 +266,7 @@ export const hindi = (): Catalogue<"hi"> => ({
       revertCredit: "{{amount}} का क्रेडिट नोट {{number}} रद्द हो जाएगा।",
       deleteIssued:
         "यह बिल जा चुका है। रद्द करने पर यह रिकॉर्ड में रहेगा। हटाने पर एक नंबर छूट जाएगा और बिल वापस नहीं आएगा।",
+      belowSettled: "नई कीमत एडवांस और भुगतान से {{amount}} कम है। यह रकम ग्राहक को वापस जाएगी।",
     },
     deleteTitle: "{{number}} डिलीट करें?",
     deleteMessage: "यह वापस नहीं मिलेगा, और इसका नंबर दोबारा इस्तेमाल नहीं होगा।",
@@ -758,7 +761,12 @@ export const hindi = (): Catalogue<"hi"> => ({
     deleteMessage: "इसका कोटेशन, फ़ोटो और लगे सामान का हिसाब भी डिलीट हो जाएगा। बिल और खर्च बने रहेंगे।",
     returnMaterials: "सामान स्टॉक में वापस जोड़ें",
     deleted: "काम डिलीट हो गया",
-    money: { price: "कीमत", invoiced: "बिल बना", toCome: "अभी आना बाकी" },
+    money: {
+      price: "कीमत",
+      invoiced: "बिल बना",
+      toCome: "अभी आना बाकी",
+      refundPending: "पहले फ़ाइनल बिल जारी करें",
+    },
     noCharge: "कोई चार्ज नहीं",
     noChargeHint: "और बिल बनाए बिना काम बंद करता है",
     closed: "और बिल के बिना बंद",
@@ -808,6 +816,8 @@ export const hindi = (): Catalogue<"hi"> => ({
     voidAction: "क्रेडिट नोट रद्द करें",
     voidTitle: "{{number}} रद्द करें?",
     voidMessage: "इसका नंबर रहेगा, पर यह बिल की रकम नहीं घटाएगा। इसे पलटा नहीं जा सकता।",
+    amount: "रकम",
+    moreInvoices: "अन्य बिल: {{total}}",
   },
   photos: {
     title: "फ़ोटो",
@@ -941,6 +951,7 @@ export const hindi = (): Catalogue<"hi"> => ({
       removePart: "आखिरी हिस्सा हटाएँ",
       isDefault: "आम तौर पर लगने वाला टैक्स",
       deleteMessage: "जिन दस्तावेज़ों में यह लगा है, उनमें बना रहेगा।",
+      deleteTitle: "{{name}} हटाएँ?",
     },
   },
   units: {

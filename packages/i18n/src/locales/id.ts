@@ -180,6 +180,8 @@ export const indonesian = (): Catalogue<"id"> => ({
         quote: "Ada penawaran yang belum disimpan. Lanjutkan.",
         invoice: "Ada faktur yang belum disimpan. Lanjutkan.",
       },
+      restoredOutdated:
+        "Isian Anda telah dipulihkan, tetapi lebih lama dari data yang tersimpan. Periksa sebelum menyimpan.",
     },
     quotes: {
       add: "Penawaran baru",
@@ -269,6 +271,8 @@ export const indonesian = (): Catalogue<"id"> => ({
       revertCredit: "Nota kredit {{number}} sebesar {{amount}} akan dibatalkan.",
       deleteIssued:
         "Faktur ini sudah terbit. Jika dibatalkan, catatannya tetap ada. Jika dihapus, ada nomor yang terlewat dan tidak bisa dikembalikan.",
+      belowSettled:
+        "Harga baru {{amount}} lebih rendah dari uang muka dan pembayarannya. Selisihnya kembali ke pelanggan.",
     },
     deleteTitle: "Hapus {{number}}?",
     deleteMessage: "Nomornya tidak akan dipakai lagi. Tindakan ini tidak bisa dibatalkan.",
@@ -781,7 +785,12 @@ export const indonesian = (): Catalogue<"id"> => ({
       "Penawaran, foto, dan pemakaian material ikut terhapus. Faktur dan pengeluaran tetap ada.",
     returnMaterials: "Kembalikan material ke stok",
     deleted: "Pekerjaan dihapus",
-    money: { price: "Harga", invoiced: "Ditagih", toCome: "Belum diterima" },
+    money: {
+      price: "Harga",
+      invoiced: "Ditagih",
+      toCome: "Belum diterima",
+      refundPending: "Terbitkan faktur akhir dulu",
+    },
     noCharge: "Tanpa biaya",
     noChargeHint: "Menutup pekerjaan tanpa faktur lagi",
     closed: "Ditutup tanpa faktur lagi",
@@ -838,6 +847,8 @@ export const indonesian = (): Catalogue<"id"> => ({
     voidTitle: "Batalkan {{number}}?",
     voidMessage:
       "Nomornya tetap ada, tetapi tidak lagi mengurangi faktur. Ini tidak bisa dikembalikan.",
+    amount: "Jumlah",
+    moreInvoices: "Faktur lain: {{total}}",
   },
   photos: {
     title: "Foto",
@@ -969,6 +980,7 @@ export const indonesian = (): Catalogue<"id"> => ({
       removePart: "Hapus yang terakhir",
       isDefault: "Pajak standar",
       deleteMessage: "Dokumen yang sudah memakainya tidak berubah.",
+      deleteTitle: "Hapus {{name}}?",
     },
   },
   units: {

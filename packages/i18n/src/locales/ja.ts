@@ -183,6 +183,8 @@ export const japanese = (): Catalogue<"ja"> => ({
         quote: "未保存の見積書があります。続きを入力できます。",
         invoice: "未保存の請求書があります。続きを入力できます。",
       },
+      restoredOutdated:
+        "未保存の入力内容を復元しましたが、保存済みの記録より古い内容です。確認してから保存してください。",
     },
     quotes: {
       add: "見積書を作成",
@@ -271,6 +273,8 @@ export const japanese = (): Catalogue<"ja"> => ({
       revertCredit: "減額通知書{{number}}（{{amount}}）を無効にします。",
       deleteIssued:
         "この請求書は発行済みです。取り消すと記録が残ります。削除すると欠番になり、元に戻せません。",
+      belowSettled:
+        "新しい金額は前金と入金の合計を{{amount}}下回ります。その分は顧客に戻すことになります。",
     },
     deleteTitle: "{{number}}を削除しますか？",
     deleteMessage: "この番号は欠番になります。削除すると元に戻せません。",
@@ -769,7 +773,12 @@ export const japanese = (): Catalogue<"ja"> => ({
     deleteMessage: "見積書、写真、使用資材の記録も削除されます。請求書と経費は残ります。",
     returnMaterials: "資材を在庫に戻す",
     deleted: "案件を削除しました",
-    money: { price: "受注金額", invoiced: "請求済み", toCome: "今後の入金予定" },
+    money: {
+      price: "受注金額",
+      invoiced: "請求済み",
+      toCome: "今後の入金予定",
+      refundPending: "先に最終請求書を発行してください",
+    },
     noCharge: "請求しない",
     noChargeHint: "これ以上請求せずに案件を終了します",
     closed: "追加の請求なしで終了しました",
@@ -819,6 +828,8 @@ export const japanese = (): Catalogue<"ja"> => ({
     voidAction: "無効にする",
     voidTitle: "{{number}}を無効にしますか？",
     voidMessage: "番号は残りますが、請求額からは差し引かれなくなります。元に戻せません。",
+    amount: "金額",
+    moreInvoices: "ほか{{total}}件の請求書",
   },
   photos: {
     title: "写真",
@@ -946,6 +957,7 @@ export const japanese = (): Catalogue<"ja"> => ({
       removePart: "最後の内訳を削除",
       isDefault: "初期値にする税率",
       deleteMessage: "すでに使っている書類は変わりません。",
+      deleteTitle: "{{name}}を削除しますか？",
     },
   },
   units: {

@@ -176,6 +176,8 @@ export const korean = (): Catalogue<"ko"> => ({
         quote: "저장하지 않은 견적서가 있습니다. 이어서 작성하세요.",
         invoice: "저장하지 않은 청구서가 있습니다. 이어서 작성하세요.",
       },
+      restoredOutdated:
+        "저장하지 않은 내용을 복원했지만 저장된 기록보다 오래되었습니다. 확인 후 저장하세요.",
     },
     quotes: {
       add: "견적서 작성",
@@ -264,6 +266,8 @@ export const korean = (): Catalogue<"ko"> => ({
       revertCredit: "감액 통지서 {{number}}({{amount}}) 건을 무효 처리합니다.",
       deleteIssued:
         "이미 발행한 청구서입니다. 취소하면 기록이 남습니다. 삭제하면 번호가 비고 되돌릴 수 없습니다.",
+      belowSettled:
+        "새 금액이 계약금과 입금액보다 {{amount}} 적습니다. 그만큼 고객에게 돌려주게 됩니다.",
     },
     deleteTitle: "{{number}} 문서를 삭제할까요?",
     deleteMessage: "이 번호는 다시 쓰이지 않습니다. 삭제하면 되돌릴 수 없습니다.",
@@ -761,7 +765,12 @@ export const korean = (): Catalogue<"ko"> => ({
     deleteMessage: "견적서, 사진, 사용 자재도 삭제됩니다. 청구서와 지출은 남습니다.",
     returnMaterials: "자재를 재고로 반납",
     deleted: "작업을 삭제했습니다",
-    money: { price: "작업 금액", invoiced: "청구액", toCome: "받을 금액" },
+    money: {
+      price: "작업 금액",
+      invoiced: "청구액",
+      toCome: "받을 금액",
+      refundPending: "먼저 최종 청구서를 발행하세요",
+    },
     noCharge: "청구 안 함",
     noChargeHint: "더 청구하지 않고 작업을 마감합니다",
     closed: "추가 청구 없이 마감됨",
@@ -811,6 +820,8 @@ export const korean = (): Catalogue<"ko"> => ({
     voidAction: "무효 처리",
     voidTitle: "{{number}} 통지서를 무효 처리할까요?",
     voidMessage: "번호는 남지만 더 이상 청구액을 줄이지 않습니다. 되돌릴 수 없습니다.",
+    amount: "금액",
+    moreInvoices: "그 외 청구서 {{total}}건",
   },
   photos: {
     title: "사진",
@@ -940,6 +951,7 @@ export const korean = (): Catalogue<"ko"> => ({
       removePart: "마지막 항목 삭제",
       isDefault: "기본 세금",
       deleteMessage: "이미 사용한 문서는 그대로 유지됩니다.",
+      deleteTitle: "{{name}} 세금을 삭제할까요?",
     },
   },
   units: {

@@ -184,6 +184,8 @@ export const malay = (): Catalogue<"ms"> => ({
         quote: "Ada sebut harga yang belum disimpan. Sambung semula.",
         invoice: "Ada invois yang belum disimpan. Sambung semula.",
       },
+      restoredOutdated:
+        "Isian anda telah dipulihkan, tetapi lebih lama daripada rekod tersimpan. Semak sebelum menyimpan.",
     },
     quotes: {
       add: "Sebut harga baharu",
@@ -272,6 +274,8 @@ export const malay = (): Catalogue<"ms"> => ({
       revertCredit: "Nota kredit {{number}} berjumlah {{amount}} akan dibatalkan.",
       deleteIssued:
         "Invois ini sudah dikeluarkan. Jika dibatalkan, rekodnya kekal. Jika dipadam, ada nombor terlangkau dan tidak boleh dibuat asal.",
+      belowSettled:
+        "Harga baharu kurang {{amount}} daripada deposit dan bayarannya. Bezanya kembali kepada pelanggan.",
     },
     deleteTitle: "Padam {{number}}?",
     deleteMessage: "Nombornya tidak akan digunakan lagi. Tindakan ini tidak boleh dibatalkan.",
@@ -788,7 +792,12 @@ export const malay = (): Catalogue<"ms"> => ({
       "Sebut harga, gambar dan rekod bahannya turut dipadam. Invois dan perbelanjaan dikekalkan.",
     returnMaterials: "Pulangkan bahan ke stok",
     deleted: "Kerja dipadam",
-    money: { price: "Harga", invoiced: "Diinvois", toCome: "Belum diterima" },
+    money: {
+      price: "Harga",
+      invoiced: "Diinvois",
+      toCome: "Belum diterima",
+      refundPending: "Keluarkan invois akhir dahulu",
+    },
     noCharge: "Tiada caj",
     noChargeHint: "Menutup kerja tanpa invois lagi",
     closed: "Ditutup tanpa invois lagi",
@@ -845,6 +854,8 @@ export const malay = (): Catalogue<"ms"> => ({
     voidTitle: "Batalkan {{number}}?",
     voidMessage:
       "Nombornya kekal, tetapi tidak lagi mengurangkan invois. Ini tidak boleh dibuat asal.",
+    amount: "Amaun",
+    moreInvoices: "Invois lain: {{total}}",
   },
   photos: {
     title: "Gambar",
@@ -976,6 +987,7 @@ export const malay = (): Catalogue<"ms"> => ({
       removePart: "Buang yang terakhir",
       isDefault: "Cukai biasa",
       deleteMessage: "Dokumen yang sudah menggunakannya tidak berubah.",
+      deleteTitle: "Padam {{name}}?",
     },
   },
   units: {

@@ -180,6 +180,8 @@ export const vietnamese = (): Catalogue<"vi"> => ({
         quote: "Có báo giá chưa lưu. Hãy soạn tiếp.",
         invoice: "Có hóa đơn chưa lưu. Hãy soạn tiếp.",
       },
+      restoredOutdated:
+        "Đã khôi phục nội dung chưa lưu, nhưng nó cũ hơn dữ liệu đã lưu. Hãy kiểm tra trước khi lưu.",
     },
     quotes: {
       add: "Lập báo giá",
@@ -269,6 +271,8 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       revertCredit: "Phiếu giảm trừ {{number}}, số tiền {{amount}}, sẽ bị hủy.",
       deleteIssued:
         "Hóa đơn này đã phát hành. Hủy thì vẫn còn lưu. Xóa sẽ làm khuyết số và không thể hoàn tác.",
+      belowSettled:
+        "Giá mới thấp hơn tiền cọc và số đã thu {{amount}}. Phần này sẽ trả lại cho khách.",
     },
     deleteTitle: "Xóa {{number}}?",
     deleteMessage: "Số này sẽ không được dùng lại. Không thể hoàn tác.",
@@ -777,7 +781,12 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       "Báo giá, ảnh và vật tư đã dùng sẽ bị xóa theo. Hóa đơn và khoản chi vẫn được giữ lại.",
     returnMaterials: "Trả vật tư về kho",
     deleted: "Đã xóa công trình",
-    money: { price: "Giá trị", invoiced: "Đã lập hóa đơn", toCome: "Còn sẽ thu" },
+    money: {
+      price: "Giá trị",
+      invoiced: "Đã lập hóa đơn",
+      toCome: "Còn sẽ thu",
+      refundPending: "Hãy lập hóa đơn quyết toán trước",
+    },
     noCharge: "Không tính tiền",
     noChargeHint: "Khép công trình, không lập thêm hóa đơn",
     closed: "Đã khép, không lập thêm hóa đơn",
@@ -833,6 +842,8 @@ export const vietnamese = (): Catalogue<"vi"> => ({
     voidAction: "Hủy phiếu",
     voidTitle: "Hủy {{number}}?",
     voidMessage: "Phiếu vẫn giữ số nhưng không còn giảm trừ hóa đơn. Không thể hoàn tác.",
+    amount: "Số tiền",
+    moreInvoices: "Hóa đơn khác: {{total}}",
   },
   photos: {
     title: "Ảnh",
@@ -967,6 +978,7 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       removePart: "Xóa phần cuối",
       isDefault: "Thuế mặc định",
       deleteMessage: "Các chứng từ đã dùng vẫn giữ nguyên.",
+      deleteTitle: "Xóa {{name}}?",
     },
   },
   units: {

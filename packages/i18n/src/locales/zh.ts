@@ -168,6 +168,7 @@ export const chinese = (): Catalogue<"zh"> => ({
         quote: "有一份报价单尚未保存，点按继续。",
         invoice: "有一份账单尚未保存，点按继续。",
       },
+      restoredOutdated: "已恢复未保存的内容，但它比已保存的记录旧。请核对后再保存。",
     },
     quotes: {
       add: "新建报价单",
@@ -250,6 +251,7 @@ export const chinese = (): Catalogue<"zh"> => ({
       revertPayment: "将撤销{{date}}的收款 {{amount}}。下次登记时会带出其日期和方式。",
       revertCredit: "将作废冲减单 {{number}}（{{amount}}）。",
       deleteIssued: "此账单已发出。作废会保留记录；删除会造成编号断号，且无法撤销。",
+      belowSettled: "新价格比定金和已收款少 {{amount}}，这部分将退还客户。",
     },
     deleteTitle: "删除 {{number}}？",
     deleteMessage: "此编号不会再次使用。删除后无法撤销。",
@@ -741,7 +743,12 @@ export const chinese = (): Catalogue<"zh"> => ({
     deleteMessage: "报价单、照片和用料记录将一并删除，账单和支出会保留。",
     returnMaterials: "将材料退回库存",
     deleted: "工程已删除",
-    money: { price: "工程价", invoiced: "已开账单", toCome: "尚未收到" },
+    money: {
+      price: "工程价",
+      invoiced: "已开账单",
+      toCome: "尚未收到",
+      refundPending: "请先开出结算账单",
+    },
     noCharge: "不收费",
     noChargeHint: "不再开账单，直接结束工程",
     closed: "已结束，不再开账单",
@@ -791,6 +798,8 @@ export const chinese = (): Catalogue<"zh"> => ({
     voidAction: "作废冲减单",
     voidTitle: "作废 {{number}}？",
     voidMessage: "编号保留，但不再冲减账单。此操作无法撤销。",
+    amount: "金额",
+    moreInvoices: "另外 {{total}} 份账单",
   },
   photos: {
     title: "照片",
@@ -916,6 +925,7 @@ export const chinese = (): Catalogue<"zh"> => ({
       removePart: "删除最后一项",
       isDefault: "默认税种",
       deleteMessage: "已使用它的单据不受影响。",
+      deleteTitle: "删除{{name}}？",
     },
   },
   units: {

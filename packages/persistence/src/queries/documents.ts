@@ -25,16 +25,17 @@ async function findDeductingNumber(
   invoice: Omit<Invoice, "lines">,
 ): Promise<string | null> {
   if (!isDeductible(invoice)) return null;
-  const { number, status, isFinal, isCancelled, deductions, jobId, clientId } = invoices;
+  const { number, status, isFinal, isCancelled, isQuoteShare, deductions, jobId, clientId } =
+    invoices;
   const isSibling =
     invoice.jobId === null
       ? and(isNull(jobId), eq(clientId, invoice.clientId))
       : eq(jobId, invoice.jobId);
   const finals = await db
-    .select({ number, status, isFinal, isCancelled, deductions })
+    .select({ number, status, isFinal, isCancelled, isQuoteShare, deductions })
     .from(invoices)
     .where(and(isSibling, eq(isFinal, true)));
-  return finals.find((final) => isDeductedOnIssued(final, invoice.number))?.number ?? null;
+  return finals.find((final) => isDeductedOnIssued(final, invoice))?.number ?? null;
 }
 
 export const invoiceDetail: Query<{ readonly id: string }, InvoiceDetail | null> = {

@@ -5,7 +5,7 @@ import type { ClientAccount } from "@panetally/contracts/payments/statement";
 import { invoices } from "@panetally/db/tables/billing";
 import { creditNotes, payments } from "@panetally/db/tables/payments";
 import { deviceState } from "@panetally/db/tables/settings";
-import { and, inArray, ne, type SQLWrapper } from "drizzle-orm";
+import { and, inArray, ne, sql, type SQLWrapper } from "drizzle-orm";
 
 import type { Query, Sql } from "../query";
 import { getRecordColumns } from "../sqlite/tables";
@@ -70,4 +70,17 @@ export const lastPaymentMethod: Query<null, PaymentMethod> = {
   reads: ["deviceState"],
   run: async (db) =>
     (await onlyRow(db.select({ method: deviceState.lastPaymentMethod }).from(deviceState))).method,
+};
+
+/** The invoices whose status or stored amounts do not follow from their payments and credit notes. */
+export const inconsistentInvoiceIds: Query<null, ReadonlyArray<InvoiceId>> = {
+  reads: ["invoice", "payment", "creditNote"],
+  run: async (db) => {
+    const rows = await db.values<[InvoiceId]>(sql`
+      select id from invoices
+      where paid_amount <> (select total(revenue) from payments where invoice_id = invoices.id)
+        or credited_amount <> (select total(amount) from credit_notes where invoice_id = invoices.id and not is_void)
+        or (status in ('sent', 'overdue') and balance <= 0)`);
+    return rows.flat();
+  },
 };

@@ -90,7 +90,7 @@ export const anInvoice = builder<"invoice", "clientId">(() => ({
   dueDate: "2026-03-24",
   isDeposit: false,
   isFinal: false,
-  isBalanceOnly: false,
+  isQuoteShare: false,
   isQuoteChanged: false,
   deductions: [],
   paidAmount: 0,

@@ -3,6 +3,7 @@ import {
   getDeductedAmount,
   listDeductions,
 } from "@panetally/contracts/billing/deductions";
+import { isAdvance } from "@panetally/contracts/billing/invoice-status";
 import type { Invoice } from "@panetally/contracts/billing/records";
 import { calculateNetTotals } from "@panetally/contracts/billing/totals";
 import {
@@ -76,11 +77,11 @@ export const issueCreditNote: Service<CreditNoteInput, CreditNote> = service(
 /** While a final invoice is cancelled, its job can take another, and its deposits can change. */
 const requireReinstatable = Effect.fnUntraced(function* (transaction: Transaction, final: Invoice) {
   yield* requireNoOtherFinal(transaction, final);
-  if (final.isBalanceOnly) return;
-  const deposits =
-    final.jobId === null
-      ? []
-      : yield* transaction.list("invoice", { jobId: final.jobId, isDeposit: true });
+  const jobInvoices =
+    final.jobId === null ? [] : yield* transaction.list("invoice", { jobId: final.jobId });
+  // A quote share is net of the deposits that were saved before it.
+  const firstIndex = final.isQuoteShare ? jobInvoices.findIndex(({ id }) => id === final.id) : 0;
+  const deposits = jobInvoices.slice(firstIndex).filter(isAdvance);
   const numbers = [...final.deductions, ...deposits].map(({ number }) => number);
   const currentDeductions = listDeductions(
     yield* listSiblingInvoices(transaction, final, numbers),

@@ -1,5 +1,6 @@
 import { listDeductions } from "@panetally/contracts/billing/deductions";
 import { InvoiceRef } from "@panetally/contracts/billing/inputs";
+import { isAdvance } from "@panetally/contracts/billing/invoice-status";
 import { getInvoicePricing } from "@panetally/contracts/billing/quote-pricing";
 import { isActiveQuote } from "@panetally/contracts/billing/quote-status";
 import type { Invoice } from "@panetally/contracts/billing/records";
@@ -37,13 +38,13 @@ export const takeQuoteLines: Service<InvoiceRef, Invoice> = amendDraft(
     if (!draft.isFinal || !isActiveQuote(quote))
       return yield* new InvoiceTransitionError({ number: draft.number });
     const pricing = getInvoicePricing(quote);
-    const deposits = yield* transaction.list("invoice", { jobId: quote.jobId, isDeposit: true });
+    const deposits = (yield* transaction.list("invoice", { jobId: quote.jobId })).filter(isAdvance);
     return {
       ...pricing,
       lines: yield* withLineIds(pricing.lines),
       note: draft.note ?? quote.note,
-      deductions: draft.isBalanceOnly ? listDeductions(deposits, null) : draft.deductions,
-      isBalanceOnly: false,
+      deductions: draft.isQuoteShare ? listDeductions(deposits, null) : draft.deductions,
+      isQuoteShare: false,
       isQuoteChanged: false,
     };
   }),

@@ -6,7 +6,7 @@ import {
   type InvoiceTransition,
 } from "@panetally/contracts/billing/invoice-status";
 import type { Invoice, Quote } from "@panetally/contracts/billing/records";
-import { InvoiceTransitionError } from "@panetally/contracts/errors";
+import { InvoiceTransitionError, type StorageFailed } from "@panetally/contracts/errors";
 import type { ClientId, InvoiceId, JobId } from "@panetally/contracts/ids";
 import type { Ledger } from "@panetally/contracts/payments/ledger";
 import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
@@ -17,7 +17,10 @@ import { getRecordOrFail, type Action } from "../action";
 
 type InvoiceOwner = Pick<Invoice, "clientId" | "jobId">;
 
-export const readLedger = (transaction: Transaction, invoiceId: InvoiceId): Action<Ledger> =>
+export const readLedger = (
+  transaction: Transaction,
+  invoiceId: InvoiceId,
+): Effect.Effect<Ledger, StorageFailed> =>
   Effect.all({
     payments: transaction.list("payment", { invoiceId }),
     creditNotes: transaction.list("creditNote", { invoiceId }),
@@ -59,7 +62,7 @@ export const findDeductingInvoice = (
 ): Action<Invoice | undefined> =>
   isDeductible(invoice)
     ? Effect.map(listActiveFinals(transaction, invoice), (finals) =>
-        finals.find((final) => isDeductedOnIssued(final, invoice.number)),
+        finals.find((final) => isDeductedOnIssued(final, invoice)),
       )
     : Effect.undefined;
 

@@ -1,6 +1,7 @@
+import { listDeductions } from "@panetally/contracts/billing/deductions";
 import { NOT_FROZEN } from "@panetally/contracts/billing/frozen-details";
 import { InvoiceRef } from "@panetally/contracts/billing/inputs";
-import { isIssued } from "@panetally/contracts/billing/invoice-status";
+import { isAdvance, isFullPriceIssued } from "@panetally/contracts/billing/invoice-status";
 import { redateInvoice } from "@panetally/contracts/billing/issue-date";
 import type { Invoice } from "@panetally/contracts/billing/records";
 import type { Day } from "@panetally/contracts/days";
@@ -9,7 +10,7 @@ import { findRevertibleEntry, isCreditNote, UNSETTLED } from "@panetally/contrac
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
-import { getRecordOrFail, service, transact, type Action, type Service } from "../action";
+import { service, transact, type Action, type Service } from "../action";
 import { today } from "../environment";
 import { markCreditNoteVoid } from "./credit-notes";
 import { creditExcessDeposits, voidExcessCredits } from "./excess-deposits";
@@ -17,6 +18,7 @@ import {
   findDeductingInvoice,
   getInvoiceForTransition,
   listActiveFinals,
+  listSiblingInvoices,
   readLedger,
   readPartyDetails,
 } from "./invoice-context";
@@ -27,9 +29,9 @@ import { settleInvoice } from "./settle-invoice";
 const requireIssuable = Effect.fnUntraced(function* (transaction: Transaction, draft: Invoice) {
   const sent: Invoice = { ...draft, status: "sent" };
   yield* requireLines(sent);
-  if (!sent.isDeposit || sent.jobId === null) return;
+  if (!isAdvance(sent) || sent.jobId === null) return;
   const [final] = yield* listActiveFinals(transaction, sent);
-  if (final !== undefined && isIssued(final) && !final.isBalanceOnly)
+  if (final !== undefined && isFullPriceIssued(final))
     yield* new FinalInvoiceExistsError({ number: final.number });
   yield* requireDepositWithinQuote(transaction, sent);
 });
@@ -70,7 +72,14 @@ const revertToDraft = Effect.fnUntraced(function* (transaction: Transaction, inv
   yield* transaction.save("invoice", [draft]);
   yield* refreshDraftDeductions(transaction, invoice);
   yield* voidExcessCredits(transaction, draft);
-  return yield* getRecordOrFail(transaction, "invoice", invoice.id);
+  const deducted = yield* listSiblingInvoices(
+    transaction,
+    draft,
+    draft.deductions.map(({ number }) => number),
+  );
+  const refreshed = { ...draft, deductions: listDeductions(deducted, null) };
+  yield* transaction.save("invoice", [refreshed]);
+  return refreshed;
 });
 
 /** Undoes the latest payment or credit note. An invoice for 0 has neither, and becomes a draft. */

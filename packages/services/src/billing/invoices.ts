@@ -7,6 +7,8 @@ import {
   type LockReason,
 } from "@panetally/contracts/billing/invoice-locks";
 import { isIssued } from "@panetally/contracts/billing/invoice-status";
+import { hasSameInvoicePricing } from "@panetally/contracts/billing/quote-pricing";
+import { isActiveQuote } from "@panetally/contracts/billing/quote-status";
 import type { Invoice } from "@panetally/contracts/billing/records";
 import { calculateDocumentTotal } from "@panetally/contracts/billing/totals";
 import { InvoiceLocked, JobOfAnotherClient } from "@panetally/contracts/errors";
@@ -22,6 +24,7 @@ import { newId } from "../environment";
 import { creditExcessDeposits } from "./excess-deposits";
 import {
   findDeductingInvoice,
+  findQuote,
   listSiblingInvoices,
   readLedger,
   readPartyDetails,
@@ -63,7 +66,7 @@ const requireJobOfClient = Effect.fnUntraced(function* (
 });
 
 /** Checks only what the edit from `stored` to `edited` changes, so that a later quote blocks no correction. */
-const requireRoomOnJob = Effect.fnUntraced(function* (
+const requireKindAllowedOnJob = Effect.fnUntraced(function* (
   transaction: Transaction,
   edited: Invoice,
   stored: Invoice | null,
@@ -105,6 +108,14 @@ const readDeductions = Effect.fnUntraced(function* (
   );
 });
 
+const isDifferentFromQuote = Effect.fnUntraced(function* (
+  transaction: Transaction,
+  input: InvoiceInput,
+) {
+  const quote = input.jobId === null ? null : yield* findQuote(transaction, input.jobId);
+  return isActiveQuote(quote) && !hasSameInvoicePricing(quote, input);
+});
+
 const NEW_INVOICE_FIELDS = {
   ...NOT_FROZEN,
   ...UNSETTLED,
@@ -121,19 +132,20 @@ export const saveInvoice: Service<InvoiceInput, Invoice> = service(
     if (stored !== null && stored.clientId !== input.clientId)
       yield* requireNoEntries(transaction, stored);
 
-    const isSameFinal = input.isFinal && stored !== null && stored.jobId === input.jobId;
+    const hasSameRole = stored?.jobId === input.jobId && stored.isFinal === input.isFinal;
     const edited: Invoice = {
       ...(stored ?? NEW_INVOICE_FIELDS),
       ...Struct.omit(input, ["deductionChoices"]),
       ...getTaxFields(getTax(input)),
       id: input.id ?? (yield* newId<InvoiceId>()),
       number: stored?.number ?? (yield* takeNumber(transaction, "invoice")),
-      isBalanceOnly: isSameFinal && stored.isBalanceOnly,
-      isQuoteChanged: isSameFinal && stored.isQuoteChanged,
+      isQuoteShare: hasSameRole && stored.isQuoteShare,
+      isQuoteChanged:
+        hasSameRole && stored.isQuoteChanged && (yield* isDifferentFromQuote(transaction, input)),
       deductions: input.isFinal ? yield* readDeductions(transaction, input, stored) : [],
       lines: yield* withLineIds(input.lines.map((line) => ({ ...line, option: null }))),
     };
-    yield* requireRoomOnJob(transaction, edited, stored);
+    yield* requireKindAllowedOnJob(transaction, edited, stored);
     const invoice = yield* storeInvoice(transaction, edited);
 
     if (stored !== null) yield* refreshDraftDeductions(transaction, stored);

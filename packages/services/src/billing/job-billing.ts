@@ -4,7 +4,7 @@ import {
   listDeductions,
 } from "@panetally/contracts/billing/deductions";
 import { calculateQuoteRemainder } from "@panetally/contracts/billing/deposits";
-import { isIssued } from "@panetally/contracts/billing/invoice-status";
+import { isAdvance, isIssued } from "@panetally/contracts/billing/invoice-status";
 import { isActiveQuote } from "@panetally/contracts/billing/quote-status";
 import type { Invoice } from "@panetally/contracts/billing/records";
 import { calculateDocumentTotal } from "@panetally/contracts/billing/totals";
@@ -51,9 +51,15 @@ export const refreshDraftDeductions = (
   Effect.gen(function* () {
     if (!isDeductible(changed)) return;
     for (const final of yield* listActiveFinals(transaction, changed)) {
-      const isAdded =
-        isNewlyIssued && changed.isDeposit && changed.jobId !== null && !final.isBalanceOnly;
-      if (isIssued(final) || !(isAdded || findDeduction(final, changed.number))) continue;
+      if (isIssued(final)) continue;
+      if (final.isQuoteShare) {
+        // Its balance line was calculated from `changed`, so the user is offered the quote's lines.
+        const isOutdated = isAdvance(changed) && !isNewlyIssued && final.jobId !== null;
+        if (isOutdated) yield* transaction.save("invoice", [{ ...final, isQuoteChanged: true }]);
+        continue;
+      }
+      const isAdded = isNewlyIssued && isAdvance(changed) && changed.jobId !== null;
+      if (!isAdded && findDeduction(final, changed.number) === undefined) continue;
       const numbers = [...final.deductions, changed].map(({ number }) => number);
       const deductions = listDeductions(
         yield* listSiblingInvoices(transaction, final, numbers),

@@ -1,11 +1,7 @@
 import { QuoteInput, QuoteRef, QuoteStatusInput } from "@panetally/contracts/billing/inputs";
 import { isIssued } from "@panetally/contracts/billing/invoice-status";
 import { redateQuote } from "@panetally/contracts/billing/issue-date";
-import {
-  chooseOptions,
-  getInvoicePricing,
-  getPricing,
-} from "@panetally/contracts/billing/quote-pricing";
+import { chooseOptions, hasSameInvoicePricing } from "@panetally/contracts/billing/quote-pricing";
 import { getRevisionStatus, isNewRevision } from "@panetally/contracts/billing/quote-revisions";
 import { isActiveQuote } from "@panetally/contracts/billing/quote-status";
 import type { Quote } from "@panetally/contracts/billing/records";
@@ -13,7 +9,6 @@ import type { JobId, QuoteId, QuoteRevisionId } from "@panetally/contracts/ids";
 import { getTax, getTaxFields } from "@panetally/contracts/tax/rates";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
-import * as Equal from "effect/Equal";
 import * as Struct from "effect/Struct";
 
 import { getRecordOrFail, service, type Action, type Service } from "../action";
@@ -34,10 +29,10 @@ const propagateQuoteChange = Effect.fnUntraced(function* (
     if (isIssued(draft)) continue;
     const isQuoteChanged =
       isActiveQuote(current) &&
-      !Equal.equals(getInvoicePricing(current), getPricing(draft)) &&
+      !hasSameInvoicePricing(current, draft) &&
       (draft.isQuoteChanged ||
         !isActiveQuote(previous) ||
-        !Equal.equals(getInvoicePricing(current), getInvoicePricing(previous)));
+        !hasSameInvoicePricing(current, previous));
     if (isQuoteChanged !== draft.isQuoteChanged)
       yield* transaction.save("invoice", [{ ...draft, isQuoteChanged }]);
   }

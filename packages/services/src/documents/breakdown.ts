@@ -10,7 +10,7 @@ import { describeTaxPart } from "@panetally/i18n/tax-text";
 
 import type { Labelled } from "./page-view";
 
-type Wording = {
+type LabelContext = {
   readonly localizer: Localizer;
   /** The business's name for a typed percent. */
   readonly taxName: string | null;
@@ -24,7 +24,7 @@ function listRateRows(
   groups: ReadonlyArray<TaxGroup>,
   keyPrefix: string,
   isBaseShown: boolean,
-  { localizer, taxName }: Wording,
+  { localizer, taxName }: LabelContext,
 ): ReadonlyArray<Labelled> {
   const { t, format } = localizer;
   const rows = groups.flatMap(({ parts, base, taxes }) =>
@@ -43,32 +43,38 @@ function listRateRows(
 /** The summary by rate. Its last row has the key `tax`, and holds all the tax. */
 export function listTaxRows(
   { groups, tax }: TaxSummary,
-  wording: Wording,
+  context: LabelContext,
 ): ReadonlyArray<Labelled> {
   if (!hasTaxRate(groups)) return [];
-  const { t, format } = wording.localizer;
-  const rows = listRateRows(groups, "tax", groups.length > 1, wording);
+  const { t, format } = context.localizer;
+  const rows = listRateRows(groups, "tax", groups.length > 1, context);
   return rows.length === 1
     ? rows
     : [...rows, { key: "tax", label: t("document.totalTax"), value: format.money(tax) }];
 }
 
 /** Splits an amount that includes tax into its base and its summary by rate. */
-export function listInclusiveRows(summary: TaxSummary, wording: Wording): ReadonlyArray<Labelled> {
+export function listInclusiveRows(
+  summary: TaxSummary,
+  context: LabelContext,
+): ReadonlyArray<Labelled> {
   if (!hasTaxRate(summary.groups)) return [];
-  const { t, format } = wording.localizer;
+  const { t, format } = context.localizer;
   return [
     { key: "taxable", label: t("document.beforeTax"), value: format.money(summary.taxable) },
-    ...listTaxRows(summary, wording),
+    ...listTaxRows(summary, context),
   ];
 }
 
 /** The rows that follow a final invoice's total: the tax in it, by rate. */
-export function listNetTaxRows({ groups }: TaxSummary, wording: Wording): ReadonlyArray<Labelled> {
+export function listNetTaxRows(
+  { groups }: TaxSummary,
+  context: LabelContext,
+): ReadonlyArray<Labelled> {
   const taxedGroups = groups.filter(({ taxes }) => taxes.some((tax) => tax !== 0));
-  return listRateRows(taxedGroups, "netTax", true, wording).map((row) => ({
+  return listRateRows(taxedGroups, "netTax", true, context).map((row) => ({
     ...row,
-    label: wording.localizer.t("document.includedTax", { tax: row.label }),
+    label: context.localizer.t("document.includedTax", { tax: row.label }),
   }));
 }
 
@@ -76,9 +82,9 @@ export function listNetTaxRows({ groups }: TaxSummary, wording: Wording): Readon
 export function listPriceRows(
   priced: Priced,
   totals: Totals,
-  wording: Wording,
+  context: LabelContext,
 ): ReadonlyArray<Labelled> {
-  const { t, format } = wording.localizer;
+  const { t, format } = context.localizer;
   const isDiscounted = totals.discount > 0;
   const isTaxed = hasTaxRate(totals.groups);
   const rows: Array<Labelled> = [];
@@ -97,14 +103,14 @@ export function listPriceRows(
         : t("document.discount");
     rows.push({ key: "discount", label, value: format.money(-totals.discount) });
   }
-  if (priced.pricesIncludeTax) return [...rows, ...listInclusiveRows(totals, wording)];
+  if (priced.pricesIncludeTax) return [...rows, ...listInclusiveRows(totals, context)];
   if (isDiscounted && isTaxed)
     rows.push({
       key: "taxable",
       label: t("document.taxable"),
       value: format.money(totals.taxable),
     });
-  return [...rows, ...listTaxRows(totals, wording)];
+  return [...rows, ...listTaxRows(totals, context)];
 }
 
 /** The steps from `fullPrice` to a final invoice's total. Empty when nothing is taken off. */

@@ -201,3 +201,19 @@ describe("deposits above the full price", () => {
     expect(await readInvoice(deposit)).toMatchObject({ balance: 0 });
   });
 });
+
+test("a reverted final invoice no longer deducts a deposit that was cancelled meanwhile", async () => {
+  const { run, deposit, sendFinal } = await openJobWithDeposit();
+  const final = await sendFinal({ lines: createLines(600_00) });
+  await run(creditAmount(deposit, 600_00));
+  expect(calculateDocumentTotal(await run(revertInvoice(final)))).toBe(600_00);
+});
+
+test("a deposit that was never sent does not keep a paid job open", async () => {
+  const { run, writeQuote, draftDeposit, sendFinal, completeJob, readJob } = await openJobBilling();
+  await writeQuote(2000_00);
+  await draftDeposit(600_00);
+  await run(payBalance(await sendFinal()));
+  await completeJob();
+  expect(getNextStep(await readJob())).toBeNull();
+});

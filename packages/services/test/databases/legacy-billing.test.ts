@@ -4,6 +4,7 @@ import { calculateDocumentTotal, calculateNetTotals } from "@panetally/contracts
 import { isFinalInvoiceDue } from "@panetally/contracts/jobs/billing-state";
 import type { JobStatus } from "@panetally/contracts/jobs/status";
 import { dashboardFigures } from "@panetally/persistence/queries/dashboard";
+import { invoiceDetail } from "@panetally/persistence/queries/documents";
 import { invoicesTotal } from "@panetally/persistence/queries/invoices";
 import { jobDetail } from "@panetally/persistence/queries/job-detail";
 import { jobList } from "@panetally/persistence/queries/jobs";
@@ -55,6 +56,16 @@ const LEGACY_JOBS: Record<string, { status: JobStatus; invoices: Array<Partial<I
       createBalance(1400_00, { status: "draft", paidAt: null }),
     ],
   },
+  staged: {
+    status: "inProgress",
+    invoices: [createDeposit(), createExtra(), createBalance(1200_00)],
+  },
+  halfBilled: { status: "inProgress", invoices: [{ ...PAID, lines: createLines(600_00) }] },
+  mostlyBilled: { status: "completed", invoices: [{ ...PAID, lines: createLines(1200_00) }] },
+  finishedWithExtra: {
+    status: "completed",
+    invoices: [{ ...PAID, lines: createLines(2000_00) }, createExtra()],
+  },
   zero: {
     status: "pending",
     invoices: [{ status: "overdue", lines: [aLine({ description: "Survey", unitPrice: 0 })] }],
@@ -78,7 +89,7 @@ for (const [title, { status, invoices }] of Object.entries(LEGACY_JOBS)) {
     await put("invoice", anInvoice({ clientId, jobId, taxPercent: 10_000, ...fields, lines }));
   }
 }
-const EXPECTED_REVENUE = 6765_00;
+const EXPECTED_REVENUE = 13_365_00;
 
 function createVersion1Device() {
   const device = new TestDevice();
@@ -123,18 +134,21 @@ describe.each([
     expect(figures).toMatchObject({ revenueThisMonth: EXPECTED_REVENUE, owed: 0 });
   });
 
-  test("no job that had an invoice beyond its deposits becomes not invoiced", () => {
-    expect(uninvoicedJobs).toMatchObject([{ title: "depositOnly" }]);
+  test("only completed jobs with most of their quote unbilled are not invoiced", () => {
+    expect(uninvoicedJobs).toMatchObject([
+      { title: "completedWithExtra" },
+      { title: "depositOnly" },
+    ]);
   });
 
-  test.each(["finished", "finishedWithDiscount"])(
+  test.each(["finished", "finishedWithDiscount", "staged"])(
     "the job %s has its final invoice",
     async (title) => {
       expect(isFinalInvoiceDue(await readJob(title))).toBe(false);
     },
   );
 
-  test.each(["depositOnly", "openWithExtra", "completedWithExtra"])(
+  test.each(["depositOnly", "openWithExtra", "completedWithExtra", "halfBilled"])(
     "the job %s is finished with the rest of its quote",
     async (title) => {
       const { job, quote } = await readJob(title);
@@ -158,6 +172,18 @@ describe.each([
     ]);
   });
 
+  test("a later extra is not the final invoice", async () => {
+    expect((await readJob("finishedWithExtra")).invoices).toMatchObject([
+      { isFinal: true },
+      { isFinal: false },
+    ]);
+  });
+
+  test("an issued balance locks its deposit", async () => {
+    const [deposit, balance] = (await readJob("finished")).invoices;
+    expect(await read(invoiceDetail, deposit!)).toMatchObject({ deductedBy: balance!.number });
+  });
+
   test("an overdue invoice for 0 is paid", async () => {
     expect((await readJob("zero")).invoices).toMatchObject([{ status: "paid" }]);
   });
@@ -167,7 +193,7 @@ describe.each([
   });
 
   test("a quote is found by its number", async () => {
-    expect(await read(quoteList, { search: "doc-", limit: 10, offset: 0 })).toHaveLength(7);
+    expect(await read(quoteList, { search: "doc-", limit: 20, offset: 0 })).toHaveLength(11);
   });
 });
 

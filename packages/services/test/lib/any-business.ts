@@ -1,7 +1,5 @@
 import type { BusinessRecords, Lists } from "@panetally/contracts/backup/format";
 import { advanceSequences } from "@panetally/contracts/backup/sequences";
-import type { Invoice } from "@panetally/contracts/billing/records";
-import { calculateDocumentTotal } from "@panetally/contracts/billing/totals";
 import {
   ENTITY_DEFINITIONS,
   LIST_ENTITIES,
@@ -11,6 +9,7 @@ import {
 import { getFieldType, type FieldType, type FieldTypes } from "@panetally/contracts/field-types";
 import { calculateBillingState } from "@panetally/contracts/jobs/billing-state";
 import { LANGUAGES } from "@panetally/contracts/languages";
+import { applyLedger, type LedgerEntry } from "@panetally/contracts/payments/ledger";
 import type { Payment } from "@panetally/contracts/payments/records";
 import { isStorable } from "@panetally/contracts/record-limits";
 import type { Settings } from "@panetally/contracts/settings/records";
@@ -64,28 +63,27 @@ const balanceStock = ({ material, stockAdjustment }: Lists) => [
   ...material.map(({ id, quantity }) => anAdjustment({ materialId: id, delta: quantity })),
 ];
 
-// A restore would also make the next three changes.
-const settlePaidInvoice = (invoice: Invoice) =>
-  invoice.status === "paid" ? { ...invoice, paidAmount: calculateDocumentTotal(invoice) } : invoice;
-
-const balancePayments = (
-  payments: Lists["payment"],
-  invoices: Lists["invoice"],
-): Lists["payment"] => [
-  ...payments.flatMap((payment): Payment[] => [
-    { ...payment, kind: "payment" },
-    { ...payment, id: anId(), kind: "refund" },
-  ]),
-  ...invoices
-    .filter(({ paidAmount }) => paidAmount > 0)
-    .map(({ id, paidAmount }): Payment => ({
-      ...payments[0]!,
-      id: anId(),
-      kind: "payment",
-      invoiceId: id,
-      amount: paidAmount,
-    })),
-];
+/** Each payment is followed by a refund of half of it. Sums of three stay within the limit. */
+function settleInvoices(lists: Lists): Lists {
+  const limitAmount = (amount: number) => Math.ceil(amount / 4);
+  const payment = lists.payment.flatMap((record): Payment[] => [
+    { ...record, kind: "payment", amount: limitAmount(record.amount) },
+    { ...record, id: anId(), kind: "refund", amount: limitAmount(record.amount / 2) },
+  ]);
+  const creditNote = lists.creditNote.map((record) => ({
+    ...record,
+    amount: limitAmount(record.amount),
+  }));
+  const invoice = lists.invoice.map((record) => {
+    const isOwn = ({ invoiceId }: LedgerEntry) => invoiceId === record.id;
+    return applyLedger(
+      record,
+      { payments: payment.filter(isOwn), creditNotes: creditNote.filter(isOwn) },
+      "2026-03-10",
+    );
+  });
+  return { ...lists, payment, creditNote, invoice };
+}
 
 const updateBillingStates = (lists: Lists) =>
   lists.job.map((job) => ({
@@ -182,18 +180,16 @@ export function generateBusiness(generate: fc.GeneratorValue): BusinessRecords {
       Array.from({ length: recordCount }, () => addRecord(entity)),
     ]),
   ) as unknown as Lists;
-  const invoices = lists.invoice.map(settlePaidInvoice);
-  const documentNumbers = [...lists.quote, ...invoices, ...lists.creditNote].map(
+  const settled = settleInvoices(lists);
+  const documentNumbers = [...lists.quote, ...lists.invoice, ...lists.creditNote].map(
     ({ number }) => number,
   );
   return {
     settings: advanceSequences(addRecord("settings") as Settings, documentNumbers),
     lists: {
-      ...lists,
+      ...settled,
       stockAdjustment: balanceStock(lists),
-      job: updateBillingStates(lists),
-      invoice: invoices,
-      payment: balancePayments(lists.payment, invoices),
+      job: updateBillingStates(settled),
     },
   };
 }

@@ -1,4 +1,5 @@
 import { canTakeDeposit } from "@panetally/contracts/billing/deposits";
+import { isFullPriceIssued } from "@panetally/contracts/billing/invoice-status";
 import { getNextStep } from "@panetally/contracts/jobs/next-step";
 import type { JobDetail } from "@panetally/persistence/queries/job-detail";
 import { formatQuoteNumber } from "@panetally/services/documents/view";
@@ -9,6 +10,7 @@ import { useState, type ReactNode } from "react";
 import { Rows, Section } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Amount } from "@/components/ui/text";
+import { DraftDepositBanners } from "@/features/billing/invoices/draft-deposit-banners";
 import { InvoiceListRow } from "@/features/billing/invoices/invoice-row";
 import { DepositSheet } from "@/features/billing/quotes/deposit-sheet";
 import { QuoteBadge } from "@/features/billing/quotes/quote-badge";
@@ -24,6 +26,7 @@ export function JobDocuments({ detail }: { readonly detail: JobDetail }): ReactN
   const { job, quote, invoices } = detail;
   return (
     <Section title={t("jobs.documents")}>
+      {invoices.some(isFullPriceIssued) ? <DraftDepositBanners invoices={invoices} /> : null}
       <Rows>
         {quote ? (
           <Row

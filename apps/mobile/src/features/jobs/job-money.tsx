@@ -13,7 +13,8 @@ import { useLocalizer } from "@/hooks/use-localizer";
 export function JobMoneyCard({ detail }: { readonly detail: JobDetail }): ReactNode {
   const { t, format } = useLocalizer();
   if (!detail.invoices.some(isIssued)) return null;
-  const { price, invoiced, received, toCome, toRefund } = calculateJobMoney(detail);
+  const { price, invoiced, received, toCome, toRefund, isRefundPending } =
+    calculateJobMoney(detail);
   const owed = sumOf(detail.invoices.filter(isUnpaid).map(({ balance }) => balance));
   return (
     <Card>
@@ -36,6 +37,7 @@ export function JobMoneyCard({ detail }: { readonly detail: JobDetail }): ReactN
         <SumLine
           label={t("payments.toRefund")}
           name="toRefund"
+          note={isRefundPending ? t("jobs.money.refundPending") : undefined}
           tone="warning"
           value={format.money(toRefund)}
           variant="result"

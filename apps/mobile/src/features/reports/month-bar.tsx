@@ -27,7 +27,8 @@ const shortest = (narrowName: string): string => /\d+/.exec(narrowName)?.[0] ?? 
 export function MonthBar({ month, amount, highest, chosen, onPress }: MonthBarProps): ReactNode {
   const { t, format } = useLocalizer();
   const { text, outline } = usePalette();
-  const height = amount === 0 ? LEAST.empty : Math.max(LEAST.paid, (HEIGHT * amount) / highest);
+  // A month whose refunds exceed its payments has no bar. Its figure shows the minus.
+  const height = amount <= 0 ? LEAST.empty : Math.max(LEAST.paid, (HEIGHT * amount) / highest);
   return (
     <Press
       aria-checked={chosen}

@@ -59,7 +59,7 @@ export function TaxSheet({ index, onClose }: TaxSheetProps): ReactNode {
   const offerDeletion = (tax: Tax, taxIndex: number): void =>
     confirm(
       {
-        title: t("expenses.categories.deleteTitle", { name: describeTax(tax, null, localizer) }),
+        title: t("settings.taxes.deleteTitle", { name: describeTax(tax, null, localizer) }),
         message: t("settings.taxes.deleteMessage"),
         action: t("common.delete"),
         variant: "danger",

@@ -16,6 +16,7 @@ import { addPhotoParts } from "./add-photo-parts";
 import { importRecords } from "./import-records";
 import type { FileOpener, OpenPart } from "./open-part";
 import { copyPhotos, extractPhotos } from "./photo-files";
+import { resettleInvoices } from "./resettle-invoices";
 
 export type PickedBackup = OpenPart & {
   readonly settings: Settings;
@@ -90,6 +91,7 @@ export const stageBackup = (
         );
       }),
     );
+    yield* resettleInvoices(database);
     yield* extractPhotos(
       archive,
       fileNames,

@@ -1,6 +1,7 @@
 import type { LabeledRecord } from "@panetally/contracts/backup/errors";
-import { Line } from "@panetally/contracts/billing/records";
-import { calculateTotals } from "@panetally/contracts/billing/totals";
+import { isIssued } from "@panetally/contracts/billing/invoice-status";
+import { Line, MAX_LINES, type Invoice } from "@panetally/contracts/billing/records";
+import { calculateDocumentTotal, calculateNetTotals } from "@panetally/contracts/billing/totals";
 import {
   ENTITY_DEFINITIONS,
   LIST_ENTITIES,
@@ -12,8 +13,11 @@ import {
   listReferences,
   type UnknownRecord,
 } from "@panetally/contracts/field-types";
+import { THOUSANDTHS } from "@panetally/contracts/numbers";
 import { getRecordLabel } from "@panetally/contracts/record-label";
 import { isStorable } from "@panetally/contracts/record-limits";
+import { createUnnamedTax } from "@panetally/contracts/tax/rates";
+import { check } from "@panetally/contracts/validation";
 
 import type { SnapshotBuilder } from "../write/snapshot-builder";
 import { createRecordRepairer, type RepairContext } from "./repair-record";
@@ -44,6 +48,28 @@ function createEntityState(entity: ListEntity, context: RepairContext) {
   };
 }
 type EntityState = ReturnType<typeof createEntityState>;
+
+/** Adds an untaxed placeholder for an issued invoice's lost lines, so that its balance stays right. */
+function restoreStoredTotal(
+  invoice: Invoice,
+  storedTotal: number,
+  context: RepairContext,
+): Invoice {
+  const undiscounted: Invoice = { ...invoice, discountType: "none", discountValue: 0 };
+  const line = check(Line, {
+    id: context.createId(),
+    description: context.placeholderText,
+    quantity: THOUSANDTHS,
+    unit: null,
+    unitPrice: storedTotal - calculateNetTotals(undiscounted).total,
+    sizes: null,
+    taxParts: createUnnamedTax(0),
+    option: null,
+  });
+  return isIssued(invoice) && line.ok && invoice.lines.length < MAX_LINES
+    ? { ...undiscounted, lines: [...invoice.lines, line.value] }
+    : invoice;
+}
 
 /** Adds rows to `builder` in a form that a restore accepts, and loses as little of each as it can. */
 export function createRecordSalvager(
@@ -109,8 +135,14 @@ export function createRecordSalvager(
     addMissingParents(state, record);
     // The stored total shows whether lines were lost.
     const isTotalChanged =
-      "lines" in result.record && calculateTotals(result.record).total !== storedRow.total;
-    return { record, isRepaired: result.isRepaired || areLinesRepaired || isTotalChanged };
+      "lines" in result.record && calculateDocumentTotal(result.record) !== storedRow.total;
+    return {
+      record:
+        isTotalChanged && "deductions" in result.record
+          ? restoreStoredTotal(result.record, Number(storedRow.total), context)
+          : record,
+      isRepaired: result.isRepaired || areLinesRepaired || isTotalChanged,
+    };
   }
 
   function addRows(

@@ -44,6 +44,7 @@ function listReplacements(
     case "enum":
       return type.values;
     case "integer":
+      return [0, 1];
     case "money":
     case "quantity":
     case "variant":

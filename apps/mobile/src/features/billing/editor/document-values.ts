@@ -23,7 +23,7 @@ export type LineValues = Pick<
   readonly lineTaxPercent: string;
 };
 
-export type PricingValues = Pick<Pricing, "discountType" | "taxParts" | "pricesIncludeTax"> & {
+type PricingValues = Pick<Pricing, "discountType" | "taxParts" | "pricesIncludeTax"> & {
   readonly lines: ReadonlyArray<LineValues>;
   readonly discountValue: string;
   readonly taxPercent: string;

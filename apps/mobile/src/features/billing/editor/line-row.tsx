@@ -1,12 +1,12 @@
 import { isCountedLine } from "@panetally/contracts/billing/totals";
 import { describeTax } from "@panetally/i18n/tax-text";
-import { memo } from "react";
-import { useEffect, type ReactNode } from "react";
+import { memo, useEffect, type ReactNode } from "react";
 
 import type { Field } from "@/components/form/form-state";
 import { useSought, useValue } from "@/components/form/use-field";
 import { Icon } from "@/components/ui/icon";
-import { dotted, Row } from "@/components/ui/row";
+import { LedgerRow } from "@/components/ui/ledger-row";
+import { dotted } from "@/components/ui/row";
 import { FittedFigure } from "@/components/ui/text";
 import type { LineValues } from "@/features/billing/editor/document-values";
 import { liveLineAmount, parseLine, shownAmount } from "@/features/billing/editor/live-totals";
@@ -34,19 +34,17 @@ export const LineRow: (props: LineRowProps) => ReactNode = memo(function LineRow
 
   const priced = parseLine(line, numbers);
   return (
-    <Row
-      details={[
-        dotted(
-          priced &&
-            t("inventory.quantityAtCost", {
-              quantity: format.quantityOf(priced.quantity, line.unit),
-              cost: format.money(priced.unitPrice),
-            }),
-          priced?.taxParts && describeTax(priced.taxParts, null, localizer),
-          line.option !== null && t(`billing.editor.optionStates.${line.option}`),
-        ),
-      ]}
-      end={
+    <LedgerRow
+      detail={dotted(
+        priced &&
+          t("inventory.quantityAtCost", {
+            quantity: format.quantityOf(priced.quantity, line.unit),
+            cost: format.money(priced.unitPrice),
+          }),
+        priced?.taxParts && describeTax(priced.taxParts, null, localizer),
+        line.option !== null && t(`billing.editor.optionStates.${line.option}`),
+      )}
+      detailEnd={
         <FittedFigure
           beside={36}
           testID="figure-lineAmount"
@@ -56,7 +54,7 @@ export const LineRow: (props: LineRowProps) => ReactNode = memo(function LineRow
           {shownAmount(liveLineAmount(line, numbers), localizer)}
         </FittedFigure>
       }
-      mark={<Icon name="down" size={16} tone="neutral" />}
+      titleEnd={<Icon name="down" size={16} tone="neutral" />}
       onPress={() => onOpen(line.key)}
       testID="folded-line"
       title={

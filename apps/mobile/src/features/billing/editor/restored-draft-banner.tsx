@@ -9,8 +9,9 @@ import { useLocalizer } from "@/hooks/use-localizer";
 
 export function RestoredDraftBanner({ form }: { readonly form: DocumentForm }): ReactNode {
   const { t } = useLocalizer();
-  const [isVisible, setIsVisible] = useState(form.isRestored);
+  const [isVisible, setIsVisible] = useState(form.restoredDraft !== null);
   if (!isVisible) return null;
+  const hasConflict = form.restoredDraft?.hasConflict;
   const discardDraft = (): void =>
     confirm(createDiscardQuestion(t), () => {
       setIsVisible(false);
@@ -20,10 +21,10 @@ export function RestoredDraftBanner({ form }: { readonly form: DocumentForm }): 
     <Banner
       detail={t("billing.editor.restoredHint")}
       icon="undo"
-      message={t("billing.editor.restored")}
+      message={t(hasConflict ? "billing.editor.restoredOutdated" : "billing.editor.restored")}
       onPress={discardDraft}
       testID="action-discardDraft"
-      tone="info"
+      tone={hasConflict ? "warning" : "info"}
     />
   );
 }

@@ -19,7 +19,7 @@ import { TaxField } from "@/features/billing/tax-field";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
 
-export type TotalsProps = {
+type TotalsProps = {
   readonly form: Field<DocumentValues>;
   readonly deductions: ReadonlyArray<Deduction>;
 };

@@ -1,17 +1,10 @@
-import type { EditorDraft } from "@panetally/contracts/billing/editor-draft";
 import type { DocumentInput } from "@panetally/contracts/billing/inputs";
 import { calculateTotals } from "@panetally/contracts/billing/totals";
 import type { Localizer } from "@panetally/i18n/localizer";
 import type { Action } from "@panetally/services/action";
-import {
-  commitEditorDraft,
-  deleteEditorDraft,
-  saveEditorDraft,
-} from "@panetally/services/billing/editor-drafts";
-import { useEffect, useEffectEvent, useState } from "react";
-import { AppState } from "react-native";
+import { commitEditorDraft } from "@panetally/services/billing/editor-drafts";
+import { useState } from "react";
 
-import { isChanged, type FormSnapshot } from "@/components/form/form-state";
 import { createSaveQuestion, listDayQuestions } from "@/components/form/questions";
 import { useForm, type Form, type FormOptions } from "@/components/form/use-form";
 import type { Question } from "@/components/ui/dialog";
@@ -19,16 +12,14 @@ import {
   getDocumentFieldPath,
   type DocumentValues,
 } from "@/features/billing/editor/document-values";
-import { useDatabase } from "@/hooks/use-database";
+import {
+  restoreDraft,
+  useAutosave,
+  type DraftKey,
+  type RestoredDraft,
+} from "@/features/billing/editor/editor-draft";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useToday } from "@/hooks/use-today";
-import type { Store } from "@/lib/store";
-
-// Raise this when the editors' values change shape. A draft of another version is not restored.
-const DRAFT_VERSION = 1;
-const AUTOSAVE_DELAY_MS = 400;
-
-type DraftKey = Omit<EditorDraft, "valuesJson">;
 
 type DocumentFormOptions<Values, Input, Saved> = FormOptions<Values, Input, Saved> & {
   readonly save: (input: Input) => Action<Saved>;
@@ -38,60 +29,9 @@ type DocumentFormOptions<Values, Input, Saved> = FormOptions<Values, Input, Save
 };
 
 export type DocumentForm<Values = DocumentValues, Saved = unknown> = Form<Values, Saved> & {
-  /** Whether the form opened with the values of a stored draft. */
-  readonly isRestored: boolean;
+  /** The stored draft that the form opened with. */
+  readonly restoredDraft: RestoredDraft<Values> | null;
 };
-
-function parseDraft<Values>(draftJson: string | null): Values | undefined {
-  const draft: { version: number; values: Values } | null = JSON.parse(draftJson ?? "null");
-  return draft?.version === DRAFT_VERSION ? draft.values : undefined;
-}
-
-/** Stores the form's unsaved values, and deletes them once they are saved, reverted or discarded. */
-function useAutosave(
-  state: Store<FormSnapshot>,
-  draftKey: DraftKey,
-  hasStoredDraft: boolean,
-): void {
-  const { runAction } = useDatabase();
-  const writeDraft = useEffectEvent((values: unknown) =>
-    runAction(
-      values === null
-        ? deleteEditorDraft(draftKey)
-        : saveEditorDraft({
-            ...draftKey,
-            valuesJson: JSON.stringify({ version: DRAFT_VERSION, values }),
-          }),
-    ),
-  );
-  useEffect(() => {
-    let storedValues = hasStoredDraft ? state.get().values : null;
-    let timer: ReturnType<typeof setTimeout> | undefined;
-
-    function flushDraft(): void {
-      clearTimeout(timer);
-      timer = undefined;
-      const snapshot = state.get();
-      const values = isChanged(snapshot) && !snapshot.isDiscarded ? snapshot.values : null;
-      // A save deletes the draft, and a write that is queued behind it would bring the draft back.
-      if (snapshot.isSaving || values === storedValues) return;
-      storedValues = values;
-      void writeDraft(values);
-    }
-
-    const unsubscribe = state.subscribe(() => {
-      if (state.get().isDiscarded) flushDraft();
-      else if (timer === undefined) timer = setTimeout(flushDraft, AUTOSAVE_DELAY_MS);
-    });
-    // Android stops timers in the background, which is also where it kills the app.
-    const appStateSubscription = AppState.addEventListener("change", flushDraft);
-    return () => {
-      unsubscribe();
-      appStateSubscription.remove();
-      flushDraft();
-    };
-  }, [state, hasStoredDraft]);
-}
 
 function listDiscountQuestions(
   input: DocumentInput,
@@ -115,12 +55,13 @@ export function useDocumentForm<Values extends DocumentValues, Input extends Doc
 }: DocumentFormOptions<Values, Input, Saved>): DocumentForm<Values, Saved> {
   const localizer = useLocalizer();
   const today = useToday();
-  const [restored] = useState(() => parseDraft<Values>(draftJson));
+  const [restoredDraft] = useState(() => restoreDraft(draftJson, options.initial));
   const form = useForm<Values, Input, Saved>({
     ...options,
-    restored,
+    restored: restoredDraft?.values,
     getFieldPath: getDocumentFieldPath,
     listQuestions: (input) => [
+      ...(options.listQuestions?.(input) ?? []),
       ...listDiscountQuestions(input, localizer),
       ...(input.issueDate === options.initial.issueDate
         ? []
@@ -129,5 +70,5 @@ export function useDocumentForm<Values extends DocumentValues, Input extends Doc
     save: (input) => commitEditorDraft(draftKey.id, options.save(input)),
   });
   useAutosave(form.state, draftKey, draftJson !== null);
-  return { ...form, isRestored: restored !== undefined };
+  return { ...form, restoredDraft };
 }

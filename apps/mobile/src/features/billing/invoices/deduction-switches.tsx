@@ -4,6 +4,7 @@ import {
   getDeductedAmount,
   isDeductible,
 } from "@panetally/contracts/billing/deductions";
+import { isAdvance } from "@panetally/contracts/billing/invoice-status";
 import type { Deduction, Invoice } from "@panetally/contracts/billing/records";
 import type { ReactNode } from "react";
 
@@ -29,7 +30,7 @@ export function DeductionSwitches({
 }: DeductionSwitchesProps): ReactNode {
   const { t, format } = useLocalizer();
   const rows = candidates.filter(isDeductible).flatMap((invoice) => {
-    const { number, isDeposit } = invoice;
+    const { number } = invoice;
     const deduction = findDeduction({ deductions }, number);
     const amount = getDeductedAmount(deduction ?? createDeduction(invoice));
     if (amount === 0) return [];
@@ -37,7 +38,7 @@ export function DeductionSwitches({
       <SwitchRow
         details={[
           dotted(
-            t(isDeposit ? "billing.deposit.name" : "billing.invoices.kinds.separate"),
+            t(isAdvance(invoice) ? "billing.deposit.name" : "billing.invoices.kinds.separate"),
             format.money(amount),
           ),
         ]}

@@ -1,6 +1,5 @@
-import { isIssued } from "@panetally/contracts/billing/invoice-status";
+import { isAdvance, isIssued } from "@panetally/contracts/billing/invoice-status";
 import type { Invoice } from "@panetally/contracts/billing/records";
-import { jobDetail } from "@panetally/persistence/queries/job-detail";
 import { deleteInvoice } from "@panetally/services/billing/invoices";
 import type { ReactNode } from "react";
 
@@ -8,20 +7,23 @@ import { Banner } from "@/components/ui/banner";
 import { confirm } from "@/components/ui/dialog";
 import { createDeleteQuestion } from "@/features/billing/document-screen";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useQuery } from "@/hooks/use-query";
 import { useWrite } from "@/hooks/use-write";
 
 /** Names each deposit that is still a draft, which a final invoice does not deduct, and offers to delete it. */
-export function DraftDepositBanners({ jobId }: { readonly jobId: string }): ReactNode {
+export function DraftDepositBanners({
+  invoices,
+}: {
+  readonly invoices: ReadonlyArray<Invoice>;
+}): ReactNode {
   const { t } = useLocalizer();
   const write = useWrite();
-  const invoices = useQuery(jobDetail, { id: jobId }).data?.invoices ?? [];
+
   const offerDeletion = ({ id, number }: Invoice): void =>
     confirm(createDeleteQuestion(number, t), () =>
       write.run(deleteInvoice({ id }), { done: t("billing.deleted", { number }) }),
     );
   return invoices
-    .filter((invoice) => invoice.isDeposit && !isIssued(invoice))
+    .filter((invoice) => isAdvance(invoice) && !isIssued(invoice))
     .map((deposit) => (
       <Banner
         detail={t("billing.deposit.draftHint")}

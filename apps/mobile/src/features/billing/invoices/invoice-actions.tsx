@@ -72,10 +72,11 @@ function DraftActions({ detail }: InvoiceActionsProps): ReactNode {
   const { t } = useLocalizer();
   const write = useWrite();
   const { invoice } = detail;
+  const jobInvoices = useQuery(jobDetail, { id: invoice.jobId ?? "" }).data?.invoices ?? [];
   return (
     <>
-      {invoice.isFinal && !invoice.isBalanceOnly && invoice.jobId !== null ? (
-        <DraftDepositBanners jobId={invoice.jobId} />
+      {invoice.isFinal && !invoice.isQuoteShare ? (
+        <DraftDepositBanners invoices={jobInvoices} />
       ) : null}
       <StaleDateBanner document={invoice} keepDate={keepInvoiceDate(invoice)} />
       <SharePdfButton

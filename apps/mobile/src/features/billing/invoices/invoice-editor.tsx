@@ -1,18 +1,21 @@
 import { selectDeductions } from "@panetally/contracts/billing/deductions";
 import { InvoiceInput } from "@panetally/contracts/billing/inputs";
-import { dueDateFor } from "@panetally/contracts/billing/invoice-status";
+import { dueDateFor, isIssued } from "@panetally/contracts/billing/invoice-status";
 import { hasCommonLine } from "@panetally/contracts/billing/quote-pricing";
 import { isActiveQuote } from "@panetally/contracts/billing/quote-status";
 import type { Invoice } from "@panetally/contracts/billing/records";
+import { calculateNetTotals } from "@panetally/contracts/billing/totals";
 import type { Day } from "@panetally/contracts/days";
 import { canHaveFinalInvoice } from "@panetally/contracts/jobs/billing-state";
+import type { Localizer } from "@panetally/i18n/localizer";
 import { jobDetail, type JobDetail } from "@panetally/persistence/queries/job-detail";
 import { saveInvoice } from "@panetally/services/billing/invoices";
 import type { ReactNode } from "react";
 
 import { FieldFrame } from "@/components/form/field-frame";
+import { createSaveQuestion } from "@/components/form/questions";
 import { useValue } from "@/components/form/use-field";
-import { confirm } from "@/components/ui/dialog";
+import { confirm, type Question } from "@/components/ui/dialog";
 import { Segments } from "@/components/ui/segments";
 import { DocumentEditor } from "@/features/billing/editor/document-editor";
 import {
@@ -23,10 +26,11 @@ import {
 import { useDocumentForm } from "@/features/billing/editor/use-document-form";
 import { DeductionSwitches } from "@/features/billing/invoices/deduction-switches";
 import { DraftDepositBanners } from "@/features/billing/invoices/draft-deposit-banners";
-import type {
-  InvoiceKind,
-  InvoicePrefill,
-  InvoiceValues,
+import {
+  getPrefilledValues,
+  type InvoiceKind,
+  type InvoicePrefill,
+  type InvoiceValues,
 } from "@/features/billing/invoices/invoice-values";
 import { useInvoicePrefill } from "@/features/billing/invoices/use-invoice-prefill";
 import { ClientField, type PickedClient } from "@/features/client-form/client-field";
@@ -49,6 +53,27 @@ type InvoiceEditorProps = {
   readonly draftJson: string | null;
 };
 
+/** Saving an issued invoice below its deposits and payments leaves a credit or a refund. */
+function listExcessQuestions(
+  input: InvoiceInput,
+  stored: Invoice | null,
+  localizer: Localizer,
+): ReadonlyArray<Question> {
+  if (stored === null || !isIssued(stored)) return [];
+  const { t, format } = localizer;
+  const excess =
+    stored.paidAmount -
+    calculateNetTotals({ ...input, deductions: input.isFinal ? stored.deductions : [] }).total;
+  if (excess <= 0) return [];
+  return [
+    createSaveQuestion(
+      t("common.checkAmount"),
+      t("billing.invoices.belowSettled", { amount: format.money(excess) }),
+      localizer,
+    ),
+  ];
+}
+
 export function InvoiceEditor({
   stored,
   prefill,
@@ -58,7 +83,8 @@ export function InvoiceEditor({
   route,
   draftJson,
 }: InvoiceEditorProps): ReactNode {
-  const { t, numbers } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t, numbers } = localizer;
   const { paymentTermsDays } = useSettings();
   const today = useToday();
   const showSaved = useShowSaved(stored !== null);
@@ -76,6 +102,7 @@ export function InvoiceEditor({
         numbers,
       ),
       dueDate: stored?.dueDate ?? getDueDate(today),
+      prefilled: stored === null ? getPrefilledValues(prefill, numbers) : null,
     },
     schema: InvoiceInput,
     toInput: (values, readNumber) => ({
@@ -88,6 +115,7 @@ export function InvoiceEditor({
       jobId: values.jobId?.id ?? null,
       dueDate: values.dueDate,
     }),
+    listQuestions: (input) => listExcessQuestions(input, stored, localizer),
     save: saveInvoice,
     onSaved: (saved) => showSaved(`/more/invoices/${saved.id}`),
     draftKey: {
@@ -97,7 +125,7 @@ export function InvoiceEditor({
     },
     draftJson,
   });
-  const { applyJob, applyKind } = useInvoicePrefill(form, stored === null);
+  const { applyJob, applyKind } = useInvoicePrefill(form, stored);
   const selectedClient = useValue(form.at("clientId"));
   const jobId = useValue(form.at("jobId"))?.id;
   const kind = useValue(form.at("kind"));
@@ -184,9 +212,9 @@ export function InvoiceEditor({
           />
         </FieldFrame>
       ) : null}
-      {kind === "final" && detail !== null && !stored?.isBalanceOnly ? (
+      {kind === "final" && detail !== null && !(stored?.isFinal && stored.isQuoteShare) ? (
         <>
-          <DraftDepositBanners jobId={detail.job.id} />
+          <DraftDepositBanners invoices={otherInvoices} />
           <DeductionSwitches
             candidates={otherInvoices}
             choices={form.at("deductionChoices")}

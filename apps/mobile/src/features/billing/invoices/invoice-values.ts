@@ -5,10 +5,13 @@ import type { Invoice } from "@panetally/contracts/billing/records";
 import type { Day } from "@panetally/contracts/days";
 import { isFinalInvoiceDue } from "@panetally/contracts/jobs/billing-state";
 import type { Settings } from "@panetally/contracts/settings/records";
+import type { NumberFields } from "@panetally/i18n/number-fields";
 import type { JobDetail } from "@panetally/persistence/queries/job-detail";
 
 import {
   createBlankPricing,
+  createPricingValues,
+  isUntouched,
   type DocumentValues,
   type InitialPricing,
 } from "@/features/billing/editor/document-values";
@@ -25,6 +28,8 @@ export type InvoiceValues = DocumentValues & {
   /** Whether the user has chosen `kind`, so that it need not be asked. */
   readonly isKindConfirmed: boolean;
   readonly dueDate: Day | null;
+  /** What was last filled in from a job, to tell it from what the user typed. */
+  readonly prefilled: Pick<DocumentValues, "lines" | "note"> | null;
 };
 
 /** What a new invoice starts with. */
@@ -52,4 +57,12 @@ export function createPrefill(
   return kind === "final"
     ? { ...getInvoicePricing(detail.quote), kind, note: detail.quote.note }
     : blank;
+}
+
+export function getPrefilledValues(
+  prefill: InvoicePrefill,
+  numbers: NumberFields,
+): InvoiceValues["prefilled"] {
+  const { lines } = createPricingValues(prefill, numbers);
+  return lines.every(isUntouched) ? null : { lines, note: prefill.note ?? "" };
 }

@@ -1,5 +1,6 @@
+import type { Invoice } from "@panetally/contracts/billing/records";
 import { jobDetail, type JobDetail } from "@panetally/persistence/queries/job-detail";
-import { useRef } from "react";
+import * as Equal from "effect/Equal";
 
 import type { Field } from "@/components/form/form-state";
 import { confirm } from "@/components/ui/dialog";
@@ -7,6 +8,8 @@ import { createPricingValues, isUntouched } from "@/features/billing/editor/docu
 import {
   createPrefill,
   getDefaultKind,
+  getInvoiceKind,
+  getPrefilledValues,
   type InvoiceKind,
   type InvoicePrefill,
   type InvoiceValues,
@@ -21,42 +24,52 @@ type InvoicePrefiller = {
   readonly applyKind: (detail: JobDetail, kind: InvoiceKind) => void;
 };
 
-/** Keeps a new invoice's lines in step with its job and its kind. It replaces no typed line without asking. */
-export function useInvoicePrefill(form: Field<InvoiceValues>, isNew: boolean): InvoicePrefiller {
+const hasTypedLines = ({ lines, prefilled }: InvoiceValues): boolean =>
+  !lines.every(isUntouched) && !Equal.equals(lines, prefilled?.lines);
+
+/** Refills a new invoice when its job or its kind changes. It replaces no typed line without asking. */
+export function useInvoicePrefill(
+  form: Field<InvoiceValues>,
+  stored: Invoice | null,
+): InvoicePrefiller {
   const { read } = useDatabase();
   const { t, numbers } = useLocalizer();
   const settings = useSettings();
-  const prefilled = useRef(form.state.get().clean as InvoiceValues);
-
-  const hasTypedLines = (): boolean => {
-    const { lines } = form.get();
-    return !lines.every(isUntouched) && (!isNew || lines !== prefilled.current.lines);
-  };
 
   const applyPrefill = (prefill: InvoicePrefill): void => {
     const current = form.get();
-    const hasTypedNote = current.note !== "" && (!isNew || current.note !== prefilled.current.note);
-    prefilled.current = {
+    const hasTypedNote = current.note !== "" && current.note !== current.prefilled?.note;
+    form.set({
       ...current,
       ...createPricingValues(prefill, numbers),
       kind: prefill.kind,
-      note: prefill.note ?? "",
-    };
-    form.set(hasTypedNote ? { ...prefilled.current, note: current.note } : prefilled.current);
+      note: hasTypedNote ? current.note : (prefill.note ?? ""),
+      prefilled: getPrefilledValues(prefill, numbers),
+    });
   };
+
+  const getKindOnJob = (jobId: string | null): InvoiceKind =>
+    stored !== null && (stored.isDeposit || stored.jobId === jobId)
+      ? getInvoiceKind(stored)
+      : "separate";
 
   return {
     applyJob: async (jobId) => {
-      const kind = !isNew && form.get().kind === "deposit" ? "deposit" : "separate";
-      form.set({ ...form.get(), kind, isKindConfirmed: false, deductionChoices: [] });
+      form.set({
+        ...form.get(),
+        kind: getKindOnJob(jobId),
+        isKindConfirmed: false,
+        deductionChoices: [],
+      });
+      if (stored !== null) return;
       const detail = jobId === null ? null : await read(jobDetail, { id: jobId }).catch(() => null);
-      if (!isNew || (form.get().jobId?.id ?? null) !== jobId) return;
+      const values = form.get();
+      if ((values.jobId?.id ?? null) !== jobId) return;
 
       const prefill = createPrefill(detail, getDefaultKind(detail), settings);
-      const wasPrefilled = !prefilled.current.lines.every(isUntouched);
-      if (!hasTypedLines()) {
-        if (wasPrefilled || prefill.kind === "final") applyPrefill(prefill);
-      } else if (wasPrefilled && prefill.kind === "final") {
+      if (!hasTypedLines(values)) {
+        if (values.prefilled !== null || prefill.kind === "final") applyPrefill(prefill);
+      } else if (values.prefilled !== null && jobId !== null) {
         confirm(
           {
             title: t("billing.invoices.replaceLinesTitle"),
@@ -68,7 +81,7 @@ export function useInvoicePrefill(form: Field<InvoiceValues>, isNew: boolean): I
       }
     },
     applyKind: (detail, kind) => {
-      if (kind !== form.get().kind && !hasTypedLines())
+      if (kind !== form.get().kind && !hasTypedLines(form.get()))
         applyPrefill(createPrefill(detail, kind, settings));
       form.set({ ...form.get(), kind, isKindConfirmed: true });
     },

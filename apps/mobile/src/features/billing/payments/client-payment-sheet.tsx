@@ -42,7 +42,7 @@ export function ClientPaymentSheet({ clientId, onClose }: ClientPaymentSheetProp
         ))}
         {hiddenShares.length > 0 ? (
           <SumLine
-            label={t("backup.salvage.more", { total: format.count(hiddenShares.length) })}
+            label={t("payments.moreInvoices", { total: format.count(hiddenShares.length) })}
             value={format.money(sumOf(hiddenShares.map((share) => share.amount)))}
           />
         ) : null}

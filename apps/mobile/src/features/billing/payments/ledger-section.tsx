@@ -19,7 +19,9 @@ import { ActionSheet, type SheetAction } from "@/components/ui/action-sheet";
 import { Badge } from "@/components/ui/badge";
 import { Rows, Section } from "@/components/ui/card";
 import { confirm } from "@/components/ui/dialog";
-import { dotted, Row } from "@/components/ui/row";
+import { Icon } from "@/components/ui/icon";
+import { LedgerRow } from "@/components/ui/ledger-row";
+import { dotted } from "@/components/ui/row";
 import { Amount } from "@/components/ui/text";
 import { PaymentSheet } from "@/features/billing/payments/payment-sheet";
 import { useSharePdf } from "@/features/billing/use-share-pdf";
@@ -62,24 +64,23 @@ function EntryRow({
   const { t, format } = localizer;
   const isCredit = isCreditNote(entry);
   return (
-    <Row
-      details={[
-        dotted(
-          format.day(getEntryDay(entry)),
-          isCredit ? t(`payments.reasons.${entry.reason}`) : t(`payments.methods.${entry.method}`),
-        ),
+    <LedgerRow
+      detail={dotted(
+        format.day(getEntryDay(entry)),
+        isCredit ? t(`payments.reasons.${entry.reason}`) : t(`payments.methods.${entry.method}`),
         entry.note,
-      ]}
-      end={
-        <>
-          <Amount value={isCredit ? entry.amount : getRevenue(entry)} variant="strong" />
-          {isCredit && entry.isVoid ? <Badge label={t("payments.void")} /> : null}
-        </>
+      )}
+      detailEnd={
+        isCredit && entry.isVoid ? (
+          <Badge label={t("payments.void")} />
+        ) : (
+          <Icon name="more" size={16} tone="neutral" />
+        )
       }
       onPress={onPress}
       testID={isCredit ? "credit-note" : "payment"}
       title={describeEntry(entry, localizer)}
-      variant="record"
+      titleEnd={<Amount value={isCredit ? entry.amount : getRevenue(entry)} variant="strong" />}
     />
   );
 }

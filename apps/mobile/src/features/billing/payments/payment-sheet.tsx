@@ -101,7 +101,7 @@ function PaymentForm<Saved>({
         field={form.at("amount")}
         hint={amountHint}
         kind="money"
-        label={t("expenses.amount")}
+        label={t("payments.amount")}
       />
       <Shares least={156}>
         <DayField field={form.at("paidAt")} label={t("document.date")} latest={today} />

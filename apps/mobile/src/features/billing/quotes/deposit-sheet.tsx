@@ -94,7 +94,7 @@ export function DepositSheet({ quote, invoices, onClose }: DepositSheetProps): R
         field={form.at("amount")}
         hint={t("billing.deposit.remainder", { amount: format.money(remainder) })}
         kind="money"
-        label={t("expenses.amount")}
+        label={t("payments.amount")}
         onChangeText={fillPercent}
       />
       <SumLine

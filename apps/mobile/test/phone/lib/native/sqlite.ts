@@ -59,6 +59,12 @@ export function sqliteStandIn() {
   return {
     folder,
     unfinalized,
+    countRows: (table: string) =>
+      connections
+        .find(({ open }) => open)!
+        .prepare(`SELECT count(*) FROM ${table}`)
+        .pluck()
+        .get(),
     closeAll: () => {
       for (const connection of connections.splice(0)) connection.close();
       unfinalized.clear();

@@ -54,7 +54,7 @@ ALTER TABLE `invoices` ADD `is_issue_date_fixed` integer DEFAULT false NOT NULL;
 ALTER TABLE `invoices` ADD `prices_include_tax` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `invoices` ADD `tax_parts` text;--> statement-breakpoint
 ALTER TABLE `invoices` ADD `is_final` integer DEFAULT false NOT NULL;--> statement-breakpoint
-ALTER TABLE `invoices` ADD `is_balance_only` integer DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE `invoices` ADD `is_quote_share` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `invoices` ADD `is_quote_changed` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `invoices` ADD `is_cancelled` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `invoices` ADD `paid_amount` integer DEFAULT 0 NOT NULL;--> statement-breakpoint

@@ -6,6 +6,8 @@ import type {
   OverLimit,
   StorageFailed,
 } from "@panetally/contracts/errors";
+import type { JobId } from "@panetally/contracts/ids";
+import type { BillingState } from "@panetally/contracts/jobs/billing-state";
 import * as Context from "effect/Context";
 import type * as Effect from "effect/Effect";
 
@@ -47,6 +49,8 @@ export type RecordOperations = {
     entity: Kind,
     match: Match<Kind>,
   ) => Effect.Effect<void, StorageFailed | ClientInUse>;
+  /** Updates only these two fields. A `save` would rewrite the job in every index. */
+  readonly setBillingState: (id: JobId, state: BillingState) => Effect.Effect<void, StorageFailed>;
   /**
    * Updates the status of the matching invoices without loading them, and returns their count.
    * No derived column depends on these two statuses.

@@ -56,6 +56,8 @@ function createTransaction(operations: RecordOperations, frame: Frame): Transact
         : Effect.andThen(markChanged(entity), operations.save(entity, records)),
     delete: (entity, match) =>
       Effect.andThen(markChanged(entity), operations.delete(entity, match)),
+    setBillingState: (id, state) =>
+      Effect.andThen(markChanged("job"), operations.setBillingState(id, state)),
     setUnpaidStatus: (match, status) =>
       Effect.tap(operations.setUnpaidStatus(match, status), (updatedCount) =>
         updatedCount === 0 ? Effect.void : markChanged("invoice"),

@@ -1,6 +1,6 @@
 import type { SQLiteDatabase, SQLiteStatement } from "expo-sqlite";
 
-export const STATEMENT_CACHE_CAPACITY = 32;
+export const STATEMENT_CACHE_CAPACITY = 64;
 
 type WithStatement = <Result>(
   sql: string,

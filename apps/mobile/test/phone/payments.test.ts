@@ -1,5 +1,3 @@
-import { expect } from "vitest";
-
 import { eventually, type App } from "./lib/app";
 import { phoneTest } from "./lib/phone-test";
 import { addClientAndJob, saveSheet } from "./lib/steps";

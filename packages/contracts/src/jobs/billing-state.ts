@@ -16,7 +16,10 @@ export const isWorkInvoiced = ({ quote, invoices }: JobDocuments): boolean =>
     ? invoices.some(isActiveFinal)
     : invoices.some(({ isDeposit, isCancelled }) => !isDeposit && !isCancelled);
 
-type BillingState = Pick<Job, "isNoCharge" | "needsInvoice">;
+export type BillingState = Pick<Job, "isNoCharge" | "needsInvoice">;
+
+/** The state of a job with an active final invoice, whatever its other documents are. */
+export const INVOICED_STATE: BillingState = { isNoCharge: false, needsInvoice: false };
 
 /** "No charge" lasts only while the job would otherwise need an invoice. */
 export function calculateBillingState(

@@ -16,12 +16,7 @@ type ConflictAction = "fail" | "update";
  * Binds each batch as one JSON array. Drizzle's multi-row insert binds every value separately, which
  * takes longer than SQLite takes to store the rows.
  */
-async function insertRows(
-  connection: Connection,
-  table: SQLiteTable,
-  rows: ReadonlyArray<UnknownRecord>,
-  onConflict: ConflictAction,
-): Promise<void> {
+function createInsertSql(table: SQLiteTable, onConflict: ConflictAction): string {
   const columns = Object.entries(getColumns(table)).filter(([field]) => field !== "seq");
   const names = columns.map(([, { name }]) => `"${name}"`);
   // `->>` yields 1 or 0 for a boolean, and JSON text for an object or an array.
@@ -35,9 +30,22 @@ async function insertRows(
       ? `where true on conflict ("id") do update set ${assignments.join()}`
       : "";
   // Materializing parses each item once, instead of once for each column.
-  const sql = `insert into "${getTableName(table)}" (${names.join()})
+  return `insert into "${getTableName(table)}" (${names.join()})
     with items as materialized (select jsonb(value) as value from json_each(?))
     select ${values.join()} from items ${conflictClause}`;
+}
+
+const insertSqlCache = new Map<string, string>();
+
+async function insertRows(
+  connection: Connection,
+  table: SQLiteTable,
+  rows: ReadonlyArray<UnknownRecord>,
+  onConflict: ConflictAction,
+): Promise<void> {
+  const key = `${getTableName(table)} ${onConflict}`;
+  const sql = insertSqlCache.get(key) ?? createInsertSql(table, onConflict);
+  insertSqlCache.set(key, sql);
   for (const batch of batchesOf(rows)) await connection.run(sql, [JSON.stringify(batch)]);
 }
 

@@ -1,12 +1,13 @@
 import type { Line } from "@panetally/contracts/billing/records";
 import { fold } from "@panetally/contracts/search";
 import type { LineTable } from "@panetally/db/tables/billing";
-import { getColumns, inArray } from "drizzle-orm";
+import { getColumns, getTableName } from "drizzle-orm";
 import * as Struct from "effect/Struct";
 
 import type { SavedDocument } from "../constraints";
 import type { Sql } from "../query";
 import { batchesOf } from "./batches";
+import { isInJsonArray, prepareOnce } from "./prepared";
 
 export const createLineRows = (document: SavedDocument): ReadonlyArray<LineTable["$inferInsert"]> =>
   document.lines.map((line, position) => ({
@@ -25,12 +26,16 @@ export const withLines = async <Head extends { readonly id: string }>(
   heads: ReadonlyArray<Head>,
 ): Promise<ReadonlyArray<Head & { readonly lines: ReadonlyArray<Line> }>> => {
   const documents = new Map(heads.map((head) => [head.id, { ...head, lines: Array.of<Line>() }]));
-  for (const ids of batchesOf([...documents.keys()])) {
-    const rows = await db
+  const statement = prepareOnce(db, `select ${getTableName(table)}`, () =>
+    db
       .select({ documentId: table.documentId, line: getLineColumns(table) })
       .from(table)
-      .where(inArray(table.documentId, ids))
-      .orderBy(table.documentId, table.position);
+      .where(isInJsonArray(table.documentId, "ids"))
+      .orderBy(table.documentId, table.position)
+      .prepare(),
+  );
+  for (const ids of batchesOf([...documents.keys()])) {
+    const rows = await statement.all({ ids: JSON.stringify(ids) });
     for (const { documentId, line } of rows) documents.get(documentId)?.lines.push(line);
   }
   return [...documents.values()];

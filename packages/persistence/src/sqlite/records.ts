@@ -3,19 +3,7 @@ import { attempt, ClientInUse } from "@panetally/contracts/errors";
 import { invoices } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
 import { jobs } from "@panetally/db/tables/jobs";
-import {
-  and,
-  eq,
-  exists,
-  getColumns,
-  gt,
-  gte,
-  inArray,
-  isNull,
-  lt,
-  or,
-  type SQL,
-} from "drizzle-orm";
+import { and, eq, exists, gt, or, sql } from "drizzle-orm";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 import * as Effect from "effect/Effect";
 
@@ -26,20 +14,11 @@ import type { RecordOperations, Slice } from "../repository";
 import { batchesOf } from "./batches";
 import { insertRecords } from "./insert";
 import { withLines } from "./lines";
-import { DOCUMENT_TABLES, getRecordColumns, getTable } from "./tables";
+import { parseMatch } from "./match";
+import { isInJsonArray, prepareOnce } from "./prepared";
+import { DOCUMENT_TABLES, getRecordColumns, getTable, type DocumentTables } from "./tables";
 
 type RecordTable = SQLiteTable & { readonly seq: SQLiteColumn; readonly id: SQLiteColumn };
-
-const matching = (table: SQLiteTable, match: object): SQL | undefined =>
-  and(
-    ...Object.entries(match).map(([field, value]) => {
-      const column = getColumns(table)[field];
-      if (column === undefined) throw new Error(`No column holds ${field}`);
-      if (value === null) return isNull(column);
-      if (typeof value !== "object") return eq(column, value);
-      return "before" in value ? lt(column, value.before) : gte(column, value.from);
-    }),
-  );
 
 const select = async <Kind extends Entity>(
   db: Sql,
@@ -47,22 +26,40 @@ const select = async <Kind extends Entity>(
   match: object,
   slice?: Slice<Kind>,
 ): Promise<ReadonlyArray<Records[Kind]>> => {
-  const table: RecordTable = getTable(entity);
-  const columns: Record<string, SQLiteColumn> = getRecordColumns<Entity>(entity);
-  const later =
-    slice?.after === undefined
-      ? undefined
-      : gt(table.seq, db.select({ seq: table.seq }).from(table).where(eq(table.id, slice.after)));
-  const all = db
-    .select(columns)
-    .from(table)
-    .where(and(matching(table, match), later))
-    .orderBy(table.seq);
-  const found: ReadonlyArray<object> = await (slice === undefined ? all : all.limit(slice.limit));
+  const { shape, createCondition, values } = parseMatch(match);
+  const hasCursor = slice?.after !== undefined;
+  const statement = prepareOnce(
+    db,
+    `select ${entity} ${shape} ${hasCursor} ${slice?.limit}`,
+    () => {
+      const table: RecordTable = getTable(entity);
+      const columns: Record<string, SQLiteColumn> = getRecordColumns<Entity>(entity);
+      const cursor = db
+        .select({ seq: table.seq })
+        .from(table)
+        .where(eq(table.id, sql.placeholder("after")));
+      const query = db
+        .select(columns)
+        .from(table)
+        .where(and(createCondition(table), hasCursor ? gt(table.seq, cursor) : undefined))
+        .orderBy(table.seq);
+      return (slice === undefined ? query : query.limit(slice.limit)).prepare();
+    },
+  );
+  const found: ReadonlyArray<object> = await statement.all({ ...values, after: slice?.after });
   const rows = found as ReadonlyArray<Records[Kind]>;
   const lines = DOCUMENT_TABLES[entity]?.lines;
   return lines === undefined ? rows : withLines(db, lines, rows);
 };
+
+const prepareDocumentStatements = (db: Sql, { documents, lines }: DocumentTables) => ({
+  selectByNumbers: db
+    .select({ id: documents.id, number: documents.number })
+    .from(documents)
+    .where(isInJsonArray(documents.number, "numbers"))
+    .prepare(),
+  deleteLines: db.delete(lines).where(isInJsonArray(lines.documentId, "ids")).prepare(),
+});
 
 // A constraint's error does not name the value, so the rules that a user can meet are checked first.
 const saveBatch = Effect.fnUntraced(function* <Kind extends Entity>(
@@ -74,18 +71,14 @@ const saveBatch = Effect.fnUntraced(function* <Kind extends Entity>(
   yield* requireStorable(entity, records);
   const tables = DOCUMENT_TABLES[entity];
   if (tables !== undefined) {
-    const { documents: table, lines } = tables;
     const documents = filterDocuments(records);
-    const numbers = documents.map(({ number }) => number);
-    const storedDocuments = yield* attempt(() =>
-      db
-        .select({ id: table.id, number: table.number })
-        .from(table)
-        .where(inArray(table.number, numbers)),
+    const { selectByNumbers, deleteLines } = prepareOnce(db, `save ${entity}`, () =>
+      prepareDocumentStatements(db, tables),
     );
+    const numbers = JSON.stringify(documents.map(({ number }) => number));
+    const storedDocuments = yield* attempt(() => selectByNumbers.all({ numbers }));
     yield* requireUniqueNumbers([...storedDocuments, ...documents]);
-    const ids = documents.map(({ id }) => id);
-    yield* attempt(() => db.delete(lines).where(inArray(lines.documentId, ids)));
+    yield* attempt(() => deleteLines.run({ ids: JSON.stringify(documents.map(({ id }) => id)) }));
   }
   yield* attempt(() => insertRecords(connection, entity, records, "update"));
 });
@@ -94,8 +87,13 @@ const requireUnusedClients = Effect.fnUntraced(function* (db: Sql, match: object
   const uses = [jobs, invoices].map((table) =>
     exists(db.select({ seq: table.seq }).from(table).where(eq(table.clientId, clients.id))),
   );
-  const used = yield* attempt(() => db.$count(clients, and(matching(clients, match), or(...uses))));
-  if (used > 0) yield* new ClientInUse();
+  const { createCondition, values } = parseMatch(match);
+  const query = db
+    .select({ id: clients.id })
+    .from(clients)
+    .where(and(createCondition(clients), or(...uses)))
+    .limit(1);
+  if ((yield* attempt(() => query.all(values))).length > 0) yield* new ClientInUse();
 });
 
 export const createSqliteOperations = (db: Sql, connection: Connection): RecordOperations => ({
@@ -110,12 +108,27 @@ export const createSqliteOperations = (db: Sql, connection: Connection): RecordO
       entity === "client" ? requireUnusedClients(db, match) : Effect.void,
       attempt(async () => {
         const table: RecordTable = getTable(entity);
-        await db.delete(table).where(matching(table, match));
+        const { shape, createCondition, values } = parseMatch(match);
+        await prepareOnce(db, `delete ${entity} ${shape}`, () =>
+          db.delete(table).where(createCondition(table)).prepare(),
+        ).run(values);
       }),
     ),
+  setBillingState: (id, { isNoCharge, needsInvoice }) =>
+    attempt(async () => {
+      const statement = prepareOnce(db, `update job ${isNoCharge} ${needsInvoice}`, () =>
+        db
+          .update(jobs)
+          .set({ isNoCharge, needsInvoice })
+          .where(eq(jobs.id, sql.placeholder("id")))
+          .prepare(),
+      );
+      await statement.run({ id });
+    }),
   setUnpaidStatus: (match, status) =>
     attempt(async () => {
-      const update = db.update(invoices).set({ status }).where(matching(invoices, match));
-      return (await update.returning({ seq: invoices.seq })).length;
+      const { createCondition, values } = parseMatch(match);
+      const update = db.update(invoices).set({ status }).where(createCondition(invoices));
+      return (await update.returning({ seq: invoices.seq }).all(values)).length;
     }),
 });

@@ -75,6 +75,11 @@ export const memoryRepository = () => {
           yield* entity === "client" ? new ClientInUse() : broken("FOREIGN KEY");
         }
       }),
+    setBillingState: (id, { isNoCharge, needsInvoice }) =>
+      Effect.sync(() => {
+        const job = { ...table("job").get(id)!, isNoCharge, needsInvoice };
+        tables.set("job", new Map(table("job")).set(id, job));
+      }),
     setUnpaidStatus: (match, status) =>
       Effect.sync(() => {
         const matched = all("invoice").filter((invoice) => matches(invoice, match));

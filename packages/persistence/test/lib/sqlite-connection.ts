@@ -17,11 +17,19 @@ export const sqliteConnection = (file = ":memory:", { pass, failAt, mend } = fau
     return sql;
   };
 
+  // The app's connection also keeps its prepared statements.
+  const preparedStatements = new Map<string, Database.Statement>();
+  const prepareStatement = (sql: string) => {
+    const statement = preparedStatements.get(sql) ?? database.prepare(sql);
+    preparedStatements.set(sql, statement);
+    return statement;
+  };
+
   const connection: Connection = {
     exec: async (sql) => void database.exec(admit(sql, [])),
-    run: async (sql, values) => void database.prepare(admit(sql, values)).run(values),
+    run: async (sql, values) => void prepareStatement(admit(sql, values)).run(values),
     rows: async (sql, values) =>
-      database.prepare(admit(sql, values)).raw().all(values) as Array<Array<SqlValue>>,
+      prepareStatement(admit(sql, values)).raw().all(values) as Array<Array<SqlValue>>,
     close: async () => void database.close(),
   };
 

@@ -6,13 +6,14 @@ import {
   getEditLock,
   type LockReason,
 } from "@panetally/contracts/billing/invoice-locks";
-import { isIssued } from "@panetally/contracts/billing/invoice-status";
+import { isActiveFinal, isIssued } from "@panetally/contracts/billing/invoice-status";
 import { hasSameInvoicePricing } from "@panetally/contracts/billing/quote-pricing";
 import { isActiveQuote } from "@panetally/contracts/billing/quote-status";
 import type { Invoice } from "@panetally/contracts/billing/records";
 import { calculateDocumentTotal } from "@panetally/contracts/billing/totals";
 import { InvoiceLocked, JobOfAnotherClient } from "@panetally/contracts/errors";
 import type { InvoiceId } from "@panetally/contracts/ids";
+import { INVOICED_STATE } from "@panetally/contracts/jobs/billing-state";
 import { UNSETTLED } from "@panetally/contracts/payments/ledger";
 import { getTax, getTaxFields } from "@panetally/contracts/tax/rates";
 import type { Transaction } from "@panetally/persistence/repository";
@@ -116,6 +117,18 @@ const isDifferentFromQuote = Effect.fnUntraced(function* (
   return isActiveQuote(quote) && !hasSameInvoicePricing(quote, input);
 });
 
+const refreshJobsOfInvoice = Effect.fnUntraced(function* (
+  transaction: Transaction,
+  saved: Invoice,
+  stored: Invoice | null,
+) {
+  if (stored !== null && stored.jobId !== saved.jobId)
+    yield* refreshBillingState(transaction, stored.jobId);
+  if (saved.jobId === null) return;
+  if (isActiveFinal(saved)) yield* transaction.setBillingState(saved.jobId, INVOICED_STATE);
+  else yield* refreshBillingState(transaction, saved.jobId);
+});
+
 const NEW_INVOICE_FIELDS = {
   ...NOT_FROZEN,
   ...UNSETTLED,
@@ -132,7 +145,10 @@ export const saveInvoice: Service<InvoiceInput, Invoice> = service(
     if (stored !== null && stored.clientId !== input.clientId)
       yield* requireNoEntries(transaction, stored);
 
-    const hasSameRole = stored?.jobId === input.jobId && stored.isFinal === input.isFinal;
+    const hasSameRole =
+      stored?.jobId === input.jobId &&
+      stored.isFinal === input.isFinal &&
+      stored.isDeposit === input.isDeposit;
     const edited: Invoice = {
       ...(stored ?? NEW_INVOICE_FIELDS),
       ...Struct.omit(input, ["deductionChoices"]),
@@ -149,8 +165,7 @@ export const saveInvoice: Service<InvoiceInput, Invoice> = service(
     const invoice = yield* storeInvoice(transaction, edited);
 
     if (stored !== null) yield* refreshDraftDeductions(transaction, stored);
-    for (const jobId of new Set([invoice.jobId, stored?.jobId ?? null]))
-      yield* refreshBillingState(transaction, jobId);
+    if (!hasSameRole) yield* refreshJobsOfInvoice(transaction, invoice, stored);
     return invoice;
   },
 );

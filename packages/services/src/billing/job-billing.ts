@@ -39,7 +39,7 @@ export const refreshBillingState = (transaction: Transaction, jobId: JobId | nul
     const stored = yield* getRecordOrFail(transaction, "job", jobId);
     const job = yield* applyBillingState(transaction, stored);
     if (job.needsInvoice !== stored.needsInvoice || job.isNoCharge !== stored.isNoCharge)
-      yield* transaction.save("job", [job]);
+      yield* transaction.setBillingState(jobId, job);
   });
 
 /** Brings a draft final invoice up to date after `changed` was issued, edited, credited or deleted. */

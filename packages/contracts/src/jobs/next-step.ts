@@ -46,9 +46,10 @@ export function getNextStep<Bill extends InvoiceProgress>(
   const overpaid = invoices.find(({ balance }) => balance < 0);
   if (overpaid !== undefined) return { step: "recordRefund", invoice: overpaid };
   if (job.status === "cancelled") return null;
+  const outdated = invoices.find(({ isQuoteChanged }) => isQuoteChanged);
+  if (outdated !== undefined) return { step: "reviewInvoice", invoice: outdated };
   const draft = invoices.find(({ status }) => status === "draft");
-  if (draft !== undefined)
-    return { step: draft.isQuoteChanged ? "reviewInvoice" : "sendInvoice", invoice: draft };
+  if (draft !== undefined) return { step: "sendInvoice", invoice: draft };
 
   // From here on, every invoice is paid.
   if (job.status === "completed") return null;

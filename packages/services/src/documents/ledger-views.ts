@@ -62,7 +62,7 @@ export function createReceiptView(sources: ReceiptSources, localizer: Localizer)
     ],
     headline: amount,
     table: {
-      headings: [t("document.description"), t("document.invoiceTotal"), t("document.amount")],
+      headings: [t("document.description"), t("document.invoiceTotal"), t("payments.amount")],
       rows: [
         {
           text: describeInvoice(invoice, localizer),
@@ -105,7 +105,7 @@ export function createCreditNoteView(
     ],
     headline: amount,
     table: {
-      headings: [t("document.description"), t("document.amount")],
+      headings: [t("document.description"), t("payments.amount")],
       rows: [
         {
           text: t(`payments.reasons.${creditNote.reason}`),
@@ -163,7 +163,7 @@ export function createStatementView(sources: StatementSources, localizer: Locali
       headings: [
         t("document.description"),
         t("document.date"),
-        t("document.amount"),
+        t("payments.amount"),
         t("document.balance"),
       ],
       rows: [...openingRows, ...entryRows],

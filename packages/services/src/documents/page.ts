@@ -75,7 +75,9 @@ const renderTable = (
 </table>`;
 
 function renderLineTables(view: DocumentView, t: Translate): ReadonlyArray<Markup> {
-  const figureHeadings = [t("document.quantity"), view.unitPriceLabel, t("document.amount")];
+  const figureHeadings = view.isTaxIncluded
+    ? [t("document.quantity"), t("document.unitPriceWithTax"), t("payments.amount")]
+    : [t("document.quantity"), t("document.unitPrice"), t("document.amount")];
   const headings = [t("document.description"), ...figureHeadings];
   const lineTable = renderTable(headings, [
     ...view.lines.map(renderLine),

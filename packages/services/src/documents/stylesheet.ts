@@ -72,6 +72,7 @@ aside section + section, .remark { margin-top: 12pt; }
 .totals .total { font-size: 12pt; font-weight: 600; }
 .totals small { font-size: 8pt; white-space: nowrap; }
 .totals .total dt, .totals .fullPrice dt, .totals .balance dt { color: inherit; }
+.totals [class^="deduction"] small { display: block; }
 .totals .fullPrice, .totals .balance { font-weight: 600; }
 .totals div + .fullPrice, .totals .balance { margin-top: 3pt; padding-top: 5pt; border-top: ${HAIRLINE}; }
 .totals div + .total { margin-top: 6pt; padding-top: 7pt; border-top: 1pt solid ${INK}; }

@@ -39,8 +39,8 @@ export type DocumentView = PageView & {
   readonly lines: ReadonlyArray<LineView>;
   /** The optional lines that are not chosen. */
   readonly options: ReadonlyArray<LineView>;
-  /** "Unit price", or "Unit price with tax". */
-  readonly unitPriceLabel: string;
+  /** Whether the lines' prices and amounts have a tax in them. */
+  readonly isTaxIncluded: boolean;
 };
 
 function createLineViews(priced: PricedDocument, taxName: string | null, localizer: Localizer) {
@@ -64,7 +64,7 @@ function createLineViews(priced: PricedDocument, taxName: string | null, localiz
   return {
     lines: priced.lines.filter(isCountedLine).map(createLineView),
     options: priced.lines.filter((line) => !isCountedLine(line)).map(createLineView),
-    unitPriceLabel: t(isTaxIncluded ? "document.unitPriceWithTax" : "document.unitPrice"),
+    isTaxIncluded,
   };
 }
 
@@ -119,13 +119,12 @@ function createInvoiceHeadline(
     : createRow(t("document.amountDue"), balance);
 }
 
-/** Empty while nothing is settled, and once payments alone have settled everything. */
+/** The steps from an invoice's total to its balance. */
 function listSettlementRows(
   { paidAmount, creditedAmount }: Invoice,
   balance: Money,
   { t, format }: Localizer,
 ): ReadonlyArray<Labelled> {
-  if (creditedAmount === 0 && (paidAmount === 0 || balance === 0)) return [];
   return [
     creditedAmount > 0 && {
       key: "credited",
@@ -141,7 +140,12 @@ function listSettlementRows(
   ].filter((row) => row !== false);
 }
 
-export function createInvoiceView(sources: InvoiceSources, localizer: Localizer): DocumentView {
+/** Without `isBalanceAlwaysShown`, there is no balance row while nothing is settled, or once payments alone have settled everything. */
+export function createInvoiceView(
+  sources: InvoiceSources,
+  localizer: Localizer,
+  { isBalanceAlwaysShown = false } = {},
+): DocumentView {
   const { t, format } = localizer;
   const { invoice } = sources;
   const parties = getParties(sources, invoice);
@@ -153,6 +157,8 @@ export function createInvoiceView(sources: InvoiceSources, localizer: Localizer)
     deductionRows.length === 0 || total === 0
       ? []
       : listNetTaxRows(subtractDeductions(fullPrice, invoice.deductions), { localizer, taxName });
+  const isBalanceShown =
+    isBalanceAlwaysShown || invoice.creditedAmount > 0 || (invoice.paidAmount > 0 && balance !== 0);
   // An invoice that credit notes alone have settled was never paid.
   const paidAt = invoice.creditedAmount > 0 && invoice.paidAmount === 0 ? null : invoice.paidAt;
   return {
@@ -170,7 +176,10 @@ export function createInvoiceView(sources: InvoiceSources, localizer: Localizer)
       label: t(hasTaxRate(fullPrice.groups) ? "document.totalWithTax" : "document.total"),
       value: format.money(total),
     },
-    afterTotal: [...netTaxRows, ...listSettlementRows(invoice, balance, localizer)],
+    afterTotal: [
+      ...netTaxRows,
+      ...(isBalanceShown ? listSettlementRows(invoice, balance, localizer) : []),
+    ],
     remarks: listRemarks({ note: invoice.note, payment: paymentInstructions }, localizer),
   };
 }

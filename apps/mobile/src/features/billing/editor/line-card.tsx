@@ -161,7 +161,7 @@ export function LineCard({
         }
         least={56}
       >
-        <Text tone="neutral">{t("document.amount")}</Text>
+        <Text tone="neutral">{t(isTaxIncluded ? "payments.amount" : "document.amount")}</Text>
       </Split>
       {isMenuOpen ? (
         <LineMenu

@@ -44,11 +44,6 @@ function InvoicePage({ detail }: { readonly detail: InvoiceDetail }): ReactNode 
     onPress: () => setOpenSheet("cancellation"),
   };
 
-  // The PDF has a balance row only where it differs from the headline. The screen always has one.
-  const view = createInvoiceView({ invoice, client, job, settings }, localizer);
-  const balanceRow = { key: "balance", label: t("document.balance"), value: format.money(balance) };
-  const afterTotal = [...view.afterTotal.filter(({ key }) => key !== balanceRow.key), balanceRow];
-
   return (
     <DocumentScreen
       client={client}
@@ -117,7 +112,9 @@ function InvoicePage({ detail }: { readonly detail: InvoiceDetail }): ReactNode 
         </>
       }
       totalNote={describeBalance(calculateInvoiceFigures(invoice), localizer)}
-      view={isIssued(invoice) ? { ...view, afterTotal } : view}
+      view={createInvoiceView({ invoice, client, job, settings }, localizer, {
+        isBalanceAlwaysShown: isIssued(invoice),
+      })}
     >
       <InvoiceActions detail={detail} />
       {editLock === null || invoice.isCancelled ? null : (

@@ -55,7 +55,8 @@ function addDerivedColumns<Kind extends Entity>(
 ): ReadonlyArray<UnknownRecord> {
   const derivedColumns = Object.entries(getDerivedColumns(entity));
   return records.map((record) => {
-    const row: Record<string, unknown> = { ...record };
+    // Lines have their own table, and `JSON.stringify` omits a field that is undefined.
+    const row: Record<string, unknown> = { ...record, lines: undefined };
     derivedColumns.forEach(([column, calculate]) => (row[column] = calculate(record)));
     return row;
   });

@@ -1,11 +1,8 @@
-import {
-  calculateDocumentTotal,
-  calculateNetTotals,
-  calculateTotals,
-} from "@panetally/contracts/billing/totals";
+import type { Invoice, Quote } from "@panetally/contracts/billing/records";
+import { calculateTotals } from "@panetally/contracts/billing/totals";
 import type { Entity, Records } from "@panetally/contracts/entities";
 import { reportDayOf } from "@panetally/contracts/jobs/report-day";
-import { calculateBalance, getRevenue } from "@panetally/contracts/payments/ledger";
+import { calculateInvoiceFigures, getRevenue } from "@panetally/contracts/payments/ledger";
 import { bareDigits, fold } from "@panetally/contracts/search";
 import { isLow, valueOf } from "@panetally/contracts/stock/value";
 import {
@@ -25,6 +22,7 @@ import { deviceState, settings } from "@panetally/db/tables/settings";
 import { materials, materialUsages, stockAdjustments } from "@panetally/db/tables/stock";
 import { getColumns } from "drizzle-orm";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
+import { memoize } from "effect/Function";
 import * as Struct from "effect/Struct";
 
 /** A record field that has no column in its table fails the type check here. */
@@ -58,6 +56,10 @@ type DerivedColumns = {
   };
 };
 
+// A document's columns share one calculation.
+const getInvoiceFigures = memoize((invoice: Invoice) => calculateInvoiceFigures(invoice));
+const getQuoteTotals = memoize((quote: Quote) => calculateTotals(quote));
+
 /** The rules' results are stored, so that SQL can filter and sum without repeating a rule. */
 const DERIVED_COLUMNS: DerivedColumns = {
   client: {
@@ -68,14 +70,14 @@ const DERIVED_COLUMNS: DerivedColumns = {
   job: { searchText: ({ title }) => fold(title), reportDay: reportDayOf },
   material: { searchText: ({ name }) => fold(name), value: valueOf, isLow },
   quote: {
-    taxable: (quote) => calculateTotals(quote).taxable,
-    total: calculateDocumentTotal,
+    taxable: (quote) => getQuoteTotals(quote).taxable,
+    total: (quote) => getQuoteTotals(quote).total,
     searchText: ({ number }) => fold(number),
   },
   invoice: {
-    taxable: (invoice) => calculateNetTotals(invoice).taxable,
-    total: calculateDocumentTotal,
-    balance: calculateBalance,
+    taxable: (invoice) => getInvoiceFigures(invoice).taxable,
+    total: (invoice) => getInvoiceFigures(invoice).total,
+    balance: (invoice) => getInvoiceFigures(invoice).balance,
     searchText: ({ number }) => fold(number),
   },
   payment: { revenue: getRevenue },

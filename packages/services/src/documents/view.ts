@@ -44,7 +44,7 @@ export type DocumentView = PageView & {
 };
 
 function createLineViews(priced: PricedDocument, taxName: string | null, localizer: Localizer) {
-  const { t, format } = localizer;
+  const { format } = localizer;
   const getLineTax = ({ taxParts }: Line) => taxParts ?? getTax(priced);
   const taxes = priced.lines.map(getLineTax);
   const hasMixedTaxes = new Set(taxes.map(getTaxKey)).size > 1;

@@ -30,7 +30,7 @@ import { matchRecordRoutes } from "@/lib/obsolete-routes";
 
 function InvoicePage({ detail }: { readonly detail: InvoiceDetail }): ReactNode {
   const localizer = useLocalizer();
-  const { t, format } = localizer;
+  const { t } = localizer;
   const settings = useSettings();
   const { invoice, client, job, deductedBy } = detail;
   const [openSheet, setOpenSheet] = useState<ManualCreditReason | "refund" | null>(null);

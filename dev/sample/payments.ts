@@ -35,6 +35,7 @@ export function createSampleLedger(
   ): Payment => ({
     id: chance.id(),
     invoiceId,
+    clientId: invoice.clientId,
     kind,
     paidAt,
     amount,

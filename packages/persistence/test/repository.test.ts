@@ -72,7 +72,14 @@ describe.each(REPOSITORIES)("the records in the %s repository", (_name, openRepo
         isDeposit: true,
         issuedBy: settings.business,
       }),
-      payment: { ...entry, id: anId(), kind: "refund", paidAt: "2026-03-10", method: "card" },
+      payment: {
+        ...entry,
+        id: anId(),
+        clientId,
+        kind: "refund",
+        paidAt: "2026-03-10",
+        method: "card",
+      },
       creditNote: {
         ...entry,
         ...NOT_FROZEN,

@@ -2,7 +2,7 @@ import * as Schema from "effect/Schema";
 
 import { Invoice } from "../billing/records";
 import { Day, Timestamp } from "../day-schemas";
-import { CreditNoteId, InvoiceId, PaymentId } from "../ids";
+import { ClientId, CreditNoteId, InvoiceId, PaymentId } from "../ids";
 import { PositiveMoney } from "../number-schemas";
 import { TaxGroup } from "../tax/records";
 import { Note } from "../text";
@@ -11,6 +11,8 @@ import { PAYMENT_METHODS } from "./methods";
 export const Payment = Schema.Struct({
   id: PaymentId,
   invoiceId: InvoiceId,
+  /** The invoice's client, which cannot change once it has a payment. Reports sum by it without a join. */
+  clientId: ClientId,
   kind: Schema.Literals(["payment", "refund"]),
   paidAt: Day,
   amount: PositiveMoney,

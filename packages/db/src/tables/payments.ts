@@ -1,4 +1,4 @@
-import type { CreditNoteId, InvoiceId, PaymentId } from "@panetally/contracts/ids";
+import type { ClientId, CreditNoteId, InvoiceId, PaymentId } from "@panetally/contracts/ids";
 import type { PaymentMethod } from "@panetally/contracts/payments/methods";
 import type { CreditNote, CreditReason, Payment } from "@panetally/contracts/payments/records";
 import type { Business, Party } from "@panetally/contracts/settings/records";
@@ -7,6 +7,7 @@ import { check, index, integer, snakeCase, text } from "drizzle-orm/sqlite-core"
 
 import { identity } from "../columns";
 import { invoices } from "./billing";
+import { clients } from "./clients";
 
 const referenceInvoice = () =>
   text()
@@ -19,6 +20,10 @@ export const payments = snakeCase.table(
   {
     ...identity<PaymentId>(),
     invoiceId: referenceInvoice(),
+    clientId: text()
+      .$type<ClientId>()
+      .notNull()
+      .references(() => clients.id),
     kind: text().$type<Payment["kind"]>().notNull(),
     paidAt: text().notNull(),
     amount: integer().notNull(),
@@ -30,7 +35,14 @@ export const payments = snakeCase.table(
   },
   (payment) => [
     index("payments_by_invoice").on(payment.invoiceId, payment.seq, payment.revenue),
-    index("payments_by_day").on(payment.paidAt, payment.seq, payment.revenue, payment.invoiceId),
+    index("payments_by_day").on(
+      payment.paidAt,
+      payment.seq,
+      payment.revenue,
+      payment.invoiceId,
+      payment.clientId,
+    ),
+    index("payments_by_client").on(payment.clientId),
     check("payment_amount", sql`${payment.amount} > 0`),
   ],
 );

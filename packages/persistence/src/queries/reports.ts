@@ -1,7 +1,6 @@
 import type { ClientId } from "@panetally/contracts/ids";
 import type { JobType } from "@panetally/contracts/jobs/records";
 import { exactly, sumOf, type Money } from "@panetally/contracts/numbers";
-import { invoices } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
 import { jobs } from "@panetally/db/tables/jobs";
 import { payments } from "@panetally/db/tables/payments";
@@ -59,12 +58,12 @@ const jobsByType = (db: Sql, year: number) =>
 const topClients = (db: Sql, year: number) => {
   const revenue = exactSum(payments.revenue);
   const best = db
-    .select({ clientId: invoices.clientId, revenue: revenue.as("revenue") })
+    .select({ clientId: payments.clientId, revenue: revenue.as("revenue") })
     .from(payments)
-    .innerJoin(invoices, eq(invoices.id, payments.invoiceId))
+
     .where(paidInYear(year))
-    .groupBy(invoices.clientId)
-    .orderBy(desc(revenue), invoices.clientId)
+    .groupBy(payments.clientId)
+    .orderBy(desc(revenue), payments.clientId)
     .limit(TOP_CLIENTS)
     .as("best");
   return db

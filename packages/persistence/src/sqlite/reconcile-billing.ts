@@ -11,13 +11,13 @@ const SETTLE_PAID_INVOICES = `
 
 /** The payment takes its invoice's id, so that a database and its backup convert to equal records. */
 const ADD_MISSING_PAYMENTS = `
-  INSERT INTO payments (id, invoice_id, kind, paid_at, amount, revenue, method, created_at)
+  INSERT INTO payments (id, invoice_id, client_id, kind, paid_at, amount, revenue, method, created_at)
   WITH differences AS MATERIALIZED (
-    SELECT id, coalesce(paid_at, issue_date) AS day,
+    SELECT id, client_id, coalesce(paid_at, issue_date) AS day,
       paid_amount - (SELECT coalesce(sum(revenue), 0) FROM payments WHERE invoice_id = invoices.id) AS difference
     FROM invoices WHERE status <> 'draft' ORDER BY seq
   )
-  SELECT id, id, iif(difference > 0, 'payment', 'refund'), day, abs(difference), difference, 'other', day || 'T00:00:00.000Z'
+  SELECT id, id, client_id, iif(difference > 0, 'payment', 'refund'), day, abs(difference), difference, 'other', day || 'T00:00:00.000Z'
   FROM differences WHERE difference <> 0
   ON CONFLICT (id) DO NOTHING`;
 

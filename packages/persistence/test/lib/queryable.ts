@@ -33,6 +33,7 @@ export const queryable = async () => {
       await put("payment", {
         id: anId(),
         invoiceId,
+        clientId: invoice.clientId,
         kind: "payment",
         paidAt,
         amount,

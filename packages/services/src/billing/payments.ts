@@ -48,6 +48,7 @@ const addPayment = Effect.fnUntraced(function* (
     kind,
     id: yield* newId<PaymentId>(),
     invoiceId: invoice.id,
+    clientId: invoice.clientId,
     createdAt: yield* now,
   };
   yield* transaction.save("payment", [payment]);

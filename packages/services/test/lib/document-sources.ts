@@ -117,6 +117,7 @@ const entryFields = {
 const payment: Payment = {
   ...entryFields,
   id: anId(),
+  clientId: finalInvoice.clientId,
   kind: "payment",
   paidAt: "2026-03-18",
   amount: 405_00,

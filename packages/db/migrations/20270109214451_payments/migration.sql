@@ -37,6 +37,7 @@ CREATE TABLE `payments` (
 	`seq` integer PRIMARY KEY,
 	`id` text NOT NULL UNIQUE,
 	`invoice_id` text NOT NULL,
+	`client_id` text NOT NULL,
 	`kind` text NOT NULL,
 	`paid_at` text NOT NULL,
 	`amount` integer NOT NULL,
@@ -45,6 +46,7 @@ CREATE TABLE `payments` (
 	`created_at` text NOT NULL,
 	`note` text,
 	CONSTRAINT `fk_payments_invoice_id_invoices_id_fk` FOREIGN KEY (`invoice_id`) REFERENCES `invoices`(`id`),
+	CONSTRAINT `fk_payments_client_id_clients_id_fk` FOREIGN KEY (`client_id`) REFERENCES `clients`(`id`),
 	CONSTRAINT "payment_amount" CHECK("amount" > 0)
 );
 --> statement-breakpoint
@@ -91,6 +93,7 @@ CREATE INDEX `quotes_by_status` ON `quotes` (`status`,`issue_date`,`seq`,`total`
 CREATE INDEX `uninvoiced_jobs` ON `jobs` (`created_at`) WHERE needs_invoice = 1;--> statement-breakpoint
 CREATE INDEX `credit_notes_by_invoice` ON `credit_notes` (`invoice_id`);--> statement-breakpoint
 CREATE INDEX `payments_by_invoice` ON `payments` (`invoice_id`,`seq`,`revenue`);--> statement-breakpoint
-CREATE INDEX `payments_by_day` ON `payments` (`paid_at`,`seq`,`revenue`,`invoice_id`);--> statement-breakpoint
+CREATE INDEX `payments_by_day` ON `payments` (`paid_at`,`seq`,`revenue`,`invoice_id`,`client_id`);--> statement-breakpoint
+CREATE INDEX `payments_by_client` ON `payments` (`client_id`);--> statement-breakpoint
 CREATE INDEX `invoices_by_due_date` ON `invoices` (`status`,`due_date`,`balance`);--> statement-breakpoint
 CREATE INDEX `invoices_by_client_and_status` ON `invoices` (`client_id`,`status`,`issue_date`,`seq`,`balance`,`paid_amount`);

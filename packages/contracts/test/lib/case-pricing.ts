@@ -2,7 +2,7 @@ import type { Pricing } from "../../src/billing/quote-pricing";
 import type { DiscountType } from "../../src/billing/records";
 import type { TaxSummary } from "../../src/tax/groups";
 
-export type CaseDocument = {
+type CaseDocument = {
   lines: Array<{ quantity: number; unitPrice: number; taxPercents: number[] }>;
   discountType: string;
   discountValue: number;

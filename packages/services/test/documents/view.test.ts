@@ -7,12 +7,12 @@ import { createInvoiceView, createQuoteView } from "../../src/documents/view";
 import { sources, withInvoice } from "../lib/document-sources";
 
 const localizer = documentLocalizer(sources);
-const viewOf = (changes: Partial<Invoice> = {}) =>
+const createView = (changes: Partial<Invoice> = {}) =>
   createInvoiceView(withInvoice(changes), localizer);
 const read = (rows: ReadonlyArray<Labelled>) => rows.map(({ label, value }) => `${label} ${value}`);
 
 test("lines carry their sizes and units, and add up step by step to the total", () => {
-  const { lines, breakdown, total } = viewOf();
+  const { lines, breakdown, total } = createView();
   expect(lines).toMatchObject([
     {
       sizes: ["1200 × 900 mm × 2"],
@@ -32,13 +32,13 @@ test("lines carry their sizes and units, and add up step by step to the total", 
 });
 
 test("steps that change nothing are left out", () => {
-  expect(viewOf({ discountType: "none", taxPercent: 0 }).breakdown).toEqual([]);
-  const fixed = viewOf({ discountType: "fixed", discountValue: 500, taxPercent: 0 });
+  expect(createView({ discountType: "none", taxPercent: 0 }).breakdown).toEqual([]);
+  const fixed = createView({ discountType: "fixed", discountValue: 500, taxPercent: 0 });
   expect(read(fixed.breakdown)).toEqual(["Subtotal £300.00", "Discount -£5.00"]);
 });
 
 test("frozen details are shown in place of the current ones", () => {
-  const view = viewOf({
+  const view = createView({
     issuedTo: { ...sources.client, address: "1 Old Road", phone: null, taxNumber: "77" },
     issuedBy: {
       ...sources.settings.business,
@@ -54,7 +54,7 @@ test("frozen details are shown in place of the current ones", () => {
 });
 
 test("a business that was not frozen is shown as it is now", () => {
-  const view = viewOf({ issuedTo: { ...sources.client, name: "Maya Bell" } });
+  const view = createView({ issuedTo: { ...sources.client, name: "Maya Bell" } });
   expect([view.from.name, view.to.name]).toEqual(["Harbour Glass & Aluminium", "Maya Bell"]);
 });
 
@@ -68,8 +68,8 @@ test.each([
 });
 
 test("a paid invoice says when, and asks for nothing", () => {
-  expect(viewOf().headline.label).toBe("Amount due");
-  const paid = viewOf({
+  expect(createView().headline.label).toBe("Amount due");
+  const paid = createView({
     status: "paid",
     paidAt: "2026-03-20",
     paidAmount: 324_00,

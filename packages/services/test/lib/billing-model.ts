@@ -44,7 +44,7 @@ const TAXES = [
 /** What the steps have paid and refunded, by day, counted apart from the database. */
 export type CashLog = Array<{ readonly day: Day; readonly amount: number }>;
 
-export type StepContext = {
+type StepContext = {
   readonly random: Chance;
   readonly today: Day;
   readonly detail: JobDetail;

@@ -1,5 +1,6 @@
 import type { Line } from "@panetally/contracts/billing/records";
 import type { Entity, Records } from "@panetally/contracts/entities";
+import { UNSETTLED } from "@panetally/contracts/payments/ledger";
 
 const MOMENT = "2026-03-10T12:00:00.000Z";
 const DAY = "2026-03-10";
@@ -93,12 +94,8 @@ export const anInvoice = builder<"invoice", "clientId">(() => ({
   isQuoteShare: false,
   isQuoteChanged: false,
   deductions: [],
-  paidAmount: 0,
-  creditedAmount: 0,
-  creditedGroups: [],
-  isCancelled: false,
+  ...UNSETTLED,
   lastPaymentMethod: null,
-  paidAt: null,
   lastPaidAt: null,
   issuedBy: null,
   issuedTo: null,

@@ -14,7 +14,7 @@ import { CreditNote, Payment } from "./payments/records";
 import { JobPhoto } from "./photos/records";
 import { DeviceState, MAX_SEQUENCE, Settings } from "./settings/records";
 import { Material, MaterialUsage, StockAdjustment } from "./stock/records";
-import { costOf, valueOf } from "./stock/value";
+import { calculateUsageCost, calculateStockValue } from "./stock/value";
 
 export type RecordSchema<Value = unknown> = Schema.ConstraintDecoder<Value> & {
   readonly fields: Schema.Struct.Fields;
@@ -65,11 +65,11 @@ const LIST_DEFINITIONS = {
   jobPhoto: defineListEntity(JobPhoto, { listKey: "jobPhotos", uniqueFields: ["fileName"] }),
   material: defineListEntity(Material, {
     listKey: "materials",
-    isWithinLimits: (material) => valueOf(material) <= MAX_MONEY,
+    isWithinLimits: (material) => calculateStockValue(material) <= MAX_MONEY,
   }),
   materialUsage: defineListEntity(MaterialUsage, {
     listKey: "materialUsages",
-    isWithinLimits: (usage) => costOf(usage) <= MAX_MONEY,
+    isWithinLimits: (usage) => calculateUsageCost(usage) <= MAX_MONEY,
   }),
   stockAdjustment: defineListEntity(StockAdjustment, { listKey: "stockAdjustments" }),
   expenseCategory: defineListEntity(ExpenseCategory, { listKey: "expenseCategories" }),

@@ -24,11 +24,11 @@ export type Margin = {
 };
 
 /** What the job costs the installer. An actual cost of 0 counts. */
-export const jobCostOf = (job: JobCosts): Money => job.actualCost ?? job.estimatedCost;
+export const getJobCost = (job: JobCosts): Money => job.actualCost ?? job.estimatedCost;
 
-export const marginOf = ({ job, quote, invoices, expensesTotal }: MarginFacts): Margin => {
+export const calculateMargin = ({ job, quote, invoices, expensesTotal }: MarginFacts): Margin => {
   const revenue = exactly(sumOf(invoices.map(({ paidAmount }) => paidAmount)));
-  const cost = jobCostOf(job);
+  const cost = getJobCost(job);
   const outlay = exactly(cost + expensesTotal);
   const isFinal = isPaidUp({ job, quote, invoices });
   return {

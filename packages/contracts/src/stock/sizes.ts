@@ -17,7 +17,7 @@ const MEASURED_UNITS = new Map<string | null, { readonly sides: 1 | 2; readonly 
 ]);
 
 /** Two for an area, one for a length, and null for a unit that is not measured. */
-export const sidesOf = (unit: string | null): 1 | 2 | null =>
+export const getSideCount = (unit: string | null): 1 | 2 | null =>
   MEASURED_UNITS.get(unit)?.sides ?? null;
 
 /** The rows summed exactly and rounded once, or null where they do not fit the unit. */

@@ -1,13 +1,13 @@
 import type { Line } from "../billing/records";
 import { percentOf, sumOf, type Money, type Percent, type Quantity } from "../numbers";
 import type { Material, MaterialUsage } from "./records";
-import { costOf, movedBy } from "./value";
+import { calculateUsageCost, applyStockDelta } from "./value";
 
 /** A usage with its material's name and unit. */
 export type NamedUsage = MaterialUsage & Pick<Material, "name" | "unit">;
 
-export const totalCostOf = (usages: ReadonlyArray<MaterialUsage>): Money =>
-  sumOf(usages.map(costOf));
+export const sumUsageCosts = (usages: ReadonlyArray<MaterialUsage>): Money =>
+  sumOf(usages.map(calculateUsageCost));
 
 type UsageForecast = { readonly cost: Money; readonly delta: number; readonly short: Quantity };
 
@@ -19,9 +19,12 @@ export const forecastUsage = (
 ): UsageForecast => {
   const delta = (edited?.quantity ?? 0) - quantity;
   return {
-    cost: costOf({ quantity, unitCostAtUse: edited?.unitCostAtUse ?? material.unitCost }),
+    cost: calculateUsageCost({
+      quantity,
+      unitCostAtUse: edited?.unitCostAtUse ?? material.unitCost,
+    }),
     delta,
-    short: Math.max(-movedBy(material, delta).quantity, 0),
+    short: Math.max(-applyStockDelta(material, delta).quantity, 0),
   };
 };
 

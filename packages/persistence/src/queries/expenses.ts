@@ -9,7 +9,7 @@ import { and, desc, eq, exists } from "drizzle-orm";
 import type { PagedQuery, Query, Sql } from "../query";
 import { getRecordColumns } from "../sqlite/tables";
 import { exactSum, filterBy, hasId, inMonth, onlyRow } from "./fragments";
-import { periodsOf } from "./periods";
+import { listPeriodsWithRows } from "./periods";
 
 export type ExpenseRow = Expense & {
   readonly category: ExpenseCategory;
@@ -70,7 +70,7 @@ export const expenseDetail: Query<{ readonly id: string }, ExpenseRow | null> = 
 /** Every month that has an expense, latest first. */
 export const expenseMonths: Query<unknown, ReadonlyArray<Month>> = {
   reads: ["expense"],
-  run: (db) => periodsOf(db, "month", { table: expenses, day: expenses.date }),
+  run: (db) => listPeriodsWithRows(db, "month", { table: expenses, day: expenses.date }),
 };
 
 export type CategoryRow = ExpenseCategory & { readonly inUse: boolean };

@@ -11,7 +11,7 @@ type Days = { readonly table: SQLiteTable; readonly day: SQLiteColumn; readonly 
  * The years or months that have rows, latest first. It seeks once for each period, where
  * `distinct` would read every row.
  */
-export const periodsOf = async (
+export const listPeriodsWithRows = async (
   db: Sql,
   unit: "year" | "month",
   { table, day, where }: Days,

@@ -9,7 +9,7 @@ import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import type { Query, Sql } from "../query";
 import { exactSum } from "./fragments";
-import { periodsOf } from "./periods";
+import { listPeriodsWithRows } from "./periods";
 
 const MONTHS = 12;
 const TOP_CLIENTS = 5;
@@ -92,8 +92,12 @@ export const reportYears: Query<{ readonly thisYear: number }, ReadonlyArray<num
   reads: ["payment", "job"],
   run: async (db, { thisYear }) => {
     const years = [
-      ...(await periodsOf(db, "year", { table: payments, day: payments.paidAt })),
-      ...(await periodsOf(db, "year", { table: jobs, day: jobs.reportDay, where: IS_COUNTED })),
+      ...(await listPeriodsWithRows(db, "year", { table: payments, day: payments.paidAt })),
+      ...(await listPeriodsWithRows(db, "year", {
+        table: jobs,
+        day: jobs.reportDay,
+        where: IS_COUNTED,
+      })),
     ];
     return [...new Set([thisYear, ...years.map(Number)])].sort((left, right) => right - left);
   },

@@ -4,7 +4,7 @@ import type { Entity, Records } from "@panetally/contracts/entities";
 import { reportDayOf } from "@panetally/contracts/jobs/report-day";
 import { calculateInvoiceFigures, getRevenue } from "@panetally/contracts/payments/ledger";
 import { bareDigits, fold } from "@panetally/contracts/search";
-import { isLow, valueOf } from "@panetally/contracts/stock/value";
+import { isLow, calculateStockValue } from "@panetally/contracts/stock/value";
 import {
   invoiceLines,
   invoices,
@@ -68,7 +68,7 @@ const DERIVED_COLUMNS: DerivedColumns = {
     phoneDigits: ({ phone }) => bareDigits(phone ?? ""),
   },
   job: { searchText: ({ title }) => fold(title), reportDay: reportDayOf },
-  material: { searchText: ({ name }) => fold(name), value: valueOf, isLow },
+  material: { searchText: ({ name }) => fold(name), value: calculateStockValue, isLow },
   quote: {
     taxable: (quote) => getQuoteTotals(quote).taxable,
     total: (quote) => getQuoteTotals(quote).total,

@@ -2,14 +2,14 @@ import { SEEDED_CATEGORIES, type ExpenseCategory } from "@panetally/contracts/ex
 import { fold, searchWords } from "@panetally/contracts/search";
 import type { Translate } from "@panetally/i18n/translator";
 
-export const shownCategoryName = (stored: string, t: Translate): string => {
+export const formatCategoryName = (stored: string, t: Translate): string => {
   const seeded = SEEDED_CATEGORIES.find((name) => name === stored);
   return seeded === undefined ? stored : t(`expenses.seeded.${seeded}`);
 };
 
 /** A seeded category's translation stands for that category, which goes on following the language. */
-export const storedCategoryName = (typed: string, t: Translate): string =>
-  SEEDED_CATEGORIES.find((name) => shownCategoryName(name, t) === typed.trim().normalize("NFC")) ??
+export const parseCategoryName = (typed: string, t: Translate): string =>
+  SEEDED_CATEGORIES.find((name) => formatCategoryName(name, t) === typed.trim().normalize("NFC")) ??
   typed;
 
 /** Searches and orders by the names as they are shown, which SQL does not know. "Other" is last. */
@@ -20,7 +20,7 @@ export const findCategories = <Category extends Pick<ExpenseCategory, "name">>(
 ): ReadonlyArray<Category> => {
   const words = searchWords(search);
   return categories
-    .map((category) => ({ category, text: fold(shownCategoryName(category.name, t)) }))
+    .map((category) => ({ category, text: fold(formatCategoryName(category.name, t)) }))
     .filter(({ text }) => words.every((word) => text.includes(word)))
     .sort((left, right) => Number(left.text > right.text) - Number(left.text < right.text))
     .map(({ category }) => category)

@@ -2,9 +2,9 @@ import { signed, StockChange } from "@panetally/contracts/stock/inputs";
 
 import { service, type Service } from "../action";
 import { amendMaterial } from "./materials";
-import { moveStock, type StockNews } from "./move-stock";
+import { moveStock, type StockMoveResult } from "./move-stock";
 
-export const adjustStock: Service<StockChange, StockNews> = service(
+export const adjustStock: Service<StockChange, StockMoveResult> = service(
   StockChange,
   function* ({ direction, delta, unitCost, ...change }, transaction) {
     if (unitCost !== null) yield* amendMaterial(transaction, change.materialId, { unitCost });

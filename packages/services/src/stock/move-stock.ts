@@ -1,7 +1,7 @@
 import { NotEnoughStock } from "@panetally/contracts/errors";
 import type { StockAdjustmentId } from "@panetally/contracts/ids";
 import type { Material, StockAdjustment } from "@panetally/contracts/stock/records";
-import { crossedThreshold, movedBy } from "@panetally/contracts/stock/value";
+import { hasCrossedThreshold, applyStockDelta } from "@panetally/contracts/stock/value";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
@@ -11,15 +11,15 @@ import { newId, now } from "../environment";
 type StockMove = Omit<StockAdjustment, "id" | "createdAt">;
 
 /** `ranLow` is the material when a usage has just taken it to its threshold or below. */
-export type StockNews = { readonly ranLow: Material | null };
+export type StockMoveResult = { readonly ranLow: Material | null };
 
 /** The only way that a quantity changes, so that it always equals the sum of its adjustments. */
-export const moveStock = (transaction: Transaction, move: StockMove): Action<StockNews> =>
+export const moveStock = (transaction: Transaction, move: StockMove): Action<StockMoveResult> =>
   Effect.gen(function* () {
     if (move.delta === 0) return { ranLow: null };
     const before = yield* getRecordOrFail(transaction, "material", move.materialId);
     const moment = yield* now;
-    const after = { ...movedBy(before, move.delta), updatedAt: moment };
+    const after = { ...applyStockDelta(before, move.delta), updatedAt: moment };
     if (after.quantity < 0) {
       const { unit, quantity: available } = before;
       return yield* new NotEnoughStock({ unit, available, short: -after.quantity });
@@ -27,5 +27,5 @@ export const moveStock = (transaction: Transaction, move: StockMove): Action<Sto
     const id = yield* newId<StockAdjustmentId>();
     yield* transaction.save("material", [after]);
     yield* transaction.save("stockAdjustment", [{ ...move, id, createdAt: moment }]);
-    return { ranLow: move.reason === "usage" && crossedThreshold(before, after) ? after : null };
+    return { ranLow: move.reason === "usage" && hasCrossedThreshold(before, after) ? after : null };
   });

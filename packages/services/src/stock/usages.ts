@@ -3,13 +3,13 @@ import type { MaterialUsageId } from "@panetally/contracts/ids";
 import { NewUsage, UsageEdit, UsageRef, UsagesOfJob } from "@panetally/contracts/stock/inputs";
 import type { Material, MaterialUsage } from "@panetally/contracts/stock/records";
 import { quantityFromSizes } from "@panetally/contracts/stock/sizes";
-import { totalCostOf } from "@panetally/contracts/stock/usage";
+import { sumUsageCosts } from "@panetally/contracts/stock/usage";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
 import { getRecordOrFail, failValidation, service, type Service } from "../action";
 import { newId, now } from "../environment";
-import { moveStock, type StockNews } from "./move-stock";
+import { moveStock, type StockMoveResult } from "./move-stock";
 
 /** Saves the usage, and takes from stock whatever it holds beyond what was `alreadyTaken`. */
 const saveUsage = Effect.fnUntraced(function* (
@@ -28,7 +28,7 @@ const saveUsage = Effect.fnUntraced(function* (
   return news;
 });
 
-export const logUsage: Service<NewUsage, StockNews> = service(
+export const logUsage: Service<NewUsage, StockMoveResult> = service(
   NewUsage,
   function* (input, transaction) {
     yield* getRecordOrFail(transaction, "job", input.jobId);
@@ -41,7 +41,7 @@ export const logUsage: Service<NewUsage, StockNews> = service(
 );
 
 /** The usage keeps the unit cost of its moment, and stock moves by the difference. */
-export const updateUsage: Service<UsageEdit, StockNews> = service(
+export const updateUsage: Service<UsageEdit, StockMoveResult> = service(
   UsageEdit,
   function* (edit, transaction) {
     const usage = yield* getRecordOrFail(transaction, "materialUsage", edit.id);
@@ -64,7 +64,7 @@ export const takeUsagesAsActualCost: Service<UsagesOfJob> = service(
   UsagesOfJob,
   function* ({ jobId }, transaction) {
     const job = yield* getRecordOrFail(transaction, "job", jobId);
-    const actualCost = totalCostOf(yield* transaction.list("materialUsage", { jobId }));
+    const actualCost = sumUsageCosts(yield* transaction.list("materialUsage", { jobId }));
     yield* transaction.save("job", [{ ...job, actualCost, updatedAt: yield* now }]);
   },
 );

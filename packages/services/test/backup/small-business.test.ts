@@ -1,4 +1,4 @@
-import { marginOf } from "@panetally/contracts/jobs/margin";
+import { calculateMargin } from "@panetally/contracts/jobs/margin";
 import { recordCounts } from "@panetally/persistence/queries/backup";
 import { clientDetail } from "@panetally/persistence/queries/clients";
 import { dashboardFigures } from "@panetally/persistence/queries/dashboard";
@@ -36,7 +36,10 @@ test("the small business shows every expected figure", async () => {
     jobsByType: Object.fromEntries(report.jobsByType.map(({ type, count }) => [type, count])),
     invoiceTotals: Object.fromEntries(invoices.map(({ id, total }) => [id, total])),
     clientRevenue: await byId("client", async (id) => (await read(clientDetail, { id }))!.revenue),
-    jobMargins: await byId("job", async (id) => marginOf((await read(jobDetail, { id }))!).margin),
+    jobMargins: await byId(
+      "job",
+      async (id) => calculateMargin((await read(jobDetail, { id }))!).margin,
+    ),
   }).toMatchObject(expected);
 });
 

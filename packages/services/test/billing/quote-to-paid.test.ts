@@ -1,4 +1,4 @@
-import { marginOf } from "@panetally/contracts/jobs/margin";
+import { calculateMargin } from "@panetally/contracts/jobs/margin";
 import { aCategory, aLine, anExpense } from "@panetally/persistence/test/builders";
 import { expect, test } from "vitest";
 
@@ -25,7 +25,7 @@ test("the margin counts payments, and takes an actual cost of 0 over the estimat
   await put("expense", anExpense({ categoryId, jobId: job.id, amount: 5000 }));
   const estimated = await run(saveJob({ ...job, estimatedCost: 40_000 }));
   const { id } = await draftFinal();
-  expect(marginOf(await readJob())).toEqual({
+  expect(calculateMargin(await readJob())).toEqual({
     revenue: 0,
     cost: 40_000,
     expenses: 5000,
@@ -36,7 +36,7 @@ test("the margin counts payments, and takes an actual cost of 0 over the estimat
 
   await run(saveJob({ ...estimated, actualCost: 0 }));
   await run(payBalance({ id }, paidAt));
-  expect(marginOf(await readJob())).toEqual({
+  expect(calculateMargin(await readJob())).toEqual({
     revenue: 108_000,
     cost: 0,
     expenses: 5000,

@@ -5,8 +5,8 @@ import { expect, test } from "vitest";
 
 import {
   findCategories,
-  shownCategoryName,
-  storedCategoryName,
+  formatCategoryName,
+  parseCategoryName,
 } from "../../src/expenses/category-names";
 
 const translator = (language: Language) =>
@@ -14,17 +14,17 @@ const translator = (language: Language) =>
 
 test.each(LANGUAGES)("a seeded name that is opened and saved in %s is unchanged", (language) => {
   const t = translator(language);
-  const saved = SEEDED_CATEGORIES.map((name) => storedCategoryName(shownCategoryName(name, t), t));
+  const saved = SEEDED_CATEGORIES.map((name) => parseCategoryName(formatCategoryName(name, t), t));
   expect(saved).toEqual(SEEDED_CATEGORIES);
 });
 
 test("a seeded name is translated", () => {
-  expect(shownCategoryName("fuel", translator("en"))).toBe("Fuel");
+  expect(formatCategoryName("fuel", translator("en"))).toBe("Fuel");
 });
 
 test.each(["FUEL", "constructor", "$t(common.save) {{y}}"])("%s stays as typed", (name) => {
   const t = translator("en");
-  expect(shownCategoryName(storedCategoryName(name, t), t)).toBe(name);
+  expect(formatCategoryName(parseCategoryName(name, t), t)).toBe(name);
 });
 
 test.each([

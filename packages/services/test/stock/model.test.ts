@@ -1,5 +1,5 @@
 import { sumOf } from "@panetally/contracts/numbers";
-import { valueOf } from "@panetally/contracts/stock/value";
+import { calculateStockValue } from "@panetally/contracts/stock/value";
 import { stockFigures } from "@panetally/persistence/queries/stock";
 import { aClient, aJob } from "@panetally/persistence/test/builders";
 import { REPOSITORIES } from "@panetally/persistence/test/repositories";
@@ -11,7 +11,7 @@ import { deleteJob } from "../../src/jobs/delete-job";
 import type { Outcome } from "../../src/run-action";
 import { adjustStock } from "../../src/stock/adjust-stock";
 import * as materials from "../../src/stock/materials";
-import type { StockNews } from "../../src/stock/move-stock";
+import type { StockMoveResult } from "../../src/stock/move-stock";
 import { deleteUsage, logUsage, updateUsage } from "../../src/stock/usages";
 import { booksOn, sqliteBooks, type Books, type SqliteBooks } from "../lib/books";
 import { StockModel } from "../lib/stock-model";
@@ -50,7 +50,7 @@ function plan(
   { kind, choice, quantity, unitCost, flag }: Step,
   model: StockModel,
   known: Awaited<ReturnType<Books["snapshot"]>>,
-): readonly [Action<StockNews | void>, string] {
+): readonly [Action<StockMoveResult | void>, string] {
   const among = <Item>(items: ReadonlyArray<Item>) => items[choice % items.length];
   const { id } = among(known.material)!;
   const jobId = among(known.job)!.id;
@@ -98,7 +98,7 @@ function plan(
   }
 }
 
-const answerOf = (outcome: Outcome<StockNews | void>) => {
+const answerOf = (outcome: Outcome<StockMoveResult | void>) => {
   if (!outcome.ok) return outcome.failure._tag;
   return outcome.value?.ranLow ? "ranLow" : "ok";
 };
@@ -130,7 +130,7 @@ async function expectAgreement(books: Books | SqliteBooks, model: StockModel) {
   ]);
   expect(shelves).toMatchObject([...model.shelves]);
   expect(stored.materialUsage.map((usage) => [usage.note, usage])).toMatchObject([...model.usages]);
-  expect(sumOf(stored.material.map(valueOf))).toBe(model.value);
+  expect(sumOf(stored.material.map(calculateStockValue))).toBe(model.value);
   if ("read" in books)
     expect((await books.read(stockFigures, null)).inventoryValue).toBe(model.value);
   return stored;

@@ -1,5 +1,5 @@
 import { forecastUsage, linesFromUsages } from "@panetally/contracts/stock/usage";
-import { costOf } from "@panetally/contracts/stock/value";
+import { calculateUsageCost } from "@panetally/contracts/stock/value";
 import { anId } from "@panetally/persistence/test/builders";
 import { expect, test } from "vitest";
 
@@ -40,7 +40,7 @@ onEachRepository("usages", (open) => {
 
     await books.run(updateUsage({ ...usage, quantity: 5000 }));
     await books.run(updateUsage({ ...usage, quantity: 5000, note: "Top light" }));
-    expect(costOf((await books.get("materialUsage", usage.id))!)).toBe(5000);
+    expect(calculateUsageCost((await books.get("materialUsage", usage.id))!)).toBe(5000);
     expect(await history()).toEqual([
       "correction 10000",
       "usage -4000",

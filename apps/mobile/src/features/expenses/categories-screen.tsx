@@ -1,5 +1,5 @@
 import type { CategoryRow } from "@panetally/persistence/queries/expenses";
-import { shownCategoryName } from "@panetally/services/expenses/category-names";
+import { formatCategoryName } from "@panetally/services/expenses/category-names";
 import { useState, type ReactNode } from "react";
 
 import { ListScreen } from "@/components/ui/list-screen";
@@ -33,7 +33,7 @@ export function CategoriesScreen(): ReactNode {
           <Row
             onPress={() => setOpened(category)}
             testID="row"
-            title={shownCategoryName(category.name, t)}
+            title={formatCategoryName(category.name, t)}
             variant="record"
           />
         )}

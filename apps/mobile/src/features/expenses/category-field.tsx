@@ -1,5 +1,5 @@
 import type { ExpenseCategory } from "@panetally/contracts/expenses/records";
-import { shownCategoryName } from "@panetally/services/expenses/category-names";
+import { formatCategoryName } from "@panetally/services/expenses/category-names";
 import { useState, type ReactNode } from "react";
 
 import type { Field } from "@/components/form/form-state";
@@ -18,7 +18,7 @@ function CategoryOptions(props: PickerOptionsProps<ExpenseCategory>): ReactNode 
   const categories = useCategories(useStoreValue(props.searchStore));
   return (
     <RecordOptions
-      describe={({ name }) => ({ title: shownCategoryName(name, t) })}
+      describe={({ name }) => ({ title: formatCategoryName(name, t) })}
       empty={{ icon: "tag", title: t("expenses.categories.empty") }}
       queryResult={categories}
       {...props}
@@ -62,7 +62,7 @@ export function CategoryField({ field }: CategoryFieldProps): ReactNode {
     <PickerField
       field={field}
       label={t("expenses.category")}
-      shown={category && shownCategoryName(category.name, t)}
+      shown={category && formatCategoryName(category.name, t)}
     >
       {(close) => <CategoryPicker field={field} onClose={close} />}
     </PickerField>

@@ -2,7 +2,7 @@ import { CategoryInput } from "@panetally/contracts/expenses/inputs";
 import type { ExpenseCategory } from "@panetally/contracts/expenses/records";
 import type { CategoryRow } from "@panetally/persistence/queries/expenses";
 import { deleteCategory, saveCategory } from "@panetally/services/expenses/categories";
-import { shownCategoryName, storedCategoryName } from "@panetally/services/expenses/category-names";
+import { formatCategoryName, parseCategoryName } from "@panetally/services/expenses/category-names";
 import { useState, type ReactNode } from "react";
 
 import { FormSheet } from "@/components/form/form-sheet";
@@ -26,7 +26,7 @@ function DeleteCategory({ category: { id, name, inUse }, onDone }: DeleteCategor
     if (inUse) return setRefused(true);
     confirm(
       {
-        title: t("expenses.categories.deleteTitle", { name: shownCategoryName(name, t) }),
+        title: t("expenses.categories.deleteTitle", { name: formatCategoryName(name, t) }),
         action: t("common.delete"),
         variant: "danger",
       },
@@ -54,9 +54,9 @@ export function CategorySheet({
 }: CategorySheetProps): ReactNode {
   const { t } = useLocalizer();
   const form = useForm({
-    initial: { name: category ? shownCategoryName(category.name, t) : suggestedName },
+    initial: { name: category ? formatCategoryName(category.name, t) : suggestedName },
     schema: CategoryInput,
-    toInput: ({ name }) => ({ id: category?.id ?? null, name: storedCategoryName(name, t) }),
+    toInput: ({ name }) => ({ id: category?.id ?? null, name: parseCategoryName(name, t) }),
     save: saveCategory,
     onSaved,
   });

@@ -2,7 +2,7 @@ import type { Day } from "@panetally/contracts/days";
 import { ExpenseInput } from "@panetally/contracts/expenses/inputs";
 import type { ExpenseCategory } from "@panetally/contracts/expenses/records";
 import type { ExpenseRow } from "@panetally/persistence/queries/expenses";
-import { shownCategoryName } from "@panetally/services/expenses/category-names";
+import { formatCategoryName } from "@panetally/services/expenses/category-names";
 import { deleteExpense, saveExpense } from "@panetally/services/expenses/expenses";
 import type { ReactNode } from "react";
 
@@ -46,7 +46,7 @@ function DeleteExpense({
         title: t("expenses.deleteTitle"),
         message: t("expenses.deleteMessage", {
           amount: format.money(amount),
-          category: shownCategoryName(category.name, t),
+          category: formatCategoryName(category.name, t),
           date: format.day(date),
         }),
         action: t("common.delete"),

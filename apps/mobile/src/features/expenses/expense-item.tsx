@@ -1,5 +1,5 @@
 import type { ExpenseRow } from "@panetally/persistence/queries/expenses";
-import { shownCategoryName } from "@panetally/services/expenses/category-names";
+import { formatCategoryName } from "@panetally/services/expenses/category-names";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
@@ -22,7 +22,7 @@ export function ExpenseItem({ expense, place }: ExpenseItemProps): ReactNode {
       detailEnd={null}
       onPress={() => router.navigate(`/more/expenses/${id}`)}
       testID="row"
-      title={shownCategoryName(category.name, t)}
+      title={formatCategoryName(category.name, t)}
       titleEnd={<Amount value={amount} />}
     >
       {[place === "list" && job?.title, note].map((line, index) =>

@@ -1,7 +1,7 @@
 import type { Month } from "@panetally/contracts/days";
 import type { ExpenseCategoryId } from "@panetally/contracts/ids";
 import { expenseList, expenseMonths, expenseTotal } from "@panetally/persistence/queries/expenses";
-import { shownCategoryName } from "@panetally/services/expenses/category-names";
+import { formatCategoryName } from "@panetally/services/expenses/category-names";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 
@@ -64,7 +64,7 @@ export function ExpensesScreen(): ReactNode {
                 <FilterChip
                   choices={categories.map(({ id, name }) => ({
                     value: id,
-                    label: shownCategoryName(name, t),
+                    label: formatCategoryName(name, t),
                   }))}
                   label={t("expenses.category")}
                   onChange={(chosen) => setFilter({ ...filter, categoryId: chosen })}

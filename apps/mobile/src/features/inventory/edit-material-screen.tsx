@@ -7,7 +7,7 @@ import { useForm } from "@/components/form/use-form";
 import { AdjustStockButton } from "@/features/inventory/adjust-stock";
 import {
   MaterialFields,
-  materialFrom,
+  parseMaterialFields,
   type TypedMaterial,
 } from "@/features/inventory/material-fields";
 import { RoutedMaterial, type MaterialProps } from "@/features/inventory/routed-material";
@@ -28,7 +28,7 @@ function EditMaterialForm({ material }: MaterialProps): ReactNode {
     initial: stored,
     schema: MaterialEdit,
     toInput: (values, number) => ({
-      ...materialFrom(values, number),
+      ...parseMaterialFields(values, number),
       id: material.id,
       // An emptied field is asked for again. Read as zero, it would write the stock off.
       quantity:

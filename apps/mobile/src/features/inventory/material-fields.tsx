@@ -14,7 +14,10 @@ import { useLocalizer } from "@/hooks/use-localizer";
 
 export type TypedMaterial = Readonly<Record<keyof NewMaterial, string>>;
 
-export const materialFrom = ({ name, unit }: TypedMaterial, number: ReadNumber): NewMaterial => ({
+export const parseMaterialFields = (
+  { name, unit }: TypedMaterial,
+  number: ReadNumber,
+): NewMaterial => ({
   name,
   unit,
   quantity: number("quantity", "quantity") ?? 0,
@@ -29,7 +32,7 @@ export function useNewMaterialForm(
   return useForm({
     initial: { name, unit: "piece", quantity: "", unitCost: "", lowStockThreshold: "" },
     schema: NewMaterial,
-    toInput: materialFrom,
+    toInput: parseMaterialFields,
     save: createMaterial,
     onSaved,
   });

@@ -1,4 +1,4 @@
-import { isLow, valueOf } from "@panetally/contracts/stock/value";
+import { isLow, calculateStockValue } from "@panetally/contracts/stock/value";
 import { stockHistory } from "@panetally/persistence/queries/stock-history";
 import { bringBackMaterial } from "@panetally/services/stock/materials";
 import { router } from "expo-router";
@@ -44,7 +44,11 @@ function MaterialFigures({ material }: MaterialProps): ReactNode {
               value: format.quantity(material.quantity),
               tone: isLow(material) ? "warning" : "default",
             },
-            { name: "value", label: t("inventory.value"), value: format.money(valueOf(material)) },
+            {
+              name: "value",
+              label: t("inventory.value"),
+              value: format.money(calculateStockValue(material)),
+            },
           ]}
         />
         <Rows>

@@ -1,4 +1,4 @@
-import { valueOf } from "@panetally/contracts/stock/value";
+import { calculateStockValue } from "@panetally/contracts/stock/value";
 import { archiveMaterial, deleteMaterial } from "@panetally/services/stock/materials";
 import type { ReactNode } from "react";
 
@@ -41,7 +41,7 @@ export function RetireButton({ material }: MaterialProps): ReactNode {
             ? t("inventory.archive.message")
             : t("inventory.archive.writeOff", {
                 quantity: format.quantityOf(quantity, unit),
-                value: format.money(valueOf(material)),
+                value: format.money(calculateStockValue(material)),
               }),
         action: t("inventory.archive.action"),
         variant: "danger",

@@ -1,5 +1,5 @@
 import type { Material } from "@panetally/contracts/stock/records";
-import { movedBy } from "@panetally/contracts/stock/value";
+import { applyStockDelta } from "@panetally/contracts/stock/value";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
@@ -48,7 +48,7 @@ type StockForecastProps = {
 export function StockForecast({ material, delta, first }: StockForecastProps): ReactNode {
   const { t, format } = useLocalizer();
   const { quiet } = usePalette();
-  const after = movedBy(material, delta);
+  const after = applyStockDelta(material, delta);
   if (after.quantity < 0) {
     const message = t("errors.notEnoughStock", {
       available: format.quantityOf(material.quantity, material.unit),

@@ -1,11 +1,11 @@
-import type { StockNews } from "@panetally/services/stock/move-stock";
+import type { StockMoveResult } from "@panetally/services/stock/move-stock";
 
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
 import { notify } from "@/lib/notify";
 
 /** Takes the result of a committed stock write, and notifies if a material has just run low. */
-export function useLowStockAlert(): (news: StockNews) => void {
+export function useLowStockAlert(): (news: StockMoveResult) => void {
   const { t, format } = useLocalizer();
   const { notifyLowStock } = useSettings();
   return ({ ranLow }) => {

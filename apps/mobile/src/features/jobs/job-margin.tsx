@@ -1,4 +1,4 @@
-import { marginOf } from "@panetally/contracts/jobs/margin";
+import { calculateMargin } from "@panetally/contracts/jobs/margin";
 import type { JobDetail } from "@panetally/persistence/queries/job-detail";
 import type { ReactNode } from "react";
 
@@ -10,7 +10,7 @@ import { useLocalizer } from "@/hooks/use-localizer";
 export function JobMargin({ detail }: { readonly detail: JobDetail }): ReactNode {
   const { t, format } = useLocalizer();
   const { estimatedCost, actualCost } = detail.job;
-  const { revenue, cost, expenses, margin, isFinal, quotedMargin } = marginOf(detail);
+  const { revenue, cost, expenses, margin, isFinal, quotedMargin } = calculateMargin(detail);
   const taxed = detail.invoices.some(
     ({ status, taxable, total }) => status === "paid" && total > taxable,
   );

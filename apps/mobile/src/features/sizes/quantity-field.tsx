@@ -1,4 +1,4 @@
-import { sidesOf } from "@panetally/contracts/stock/sizes";
+import { getSideCount } from "@panetally/contracts/stock/sizes";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -19,7 +19,7 @@ export function QuantityField({ quantity, sizes, unit, ...input }: QuantityField
     <>
       <NumberField
         end={
-          sidesOf(unit) === null ? null : (
+          getSideCount(unit) === null ? null : (
             <View style={styles.ruler}>
               <IconButton
                 icon="sizes"

@@ -1,5 +1,5 @@
 import { MEASURES, SizeRow, type Measure, type Sizes } from "@panetally/contracts/stock/records";
-import { quantityFromSizes, sidesOf, SizesInput } from "@panetally/contracts/stock/sizes";
+import { quantityFromSizes, getSideCount, SizesInput } from "@panetally/contracts/stock/sizes";
 import { check } from "@panetally/contracts/validation";
 import type { NumberFields } from "@panetally/i18n/number-fields";
 import type { TypedNumber } from "@panetally/i18n/typed-numbers";
@@ -62,7 +62,7 @@ function SizesForm({
   const { t, format, numbers } = useLocalizer();
   const write = useWrite();
   const earlier = useValue(field);
-  const blankRow = { sides: sidesOf(unit) === 2 ? ["", ""] : [""], pieces: "1" };
+  const blankRow = { sides: getSideCount(unit) === 2 ? ["", ""] : [""], pieces: "1" };
   const form = useForm<TypedSizes, Sizes>({
     initial: earlier ? typedFrom(earlier, numbers) : { measure: usualMeasure, rows: [blankRow] },
     schema: SizesInput,

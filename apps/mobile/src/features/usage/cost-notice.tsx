@@ -1,4 +1,4 @@
-import { jobCostOf, type JobCosts } from "@panetally/contracts/jobs/margin";
+import { getJobCost, type JobCosts } from "@panetally/contracts/jobs/margin";
 import type { Job } from "@panetally/contracts/jobs/records";
 import type { Money } from "@panetally/contracts/numbers";
 import { takeUsagesAsActualCost } from "@panetally/services/stock/usages";
@@ -18,12 +18,12 @@ type CostNoticeProps = { readonly job: CostedJob; readonly materialsTotal: Money
 export function CostNotice({ job, materialsTotal }: CostNoticeProps): ReactNode {
   const { t, format } = useLocalizer();
   const write = useWrite();
-  if (materialsTotal <= jobCostOf(job)) return null;
+  if (materialsTotal <= getJobCost(job)) return null;
 
   const hasActualCost = job.actualCost !== null;
   const overEstimate = job.estimatedCost === 0 ? "noCost" : "overEstimate";
   const passed = hasActualCost ? "overActual" : overEstimate;
-  const cost = format.money(jobCostOf(job));
+  const cost = format.money(getJobCost(job));
   const total = format.money(materialsTotal);
   const take = (): void =>
     write.run(takeUsagesAsActualCost({ jobId: job.id }), {

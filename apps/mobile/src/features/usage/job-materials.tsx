@@ -1,4 +1,4 @@
-import { totalCostOf, type NamedUsage } from "@panetally/contracts/stock/usage";
+import { sumUsageCosts, type NamedUsage } from "@panetally/contracts/stock/usage";
 import { jobUsages } from "@panetally/persistence/queries/usages";
 import { useState, type ReactNode } from "react";
 
@@ -38,7 +38,7 @@ export function JobMaterials({ job }: { readonly job: CostedJob }): ReactNode {
   const { t } = useLocalizer();
   const queryResult = useQuery(jobUsages, { jobId: job.id });
   const [sheet, setSheet] = useState<{ readonly edited: NamedUsage | null }>();
-  const total = totalCostOf(queryResult.data ?? []);
+  const total = sumUsageCosts(queryResult.data ?? []);
   return (
     <Section title={t("inventory.usage.section")}>
       <Loaded queryResult={queryResult}>

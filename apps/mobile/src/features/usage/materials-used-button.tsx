@@ -2,7 +2,7 @@ import type { Line } from "@panetally/contracts/billing/records";
 import type { JobId } from "@panetally/contracts/ids";
 import { priceOf, sumOf } from "@panetally/contracts/numbers";
 import { Markup } from "@panetally/contracts/stock/inputs";
-import { linesFromUsages, totalCostOf, type NamedUsage } from "@panetally/contracts/stock/usage";
+import { linesFromUsages, sumUsageCosts, type NamedUsage } from "@panetally/contracts/stock/usage";
 import { jobUsages } from "@panetally/persistence/queries/usages";
 import { useState, type ReactNode } from "react";
 
@@ -49,7 +49,7 @@ function MarkupSheet({ usages, onAdd, onClose }: MarkupSheetProps): ReactNode {
     >
       <NumberField
         field={form.at("markupPercent")}
-        hint={t("inventory.bill.markupHint", { cost: format.money(totalCostOf(usages)) })}
+        hint={t("inventory.bill.markupHint", { cost: format.money(sumUsageCosts(usages)) })}
         kind="percent"
         label={t("inventory.bill.markup")}
         placeholder="0"

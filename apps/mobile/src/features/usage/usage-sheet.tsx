@@ -1,6 +1,6 @@
 import type { JobId } from "@panetally/contracts/ids";
 import type { Quantity } from "@panetally/contracts/numbers";
-import { sidesOf } from "@panetally/contracts/stock/sizes";
+import { getSideCount } from "@panetally/contracts/stock/sizes";
 import { forecastUsage, type NamedUsage } from "@panetally/contracts/stock/usage";
 import { materialDetail } from "@panetally/persistence/queries/stock";
 import { deleteUsage } from "@panetally/services/stock/usages";
@@ -132,7 +132,7 @@ export function UsageSheet({ jobId, edited, onClose }: UsageSheetProps): ReactNo
               <TextField content="lines" field={form.at("note")} label={t("common.note")} />
             </Shares>
             <SizeRows sizes={sizes} />
-            {sizes === null && sidesOf(unit) !== null ? (
+            {sizes === null && getSideCount(unit) !== null ? (
               <Text tone="neutral" variant="caption">
                 {t("inventory.sizes.hint")}
               </Text>

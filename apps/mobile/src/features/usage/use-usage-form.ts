@@ -1,7 +1,7 @@
 import type { JobId, MaterialId } from "@panetally/contracts/ids";
 import { NewUsage } from "@panetally/contracts/stock/inputs";
 import type { MaterialUsage, Sizes } from "@panetally/contracts/stock/records";
-import type { StockNews } from "@panetally/services/stock/move-stock";
+import type { StockMoveResult } from "@panetally/services/stock/move-stock";
 import { logUsage, updateUsage } from "@panetally/services/stock/usages";
 
 import { useForm, type Form } from "@/components/form/use-form";
@@ -19,7 +19,7 @@ type TypedUsage = {
 const BLANK: TypedUsage = { materialId: null, quantity: "", sizes: null, note: "" };
 
 type UsageForm = {
-  readonly form: Form<TypedUsage, StockNews>;
+  readonly form: Form<TypedUsage, StockMoveResult>;
   readonly saveAndAddAnother: () => void;
 };
 
@@ -33,12 +33,12 @@ export function useUsageForm(
   const alertIfLow = useLowStockAlert();
   const announceThen =
     (next: () => void) =>
-    (news: StockNews): void => {
+    (news: StockMoveResult): void => {
       toast(t(edited ? "common.saved" : "inventory.usage.logged"));
       alertIfLow(news);
       next();
     };
-  const form = useForm<TypedUsage, NewUsage, StockNews>({
+  const form = useForm<TypedUsage, NewUsage, StockMoveResult>({
     initial: edited
       ? {
           materialId: edited.materialId,

@@ -7,7 +7,7 @@ import { createDepositSchema, type DepositRequest } from "@panetally/contracts/b
 import { isActiveQuote } from "@panetally/contracts/billing/quote-status";
 import type { Client } from "@panetally/contracts/clients/records";
 import { isFinalInvoiceDue } from "@panetally/contracts/jobs/billing-state";
-import { jobCostOf } from "@panetally/contracts/jobs/margin";
+import { getJobCost } from "@panetally/contracts/jobs/margin";
 import { Percent } from "@panetally/contracts/number-schemas";
 import { percentOf } from "@panetally/contracts/numbers";
 import { check } from "@panetally/contracts/validation";
@@ -79,7 +79,7 @@ function NewInvoiceEditor({ params, detail, client }: NewInvoiceProps): ReactNod
   const getPriceHint = (): string | undefined => {
     if (detail === null || (isActiveQuote(detail.quote) && isFinalInvoiceDue(detail)))
       return undefined;
-    const cost = jobCostOf(detail.job);
+    const cost = getJobCost(detail.job);
     return (
       describeInvoicedAmount(detail.invoices, { t, format }) ??
       (cost > 0 ? t("billing.editor.costHint", { amount: format.money(cost) }) : undefined)

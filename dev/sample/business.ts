@@ -56,15 +56,17 @@ export const sampleBusiness = ({
     return sampleWork(chance, client, stage, today, priceFactor);
   });
 
+  const jobPhoto = samplePhotos(chance, works);
+  const stock = sampleStock(chance, works, {
+    materials: Math.max(SHELVES.length, Math.round(jobs / JOBS_PER_MATERIAL)),
+    usages: jobs * USAGES_PER_JOB,
+  });
   const lists = {
     client: clients,
     job: works.map(({ job }) => job),
-    jobPhoto: samplePhotos(chance, works),
-    ...sampleStock(chance, works, {
-      materials: Math.max(SHELVES.length, Math.round(jobs / JOBS_PER_MATERIAL)),
-      usages: jobs * USAGES_PER_JOB,
-    }),
-    ...sampleExpenses(chance, works),
+    jobPhoto,
+    ...stock,
+    ...sampleExpenses(chance, works, stock.stockAdjustment),
     ...createSampleDocuments({ chance, settings, today }, works),
   };
   const documentNumbers = [...lists.invoice, ...lists.quote, ...lists.creditNote].map(

@@ -69,6 +69,7 @@ export const sampleWork = (
     estimatedCost: Math.round((price * 0.45) / 1000) * 1000,
     actualCost:
       isDone && !chance.oneIn(4) ? Math.round((price * chance.between(40, 54)) / 100) : null,
+    costSource: null,
     notes: chance.oneIn(4) ? chance.pick(NOTES) : null,
     isNoCharge: false,
     needsInvoice: isDone && stage.invoice === undefined,

@@ -74,6 +74,7 @@ export const sampleMaterial = (chance: Chance, index: number, updatedAt: Timesta
     quantity: 0,
     unitCost: Math.round((cost * chance.between(80, 120)) / 500) * 5,
     lowStockThreshold: threshold * THOUSANDTHS,
+    isBoughtToOrder: false,
     archivedAt: null,
     updatedAt,
   };

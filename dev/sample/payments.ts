@@ -2,9 +2,9 @@ import type { Invoice } from "@panetally/contracts/billing/records";
 import { calculateNetTotals } from "@panetally/contracts/billing/totals";
 import { addDays, daysBetween, type Day } from "@panetally/contracts/days";
 import type { Money } from "@panetally/contracts/numbers";
-import type { Ledger } from "@panetally/contracts/payments/ledger";
+import { assignPaymentGroups, type Ledger } from "@panetally/contracts/payments/ledger";
 import type { CreditNote, CreditReason, Payment } from "@panetally/contracts/payments/records";
-import { calculatePortionBetween } from "@panetally/contracts/tax/groups";
+import { calculatePortionBetween, sumGroups } from "@panetally/contracts/tax/groups";
 
 import type { SampleContext } from "./documents";
 
@@ -12,8 +12,7 @@ export type Settlement = "none" | "inFull" | "instalments" | "partPaid" | "refun
 
 const CREDIT_AMOUNT = 2500;
 
-/** The credit notes are numbered later, across all invoices. */
-export function createSampleLedger(
+function createEntries(
   { chance, today }: SampleContext,
   invoice: Invoice,
   settlement: Settlement,
@@ -39,6 +38,7 @@ export function createSampleLedger(
     kind,
     paidAt,
     amount,
+    groups: [],
     method: isRepair ? chance.pick(["cash", "card"] as const) : "transfer",
     note: null,
     createdAt: `${paidAt}T${kind === "refund" ? 14 : 12}:00:00.000Z`,
@@ -87,4 +87,18 @@ export function createSampleLedger(
         creditNotes: [createCreditNote("writeOff", null)],
       };
   }
+}
+
+/** The credit notes are numbered later, across all invoices. */
+export function createSampleLedger(
+  context: SampleContext,
+  invoice: Invoice,
+  settlement: Settlement,
+): Ledger {
+  const { payments, creditNotes } = createEntries(context, invoice, settlement);
+  const creditedGroups = sumGroups(creditNotes.flatMap(({ groups }) => groups));
+  return {
+    creditNotes,
+    payments: assignPaymentGroups(calculateNetTotals(invoice), creditedGroups, payments),
+  };
 }

@@ -61,15 +61,14 @@ const pngChunk = (type: string, ...parts: ReadonlyArray<Buffer>): Buffer => {
   return Buffer.concat([uint32(body.length - type.length), body, uint32(crc32(body))]);
 };
 
-/** The photo's file, as a PNG. */
-export const drawPhoto = ({ jobId, caption }: JobPhoto): Uint8Array => {
+const encodePng = (getColor: (x: number, y: number) => Color): Uint8Array => {
   // Each row starts with a byte that names its filter, and zero is none.
   const rowLength = 1 + WIDTH * 3;
   const rows = Buffer.alloc(rowLength * HEIGHT);
-  const variety = crc32(jobId) % 6;
+
   for (let y = 0; y < HEIGHT; y++) {
     for (let x = 0; x < WIDTH; x++) {
-      rows.set(colorAt(x, y, variety, caption !== BEFORE), y * rowLength + 1 + x * 3);
+      rows.set(getColor(x, y), y * rowLength + 1 + x * 3);
     }
   }
   const eightBitRgb = Buffer.of(8, 2, 0, 0, 0);
@@ -80,3 +79,18 @@ export const drawPhoto = ({ jobId, caption }: JobPhoto): Uint8Array => {
     pngChunk("IEND"),
   ]);
 };
+
+/** The photo's file, as a PNG. */
+export function drawPhoto({ jobId, caption }: JobPhoto): Uint8Array {
+  const variety = crc32(jobId) % 6;
+  return encodePng((x, y) => colorAt(x, y, variety, caption !== BEFORE));
+}
+
+/** A till receipt on a workbench, as a PNG. */
+export const drawReceipt = (): Uint8Array =>
+  encodePng((x, y) => {
+    if (x < 200 || x >= 440) return [150, 118, 84];
+    const isPrinted =
+      y % 32 < 8 && ((x > 224 && x < 300 + (Math.floor(y / 32) % 3) * 20) || (x > 376 && x < 416));
+    return isPrinted ? [96, 96, 96] : [248, 246, 240];
+  });

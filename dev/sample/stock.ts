@@ -1,7 +1,8 @@
 import type { Lists } from "@panetally/contracts/backup/format";
 import type { Timestamp } from "@panetally/contracts/days";
-import type { Quantity } from "@panetally/contracts/numbers";
+import type { Money, Quantity } from "@panetally/contracts/numbers";
 import type { MaterialUsage, StockAdjustment } from "@panetally/contracts/stock/records";
+import { calculateAverageCost } from "@panetally/contracts/stock/value";
 
 import { nth, type Chance } from "./chance";
 import type { Work } from "./jobs";
@@ -10,6 +11,15 @@ import { sampleMaterial, SHELVES } from "./materials";
 type StockSize = { readonly materials: number; readonly usages: number };
 
 const RUNNING_LOW = 3;
+
+/** One for each of `SHELVES`. */
+const SUPPLIERS = [
+  "Sample Glassworks",
+  "Example Extrusions",
+  "Sample Sealants",
+  "Sample Sealants",
+  "Example Hardware",
+];
 
 /** Plays the jobs in order, buying whatever would run low, so that no balance is ever below zero. */
 export const sampleStock = (
@@ -28,17 +38,36 @@ export const sampleStock = (
     index: number,
     delta: Quantity,
     createdAt: Timestamp,
-    why: Pick<StockAdjustment, "reason"> & Partial<StockAdjustment>,
+    details: Pick<StockAdjustment, "reason"> & Partial<StockAdjustment> & { unitCost?: Money },
   ) => {
     const before = nth(material, index);
-    material[index] = { ...before, quantity: before.quantity + delta, updatedAt: createdAt };
-    const what = { materialId: before.id, delta, createdAt };
-    stockAdjustment.push({ id: chance.id(), jobId: null, note: null, ...what, ...why });
+    const { unitCost = before.unitCost } = details;
+    material[index] = {
+      ...before,
+      quantity: before.quantity + delta,
+      unitCost:
+        details.reason === "purchase"
+          ? calculateAverageCost(before, { quantity: delta, unitCost })
+          : unitCost,
+      updatedAt: createdAt,
+    };
+    stockAdjustment.push({
+      id: chance.id(),
+      materialId: before.id,
+      jobId: null,
+      delta,
+      kind: null,
+      unitCost,
+      supplier: null,
+      note: null,
+      createdAt,
+      ...details,
+    });
   };
   const orderOf = (index: number) => nth(material, index).lowStockThreshold * 4;
 
   for (const index of material.keys())
-    move(index, orderOf(index), opened, { reason: "correction" });
+    move(index, orderOf(index), opened, { reason: "correction", kind: "opening" });
 
   const begun = works
     .filter(({ workedOn }) => workedOn !== null)
@@ -49,11 +78,16 @@ export const sampleStock = (
       const shelf = turn % SHELVES.length;
       const last = Math.floor((size.materials - 1 - shelf) / SHELVES.length);
       const index = shelf + chance.between(0, last) * SHELVES.length;
-      const { id: materialId, quantity, unitCost, lowStockThreshold } = nth(material, index);
+      const { id: materialId, quantity, lowStockThreshold } = nth(material, index);
       const needed = nth(SHELVES, shelf).needed(survey, chance);
       const usedAt = job.updatedAt;
       if (quantity - needed.quantity <= lowStockThreshold) {
-        move(index, orderOf(index), usedAt, { reason: "purchase" });
+        const price = Math.round((nth(SHELVES, shelf).cost * (90 + (position % 21))) / 500) * 5;
+        move(index, orderOf(index), usedAt, {
+          reason: "purchase",
+          unitCost: price,
+          supplier: nth(SUPPLIERS, shelf),
+        });
       }
       move(index, -needed.quantity, usedAt, { reason: "usage", jobId: job.id });
       materialUsage.push({
@@ -61,7 +95,7 @@ export const sampleStock = (
         jobId: job.id,
         materialId,
         ...needed,
-        unitCostAtUse: unitCost,
+        unitCostAtUse: nth(material, index).unitCost,
         note: null,
         usedAt,
       });
@@ -71,7 +105,7 @@ export const sampleStock = (
   const counted = stockAdjustment.at(-1)?.createdAt ?? opened;
   for (const [index, { quantity, lowStockThreshold }] of material.slice(0, RUNNING_LOW).entries()) {
     const delta = lowStockThreshold / 2 - quantity;
-    move(index, delta, counted, { reason: "correction", note: "Stock count" });
+    move(index, delta, counted, { reason: "correction", kind: "recount" });
   }
   return { material, materialUsage, stockAdjustment };
 };

@@ -9,6 +9,8 @@ const LAYERS = [
   "features/backup",
   "features/photos",
   "features/sizes",
+  "features/periods",
+  "features/purchasing",
   "features/inventory",
   "features/usage",
   "features/client-form",

@@ -16,7 +16,15 @@ const { run } = await openDiskDatabase(folder);
 const confirm = (fact: string) => writeSync(1, `${fact}\n`);
 const lines = Array.from({ length: lineCount }, () => aLine());
 const invoice = { ...anInvoice({ clientId, jobId, lines }), id: null };
-const purchase = { materialId, reason: "purchase", direction: "add", unitCost: null } as const;
+const purchase = {
+  materialId,
+  reason: "purchase",
+  direction: "add",
+  unitCost: 10_00,
+  taxPercent: 0,
+  supplier: null,
+  createsExpense: true,
+} as const;
 
 for (;;) {
   const note = randomUUID();

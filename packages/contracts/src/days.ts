@@ -30,6 +30,14 @@ export const addDays = (day: Day, count: number): Day => dayAt(startOf(day) + co
 
 export const daysBetween = (from: Day, to: Day): number => (startOf(to) - startOf(from)) / DAY_MS;
 
+/** A day that the resulting month lacks becomes that month's last. */
+export function addMonths(day: Day, count: number): Day {
+  const [year, monthIndex] = [Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1 + count];
+  return dayAt(
+    Math.min(Date.UTC(year, monthIndex, Number(day.slice(8))), Date.UTC(year, monthIndex + 1, 0)),
+  );
+}
+
 export const monthOf = (day: Day): Month => day.slice(0, 7);
 
 /** The day that the device's own calendar shows at that time. */

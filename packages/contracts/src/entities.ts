@@ -73,7 +73,7 @@ const LIST_DEFINITIONS = {
   }),
   stockAdjustment: defineListEntity(StockAdjustment, { listKey: "stockAdjustments" }),
   expenseCategory: defineListEntity(ExpenseCategory, { listKey: "expenseCategories" }),
-  expense: defineListEntity(Expense, { listKey: "expenses" }),
+  expense: defineListEntity(Expense, { listKey: "expenses", uniqueFields: ["receiptFileName"] }),
   quote: defineListEntity(Quote, {
     listKey: "quotes",
     lineList: { key: "quoteLines", ownerField: "quoteId" },

@@ -97,6 +97,9 @@ export class MaterialArchived extends Data.TaggedError("MaterialArchived") {}
 
 export class CategoryInUse extends Data.TaggedError("CategoryInUse") {}
 
+/** The receipt photos of an export exceed what one ZIP may hold. */
+export class ExportTooLargeError extends Data.TaggedError("ExportTooLargeError") {}
+
 /** Every way that something the installer does can fail. */
 export type Failure =
   | InvalidInput
@@ -122,6 +125,7 @@ export type Failure =
   | MaterialInUse
   | MaterialArchived
   | CategoryInUse
+  | ExportTooLargeError
   | BackupError;
 
 export const storageFailed = (cause: unknown): StorageFailed =>

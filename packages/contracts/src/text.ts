@@ -48,6 +48,8 @@ export function optionalText(limit: number): Schema.Codec<string | null> {
 }
 
 export const Note: Schema.Codec<string | null> = optionalText(MAX_NOTE);
+export const Supplier: Schema.Codec<string | null> = optionalText(200);
+
 export const Phone: Schema.Codec<string | null> = optionalText(100);
 export const TaxNumber: Schema.Codec<string | null> = optionalText(100);
 

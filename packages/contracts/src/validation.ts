@@ -21,6 +21,12 @@ const ISSUE_CODES = [
   "taken",
   "numberGiven",
   "notMillimetres",
+  "sideTooSmall",
+  "sideTooLarge",
+  "unitInUse",
+  "overAmount",
+  "beforeFirstDay",
+  "distantYear",
 ] as const;
 export type IssueCode = (typeof ISSUE_CODES)[number];
 

@@ -44,7 +44,7 @@ test("a nested reference is found under any field name", () => {
 test.each([
   ["quote", true],
   ["materialUsage", true],
-  ["stockAdjustment", false],
+  ["client", false],
 ] as const)("hasMoneyFields(%s) is %s", (entity, expected) => {
   expect(hasMoneyFields(entity)).toBe(expected);
 });

@@ -58,6 +58,8 @@ export function describeFailure(failure: Failure, localizer: Localizer): string 
       return t("errors.materialArchived");
     case "CategoryInUse":
       return t("errors.categoryInUse");
+    case "ExportTooLargeError":
+      return t("errors.exportTooLarge");
     case "BackupFileError":
     case "BackupValueError":
     case "BackupCancelled":

@@ -3,6 +3,7 @@ import { ENTITIES, type Entity } from "@panetally/contracts/entities";
 import type { InvoiceId } from "@panetally/contracts/ids";
 import { MAX_MONEY, MAX_QUANTITY } from "@panetally/contracts/numbers";
 import { FIRST_DEVICE_STATE, firstSettings } from "@panetally/contracts/settings/defaults";
+import { createUnnamedTax } from "@panetally/contracts/tax/rates";
 import * as Effect from "effect/Effect";
 import { describe, expect, test } from "vitest";
 
@@ -79,6 +80,7 @@ describe.each(REPOSITORIES)("the records in the %s repository", (_name, openRepo
         kind: "refund",
         paidAt: "2026-03-10",
         method: "card",
+        groups: [{ parts: createUnnamedTax(20_000), base: -100, taxes: [-20] }],
       },
       creditNote: {
         ...entry,

@@ -8,6 +8,7 @@ import { changeDatabaseFiles } from "./databases/file-lifecycle";
 import { readManifest, updateManifest } from "./databases/manifest";
 import { expireRetained } from "./databases/retention";
 import { logFailure, now, today } from "./environment";
+import { removeExpiredExports } from "./export/export-files";
 import { readSingleton, updateSingleton } from "./singletons";
 
 const refreshManifest = Effect.gen(function* () {
@@ -35,7 +36,7 @@ const maintainDatabase = Effect.fnUntraced(function* (database: SqliteDatabase) 
 export const runDailyMaintenance = (database: SqliteDatabase): DeviceAction =>
   changeDatabaseFiles(
     Effect.forEach(
-      [removeExpiredBackupFiles, refreshManifest, maintainDatabase(database)],
+      [removeExpiredBackupFiles, removeExpiredExports, refreshManifest, maintainDatabase(database)],
       logFailure("maintenance"),
       { discard: true },
     ),

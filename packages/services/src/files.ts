@@ -4,10 +4,10 @@ import { FileStore, type FileLocation, type FileWriter } from "@panetally/persis
 import * as Effect from "effect/Effect";
 
 /** The file is closed whatever happens. A failure to close counts: some disks only write then. */
-export const writeFile = <Value, Failure>(
+export const writeFile = <Value, Failure, Needs>(
   location: FileLocation,
-  fill: (append: FileWriter["append"]) => Effect.Effect<Value, Failure>,
-): Effect.Effect<Value, Failure | StorageFailed, FileStore> =>
+  fill: (append: FileWriter["append"]) => Effect.Effect<Value, Failure, Needs>,
+): Effect.Effect<Value, Failure | StorageFailed, FileStore | Needs> =>
   FileStore.use((files) =>
     Effect.flatMap(files.create(location), ({ append, close }) =>
       fill(append).pipe(

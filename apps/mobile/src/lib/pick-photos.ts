@@ -24,7 +24,7 @@ const isRefusal = (error: unknown): boolean =>
 const listFileNames = (): ReadonlyArray<string> => listPickerCache().map(({ name }) => name);
 
 export function createQueuedPhotos(
-  jobId: JobId,
+  jobId: JobId | null,
   { assets }: ImagePickerResult,
 ): Promise<ReadonlyArray<QueuedPhoto>> {
   return Promise.all(
@@ -49,7 +49,10 @@ async function runRequest(request: PickerRequest): Promise<ReadonlyArray<QueuedP
     const result =
       request.source === "camera"
         ? await launchCameraAsync()
-        : await launchImageLibraryAsync({ allowsMultipleSelection: true, exif: true });
+        : await launchImageLibraryAsync({
+            allowsMultipleSelection: request.jobId !== null,
+            exif: true,
+          });
     photos = await createQueuedPhotos(request.jobId, result);
     return photos;
   } finally {
@@ -67,7 +70,7 @@ async function runRequest(request: PickerRequest): Promise<ReadonlyArray<QueuedP
  */
 export async function pickPhotos(
   source: PhotoSource,
-  jobId: JobId,
+  jobId: JobId | null,
 ): Promise<ReadonlyArray<QueuedPhoto> | "denied" | "diskFull" | "failed"> {
   try {
     if (source === "camera" && !(await requestCameraPermissionsAsync()).granted) return "denied";

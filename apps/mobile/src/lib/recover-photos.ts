@@ -13,6 +13,8 @@ export type PhotoRecovery = {
   readonly pickerJobId: JobId | null;
   /** A job whose photos could not be recovered. */
   readonly lostJobId: JobId | null;
+  /** Whether an expense form was lost while it held or awaited a receipt. */
+  readonly isReceiptLost: boolean;
 };
 
 type RequestResult = ReadonlyArray<QueuedPhoto> | "lost";
@@ -44,6 +46,8 @@ async function recoverRequest({ requests, knownFileNames }: PhotoJournal): Promi
   if (request === undefined) return [];
   // A result does not identify its request, so it could be attached to the wrong job.
   if (requests.length > 1) return "lost";
+  // The form that asked for a receipt is gone.
+  if (request.jobId === null) return "lost";
   return request.source === "camera"
     ? recoverCameraResult(request.jobId, knownFileNames)
     : recoverGalleryResult(request.jobId);
@@ -54,10 +58,16 @@ let isNewProcess = true;
 
 /** Collects what a killed process or a destroyed activity left unfinished. */
 export async function recoverPhotos(): Promise<PhotoRecovery> {
-  let recovery: PhotoRecovery = { photos: [], pickerJobId: null, lostJobId: null };
+  let recovery: PhotoRecovery = {
+    photos: [],
+    pickerJobId: null,
+    lostJobId: null,
+    isReceiptLost: false,
+  };
   await updatePhotoJournal(async (journal) => {
-    const interrupted = isNewProcess ? journal.queue : [];
-    const running = isNewProcess ? [] : journal.queue;
+    const jobQueue = journal.queue.filter(({ jobId }) => jobId !== null);
+    const interrupted = isNewProcess ? jobQueue : [];
+    const running = isNewProcess ? [] : jobQueue;
     isNewProcess = false;
 
     const result = await recoverRequest(journal);
@@ -72,6 +82,7 @@ export async function recoverPhotos(): Promise<PhotoRecovery> {
       photos,
       pickerJobId: picked[0]?.jobId ?? null,
       lostJobId: lostRequest?.jobId ?? abandonedPhoto?.jobId ?? null,
+      isReceiptLost: [...journal.requests, ...journal.queue].some(({ jobId }) => jobId === null),
     };
     return { requests: [], knownFileNames: [], queue: [...running, ...photos] };
   });

@@ -5,6 +5,10 @@ import { getFileAddress } from "@/lib/files";
 
 const FILE_TYPES = {
   zip: { mimeType: "application/zip", UTI: "public.zip-archive" },
+  xlsx: {
+    mimeType: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+    UTI: "org.openxmlformats.spreadsheetml.sheet",
+  },
   text: { mimeType: "text/plain", UTI: "public.plain-text" },
 };
 

@@ -40,6 +40,8 @@ async function seedEveryRoute(seed: Seed) {
     "/more/expenses/categories": "row",
     [`/more/expenses/${expense.id}`]: "field-amount",
     "/more/reports": "field-year",
+    [`/more/reports/rows?figure=${JSON.stringify({ figure: "sales", basis: "issue", from: "2000-01-01", to: "2099-12-31" })}`]:
+      "row",
     "/more/settings": "field-language",
     "/more/settings/business": "field-taxName",
     "/more/settings/recovery": "action-restore",

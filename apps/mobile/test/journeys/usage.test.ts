@@ -46,10 +46,10 @@ journey("a purchase from a blocked save carries on with nothing retyped", async 
   await app.tap("action-recordPurchase");
   await app.fill("field-unitCost", "14");
   await app.tap("save");
-  await app.expectText("figure-usageCost", "$70.00");
+  await app.expectText("figure-usageCost", "$66.00");
   await app.doesNotSee("Not enough stock");
   await saveSheet(app);
-  await app.expectText("usage", /\$70.00Left bay/);
+  await app.expectText("usage", /\$66.00Left bay/);
   await openMaterial(app);
   await app.expectText("row", /Purchase\+3\sm².*Stock: 5/);
   await app.expectText("figure-quantity", "0");
@@ -96,32 +96,39 @@ journey("editing a usage moves the difference, and deleting it returns all", asy
   await app.expectText("row", /Returned\+5\sm².*Stock: 10/);
 });
 
-journey("deleting a job returns its materials, unless that is turned off", async ({ app }) => {
-  await seedRecords(app, (seed) => seed.addMaterial());
-  for (const [returned, left] of [
-    [true, "10"],
-    [false, "6"],
-  ] as const) {
-    await addClientAndJob(app);
-    await logUsage(app, "4");
-    await app.tap("action-delete");
-    if (!returned) await app.tap("field-returnMaterials");
-    await app.tap("confirm");
-    await app.doesNotSee("Kitchen window");
-    await openMaterial(app);
-    await app.expectText("figure-quantity", left);
-  }
-});
+journey(
+  "deleting a job returns its materials, unless it is completed or that is turned off",
+  async ({ app }) => {
+    await seedRecords(app, (seed) => seed.addMaterial());
+    for (const [status, isSwitched, expected] of [
+      ["pending", false, "10"],
+      ["completed", false, "6"],
+      ["pending", true, "2"],
+    ] as const) {
+      await addClientAndJob(app, "Kitchen window", { status });
+      await logUsage(app, "4");
+      await app.tap("action-delete");
+      if (isSwitched) await app.tap("field-returnMaterials");
+      await app.tap("confirm");
+      await app.doesNotSee("Kitchen window");
+      await openMaterial(app);
+      await app.expectText("figure-quantity", expected);
+    }
+  },
+);
 
 journey("materials become the job's cost, and invoice lines with a markup", async ({ app }) => {
   await startOnJobWithStock(app, {}, { estimatedCost: 40_00 });
   await logUsage(app, "4");
-  await app.sees("Materials have passed the estimated cost of $40.00.");
-  await app.tap("action-takeAsActualCost");
+
   await app.expectText("figure-margin", /48\.00/);
+  await app.tap("action-edit");
+  await app.fill("field-actualCost", "50");
+  await app.tap("save");
   await logUsage(app, "1");
+  await app.sees("Materials have passed the actual cost of $50.00.");
   await app.tap("action-takeAsActualCost");
-  await app.sees("It changes from $48.00 to $60.00.");
+  await app.sees("It changes from $50.00 to $60.00.");
   await app.tap("confirm");
   await app.expectText("figure-margin", /60\.00/);
 

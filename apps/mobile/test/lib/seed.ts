@@ -34,6 +34,7 @@ import { initializeDatabase } from "@panetally/services/settings/initialize-data
 import { createMaterial } from "@panetally/services/stock/materials";
 import type { Database } from "better-sqlite3";
 
+import { getLocalizer } from "../../../../packages/services/test/lib/localizer";
 import { payBalance } from "../../../../packages/services/test/lib/payments";
 import type { App } from "./app";
 import { writeDatabase } from "./storage";
@@ -59,6 +60,7 @@ function createSeed(run: Run, today: Day) {
   }
 
   return {
+    run,
     addClient: (fields?: Partial<ClientInput>) =>
       run(saveClient({ ...aClient(), id: null, ...fields })),
     addJob: (client: Client, fields?: Partial<JobInput>) =>
@@ -70,7 +72,7 @@ function createSeed(run: Run, today: Day) {
       return run(saveQuote({ ...defaults, validUntil: addDays(issueDate, 30), ...fields }));
     },
     async addExpense() {
-      const category = await run(saveCategory({ ...aCategory(), id: null }));
+      const category = await run(saveCategory({ ...aCategory(), id: null }, getLocalizer().t));
       return run(saveExpense({ ...anExpense({ categoryId: category.id, date: today }), id: null }));
     },
     addInvoice,

@@ -29,7 +29,7 @@ vi.mock("@/lib/picker-cache", () => ({
 }));
 
 const MODIFIED_AT = "2026-03-07T14:05:09.000Z";
-const NOTHING_TO_RECOVER = { photos: [], pickerJobId: null, lostJobId: null };
+const NOTHING_TO_RECOVER = { photos: [], pickerJobId: null, lostJobId: null, isReceiptLost: false };
 const jobId = anId<JobId>();
 const otherJobId = anId<JobId>();
 
@@ -53,7 +53,7 @@ async function recoverAfterKill() {
   return app.recoverPhotos();
 }
 
-async function pickFromGallery(name: string, targetJobId = jobId) {
+async function pickFromGallery(name: string, targetJobId: JobId | null = jobId) {
   picker.launchImageLibraryAsync.mockImplementationOnce(async () => {
     cachedFileSizes.set(name, 9000);
     return { assets: [{ uri: getUri(name) }] };
@@ -64,7 +64,7 @@ async function pickFromGallery(name: string, targetJobId = jobId) {
 }
 
 /** Resolves once the picker is open. The picker never returns. */
-function openPicker(source: "camera" | "gallery", targetJobId = jobId) {
+function openPicker(source: "camera" | "gallery", targetJobId: JobId | null = jobId) {
   const launch = source === "camera" ? picker.launchCameraAsync : picker.launchImageLibraryAsync;
   return new Promise<void>((resolve) => {
     launch.mockImplementationOnce(() => {
@@ -139,6 +139,18 @@ describe("the picker's cache", () => {
 });
 
 describe("recoverPhotos", () => {
+  test("reports a receipt whose form was lost, and deletes its file", async () => {
+    await pickFromGallery("receipt.jpeg", null);
+    expect(await recoverAfterKill()).toEqual({ ...NOTHING_TO_RECOVER, isReceiptLost: true });
+    await expect.poll(listCache).toEqual([]);
+  });
+
+  test("reports a receipt whose camera was open", async () => {
+    await openPicker("camera", null);
+    cachedFileSizes.set("output.jpeg", 5000);
+    expect(await recoverAfterKill()).toEqual({ ...NOTHING_TO_RECOVER, isReceiptLost: true });
+  });
+
   test("writes nothing on an ordinary launch", async () => {
     expect(await recoverAfterKill()).toEqual(NOTHING_TO_RECOVER);
     expect(storage.setItem).not.toHaveBeenCalled();

@@ -2,10 +2,13 @@ import type { Day, Timestamp } from "../days";
 import type { ListEntity, Records } from "../entities";
 import type { Settings } from "../settings/records";
 
-export const SCHEMA_VERSION = 3;
+export const SCHEMA_VERSION = 4;
 
 /** Earlier formats have neither payments nor final invoices. */
 export const FIRST_VERSION_WITH_PAYMENTS = 3;
+
+/** Earlier formats do not tell opening stock from another correction. */
+export const FIRST_VERSION_WITH_CORRECTION_KINDS = 4;
 
 export const DATA_ENTRY = "data.json";
 export const getPhotoEntryPath = (fileName: string): string => `photos/${fileName}`;

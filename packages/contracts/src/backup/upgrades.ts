@@ -59,6 +59,8 @@ const REQUIRED_LISTS_IN_1 = [
   "invoiceLines",
 ];
 
+const REQUIRED_LISTS_IN_2 = [...REQUIRED_LISTS_IN_1, "expenseCategories", "quotes", "quoteLines"];
+
 /** The item at index `n` upgrades format `n + 1`. */
 const UPGRADES: ReadonlyArray<FormatUpgrade> = [
   {
@@ -70,7 +72,7 @@ const UPGRADES: ReadonlyArray<FormatUpgrade> = [
     },
   },
   {
-    requiredLists: [...REQUIRED_LISTS_IN_1, "expenseCategories", "quotes", "quoteLines"],
+    requiredLists: REQUIRED_LISTS_IN_2,
     mappers: {
       settings: addDefaults({
         taxes: [],
@@ -92,6 +94,18 @@ const UPGRADES: ReadonlyArray<FormatUpgrade> = [
         creditedGroups: [],
         isCancelled: false,
       }),
+    },
+  },
+  {
+    requiredLists: [...REQUIRED_LISTS_IN_2, "quoteRevisions", "payments", "creditNotes"],
+    mappers: {
+      materials: addDefaults({ isBoughtToOrder: false }),
+      expenseCategories: (category) => ({
+        ...category,
+        isForMaterials: category.name === "materials",
+      }),
+      expenses: addDefaults({ tax: 0 }),
+      payments: addDefaults({ groups: [] }),
     },
   },
 ];

@@ -26,3 +26,7 @@ export const offeredQuoteDates = (
   quote === null || (quote.status !== "accepted" && quote.validUntil < today)
     ? { issueDate: today, validUntil: validUntilFor(today) }
     : quote;
+
+/** The statuses of a quote that has gone out: won, lost and not answered. */
+export const QUOTE_RESULTS = ["accepted", "declined", "sent"] as const;
+export type QuoteResult = (typeof QUOTE_RESULTS)[number];

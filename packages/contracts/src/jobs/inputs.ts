@@ -8,6 +8,7 @@ import { Job } from "./records";
 export const JobInput = Schema.Struct({
   ...Struct.omit(Job.fields, [
     "completedAt",
+    "costSource",
     "isNoCharge",
     "needsInvoice",
     "createdAt",

@@ -1,15 +1,17 @@
 import type { Invoice, Quote } from "../billing/records";
 import { exactly, sumOf, type Money } from "../numbers";
-import { isPaidUp, type InvoiceProgress, type JobStanding } from "./next-step";
+import { calculateInvoiceFigures } from "../payments/ledger";
+import { getJobCost } from "./costs";
+import { calculateJobPrice } from "./money";
+import { isPaidUp, type InvoiceProgress } from "./next-step";
 import type { Job } from "./records";
 
-export type JobCosts = Pick<Job, "estimatedCost" | "actualCost">;
-
 type MarginFacts = {
-  readonly job: JobCosts & JobStanding["job"];
-  readonly quote: (Pick<Quote, "status"> & { readonly total: Money }) | null;
-  readonly invoices: ReadonlyArray<InvoiceProgress & Pick<Invoice, "paidAmount">>;
+  readonly job: Job;
+  readonly quote: Quote | null;
+  readonly invoices: ReadonlyArray<Invoice & InvoiceProgress>;
   readonly expensesTotal: Money;
+  readonly expensesTax: Money;
 };
 
 export type Margin = {
@@ -17,26 +19,36 @@ export type Margin = {
   readonly cost: Money;
   readonly expenses: Money;
   readonly margin: Money;
-  /** Until the job is paid, a margin below zero is not yet a loss. */
+  readonly taxReceived: Money;
+  readonly taxPaid: Money;
+  /** `margin` − `taxReceived` + `taxPaid`. */
+  readonly profit: Money;
+  /** Until the job is paid or cancelled, a profit below zero is not yet a loss. */
   readonly isFinal: boolean;
-  /** What the quote's total would give, until the job is paid. */
-  readonly quotedMargin: Money | null;
+  /** The profit once the job's price is paid. Null if `isFinal`, or if the job has no price. */
+  readonly expectedProfit: Money | null;
 };
 
-/** What the job costs the installer. An actual cost of 0 counts. */
-export const getJobCost = (job: JobCosts): Money => job.actualCost ?? job.estimatedCost;
-
-export const calculateMargin = ({ job, quote, invoices, expensesTotal }: MarginFacts): Margin => {
+export function calculateMargin(facts: MarginFacts): Margin {
+  const { job, invoices, expensesTotal: expenses, expensesTax: taxPaid } = facts;
   const revenue = exactly(sumOf(invoices.map(({ paidAmount }) => paidAmount)));
+  const taxReceived = sumOf(
+    invoices.map((invoice) => calculateInvoiceFigures(invoice).taxReceived),
+  );
   const cost = getJobCost(job);
-  const outlay = exactly(cost + expensesTotal);
-  const isFinal = isPaidUp({ job, quote, invoices });
+  const totalCost = exactly(cost + expenses);
+  const isFinal = job.status === "cancelled" || isPaidUp(facts);
+  const price = calculateJobPrice(facts);
+
   return {
     revenue,
     cost,
-    expenses: expensesTotal,
-    margin: revenue - outlay,
+    expenses,
+    margin: revenue - totalCost,
+    taxReceived,
+    taxPaid,
+    profit: revenue - totalCost - taxReceived + taxPaid,
     isFinal,
-    quotedMargin: isFinal || quote === null ? null : quote.total - outlay,
+    expectedProfit: isFinal || price.total === 0 ? null : price.taxable - totalCost + taxPaid,
   };
-};
+}

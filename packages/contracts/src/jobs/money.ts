@@ -1,9 +1,15 @@
-import { calculateQuoteRemainder, type JobBilling } from "../billing/deposits";
+import type { JobBilling } from "../billing/deposits";
 import { isActiveFinal, isAdvance, isIssued, omitObsoleteDrafts } from "../billing/invoice-status";
 import { isActiveQuote } from "../billing/quote-status";
-import { calculateDocumentTotal, calculateNetTotals } from "../billing/totals";
+import { calculateNetTotals, calculateTotals } from "../billing/totals";
 import { exactly, sumOf, type Money } from "../numbers";
-import { calculateBalance, calculateUncreditedAmount } from "../payments/ledger";
+import {
+  calculateBalance,
+  calculateUncreditedAmount,
+  calculateUncreditedGroups,
+} from "../payments/ledger";
+import { subtractGroups, sumGroups, summarizeGroups, type TaxSummary } from "../tax/groups";
+import type { TaxGroup } from "../tax/records";
 
 /** `price` = `received` + `toCome` − `toRefund`. */
 type JobMoney = {
@@ -19,27 +25,41 @@ type JobMoney = {
 };
 
 /** What the final invoice will bill once it is issued. Negative if the deposits exceed the price. */
-function calculatePendingFinalAmount({ job, quote, invoices }: JobBilling): Money | null {
+function calculatePendingFinalGroups({
+  job,
+  quote,
+  invoices,
+}: JobBilling): ReadonlyArray<TaxGroup> | null {
   const finalInvoice = invoices.find(isActiveFinal);
   if (finalInvoice !== undefined) {
     return isIssued(finalInvoice) || finalInvoice.isQuoteShare
       ? null
-      : calculateNetTotals(finalInvoice).total;
+      : calculateNetTotals(finalInvoice).groups;
   }
   if (!isActiveQuote(quote) || job.isNoCharge || job.status === "cancelled") return null;
-  return calculateQuoteRemainder(quote, invoices.filter(isIssued));
+  return subtractGroups(
+    calculateTotals(quote).groups,
+    invoices.filter(isIssued).filter(isAdvance).flatMap(calculateUncreditedGroups),
+  );
+}
+
+/** `JobMoney.price` with its summary by tax. */
+export function calculateJobPrice(billing: JobBilling): TaxSummary {
+  const pendingGroups = calculatePendingFinalGroups(billing);
+  // A pending final amount already covers the drafts of the final invoice and of the deposits.
+  const counted = omitObsoleteDrafts(billing.invoices).filter(
+    (invoice) =>
+      isIssued(invoice) || pendingGroups === null || !(invoice.isFinal || isAdvance(invoice)),
+  );
+  return summarizeGroups(
+    sumGroups([...counted.flatMap(calculateUncreditedGroups), ...(pendingGroups ?? [])]),
+  );
 }
 
 export function calculateJobMoney(billing: JobBilling): JobMoney {
   const issued = billing.invoices.filter(isIssued);
-  const pendingFinal = calculatePendingFinalAmount(billing);
-  // A pending final amount already covers the drafts of the final invoice and of the deposits.
-  const drafts = omitObsoleteDrafts(billing.invoices).filter(
-    (invoice) =>
-      !isIssued(invoice) && (pendingFinal === null || !(invoice.isFinal || isAdvance(invoice))),
-  );
   const invoiced = sumOf(issued.map(calculateUncreditedAmount));
-  const price = exactly(invoiced + (pendingFinal ?? 0) + sumOf(drafts.map(calculateDocumentTotal)));
+  const price = exactly(calculateJobPrice(billing).total);
   const received = exactly(sumOf(issued.map(({ paidAmount }) => paidAmount)));
   const overpaid = sumOf(issued.map((invoice) => Math.max(0, -calculateBalance(invoice))));
   const toRefund = Math.max(overpaid, received - price);

@@ -31,6 +31,8 @@ export const Job = Schema.Struct({
   completedAt: Schema.NullOr(Timestamp),
   estimatedCost: Money,
   actualCost: Schema.NullOr(Money),
+  /** With `materials`, `actualCost` follows the usages. With `estimate`, the user has chosen to keep the estimate. */
+  costSource: Schema.NullOr(Schema.Literals(["materials", "estimate"])),
   notes: Note,
   /** The user has closed the completed job without invoicing it. */
   isNoCharge: Schema.Boolean,

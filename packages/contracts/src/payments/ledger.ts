@@ -1,12 +1,19 @@
 import { sortWith } from "effect/Array";
 import * as Order from "effect/Order";
 
-import { unpaidStatus } from "../billing/invoice-status";
+import { isIssued, unpaidStatus } from "../billing/invoice-status";
 import type { Invoice } from "../billing/records";
 import { calculateDocumentTotal, calculateNetTotals } from "../billing/totals";
 import type { Day } from "../days";
 import { sumOf, type Money } from "../numbers";
-import { calculatePortionBetween, subtractGroups, sumGroups } from "../tax/groups";
+import {
+  calculatePortion,
+  subtractGroups,
+  sumGroups,
+  summarizeGroups,
+  sumTaxes,
+  type TaxSummary,
+} from "../tax/groups";
 import type { TaxGroup } from "../tax/records";
 import type { CreditNote, Payment } from "./records";
 
@@ -96,41 +103,67 @@ export const calculateUncreditedAmount = (invoice: Invoice): Money =>
 export const calculateUncreditedGroups = (invoice: Invoice): ReadonlyArray<TaxGroup> =>
   subtractGroups(calculateNetTotals(invoice).groups, invoice.creditedGroups);
 
+/** The bases and taxes in `paidAmount` of an invoice that bills `net`. */
+function calculatePaidGroups(
+  net: TaxSummary,
+  creditedGroups: ReadonlyArray<TaxGroup>,
+  paidAmount: Money,
+): ReadonlyArray<TaxGroup> {
+  // After a credit note is voided, the others' taxes can differ from a portion's by their rounding.
+  const isRestPaid =
+    creditedGroups.length > 0 &&
+    paidAmount > 0 &&
+    paidAmount === net.total - summarizeGroups(creditedGroups).total;
+  return isRestPaid
+    ? subtractGroups(net.groups, creditedGroups)
+    : calculatePortion(net, Math.max(0, paidAmount));
+}
+
 export type InvoiceFigures = {
+  /** What the invoice bills after its deductions. */
+  readonly groups: ReadonlyArray<TaxGroup>;
   readonly taxable: Money;
   readonly total: Money;
   readonly balance: Money;
+  readonly taxReceived: Money;
 };
 
 /** A negative `balance` is to be refunded. */
 export function calculateInvoiceFigures(invoice: Invoice): InvoiceFigures {
   const net = calculateNetTotals(invoice);
   const total = Math.max(0, net.total);
+  const paidGroups = isIssued(invoice)
+    ? calculatePaidGroups(net, invoice.creditedGroups, invoice.paidAmount)
+    : [];
   return {
+    groups: net.groups,
     taxable: net.taxable,
     total,
     balance: total - invoice.creditedAmount - invoice.paidAmount,
+    taxReceived: sumTaxes(paidGroups),
   };
 }
 
 export const calculateBalance = (invoice: Invoice): Money =>
   calculateInvoiceFigures(invoice).balance;
 
-/** The bases and taxes that `payment`, one of the invoice's `payments`, brought in. An overpayment has none. */
-export function calculateReceivedGroups(
-  invoice: Invoice,
-  payments: ReadonlyArray<Payment>,
-  payment: Payment,
-): ReadonlyArray<TaxGroup> {
-  const entries = listEntries({ payments, creditNotes: [] });
-  const earlierEntries = entries.slice(
-    0,
-    entries.findIndex(({ id }) => id === payment.id),
-  );
-  const paidBefore = sumOf(earlierEntries.map(getSettledAmount));
-  return calculatePortionBetween(
-    calculateNetTotals(invoice),
-    paidBefore,
-    paidBefore + getRevenue(payment),
+/** Returns all of an invoice's `payments`, each with the bases and taxes that it brought in or gave back. */
+export function assignPaymentGroups<
+  Entry extends Pick<Payment, "kind" | "amount" | "paidAt" | "createdAt">,
+>(
+  net: TaxSummary,
+  creditedGroups: ReadonlyArray<TaxGroup>,
+  payments: ReadonlyArray<Entry>,
+): ReadonlyArray<Entry & Pick<Payment, "groups">> {
+  let paidAmount = 0;
+  return sortWith(payments, ({ paidAt, createdAt }) => paidAt + createdAt, Order.String).map(
+    (payment) => {
+      const groupsBefore = calculatePaidGroups(net, creditedGroups, paidAmount);
+      paidAmount += getRevenue(payment);
+      return {
+        ...payment,
+        groups: subtractGroups(calculatePaidGroups(net, creditedGroups, paidAmount), groupsBefore),
+      };
+    },
   );
 }

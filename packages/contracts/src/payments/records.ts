@@ -16,6 +16,8 @@ export const Payment = Schema.Struct({
   kind: Schema.Literals(["payment", "refund"]),
   paidAt: Day,
   amount: PositiveMoney,
+  /** The bases and taxes in `amount`, from `assignPaymentGroups`. An overpayment has none. */
+  groups: Schema.Array(TaxGroup),
   method: Schema.Literals(PAYMENT_METHODS),
   note: Note,
   createdAt: Timestamp,

@@ -15,6 +15,7 @@ export const firstSettings = ({ language, currency }: LocalDefaults): Settings =
   defaultTaxParts: null,
   taxes: [],
   pricesIncludeTax: false,
+  taxYearStart: null,
   paymentTermsDays: 14,
   invoicePrefix: "INV-",
   nextInvoiceSeq: 1,

@@ -2,6 +2,7 @@ import * as Schema from "effect/Schema";
 import * as Struct from "effect/Struct";
 
 import { Percent, wholeNumber } from "../number-schemas";
+import { PeriodDay } from "../reports/inputs";
 import { MAX_NAMED_TAXES, MAX_TAX_NAME_LENGTH } from "../tax/rates";
 import { requiredText, TypedEmail } from "../text";
 import { Business, Settings } from "./records";
@@ -58,3 +59,6 @@ export type NamedTaxInput = typeof NamedTaxInput.Type;
 
 export const NamedTaxRef = Schema.Struct({ index: TaxIndex });
 export type NamedTaxRef = typeof NamedTaxRef.Type;
+
+export const TaxYearInput = Schema.Struct({ taxYearStart: PeriodDay });
+export type TaxYearInput = typeof TaxYearInput.Type;

@@ -1,6 +1,6 @@
 import * as Schema from "effect/Schema";
 
-import { Timestamp } from "../day-schemas";
+import { Day, Timestamp } from "../day-schemas";
 import { withKind } from "../field-kinds";
 import { Language } from "../languages";
 import { Percent, wholeNumber } from "../number-schemas";
@@ -63,6 +63,8 @@ export const Settings = Schema.Struct({
     rule("tooMany", (taxes) => taxes.length <= MAX_NAMED_TAXES, { limit: MAX_NAMED_TAXES }),
   ),
   pricesIncludeTax: Schema.Boolean,
+  /** The first day of any one tax year. Null until the user sets it. */
+  taxYearStart: Schema.NullOr(Day),
   paymentTermsDays: wholeNumber(0, 3650),
   invoicePrefix: Prefix,
   nextInvoiceSeq: Sequence,

@@ -1,8 +1,8 @@
 import * as Schema from "effect/Schema";
 
 import { JobId, MaterialId, MaterialUsageId } from "../ids";
-import { Money, PositiveQuantity, Quantity } from "../number-schemas";
-import { Note } from "../text";
+import { Money, Percent, PositiveQuantity, Quantity } from "../number-schemas";
+import { Note, Supplier } from "../text";
 import { rule } from "../validation";
 import { Material, MaterialUsage, StockAdjustment, type AdjustmentReason } from "./records";
 
@@ -42,8 +42,12 @@ export const StockChange = Schema.Struct({
   direction: Schema.Literals(DIRECTIONS),
   /** The size of the change, whose sign is in `direction`. */
   delta: PositiveQuantity,
-  /** A purchase may set a new unit cost. */
+  /** The price without tax. This and the next three fields apply only to a purchase. */
   unitCost: Schema.NullOr(Money),
+  /** The tax on top of the price, which the business gets back. */
+  taxPercent: Percent,
+  supplier: Supplier,
+  createsExpense: Schema.Boolean,
   note: Note,
 }).check(
   rule("invalid", ({ reason, direction }) => (FIXED_DIRECTION[reason] ?? direction) === direction, {
@@ -55,8 +59,25 @@ export const StockChange = Schema.Struct({
 );
 export type StockChange = typeof StockChange.Type;
 
-export const signed = ({ direction, delta }: Pick<StockChange, "direction" | "delta">): number =>
-  direction === "add" ? delta : -delta;
+export const getSignedDelta = ({
+  direction,
+  delta,
+}: Pick<StockChange, "direction" | "delta">): number => (direction === "add" ? delta : -delta);
+
+export const Recount = Schema.Struct({ materialId: MaterialId, quantity: Quantity, note: Note });
+export type Recount = typeof Recount.Type;
+
+export const StockChangeOrRecount = Schema.Union([
+  StockChange,
+  Schema.Struct({ ...Recount.fields, reason: Schema.Literal("recount") }),
+]);
+export type StockChangeOrRecount = typeof StockChangeOrRecount.Type;
+
+export const BoughtToOrderInput = Schema.Struct({
+  id: MaterialId,
+  isBoughtToOrder: Schema.Boolean,
+});
+export type BoughtToOrderInput = typeof BoughtToOrderInput.Type;
 
 export const UsageRef = Schema.Struct({ id: MaterialUsageId });
 export type UsageRef = typeof UsageRef.Type;
@@ -66,8 +87,18 @@ const amountUsed = { quantity: PositiveQuantity, sizes: MaterialUsage.fields.siz
 export const NewUsage = Schema.Struct({ jobId: JobId, materialId: MaterialId, ...amountUsed });
 export type NewUsage = typeof NewUsage.Type;
 
-export const UsageEdit = Schema.Struct({ id: MaterialUsageId, ...amountUsed });
+export const UsageEdit = Schema.Struct({
+  id: MaterialUsageId,
+  unitCostAtUse: Money,
+  ...amountUsed,
+});
 export type UsageEdit = typeof UsageEdit.Type;
+
+export const UsageFormInput = Schema.Struct({
+  ...NewUsage.fields,
+  unitCostAtUse: UsageEdit.fields.unitCostAtUse,
+});
+export type UsageFormInput = typeof UsageFormInput.Type;
 
 export const UsagesOfJob = Schema.Struct({ jobId: JobId });
 export type UsagesOfJob = typeof UsagesOfJob.Type;

@@ -4,7 +4,7 @@ import { Timestamp } from "../day-schemas";
 import { withKind } from "../field-kinds";
 import { JobId, MaterialId, MaterialUsageId, StockAdjustmentId } from "../ids";
 import { Money, PositiveQuantity, Quantity, SignedQuantity, wholeNumber } from "../number-schemas";
-import { Note, requiredText } from "../text";
+import { Note, requiredText, Supplier } from "../text";
 import { rule } from "../validation";
 
 export const MATERIAL_UNITS = [
@@ -66,6 +66,8 @@ export const Material = Schema.Struct({
   quantity: Quantity,
   unitCost: Money,
   lowStockThreshold: Quantity,
+  /** Such a material is never low. */
+  isBoughtToOrder: Schema.Boolean,
   archivedAt: Schema.NullOr(Timestamp),
   updatedAt: Timestamp,
 });
@@ -86,12 +88,21 @@ export type MaterialUsage = typeof MaterialUsage.Type;
 export const ADJUSTMENT_REASONS = ["purchase", "usage", "correction"] as const;
 export type AdjustmentReason = (typeof ADJUSTMENT_REASONS)[number];
 
+/** A `costChange` moves no stock. Its `unitCost` is the one that the user typed. */
+const CORRECTION_KINDS = ["opening", "recount", "writeOff", "costChange"] as const;
+export type CorrectionKind = (typeof CORRECTION_KINDS)[number];
+
 export const StockAdjustment = Schema.Struct({
   id: StockAdjustmentId,
   materialId: MaterialId,
   jobId: Schema.NullOr(JobId),
   delta: SignedQuantity,
   reason: Schema.Literals(ADJUSTMENT_REASONS),
+  /** Null for a breakage or a mistake, and for any reason other than `correction`. */
+  kind: Schema.NullOr(Schema.Literals(CORRECTION_KINDS)),
+  /** A purchase's price without tax, or else the material's unit cost at the time. Null if unknown. */
+  unitCost: Schema.NullOr(Money),
+  supplier: Supplier,
   note: Note,
   createdAt: Timestamp,
 });

@@ -3,8 +3,9 @@ import { percentOf, sumOf, type Money, type Percent, type Quantity } from "../nu
 import type { Material, MaterialUsage } from "./records";
 import { calculateUsageCost, applyStockDelta } from "./value";
 
-/** A usage with its material's name and unit. */
-export type NamedUsage = MaterialUsage & Pick<Material, "name" | "unit">;
+/** A usage with its material's name, unit and current unit cost. */
+export type NamedUsage = MaterialUsage &
+  Pick<Material, "name" | "unit"> & { readonly materialUnitCost: Money };
 
 export const sumUsageCosts = (usages: ReadonlyArray<MaterialUsage>): Money =>
   sumOf(usages.map(calculateUsageCost));

@@ -1,4 +1,5 @@
-import { priceOf, type Money } from "../numbers";
+import type { Expense } from "../expenses/records";
+import { divideHalfUp, percentOf, priceOf, type Money, type Percent } from "../numbers";
 import type { Material, MaterialUsage } from "./records";
 
 export const calculateStockValue = (material: Pick<Material, "quantity" | "unitCost">): Money =>
@@ -8,10 +9,33 @@ export const calculateUsageCost = (
   usage: Pick<MaterialUsage, "quantity" | "unitCostAtUse">,
 ): Money => priceOf(usage.quantity, usage.unitCostAtUse);
 
-/** An archived material is never low: nobody means to reorder it. */
-export const isLow = (
-  material: Pick<Material, "quantity" | "lowStockThreshold" | "archivedAt">,
-): boolean => material.archivedAt === null && material.quantity <= material.lowStockThreshold;
+/** A material that is archived or bought to order is never low: nobody means to restock it. */
+export const isLow = ({
+  archivedAt,
+  isBoughtToOrder,
+  quantity,
+  lowStockThreshold,
+}: Material): boolean => archivedAt === null && !isBoughtToOrder && quantity <= lowStockThreshold;
+
+type CostedQuantity = Pick<Material, "quantity" | "unitCost">;
+
+/** The average of the two unit costs, weighted by quantity and rounded once. `purchase.quantity` is above 0. */
+export const calculateAverageCost = (stock: CostedQuantity, purchase: CostedQuantity): Money =>
+  divideHalfUp(
+    BigInt(stock.quantity) * BigInt(stock.unitCost) +
+      BigInt(purchase.quantity) * BigInt(purchase.unitCost),
+    BigInt(stock.quantity + purchase.quantity),
+  );
+
+/** The money that goes out for `purchase`, with `taxPercent` on top of its price. */
+export function calculatePurchaseExpense(
+  purchase: CostedQuantity,
+  taxPercent: Percent,
+): Pick<Expense, "amount" | "tax"> {
+  const cost = calculateStockValue(purchase);
+  const tax = percentOf(cost, taxPercent);
+  return { amount: cost + tax, tax };
+}
 
 /** Stock that comes in brings an archived material back. Below zero, the move must be refused. */
 export const applyStockDelta = (material: Material, delta: number): Material => ({

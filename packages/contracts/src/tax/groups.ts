@@ -14,9 +14,12 @@ export type TaxSummary = {
 
 export const getGrossAmount = ({ base, taxes }: TaxGroup): Money => base + sumOf(taxes);
 
+export const sumTaxes = (groups: ReadonlyArray<TaxGroup>): Money =>
+  sumOf(groups.flatMap(({ taxes }) => taxes));
+
 export function summarizeGroups(groups: ReadonlyArray<TaxGroup>): TaxSummary {
   const taxable = sumOf(groups.map(({ base }) => base));
-  const tax = sumOf(groups.flatMap(({ taxes }) => taxes));
+  const tax = sumTaxes(groups);
   return { groups, taxable, tax, total: taxable + tax };
 }
 

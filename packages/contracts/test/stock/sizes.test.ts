@@ -2,7 +2,8 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { SIDE_SCALE, type Measure } from "../../src/stock/records";
-import { quantityFromSizes, withFraction } from "../../src/stock/sizes";
+import { quantityFromSizes, SizesInput, withFraction } from "../../src/stock/sizes";
+import { check } from "../../src/validation";
 import cases from "../cases/sizes.json";
 
 const sideOf = (text: string | number) => {
@@ -42,4 +43,29 @@ test("a pane is as large whichever measure it is taken in", () => {
 
 test("a fraction takes the place of the one before it", () => {
   expect(withFraction(sideOf("35 3/8"), sideOf("0 1/2"))).toBe(sideOf("35 1/2"));
+});
+
+test.each([
+  ["mm", [2.4], "notMillimetres"],
+  ["cm", [2.4], "sideTooSmall"],
+  ["cm", [2.4, 1.2], "sideTooSmall"],
+  ["cm", [120, 0.9], "sideTooSmall"],
+  ["in", [2.4, 1.2], "sideTooSmall"],
+  ["cm", [1200, 900], "sideTooLarge"],
+  ["cm", [2400], "sideTooLarge"],
+  ["in", [600, 400], "sideTooLarge"],
+])("in %s, the sides %j are surely in another measure", (measure, sides, code) => {
+  expect(check(SizesInput, sizes(measure, [...sides, 1]))).toMatchObject({
+    validationIssues: expect.arrayContaining([expect.objectContaining({ code })]),
+  });
+});
+
+test.each([
+  ["mm", [12_000, 9000]],
+  ["cm", [1200, 300]],
+  ["cm", [120, 3]],
+  ["in", [130, 96]],
+  ["in", [288]],
+])("in %s, the sides %j are accepted", (measure, sides) => {
+  expect(check(SizesInput, sizes(measure, [...sides, 1])).ok).toBe(true);
 });

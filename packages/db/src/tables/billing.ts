@@ -89,6 +89,9 @@ export const quoteRevisions = snakeCase.table(
 /** SQLite uses a partial index only for a query that has its very condition, with no bound value. */
 export const IS_OVERPAID: SQL = sql`balance < 0`;
 
+/** An issued invoice for 0 has no payment, so its tax counts as received on its issue day. */
+export const IS_ISSUED_FOR_ZERO: SQL = sql`total = 0 and status <> 'draft'`;
+
 export const invoices = snakeCase.table(
   "invoices",
   {
@@ -121,6 +124,10 @@ export const invoices = snakeCase.table(
     balance: integer().notNull().default(0),
     lastPaymentMethod: text().$type<PaymentMethod>(),
     deductions: text({ mode: "json" }).$type<ReadonlyArray<Deduction>>().notNull().default([]),
+    /** The bases and taxes that it bills after its deductions. */
+    groups: text({ mode: "json" }).$type<ReadonlyArray<TaxGroup>>().notNull().default([]),
+    /** The tax in `paidAmount`. */
+    taxReceived: integer().notNull().default(0),
   },
   (invoice) => [
     index("invoices_by_age").on(
@@ -142,7 +149,14 @@ export const invoices = snakeCase.table(
       invoice.balance,
       invoice.paidAmount,
     ),
-    index("invoices_by_job").on(invoice.jobId, invoice.issueDate),
+    index("invoices_by_job").on(
+      invoice.jobId,
+      invoice.issueDate,
+      invoice.seq,
+      invoice.paidAmount,
+      invoice.taxReceived,
+    ),
+    index("zero_invoices").on(invoice.issueDate).where(IS_ISSUED_FOR_ZERO),
     index("overpaid_invoices")
       .on(invoice.issueDate, invoice.seq, invoice.balance)
       .where(IS_OVERPAID),

@@ -1,5 +1,5 @@
 import type { ClientId, JobId, JobPhotoId } from "@panetally/contracts/ids";
-import type { JobType } from "@panetally/contracts/jobs/records";
+import type { Job, JobType } from "@panetally/contracts/jobs/records";
 import type { JobStatus } from "@panetally/contracts/jobs/status";
 import { sql, type SQL } from "drizzle-orm";
 import { check, index, integer, snakeCase, text } from "drizzle-orm/sqlite-core";
@@ -35,6 +35,10 @@ export const jobs = snakeCase.table(
     notes: text(),
     isNoCharge: createFlagColumn(),
     needsInvoice: createFlagColumn(),
+    costSource: text().$type<Job["costSource"]>(),
+    /** The actual cost, or else the estimate. */
+    cost: integer().notNull().default(0),
+    completedDay: text(),
   },
   (job) => [
     // These two hold what a search looks at, so that it reads no row that it does not find.
@@ -45,6 +49,7 @@ export const jobs = snakeCase.table(
     index("jobs_by_client").on(job.clientId, job.createdAt),
     index("jobs_by_schedule").on(job.status, job.scheduledDate),
     index("jobs_by_report_day").on(job.reportDay, job.status, job.type),
+    index("jobs_by_completed_day").on(job.completedDay, job.type, job.cost, job.id),
     index("uninvoiced_jobs").on(job.createdAt).where(NEEDS_INVOICE),
     check("job_costs", notNegative(job.estimatedCost, job.actualCost)),
   ],

@@ -32,6 +32,9 @@ export const payments = snakeCase.table(
     method: text().$type<PaymentMethod>().notNull(),
     createdAt: text().notNull(),
     note: text(),
+    groups: text({ mode: "json" }).$type<Payment["groups"]>().notNull().default([]),
+    /** The tax in `revenue`. */
+    tax: integer().notNull().default(0),
   },
   (payment) => [
     index("payments_by_invoice").on(payment.invoiceId, payment.seq, payment.revenue),
@@ -41,6 +44,7 @@ export const payments = snakeCase.table(
       payment.revenue,
       payment.invoiceId,
       payment.clientId,
+      payment.tax,
     ),
     index("payments_by_client").on(payment.clientId),
     check("payment_amount", sql`${payment.amount} > 0`),
@@ -62,9 +66,12 @@ export const creditNotes = snakeCase.table(
     note: text(),
     issuedBy: text({ mode: "json" }).$type<Business>(),
     issuedTo: text({ mode: "json" }).$type<Party>(),
+    /** The tax in `amount`. */
+    tax: integer().notNull().default(0),
   },
   (creditNote) => [
     index("credit_notes_by_invoice").on(creditNote.invoiceId),
+    index("credit_notes_by_day").on(creditNote.issueDate),
     check("credit_note_amount", sql`${creditNote.amount} > 0`),
   ],
 );

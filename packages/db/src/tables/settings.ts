@@ -33,6 +33,7 @@ export const settings = snakeCase.table("settings", {
   creditNotePrefix: text().notNull().default("CN-"),
   nextCreditNoteSeq: integer().notNull().default(1),
   skippedSeq: text({ mode: "json" }).$type<Settings["skippedSeq"]>().notNull().default([]),
+  taxYearStart: text(),
 });
 
 export const deviceState = snakeCase.table("device_state", {

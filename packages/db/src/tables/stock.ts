@@ -4,11 +4,11 @@ import type {
   MaterialUsageId,
   StockAdjustmentId,
 } from "@panetally/contracts/ids";
-import type { AdjustmentReason, Sizes } from "@panetally/contracts/stock/records";
+import type { AdjustmentReason, CorrectionKind, Sizes } from "@panetally/contracts/stock/records";
 import { sql } from "drizzle-orm";
 import { check, index, integer, snakeCase, text } from "drizzle-orm/sqlite-core";
 
-import { identity, notNegative } from "../columns";
+import { createFlagColumn, identity, notNegative } from "../columns";
 import { jobs } from "./jobs";
 
 export const materials = snakeCase.table(
@@ -26,6 +26,7 @@ export const materials = snakeCase.table(
     isLow: integer({ mode: "boolean" }).notNull(),
     archivedAt: text(),
     updatedAt: text().notNull(),
+    isBoughtToOrder: createFlagColumn(),
   },
   (material) => [
     index("materials_by_name").on(
@@ -61,7 +62,7 @@ export const materialUsages = snakeCase.table(
     note: text(),
   },
   (usage) => [
-    index("usages_by_job").on(usage.jobId, usage.usedAt, usage.seq),
+    index("usages_by_job").on(usage.jobId),
     index("usages_by_material").on(usage.materialId),
     index("usages_by_age").on(usage.usedAt, usage.seq, usage.materialId),
     check("usage_figures", sql`${usage.quantity} > 0 and ${usage.unitCostAtUse} >= 0`),
@@ -83,11 +84,14 @@ export const stockAdjustments = snakeCase.table(
     reason: text().$type<AdjustmentReason>().notNull(),
     createdAt: text().notNull(),
     note: text(),
+    kind: text().$type<CorrectionKind>(),
+    unitCost: integer(),
+    supplier: text(),
   },
   (change) => [
     index("adjustments_by_material").on(
       change.materialId,
-      change.createdAt,
+
       change.seq,
       change.delta,
     ),

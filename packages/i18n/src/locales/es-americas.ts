@@ -35,7 +35,13 @@ export const spanishOfTheAmericas = (): Overlay<"es"> => ({
     taxNumber: "Identificación fiscal",
     documentLanguage: "Idioma de cotizaciones y facturas",
   },
-  common: { more: { reports: "Reportes", quotes: "Cotizaciones" } },
+  common: {
+    more: {
+      reports: "Reportes",
+      quotes: "Cotizaciones",
+      reportsHint: "Ingresos, ganancia, impuestos y exportación",
+    },
+  },
   document: {
     quote: "Cotización",
     quoteName: "Cotización {{number}}",
@@ -48,8 +54,12 @@ export const spanishOfTheAmericas = (): Overlay<"es"> => ({
         "¿Ha podido revisar la cotización {{number}} del {{date}}, por {{amount}}? Con gusto resolveremos cualquier duda.",
     },
   },
-  errors: { depositLimit: "Este anticipo no puede superar {{amount}}, el resto de la cotización." },
+  errors: {
+    depositLimit: "Este anticipo no puede superar {{amount}}, el resto de la cotización.",
+    field: { overAmount: "No puede superar el monto." },
+  },
   expenses: { amount: "Monto" },
+  export: { title: "Exportar para el contador", taxPercent: "Tasa (%)" },
   inventory: {
     nameExample: "Vidrio flotado claro 6 mm",
     unitCost: "Costo unitario",
@@ -62,6 +72,8 @@ export const spanishOfTheAmericas = (): Overlay<"es"> => ({
       taken: "Nuevo costo real: {{total}}",
       replaceTitle: "¿Cambiar el costo real?",
     },
+    reason: { costChange: "Cambio de costo unitario" },
+    adjust: { averageCost: "Nuevo costo promedio" },
   },
   jobs: {
     emptyHint: "Agrega un trabajo para cotizarlo, darle seguimiento y facturarlo.",
@@ -82,11 +94,21 @@ export const spanishOfTheAmericas = (): Overlay<"es"> => ({
       reviseQuote: "Editar cotización",
     },
     documents: "Cotización y facturas",
-    margin: { title: "Costos y margen", quoted: "Al cobrar lo cotizado: {{amount}}" },
+    margin: { title: "Costos y ganancia", expected: "Ganancia prevista" },
     deleteMessage:
       "Se eliminarán su cotización, sus fotos y sus materiales usados. Sus facturas y gastos se conservan.",
   },
   payments: { amount: "Monto" },
+  reports: {
+    figures: {
+      profit: "Ganancia",
+      taxCollected: "Impuesto cobrado",
+      taxPaid: "Impuesto pagado",
+      quotes: "Cotizaciones",
+      jobProfit: "Ganancia por tipo",
+    },
+    quoteResults: { accepted: "Ganadas", declined: "Perdidas" },
+  },
   settings: {
     billing: "Cotizaciones y facturas",
     business: {

@@ -1,8 +1,13 @@
+import { localDay } from "@panetally/contracts/days";
 import { fold } from "@panetally/contracts/search";
 import { MIGRATIONS as SQL_MIGRATIONS } from "@panetally/db/migrations";
 
 import type { Connection } from "../connection";
+import { fillPaymentGroups } from "../sqlite/payment-groups";
 import { reconcileBilling } from "../sqlite/reconcile-billing";
+import { MARK_OPENING_STOCK, PREPEND_BALANCING_CORRECTIONS } from "../sqlite/reconcile-stock";
+import { updateRowsBySeq } from "../sqlite/update-rows";
+import { fillInvoiceTaxes } from "./invoice-taxes";
 import { convertLegacyBilling } from "./legacy-billing";
 import type { Migration } from "./run-migrations";
 
@@ -27,9 +32,25 @@ async function estimateChangeCount(
 
 async function fillQuoteSearchText(connection: Connection): Promise<void> {
   const rows = await connection.rows("SELECT seq, number FROM quotes", []);
-  await connection.run(
-    "UPDATE quotes SET search_text = item.value ->> 1 FROM json_each(?) AS item WHERE seq = item.value ->> 0",
-    [JSON.stringify(rows.map(([seq, number]) => [seq, fold(String(number))]))],
+  await updateRowsBySeq(
+    connection,
+    "quotes",
+    rows.map(([seq, number]) => ({ seq, search_text: fold(String(number)) })),
+  );
+}
+
+async function fillCompletedDays(connection: Connection): Promise<void> {
+  const rows = await connection.rows(
+    "SELECT seq, coalesce(completed_at, updated_at) FROM jobs WHERE status = 'completed'",
+    [],
+  );
+  await updateRowsBySeq(
+    connection,
+    "jobs",
+    rows.map(([seq, completedAt]) => ({
+      seq,
+      completed_day: localDay(new Date(String(completedAt))),
+    })),
   );
 }
 
@@ -44,6 +65,16 @@ const DATA_STEPS: Readonly<Record<number, Migration>> = {
     convertLegacyBilling,
     reconcileBilling,
     fillQuoteSearchText,
+  ],
+  4: [
+    "UPDATE expense_categories SET is_for_materials = 1 WHERE name = 'materials'",
+    "UPDATE jobs SET cost = coalesce(actual_cost, estimated_cost)",
+    `UPDATE credit_notes SET tax = amount - (SELECT coalesce(sum(value ->> 'base'), 0) FROM json_each("groups"))`,
+    fillCompletedDays,
+    fillInvoiceTaxes,
+    fillPaymentGroups,
+    PREPEND_BALANCING_CORRECTIONS,
+    MARK_OPENING_STOCK,
   ],
 };
 

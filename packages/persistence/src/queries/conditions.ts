@@ -4,11 +4,13 @@ import { invoices } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
 import type { jobs } from "@panetally/db/tables/jobs";
 import { payments } from "@panetally/db/tables/payments";
-import { eq, inArray, or, sql, type SQL } from "drizzle-orm";
+import { eq, inArray, ne, or, sql, type SQL } from "drizzle-orm";
 
 import { contains, everyWord, inMonth } from "./fragments";
 
 export const IS_OWED: SQL = inArray(invoices.status, UNPAID_STATUSES);
+
+export const IS_ISSUED: SQL = ne(invoices.status, "draft");
 
 export const paidIn = (month: Month): SQL => inMonth(payments.paidAt, month);
 

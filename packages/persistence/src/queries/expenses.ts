@@ -4,16 +4,19 @@ import type { Job } from "@panetally/contracts/jobs/records";
 import type { Money } from "@panetally/contracts/numbers";
 import { expenseCategories, expenses } from "@panetally/db/tables/expenses";
 import { jobs } from "@panetally/db/tables/jobs";
-import { and, desc, eq, exists } from "drizzle-orm";
+import { and, desc, eq, exists, getColumns, type SQL } from "drizzle-orm";
+import * as Struct from "effect/Struct";
 
 import type { PagedQuery, Query, Sql } from "../query";
 import { getRecordColumns } from "../sqlite/tables";
 import { exactSum, filterBy, hasId, inMonth, onlyRow } from "./fragments";
 import { listPeriodsWithRows } from "./periods";
+import { PHOTO_DIRECTORY } from "./photos";
 
 export type ExpenseRow = Expense & {
   readonly category: ExpenseCategory;
   readonly job: Pick<Job, "id" | "title"> | null;
+  readonly receiptDirectory: string;
 };
 
 export type ExpenseFilter = {
@@ -22,18 +25,23 @@ export type ExpenseFilter = {
   readonly jobId?: string;
 };
 
-const expenseRows = (db: Sql) =>
+const selectExpenses = (db: Sql) =>
   db
     .select({
       ...getRecordColumns("expense"),
       category: getRecordColumns("expenseCategory"),
       job: { id: jobs.id, title: jobs.title },
+      receiptDirectory: PHOTO_DIRECTORY,
     })
     .from(expenses)
     .innerJoin(expenseCategories, eq(expenseCategories.id, expenses.categoryId))
     .leftJoin(jobs, eq(jobs.id, expenses.jobId));
 
-const passing = ({ categoryId, month, jobId }: ExpenseFilter) =>
+/** Oldest first. */
+export const listExpenses = (db: Sql, condition: SQL): Promise<ReadonlyArray<ExpenseRow>> =>
+  selectExpenses(db).where(condition).orderBy(expenses.date, expenses.seq);
+
+const matchFilter = ({ categoryId, month, jobId }: ExpenseFilter) =>
   and(
     filterBy(expenses.categoryId, categoryId),
     filterBy(expenses.jobId, jobId),
@@ -44,8 +52,8 @@ const passing = ({ categoryId, month, jobId }: ExpenseFilter) =>
 export const expenseList: PagedQuery<ExpenseFilter, ExpenseRow> = {
   reads: ["expense", "expenseCategory", "job"],
   run: (db, { limit, offset, ...filter }) =>
-    expenseRows(db)
-      .where(passing(filter))
+    selectExpenses(db)
+      .where(matchFilter(filter))
       .orderBy(desc(expenses.date), desc(expenses.seq))
       .limit(limit)
       .offset(offset),
@@ -55,14 +63,14 @@ export const expenseTotal: Query<ExpenseFilter, Money> = {
   reads: ["expense"],
   run: async (db, filter) => {
     const sum = db.select({ total: exactSum(expenses.amount) }).from(expenses);
-    return (await onlyRow(sum.where(passing(filter)))).total;
+    return (await onlyRow(sum.where(matchFilter(filter)))).total;
   },
 };
 
 export const expenseDetail: Query<{ readonly id: string }, ExpenseRow | null> = {
   reads: expenseList.reads,
   run: async (db, { id }) => {
-    const [expense] = await expenseRows(db).where(hasId(expenses.id, id));
+    const [expense] = await selectExpenses(db).where(hasId(expenses.id, id));
     return expense ?? null;
   },
 };
@@ -71,6 +79,33 @@ export const expenseDetail: Query<{ readonly id: string }, ExpenseRow | null> = 
 export const expenseMonths: Query<unknown, ReadonlyArray<Month>> = {
   reads: ["expense"],
   run: (db) => listPeriodsWithRows(db, "month", { table: expenses, day: expenses.date }),
+};
+
+const RECENT_EXPENSE_COUNT = 200;
+
+export type RecentExpenseDetails = {
+  /** The most recently used first. */
+  readonly suppliers: ReadonlyArray<string>;
+  /** Whether any has a tax, a supplier or a receipt. */
+  readonly hasDetails: boolean;
+};
+
+export const recentExpenseDetails: Query<null, RecentExpenseDetails> = {
+  reads: ["expense"],
+  run: async (db) => {
+    const rows = await db
+      .select(Struct.pick(getColumns(expenses), ["supplier", "tax", "receiptFileName"]))
+      .from(expenses)
+      .orderBy(desc(expenses.seq))
+      .limit(RECENT_EXPENSE_COUNT);
+    const suppliers = [...new Set(rows.flatMap(({ supplier }) => supplier ?? []))];
+    return {
+      suppliers,
+      hasDetails:
+        suppliers.length > 0 ||
+        rows.some(({ tax, receiptFileName }) => tax > 0 || receiptFileName !== null),
+    };
+  },
 };
 
 export type CategoryRow = ExpenseCategory & { readonly inUse: boolean };

@@ -1,10 +1,11 @@
 import type { Month } from "@panetally/contracts/days";
 import { exactly } from "@panetally/contracts/numbers";
+import type { Period } from "@panetally/contracts/reports/periods";
 import { searchWords } from "@panetally/contracts/search";
 import { and, between, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 
-const readSum = (sum: unknown): number => exactly(Number(sum));
+export const readSum = (sum: unknown): number => exactly(Number(sum));
 
 /** Zero over no rows. Past 2^53 the read fails rather than show a rounded figure. */
 export const exactSum = (amount: SQLWrapper): SQL<number> =>
@@ -34,6 +35,8 @@ export const filterBy = (column: SQLWrapper, value: string | null | undefined): 
 
 export const inMonth = (day: SQLiteColumn, month: Month): SQL =>
   between(day, `${month}-01`, `${month}-31`);
+
+export const inPeriod = (day: SQLiteColumn, { from, to }: Period): SQL => between(day, from, to);
 
 /** The row of a statement that always gives one, such as a sum or the settings. */
 export const onlyRow = async <Row>(statement: PromiseLike<ReadonlyArray<Row>>): Promise<Row> => {

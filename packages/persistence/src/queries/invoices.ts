@@ -2,6 +2,7 @@ import type { Invoice, InvoiceStatus } from "@panetally/contracts/billing/record
 import type { Month } from "@panetally/contracts/days";
 import type { Money } from "@panetally/contracts/numbers";
 import type { InvoiceFigures } from "@panetally/contracts/payments/ledger";
+import type { Period } from "@panetally/contracts/reports/periods";
 import { invoiceLines, invoices, IS_OVERPAID } from "@panetally/db/tables/billing";
 import { payments } from "@panetally/db/tables/payments";
 import { and, desc, eq, getColumns, max, sql } from "drizzle-orm";
@@ -10,8 +11,8 @@ import * as Struct from "effect/Struct";
 import type { PagedQuery, Query, Sql } from "../query";
 import { withLines } from "../sqlite/lines";
 import { getRecordColumns } from "../sqlite/tables";
-import { clientNameOf, foundWithClient, IS_OWED, paidIn } from "./conditions";
-import { exactSum, filterBy, hasId, onlyRow } from "./fragments";
+import { clientNameOf, foundWithClient, IS_ISSUED, IS_OWED, paidIn } from "./conditions";
+import { exactSum, filterBy, hasId, inPeriod, onlyRow } from "./fragments";
 
 const ROW_FIELDS = [
   "id",
@@ -41,6 +42,8 @@ export type InvoiceFilter = {
   /** Only the invoices with a payment or a refund in this month. */
   readonly paidMonth?: Month | null;
   readonly clientId?: string | null;
+  /** Only the invoices dated in this period. */
+  readonly period?: Period | null;
 };
 
 const getRowColumns = () => ({
@@ -60,6 +63,7 @@ function matchStatus({ search, status }: InvoiceFilter) {
 const matchFilter = (filter: InvoiceFilter) =>
   and(
     matchStatus(filter),
+    filter.period ? inPeriod(invoices.issueDate, filter.period) : undefined,
     filterBy(invoices.clientId, filter.clientId),
     foundWithClient(invoices, filter.search),
   );
@@ -114,8 +118,19 @@ export const invoicesTotal: Query<Pick<InvoiceFilter, "status" | "paidMonth">, M
   },
 };
 
+/** The sum of the totals of the invoices that match. Drafts count only under their own status. */
+export const invoicedTotal: Query<Pick<InvoiceFilter, "status" | "period">, Money> = {
+  reads: ["invoice"],
+  run: async (db, filter) => {
+    const sum = db.select({ total: exactSum(invoices.total) }).from(invoices);
+    return (
+      await onlyRow(sum.where(and(matchFilter(filter), filter.status ? undefined : IS_ISSUED)))
+    ).total;
+  },
+};
+
 /** A whole invoice with its stored figures. */
-export type JobInvoice = Invoice & InvoiceFigures;
+export type JobInvoice = Invoice & Pick<InvoiceFigures, "taxable" | "total" | "balance">;
 
 /** Oldest first. */
 export async function listJobInvoices(db: Sql, jobId: string): Promise<ReadonlyArray<JobInvoice>> {

@@ -21,6 +21,7 @@ export type JobDetail = {
   readonly quote: (Quote & { readonly total: Money }) | null;
   readonly invoices: ReadonlyArray<JobInvoice>;
   readonly expensesTotal: Money;
+  readonly expensesTax: Money;
 };
 
 export const jobDetail: Query<{ readonly id: string }, JobDetail | null> = {
@@ -32,6 +33,7 @@ export const jobDetail: Query<{ readonly id: string }, JobDetail | null> = {
         client: getRecordColumns("client"),
         quote: { ...getRecordColumns("quote"), total: quotes.total },
         expensesTotal: exactSumIn(expenses, expenses.amount, hasId(expenses.jobId, id)),
+        expensesTax: exactSumIn(expenses, expenses.tax, hasId(expenses.jobId, id)),
       })
       .from(jobs)
       .innerJoin(clients, eq(clients.id, jobs.clientId))

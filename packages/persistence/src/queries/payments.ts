@@ -5,11 +5,11 @@ import type { ClientAccount } from "@panetally/contracts/payments/statement";
 import { invoices } from "@panetally/db/tables/billing";
 import { creditNotes, payments } from "@panetally/db/tables/payments";
 import { deviceState } from "@panetally/db/tables/settings";
-import { and, inArray, ne, sql, type SQLWrapper } from "drizzle-orm";
+import { and, inArray, sql, type SQLWrapper } from "drizzle-orm";
 
 import type { Query, Sql } from "../query";
 import { getRecordColumns } from "../sqlite/tables";
-import { IS_OWED } from "./conditions";
+import { IS_ISSUED, IS_OWED } from "./conditions";
 import { hasId, onlyRow } from "./fragments";
 import type { InvoiceRow } from "./invoices";
 
@@ -36,7 +36,7 @@ export const clientAccount: Query<{ readonly clientId: string }, ClientAccount> 
   reads: ["invoice", "payment", "creditNote"],
   run: async (db, { clientId }) => {
     const { id, number, issueDate, total } = invoices;
-    const isIncluded = and(hasId(invoices.clientId, clientId), ne(invoices.status, "draft"));
+    const isIncluded = and(hasId(invoices.clientId, clientId), IS_ISSUED);
     return {
       invoices: await db
         .select({ id, number, issueDate, total })

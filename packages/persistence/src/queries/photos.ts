@@ -1,13 +1,15 @@
 import type { JobPhoto } from "@panetally/contracts/photos/records";
 import { jobPhotos } from "@panetally/db/tables/jobs";
 import { deviceState } from "@panetally/db/tables/settings";
-import { desc, sql } from "drizzle-orm";
+import { desc, sql, type SQL } from "drizzle-orm";
 
 import type { PagedQuery } from "../query";
 import { getRecordColumns } from "../sqlite/tables";
 import { hasId } from "./fragments";
 
 export type PhotoRow = JobPhoto & { readonly directory: string };
+
+export const PHOTO_DIRECTORY: SQL<string> = sql`(select ${deviceState.photoFolder} from ${deviceState})`;
 
 /** The most recently taken first. */
 export const photosOfJob: PagedQuery<{ readonly jobId: string }, PhotoRow> = {
@@ -16,7 +18,7 @@ export const photosOfJob: PagedQuery<{ readonly jobId: string }, PhotoRow> = {
     db
       .select({
         ...getRecordColumns("jobPhoto"),
-        directory: sql<string>`(select ${deviceState.photoFolder} from ${deviceState})`,
+        directory: PHOTO_DIRECTORY,
       })
       .from(jobPhotos)
       .where(hasId(jobPhotos.jobId, jobId))

@@ -1,28 +1,46 @@
+import { QUOTE_RESULTS, type QuoteResult } from "@panetally/contracts/billing/quote-status";
+import { monthOf, type Month } from "@panetally/contracts/days";
 import type { ClientId } from "@panetally/contracts/ids";
 import type { JobType } from "@panetally/contracts/jobs/records";
 import { exactly, sumOf, type Money } from "@panetally/contracts/numbers";
+import { splitByMonth, type Period, type ReportScope } from "@panetally/contracts/reports/periods";
+import { invoices, quotes } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
+import { expenses } from "@panetally/db/tables/expenses";
 import { jobs } from "@panetally/db/tables/jobs";
 import { payments } from "@panetally/db/tables/payments";
-import { and, between, count, desc, eq, ne, sql } from "drizzle-orm";
+import { and, count, desc, eq, getColumnTable, inArray, sql } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import type { Query, Sql } from "../query";
-import { exactSum } from "./fragments";
+import { exactSum, inPeriod, readSum } from "./fragments";
 import { listPeriodsWithRows } from "./periods";
+import { profitReport, type ProfitReport } from "./profit-report";
+import { IS_COUNTED_JOB, matchCountedJobs, selectJobProfits } from "./report-sources";
 
-const MONTHS = 12;
-const TOP_CLIENTS = 5;
-const IS_COUNTED = ne(jobs.status, "cancelled");
+const TOP_CLIENT_COUNT = 5;
 
-export type YearReport = {
-  readonly year: number;
+/** The money that came in and went out in the report's part of one month, tax included. */
+export type MonthlyCashFlow = Period & { readonly revenue: Money; readonly spending: Money };
+
+type TypeCount = { readonly type: JobType; readonly count: number };
+
+export type PeriodReport = ProfitReport & {
+  readonly scope: ReportScope;
   readonly revenue: Money;
-  /** Twelve amounts, January's first. */
-  readonly monthlyRevenue: ReadonlyArray<Money>;
+  readonly spending: Money;
+  readonly months: ReadonlyArray<MonthlyCashFlow>;
   /** The types that have jobs, most first. */
-  readonly jobsByType: ReadonlyArray<{ readonly type: JobType; readonly count: number }>;
-  /** Empty only when the year has no payment or refund. */
+  readonly jobsByType: ReadonlyArray<TypeCount>;
+  /** Over the jobs completed in the period, highest first. */
+  readonly profitByType: ReadonlyArray<TypeCount & { readonly profit: Money }>;
+  /** The quotes dated in the period. A status without any is left out. */
+  readonly quotesByStatus: ReadonlyArray<{
+    readonly status: QuoteResult;
+    readonly count: number;
+    readonly total: Money;
+  }>;
+  /** Empty only if the period has no payment or refund. */
   readonly topClients: ReadonlyArray<{
     readonly clientId: ClientId;
     readonly name: string;
@@ -30,73 +48,105 @@ export type YearReport = {
   }>;
 };
 
-const inYear = (day: SQLiteColumn, year: number) => between(day, `${year}-01-01`, `${year}-12-31`);
-
-const paidInYear = (year: number) => inYear(payments.paidAt, year);
-
-const revenueByMonth = async (db: Sql, year: number) => {
-  const month = sql<number>`cast(substr(${payments.paidAt}, 6, 2) as integer)`;
-  const sums = await db
-    .select({ month, revenue: exactSum(payments.revenue) })
-    .from(payments)
-    .where(paidInYear(year))
-    .groupBy(month);
-  return Array.from(
-    { length: MONTHS },
-    (_, index) => sums.find((sum) => sum.month === index + 1)?.revenue ?? 0,
+async function sumByMonth(
+  db: Sql,
+  day: SQLiteColumn,
+  amount: SQLiteColumn,
+  period: Period,
+): Promise<ReadonlyMap<Month, Money>> {
+  const rows = await db.values<[Month, Money]>(
+    sql`select substr(${day}, 1, 7), sum(${amount}) from ${getColumnTable(day)} where ${inPeriod(day, period)} group by 1`,
   );
-};
+  return new Map(rows.map(([month, sum]) => [month, readSum(sum)]));
+}
 
-const jobsByType = (db: Sql, year: number) =>
+async function readMonths(db: Sql, period: Period): Promise<ReadonlyArray<MonthlyCashFlow>> {
+  const revenues = await sumByMonth(db, payments.paidAt, payments.revenue, period);
+  const spendings = await sumByMonth(db, expenses.date, expenses.amount, period);
+  return splitByMonth(period).map((month) => ({
+    ...month,
+    revenue: revenues.get(monthOf(month.from)) ?? 0,
+    spending: spendings.get(monthOf(month.from)) ?? 0,
+  }));
+}
+
+const selectJobsByType = (db: Sql, period: Period) =>
   db
     .select({ type: jobs.type, count: count() })
     .from(jobs)
-    .where(and(IS_COUNTED, inYear(jobs.reportDay, year)))
+    .where(matchCountedJobs(period))
     .groupBy(jobs.type)
     .orderBy(desc(count()), jobs.type);
 
-const topClients = (db: Sql, year: number) => {
+async function readProfitByType(db: Sql, period: Period): Promise<PeriodReport["profitByType"]> {
+  const rows = await db.values<[JobType, number, Money]>(
+    sql`select type, count(*), sum(profit) from ${selectJobProfits(period)} group by 1 order by 3 desc, 1`,
+  );
+  return rows.map(([type, jobCount, profit]) => ({
+    type,
+    count: jobCount,
+    profit: readSum(profit),
+  }));
+}
+
+const selectQuotesByStatus = (db: Sql, period: Period) =>
+  db
+    .select({
+      status: sql<QuoteResult>`${quotes.status}`,
+      count: count(),
+      total: exactSum(quotes.total),
+    })
+    .from(quotes)
+    .where(and(inArray(quotes.status, QUOTE_RESULTS), inPeriod(quotes.issueDate, period)))
+    .groupBy(quotes.status);
+
+function selectTopClients(db: Sql, period: Period) {
   const revenue = exactSum(payments.revenue);
   const best = db
     .select({ clientId: payments.clientId, revenue: revenue.as("revenue") })
     .from(payments)
-
-    .where(paidInYear(year))
+    .where(inPeriod(payments.paidAt, period))
     .groupBy(payments.clientId)
     .orderBy(desc(revenue), payments.clientId)
-    .limit(TOP_CLIENTS)
+    .limit(TOP_CLIENT_COUNT)
     .as("best");
   return db
     .select({ clientId: best.clientId, name: clients.name, revenue: best.revenue })
     .from(best)
     .innerJoin(clients, eq(clients.id, best.clientId))
     .orderBy(desc(best.revenue), clients.sortText);
-};
+}
 
-export const yearReport: Query<{ readonly year: number }, YearReport> = {
-  reads: ["payment", "job", "client"],
-  run: async (db, { year }) => {
-    const monthlyRevenue = await revenueByMonth(db, year);
+export const periodReport: Query<ReportScope, PeriodReport> = {
+  reads: [...profitReport.reads, "job", "quote", "client"],
+  run: async (db, scope) => {
+    const months = await readMonths(db, scope);
     return {
-      year,
-      revenue: exactly(sumOf(monthlyRevenue)),
-      monthlyRevenue,
-      jobsByType: await jobsByType(db, year),
-      topClients: await topClients(db, year),
+      ...(await profitReport.run(db, scope)),
+      scope,
+      revenue: exactly(sumOf(months.map(({ revenue }) => revenue))),
+      spending: exactly(sumOf(months.map(({ spending }) => spending))),
+      months,
+      jobsByType: await selectJobsByType(db, scope),
+      profitByType: await readProfitByType(db, scope),
+      quotesByStatus: await selectQuotesByStatus(db, scope),
+      topClients: await selectTopClients(db, scope),
     };
   },
 };
 
 /** This year and each year that has something to report, latest first. */
 export const reportYears: Query<{ readonly thisYear: number }, ReadonlyArray<number>> = {
-  reads: ["payment", "job"],
+  reads: ["payment", "invoice", "expense", "job"],
   run: async (db, { thisYear }) => {
     const years = [
       ...(await listPeriodsWithRows(db, "year", { table: payments, day: payments.paidAt })),
+      ...(await listPeriodsWithRows(db, "year", { table: invoices, day: invoices.issueDate })),
+      ...(await listPeriodsWithRows(db, "year", { table: expenses, day: expenses.date })),
       ...(await listPeriodsWithRows(db, "year", {
         table: jobs,
         day: jobs.reportDay,
-        where: IS_COUNTED,
+        where: IS_COUNTED_JOB,
       })),
     ];
     return [...new Set([thisYear, ...years.map(Number)])].sort((left, right) => right - left);

@@ -15,7 +15,8 @@ export type HistoryEntry = StockAdjustment & {
   readonly balance: Quantity;
 };
 
-const NEWEST_FIRST = [desc(stockAdjustments.createdAt), desc(stockAdjustments.seq)];
+// The clock can be set back, so `createdAt` does not give the order.
+const NEWEST_FIRST = desc(stockAdjustments.seq);
 
 /** Newest first. Balances are counted back from today's quantity, so older rows are never read. */
 export const stockHistory: PagedQuery<{ readonly materialId: MaterialId }, HistoryEntry> = {
@@ -26,7 +27,7 @@ export const stockHistory: PagedQuery<{ readonly materialId: MaterialId }, Histo
       .select({ delta: stockAdjustments.delta })
       .from(stockAdjustments)
       .where(ofMaterial)
-      .orderBy(...NEWEST_FIRST)
+      .orderBy(NEWEST_FIRST)
       .limit(offset)
       .as("newer");
     const movedSince = db.select({ sum: exactSum(newer.delta) }).from(newer);
@@ -40,7 +41,7 @@ export const stockHistory: PagedQuery<{ readonly materialId: MaterialId }, Histo
       .innerJoin(materials, eq(materials.id, stockAdjustments.materialId))
       .leftJoin(jobs, eq(jobs.id, stockAdjustments.jobId))
       .where(ofMaterial)
-      .orderBy(...NEWEST_FIRST)
+      .orderBy(NEWEST_FIRST)
       .limit(limit)
       .offset(offset);
 

@@ -1,12 +1,13 @@
 import type { MaterialId } from "@panetally/contracts/ids";
 import type { Money } from "@panetally/contracts/numbers";
+import { fold } from "@panetally/contracts/search";
 import type { Material } from "@panetally/contracts/stock/records";
-import { materials, materialUsages } from "@panetally/db/tables/stock";
-import { and, desc, eq, exists, isNotNull, isNull, max, sql } from "drizzle-orm";
+import { materials, materialUsages, stockAdjustments } from "@panetally/db/tables/stock";
+import { and, desc, eq, exists, isNotNull, isNull, max, ne, not, sql } from "drizzle-orm";
 
 import type { PagedQuery, Query, Sql } from "../query";
 import { getRecordColumns } from "../sqlite/tables";
-import { contains, everyWord, exactSum } from "./fragments";
+import { contains, everyWord, exactSum, hasId } from "./fragments";
 
 export const MATERIAL_FILTERS = ["low", "archived"] as const;
 export type MaterialFilter = (typeof MATERIAL_FILTERS)[number];
@@ -15,6 +16,7 @@ const CONDITIONS = {
   current: isNull(materials.archivedAt),
   low: eq(materials.isLow, true),
   archived: isNotNull(materials.archivedAt),
+  all: undefined,
 };
 
 const findMaterials = (db: Sql, among: keyof typeof CONDITIONS, search?: string) =>
@@ -46,7 +48,7 @@ export const materialList: PagedQuery<
 // Some fifty jobs' worth. Looking up each material's last use would read all over the usages.
 const RECENT_USAGES = 200;
 
-/** Those used recently, latest first, then the others by name. */
+/** Those used recently, latest first, then the others by name. A search also finds the archived, last. */
 export const materialChoices: PagedQuery<{ readonly search?: string }, Material> = {
   reads: ["material", "materialUsage"],
   run: (db, { search, limit, offset }) => {
@@ -61,9 +63,9 @@ export const materialChoices: PagedQuery<{ readonly search?: string }, Material>
       .from(recent)
       .groupBy(recent.materialId)
       .as("last_use");
-    return findMaterials(db, "current", search)
+    return findMaterials(db, search?.trim() ? "all" : "current", search)
       .leftJoin(lastUse, eq(lastUse.materialId, materials.id))
-      .orderBy(desc(lastUse.at), materials.searchText, materials.seq)
+      .orderBy(CONDITIONS.archived, desc(lastUse.at), materials.searchText, materials.seq)
       .limit(limit)
       .offset(offset);
   },
@@ -75,19 +77,53 @@ export const reorderList: Query<null, ReadonlyArray<Material>> = {
   run: (db) => findMaterials(db, "low").orderBy(materials.searchText, materials.seq),
 };
 
-export type MaterialDetail = Material & { readonly hasUsages: boolean };
+export type MaterialDetail = Material & {
+  readonly hasUsages: boolean;
+  /** Whether any quantity has been recorded in its unit. */
+  readonly hasMovedStock: boolean;
+};
 
 export const materialDetail: Query<{ readonly id: string }, MaterialDetail | null> = {
-  reads: ["material", "materialUsage"],
+  reads: ["material", "materialUsage", "stockAdjustment"],
   run: async (db, { id }) => {
     const usages = db
       .select({ one: sql`1` })
       .from(materialUsages)
       .where(ofThisMaterial);
+    const moves = db
+      .select({ one: sql`1` })
+      .from(stockAdjustments)
+      .where(and(eq(stockAdjustments.materialId, materials.id), ne(stockAdjustments.delta, 0)));
     const [material] = await db
-      .select({ ...getRecordColumns("material"), hasUsages: exists(usages).mapWith(Boolean) })
+      .select({
+        ...getRecordColumns("material"),
+        hasUsages: exists(usages).mapWith(Boolean),
+        hasMovedStock: exists(moves).mapWith(Boolean),
+      })
       .from(materials)
       .where(eq(materials.id, id as MaterialId));
+    return material ?? null;
+  },
+};
+
+/** A material whose name differs from `name` by no more than case, accents and spaces. One in use comes first. */
+export const materialWithName: Query<
+  { readonly name: string; readonly excludedId: string },
+  Material | null
+> = {
+  reads: ["material"],
+  run: async (db, { name, excludedId }) => {
+    const [material] = await db
+      .select(getRecordColumns("material"))
+      .from(materials)
+      .where(
+        and(
+          eq(sql`replace(${materials.searchText}, ' ', '')`, fold(name).replaceAll(" ", "")),
+          not(hasId(materials.id, excludedId)),
+        ),
+      )
+      .orderBy(CONDITIONS.archived)
+      .limit(1);
     return material ?? null;
   },
 };

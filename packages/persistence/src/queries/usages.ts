@@ -14,11 +14,16 @@ export const jobUsages: Query<{ readonly jobId: JobId }, ReadonlyArray<NamedUsag
   reads: ["material", "materialUsage"],
   run: (db, { jobId }) =>
     db
-      .select({ ...getRecordColumns("materialUsage"), name: materials.name, unit: materials.unit })
+      .select({
+        ...getRecordColumns("materialUsage"),
+        name: materials.name,
+        unit: materials.unit,
+        materialUnitCost: materials.unitCost,
+      })
       .from(materialUsages)
       .innerJoin(materials, eq(materials.id, materialUsages.materialId))
       .where(eq(materialUsages.jobId, jobId))
-      .orderBy(materialUsages.usedAt, materialUsages.seq),
+      .orderBy(materialUsages.seq),
 };
 
 export const lastMeasure: Query<null, Measure> = {

@@ -6,6 +6,7 @@ import type { Connection } from "../connection";
 import type { Repository } from "../repository";
 import { insertRecords } from "./insert";
 import { reconcileRestoredBilling } from "./reconcile-billing";
+import { reconcileRestoredStock } from "./reconcile-stock";
 
 /** The caller has validated `records`: their limits, their uniqueness and their references. */
 export type InsertRecords = <Kind extends Entity>(
@@ -47,6 +48,7 @@ export const runBulkLoad = <Value, Failure, Needs>(
         );
         yield* exec(indexes.map(([, sql]) => `${sql};`).join(""));
         yield* attempt(() => reconcileRestoredBilling(connection, schemaVersion));
+        yield* attempt(() => reconcileRestoredStock(connection, schemaVersion));
         return value;
       }),
     );

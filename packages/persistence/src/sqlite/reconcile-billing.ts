@@ -5,6 +5,7 @@ import type { JobStatus } from "@panetally/contracts/jobs/status";
 
 import type { Connection } from "../connection";
 import { convertLegacyBilling } from "../migrations/legacy-billing";
+import { fillPaymentGroups } from "./payment-groups";
 
 const SETTLE_PAID_INVOICES = `
   UPDATE invoices SET paid_amount = paid_amount + balance, balance = 0 WHERE status = 'paid' AND balance > 0`;
@@ -77,4 +78,5 @@ export async function reconcileRestoredBilling(
     (await connection.rows(HAS_UNCONVERTED_INVOICES, [])).length > 0;
   if (isLegacy) await convertLegacyBilling(connection);
   await reconcileBilling(connection);
+  await fillPaymentGroups(connection);
 }

@@ -43,7 +43,7 @@ async function listRowKeys(
   if (keyLists.length === 0) return null;
   // A zeroed cell reads as a row whose key is 0.
   return [...new Set(keyLists.flat().map(Number))]
-    .filter((key) => key > 0)
+    .filter((key) => key !== 0)
     .sort((left, right) => left - right);
 }
 

@@ -1,10 +1,12 @@
 import type { Invoice, Quote } from "@panetally/contracts/billing/records";
 import { calculateTotals } from "@panetally/contracts/billing/totals";
 import type { Entity, Records } from "@panetally/contracts/entities";
-import { reportDayOf } from "@panetally/contracts/jobs/report-day";
+import { getJobCost } from "@panetally/contracts/jobs/costs";
+import { getCompletedDay, getReportDay } from "@panetally/contracts/jobs/report-day";
 import { calculateInvoiceFigures, getRevenue } from "@panetally/contracts/payments/ledger";
 import { bareDigits, fold } from "@panetally/contracts/search";
-import { isLow, calculateStockValue } from "@panetally/contracts/stock/value";
+import { calculateStockValue, isLow } from "@panetally/contracts/stock/value";
+import { sumTaxes } from "@panetally/contracts/tax/groups";
 import {
   invoiceLines,
   invoices,
@@ -67,7 +69,12 @@ const DERIVED_COLUMNS: DerivedColumns = {
     searchText: ({ name, phone, email }) => fold([name, phone, email].join(" ")),
     phoneDigits: ({ phone }) => bareDigits(phone ?? ""),
   },
-  job: { searchText: ({ title }) => fold(title), reportDay: reportDayOf },
+  job: {
+    searchText: ({ title }) => fold(title),
+    reportDay: getReportDay,
+    completedDay: getCompletedDay,
+    cost: getJobCost,
+  },
   material: { searchText: ({ name }) => fold(name), value: calculateStockValue, isLow },
   quote: {
     taxable: (quote) => getQuoteTotals(quote).taxable,
@@ -78,9 +85,12 @@ const DERIVED_COLUMNS: DerivedColumns = {
     taxable: (invoice) => getInvoiceFigures(invoice).taxable,
     total: (invoice) => getInvoiceFigures(invoice).total,
     balance: (invoice) => getInvoiceFigures(invoice).balance,
+    groups: (invoice) => getInvoiceFigures(invoice).groups,
+    taxReceived: (invoice) => getInvoiceFigures(invoice).taxReceived,
     searchText: ({ number }) => fold(number),
   },
-  payment: { revenue: getRevenue },
+  payment: { revenue: getRevenue, tax: ({ groups }) => sumTaxes(groups) },
+  creditNote: { tax: ({ groups }) => sumTaxes(groups) },
 };
 
 type ColumnCalculators<Kind extends Entity> = Readonly<

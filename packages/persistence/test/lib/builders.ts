@@ -45,6 +45,7 @@ export const aJob = builder<"job", "clientId">(() => ({
   completedAt: null,
   estimatedCost: 0,
   actualCost: null,
+  costSource: null,
   isNoCharge: false,
   needsInvoice: false,
   notes: null,
@@ -113,6 +114,7 @@ export const aMaterial = builder<"material">(() => ({
   quantity: 0,
   unitCost: 1000,
   lowStockThreshold: 0,
+  isBoughtToOrder: false,
   archivedAt: null,
   updatedAt: MOMENT,
 }));
@@ -128,15 +130,25 @@ export const aUsage = builder<"materialUsage", "jobId" | "materialId">(() => ({
 export const anAdjustment = builder<"stockAdjustment", "materialId" | "delta">(() => ({
   jobId: null,
   reason: "correction",
+  kind: null,
+  unitCost: null,
+  supplier: null,
   note: null,
   createdAt: MOMENT,
 }));
 
-export const aCategory = builder<"expenseCategory">(() => ({ name: "Scaffolding" }));
+export const aCategory = builder<"expenseCategory">(() => ({
+  name: "Scaffolding",
+  isForMaterials: false,
+}));
 
 export const anExpense = builder<"expense", "categoryId">(() => ({
   date: DAY,
   amount: 1000,
   jobId: null,
+  tax: 0,
+  purchaseId: null,
+  supplier: null,
+  receiptFileName: null,
   note: null,
 }));

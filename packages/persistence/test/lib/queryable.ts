@@ -1,5 +1,5 @@
 import type { Invoice } from "@panetally/contracts/billing/records";
-import { calculateDocumentTotal } from "@panetally/contracts/billing/totals";
+import { calculateDocumentTotal, calculateNetTotals } from "@panetally/contracts/billing/totals";
 import { firstSettings } from "@panetally/contracts/settings/defaults";
 
 import type { Page, PagedQuery } from "../../src/query";
@@ -37,6 +37,7 @@ export const queryable = async () => {
         kind: "payment",
         paidAt,
         amount,
+        groups: calculateNetTotals(invoice).groups,
         method: "cash",
         note: null,
         createdAt: `${paidAt}T12:00:00.000Z`,

@@ -39,8 +39,9 @@ const workshop = async () => {
   const materialId = glass.id;
   await put(
     "stockAdjustment",
+    anAdjustment({ materialId, delta: 5000, createdAt: march(9) }),
     anAdjustment({ materialId, delta: -1000, reason: "usage", jobId: job.id, createdAt: march(2) }),
-    anAdjustment({ materialId, delta: 5000, createdAt: march(1) }),
+
     anAdjustment({ materialId, delta: 500, reason: "purchase", createdAt: march(3) }),
     anAdjustment({ materialId, delta: -2000, note: "Broken", createdAt: march(3) }),
   );
@@ -81,22 +82,30 @@ describe("materials", () => {
 
   test("a material tells whether a job has used it", async () => {
     const { read, glass, bracket } = await workshop();
-    expect(await read(materialDetail, glass)).toEqual({ ...glass, hasUsages: true });
-    expect(await read(materialDetail, bracket)).toEqual({ ...bracket, hasUsages: false });
+    expect(await read(materialDetail, glass)).toEqual({
+      ...glass,
+      hasUsages: true,
+      hasMovedStock: true,
+    });
+    expect(await read(materialDetail, bracket)).toEqual({
+      ...bracket,
+      hasUsages: false,
+      hasMovedStock: false,
+    });
     expect(await read(materialDetail, { id: anId() })).toBeNull();
   });
 
   test("a job's usages carry their material's name and unit", async () => {
     const { read, job } = await workshop();
     expect(await read(jobUsages, { jobId: job.id })).toMatchObject([
-      { name: "Float glass", unit: "m2", quantity: 1000 },
       { name: "sealant", unit: "tube", quantity: 1000 },
+      { name: "Float glass", unit: "m2", quantity: 1000 },
     ]);
   });
 });
 
 describe("history", () => {
-  test("runs back by date and then by writing, with the same balances on any page", async () => {
+  test("runs back in the order written, with the same balances on any page", async () => {
     const { read, glass } = await workshop();
     const whole = await read(stockHistory, { materialId: glass.id, ...PAGE });
     expect(whole).toMatchObject([

@@ -10,3 +10,5 @@ export function concatBytes(chunks: ReadonlyArray<Uint8Array>): Uint8Array {
   }
   return bytes;
 }
+
+export const encodeText = (text: string): Uint8Array => new TextEncoder().encode(text);

@@ -49,6 +49,7 @@ const addPayment = Effect.fnUntraced(function* (
     id: yield* newId<PaymentId>(),
     invoiceId: invoice.id,
     clientId: invoice.clientId,
+    groups: [],
     createdAt: yield* now,
   };
   yield* transaction.save("payment", [payment]);

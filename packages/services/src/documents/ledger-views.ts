@@ -2,7 +2,6 @@ import type { Invoice } from "@panetally/contracts/billing/records";
 import { calculateDocumentTotal } from "@panetally/contracts/billing/totals";
 import { sumOf } from "@panetally/contracts/numbers";
 import {
-  calculateReceivedGroups,
   getSettledAmount,
   isCreditNote,
   listEntries,
@@ -33,8 +32,7 @@ export function createReceiptView(sources: ReceiptSources, localizer: Localizer)
   const entries = listEntries(ledger);
   const entriesSoFar = entries.slice(0, entries.findIndex(({ id }) => id === payment.id) + 1);
   const balance = calculateDocumentTotal(invoice) - sumOf(entriesSoFar.map(getSettledAmount));
-  const receivedGroups = calculateReceivedGroups(invoice, ledger.payments, payment);
-  const summary = summarizeGroups(isRefund ? receivedGroups.map(negateGroup) : receivedGroups);
+  const summary = summarizeGroups(isRefund ? payment.groups.map(negateGroup) : payment.groups);
   const taxRows = listInclusiveRows(summary, { localizer, taxName: parties.business.taxName });
   const overpayment = {
     key: "overpayment",

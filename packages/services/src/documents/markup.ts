@@ -10,10 +10,13 @@ const ENTITIES: Readonly<Record<string, string>> = {
   '"': "&quot;",
 };
 
+/** For the text and the double-quoted attributes of HTML and XML. */
+export const escapeMarkup = (text: string): string =>
+  text.replace(/[&<>"]/g, (sign) => ENTITIES[sign] ?? sign);
+
 const render = (content: Content): string => {
   if (content === null) return "";
-  if (typeof content === "string")
-    return content.replace(/[&<>"]/g, (sign) => ENTITIES[sign] ?? sign);
+  if (typeof content === "string") return escapeMarkup(content);
   return "html" in content ? content.html : content.map(render).join("");
 };
 

@@ -1,6 +1,7 @@
 import { SEEDED_CATEGORIES, type ExpenseCategory } from "@panetally/contracts/expenses/records";
 import { fold, searchWords } from "@panetally/contracts/search";
 import type { Translate } from "@panetally/i18n/translator";
+import { capitalize } from "effect/String";
 
 export const formatCategoryName = (stored: string, t: Translate): string => {
   const seeded = SEEDED_CATEGORIES.find((name) => name === stored);
@@ -8,9 +9,13 @@ export const formatCategoryName = (stored: string, t: Translate): string => {
 };
 
 /** A seeded category's translation stands for that category, which goes on following the language. */
-export const parseCategoryName = (typed: string, t: Translate): string =>
-  SEEDED_CATEGORIES.find((name) => formatCategoryName(name, t) === typed.trim().normalize("NFC")) ??
-  typed;
+export function parseCategoryName(typed: string, t: Translate): string {
+  // Stored as typed, "fuel" would be shown in French as the seeded "Carburant".
+  const name = SEEDED_CATEGORIES.some((key) => key === typed) ? capitalize(typed) : typed;
+  return (
+    SEEDED_CATEGORIES.find((key) => formatCategoryName(key, t) === name.normalize("NFC")) ?? name
+  );
+}
 
 /** Searches and orders by the names as they are shown, which SQL does not know. "Other" is last. */
 export const findCategories = <Category extends Pick<ExpenseCategory, "name">>(

@@ -1,17 +1,52 @@
 import { ExpenseInput, ExpenseRef } from "@panetally/contracts/expenses/inputs";
 import type { Expense } from "@panetally/contracts/expenses/records";
 import type { ExpenseId } from "@panetally/contracts/ids";
+import type { Transaction } from "@panetally/persistence/repository";
+import * as Effect from "effect/Effect";
 
-import { getRecordOrFail, service, type Service } from "../action";
+import { failValidation, getRecordOrFail, service, type Service } from "../action";
 import { newId } from "../environment";
+import { answerEstimateQuestion } from "../jobs/job-costs";
+import { removePhotoFile, writePhotoFile } from "../photos/photo-files";
+
+/** Returns the name of the receipt's file. A new photo takes a new name, so that a rollback keeps the old one. */
+const replaceReceipt = Effect.fnUntraced(function* (
+  transaction: Transaction,
+  storedName: string | null,
+  jpeg: ExpenseInput["receiptJpeg"],
+) {
+  if (jpeg === undefined) return storedName;
+  if (storedName !== null) yield* removePhotoFile(transaction, storedName);
+  if (jpeg === null) return null;
+
+  const fileName = `${yield* newId()}.jpg`;
+  yield* writePhotoFile(transaction, fileName, jpeg);
+  return fileName;
+});
 
 export const saveExpense: Service<ExpenseInput, Expense> = service(
   ExpenseInput,
-  function* (input, transaction) {
-    if (input.id !== null) yield* getRecordOrFail(transaction, "expense", input.id);
-    if (input.jobId !== null) yield* getRecordOrFail(transaction, "job", input.jobId);
+  function* ({ receiptJpeg, replacesEstimate, ...input }, transaction) {
+    const stored =
+      input.id === null ? null : yield* getRecordOrFail(transaction, "expense", input.id);
     yield* getRecordOrFail(transaction, "expenseCategory", input.categoryId);
-    const expense = { ...input, id: input.id ?? (yield* newId<ExpenseId>()) };
+    if (input.jobId !== null) {
+      if (stored?.purchaseId) return yield* failValidation({ path: "jobId", code: "invalid" });
+      const job = yield* getRecordOrFail(transaction, "job", input.jobId);
+      if (replacesEstimate !== undefined)
+        yield* answerEstimateQuestion(transaction, job, replacesEstimate);
+    }
+
+    const expense: Expense = {
+      ...input,
+      id: input.id ?? (yield* newId<ExpenseId>()),
+      purchaseId: stored?.purchaseId ?? null,
+      receiptFileName: yield* replaceReceipt(
+        transaction,
+        stored?.receiptFileName ?? null,
+        receiptJpeg,
+      ),
+    };
     yield* transaction.save("expense", [expense]);
     return expense;
   },
@@ -20,7 +55,8 @@ export const saveExpense: Service<ExpenseInput, Expense> = service(
 export const deleteExpense: Service<ExpenseRef> = service(
   ExpenseRef,
   function* ({ id }, transaction) {
-    yield* getRecordOrFail(transaction, "expense", id);
+    const { receiptFileName } = yield* getRecordOrFail(transaction, "expense", id);
     yield* transaction.delete("expense", { id });
+    if (receiptFileName !== null) yield* removePhotoFile(transaction, receiptFileName);
   },
 );

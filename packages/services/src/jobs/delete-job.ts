@@ -12,13 +12,7 @@ import { moveStock } from "../stock/move-stock";
 
 const returnToStock = Effect.fnUntraced(function* (transaction: Transaction, jobId: JobId) {
   for (const { materialId, quantity } of yield* transaction.list("materialUsage", { jobId })) {
-    yield* moveStock(transaction, {
-      materialId,
-      delta: quantity,
-      reason: "usage",
-      jobId: null,
-      note: null,
-    });
+    yield* moveStock(transaction, { materialId, delta: quantity, reason: "usage" });
   }
 });
 

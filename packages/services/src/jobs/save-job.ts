@@ -1,5 +1,6 @@
 import { JobClientLocked } from "@panetally/contracts/errors";
 import type { JobId } from "@panetally/contracts/ids";
+import { applyMaterialsCost } from "@panetally/contracts/jobs/costs";
 import { JobInput } from "@panetally/contracts/jobs/inputs";
 import type { Job } from "@panetally/contracts/jobs/records";
 import { statusFields } from "@panetally/contracts/jobs/status";
@@ -7,6 +8,7 @@ import { statusFields } from "@panetally/contracts/jobs/status";
 import { getRecordOrFail, service, type Service } from "../action";
 import { applyBillingState } from "../billing/job-billing";
 import { newId, now } from "../environment";
+import { readMaterialsCost } from "./job-costs";
 
 export const saveJob: Service<JobInput, Job> = service(JobInput, function* (input, transaction) {
   const before =
@@ -17,15 +19,22 @@ export const saveJob: Service<JobInput, Job> = service(JobInput, function* (inpu
     if (invoices.length > 0) return yield* new JobClientLocked();
   }
   const moment = yield* now;
-  const job = yield* applyBillingState(transaction, {
+  const edited = yield* applyBillingState(transaction, {
     ...input,
     ...statusFields(input.status, before, moment),
     id: input.id ?? (yield* newId<JobId>()),
     estimatedCost: input.estimatedCost ?? 0,
+    // Typing an actual cost ends the following of the materials.
+    costSource: before?.actualCost === input.actualCost ? before.costSource : null,
     createdAt: before?.createdAt ?? moment,
     isNoCharge: before?.isNoCharge ?? false,
     needsInvoice: false,
   });
+  const materialsCost = yield* readMaterialsCost(transaction, edited.id);
+  const job = applyMaterialsCost(
+    { job: before ?? edited, materialsCost },
+    { job: edited, materialsCost },
+  );
   yield* transaction.save("job", [job]);
   return job;
 });

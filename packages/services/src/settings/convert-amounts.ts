@@ -1,5 +1,7 @@
+import { calculateNetTotals } from "@panetally/contracts/billing/totals";
 import { ENTITIES, type Entity, type Records } from "@panetally/contracts/entities";
 import { DecimalsChangeError } from "@panetally/contracts/errors";
+import { assignPaymentGroups } from "@panetally/contracts/payments/ledger";
 import { getRecordLabel } from "@panetally/contracts/record-label";
 import { isStorable } from "@panetally/contracts/record-limits";
 import {
@@ -8,6 +10,7 @@ import {
   type DecimalsChange,
 } from "@panetally/contracts/settings/face-value";
 import type { Transaction } from "@panetally/persistence/repository";
+import { groupBy } from "effect/Array";
 import * as Effect from "effect/Effect";
 
 import type { Action } from "../action";
@@ -16,7 +19,8 @@ import { forEachPage } from "../pages";
 function convertEntity(transaction: Transaction, entity: Entity, change: DecimalsChange): Action {
   const convertFields = createAmountConverter(entity, change);
   const convertRecord = (record: Records[Entity]) => {
-    const converted = convertFields(record);
+    // Only a payment has a `method`. Its groups are calculated again below.
+    const converted = convertFields("method" in record ? { ...record, groups: [] } : record);
     if (typeof converted !== "string" && isStorable(entity, converted))
       return Effect.succeed(converted);
     const reason = typeof converted === "string" ? converted : "overLimit";
@@ -35,11 +39,31 @@ function convertEntity(transaction: Transaction, entity: Entity, change: Decimal
   );
 }
 
+/** A payment's taxes are shares that are rounded to the minor unit, so they are calculated again instead of converted. */
+const recalculatePaymentGroups = Effect.fnUntraced(function* (transaction: Transaction) {
+  const paymentsByInvoice = groupBy(
+    yield* transaction.list("payment", {}),
+    ({ invoiceId }): string => invoiceId,
+  );
+  yield* forEachPage(transaction, "invoice", (invoices) =>
+    transaction.save(
+      "payment",
+      invoices.flatMap((invoice) =>
+        assignPaymentGroups(
+          calculateNetTotals(invoice),
+          invoice.creditedGroups,
+          paymentsByInvoice[invoice.id] ?? [],
+        ),
+      ),
+    ),
+  );
+});
+
 /** Keeps every field of the kind `money` at its face value. */
 export const convertAmounts = (transaction: Transaction, change: DecimalsChange): Action =>
-  // In reverse, so that a refusal names a document before any other record.
-  Effect.forEach(
-    ENTITIES.filter(hasMoneyFields).reverse(),
-    (entity) => convertEntity(transaction, entity, change),
-    { discard: true },
-  );
+  Effect.gen(function* () {
+    // In reverse, so that a refusal names a document before any other record.
+    for (const entity of ENTITIES.filter(hasMoneyFields).reverse())
+      yield* convertEntity(transaction, entity, change);
+    yield* recalculatePaymentGroups(transaction);
+  });

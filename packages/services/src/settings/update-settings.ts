@@ -5,6 +5,7 @@ import {
   CurrencyInput,
   NumberingInput,
   PreferencesInput,
+  TaxYearInput,
   TermsInput,
 } from "@panetally/contracts/settings/inputs";
 import type { Settings } from "@panetally/contracts/settings/records";
@@ -78,5 +79,12 @@ export const updateNumbering: Service<NumberingInput, Settings> = service(
       }
     }
     return yield* amend(transaction, numbering);
+  },
+);
+
+export const updateTaxYear: Service<TaxYearInput, Settings> = service(
+  TaxYearInput,
+  function* (taxYear, transaction) {
+    return yield* amend(transaction, taxYear);
   },
 );

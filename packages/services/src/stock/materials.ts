@@ -1,16 +1,36 @@
 import { MaterialInUse } from "@panetally/contracts/errors";
 import type { MaterialId } from "@panetally/contracts/ids";
-import { MaterialEdit, MaterialRef, NewMaterial } from "@panetally/contracts/stock/inputs";
-import type { Material } from "@panetally/contracts/stock/records";
+import {
+  BoughtToOrderInput,
+  MaterialEdit,
+  MaterialRef,
+  NewMaterial,
+} from "@panetally/contracts/stock/inputs";
+import type { CorrectionKind, Material } from "@panetally/contracts/stock/records";
+import { hasCrossedThreshold } from "@panetally/contracts/stock/value";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
-import { getRecordOrFail, service, type Action, type Service } from "../action";
+import { failValidation, getRecordOrFail, service, type Action, type Service } from "../action";
 import { newId, now } from "../environment";
-import { moveStock } from "./move-stock";
+import { moveStock, type StockMoveResult } from "./move-stock";
 
-const correct = (transaction: Transaction, materialId: MaterialId, delta: number) =>
-  moveStock(transaction, { materialId, delta, reason: "correction", jobId: null, note: null });
+const addCorrection = (
+  transaction: Transaction,
+  materialId: MaterialId,
+  kind: CorrectionKind,
+  delta: number,
+) => moveStock(transaction, { materialId, delta, reason: "correction", kind });
+
+/** Another unit would relabel every quantity in the material's history. */
+const requireNoMovedStock = Effect.fnUntraced(function* (
+  transaction: Transaction,
+  materialId: MaterialId,
+) {
+  const adjustments = yield* transaction.list("stockAdjustment", { materialId });
+  if (adjustments.some(({ delta }) => delta !== 0))
+    yield* failValidation({ path: "unit", code: "unitInUse" });
+});
 
 const requireUnused = Effect.fnUntraced(function* (transaction: Transaction, id: MaterialId) {
   const usages = yield* transaction.list("materialUsage", { materialId: id }, { limit: 1 });
@@ -18,7 +38,7 @@ const requireUnused = Effect.fnUntraced(function* (transaction: Transaction, id:
 });
 
 /** Changes anything but the quantity, which only `moveStock` does. */
-export const amendMaterial = (
+const amendMaterial = (
   transaction: Transaction,
   id: MaterialId,
   details: Partial<Omit<Material, "id" | "quantity" | "updatedAt">>,
@@ -32,24 +52,38 @@ export const createMaterial: Service<NewMaterial, Material> = service(
   NewMaterial,
   function* (input, transaction) {
     const id = yield* newId<MaterialId>();
-    const material = { ...input, id, archivedAt: null, updatedAt: yield* now };
+    const material = {
+      ...input,
+      id,
+      isBoughtToOrder: false,
+      archivedAt: null,
+      updatedAt: yield* now,
+    };
     yield* transaction.save("material", [{ ...material, quantity: 0 }]);
-    yield* correct(transaction, id, material.quantity);
+    if (material.quantity > 0) yield* addCorrection(transaction, id, "opening", material.quantity);
     return material;
   },
 );
 
-export const updateMaterial: Service<MaterialEdit> = service(
+export const updateMaterial: Service<MaterialEdit, StockMoveResult> = service(
   MaterialEdit,
   function* ({ id, quantity, ...details }, transaction) {
     const material = yield* getRecordOrFail(transaction, "material", id);
-    if (details.unit !== material.unit) yield* requireUnused(transaction, id);
+    if (details.unit !== material.unit) {
+      yield* requireUnused(transaction, id);
+      yield* requireNoMovedStock(transaction, id);
+    }
     const delta = quantity === null ? 0 : quantity - material.quantity;
     // Stock goes down before the cost changes and up after it, so that no step between two values
     // that fit the limit is refused for passing it.
-    yield* correct(transaction, id, Math.min(delta, 0));
+    if (delta < 0) yield* addCorrection(transaction, id, "recount", delta);
     yield* amendMaterial(transaction, id, details);
-    yield* correct(transaction, id, Math.max(delta, 0));
+    if (details.unitCost !== material.unitCost)
+      yield* addCorrection(transaction, id, "costChange", 0);
+    if (delta > 0) yield* addCorrection(transaction, id, "recount", delta);
+
+    const updated = yield* getRecordOrFail(transaction, "material", id);
+    return { ranLow: delta < 0 && hasCrossedThreshold(material, updated) ? updated : null };
   },
 );
 
@@ -57,6 +91,17 @@ export const deleteMaterial: Service<MaterialRef> = service(
   MaterialRef,
   function* ({ id }, transaction) {
     yield* requireUnused(transaction, id);
+    // The money still went out, so the purchases' expenses stay.
+    for (const purchase of yield* transaction.list("stockAdjustment", {
+      materialId: id,
+      reason: "purchase",
+    })) {
+      const expenses = yield* transaction.list("expense", { purchaseId: purchase.id });
+      yield* transaction.save(
+        "expense",
+        expenses.map((expense) => ({ ...expense, purchaseId: null })),
+      );
+    }
     yield* transaction.delete("stockAdjustment", { materialId: id });
     yield* transaction.delete("material", { id });
   },
@@ -67,7 +112,7 @@ export const archiveMaterial: Service<MaterialRef> = service(
   MaterialRef,
   function* ({ id }, transaction) {
     const { quantity, archivedAt } = yield* getRecordOrFail(transaction, "material", id);
-    yield* correct(transaction, id, -quantity);
+    if (quantity > 0) yield* addCorrection(transaction, id, "writeOff", -quantity);
     yield* amendMaterial(transaction, id, { archivedAt: archivedAt ?? (yield* now) });
   },
 );
@@ -76,5 +121,12 @@ export const bringBackMaterial: Service<MaterialRef> = service(
   MaterialRef,
   function* ({ id }, transaction) {
     yield* amendMaterial(transaction, id, { archivedAt: null });
+  },
+);
+
+export const setBoughtToOrder: Service<BoughtToOrderInput> = service(
+  BoughtToOrderInput,
+  function* ({ id, isBoughtToOrder }, transaction) {
+    yield* amendMaterial(transaction, id, { isBoughtToOrder });
   },
 );

@@ -1,31 +1,56 @@
 import { NotEnoughStock } from "@panetally/contracts/errors";
 import type { StockAdjustmentId } from "@panetally/contracts/ids";
 import type { Material, StockAdjustment } from "@panetally/contracts/stock/records";
-import { hasCrossedThreshold, applyStockDelta } from "@panetally/contracts/stock/value";
+import {
+  applyStockDelta,
+  calculateAverageCost,
+  hasCrossedThreshold,
+} from "@panetally/contracts/stock/value";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
 import { getRecordOrFail, type Action } from "../action";
 import { newId, now } from "../environment";
 
-type StockMove = Omit<StockAdjustment, "id" | "createdAt">;
+/** Without `unitCost`, the stock moves at the material's own. */
+type StockMove = Pick<StockAdjustment, "materialId" | "delta" | "reason"> &
+  Partial<Omit<StockAdjustment, "createdAt">>;
 
-/** `ranLow` is the material when a usage has just taken it to its threshold or below. */
+/** `ranLow` is the material if the write has just taken it to its threshold or below. */
 export type StockMoveResult = { readonly ranLow: Material | null };
 
 /** The only way that a quantity changes, so that it always equals the sum of its adjustments. */
 export const moveStock = (transaction: Transaction, move: StockMove): Action<StockMoveResult> =>
   Effect.gen(function* () {
-    if (move.delta === 0) return { ranLow: null };
     const before = yield* getRecordOrFail(transaction, "material", move.materialId);
-    const moment = yield* now;
-    const after = { ...applyStockDelta(before, move.delta), updatedAt: moment };
+    const { delta, reason, unitCost = before.unitCost } = move;
+    const currentTime = yield* now;
+    const after: Material = {
+      ...applyStockDelta(before, delta),
+      unitCost:
+        reason === "purchase" && unitCost !== null
+          ? calculateAverageCost(before, { quantity: delta, unitCost })
+          : before.unitCost,
+      updatedAt: currentTime,
+    };
     if (after.quantity < 0) {
       const { unit, quantity: available } = before;
       return yield* new NotEnoughStock({ unit, available, short: -after.quantity });
     }
-    const id = yield* newId<StockAdjustmentId>();
+
+    const id = move.id ?? (yield* newId<StockAdjustmentId>());
     yield* transaction.save("material", [after]);
-    yield* transaction.save("stockAdjustment", [{ ...move, id, createdAt: moment }]);
-    return { ranLow: move.reason === "usage" && hasCrossedThreshold(before, after) ? after : null };
+    yield* transaction.save("stockAdjustment", [
+      {
+        jobId: null,
+        kind: null,
+        supplier: null,
+        note: null,
+        ...move,
+        id,
+        unitCost,
+        createdAt: currentTime,
+      },
+    ]);
+    return { ranLow: hasCrossedThreshold(before, after) ? after : null };
   });

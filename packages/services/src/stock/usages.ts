@@ -1,31 +1,40 @@
 import { MaterialArchived } from "@panetally/contracts/errors";
 import type { MaterialUsageId } from "@panetally/contracts/ids";
-import { NewUsage, UsageEdit, UsageRef, UsagesOfJob } from "@panetally/contracts/stock/inputs";
+import { NewUsage, UsageEdit, UsageRef } from "@panetally/contracts/stock/inputs";
 import type { Material, MaterialUsage } from "@panetally/contracts/stock/records";
 import { quantityFromSizes } from "@panetally/contracts/stock/sizes";
-import { sumUsageCosts } from "@panetally/contracts/stock/usage";
+import { calculateUsageCost } from "@panetally/contracts/stock/value";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
-import { getRecordOrFail, failValidation, service, type Service } from "../action";
+import { failValidation, getRecordOrFail, service, type Service } from "../action";
 import { newId, now } from "../environment";
+import { refreshJobCost } from "../jobs/job-costs";
 import { moveStock, type StockMoveResult } from "./move-stock";
 
-/** Saves the usage, and takes from stock whatever it holds beyond what was `alreadyTaken`. */
+/** Saves the usage, and takes from stock whatever it holds beyond its `stored` version. */
 const saveUsage = Effect.fnUntraced(function* (
   transaction: Transaction,
   usage: MaterialUsage,
   { unit }: Material,
-  alreadyTaken: number,
+  stored: MaterialUsage | null,
 ) {
   const { materialId, jobId, quantity, sizes, note } = usage;
   if (sizes !== null && quantityFromSizes(sizes, unit) !== quantity) {
     yield* failValidation({ path: "quantity", code: "invalid" });
   }
-  const delta = alreadyTaken - quantity;
-  const news = yield* moveStock(transaction, { materialId, jobId, delta, reason: "usage", note });
+  const delta = (stored?.quantity ?? 0) - quantity;
+  const result =
+    delta === 0
+      ? { ranLow: null }
+      : yield* moveStock(transaction, { materialId, jobId, delta, reason: "usage", note });
   yield* transaction.save("materialUsage", [usage]);
-  return news;
+  yield* refreshJobCost(
+    transaction,
+    jobId,
+    calculateUsageCost(usage) - (stored === null ? 0 : calculateUsageCost(stored)),
+  );
+  return result;
 });
 
 export const logUsage: Service<NewUsage, StockMoveResult> = service(
@@ -36,35 +45,24 @@ export const logUsage: Service<NewUsage, StockMoveResult> = service(
     if (material.archivedAt !== null) yield* new MaterialArchived();
     const id = yield* newId<MaterialUsageId>();
     const usage = { ...input, id, unitCostAtUse: material.unitCost, usedAt: yield* now };
-    return yield* saveUsage(transaction, usage, material, 0);
+    return yield* saveUsage(transaction, usage, material, null);
   },
 );
 
-/** The usage keeps the unit cost of its moment, and stock moves by the difference. */
+/** Stock moves by the difference. A corrected unit cost changes the job's cost, not the material's. */
 export const updateUsage: Service<UsageEdit, StockMoveResult> = service(
   UsageEdit,
   function* (edit, transaction) {
     const usage = yield* getRecordOrFail(transaction, "materialUsage", edit.id);
     const material = yield* getRecordOrFail(transaction, "material", usage.materialId);
-    return yield* saveUsage(transaction, { ...usage, ...edit }, material, usage.quantity);
+    return yield* saveUsage(transaction, { ...usage, ...edit }, material, usage);
   },
 );
 
 export const deleteUsage: Service<UsageRef> = service(UsageRef, function* ({ id }, transaction) {
-  const {
-    materialId,
-    jobId,
-    quantity: delta,
-  } = yield* getRecordOrFail(transaction, "materialUsage", id);
-  yield* moveStock(transaction, { materialId, jobId, delta, reason: "usage", note: null });
+  const usage = yield* getRecordOrFail(transaction, "materialUsage", id);
+  const { materialId, jobId } = usage;
+  yield* moveStock(transaction, { materialId, jobId, delta: usage.quantity, reason: "usage" });
   yield* transaction.delete("materialUsage", { id });
+  yield* refreshJobCost(transaction, jobId, -calculateUsageCost(usage));
 });
-
-export const takeUsagesAsActualCost: Service<UsagesOfJob> = service(
-  UsagesOfJob,
-  function* ({ jobId }, transaction) {
-    const job = yield* getRecordOrFail(transaction, "job", jobId);
-    const actualCost = sumUsageCosts(yield* transaction.list("materialUsage", { jobId }));
-    yield* transaction.save("job", [{ ...job, actualCost, updatedAt: yield* now }]);
-  },
-);

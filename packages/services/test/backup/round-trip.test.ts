@@ -1,4 +1,5 @@
 import { ENTITY_DEFINITIONS, LIST_ENTITIES } from "@panetally/contracts/entities";
+import { listFileNames } from "@panetally/contracts/record-files";
 import { createSchemaGuard } from "@panetally/contracts/schema-guard";
 import { check } from "@panetally/contracts/validation";
 import fc from "fast-check";
@@ -15,7 +16,9 @@ test("a restore returns every field of every entity, and every photo byte for by
     device.sqlite.exec("DELETE FROM expense_categories");
     await device.records.put("settings", settings);
     for (const entity of LIST_ENTITIES) await device.records.put(entity, ...lists[entity]);
-    for (const { fileName } of lists.jobPhoto) {
+    for (const fileName of LIST_ENTITIES.flatMap((entity) =>
+      listFileNames(entity, lists[entity]),
+    )) {
       device.files.contents.set(
         `photos/${fileName}`,
         generate(fc.uint8Array, { size: "large", minLength: 1 }),

@@ -6,6 +6,7 @@ import { calculateBillingState } from "@panetally/contracts/jobs/billing-state";
 import { sumOf } from "@panetally/contracts/numbers";
 import type { CreditNote } from "@panetally/contracts/payments/records";
 import { createStatement, type ClientAccount } from "@panetally/contracts/payments/statement";
+import { getYearPeriod } from "@panetally/contracts/reports/periods";
 import { summarizeGroups } from "@panetally/contracts/tax/groups";
 import { getTaxKey } from "@panetally/contracts/tax/rates";
 import type { TaxGroup } from "@panetally/contracts/tax/records";
@@ -13,7 +14,7 @@ import { clientDetail } from "@panetally/persistence/queries/clients";
 import { invoiceDetail } from "@panetally/persistence/queries/documents";
 import { jobDetail, type JobDetail } from "@panetally/persistence/queries/job-detail";
 import { clientAccount } from "@panetally/persistence/queries/payments";
-import { yearReport } from "@panetally/persistence/queries/reports";
+import { periodReport } from "@panetally/persistence/queries/reports";
 import { aJob } from "@panetally/persistence/test/builders";
 import { expect, test } from "vitest";
 
@@ -87,7 +88,8 @@ async function expectAccountsToAgree(
   account: ClientAccount,
   cash: CashLog,
 ) {
-  const { monthlyRevenue } = await read(yearReport, { year: 2026 });
+  const { months } = await read(periodReport, { ...getYearPeriod(2026), basis: "payment" });
+  const monthlyRevenue = months.map(({ revenue }) => revenue);
   const sumMonth = (index: number) =>
     sumOf(
       cash.filter(({ day }) => Number(day.slice(5, 7)) === index + 1).map(({ amount }) => amount),

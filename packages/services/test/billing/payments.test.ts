@@ -1,5 +1,5 @@
 import { monthOf } from "@panetally/contracts/days";
-import { calculateBalance, calculateReceivedGroups } from "@panetally/contracts/payments/ledger";
+import { calculateBalance } from "@panetally/contracts/payments/ledger";
 import { summarizeGroups } from "@panetally/contracts/tax/groups";
 import { clientDetail } from "@panetally/persistence/queries/clients";
 import { invoiceDetail } from "@panetally/persistence/queries/documents";
@@ -37,7 +37,7 @@ test.each(cases)("$why", async ({ invoice: priced, entries, expect: expected }) 
   for (const month of entries.map(({ day }) => monthOf(day))) {
     const receivedGroups = ledger.payments
       .filter(({ paidAt }) => monthOf(paidAt) === month)
-      .flatMap((payment) => calculateReceivedGroups(invoice, ledger.payments, payment));
+      .flatMap(({ groups }) => groups);
     revenueByMonth[month] = await read(invoicesTotal, { paidMonth: month });
     taxReceivedByMonth[month] = summarizeGroups(receivedGroups).tax;
   }

@@ -101,9 +101,9 @@ test("a number issued between a restore and its undo is not issued again", async
 test("starting again gives the records of a first launch", async () => {
   const device = await resetAndRestart(await restoreOnNewDevice(SMALL_BUSINESS));
   const expected = await readUserData(await startDevice());
-  const expenseCategory = expected.expenseCategory.map(({ name }) => ({
+  const expenseCategory = expected.expenseCategory.map((category) => ({
+    ...category,
     id: expect.any(String),
-    name,
   }));
   expect(await readUserData(device)).toEqual({ ...expected, expenseCategory });
 });

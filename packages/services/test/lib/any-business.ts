@@ -13,6 +13,8 @@ import { applyLedger, type LedgerEntry } from "@panetally/contracts/payments/led
 import type { Payment } from "@panetally/contracts/payments/records";
 import { isStorable } from "@panetally/contracts/record-limits";
 import type { Settings } from "@panetally/contracts/settings/records";
+import { applyTax } from "@panetally/contracts/tax/groups";
+import { createUnnamedTax } from "@panetally/contracts/tax/rates";
 import { check } from "@panetally/contracts/validation";
 import { anAdjustment, anId, seededIds } from "@panetally/persistence/test/builders";
 import * as Schema from "effect/Schema";
@@ -66,10 +68,16 @@ const balanceStock = ({ material, stockAdjustment }: Lists) => [
 /** Each payment is followed by a refund of half of it. Sums of three stay within the limit. */
 function settleInvoices(lists: Lists): Lists {
   const limitAmount = (amount: number) => Math.ceil(amount / 4);
-  const payment = lists.payment.flatMap((record): Payment[] => [
-    { ...record, kind: "payment", amount: limitAmount(record.amount) },
-    { ...record, id: anId(), kind: "refund", amount: limitAmount(record.amount / 2) },
-  ]);
+  const payment = lists.payment
+    // A restore calculates the taxes of a payment that has none.
+    .map((record) => ({
+      ...record,
+      groups: [...record.groups, applyTax(createUnnamedTax(0), 0, true)],
+    }))
+    .flatMap((record): Payment[] => [
+      { ...record, kind: "payment", amount: limitAmount(record.amount) },
+      { ...record, id: anId(), kind: "refund", amount: limitAmount(record.amount / 2) },
+    ]);
   const creditNote = lists.creditNote.map((record) => ({
     ...record,
     amount: limitAmount(record.amount),

@@ -5,7 +5,7 @@ import type { Invoice, Line, Quote } from "@panetally/contracts/billing/records"
 import { calculateNetTotals } from "@panetally/contracts/billing/totals";
 import { ClientId, InvoiceId, JobId, LineId, QuoteId } from "@panetally/contracts/ids";
 import type { CreditNote, Payment } from "@panetally/contracts/payments/records";
-import { calculatePortionBetween } from "@panetally/contracts/tax/groups";
+import { calculatePortion, calculatePortionBetween } from "@panetally/contracts/tax/groups";
 import { createUnnamedTax } from "@panetally/contracts/tax/rates";
 import { aLine, anId, anInvoice, aQuote } from "@panetally/persistence/test/builders";
 
@@ -122,6 +122,7 @@ const payment: Payment = {
   paidAt: "2026-03-18",
   amount: 405_00,
   method: "transfer",
+  groups: calculatePortion(calculateNetTotals(finalInvoice), 405_00),
 };
 const creditNote: CreditNote = {
   ...entryFields,

@@ -21,6 +21,9 @@ export const aPurchase = (materialId: MaterialId, delta: number): StockChange =>
   direction: "add",
   delta,
   unitCost: null,
+  taxPercent: 0,
+  supplier: null,
+  createsExpense: true,
   note: null,
 });
 

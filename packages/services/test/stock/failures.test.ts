@@ -2,15 +2,18 @@ import { test } from "vitest";
 
 import type { Action } from "../../src/action";
 import { deleteJob } from "../../src/jobs/delete-job";
+import { takeUsagesAsActualCost } from "../../src/jobs/job-costs";
+import { recountStock } from "../../src/stock/adjust-stock";
 import {
   archiveMaterial,
   bringBackMaterial,
   createMaterial,
   deleteMaterial,
+  setBoughtToOrder,
   updateMaterial,
 } from "../../src/stock/materials";
 import { rememberMeasure } from "../../src/stock/remember-measure";
-import { deleteUsage, takeUsagesAsActualCost, updateUsage } from "../../src/stock/usages";
+import { deleteUsage, updateUsage } from "../../src/stock/usages";
 import { sqliteBooks } from "../lib/books";
 import { GLASS, stockroom } from "../lib/stockroom";
 import { expectAllOrNothing } from "../lib/suites";
@@ -27,6 +30,8 @@ test("a stock write that fails at any statement reports it and changes nothing",
     updateMaterial({ ...glass, name: "Clear glass", quantity: 4000 }),
     updateMaterial({ ...glass, quantity: 9000 }),
     takeUsagesAsActualCost({ jobId: job.id }),
+    recountStock({ materialId: glass.id, quantity: 8000, note: null }),
+    setBoughtToOrder({ id: glass.id, isBoughtToOrder: true }),
     rememberMeasure("in"),
     archiveMaterial(glass),
     bringBackMaterial(glass),

@@ -4,7 +4,8 @@ import { anId } from "@panetally/persistence/test/builders";
 import { expect, test } from "vitest";
 
 import { deleteJob } from "../../src/jobs/delete-job";
-import { deleteUsage, takeUsagesAsActualCost, updateUsage } from "../../src/stock/usages";
+import { takeUsagesAsActualCost } from "../../src/jobs/job-costs";
+import { deleteUsage, updateUsage } from "../../src/stock/usages";
 import { stockroom } from "../lib/stockroom";
 import { onEachRepository } from "../lib/suites";
 
@@ -68,7 +69,7 @@ onEachRepository("usages", (open) => {
     expect((await history()).slice(3)).toEqual(["usage 4000", "usage 1500"]);
   });
 
-  test("running low is reported once for each crossing, and only for a usage", async () => {
+  test("running low is reported once for each crossing, by a breakage too", async () => {
     const { books, usageOf, changeOf } = await stockroom(await open());
     const steps = [
       usageOf(7000),
@@ -82,7 +83,7 @@ onEachRepository("usages", (open) => {
     ];
     const reported = [];
     for (const step of steps) reported.push((await books.run(step)).ranLow?.quantity ?? null);
-    expect(reported).toEqual([3000, null, null, 2000, null, null, null, 1000]);
+    expect(reported).toEqual([3000, null, null, 2000, null, 2000, null, 1000]);
   });
 
   test("sizes are kept, and must make the quantity", async () => {

@@ -8,7 +8,7 @@ import type { Action } from "@panetally/services/action";
 import { useLayoutEffect, useState } from "react";
 
 import { createFields, topmost, valueAt, type Field } from "@/components/form/form-state";
-import { confirmAll, type Question } from "@/components/ui/dialog";
+import { askQuestions, type InputQuestion } from "@/components/form/questions";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useWrite } from "@/hooks/use-write";
 import { createStore } from "@/lib/store";
@@ -17,6 +17,8 @@ export type TypedKind = NumberKind | { readonly side: Measure };
 
 /** The number typed at a dotted path: null when blank, and when unreadable, which marks the field. */
 export type ReadNumber = (path: string, kind: TypedKind) => number | null;
+
+type Questions<Input> = ReadonlyArray<InputQuestion<NoInfer<Input>>>;
 
 export type FormOptions<Values, Input, Saved> = {
   /** What the fields hold at first, in their order on the screen. Numbers are text. */
@@ -27,7 +29,10 @@ export type FormOptions<Values, Input, Saved> = {
   /** The field that shows an issue, where its path in the input is another. */
   readonly getFieldPath?: (inputPath: string) => string;
   /** Asked before a valid input is saved. */
-  readonly listQuestions?: (input: NoInfer<Input>) => ReadonlyArray<Question>;
+  readonly listQuestions?: (
+    input: NoInfer<Input>,
+    values: NoInfer<Values>,
+  ) => Questions<Input> | Promise<Questions<Input>>;
   readonly toInput: (values: Values, number: ReadNumber) => Record<keyof NoInfer<Input>, unknown>;
   /** Null for a form that hands its input on without storing anything. */
   readonly save: ((input: Input) => Action<Saved>) | null;
@@ -125,10 +130,12 @@ export function useForm<Values, Input, Saved = Input>({
         state.set({ ...state.get(), clean: root.get(), isSaving: false });
         (instead ?? onSaved)(saved, root.get());
       };
-      const saveInput = (): void => {
-        if (save === null) return finish(input as Saved);
+      const saveInput = (answeredInput: Input): void => {
+        // A second tap can have been waiting for its questions while the first one saved.
+        if (closed.get()) return;
+        if (save === null) return finish(answeredInput as unknown as Saved);
         state.set({ ...state.get(), isSaving: true });
-        write.run(save(input), {
+        write.run(save(answeredInput), {
           onDone: finish,
           onFailure: (reason) => {
             state.set({ ...state.get(), isSaving: false });
@@ -137,7 +144,10 @@ export function useForm<Values, Input, Saved = Input>({
           },
         });
       };
-      confirmAll(listQuestions?.(input) ?? [], saveInput);
+      const questions = listQuestions?.(input, root.get()) ?? [];
+      if ("then" in questions)
+        void questions.then((loaded) => askQuestions(loaded, input, saveInput));
+      else askQuestions(questions, input, saveInput);
     },
     reset: (values) => {
       closed.set(false);

@@ -104,15 +104,6 @@ const asked = createStore<(Question & { readonly onConfirm: () => void }) | null
 export const confirm = (question: Question, onConfirm: () => void): void =>
   asked.set({ ...question, onConfirm });
 
-/** Asks each of `questions` in turn, and stops at the first that is not confirmed. */
-export function confirmAll(
-  [question, ...remaining]: ReadonlyArray<Question>,
-  onConfirm: () => void,
-): void {
-  if (question === undefined) onConfirm();
-  else confirm(question, () => confirmAll(remaining, onConfirm));
-}
-
 export const closeConfirmation = (): void => asked.set(null);
 
 export function ConfirmationHost(): ReactNode {

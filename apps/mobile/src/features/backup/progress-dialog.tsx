@@ -16,7 +16,7 @@ import { usePalette } from "@/theme/palette";
 import { radii } from "@/theme/tokens";
 
 export type Progress = {
-  readonly work: "backingUp" | "checking" | "restoring" | "resetting";
+  readonly work: "backingUp" | "checking" | "restoring" | "resetting" | "exporting" | "addingPhoto";
   readonly percent?: number;
   readonly onCancel?: () => void;
 };

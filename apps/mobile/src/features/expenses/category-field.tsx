@@ -33,8 +33,9 @@ function CategoryPicker({
   const { t } = useLocalizer();
   const searchStore = useLocalStore("");
   const [adding, setAdding] = useState(false);
-  const pick = ({ id, name }: ExpenseCategory): void => {
-    field.set({ id, name });
+  const pick = (category: ExpenseCategory): void => {
+    const { id, name, isForMaterials } = category;
+    field.set({ id, name, isForMaterials });
     onClose();
   };
   return adding ? (

@@ -2,7 +2,7 @@ import { CategoryInput } from "@panetally/contracts/expenses/inputs";
 import type { ExpenseCategory } from "@panetally/contracts/expenses/records";
 import type { CategoryRow } from "@panetally/persistence/queries/expenses";
 import { deleteCategory, saveCategory } from "@panetally/services/expenses/categories";
-import { formatCategoryName, parseCategoryName } from "@panetally/services/expenses/category-names";
+import { formatCategoryName } from "@panetally/services/expenses/category-names";
 import { useState, type ReactNode } from "react";
 
 import { FormSheet } from "@/components/form/form-sheet";
@@ -56,8 +56,8 @@ export function CategorySheet({
   const form = useForm({
     initial: { name: category ? formatCategoryName(category.name, t) : suggestedName },
     schema: CategoryInput,
-    toInput: ({ name }) => ({ id: category?.id ?? null, name: parseCategoryName(name, t) }),
-    save: saveCategory,
+    toInput: ({ name }) => ({ id: category?.id ?? null, name }),
+    save: (input: CategoryInput) => saveCategory(input, t),
     onSaved,
   });
   return (

@@ -1,36 +1,27 @@
-import type { Day } from "@panetally/contracts/days";
-import { ExpenseInput } from "@panetally/contracts/expenses/inputs";
-import type { ExpenseCategory } from "@panetally/contracts/expenses/records";
-import type { ExpenseRow } from "@panetally/persistence/queries/expenses";
+import { recentExpenseDetails, type ExpenseRow } from "@panetally/persistence/queries/expenses";
 import { formatCategoryName } from "@panetally/services/expenses/category-names";
-import { deleteExpense, saveExpense } from "@panetally/services/expenses/expenses";
+import { deleteExpense } from "@panetally/services/expenses/expenses";
 import type { ReactNode } from "react";
 
 import { DayField } from "@/components/form/day-field";
 import { FormScreen } from "@/components/form/form-screen";
+import { MoreFields } from "@/components/form/more-fields";
 import { NumberField } from "@/components/form/number-field";
-import { listDayQuestions } from "@/components/form/questions";
 import { TextField } from "@/components/form/text-field";
-import { useForm } from "@/components/form/use-form";
+import { Banner } from "@/components/ui/banner";
 import { IconButton } from "@/components/ui/button";
 import { confirm } from "@/components/ui/dialog";
 import { CategoryField } from "@/features/expenses/category-field";
+import { ExpenseTaxField } from "@/features/expenses/expense-tax-field";
+import { ReceiptField } from "@/features/expenses/receipt-field";
+import { useExpenseForm } from "@/features/expenses/use-expense-form";
 import { JobField, type PickedJob } from "@/features/job-form/job-field";
+import { SupplierField } from "@/features/purchasing/supplier-field";
 import { useLeaveDeleted } from "@/hooks/use-deleted-routes";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useToday } from "@/hooks/use-today";
+import { useQuery } from "@/hooks/use-query";
 import { useWrite } from "@/hooks/use-write";
-import { goBack } from "@/lib/go-back";
 import { matchRecordRoutes } from "@/lib/obsolete-routes";
-import { toast } from "@/lib/toast-queue";
-
-type Values = {
-  readonly amount: string;
-  readonly categoryId: ExpenseCategory | null;
-  readonly date: Day | null;
-  readonly jobId: PickedJob | null;
-  readonly note: string;
-};
 
 type DeleteExpenseProps = { readonly expense: ExpenseRow; readonly onDone: () => void };
 
@@ -66,34 +57,10 @@ type ExpenseFormProps = {
 };
 
 export function ExpenseForm({ expense, job }: ExpenseFormProps): ReactNode {
-  const localizer = useLocalizer();
-  const { t, numbers } = localizer;
-  const today = useToday();
-  const initial: Values = {
-    amount: expense ? numbers.toField(expense.amount, "money") : "",
-    categoryId: expense?.category ?? null,
-    date: expense?.date ?? today,
-    jobId: job && { id: job.id, title: job.title },
-    note: expense?.note ?? "",
-  };
-  const form = useForm({
-    initial,
-    schema: ExpenseInput,
-    toInput: (values, number) => ({
-      ...values,
-      id: expense?.id ?? null,
-      amount: number("amount", "money"),
-      categoryId: values.categoryId?.id,
-      jobId: values.jobId?.id ?? null,
-    }),
-    listQuestions: ({ date }) =>
-      date === expense?.date ? [] : listDayQuestions(date, today, localizer),
-    save: saveExpense,
-    onSaved: () => {
-      toast(t("common.saved"));
-      goBack("/more/expenses");
-    },
-  });
+  const { t } = useLocalizer();
+  const form = useExpenseForm(expense, job);
+  const usesDetails = useQuery(recentExpenseDetails, null).data?.hasDetails;
+
   const leaveDeleted = useLeaveDeleted();
   const closeDeleted = ({ id }: ExpenseRow): void => {
     // Edits to an expense that is gone are not worth a question.
@@ -115,8 +82,26 @@ export function ExpenseForm({ expense, job }: ExpenseFormProps): ReactNode {
       />
       <CategoryField field={form.at("categoryId")} />
       <DayField field={form.at("date")} label={t("expenses.date")} />
-      <JobField field={form.at("jobId")} />
+      {expense?.purchaseId ? (
+        <Banner
+          detail={t("expenses.fromPurchaseHint")}
+          icon="stock"
+          message={t("expenses.fromPurchase")}
+        />
+      ) : (
+        <JobField field={form.at("jobId")} />
+      )}
       <TextField content="lines" field={form.at("note")} label={t("common.note")} />
+      <MoreFields
+        isExpanded={Boolean(
+          usesDetails || expense?.tax || expense?.supplier || expense?.receiptFileName,
+        )}
+        label={t("expenses.details")}
+      >
+        <ExpenseTaxField amountField={form.at("amount")} field={form.at("tax")} />
+        <SupplierField field={form.at("supplier")} />
+        <ReceiptField field={form.at("receipt")} />
+      </MoreFields>
     </FormScreen>
   );
 }

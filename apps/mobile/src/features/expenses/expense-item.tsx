@@ -3,7 +3,9 @@ import { formatCategoryName } from "@panetally/services/expenses/category-names"
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
+import { Badge } from "@/components/ui/badge";
 import { LedgerRow } from "@/components/ui/ledger-row";
+import { dotted } from "@/components/ui/row";
 import { Amount, Text } from "@/components/ui/text";
 import { useLocalizer } from "@/hooks/use-localizer";
 
@@ -15,11 +17,11 @@ type ExpenseItemProps = {
 
 export function ExpenseItem({ expense, place }: ExpenseItemProps): ReactNode {
   const { t, format } = useLocalizer();
-  const { id, date, amount, note, category, job } = expense;
+  const { id, date, amount, note, category, job, supplier, receiptFileName } = expense;
   return (
     <LedgerRow
-      detail={format.day(date)}
-      detailEnd={null}
+      detail={dotted(format.day(date), supplier)}
+      detailEnd={receiptFileName === null ? null : <Badge label={t("expenses.receipt.title")} />}
       onPress={() => router.navigate(`/more/expenses/${id}`)}
       testID="row"
       title={formatCategoryName(category.name, t)}

@@ -1,17 +1,6 @@
 import type { Quantity } from "@panetally/contracts/numbers";
-import {
-  DIRECTIONS,
-  FIXED_DIRECTION,
-  signed,
-  StockChange,
-  type Direction,
-} from "@panetally/contracts/stock/inputs";
-import {
-  ADJUSTMENT_REASONS,
-  type AdjustmentReason,
-  type Material,
-} from "@panetally/contracts/stock/records";
-import { adjustStock } from "@panetally/services/stock/adjust-stock";
+import { DIRECTIONS } from "@panetally/contracts/stock/inputs";
+import type { Material } from "@panetally/contracts/stock/records";
 import { useState, type ReactNode } from "react";
 
 import { SegmentsField } from "@/components/form/choice-field";
@@ -19,26 +8,22 @@ import { FormSheet } from "@/components/form/form-sheet";
 import { NumberField } from "@/components/form/number-field";
 import { TextField } from "@/components/form/text-field";
 import { usePicked, useValue } from "@/components/form/use-field";
-import { useForm } from "@/components/form/use-form";
-import { useTypedNumber } from "@/components/form/use-typed-number";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Shares } from "@/components/ui/layout";
-import { StockForecast, withoutShortage } from "@/features/inventory/stock-forecast";
+import { AdjustmentForecast } from "@/features/inventory/adjustment-forecast";
+import { PurchaseFields } from "@/features/inventory/purchase-fields";
+import { withoutShortage } from "@/features/inventory/stock-forecast";
+import {
+  getDirection,
+  useAdjustmentForm,
+  type AdjustmentMode,
+} from "@/features/inventory/use-adjustment-form";
 import { useLowStockAlert } from "@/features/inventory/use-low-stock-alert";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { toast } from "@/lib/toast-queue";
 
-type TypedChange = {
-  readonly reason: AdjustmentReason;
-  readonly direction: Direction;
-  readonly delta: string;
-  readonly unitCost: string;
-  readonly note: string;
-};
-
-const directionOf = ({ reason, direction }: TypedChange): Direction =>
-  FIXED_DIRECTION[reason] ?? direction;
+const MODES: ReadonlyArray<AdjustmentMode> = ["purchase", "usage", "correction", "recount"];
 
 type AdjustStockSheetProps = {
   readonly material: Material;
@@ -48,36 +33,17 @@ type AdjustStockSheetProps = {
 };
 
 export function AdjustStockSheet({ material, toBuy, onClose }: AdjustStockSheetProps): ReactNode {
-  const { t, format, numbers } = useLocalizer();
+  const { t, format } = useLocalizer();
   const alertIfLow = useLowStockAlert();
-  const initial: TypedChange = {
-    reason: "purchase",
-    direction: "add",
-    delta: numbers.toField(toBuy ?? null, "quantity"),
-    unitCost: numbers.toField(material.unitCost, "money"),
-    note: "",
-  };
-  const form = useForm({
-    initial,
-    schema: StockChange,
-    toInput: (values, number) => ({
-      ...values,
-      materialId: material.id,
-      direction: directionOf(values),
-      delta: number("delta", "quantity"),
-      unitCost: values.reason === "purchase" ? number("unitCost", "money") : null,
-    }),
-    save: adjustStock,
-    onSaved: (news) => {
-      if (toBuy === undefined) toast(t("inventory.adjust.done"));
-      alertIfLow(news);
-      onClose();
-    },
+  const form = useAdjustmentForm(material, toBuy ?? null, (result) => {
+    if (toBuy === undefined) toast(t("inventory.adjust.done"));
+    alertIfLow(result);
+    onClose();
   });
+
   const reason = useValue(form.at("reason"));
-  const direction = usePicked(form, directionOf);
-  const delta = signed({ direction, delta: useTypedNumber(form.at("delta"), "quantity") });
-  const inStock = format.quantityOf(material.quantity, material.unit);
+  const direction = usePicked(form, getDirection);
+  const unit = format.unit(material.unit);
 
   return (
     <FormSheet
@@ -87,7 +53,7 @@ export function AdjustStockSheet({ material, toBuy, onClose }: AdjustStockSheetP
     >
       {toBuy === undefined ? (
         <SegmentsField
-          choices={ADJUSTMENT_REASONS.map((value) => ({
+          choices={MODES.map((value) => ({
             value,
             label: t(`inventory.reason.${value}`),
           }))}
@@ -104,23 +70,34 @@ export function AdjustStockSheet({ material, toBuy, onClose }: AdjustStockSheetP
         />
       ) : null}
       <Shares>
-        <NumberField
-          autoFocus
-          field={form.at("delta")}
-          kind="quantity"
-          label={t("inventory.quantityIn", { unit: format.unit(material.unit) })}
-          start={<Icon name={direction === "add" ? "add" : "minus"} size={16} />}
-        />
+        {reason === "recount" ? (
+          <NumberField
+            autoFocus
+            field={form.at("quantity")}
+            key="quantity"
+            kind="quantity"
+            label={t("inventory.adjust.counted", { unit })}
+          />
+        ) : (
+          <NumberField
+            autoFocus
+            field={form.at("delta")}
+            kind="quantity"
+            label={t("inventory.quantityIn", { unit })}
+            start={<Icon name={direction === "add" ? "add" : "minus"} size={16} />}
+          />
+        )}
         {reason === "purchase" ? (
-          <NumberField field={form.at("unitCost")} kind="money" label={t("inventory.unitCost")} />
+          <NumberField
+            field={form.at("unitCost")}
+            kind="money"
+            label={t("inventory.adjust.price")}
+          />
         ) : null}
       </Shares>
       <TextField content="lines" field={form.at("note")} label={t("common.note")} />
-      <StockForecast
-        delta={delta}
-        first={{ name: "stockNow", label: t("inventory.adjust.now"), value: inStock }}
-        material={material}
-      />
+      {reason === "purchase" ? <PurchaseFields form={form} /> : null}
+      <AdjustmentForecast form={form} material={material} />
     </FormSheet>
   );
 }

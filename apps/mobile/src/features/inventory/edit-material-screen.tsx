@@ -11,12 +11,16 @@ import {
   type TypedMaterial,
 } from "@/features/inventory/material-fields";
 import { RoutedMaterial, type MaterialProps } from "@/features/inventory/routed-material";
+import { useDuplicateQuestions } from "@/features/inventory/use-duplicate-questions";
+import { useLowStockAlert } from "@/features/inventory/use-low-stock-alert";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { goBack } from "@/lib/go-back";
 import { toast } from "@/lib/toast-queue";
 
 function EditMaterialForm({ material }: MaterialProps): ReactNode {
   const { t, numbers } = useLocalizer();
+  const alertIfLow = useLowStockAlert();
+  const listDuplicateQuestions = useDuplicateQuestions();
   const stored: TypedMaterial = {
     name: material.name,
     unit: material.unit,
@@ -34,8 +38,11 @@ function EditMaterialForm({ material }: MaterialProps): ReactNode {
       quantity:
         values.quantity === stored.quantity ? null : (number("quantity", "quantity") ?? undefined),
     }),
+    listQuestions: ({ name }) =>
+      name === material.name ? [] : listDuplicateQuestions(name, material.id),
     save: updateMaterial,
-    onSaved: () => {
+    onSaved: (result) => {
+      alertIfLow(result);
       toast(t("common.saved"));
       goBack(`/inventory/${material.id}`);
     },
@@ -55,7 +62,7 @@ function EditMaterialForm({ material }: MaterialProps): ReactNode {
       <MaterialFields
         form={form}
         underQuantity={<AdjustStockButton material={material} />}
-        unitLocked={material.hasUsages}
+        unitLocked={material.hasUsages || material.hasMovedStock}
       />
     </FormScreen>
   );

@@ -10,6 +10,7 @@ import { usePicked, useValue } from "@/components/form/use-field";
 import { useForm, type Form, type ReadNumber } from "@/components/form/use-form";
 import { Column } from "@/components/ui/layout";
 import { UnitField } from "@/features/inventory/unit-field";
+import { useDuplicateQuestions } from "@/features/inventory/use-duplicate-questions";
 import { useLocalizer } from "@/hooks/use-localizer";
 
 export type TypedMaterial = Readonly<Record<keyof NewMaterial, string>>;
@@ -29,10 +30,12 @@ export function useNewMaterialForm(
   name: string,
   onSaved: (material: Material) => void,
 ): Form<TypedMaterial, Material> {
+  const listDuplicateQuestions = useDuplicateQuestions();
   return useForm({
     initial: { name, unit: "piece", quantity: "", unitCost: "", lowStockThreshold: "" },
     schema: NewMaterial,
     toInput: parseMaterialFields,
+    listQuestions: (material) => listDuplicateQuestions(material.name),
     save: createMaterial,
     onSaved,
   });
@@ -63,7 +66,7 @@ export function MaterialFields({
       <UnitField
         disabled={unitLocked}
         field={form.at("unit")}
-        hint={unitLocked ? t("inventory.unitLocked") : undefined}
+        hint={unitLocked ? t("errors.field.unitInUse") : undefined}
         label={t("inventory.unit")}
       />
       <Column>

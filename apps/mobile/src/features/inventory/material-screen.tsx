@@ -1,6 +1,6 @@
-import { isLow, calculateStockValue } from "@panetally/contracts/stock/value";
+import { calculateStockValue, isLow } from "@panetally/contracts/stock/value";
 import { stockHistory } from "@panetally/persistence/queries/stock-history";
-import { bringBackMaterial } from "@panetally/services/stock/materials";
+import { bringBackMaterial, setBoughtToOrder } from "@panetally/services/stock/materials";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -11,6 +11,7 @@ import { Column, Inline } from "@/components/ui/layout";
 import { PagedList } from "@/components/ui/paged-list";
 import { Row } from "@/components/ui/row";
 import { Header } from "@/components/ui/screen";
+import { SwitchRow } from "@/components/ui/switch-row";
 import { Amount, Figure, Text } from "@/components/ui/text";
 import { Tiles } from "@/components/ui/tile";
 import { AdjustStockButton } from "@/features/inventory/adjust-stock";
@@ -56,9 +57,18 @@ function MaterialFigures({ material }: MaterialProps): ReactNode {
             end={<Amount testID="figure-unitCost" value={material.unitCost} />}
             title={t("inventory.unitCost")}
           />
-          <Row
-            end={<Figure>{format.quantityOf(material.lowStockThreshold, unit)}</Figure>}
-            title={t("inventory.threshold")}
+          {material.isBoughtToOrder ? null : (
+            <Row
+              end={<Figure>{format.quantityOf(material.lowStockThreshold, unit)}</Figure>}
+              title={t("inventory.threshold")}
+            />
+          )}
+          <SwitchRow
+            details={[t("inventory.boughtToOrderHint")]}
+            onChange={(isBoughtToOrder) => write.run(setBoughtToOrder({ id, isBoughtToOrder }))}
+            testID="field-isBoughtToOrder"
+            title={t("inventory.boughtToOrder")}
+            value={material.isBoughtToOrder}
           />
         </Rows>
       </Column>

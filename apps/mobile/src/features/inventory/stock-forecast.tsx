@@ -12,7 +12,7 @@ import { useLocalizer } from "@/hooks/use-localizer";
 import { usePalette } from "@/theme/palette";
 import { radii } from "@/theme/tokens";
 
-type ForecastLineProps = {
+export type ForecastLineProps = {
   readonly name: string;
   readonly label: string;
   readonly value: string;
@@ -41,11 +41,12 @@ function ForecastLine({ name, label, value, badge }: ForecastLineProps): ReactNo
 type StockForecastProps = {
   readonly material: Material;
   readonly delta: number;
-  readonly first: ForecastLineProps;
+  /** Shown above the stock that is left. */
+  readonly lines: ReadonlyArray<ForecastLineProps>;
 };
 
 /** What saving would leave in stock, or how much is missing. */
-export function StockForecast({ material, delta, first }: StockForecastProps): ReactNode {
+export function StockForecast({ material, delta, lines }: StockForecastProps): ReactNode {
   const { t, format } = useLocalizer();
   const { quiet } = usePalette();
   const after = applyStockDelta(material, delta);
@@ -58,7 +59,9 @@ export function StockForecast({ material, delta, first }: StockForecastProps): R
   }
   return (
     <Column gap={4} style={[styles.panel, { backgroundColor: quiet }]}>
-      <ForecastLine {...first} />
+      {lines.map((line) => (
+        <ForecastLine key={line.name} {...line} />
+      ))}
       <ForecastLine
         badge={<StockBadge material={after} />}
         label={t("inventory.stockAfter")}

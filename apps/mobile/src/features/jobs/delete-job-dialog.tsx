@@ -25,7 +25,8 @@ export function DeleteJobDialog({
   const write = useWrite();
   const leaveDeleted = useLeaveDeleted();
   const { data: usages = [], current } = useQuery(jobUsages, { jobId: job.id });
-  const [returnMaterials, setReturnMaterials] = useState(true);
+  // The materials of a completed job have been fitted.
+  const [returnMaterials, setReturnMaterials] = useState(job.status !== "completed");
   if (!current) return null;
 
   const leave = (): void => {

@@ -1,36 +1,51 @@
+import type { JobCosts } from "@panetally/contracts/jobs/costs";
 import { calculateMargin } from "@panetally/contracts/jobs/margin";
+import type { Localizer } from "@panetally/i18n/localizer";
 import type { JobDetail } from "@panetally/persistence/queries/job-detail";
 import type { ReactNode } from "react";
 
 import { Card, Section } from "@/components/ui/card";
 import { Divider } from "@/components/ui/layout";
+import { dotted } from "@/components/ui/row";
 import { SumLine } from "@/components/ui/sum-line";
 import { useLocalizer } from "@/hooks/use-localizer";
 
-export function JobMargin({ detail }: { readonly detail: JobDetail }): ReactNode {
-  const { t, format } = useLocalizer();
-  const { estimatedCost, actualCost } = detail.job;
-  const { revenue, cost, expenses, margin, isFinal, quotedMargin } = calculateMargin(detail);
-  const taxed = detail.invoices.some(
-    ({ status, taxable, total }) => status === "paid" && total > taxable,
+function describeCost(
+  { estimatedCost, actualCost, costSource }: JobCosts,
+  { t, format }: Localizer,
+): string {
+  return dotted(
+    costSource === "materials" && t("inventory.jobCost.follows"),
+    actualCost !== null &&
+      estimatedCost > 0 &&
+      t("jobs.margin.estimate", { amount: format.money(estimatedCost) }),
   );
-  const finalTone = margin < 0 ? "danger" : "success";
+}
+
+/** The headline is the last line: the expected profit, or else the profit, or else the margin that equals it. */
+export function JobMargin({ detail }: { readonly detail: JobDetail }): ReactNode {
+  const localizer = useLocalizer();
+  const { t, format } = localizer;
+  const { revenue, cost, expenses, margin, taxReceived, taxPaid, profit, isFinal, expectedProfit } =
+    calculateMargin(detail);
+  const finalTone = profit < 0 ? "danger" : "success";
+  const headlineProps =
+    expectedProfit === null
+      ? ({ variant: "result", tone: isFinal ? finalTone : "neutral" } as const)
+      : {};
+
   return (
     <Section title={t("jobs.margin.title")}>
       <Card>
         <SumLine
           label={t("jobs.margin.revenue")}
-          note={taxed ? t("jobs.margin.withTax") : undefined}
+          note={taxReceived > 0 ? t("jobs.margin.withTax") : undefined}
           value={format.money(revenue)}
         />
         <SumLine
-          label={t(actualCost === null ? "jobs.estimatedCost" : "jobs.actualCost")}
+          label={t(detail.job.actualCost === null ? "jobs.estimatedCost" : "jobs.actualCost")}
           name="cost"
-          note={
-            actualCost === null
-              ? undefined
-              : t("jobs.margin.estimate", { amount: format.money(estimatedCost) })
-          }
+          note={describeCost(detail.job, localizer)}
           value={format.money(-cost)}
         />
         <SumLine label={t("jobs.margin.expenses")} value={format.money(-expenses)} />
@@ -38,15 +53,36 @@ export function JobMargin({ detail }: { readonly detail: JobDetail }): ReactNode
         <SumLine
           label={t("jobs.margin.margin")}
           name="margin"
-          note={
-            quotedMargin === null
-              ? undefined
-              : t("jobs.margin.quoted", { amount: format.money(quotedMargin) })
-          }
-          tone={isFinal ? finalTone : "neutral"}
           value={format.money(margin)}
-          variant="result"
+          {...(profit === margin && headlineProps)}
         />
+        {profit === margin ? null : (
+          <>
+            {taxReceived === 0 ? null : (
+              <SumLine label={t("jobs.margin.taxReceived")} value={format.money(-taxReceived)} />
+            )}
+            {taxPaid === 0 ? null : (
+              <SumLine label={t("jobs.margin.taxPaid")} value={format.money(taxPaid)} />
+            )}
+            <Divider />
+            <SumLine
+              label={t("reports.figures.profit")}
+              name="profit"
+              value={format.money(profit)}
+              {...headlineProps}
+            />
+          </>
+        )}
+        {expectedProfit === null ? null : (
+          <SumLine
+            label={t("jobs.margin.expected")}
+            name="expectedProfit"
+            note={t("jobs.margin.expectedHint")}
+            tone={expectedProfit < 0 ? "warning" : "default"}
+            value={format.money(expectedProfit)}
+            variant="result"
+          />
+        )}
       </Card>
     </Section>
   );

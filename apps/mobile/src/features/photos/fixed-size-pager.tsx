@@ -30,7 +30,7 @@ export function FixedSizePager({
         HeaderComponent={() => header}
         imageIndex={first}
         images={uris.map((uri) => ({ uri }))}
-        onImageIndexChange={(index) => onShow(photos[index] ?? shown)}
+        onImageIndexChange={(index) => onShow?.(photos[index] ?? shown)}
         onRequestClose={onClose}
         visible={uris.length > 0}
       />

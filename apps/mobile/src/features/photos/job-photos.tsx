@@ -1,5 +1,5 @@
-import type { JobId, JobPhotoId } from "@panetally/contracts/ids";
-import { photosOfJob, type PhotoRow } from "@panetally/persistence/queries/photos";
+import type { JobId } from "@panetally/contracts/ids";
+import { photosOfJob } from "@panetally/persistence/queries/photos";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -9,17 +9,18 @@ import { Press } from "@/components/ui/press";
 import { AddPhotoRow } from "@/features/photos/add-photo-row";
 import { PhotoImage } from "@/features/photos/photo-image";
 import { PhotoViewer } from "@/features/photos/photo-viewer";
+import type { ShownPhoto } from "@/features/photos/shown-photo";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedQuery } from "@/hooks/use-paged-query";
 
 export function JobPhotos({ jobId }: { readonly jobId: JobId }): ReactNode {
   const { t } = useLocalizer();
   const queryResult = usePagedQuery(photosOfJob, { jobId });
-  const [shownId, setShownId] = useState<JobPhotoId | null>(null);
+  const [shownId, setShownId] = useState<string | null>(null);
   const photos = queryResult.data ?? [];
   const shown = photos.find(({ id }) => id === shownId);
 
-  const show = (photo: PhotoRow): void => {
+  const show = (photo: ShownPhoto): void => {
     setShownId(photo.id);
     if (photo === photos.at(-1)) queryResult.loadMore();
   };

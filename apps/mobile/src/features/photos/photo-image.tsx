@@ -1,16 +1,16 @@
-import type { PhotoRow } from "@panetally/persistence/queries/photos";
 import { Image, type ImageProps } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
+import type { ShownPhoto } from "@/features/photos/shown-photo";
 import { useAddresses } from "@/features/photos/use-addresses";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePalette } from "@/theme/palette";
 import { radii } from "@/theme/tokens";
 
 type PhotoImageProps = {
-  readonly photo: PhotoRow;
+  readonly photo: ShownPhoto;
   /** Only `whole` is never cropped. */
   readonly variant: "square" | "strip" | "whole";
   readonly onLoad?: ImageProps["onLoad"];
@@ -24,7 +24,11 @@ export function PhotoImage({ photo, variant, onLoad }: PhotoImageProps): ReactNo
   return (
     <View
       accessible
-      aria-label={photo.caption ?? t("photos.takenAt", { moment: format.moment(photo.takenAt) })}
+      aria-label={
+        "label" in photo
+          ? photo.label
+          : (photo.caption ?? t("photos.takenAt", { moment: format.moment(photo.takenAt) }))
+      }
       role="img"
       style={[styles.frame, styles[variant], !whole && { backgroundColor: quiet }]}
     >

@@ -1,11 +1,12 @@
-import type { PhotoRow } from "@panetally/persistence/queries/photos";
 import type { ReactNode } from "react";
 
+import type { ShownPhoto } from "@/features/photos/shown-photo";
+
 export type PhotoPagerProps = {
-  readonly photos: ReadonlyArray<PhotoRow>;
-  readonly shown: PhotoRow;
+  readonly photos: ReadonlyArray<ShownPhoto>;
+  readonly shown: ShownPhoto;
   readonly header: ReactNode;
   readonly footer: ReactNode;
-  readonly onShow: (photo: PhotoRow) => void;
+  readonly onShow?: (photo: ShownPhoto) => void;
   readonly onClose: () => void;
 };

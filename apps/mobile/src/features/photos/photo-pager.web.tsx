@@ -27,7 +27,7 @@ export function PhotoPager({ photos, shown, onShow, ...overlayProps }: PhotoPage
               <IconButton
                 icon={icon}
                 label={t(`photos.${name}`)}
-                onPress={() => onShow(neighbour)}
+                onPress={() => onShow?.(neighbour)}
                 repeatable
                 testID={`action-${name}Photo`}
               />

@@ -1,3 +1,4 @@
+import type { PhotoRow } from "@panetally/persistence/queries/photos";
 import { deletePhoto } from "@panetally/services/photos/photos";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -17,7 +18,9 @@ import { GUTTER } from "@/theme/tokens";
 import type { PhotoPagerProps } from "./photo-pager.types";
 
 /** On a phone the pager is a native modal that would cover a sheet or a dialog, so it makes way. */
-export function PhotoViewer(pager: Omit<PhotoPagerProps, "header" | "footer">): ReactNode {
+export function PhotoViewer(
+  pager: Omit<PhotoPagerProps, "header" | "footer"> & { readonly shown: PhotoRow },
+): ReactNode {
   const { photos, shown, onClose } = pager;
   const { t, format } = useLocalizer();
   const write = useWrite();

@@ -1,4 +1,3 @@
-import type { PhotoRow } from "@panetally/persistence/queries/photos";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -6,11 +5,12 @@ import { fitContainer, Gallery } from "react-native-zoom-toolkit";
 
 import { PagerOverlay } from "@/features/photos/pager-overlay";
 import { PhotoImage } from "@/features/photos/photo-image";
+import type { ShownPhoto } from "@/features/photos/shown-photo";
 
 import type { PhotoPagerProps } from "./photo-pager.types";
 
 type Size = { readonly width: number; readonly height: number };
-type PageProps = { readonly photo: PhotoRow; readonly containerSize: Size };
+type PageProps = { readonly photo: ShownPhoto; readonly containerSize: Size };
 
 /** Sized like its photo, because the gallery limits panning to the page's edges. */
 function Page({ photo, containerSize }: PageProps): ReactNode {
@@ -36,7 +36,7 @@ export function ResizablePager({
   const [containerSize, setContainerSize] = useState<Size>({ width: 0, height: 0 });
   // The gallery keeps its first `onIndexChange`, which therefore must not close over `photos`.
   const [activeIndex, setActiveIndex] = useState(photos.indexOf(shown));
-  const showPhoto = useEffectEvent((index: number) => onShow(photos[index] ?? shown));
+  const showPhoto = useEffectEvent((index: number) => onShow?.(photos[index] ?? shown));
   useEffect(() => showPhoto(activeIndex), [activeIndex]);
 
   return (

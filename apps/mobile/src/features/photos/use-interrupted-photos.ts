@@ -14,9 +14,20 @@ export function useInterruptedPhotos(): void {
     // A failed recovery leaves the journal and the files as they are, for the next launch.
     const recovery = await recoverPhotos().catch(() => null);
     if (recovery === null) return;
-    const { photos, pickerJobId, lostJobId } = recovery;
+    const { photos, pickerJobId, lostJobId, isReceiptLost } = recovery;
     if (photos.length > 0) await importPhotos(photos);
     if (pickerJobId !== null) router.navigate(`/jobs/${pickerJobId}`);
+    if (isReceiptLost) {
+      confirm(
+        {
+          title: t("photos.lostTitle"),
+          message: t("expenses.receipt.lost"),
+          action: t("expenses.receipt.toExpenses"),
+          dismiss: t("common.notNow"),
+        },
+        () => router.navigate("/more/expenses"),
+      );
+    }
     if (lostJobId !== null) {
       confirm(
         {

@@ -4,10 +4,9 @@ import { useState } from "react";
 
 import { useDatabase } from "@/hooks/use-database";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { isCausedByFullDisk } from "@/lib/device";
-import { encodePhoto } from "@/lib/encode-photo";
 import { dequeuePhotos, type QueuedPhoto } from "@/lib/photo-journal";
 import { toast } from "@/lib/toast-queue";
+import { tryEncodePhoto } from "@/lib/try-encode-photo";
 
 type PhotoIntake = {
   /** How many picked photos have yet to be stored. */
@@ -29,10 +28,8 @@ export function usePhotoIntake(): PhotoIntake {
     for (const [index, photo] of photos.entries()) {
       const { id, jobId, uri, takenAt } = photo;
       setPendingCount(photos.length - index);
-      const jpeg = await encodePhoto(uri).catch(async (error: unknown) =>
-        (await isCausedByFullDisk(error)) ? ("diskFull" as const) : null,
-      );
-      if (jpeg === null) continue;
+      const jpeg = await tryEncodePhoto(uri);
+      if (jpeg === "unreadable" || jobId === null) continue;
       if (jpeg === "diskFull") return reportNotAdded(t("errors.diskFull"));
       const outcome = await runAction(addPhoto({ id, jobId, jpeg, takenAt }));
       if (!outcome.ok) return reportNotAdded(describeFailure(outcome.failure, localizer));

@@ -1,34 +1,54 @@
-import type { YearReport } from "@panetally/persistence/queries/reports";
+import type { PeriodReport } from "@panetally/persistence/queries/reports";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Card } from "@/components/ui/card";
-import { Column, Split } from "@/components/ui/layout";
+import { Card, Section } from "@/components/ui/card";
+import { Split } from "@/components/ui/layout";
+import { Press } from "@/components/ui/press";
 import { Figure, Text } from "@/components/ui/text";
+import { openFigure } from "@/features/reports/open-figure";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePalette } from "@/theme/palette";
-import { radii } from "@/theme/tokens";
+import { GUTTER, minimum, radii } from "@/theme/tokens";
 
-export function JobMix({ jobsByType }: Pick<YearReport, "jobsByType">): ReactNode {
+export function JobMixSection({
+  report: { jobsByType, scope },
+}: {
+  readonly report: PeriodReport;
+}): ReactNode {
   const { t, format } = useLocalizer();
   const { hairline, outline } = usePalette();
-  const most = Math.max(...jobsByType.map(({ count }) => count));
+  if (jobsByType.length === 0) return null;
+  const maxCount = Math.max(...jobsByType.map(({ count }) => count));
   return (
-    <Card>
-      {jobsByType.map(({ type, count }) => (
-        <Column accessible gap={4} key={type}>
-          <Split end={<Figure testID={`figure-${type}`}>{format.count(count)}</Figure>}>
-            <Text>{t(`jobs.types.${type}`)}</Text>
-          </Split>
-          <View style={[styles.line, { backgroundColor: hairline }]}>
-            <View
-              style={[styles.line, { backgroundColor: outline, width: `${(100 * count) / most}%` }]}
-            />
-          </View>
-        </Column>
-      ))}
-    </Card>
+    <Section title={t("reports.figures.jobs")}>
+      <Card style={styles.card}>
+        {jobsByType.map(({ type, count }) => (
+          <Press
+            key={type}
+            onPress={() => openFigure(scope, { figure: "jobs", type })}
+            style={styles.item}
+          >
+            <Split end={<Figure testID={`figure-${type}`}>{format.count(count)}</Figure>}>
+              <Text>{t(`jobs.types.${type}`)}</Text>
+            </Split>
+            <View style={[styles.line, { backgroundColor: hairline }]}>
+              <View
+                style={[
+                  styles.line,
+                  { backgroundColor: outline, width: `${(100 * count) / maxCount}%` },
+                ]}
+              />
+            </View>
+          </Press>
+        ))}
+      </Card>
+    </Section>
   );
 }
 
-const styles = StyleSheet.create({ line: { borderRadius: radii.round, height: 4 } });
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingHorizontal: 0, paddingVertical: 8 },
+  item: { gap: 4, minHeight: minimum.touch, paddingHorizontal: GUTTER, paddingVertical: 8 },
+  line: { borderRadius: radii.round, height: 4 },
+});

@@ -1,40 +1,49 @@
-import { localNoon } from "@panetally/contracts/days";
-import { yearReport, type YearReport } from "@panetally/persistence/queries/reports";
+import {
+  getLastTwelveMonths,
+  type Period,
+  type ReportBasis,
+} from "@panetally/contracts/reports/periods";
+import { debtReport } from "@panetally/persistence/queries/debts";
+import { periodReport, type PeriodReport } from "@panetally/persistence/queries/reports";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 
-import { Rows, Section } from "@/components/ui/card";
-import { Chip } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Inline } from "@/components/ui/layout";
+import { Column, Inline } from "@/components/ui/layout";
 import { Loaded } from "@/components/ui/loaded";
-import { Row } from "@/components/ui/row";
 import { Screen } from "@/components/ui/screen";
-import { FittedFigure } from "@/components/ui/text";
-import { Tiles } from "@/components/ui/tile";
-import { JobMix } from "@/features/reports/job-mix";
-import { RevenueChart } from "@/features/reports/revenue-chart";
-import { YearSheet } from "@/features/reports/year-sheet";
+import { Tiles, type Tile } from "@/components/ui/tile";
+import { PeriodControl } from "@/features/periods/period-control";
+import { CashFlowChart } from "@/features/reports/cash-flow-chart";
+import { DebtSections } from "@/features/reports/debt-sections";
+import { ExportButton } from "@/features/reports/export-button";
+import { JobMixSection } from "@/features/reports/job-mix";
+import { openFigure } from "@/features/reports/open-figure";
+import { ProfitSection } from "@/features/reports/profit-section";
+import { TaxSection } from "@/features/reports/tax-section";
+import {
+  JobProfitSection,
+  QuotesSection,
+  TopClientsSection,
+} from "@/features/reports/work-sections";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 import { useToday } from "@/hooks/use-today";
 
-type ReportProps = { readonly report: YearReport; readonly thisMonth: number | null };
-
-function Report({ report, thisMonth }: ReportProps): ReactNode {
+function CashFlowSection({ report }: { readonly report: PeriodReport }): ReactNode {
   const { t, format } = useLocalizer();
-  const { revenue, monthlyRevenue, jobsByType, topClients } = report;
-  const anyPaid = topClients.length > 0;
+  const { scope, months, spending, topClients } = report;
+  const hasPayments = topClients.length > 0;
+  const createTile = (figure: "revenue" | "spending", name: string): Tile => ({
+    name,
+    label: t(`reports.figures.${figure}`),
+    value: format.money(report[figure]),
+    onPress: () => openFigure(scope, { figure }),
+  });
+
   return (
     <>
-      {anyPaid ? (
-        <Section title={t("reports.revenue")}>
-          <Tiles
-            tiles={[{ name: "total", label: t("reports.yearTotal"), value: format.money(revenue) }]}
-          />
-          <RevenueChart amounts={monthlyRevenue} thisMonth={thisMonth} />
-        </Section>
-      ) : (
+      {hasPayments ? null : (
         <EmptyState
           action={{
             label: t("reports.toInvoices"),
@@ -45,66 +54,50 @@ function Report({ report, thisMonth }: ReportProps): ReactNode {
           title={t("reports.empty")}
         />
       )}
-      {jobsByType.length === 0 ? null : (
-        <Section title={t("reports.jobsByType")}>
-          <JobMix jobsByType={jobsByType} />
-        </Section>
-      )}
-      {anyPaid ? (
-        <Section title={t("reports.topClients")}>
-          <Rows>
-            {topClients.map((client) => (
-              <Row
-                end={<FittedFigure variant="strong">{format.money(client.revenue)}</FittedFigure>}
-                key={client.clientId}
-                mark={null}
-                onPress={() => router.navigate(`/clients/${client.clientId}`)}
-                testID="row"
-                title={client.name}
-                variant="record"
-              />
-            ))}
-          </Rows>
-        </Section>
+      {hasPayments || spending > 0 ? (
+        <Column>
+          <Tiles tiles={[createTile("revenue", "total"), createTile("spending", "spending")]} />
+          {months.length > 1 ? <CashFlowChart key={scope.from + scope.to} report={report} /> : null}
+        </Column>
       ) : null}
     </>
   );
 }
 
 export function ReportsScreen(): ReactNode {
-  const { t, format } = useLocalizer();
-  const today = localNoon(useToday());
-  const thisYear = today.getFullYear();
-  const [year, setYear] = useState(thisYear);
-  const [choosing, setChoosing] = useState(false);
-  const queryResult = useQuery(yearReport, { year });
+  const { t } = useLocalizer();
+  const today = useToday();
+  const [pickedPeriod, setPickedPeriod] = useState<Period | null>(null);
+  const [basis, setBasis] = useState<ReportBasis>("payment");
+  const period = pickedPeriod ?? getLastTwelveMonths(today);
+  const scope = { ...period, basis };
+  const reportResult = useQuery(periodReport, scope);
+  const debtsResult = useQuery(debtReport, { today });
+
   return (
     <Screen title={t("common.more.reports")}>
-      <Inline>
-        <Chip
-          label={format.year(year)}
-          onPress={() => setChoosing(true)}
-          opens
-          testID="field-year"
-        />
-      </Inline>
-      <Loaded queryResult={queryResult}>
+      <Column>
+        <Inline>
+          <PeriodControl onChange={setPickedPeriod} period={period} testID="field-year" />
+        </Inline>
+        <ExportButton scope={scope} />
+      </Column>
+      <Loaded queryResult={reportResult}>
         {(report) => (
-          <Report
-            key={report.year}
-            report={report}
-            thisMonth={report.year === thisYear ? today.getMonth() + 1 : null}
-          />
+          <>
+            <CashFlowSection report={report} />
+            <ProfitSection onBasisChange={setBasis} report={report} />
+            <TaxSection report={report} />
+            <Loaded queryResult={debtsResult}>
+              {(debts) => <DebtSections debts={debts} scope={report.scope} />}
+            </Loaded>
+            <QuotesSection report={report} />
+            <JobMixSection report={report} />
+            <JobProfitSection report={report} />
+            <TopClientsSection report={report} />
+          </>
         )}
       </Loaded>
-      {choosing ? (
-        <YearSheet
-          onClose={() => setChoosing(false)}
-          onPick={setYear}
-          thisYear={thisYear}
-          value={year}
-        />
-      ) : null}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
-import { getJobCost, type JobCosts } from "@panetally/contracts/jobs/margin";
+import { getJobCost, type JobCosts } from "@panetally/contracts/jobs/costs";
 import type { Job } from "@panetally/contracts/jobs/records";
 import type { Money } from "@panetally/contracts/numbers";
-import { takeUsagesAsActualCost } from "@panetally/services/stock/usages";
+import { takeUsagesAsActualCost } from "@panetally/services/jobs/job-costs";
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/banner";
@@ -14,11 +14,11 @@ export type CostedJob = Pick<Job, "id"> & JobCosts;
 
 type CostNoticeProps = { readonly job: CostedJob; readonly materialsTotal: Money };
 
-/** Says when the materials alone have passed the job's cost figure, and offers to mend it. */
+/** Offers to let the job's cost follow its materials, with a warning once they alone have passed it. */
 export function CostNotice({ job, materialsTotal }: CostNoticeProps): ReactNode {
   const { t, format } = useLocalizer();
   const write = useWrite();
-  if (materialsTotal <= getJobCost(job)) return null;
+  if (job.costSource === "materials" || materialsTotal === 0) return null;
 
   const hasActualCost = job.actualCost !== null;
   const overEstimate = job.estimatedCost === 0 ? "noCost" : "overEstimate";
@@ -41,10 +41,12 @@ export function CostNotice({ job, materialsTotal }: CostNoticeProps): ReactNode 
 
   return (
     <>
-      <Banner message={t(`inventory.jobCost.${passed}`, { cost })} tone="warning" />
+      {materialsTotal > getJobCost(job) ? (
+        <Banner message={t(`inventory.jobCost.${passed}`, { cost })} tone="warning" />
+      ) : null}
       <Button
         label={t("inventory.jobCost.take")}
-        onPress={hasActualCost ? askFirst : take}
+        onPress={hasActualCost && job.actualCost !== materialsTotal ? askFirst : take}
         testID="action-takeAsActualCost"
       />
     </>

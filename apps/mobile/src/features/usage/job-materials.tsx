@@ -9,6 +9,7 @@ import { Row } from "@/components/ui/row";
 import { Amount, Text } from "@/components/ui/text";
 import { SizeRows } from "@/features/sizes/size-rows";
 import { CostNotice, type CostedJob } from "@/features/usage/cost-notice";
+import { NoCostBanner } from "@/features/usage/no-cost-banner";
 import { UsageSheet } from "@/features/usage/usage-sheet";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
@@ -63,6 +64,9 @@ export function JobMaterials({ job }: { readonly job: CostedJob }): ReactNode {
           </Rows>
         )}
       </Loaded>
+      {queryResult.data?.map((usage) => (
+        <NoCostBanner key={usage.id} usage={usage} />
+      ))}
       <CostNotice job={job} materialsTotal={total} />
       {sheet ? (
         <UsageSheet edited={sheet.edited} jobId={job.id} onClose={() => setSheet(undefined)} />

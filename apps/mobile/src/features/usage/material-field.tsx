@@ -1,6 +1,7 @@
 import type { MaterialId } from "@panetally/contracts/ids";
 import type { Material } from "@panetally/contracts/stock/records";
 import { materialChoices } from "@panetally/persistence/queries/stock";
+import { bringBackMaterial } from "@panetally/services/stock/materials";
 import { useState, type ReactNode } from "react";
 
 import { FormSheet } from "@/components/form/form-sheet";
@@ -8,6 +9,7 @@ import type { Field } from "@/components/form/form-state";
 import { PickerField } from "@/components/form/picker-field";
 import { useValue } from "@/components/form/use-field";
 import { Rows } from "@/components/ui/card";
+import { confirm } from "@/components/ui/dialog";
 import { Column } from "@/components/ui/layout";
 import { RecordOptions, RecordSheet, type PickerOptionsProps } from "@/components/ui/record-sheet";
 import { Row } from "@/components/ui/row";
@@ -18,6 +20,7 @@ import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedQuery } from "@/hooks/use-paged-query";
 import { useQuery } from "@/hooks/use-query";
 import { useLocalStore } from "@/hooks/use-store";
+import { useWrite } from "@/hooks/use-write";
 
 type PickProps = { readonly onPick: (material: Material) => void };
 type PickSheetProps = PickProps & { readonly onClose: () => void };
@@ -50,13 +53,26 @@ function NewMaterialSheet({
   );
 }
 
-function MaterialOptions(props: PickerOptionsProps<Material>): ReactNode {
+function MaterialOptions({ onPick, ...props }: PickerOptionsProps<Material>): ReactNode {
   const { t } = useLocalizer();
+  const write = useWrite();
+  const pickMaterial = (material: Material): void => {
+    if (material.archivedAt === null) return onPick(material);
+    confirm(
+      {
+        title: t("inventory.archive.bringBackTitle", { name: material.name }),
+        action: t("inventory.archive.bringBack"),
+      },
+      () => write.run(bringBackMaterial(material), { onDone: () => onPick(material) }),
+    );
+  };
+
   const queryResult = usePagedQuery(materialChoices, {}, { searchStore: props.searchStore });
   return (
     <RecordOptions
       describe={(material) => ({ title: material.name, end: <InStock material={material} /> })}
       empty={{ icon: "stock", title: t("inventory.empty") }}
+      onPick={pickMaterial}
       queryResult={queryResult}
       {...props}
     />

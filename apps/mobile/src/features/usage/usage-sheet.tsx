@@ -7,6 +7,7 @@ import { deleteUsage } from "@panetally/services/stock/usages";
 import { useState, type ReactNode } from "react";
 
 import { FormSheet } from "@/components/form/form-sheet";
+import { NumberField } from "@/components/form/number-field";
 import { TextField } from "@/components/form/text-field";
 import { useValue } from "@/components/form/use-field";
 import { useTypedNumber } from "@/components/form/use-typed-number";
@@ -73,7 +74,9 @@ export function UsageSheet({ jobId, edited, onClose }: UsageSheetProps): ReactNo
   const measured = { quantity: form.at("quantity"), sizes: form.at("sizes") };
   const sizes = useValue(measured.sizes);
   const quantity = useTypedNumber(measured.quantity, "quantity");
-  const forecast = material && forecastUsage(material, quantity, edited);
+  const unitCostAtUse = useTypedNumber(form.at("unitCostAtUse"), "money");
+  const forecast =
+    material && forecastUsage(material, quantity, edited && { ...edited, unitCostAtUse });
 
   const otherAction = edited ? (
     <DeleteUsageButton onDone={onClose} usage={edited} />
@@ -110,6 +113,8 @@ export function UsageSheet({ jobId, edited, onClose }: UsageSheetProps): ReactNo
             name={material?.name}
             onPick={(picked) => {
               form.at("materialId").set(picked.id);
+              // 3.24 m² of mirror are not 3.24 hinges. Sizes that fit the new unit fill the quantity in again.
+              if (picked.unit !== unit) measured.quantity.set("");
               applySizes({ ...measured, unit: picked.unit }, numbers);
             }}
           />
@@ -139,14 +144,23 @@ export function UsageSheet({ jobId, edited, onClose }: UsageSheetProps): ReactNo
             ) : null}
           </Column>
         )}
+        {edited ? (
+          <NumberField
+            field={form.at("unitCostAtUse")}
+            kind="money"
+            label={t("inventory.unitCost")}
+          />
+        ) : null}
         {material && forecast ? (
           <StockForecast
             delta={forecast.delta}
-            first={{
-              name: "usageCost",
-              label: t("inventory.usage.cost"),
-              value: format.money(forecast.cost),
-            }}
+            lines={[
+              {
+                name: "usageCost",
+                label: t("inventory.usage.cost"),
+                value: format.money(forecast.cost),
+              },
+            ]}
             material={material}
           />
         ) : null}

@@ -1,5 +1,5 @@
 import type { JobId, MaterialId } from "@panetally/contracts/ids";
-import { NewUsage } from "@panetally/contracts/stock/inputs";
+import { UsageFormInput } from "@panetally/contracts/stock/inputs";
 import type { MaterialUsage, Sizes } from "@panetally/contracts/stock/records";
 import type { StockMoveResult } from "@panetally/services/stock/move-stock";
 import { logUsage, updateUsage } from "@panetally/services/stock/usages";
@@ -14,9 +14,17 @@ type TypedUsage = {
   readonly quantity: string;
   readonly sizes: Sizes | null;
   readonly note: string;
+  /** Shown only for a stored usage. A new one takes its material's cost. */
+  readonly unitCostAtUse: string;
 };
 
-const BLANK: TypedUsage = { materialId: null, quantity: "", sizes: null, note: "" };
+const BLANK: TypedUsage = {
+  materialId: null,
+  quantity: "",
+  sizes: null,
+  note: "",
+  unitCostAtUse: "0",
+};
 
 type UsageForm = {
   readonly form: Form<TypedUsage, StockMoveResult>;
@@ -38,17 +46,23 @@ export function useUsageForm(
       alertIfLow(news);
       next();
     };
-  const form = useForm<TypedUsage, NewUsage, StockMoveResult>({
+  const form = useForm<TypedUsage, UsageFormInput, StockMoveResult>({
     initial: edited
       ? {
           materialId: edited.materialId,
           quantity: numbers.toField(edited.quantity, "quantity"),
           sizes: edited.sizes,
           note: edited.note ?? "",
+          unitCostAtUse: numbers.toField(edited.unitCostAtUse, "money"),
         }
       : BLANK,
-    schema: NewUsage,
-    toInput: (values, number) => ({ ...values, jobId, quantity: number("quantity", "quantity") }),
+    schema: UsageFormInput,
+    toInput: (values, number) => ({
+      ...values,
+      jobId,
+      quantity: number("quantity", "quantity"),
+      unitCostAtUse: number("unitCostAtUse", "money"),
+    }),
     save: (usage) => (edited ? updateUsage({ ...usage, id: edited.id }) : logUsage(usage)),
     onSaved: announceThen(onSaved),
   });

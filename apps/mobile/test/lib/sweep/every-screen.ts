@@ -141,7 +141,12 @@ async function stock(
   await visit("material", `/inventory/${glass.id}`);
   await inspectOverlay("archive", "action-archive");
   await see("adjust-stock", "action-adjustStock");
+  await fillAll(app, { delta: "600", unitCost: "9000000" });
+  await see("priced-purchase");
   await see("correct-stock", "option-correction");
+  await see("recount", "option-recount");
+  await app.tap("close");
+  await app.tap("confirm");
   await visit("edit-material", `/inventory/${glass.id}/edit`);
 
   await app.navigate(busyJob);
@@ -171,8 +176,16 @@ async function more({ app, see, visit, inspectOverlay }: Tour, books: Books) {
   await see("edit-expense", "back", "row");
   await inspectOverlay("delete-expense", "action-delete");
 
+  await visit("purchase-expense", books.receiptExpense);
+  await see("receipt", "photo");
+  await app.tap("close");
   await visit("reports", "/more/reports");
-  await inspectOverlay("years", "field-year");
+  await see("periods", "field-year");
+  await inspectOverlay("tax-year", "option-taxYear");
+  await inspectOverlay("two-dates", "option-custom");
+  await see("quarter", "option-quarter");
+  await inspectOverlay("export", "action-export");
+  await see("figure-rows", "figure-profit");
 
   await visit("recovery", "/more/settings/recovery");
   await visit("settings", "/more/settings");

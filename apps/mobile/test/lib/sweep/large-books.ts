@@ -6,14 +6,14 @@ export const TODAY = "2027-09-28";
 
 // Cents become rupiah, so that a month's revenue runs to billions.
 const INFLATION = 1000;
-const MONEY_FIELDS = new Set(["unitCost", "unitCostAtUse", "amount"]);
+const MONEY_FIELDS = new Set(["unitCost", "unitCostAtUse", "amount", "tax"]);
 
 /** A sample business with long amounts, and the records that show each state of a screen. */
 export function largeBooks(language: Language) {
   const sample = sampleBusiness({ jobs: 100, years: 1, today: TODAY, priceFactor: INFLATION });
-  const { material, materialUsage, expense } = sample.lists;
+  const { material, materialUsage, stockAdjustment, expense } = sample.lists;
   const costLists = JSON.parse(
-    JSON.stringify({ material, materialUsage, expense }),
+    JSON.stringify({ material, materialUsage, stockAdjustment, expense }),
     (key, value) => (MONEY_FIELDS.has(key) ? value * INFLATION : value),
   );
   const lists: typeof sample.lists = { ...sample.lists, ...costLists };
@@ -46,6 +46,7 @@ export function largeBooks(language: Language) {
     partPaidInvoice: lists.invoice.find(
       ({ status, paidAmount }) => status !== "paid" && paidAmount > 0,
     )!,
+    receiptExpense: `/more/expenses/${lists.expense.find(({ receiptFileName }) => receiptFileName)!.id}`,
     creditedInvoice: `/more/invoices/${lists.creditNote.at(-1)!.invoiceId}`,
   };
 }

@@ -69,9 +69,10 @@ export function createConstraintChecker(): ConstraintChecker {
 
     return (record, index) => {
       const repeated = uniqueFields.find(({ field, values, isFileName }) => {
+        if (record[field] === null) return false;
         // On iOS, the two Unicode forms of an accented letter name the same file.
         const value = isFileName ? String(record[field]).normalize("NFC") : record[field];
-        const isRepeated = value !== null && values.has(value);
+        const isRepeated = values.has(value);
         values.add(value);
         return isRepeated;
       });

@@ -1,6 +1,7 @@
 import { COUNTED, type RecordCounts } from "@panetally/contracts/backup/format";
 import { advanceSequences } from "@panetally/contracts/backup/sequences";
 import { SERIES } from "@panetally/contracts/billing/numbering";
+import type { Expense } from "@panetally/contracts/expenses/records";
 import { getLeafValues } from "@panetally/contracts/field-types";
 import { listFileNames } from "@panetally/contracts/record-files";
 import type { Settings } from "@panetally/contracts/settings/records";
@@ -18,7 +19,7 @@ type ImportSource = {
   readonly data: ArchiveFile;
   readonly schemaVersion: number;
   readonly settings: Settings;
-  /** The record of a photo for which this returns false is left out. */
+  /** The record of a photo for which this returns false is left out. An expense only loses its receipt. */
   readonly isPhotoObtainable: (fileName: string) => boolean;
 };
 
@@ -42,7 +43,16 @@ export const importRecords = (
     const fileNames = new Set(listFileNames("settings", [source.settings]));
     let lostPhotoCount = 0;
 
+    function omitLostReceipt(expense: Expense): Expense {
+      if (expense.receiptFileName === null || source.isPhotoObtainable(expense.receiptFileName))
+        return expense;
+      lostPhotoCount += 1;
+      return { ...expense, receiptFileName: null };
+    }
+
     function omitLostPhotos(batch: RecordBatch): RecordBatch {
+      if (batch.entity === "expense")
+        return { ...batch, records: batch.records.map(omitLostReceipt) };
       if (batch.entity !== "jobPhoto") return batch;
       const records = batch.records.filter(({ fileName }) => source.isPhotoObtainable(fileName));
       lostPhotoCount += batch.records.length - records.length;

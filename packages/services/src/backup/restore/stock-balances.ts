@@ -57,6 +57,9 @@ export function createStockBalances(): StockBalances {
           jobId: null,
           delta,
           reason: "correction",
+          kind: null,
+          unitCost: null,
+          supplier: null,
           note: null,
           createdAt,
         });

@@ -6,6 +6,8 @@ import type { UnknownRecord } from "@panetally/contracts/field-types";
 import { listFileNames } from "@panetally/contracts/record-files";
 import { Settings } from "@panetally/contracts/settings/records";
 
+import { encodeText } from "../bytes";
+
 /** Every record at one point in time, serialized. */
 export type Snapshot = {
   /** The UTF-8 of `data.json` that follows its header. */
@@ -21,8 +23,6 @@ export type SnapshotBuilder = {
 };
 
 const SETTINGS_CODEC = createRecordCodec(Settings);
-
-const encodeText = (text: string): Uint8Array => new TextEncoder().encode(text);
 
 /** Without `snapshot`, returns the `data.json` of a part that holds only photos. */
 export function serializeData(

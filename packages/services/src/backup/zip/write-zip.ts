@@ -13,7 +13,7 @@ import { createDataView } from "./read-range";
 // jszip emits at most 16 KiB at a time.
 const CHUNKS_PER_WRITE = 32;
 
-type ZipInput = {
+export type ZipInput = {
   readonly path: string;
   readonly bytes: Uint8Array;
   readonly date: Date;

@@ -5,9 +5,12 @@ import type { Action } from "@panetally/services/action";
 import { commitEditorDraft } from "@panetally/services/billing/editor-drafts";
 import { useState } from "react";
 
-import { createSaveQuestion, listDayQuestions } from "@/components/form/questions";
+import {
+  createSaveQuestion,
+  listDayQuestions,
+  type InputQuestion,
+} from "@/components/form/questions";
 import { useForm, type Form, type FormOptions } from "@/components/form/use-form";
-import type { Question } from "@/components/ui/dialog";
 import {
   getDocumentFieldPath,
   type DocumentValues,
@@ -23,6 +26,7 @@ import { useToday } from "@/hooks/use-today";
 
 type DocumentFormOptions<Values, Input, Saved> = FormOptions<Values, Input, Saved> & {
   readonly save: (input: Input) => Action<Saved>;
+  readonly listQuestions?: (input: NoInfer<Input>) => ReadonlyArray<InputQuestion>;
   readonly draftKey: DraftKey;
   /** The stored draft for `draftKey`, if the app was closed with this editor open. */
   readonly draftJson: string | null;
@@ -36,7 +40,7 @@ export type DocumentForm<Values = DocumentValues, Saved = unknown> = Form<Values
 function listDiscountQuestions(
   input: DocumentInput,
   localizer: Localizer,
-): ReadonlyArray<Question> {
+): ReadonlyArray<InputQuestion> {
   const { t, format } = localizer;
   const { subtotal } = calculateTotals(input);
   if (input.discountType !== "fixed" || input.discountValue <= subtotal) return [];

@@ -7,7 +7,7 @@ import { createDepositSchema, type DepositRequest } from "@panetally/contracts/b
 import { isActiveQuote } from "@panetally/contracts/billing/quote-status";
 import type { Client } from "@panetally/contracts/clients/records";
 import { isFinalInvoiceDue } from "@panetally/contracts/jobs/billing-state";
-import { getJobCost } from "@panetally/contracts/jobs/margin";
+import { getJobCost } from "@panetally/contracts/jobs/costs";
 import { Percent } from "@panetally/contracts/number-schemas";
 import { percentOf } from "@panetally/contracts/numbers";
 import { check } from "@panetally/contracts/validation";

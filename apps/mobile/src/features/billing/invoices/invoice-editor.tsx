@@ -13,9 +13,9 @@ import { saveInvoice } from "@panetally/services/billing/invoices";
 import type { ReactNode } from "react";
 
 import { FieldFrame } from "@/components/form/field-frame";
-import { createSaveQuestion } from "@/components/form/questions";
+import { createSaveQuestion, type InputQuestion } from "@/components/form/questions";
 import { useValue } from "@/components/form/use-field";
-import { confirm, type Question } from "@/components/ui/dialog";
+import { confirm } from "@/components/ui/dialog";
 import { Segments } from "@/components/ui/segments";
 import { DocumentEditor } from "@/features/billing/editor/document-editor";
 import {
@@ -58,7 +58,7 @@ function listExcessQuestions(
   input: InvoiceInput,
   stored: Invoice | null,
   localizer: Localizer,
-): ReadonlyArray<Question> {
+): ReadonlyArray<InputQuestion> {
   if (stored === null || !isIssued(stored)) return [];
   const { t, format } = localizer;
   const excess =

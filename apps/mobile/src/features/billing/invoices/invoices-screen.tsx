@@ -1,5 +1,7 @@
 import { monthOf } from "@panetally/contracts/days";
+import type { Period } from "@panetally/contracts/reports/periods";
 import {
+  invoicedTotal,
   invoiceList,
   invoicesTotal,
   type InvoiceFilter,
@@ -15,6 +17,7 @@ import { Tiles } from "@/components/ui/tile";
 import { InvoiceListRow } from "@/features/billing/invoices/invoice-row";
 import { INVOICE_VIEWS, type InvoiceView } from "@/features/billing/invoices/invoice-views";
 import { useOverdueCheck } from "@/features/billing/invoices/use-overdue-check";
+import { PeriodControl } from "@/features/periods/period-control";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedQuery } from "@/hooks/use-paged-query";
 import { useQuery } from "@/hooks/use-query";
@@ -27,15 +30,19 @@ export function InvoicesScreen(): ReactNode {
   const asked = useLocalSearchParams<{ status?: string }>().status;
   const [view, setView] = useState(INVOICE_VIEWS.find((known) => known === asked) ?? null);
   const searchStore = useLocalStore("");
-  const filter: InvoiceFilter = view === "paidThisMonth" ? { paidMonth: month } : { status: view };
+  const [period, setPeriod] = useState<Period | null>(null);
+  const filter: InvoiceFilter =
+    view === "paidThisMonth" ? { paidMonth: month } : { status: view, period };
 
   useOverdueCheck();
-  const total = useQuery(invoicesTotal, filter).data;
+  const total = useQuery(filter.period ? invoicedTotal : invoicesTotal, filter).data;
   const getViewLabel = (value: InvoiceView): string => {
     if (value === "paidThisMonth") return t("dashboard.revenueThisMonth");
     return value === "toRefund" ? t("payments.toRefund") : t(`billing.invoices.statuses.${value}`);
   };
   const getTotalHeading = () => {
+    if (filter.period)
+      return { name: "invoiced", label: t(view === null ? "jobs.money.invoiced" : "common.total") };
     if (view === "paidThisMonth") return { name: "revenueThisMonth", label: getViewLabel(view) };
     return view === "toRefund"
       ? { name: view, label: getViewLabel(view) }
@@ -45,6 +52,7 @@ export function InvoicesScreen(): ReactNode {
   const showAll = (): void => {
     searchStore.set("");
     setView(null);
+    setPeriod(null);
   };
 
   return (
@@ -75,10 +83,20 @@ export function InvoicesScreen(): ReactNode {
               testID="filter-status"
               value={view}
             />
+            {view === "paidThisMonth" ? null : (
+              <PeriodControl
+                onChange={setPeriod}
+                onClear={() => setPeriod(null)}
+                period={period}
+                testID="filter-period"
+              />
+            )}
           </Inline>
         </>
       }
-      onShowAll={queryResult.loadedSearch === "" && view === null ? undefined : showAll}
+      onShowAll={
+        queryResult.loadedSearch === "" && view === null && period === null ? undefined : showAll
+      }
       queryResult={queryResult}
       renderRow={(invoice) => <InvoiceListRow invoice={invoice} />}
       title={t("common.more.invoices")}

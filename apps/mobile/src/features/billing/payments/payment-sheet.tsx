@@ -10,11 +10,10 @@ import { ChoiceField } from "@/components/form/choice-field";
 import { DayField } from "@/components/form/day-field";
 import { FormSheet } from "@/components/form/form-sheet";
 import { NumberField } from "@/components/form/number-field";
-import { createSaveQuestion } from "@/components/form/questions";
+import { createSaveQuestion, type InputQuestion } from "@/components/form/questions";
 import { TextField } from "@/components/form/text-field";
 import { useForm } from "@/components/form/use-form";
 import { useTypedNumber } from "@/components/form/use-typed-number";
-import type { Question } from "@/components/ui/dialog";
 import { Shares } from "@/components/ui/layout";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
@@ -60,7 +59,7 @@ function PaymentForm<Saved>({
   const { t, format, numbers } = localizer;
   const today = useToday();
 
-  const listQuestions = ({ amount, paidAt }: PaymentDetails): ReadonlyArray<Question> => {
+  const listQuestions = ({ amount, paidAt }: PaymentDetails): ReadonlyArray<InputQuestion> => {
     const issueDate = getIssueDate(amount) ?? paidAt;
     return [
       paidAt < issueDate &&

@@ -1,0 +1,1 @@
+export { FigureRowsScreen as default } from "@/features/reports/figure-rows-screen";

@@ -1,0 +1,74 @@
+import { REPORT_BASES, shiftPeriod, type ReportBasis } from "@panetally/contracts/reports/periods";
+import { describePeriod } from "@panetally/i18n/period-text";
+import type { ComparedAmount } from "@panetally/persistence/queries/profit-report";
+import type { PeriodReport } from "@panetally/persistence/queries/reports";
+import { formatCategoryName } from "@panetally/services/expenses/category-names";
+import type { ReactNode } from "react";
+
+import { Rows, Section } from "@/components/ui/card";
+import { Segments } from "@/components/ui/segments";
+import { Text } from "@/components/ui/text";
+import { AmountRow } from "@/features/reports/amount-row";
+import { openFigure } from "@/features/reports/open-figure";
+import { useLocalizer } from "@/hooks/use-localizer";
+
+type ProfitSectionProps = {
+  readonly report: PeriodReport;
+  readonly onBasisChange: (basis: ReportBasis) => void;
+};
+
+export function ProfitSection({ report, onBasisChange }: ProfitSectionProps): ReactNode {
+  const localizer = useLocalizer();
+  const { t, format } = localizer;
+  const { scope, sales, categories } = report;
+  const hasPrevious = [sales, ...categories].some(({ previous }) => previous !== 0);
+
+  const getAmountProps = ({ current, previous }: ComparedAmount) => ({
+    amount: current,
+    details: [hasPrevious && t("reports.before", { amount: format.money(previous) })],
+  });
+  const renderTotal = (figure: "sales" | "expenses" | "profit") => (
+    <AmountRow
+      isTotal
+      name={figure}
+      onPress={() => openFigure(scope, { figure })}
+      title={t(`reports.figures.${figure}`)}
+      tone={report[figure].current < 0 ? "danger" : undefined}
+      {...getAmountProps(report[figure])}
+    />
+  );
+
+  return (
+    <Section title={t("reports.figures.profit")}>
+      <Segments
+        choices={REPORT_BASES.map((value) => ({ value, label: t(`reports.bases.${value}`) }))}
+        label={t("reports.basis")}
+        onChange={onBasisChange}
+        testID="field-basis"
+        value={scope.basis}
+      />
+      <Rows>
+        {renderTotal("sales")}
+        {renderTotal("expenses")}
+        {categories.map((category) => (
+          <AmountRow
+            key={category.id}
+            name="category"
+            onPress={() => openFigure(scope, { figure: "expenses", categoryId: category.id })}
+            title={formatCategoryName(category.name, t)}
+            {...getAmountProps(category)}
+          />
+        ))}
+        {renderTotal("profit")}
+      </Rows>
+      {hasPrevious ? (
+        <Text tone="neutral" variant="caption">
+          {t("common.labelled", {
+            label: t("periods.previous"),
+            value: describePeriod(shiftPeriod(scope, -1), localizer),
+          })}
+        </Text>
+      ) : null}
+    </Section>
+  );
+}

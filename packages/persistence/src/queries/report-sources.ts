@@ -1,0 +1,41 @@
+import type { Period, ReportScope } from "@panetally/contracts/reports/periods";
+import { invoices, IS_ISSUED_FOR_ZERO } from "@panetally/db/tables/billing";
+import { expenses } from "@panetally/db/tables/expenses";
+import { jobs } from "@panetally/db/tables/jobs";
+import { creditNotes, payments } from "@panetally/db/tables/payments";
+import { and, ne, sql, type SQL } from "drizzle-orm";
+
+import { IS_ISSUED } from "./conditions";
+import { inPeriod } from "./fragments";
+
+// A report sums these subqueries, and a figure's list and the export read their rows, so all three agree.
+
+const selectPayments = (period: Period): SQL => sql`
+  select kind, id, invoice_id, seq, paid_at as day, revenue as gross, tax, "groups"
+  from ${payments} where ${inPeriod(payments.paidAt, period)}`;
+
+const selectInvoices = (period: Period, condition: SQL): SQL => sql`
+  select 'invoice' as kind, id, id as invoice_id, seq, issue_date as day, total as gross, total - taxable as tax, "groups"
+  from ${invoices} where ${condition} and ${inPeriod(invoices.issueDate, period)}`;
+
+const selectCreditNotes = (period: Period): SQL => sql`
+  select 'creditNote' as kind, id, invoice_id, seq, issue_date as day, -amount as gross, -tax as tax, "groups"
+  from ${creditNotes} where not is_void and ${inPeriod(creditNotes.issueDate, period)}`;
+
+/** Each row's `gross` includes its `tax`. A credit note's `groups` are positive, unlike those two. */
+export const selectSales = (scope: ReportScope): SQL =>
+  scope.basis === "payment"
+    ? sql`(${selectPayments(scope)} union all ${selectInvoices(scope, IS_ISSUED_FOR_ZERO)})`
+    : sql`(${selectInvoices(scope, IS_ISSUED)} union all ${selectCreditNotes(scope)})`;
+
+/** `profit` is that of `calculateMargin`, from the stored figures. */
+export const selectJobProfits = (period: Period): SQL => sql`(
+  select id, seq, type, completed_day as day,
+    (select coalesce(sum(paid_amount - tax_received), 0) from ${invoices} where job_id = jobs.id) - cost
+      - (select coalesce(sum(amount - tax), 0) from ${expenses} where job_id = jobs.id) as profit
+  from ${jobs} where ${inPeriod(jobs.completedDay, period)})`;
+
+export const IS_COUNTED_JOB: SQL = ne(jobs.status, "cancelled");
+
+export const matchCountedJobs = (period: Period): SQL | undefined =>
+  and(IS_COUNTED_JOB, inPeriod(jobs.reportDay, period));

@@ -1,13 +1,16 @@
 import { archiveMaterial, updateMaterial } from "@panetally/services/stock/materials";
+import { logUsage } from "@panetally/services/stock/usages";
 import { expect } from "vitest";
 
 import { payBalance } from "../../../../packages/services/test/lib/payments";
+import { unzip } from "../../../../packages/services/test/lib/zip";
+import { downloadFile } from "../lib/backup";
 import { journey } from "../lib/journey";
 import { addPhotos, aPicture, storedPhotos } from "../lib/photos";
 import { seedRecords } from "../lib/seed";
 import { startOnJob, startOnMaterial } from "../lib/seeded-starts";
 import { fillAll, saveSheet, searchFor } from "../lib/steps";
-import { logUsage, startUsage } from "../lib/stock-steps";
+import { startUsage } from "../lib/stock-steps";
 
 journey("a purchase averages the cost, and its price goes to Expenses", async ({ app }) => {
   await startOnMaterial(app, { unit: "bar", quantity: 4000, unitCost: 1450_00 });
@@ -141,4 +144,10 @@ journey("an expense keeps its tax, its supplier and its receipt", async ({ app }
   await app.id("photo").locator("img").waitFor();
   expect(await app.id("field-tax").inputValue()).toBe("1.67");
   expect(await storedPhotos(app)).toMatchObject([{ width: 300, height: 400, isJpeg: true }]);
+
+  await app.navigate("/more/reports");
+  await app.tap("action-export");
+  await app.tap("field-includesReceipts");
+  const { bytes } = await downloadFile(app, "option-csv");
+  expect(unzip(bytes).at(-1)!.name).toBe(`receipts/${expense.date}-0001.jpg`);
 });

@@ -123,8 +123,8 @@ describe.each(SEEDS)("a generated history, seed %i", async (seed) => {
     });
 
     test("the comparison is the report of the period before", async () => {
-      const nextReport = await read(periodReport, { ...scope, ...shiftPeriod(scope, 1) });
-      expect(nextReport.profit.previous).toBe((await read(periodReport, scope)).profit.current);
+      const previousReport = await read(periodReport, { ...scope, ...shiftPeriod(scope, -1) });
+      expect((await read(periodReport, scope)).profit.previous).toBe(previousReport.profit.current);
     });
 
     test("each figure is the sum of the rows that it opens", async () => {

@@ -6,6 +6,7 @@ import { Button, IconButton } from "@/components/ui/button";
 import { Rows } from "@/components/ui/card";
 import { Column, Inline } from "@/components/ui/layout";
 import { Press } from "@/components/ui/press";
+import { Text } from "@/components/ui/text";
 import { ProgressDialog } from "@/features/backup/progress-dialog";
 import { PhotoImage } from "@/features/photos/photo-image";
 import { PhotoPager } from "@/features/photos/photo-pager";
@@ -32,6 +33,7 @@ function ReceiptViewer({
     <ViewerBar edge="top">
       <Inline>
         <IconButton icon="close" label={t("common.close")} onPress={onClose} testID="close" />
+        <Text variant="label">{t("expenses.receipt.title")}</Text>
       </Inline>
     </ViewerBar>
   );

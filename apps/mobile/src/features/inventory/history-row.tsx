@@ -46,11 +46,6 @@ export function HistoryRow({ entry, unit }: HistoryRowProps): ReactNode {
         </Figure>
       }
     >
-      {pricing ? (
-        <Text tone="neutral" variant="small">
-          {pricing}
-        </Text>
-      ) : null}
       {jobTitle ? (
         <View style={styles.link}>
           <Text style={styles.job} variant="small">
@@ -62,6 +57,11 @@ export function HistoryRow({ entry, unit }: HistoryRowProps): ReactNode {
       {note ? (
         <Text tone="neutral" variant="small">
           {note}
+        </Text>
+      ) : null}
+      {pricing ? (
+        <Text tone="neutral" variant="small">
+          {pricing}
         </Text>
       ) : null}
     </LedgerRow>

@@ -3,14 +3,44 @@ import { describePeriod } from "@panetally/i18n/period-text";
 import type { ComparedAmount } from "@panetally/persistence/queries/profit-report";
 import type { PeriodReport } from "@panetally/persistence/queries/reports";
 import { formatCategoryName } from "@panetally/services/expenses/category-names";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 
 import { Rows, Section } from "@/components/ui/card";
-import { Segments } from "@/components/ui/segments";
+import { Chip } from "@/components/ui/chip";
+import { ChoiceSheet } from "@/components/ui/choice-sheet";
 import { Text } from "@/components/ui/text";
 import { AmountRow } from "@/features/reports/amount-row";
 import { openFigure } from "@/features/reports/open-figure";
 import { useLocalizer } from "@/hooks/use-localizer";
+
+type BasisChipProps = {
+  readonly basis: ReportBasis;
+  readonly onChange: (basis: ReportBasis) => void;
+};
+
+function BasisChip({ basis, onChange }: BasisChipProps): ReactNode {
+  const { t } = useLocalizer();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Chip
+        label={t(`reports.bases.${basis}`)}
+        onPress={() => setIsOpen(true)}
+        opens
+        testID="field-basis"
+      />
+      {isOpen ? (
+        <ChoiceSheet
+          choices={REPORT_BASES.map((value) => ({ value, label: t(`reports.bases.${value}`) }))}
+          onClose={() => setIsOpen(false)}
+          onPick={onChange}
+          title={t("reports.basis")}
+          value={basis}
+        />
+      ) : null}
+    </>
+  );
+}
 
 type ProfitSectionProps = {
   readonly report: PeriodReport;
@@ -39,14 +69,10 @@ export function ProfitSection({ report, onBasisChange }: ProfitSectionProps): Re
   );
 
   return (
-    <Section title={t("reports.figures.profit")}>
-      <Segments
-        choices={REPORT_BASES.map((value) => ({ value, label: t(`reports.bases.${value}`) }))}
-        label={t("reports.basis")}
-        onChange={onBasisChange}
-        testID="field-basis"
-        value={scope.basis}
-      />
+    <Section
+      end={<BasisChip basis={scope.basis} onChange={onBasisChange} />}
+      title={t("reports.figures.profit")}
+    >
       <Rows>
         {renderTotal("sales")}
         {renderTotal("expenses")}

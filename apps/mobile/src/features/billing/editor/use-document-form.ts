@@ -24,7 +24,10 @@ import {
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useToday } from "@/hooks/use-today";
 
-type DocumentFormOptions<Values, Input, Saved> = FormOptions<Values, Input, Saved> & {
+type DocumentFormOptions<Values, Input, Saved> = Omit<
+  FormOptions<Values, Input, Saved>,
+  "listQuestions"
+> & {
   readonly save: (input: Input) => Action<Saved>;
   readonly listQuestions?: (input: NoInfer<Input>) => ReadonlyArray<InputQuestion>;
   readonly draftKey: DraftKey;

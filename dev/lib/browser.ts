@@ -2,9 +2,10 @@ import { execFileSync } from "node:child_process";
 import { join } from "node:path";
 
 import type { BusinessRecords } from "@panetally/contracts/backup/format";
+import { localDay } from "@panetally/contracts/days";
 
 import { App, type Device } from "../../apps/mobile/test/lib/app";
-import { restoreBackup } from "../../apps/mobile/test/lib/backup";
+import { restoreBackup, sampleZip } from "../../apps/mobile/test/lib/backup";
 import { serveBuild } from "../../bin/server.js";
 import { launchChromium } from "../../test/lib/chromium";
 import { createFormat1Zip } from "./format-1-sample";
@@ -31,7 +32,12 @@ export const inBrowser = async (work: (install: Install) => Promise<void>): Prom
       const server = await serveBuild(0, buildDirectory);
       servers.push(server);
       const app = await App.install(browser, server.address, device);
-      await restoreBackup(app, await createFormat1Zip(business));
+      await restoreBackup(
+        app,
+        await (buildDirectory === undefined
+          ? sampleZip(business, localDay(new Date()))
+          : createFormat1Zip(business)),
+      );
       return app;
     });
   } finally {

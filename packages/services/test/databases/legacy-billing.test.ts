@@ -2,7 +2,9 @@ import { getInvoicePricing } from "@panetally/contracts/billing/quote-pricing";
 import type { Invoice } from "@panetally/contracts/billing/records";
 import { calculateDocumentTotal, calculateNetTotals } from "@panetally/contracts/billing/totals";
 import { isFinalInvoiceDue } from "@panetally/contracts/jobs/billing-state";
+import { calculateMargin } from "@panetally/contracts/jobs/margin";
 import type { JobStatus } from "@panetally/contracts/jobs/status";
+import { sumOf } from "@panetally/contracts/numbers";
 import { dashboardFigures } from "@panetally/persistence/queries/dashboard";
 import { invoiceDetail } from "@panetally/persistence/queries/documents";
 import { invoicesTotal } from "@panetally/persistence/queries/invoices";
@@ -10,17 +12,18 @@ import { jobDetail } from "@panetally/persistence/queries/job-detail";
 import { jobList } from "@panetally/persistence/queries/jobs";
 import { lineSuggestions } from "@panetally/persistence/queries/line-suggestions";
 import { quoteList } from "@panetally/persistence/queries/quotes";
+import { periodReport } from "@panetally/persistence/queries/reports";
 import { aJob, aLine, anInvoice, aQuote } from "@panetally/persistence/test/builders";
-import { copyToVersion1 } from "@panetally/persistence/test/version-1";
 import { describe, expect, test } from "vitest";
 
 import { markInvoiceSent } from "../../src/billing/invoice-transitions";
 import { saveInvoice } from "../../src/billing/invoices";
-import { addClient, backUp, dataIn, restoreOnNewDevice } from "../lib/backups";
+import { addClient, backUp, restoreOnNewDevice } from "../lib/backups";
 import { zeroSector } from "../lib/damage";
-import { startDevice, TestDevice } from "../lib/device";
+import { startDevice } from "../lib/device";
+import { YEAR_2026 } from "../lib/exports";
 import { createLines } from "../lib/job-billing";
-import { createZip } from "../lib/zip";
+import { copyToVersion1Device, restoreAsFormat } from "../lib/legacy";
 
 const PAID = { status: "paid", paidAt: "2026-03-10" } as const;
 const createDeposit = (fields?: Partial<Invoice>) => ({
@@ -76,7 +79,7 @@ const source = await startDevice();
 const { id: clientId } = await addClient(source);
 for (const [title, { status, invoices }] of Object.entries(LEGACY_JOBS)) {
   const { put } = source.records;
-  const { id: jobId } = await put("job", aJob({ clientId, title, status }));
+  const { id: jobId } = await put("job", aJob({ clientId, title, status, estimatedCost: 500_00 }));
   const { number } = await put(
     "quote",
     aQuote({ jobId, status: "accepted", taxPercent: 10_000, lines: createLines(2000_00) }),
@@ -91,25 +94,10 @@ for (const [title, { status, invoices }] of Object.entries(LEGACY_JOBS)) {
 }
 const EXPECTED_REVENUE = 13_365_00;
 
-function createVersion1Device() {
-  const device = new TestDevice();
-  device.databaseName = "panetally.db";
-  copyToVersion1(source.sqlite.name, device.databaseFiles.getPath(device.databaseName));
-  device.files.contents.set("databases/1", new Uint8Array());
-  return device;
-}
-
-async function restoreAsFormat(schemaVersion: number) {
-  const data = { ...dataIn((await backUp(source)).zip), schemaVersion };
-  return restoreOnNewDevice(
-    await createZip([{ name: "data.json", content: JSON.stringify(data) }]),
-  );
-}
-
 describe.each([
-  ["a version 1 database", () => createVersion1Device().restart()],
-  ["a format 1 backup", () => restoreAsFormat(1)],
-  ["a format 2 backup", () => restoreAsFormat(2)],
+  ["a version 1 database", () => copyToVersion1Device(source).restart()],
+  ["a format 1 backup", () => restoreAsFormat(source, 1)],
+  ["a format 2 backup", () => restoreAsFormat(source, 2)],
 ])("from %s", async (_source, openDevice) => {
   const device = await openDevice();
   const { read } = device.database;
@@ -117,6 +105,10 @@ describe.each([
     (await read(jobDetail, (await device.records.list("job", { title }))[0]!))!;
   const payments = await device.records.list("payment");
   const figures = await read(dashboardFigures, { today: "2026-03-10" });
+  const report = await read(periodReport, YEAR_2026);
+  const completedJobs = await Promise.all(
+    (await device.records.list("job", { status: "completed" })).map(({ title }) => readJob(title)),
+  );
   const uninvoicedJobs = await read(jobList, { notInvoiced: true, limit: 10, offset: 0 });
 
   test("each paid invoice has one payment on its paid day", async () => {
@@ -128,6 +120,17 @@ describe.each([
         amount: calculateDocumentTotal(invoice),
       })),
     );
+  });
+
+  test("the tax in each payment is reported", () => {
+    expect(report.taxRates).toEqual([
+      { rate: { name: null, percent: 10_000 }, base: 12_150_00, tax: 1215_00 },
+    ]);
+  });
+
+  test("the completed jobs' profit is reported", () => {
+    const profit = sumOf(completedJobs.map((detail) => calculateMargin(detail).profit));
+    expect(report.profitByType).toEqual([{ type: "window", count: 6, profit }]);
   });
 
   test("revenue and the amount owed read as before", () => {
@@ -206,7 +209,7 @@ test.each([
   "invoices_by_job",
   "invoices_by_due_date",
 ])("a version 1 database with damage in %s keeps its revenue through a salvage", async (name) => {
-  const device = createVersion1Device();
+  const device = copyToVersion1Device(source);
   const { database } = await device.databaseFiles.connect(device.databaseName);
   zeroSector(
     device,

@@ -15,7 +15,7 @@ type SegmentsProps<Value> = {
   readonly testID?: string;
 };
 
-/** Two or three short choices, all in sight. */
+/** Two to four short choices, all in sight. */
 export function Segments<Value extends string | number>({
   label,
   choices,

@@ -6,7 +6,7 @@ import { MoreFields } from "@/components/form/more-fields";
 import { NumberField } from "@/components/form/number-field";
 import { SwitchField } from "@/components/form/switch-field";
 import { useValue } from "@/components/form/use-field";
-import { Column } from "@/components/ui/layout";
+import { Column, Shares } from "@/components/ui/layout";
 import type { AdjustmentValues } from "@/features/inventory/use-adjustment-form";
 import { Suggestions } from "@/features/purchasing/suggestions";
 import { SupplierField } from "@/features/purchasing/supplier-field";
@@ -27,26 +27,28 @@ export function PurchaseFields({ form }: PurchaseProps): ReactNode {
   const percents = useTaxPercents();
   return (
     <MoreFields isExpanded={hasDetails || isFilled} label={t("inventory.adjust.details")}>
-      <SupplierField field={form.at("supplier")} />
       <SwitchField field={form.at("createsExpense")} label={t("inventory.adjust.createsExpense")} />
-      {createsExpense ? (
-        <Column>
-          <NumberField
-            field={form.at("taxPercent")}
-            hint={t("inventory.adjust.taxHint")}
-            kind="percent"
-            label={t("billing.editor.taxPercent")}
-            placeholder="0"
-          />
-          <Suggestions
-            choices={percents.map((percent) => ({
-              label: format.percent(percent),
-              value: numbers.toField(percent, "percent"),
-            }))}
-            field={form.at("taxPercent")}
-          />
-        </Column>
-      ) : null}
+      <Shares least={150}>
+        <SupplierField field={form.at("supplier")} />
+        {createsExpense ? (
+          <Column>
+            <NumberField
+              field={form.at("taxPercent")}
+              hint={t("inventory.adjust.taxHint")}
+              kind="percent"
+              label={t("billing.editor.taxPercent")}
+              placeholder="0"
+            />
+            <Suggestions
+              choices={percents.map((percent) => ({
+                label: format.percent(percent),
+                value: numbers.toField(percent, "percent"),
+              }))}
+              field={form.at("taxPercent")}
+            />
+          </Column>
+        ) : null}
+      </Shares>
     </MoreFields>
   );
 }

@@ -9,7 +9,7 @@ import { Suggestions } from "@/features/purchasing/suggestions";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 
-const SUGGESTION_COUNT = 3;
+const SUGGESTION_COUNT = 2;
 
 /** Free text, with the latest suppliers that match it one tap away. */
 export function SupplierField({ field }: { readonly field: Field<string> }): ReactNode {

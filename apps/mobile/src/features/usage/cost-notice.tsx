@@ -20,6 +20,7 @@ export function CostNotice({ job, materialsTotal }: CostNoticeProps): ReactNode 
   const write = useWrite();
   if (job.costSource === "materials" || materialsTotal === 0) return null;
 
+  const isCostPassed = materialsTotal > getJobCost(job);
   const hasActualCost = job.actualCost !== null;
   const overEstimate = job.estimatedCost === 0 ? "noCost" : "overEstimate";
   const passed = hasActualCost ? "overActual" : overEstimate;
@@ -41,13 +42,14 @@ export function CostNotice({ job, materialsTotal }: CostNoticeProps): ReactNode 
 
   return (
     <>
-      {materialsTotal > getJobCost(job) ? (
+      {isCostPassed ? (
         <Banner message={t(`inventory.jobCost.${passed}`, { cost })} tone="warning" />
       ) : null}
       <Button
         label={t("inventory.jobCost.take")}
         onPress={hasActualCost && job.actualCost !== materialsTotal ? askFirst : take}
         testID="action-takeAsActualCost"
+        variant={isCostPassed ? "outline" : "plain"}
       />
     </>
   );

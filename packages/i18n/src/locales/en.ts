@@ -1035,7 +1035,7 @@ export const english = {
     jobCount_other: "{{count}} jobs",
     quoteCount: "{{part}} of {{total}}",
     quoteResults: { accepted: "Won", declined: "Lost", sent: "Not answered" },
-    basis: "Sales count",
+    basis: "When a sale counts",
     bases: { payment: "When paid", issue: "When invoiced" },
     before: "Before: {{amount}}",
     tax: "Tax",

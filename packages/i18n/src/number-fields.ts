@@ -14,6 +14,7 @@ import { readDecimal, readTyped, type NumberKind, type TypedNumber } from "./typ
 
 /** Between a stored number and the text of its field. What is written parses back unchanged. */
 export type NumberFields = {
+  readonly decimalMark: string;
   readonly parse: (text: string, kind: NumberKind) => TypedNumber;
   readonly toField: (value: number | null, kind: NumberKind) => string;
   readonly decimals: (kind: NumberKind) => number;
@@ -46,6 +47,7 @@ export const createNumberFields = ({ decimalMark, currency }: Notation): NumberF
   };
 
   return {
+    decimalMark,
     parse: (text, kind) => {
       const { decimals, limit, symbols } = kinds[kind];
       const field = { decimalMark, decimals, usualDecimals: decimals, limit };

@@ -73,5 +73,8 @@ export function useFittingVariant(
 ): TextVariant {
   const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - margins;
   const fits = (variant: TextVariant): boolean => textRoom(textWidth(characters, variant)) <= room;
-  return LARGEST_FIRST.slice(LARGEST_FIRST.indexOf(largest)).find(fits) ?? "label";
+  return (
+    LARGEST_FIRST.slice(LARGEST_FIRST.indexOf(largest)).find(fits) ??
+    (fits("label") ? "label" : "captionStrong")
+  );
 }

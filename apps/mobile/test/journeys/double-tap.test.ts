@@ -43,6 +43,7 @@ journey("a double tap does not close the sheet that it opens", async ({ app }) =
 journey("a double tap on the chart's arrow advances two months", async ({ app }) => {
   await seedRecords(app, async (seed) => seed.addPaidInvoice(await seed.addClient(), 100_00));
   await app.open("/more/reports");
+  await app.pick("field-year", String(new Date().getFullYear()));
   await app.tapElement(app.page.getByRole("radio", { name: "January" }));
 
   await doubleTapElement(app, app.id("action-nextMonth"));

@@ -100,10 +100,7 @@ const UPGRADES: ReadonlyArray<FormatUpgrade> = [
     requiredLists: [...REQUIRED_LISTS_IN_2, "quoteRevisions", "payments", "creditNotes"],
     mappers: {
       materials: addDefaults({ isBoughtToOrder: false }),
-      expenseCategories: (category) => ({
-        ...category,
-        isForMaterials: category.name === "materials",
-      }),
+      expenseCategories: addDefaults({ isForMaterials: false }),
       expenses: addDefaults({ tax: 0 }),
       payments: addDefaults({ groups: [] }),
     },

@@ -24,6 +24,12 @@ const hasReachedEstimate = ({ job, materialsCost }: JobWithMaterials): boolean =
  * the following, so a job from version 1.0.0 that was already past it keeps its cost.
  */
 export function applyMaterialsCost(before: JobWithMaterials, after: JobWithMaterials): Job {
+  // A job without an estimate follows its materials at once, though they have reached none.
+  const isFirstEstimateAhead =
+    before.job.estimatedCost === 0 && after.job.estimatedCost > after.materialsCost;
+  if (isFirstEstimateAhead && after.job.costSource === "materials")
+    return { ...after.job, actualCost: null, costSource: null };
+
   const isFollowing =
     after.job.costSource === "materials" ||
     (hasReachedEstimate(after) && !hasReachedEstimate(before));

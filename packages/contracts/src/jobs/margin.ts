@@ -25,7 +25,7 @@ export type Margin = {
   readonly profit: Money;
   /** Until the job is paid or cancelled, a profit below zero is not yet a loss. */
   readonly isFinal: boolean;
-  /** The profit once the job's price is paid. Null if `isFinal`, or if the job has no price. */
+  /** The profit once the job's price is paid. Null if the job is paid, is cancelled or has no price. */
   readonly expectedProfit: Money | null;
 };
 
@@ -37,7 +37,9 @@ export function calculateMargin(facts: MarginFacts): Margin {
   );
   const cost = getJobCost(job);
   const totalCost = exactly(cost + expenses);
-  const isFinal = job.status === "cancelled" || isPaidUp(facts);
+  const isCancelled = job.status === "cancelled";
+  // The estimate of a cancelled job was probably never spent.
+  const isFinal = isPaidUp(facts) || (isCancelled && job.actualCost !== null);
   const price = calculateJobPrice(facts);
 
   return {
@@ -49,6 +51,7 @@ export function calculateMargin(facts: MarginFacts): Margin {
     taxPaid,
     profit: revenue - totalCost - taxReceived + taxPaid,
     isFinal,
-    expectedProfit: isFinal || price.total === 0 ? null : price.taxable - totalCost + taxPaid,
+    expectedProfit:
+      isFinal || isCancelled || price.total === 0 ? null : price.taxable - totalCost + taxPaid,
   };
 }

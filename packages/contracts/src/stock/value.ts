@@ -9,7 +9,7 @@ export const calculateUsageCost = (
   usage: Pick<MaterialUsage, "quantity" | "unitCostAtUse">,
 ): Money => priceOf(usage.quantity, usage.unitCostAtUse);
 
-/** A material that is archived or bought to order is never low: nobody means to restock it. */
+/** A material that is archived or bought to order is never low, because it is not restocked. */
 export const isLow = ({
   archivedAt,
   isBoughtToOrder,

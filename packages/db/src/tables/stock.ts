@@ -89,12 +89,7 @@ export const stockAdjustments = snakeCase.table(
     supplier: text(),
   },
   (change) => [
-    index("adjustments_by_material").on(
-      change.materialId,
-
-      change.seq,
-      change.delta,
-    ),
+    index("adjustments_by_material").on(change.materialId, change.seq, change.delta),
     index("adjustments_by_job").on(change.jobId),
   ],
 );

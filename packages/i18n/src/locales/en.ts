@@ -636,6 +636,8 @@ export const english = {
     taxSummary: "Tax summary",
     stock: "Stock",
     zeroInvoice: "Invoice for 0",
+    taxBase: "Taxed at this rate",
+    taxNumber: "Tax number",
   },
   inventory: {
     totalValue: "Inventory value",
@@ -707,7 +709,7 @@ export const english = {
       now: "Stock now",
       done: "Stock adjusted",
       counted: "Counted ({{unit}})",
-      price: "Price each",
+      price: "Unit price",
       details: "Supplier, tax and expense",
       taxHint: "Added to the price. Only tax that you get back.",
       createsExpense: "Add to Expenses",

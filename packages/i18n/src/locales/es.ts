@@ -617,7 +617,7 @@ export const spanish = (): Catalogue<"es"> => ({
     },
     supplier: "Proveedor",
     details: "Impuesto, proveedor y recibo",
-    tax: "Impuesto incluido",
+    tax: "Cuota de impuesto",
     taxHint: "Solo el impuesto deducible.",
     fromPurchase: "Compra para stock",
     fromPurchaseHint:
@@ -654,6 +654,8 @@ export const spanish = (): Catalogue<"es"> => ({
     taxSummary: "Resumen de impuestos",
     stock: "Existencias",
     zeroInvoice: "Factura por 0",
+    taxBase: "Base imponible",
+    taxNumber: "Número fiscal",
   },
   inventory: {
     totalValue: "Valor del inventario",

@@ -661,6 +661,8 @@ export const french = (): Catalogue<"fr"> => ({
     taxSummary: "Synthèse des taxes",
     stock: "État du stock",
     zeroInvoice: "Facture à 0",
+    taxBase: "Base taxable",
+    taxNumber: "Numéro fiscal",
   },
   inventory: {
     totalValue: "Valeur du stock",
@@ -757,7 +759,7 @@ export const french = (): Catalogue<"fr"> => ({
       deleteMessage: "Retour en stock : {{quantity}}.",
       returned: "Fourniture remise en stock",
       takeCost: "Appliquer le coût unitaire de {{cost}}",
-      noCost: "« {{name}} » a été saisi sans coût.",
+      noCost: "Aucun coût saisi pour « {{name}} ».",
     },
     jobCost: {
       noCost:
@@ -972,7 +974,7 @@ export const french = (): Catalogue<"fr"> => ({
     to: "Dernier jour",
     range: "{{from}} – {{to}}",
     taxYearStart: "Premier jour de l’exercice",
-    taxYearHint: "Chaque exercice commence ce jour et ce mois.",
+    taxYearHint: "Chaque exercice commence à cette date chaque année.",
     previous: "Période précédente",
     next: "Période suivante",
   },
@@ -1088,7 +1090,7 @@ export const french = (): Catalogue<"fr"> => ({
     taxToPay: "À reverser",
     taxToReclaim: "À récupérer",
     debts: "Qui doit quoi, à ce jour",
-    debtors: "Plus gros impayés",
+    debtors: "Principaux encours",
     notDue: "Non échu",
     overdueBetween: "{{min}} à {{max}} jours de retard",
     overdueBeyond: "Plus de {{days}} jours de retard",

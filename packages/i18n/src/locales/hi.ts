@@ -613,6 +613,8 @@ export const hindi = (): Catalogue<"hi"> => ({
     taxSummary: "टैक्स का सार",
     stock: "स्टॉक",
     zeroInvoice: "0 रकम का बिल",
+    taxBase: "टैक्स योग्य रकम",
+    taxNumber: "टैक्स नंबर",
   },
   inventory: {
     totalValue: "स्टॉक की कीमत",
@@ -981,7 +983,7 @@ export const hindi = (): Catalogue<"hi"> => ({
     },
   },
   reports: {
-    byMonth: "हर महीने आया और गया पैसा",
+    byMonth: "हर महीने की आमदनी और खर्च",
     previousMonth: "पिछला महीना",
     nextMonth: "अगला महीना",
     topClients: "सबसे बड़े ग्राहक",
@@ -990,7 +992,7 @@ export const hindi = (): Catalogue<"hi"> => ({
     toInvoices: "बिल देखें",
     figures: {
       revenue: "आमदनी",
-      spending: "गया पैसा",
+      spending: "कुल खर्च",
       sales: "बिक्री, बिना टैक्स",
       expenses: "खर्च, बिना टैक्स",
       profit: "मुनाफ़ा",

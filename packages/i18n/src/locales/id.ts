@@ -633,6 +633,8 @@ export const indonesian = (): Catalogue<"id"> => ({
     taxSummary: "Ringkasan pajak",
     stock: "Stok",
     zeroInvoice: "Faktur bernilai 0",
+    taxBase: "Dasar pengenaan pajak",
+    taxNumber: "Nomor pajak",
   },
   inventory: {
     totalValue: "Nilai stok",

@@ -628,6 +628,8 @@ export const japanese = (): Catalogue<"ja"> => ({
     taxSummary: "税額集計",
     stock: "在庫",
     zeroInvoice: "請求額0の請求書",
+    taxBase: "課税対象額",
+    taxNumber: "登録番号",
   },
   inventory: {
     totalValue: "在庫総額",

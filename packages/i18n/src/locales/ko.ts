@@ -620,6 +620,8 @@ export const korean = (): Catalogue<"ko"> => ({
     taxSummary: "세액 요약",
     stock: "재고",
     zeroInvoice: "금액이 0인 청구서",
+    taxBase: "과세표준",
+    taxNumber: "사업자등록번호",
   },
   inventory: {
     totalValue: "총 재고 금액",

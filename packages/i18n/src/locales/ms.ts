@@ -638,6 +638,8 @@ export const malay = (): Catalogue<"ms"> => ({
     taxSummary: "Ringkasan cukai",
     stock: "Stok",
     zeroInvoice: "Invois bernilai 0",
+    taxBase: "Amaun bercukai",
+    taxNumber: "Nombor cukai",
   },
   inventory: {
     totalValue: "Nilai stok",

@@ -628,6 +628,8 @@ export const vietnamese = (): Catalogue<"vi"> => ({
     taxSummary: "Tổng hợp thuế",
     stock: "Tồn kho",
     zeroInvoice: "Hóa đơn bằng 0",
+    taxBase: "Giá trị tính thuế",
+    taxNumber: "Mã số thuế",
   },
   inventory: {
     totalValue: "Giá trị tồn kho",

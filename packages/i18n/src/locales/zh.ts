@@ -596,6 +596,8 @@ export const chinese = (): Catalogue<"zh"> => ({
     taxSummary: "税额汇总",
     stock: "库存",
     zeroInvoice: "金额为 0 的账单",
+    taxBase: "计税金额",
+    taxNumber: "税号",
   },
   inventory: {
     totalValue: "库存总值",

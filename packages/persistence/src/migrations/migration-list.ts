@@ -1,14 +1,15 @@
-import { localDay } from "@panetally/contracts/days";
+import { isTimestamp, localDay } from "@panetally/contracts/days";
 import { fold } from "@panetally/contracts/search";
 import { MIGRATIONS as SQL_MIGRATIONS } from "@panetally/db/migrations";
 
 import type { Connection } from "../connection";
 import { fillPaymentGroups } from "../sqlite/payment-groups";
 import { reconcileBilling } from "../sqlite/reconcile-billing";
-import { MARK_OPENING_STOCK, PREPEND_BALANCING_CORRECTIONS } from "../sqlite/reconcile-stock";
+import { PREPEND_BALANCING_CORRECTIONS } from "../sqlite/reconcile-stock";
 import { updateRowsBySeq } from "../sqlite/update-rows";
 import { fillInvoiceTaxes } from "./invoice-taxes";
 import { convertLegacyBilling } from "./legacy-billing";
+import { LEGACY_COST_STEPS } from "./legacy-costs";
 import type { Migration } from "./run-migrations";
 
 /** Version 1 stores only when the first change since the backup was, so the count is a lower bound. */
@@ -49,7 +50,9 @@ async function fillCompletedDays(connection: Connection): Promise<void> {
     "jobs",
     rows.map(([seq, completedAt]) => ({
       seq,
-      completed_day: localDay(new Date(String(completedAt))),
+      completed_day: isTimestamp(String(completedAt))
+        ? localDay(new Date(String(completedAt)))
+        : null,
     })),
   );
 }
@@ -67,14 +70,13 @@ const DATA_STEPS: Readonly<Record<number, Migration>> = {
     fillQuoteSearchText,
   ],
   4: [
-    "UPDATE expense_categories SET is_for_materials = 1 WHERE name = 'materials'",
     "UPDATE jobs SET cost = coalesce(actual_cost, estimated_cost)",
     `UPDATE credit_notes SET tax = amount - (SELECT coalesce(sum(value ->> 'base'), 0) FROM json_each("groups"))`,
     fillCompletedDays,
     fillInvoiceTaxes,
     fillPaymentGroups,
     PREPEND_BALANCING_CORRECTIONS,
-    MARK_OPENING_STOCK,
+    ...LEGACY_COST_STEPS,
   ],
 };
 

@@ -9,14 +9,19 @@ import { invoices, quotes } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
 import { expenseCategories, expenses } from "@panetally/db/tables/expenses";
 import { jobs } from "@panetally/db/tables/jobs";
-import { creditNotes } from "@panetally/db/tables/payments";
+import { creditNotes, payments } from "@panetally/db/tables/payments";
 import { and, ne, sql, type SQL } from "drizzle-orm";
 
 import type { PagedQuery, Query } from "../query";
 import { IS_OWED } from "./conditions";
 import { exactSum, filterBy, inPeriod, onlyRow } from "./fragments";
 import { TAX_NAME } from "./profit-report";
-import { matchCountedJobs, selectJobProfits, selectSales } from "./report-sources";
+import {
+  matchCountedJobs,
+  selectJobProfits,
+  selectQuoteResults,
+  selectSales,
+} from "./report-sources";
 import { periodReport } from "./reports";
 
 /** `today` gives a debt its age. */
@@ -54,7 +59,9 @@ const selectExpenseRows = (filter: FigureFilter, amount: SQL): SQL => sql`
   from ${expenses} where ${and(inPeriod(expenses.date, filter), filterBy(expenses.categoryId, filter.categoryId), ne(amount, 0))}`;
 
 const SOURCES: Readonly<Record<ReportFigure, (filter: FigureFilter) => SQL>> = {
-  revenue: (filter) => selectSaleRows({ ...filter, basis: "payment" }, sql`gross`),
+  revenue: (filter) => sql`
+    select kind, id, invoice_id as owner_id, seq, paid_at as day, revenue as amount
+    from ${payments} where ${and(inPeriod(payments.paidAt, filter), filterBy(payments.clientId, filter.clientId))}`,
   spending: (filter) => selectExpenseRows(filter, sql`expenses.amount`),
   sales: (filter) => selectSaleRows(filter, sql`gross - tax`),
   expenses: (filter) => selectExpenseRows(filter, sql`expenses.amount - tax`),
@@ -69,8 +76,8 @@ const SOURCES: Readonly<Record<ReportFigure, (filter: FigureFilter) => SQL>> = {
     select 'debt' as kind, id, id as owner_id, seq, due_date as day, balance as amount
     from ${invoices} where ${and(IS_OWED, age && inPeriod(invoices.dueDate, getDuePeriod(age, today)), filterBy(invoices.clientId, clientId))}`,
   quotes: (filter) => sql`
-    select 'quote' as kind, id, job_id as owner_id, seq, issue_date as day, total as amount
-    from ${quotes} where ${and(filterBy(quotes.status, filter.status), inPeriod(quotes.issueDate, filter))}`,
+    select 'quote' as kind, id, job_id as owner_id, seq, day, total as amount
+    from ${selectQuoteResults(filter)} where ${filterBy(sql`result`, filter.status) ?? sql`true`}`,
   jobs: (filter) => sql`
     select 'job' as kind, id, id as owner_id, seq, report_day as day, 1 as amount
     from ${jobs} where ${and(matchCountedJobs(filter), filterBy(sql`+type`, filter.type))}`,

@@ -118,11 +118,13 @@ export const invoicesTotal: Query<Pick<InvoiceFilter, "status" | "paidMonth">, M
   },
 };
 
-/** The sum of the totals of the invoices that match. Drafts count only under their own status. */
+/** The totals of the invoices that match, less their credit notes. Drafts count only under their own status. */
 export const invoicedTotal: Query<Pick<InvoiceFilter, "status" | "period">, Money> = {
   reads: ["invoice"],
   run: async (db, filter) => {
-    const sum = db.select({ total: exactSum(invoices.total) }).from(invoices);
+    const sum = db
+      .select({ total: exactSum(sql`${invoices.total} - ${invoices.creditedAmount}`) })
+      .from(invoices);
     return (
       await onlyRow(sum.where(and(matchFilter(filter), filter.status ? undefined : IS_ISSUED)))
     ).total;

@@ -1,9 +1,10 @@
+import { QUOTE_STATUSES } from "@panetally/contracts/billing/records";
 import type { Period, ReportScope } from "@panetally/contracts/reports/periods";
-import { invoices, IS_ISSUED_FOR_ZERO } from "@panetally/db/tables/billing";
+import { invoices, IS_ISSUED_FOR_ZERO, quotes } from "@panetally/db/tables/billing";
 import { expenses } from "@panetally/db/tables/expenses";
 import { jobs } from "@panetally/db/tables/jobs";
 import { creditNotes, payments } from "@panetally/db/tables/payments";
-import { and, ne, sql, type SQL } from "drizzle-orm";
+import { and, inArray, ne, sql, type SQL } from "drizzle-orm";
 
 import { IS_ISSUED } from "./conditions";
 import { inPeriod } from "./fragments";
@@ -39,3 +40,11 @@ export const IS_COUNTED_JOB: SQL = ne(jobs.status, "cancelled");
 
 export const matchCountedJobs = (period: Period): SQL | undefined =>
   and(IS_COUNTED_JOB, inPeriod(jobs.reportDay, period));
+
+/** A quote that has been invoiced is won, even if its answer was never recorded. */
+export const selectQuoteResults = (period: Period): SQL => sql`(
+  select id, job_id, seq, issue_date as day, total,
+    iif(status in ('draft', 'sent') and exists (
+      select 1 from ${invoices} where job_id = quotes.job_id and ${IS_ISSUED} and (is_deposit or is_final) and not is_cancelled
+    ), 'accepted', status) as result
+  from ${quotes} where ${inArray(quotes.status, QUOTE_STATUSES)} and ${inPeriod(quotes.issueDate, period)})`;

@@ -1,22 +1,27 @@
-import { QUOTE_RESULTS, type QuoteResult } from "@panetally/contracts/billing/quote-status";
+import type { QuoteResult } from "@panetally/contracts/billing/quote-status";
 import { monthOf, type Month } from "@panetally/contracts/days";
 import type { ClientId } from "@panetally/contracts/ids";
 import type { JobType } from "@panetally/contracts/jobs/records";
 import { exactly, sumOf, type Money } from "@panetally/contracts/numbers";
 import { splitByMonth, type Period, type ReportScope } from "@panetally/contracts/reports/periods";
-import { invoices, quotes } from "@panetally/db/tables/billing";
+import { invoices } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
 import { expenses } from "@panetally/db/tables/expenses";
 import { jobs } from "@panetally/db/tables/jobs";
 import { payments } from "@panetally/db/tables/payments";
-import { and, count, desc, eq, getColumnTable, inArray, sql } from "drizzle-orm";
+import { count, desc, eq, getColumnTable, sql } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import type { Query, Sql } from "../query";
 import { exactSum, inPeriod, readSum } from "./fragments";
 import { listPeriodsWithRows } from "./periods";
 import { profitReport, type ProfitReport } from "./profit-report";
-import { IS_COUNTED_JOB, matchCountedJobs, selectJobProfits } from "./report-sources";
+import {
+  IS_COUNTED_JOB,
+  matchCountedJobs,
+  selectJobProfits,
+  selectQuoteResults,
+} from "./report-sources";
 
 const TOP_CLIENT_COUNT = 5;
 
@@ -89,16 +94,19 @@ async function readProfitByType(db: Sql, period: Period): Promise<PeriodReport["
   }));
 }
 
-const selectQuotesByStatus = (db: Sql, period: Period) =>
-  db
-    .select({
-      status: sql<QuoteResult>`${quotes.status}`,
-      count: count(),
-      total: exactSum(quotes.total),
-    })
-    .from(quotes)
-    .where(and(inArray(quotes.status, QUOTE_RESULTS), inPeriod(quotes.issueDate, period)))
-    .groupBy(quotes.status);
+async function readQuotesByStatus(
+  db: Sql,
+  period: Period,
+): Promise<PeriodReport["quotesByStatus"]> {
+  const rows = await db.values<[QuoteResult, number, Money]>(
+    sql`select result, count(*), sum(total) from ${selectQuoteResults(period)} where result <> 'draft' group by 1 order by 1`,
+  );
+  return rows.map(([status, quoteCount, total]) => ({
+    status,
+    count: quoteCount,
+    total: readSum(total),
+  }));
+}
 
 function selectTopClients(db: Sql, period: Period) {
   const revenue = exactSum(payments.revenue);
@@ -129,7 +137,7 @@ export const periodReport: Query<ReportScope, PeriodReport> = {
       months,
       jobsByType: await selectJobsByType(db, scope),
       profitByType: await readProfitByType(db, scope),
-      quotesByStatus: await selectQuotesByStatus(db, scope),
+      quotesByStatus: await readQuotesByStatus(db, scope),
       topClients: await selectTopClients(db, scope),
     };
   },

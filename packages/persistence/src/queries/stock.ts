@@ -81,6 +81,8 @@ export type MaterialDetail = Material & {
   readonly hasUsages: boolean;
   /** Whether any quantity has been recorded in its unit. */
   readonly hasMovedStock: boolean;
+  /** The price of its latest purchase, if that had one. */
+  readonly lastPrice: Money | null;
 };
 
 export const materialDetail: Query<{ readonly id: string }, MaterialDetail | null> = {
@@ -90,6 +92,14 @@ export const materialDetail: Query<{ readonly id: string }, MaterialDetail | nul
       .select({ one: sql`1` })
       .from(materialUsages)
       .where(ofThisMaterial);
+    const lastPurchase = db
+      .select({ price: stockAdjustments.unitCost })
+      .from(stockAdjustments)
+      .where(
+        and(eq(stockAdjustments.materialId, materials.id), eq(stockAdjustments.reason, "purchase")),
+      )
+      .orderBy(desc(stockAdjustments.seq))
+      .limit(1);
     const moves = db
       .select({ one: sql`1` })
       .from(stockAdjustments)
@@ -99,6 +109,7 @@ export const materialDetail: Query<{ readonly id: string }, MaterialDetail | nul
         ...getRecordColumns("material"),
         hasUsages: exists(usages).mapWith(Boolean),
         hasMovedStock: exists(moves).mapWith(Boolean),
+        lastPrice: sql<Money | null>`${lastPurchase}`,
       })
       .from(materials)
       .where(eq(materials.id, id as MaterialId));

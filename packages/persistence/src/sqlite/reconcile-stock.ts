@@ -1,6 +1,7 @@
 import { FIRST_VERSION_WITH_CORRECTION_KINDS } from "@panetally/contracts/backup/format";
 
 import type { Connection } from "../connection";
+import { LEGACY_COST_STEPS } from "../migrations/legacy-costs";
 
 /**
  * A restore appends a correction to a history that does not add up, dated 1 ms before the rest of it.
@@ -13,11 +14,6 @@ export const PREPEND_BALANCING_CORRECTIONS = `
       (SELECT min(created_at) FROM stock_adjustments WHERE material_id = earliest.material_id AND seq < earliest.seq)
   )`;
 
-/** Version 1.0.0 stores a new material's quantity as a plain correction. */
-export const MARK_OPENING_STOCK = `
-  UPDATE stock_adjustments SET kind = 'opening'
-  WHERE reason = 'correction' AND delta > 0 AND note IS NULL AND seq IN (SELECT min(seq) FROM stock_adjustments GROUP BY material_id)`;
-
 /** For a database that has just been filled from a backup of `schemaVersion`. */
 export async function reconcileRestoredStock(
   connection: Connection,
@@ -25,5 +21,5 @@ export async function reconcileRestoredStock(
 ): Promise<void> {
   await connection.exec(PREPEND_BALANCING_CORRECTIONS);
   if (schemaVersion < FIRST_VERSION_WITH_CORRECTION_KINDS)
-    await connection.exec(MARK_OPENING_STOCK);
+    await connection.exec(LEGACY_COST_STEPS.join(";"));
 }

@@ -35,11 +35,20 @@ export const saveCategory = (input: CategoryInput, t: Translate): Action<Expense
       return yield* failValidation({ path: "name", code: "taken" });
     }
 
-    const storedName = parseCategoryName(name, t);
+    const isNamedMaterials =
+      normalizeName(name) === normalizeName(formatCategoryName("materials", t));
+    if (isNamedMaterials) {
+      const previous = yield* transaction.list("expenseCategory", { isForMaterials: true });
+      yield* transaction.save(
+        "expenseCategory",
+        previous.map((other) => ({ ...other, isForMaterials: false })),
+      );
+    }
+
     const category = {
       id: id ?? (yield* newId<ExpenseCategoryId>()),
-      name: storedName,
-      isForMaterials: stored?.isForMaterials || storedName === "materials",
+      name: parseCategoryName(name, t),
+      isForMaterials: stored?.isForMaterials || isNamedMaterials,
     };
     yield* transaction.save("expenseCategory", [category]);
     return category;

@@ -19,7 +19,7 @@ export function createInvoiceTable(localizer: Localizer): ExportTable<ExportedIn
       [t("document.issueDate"), "day", ({ issueDate }) => issueDate],
       [t("document.dueDate"), "day", ({ dueDate }) => dueDate],
       [t("clients.one"), "text", ({ clientName }) => clientName],
-      [t("clients.taxNumber"), "text", ({ issuedTo }) => issuedTo?.taxNumber ?? null],
+      [t("export.taxNumber"), "text", ({ issuedTo }) => issuedTo?.taxNumber ?? null],
       [t("jobs.one"), "text", ({ jobTitle }) => jobTitle],
       [
         t("export.kind"),

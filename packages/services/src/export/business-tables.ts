@@ -41,7 +41,7 @@ export const createClientTable = ({ t }: Localizer): ExportTable<Client> => ({
     [t("clients.phone"), "text", ({ phone }) => phone],
     [t("clients.email"), "text", ({ email }) => email],
     [t("clients.address"), "text", ({ address }) => address],
-    [t("clients.taxNumber"), "text", ({ taxNumber }) => taxNumber],
+    [t("export.taxNumber"), "text", ({ taxNumber }) => taxNumber],
     [t("common.notes"), "text", ({ notes }) => notes],
   ],
 });

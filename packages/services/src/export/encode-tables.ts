@@ -4,7 +4,7 @@ import { sumOf, type Money } from "@panetally/contracts/numbers";
 import { getRevenue } from "@panetally/contracts/payments/ledger";
 import { listInvoiceItems } from "@panetally/contracts/reports/invoice-items";
 import type { ReportScope } from "@panetally/contracts/reports/periods";
-import { sumTaxes } from "@panetally/contracts/tax/groups";
+import { negateGroup, sumTaxes } from "@panetally/contracts/tax/groups";
 import type { TaxGroup } from "@panetally/contracts/tax/records";
 import type { Localizer } from "@panetally/i18n/localizer";
 import {
@@ -149,7 +149,9 @@ export const encodeTables = (
       tables.appendCreditNotes(
         creditNotes.map((note) => ({
           ...note,
-          ...(note.isVoid ? { net: 0, tax: 0 } : splitTax(note.amount, note.groups)),
+          ...(note.isVoid
+            ? { net: 0, tax: 0 }
+            : splitTax(-note.amount, note.groups.map(negateGroup))),
         })),
       ),
     );

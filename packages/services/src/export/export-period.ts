@@ -85,7 +85,9 @@ export const exportPeriod = (
       : { receipts: [], missingReceiptCount: 0 };
 
     const encoder =
-      format === "xlsx" ? createXlsxEncoder(localizer.currency.decimals) : createCsvEncoder();
+      format === "xlsx"
+        ? createXlsxEncoder(localizer.currency.decimals)
+        : createCsvEncoder(localizer.numbers.decimalMark);
     const files = yield* encodeTables(encoder, request, receipts, progress.createStage(0, 0.5));
     const fileEntries = files.map((file) => createEncodedEntry(file, "DEFLATE"));
 

@@ -30,7 +30,7 @@ type TaxRow = Partial<RateTotal> & {
   readonly difference?: Money;
 };
 
-/** No row repeats another's amount, so each column sums to its figure in the report. */
+/** No row repeats another's tax, so each of the three tax columns sums to its figure in the report. */
 export function listTaxSummaryRows(
   { taxRates, taxPaid, taxDue }: ProfitReport,
   localizer: Localizer,
@@ -49,7 +49,7 @@ export const createTaxTable = ({ t }: Localizer): ExportTable<TaxRow> => ({
   columns: [
     [t("document.description"), "text", ({ label }) => label],
     [t("export.taxPercent"), "decimal", ({ rate }) => rate?.percent ?? null],
-    [t("export.net"), "money", ({ base }) => base ?? null],
+    [t("export.taxBase"), "money", ({ base }) => base ?? null],
     [t("reports.figures.taxCollected"), "money", ({ tax }) => tax ?? null],
     [t("reports.figures.taxPaid"), "money", ({ paid }) => paid ?? null],
     [t("reports.figures.taxDue"), "money", ({ difference }) => difference ?? null],

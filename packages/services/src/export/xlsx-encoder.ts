@@ -20,7 +20,7 @@ const SERIAL_EPOCH = "1899-12-30";
 const UNSAFE_CHARACTERS = /(?![\t\n])[\p{Cc}\uFFFE\uFFFF]|_(?=x[\dA-Fa-f]{4}_)/gu;
 
 const escapeCellText = (text: string): string =>
-  escapeMarkup(text).replace(
+  escapeMarkup(text.replace(/\r\n?/g, "\n")).replace(
     UNSAFE_CHARACTERS,
     (character) => `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, "0")}_`,
   );

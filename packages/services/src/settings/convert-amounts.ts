@@ -16,11 +16,30 @@ import * as Effect from "effect/Effect";
 import type { Action } from "../action";
 import { forEachPage } from "../pages";
 
-function convertEntity(transaction: Transaction, entity: Entity, change: DecimalsChange): Action {
+type Preparers = {
+  readonly [Kind in Entity]?: (record: Records[Kind], change: DecimalsChange) => Records[Kind];
+};
+
+/** The user cannot edit these amounts, so their decimals must not block the change. */
+const PREPARERS: Preparers = {
+  payment: (payment) => ({ ...payment, groups: [] }),
+  stockAdjustment: (adjustment, { from, to }) => {
+    const step = 10 ** Math.max(0, from - to);
+    return {
+      ...adjustment,
+      unitCost: adjustment.unitCost && Math.round(adjustment.unitCost / step) * step,
+    };
+  },
+};
+
+function convertEntity<Kind extends Entity>(
+  transaction: Transaction,
+  entity: Kind,
+  change: DecimalsChange,
+): Action {
   const convertFields = createAmountConverter(entity, change);
-  const convertRecord = (record: Records[Entity]) => {
-    // Only a payment has a `method`. Its groups are calculated again below.
-    const converted = convertFields("method" in record ? { ...record, groups: [] } : record);
+  const convertRecord = (record: Records[Kind]) => {
+    const converted = convertFields(PREPARERS[entity]?.(record, change) ?? record);
     if (typeof converted !== "string" && isStorable(entity, converted))
       return Effect.succeed(converted);
     const reason = typeof converted === "string" ? converted : "overLimit";

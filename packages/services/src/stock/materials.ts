@@ -91,7 +91,7 @@ export const deleteMaterial: Service<MaterialRef> = service(
   MaterialRef,
   function* ({ id }, transaction) {
     yield* requireUnused(transaction, id);
-    // The money still went out, so the purchases' expenses stay.
+    // Each purchase's expense is kept, with `purchaseId` cleared.
     for (const purchase of yield* transaction.list("stockAdjustment", {
       materialId: id,
       reason: "purchase",

@@ -28,8 +28,16 @@ await put(
   anAdjustment({ materialId, delta: -4000, reason: "usage" }),
   anAdjustment({ materialId, delta: 10_000, createdAt: "2026-03-10T11:59:59.999Z" }),
 );
-const [materialsCategory] = await source.records.list("expenseCategory");
-const expense = await put("expense", anExpense({ categoryId: materialsCategory!.id, jobId }));
+const materialsCategory = await put("expenseCategory", {
+  ...(await source.records.list("expenseCategory"))[0]!,
+  name: "Glass",
+});
+const archived = await put("material", aMaterial({ archivedAt: material.updatedAt }));
+await put(
+  "stockAdjustment",
+  ...[2000, -2000].map((delta) => anAdjustment({ materialId: archived.id, delta })),
+);
+const expense = await put("expense", anExpense({ categoryId: materialsCategory.id, jobId }));
 
 describe.each([
   ["a version 1 database", () => copyToVersion1Device(source).restart()],
@@ -41,10 +49,14 @@ describe.each([
   const history = await read(stockHistory, { materialId, limit: 30, offset: 0 });
 
   test("jobs, materials and expenses keep their figures", () => {
-    expect(records).toMatchObject({ job: [job], material: [material], expense: [expense] });
+    expect(records).toMatchObject({
+      job: [job],
+      material: [material, archived],
+      expense: [expense],
+    });
   });
 
-  test("the Materials category is recognized", () => {
+  test("a renamed Materials category is recognized", () => {
     expect(records.expenseCategory.filter(({ isForMaterials }) => isForMaterials)).toEqual([
       materialsCategory,
     ]);
@@ -57,8 +69,22 @@ describe.each([
     ]);
   });
 
+  test("an archived material's history ends with its write-off", () => {
+    expect(records.stockAdjustment.at(-1)).toMatchObject({
+      materialId: archived.id,
+      kind: "writeOff",
+    });
+  });
+
   test("a job whose materials had passed its estimate keeps the estimate after another usage", async () => {
     await device.run(logUsage({ jobId, materialId, quantity: 1000, sizes: null, note: null }));
     expect(await device.records.get("job", jobId)).toEqual(job);
   });
+});
+
+test("a version 1 database with an invalid completion time opens", async () => {
+  const device = await startDevice();
+  await device.records.put("job", aJob({ clientId: (await addClient(device)).id }));
+  device.sqlite.exec("UPDATE jobs SET status = 'completed', completed_at = 'invalid'");
+  expect(await (await copyToVersion1Device(device).restart()).records.list("job")).toHaveLength(1);
 });

@@ -43,6 +43,18 @@ onEachRepository("expense categories", (open) => {
     expect(formatCategoryName(category.name, t)).toBe("Fuel");
   });
 
+  test("a new category named Materials takes that role from a renamed one", async () => {
+    const { run, list } = await open();
+    const { t } = getLocalizer("fr");
+    await run(
+      saveCategory({ id: (await list("expenseCategory"))[0]!.id, name: "Sous-traitance" }, t),
+    );
+    await run(saveCategory({ id: null, name: "fournitures" }, t));
+    expect(await list("expenseCategory", { isForMaterials: true })).toMatchObject([
+      { name: "fournitures" },
+    ]);
+  });
+
   test("names that differ by an accent are two categories", async () => {
     const books = await open();
     for (const name of ["Thuê", "Thuế"])

@@ -110,6 +110,11 @@ describe("the CSV files", async () => {
     });
   });
 
+  test("have semicolons and decimal commas where the locale writes them", async () => {
+    const french = await runExport(business, { format: "csv", localizer: getLocalizer("fr") });
+    expect(String(unzip(french.bytes)[1]!.content)).toContain(";20;-42;-8,4;-50,4\r\n");
+  });
+
   test("start with a byte-order mark", () => {
     expect(new Set(unzip(bytes).map(({ content }) => String(content)[0]))).toEqual(
       new Set(["\uFEFF"]),

@@ -71,6 +71,13 @@ onEachRepository("a job's actual cost", (open) => {
     expect(await readCost()).toBe(60_00);
   });
 
+  test("gives way to a first estimate that is above the materials", async () => {
+    const { logCost, editJob, readCost } = await openJob({});
+    await logCost(5_00);
+    await editJob({ estimatedCost: 520_00 });
+    expect(await readCost()).toBeNull();
+  });
+
   test("goes on following after an edit of the job's title", async () => {
     const { logCost, editJob, readCost } = await openJob({});
     await logCost(60_00);

@@ -149,7 +149,7 @@ describe.each(SEEDS)("a generated history, seed %i", async (seed) => {
       const sumSales = (heading: string) =>
         basis === "payment"
           ? sumColumn(sheets.Payments, heading)
-          : sumColumn(sheets.Invoices, heading) - sumColumn(sheets["Credit notes"], heading);
+          : sumColumn(sheets.Invoices, heading) + sumColumn(sheets["Credit notes"], heading);
       expect(report).toMatchObject({
         sales: { current: sumSales("Net") },
         taxCollected: sumSales("Tax"),

@@ -1,8 +1,9 @@
 import type { NewMaterial } from "@panetally/contracts/stock/inputs";
-import { stockFigures } from "@panetally/persistence/queries/stock";
+import { materialDetail, stockFigures } from "@panetally/persistence/queries/stock";
 import { stockHistory } from "@panetally/persistence/queries/stock-history";
 import { expect, test } from "vitest";
 
+import { updateCurrency } from "../../src/settings/update-settings";
 import { recountStock } from "../../src/stock/adjust-stock";
 import { archiveMaterial, setBoughtToOrder, updateMaterial } from "../../src/stock/materials";
 import { sqliteBooks } from "../lib/books";
@@ -88,4 +89,17 @@ test("a material that is bought to order is never low", async () => {
   await run(setBoughtToOrder({ id: glass.id, isBoughtToOrder: true }));
   expect(await run(usageOf(10_000))).toEqual({ ranLow: null });
   expect((await read(stockFigures, null)).lowCount).toBe(0);
+});
+
+test("a price in history is rounded when the currency loses its decimals", async () => {
+  const { run, glass, readHistory } = await openStock({ unitCost: 7_99 });
+  await run(updateMaterial({ ...glass, unitCost: 9_00 }));
+  await run(updateCurrency({ currencySymbol: "¥", currencyDecimals: 0 }));
+  expect((await readHistory()).map(({ unitCost }) => unitCost)).toEqual([8, 9]);
+});
+
+test("the next purchase is offered the last price, not the average", async () => {
+  const { run, read, glass, changeOf } = await openStock();
+  await run(changeOf(10_000, { unitCost: 20_00 }));
+  expect(await read(materialDetail, glass)).toMatchObject({ unitCost: 15_00, lastPrice: 20_00 });
 });

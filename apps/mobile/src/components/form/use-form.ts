@@ -145,7 +145,7 @@ export function useForm<Values, Input, Saved = Input>({
         });
       };
       const questions = listQuestions?.(input, root.get()) ?? [];
-      if ("then" in questions)
+      if (questions instanceof Promise)
         void questions.then((loaded) => askQuestions(loaded, input, saveInput));
       else askQuestions(questions, input, saveInput);
     },

@@ -1,6 +1,6 @@
 import type { Quantity } from "@panetally/contracts/numbers";
 import { DIRECTIONS } from "@panetally/contracts/stock/inputs";
-import type { Material } from "@panetally/contracts/stock/records";
+import type { MaterialDetail } from "@panetally/persistence/queries/stock";
 import { useState, type ReactNode } from "react";
 
 import { SegmentsField } from "@/components/form/choice-field";
@@ -26,7 +26,7 @@ import { toast } from "@/lib/toast-queue";
 const MODES: ReadonlyArray<AdjustmentMode> = ["purchase", "usage", "correction", "recount"];
 
 type AdjustStockSheetProps = {
-  readonly material: Material;
+  readonly material: MaterialDetail;
   /** Makes the sheet a purchase, of this much to start with. */
   readonly toBuy?: Quantity;
   readonly onClose: () => void;
@@ -96,8 +96,9 @@ export function AdjustStockSheet({ material, toBuy, onClose }: AdjustStockSheetP
         ) : null}
       </Shares>
       <TextField content="lines" field={form.at("note")} label={t("common.note")} />
-      {reason === "purchase" ? <PurchaseFields form={form} /> : null}
+
       <AdjustmentForecast form={form} material={material} />
+      {reason === "purchase" ? <PurchaseFields form={form} /> : null}
     </FormSheet>
   );
 }

@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native";
 import type { FormActionsProps } from "@/components/form/form-actions";
 import { Banner } from "@/components/ui/banner";
 import { Column, Inline, Split } from "@/components/ui/layout";
-import { Figure, Text } from "@/components/ui/text";
+import { FittedFigure, Text } from "@/components/ui/text";
 import { StockBadge } from "@/features/inventory/stock-badge";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePalette } from "@/theme/palette";
@@ -25,9 +25,9 @@ function ForecastLine({ name, label, value, badge }: ForecastLineProps): ReactNo
       end={
         <Inline style={styles.value}>
           {badge}
-          <Figure testID={`figure-${name}`} variant="strong">
+          <FittedFigure testID={`figure-${name}`} variant="strong">
             {value}
-          </Figure>
+          </FittedFigure>
         </Inline>
       }
     >

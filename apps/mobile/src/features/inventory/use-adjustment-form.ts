@@ -5,7 +5,8 @@ import {
   StockChangeOrRecount,
   type Direction,
 } from "@panetally/contracts/stock/inputs";
-import type { AdjustmentReason, Material } from "@panetally/contracts/stock/records";
+import type { AdjustmentReason } from "@panetally/contracts/stock/records";
+import type { MaterialDetail } from "@panetally/persistence/queries/stock";
 import { adjustStock, recountStock } from "@panetally/services/stock/adjust-stock";
 import type { StockMoveResult } from "@panetally/services/stock/move-stock";
 
@@ -52,7 +53,7 @@ function parseValues(materialId: MaterialId, values: AdjustmentValues, readNumbe
 }
 
 export function useAdjustmentForm(
-  material: Material,
+  material: MaterialDetail,
   initialDelta: Quantity | null,
   onSaved: (result: StockMoveResult) => void,
 ): Form<AdjustmentValues, StockMoveResult> {
@@ -64,7 +65,7 @@ export function useAdjustmentForm(
       delta: numbers.toField(initialDelta, "quantity"),
       quantity: "",
       // A price of 0 means free stock, which lowers the average, so it has to be typed.
-      unitCost: numbers.toField(material.unitCost || null, "money"),
+      unitCost: numbers.toField(material.lastPrice || material.unitCost || null, "money"),
       note: "",
       supplier: "",
       createsExpense: true,

@@ -5,7 +5,7 @@ import { useSettings } from "@/hooks/use-settings";
 import { notify } from "@/lib/notify";
 
 /** Takes the result of a committed stock write, and notifies if a material has just run low. */
-export function useLowStockAlert(): (news: StockMoveResult) => void {
+export function useLowStockAlert(): (result: StockMoveResult) => void {
   const { t, format } = useLocalizer();
   const { notifyLowStock } = useSettings();
   return ({ ranLow }) => {

@@ -6,10 +6,9 @@ import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { Icon } from "@/components/ui/icon";
-import { Split } from "@/components/ui/layout";
+import { Inline, Split } from "@/components/ui/layout";
 import { Press } from "@/components/ui/press";
-import { Amount, Text } from "@/components/ui/text";
+import { FittedFigure, Text } from "@/components/ui/text";
 import { MonthBar } from "@/features/reports/month-bar";
 import { openFigure } from "@/features/reports/open-figure";
 import { useLocalizer } from "@/hooks/use-localizer";
@@ -101,19 +100,21 @@ export function CashFlowChart({
             onPress={() => openFigure(scope, { figure, from: chosen.from, to: chosen.to })}
             style={styles.legend}
           >
-            <View style={[styles.swatch, { backgroundColor: colors[figure] }]} />
             <Split
               end={
-                <Amount
+                <FittedFigure
                   testID={figure === "revenue" ? "figure-monthRevenue" : "figure-monthSpending"}
-                  value={chosen[figure]}
-                />
+                  variant="strong"
+                >
+                  {format.money(chosen[figure])}
+                </FittedFigure>
               }
-              style={styles.month}
             >
-              <Text>{t(`reports.figures.${figure}`)}</Text>
+              <Inline>
+                <View style={[styles.swatch, { backgroundColor: colors[figure] }]} />
+                <Text>{t(`reports.figures.${figure}`)}</Text>
+              </Inline>
             </Split>
-            <Icon name="forward" size={16} tone="neutral" />
           </Press>
         ))}
       </View>
@@ -125,13 +126,7 @@ const styles = StyleSheet.create({
   bars: { flexDirection: "row", paddingHorizontal: 12 },
   card: { gap: 4, paddingHorizontal: 0, paddingVertical: 4 },
   head: { alignItems: "center", flexDirection: "row", paddingEnd: 4, paddingStart: GUTTER },
-  legend: {
-    alignItems: "center",
-    flexDirection: "row",
-    gap: 8,
-    minHeight: minimum.touch,
-    paddingHorizontal: GUTTER,
-  },
+  legend: { justifyContent: "center", minHeight: minimum.touch, paddingHorizontal: GUTTER },
   month: { flex: 1 },
   swatch: { borderRadius: 3, height: 10, width: 10 },
 });

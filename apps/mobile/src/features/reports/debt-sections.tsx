@@ -1,20 +1,27 @@
 import { daysBetween } from "@panetally/contracts/days";
+import { sumOf } from "@panetally/contracts/numbers";
 import type { ReportScope } from "@panetally/contracts/reports/periods";
 import type { DebtReport } from "@panetally/persistence/queries/debts";
 import type { ReactNode } from "react";
 
 import { Rows, Section } from "@/components/ui/card";
+import { Row } from "@/components/ui/row";
 import { AmountRow } from "@/features/reports/amount-row";
 import { describeDebtAge } from "@/features/reports/debt-age-text";
 import { openFigure } from "@/features/reports/open-figure";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useToday } from "@/hooks/use-today";
 
-type DebtSectionsProps = { readonly debts: DebtReport; readonly scope: ReportScope };
+type DebtSectionsProps = {
+  readonly debts: DebtReport;
+  readonly scope: ReportScope;
+  readonly onShowMore: () => void;
+};
 
 export function DebtSections({
   debts: { total, ages, debtors },
   scope,
+  onShowMore,
 }: DebtSectionsProps): ReactNode {
   const localizer = useLocalizer();
   const { t } = localizer;
@@ -48,16 +55,25 @@ export function DebtSections({
           {debtors.map(({ clientId, name, amount, earliestDueDate }) => (
             <AmountRow
               amount={amount}
-              details={[
+              detail={
                 earliestDueDate < today &&
-                  t("billing.invoices.daysOverdue", { count: daysBetween(earliestDueDate, today) }),
-              ]}
+                t("billing.invoices.daysOverdue", { count: daysBetween(earliestDueDate, today) })
+              }
               key={clientId}
               name="debtor"
               onPress={() => openFigure(scope, { figure: "owed", clientId })}
               title={name}
             />
           ))}
+          {sumOf(debtors.map(({ amount }) => amount)) < total ? (
+            <Row
+              icon="down"
+              onPress={onShowMore}
+              testID="action-moreDebtors"
+              title={t("common.showMore")}
+              variant="action"
+            />
+          ) : null}
         </Rows>
       </Section>
     </>

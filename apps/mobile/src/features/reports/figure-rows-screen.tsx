@@ -122,6 +122,7 @@ function FigureRowsPage({ figureRef }: { readonly figureRef: FigureRef }): React
                     label: dotted(
                       t(`reports.figures.${figure}`),
                       describeSubject(figureRef, categories, localizer),
+                      figureRef.clientId && queryResult.data?.[0]?.party,
                     ),
                     value: hasAmount ? format.money(total) : format.count(total),
                   },

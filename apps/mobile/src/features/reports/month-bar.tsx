@@ -2,8 +2,7 @@ import type { Money } from "@panetally/contracts/numbers";
 import type { MonthlyCashFlow } from "@panetally/persistence/queries/reports";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import Svg from "react-native-svg";
-import { Line, Rect } from "react-native-svg";
+import Svg, { Line, Rect } from "react-native-svg";
 
 import { Press } from "@/components/ui/press";
 import { Text } from "@/components/ui/text";

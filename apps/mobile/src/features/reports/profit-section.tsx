@@ -55,7 +55,7 @@ export function ProfitSection({ report, onBasisChange }: ProfitSectionProps): Re
 
   const getAmountProps = ({ current, previous }: ComparedAmount) => ({
     amount: current,
-    details: [hasPrevious && t("reports.before", { amount: format.money(previous) })],
+    detail: hasPrevious && t("reports.before", { amount: format.money(previous) }),
   });
   const renderTotal = (figure: "sales" | "expenses" | "profit") => (
     <AmountRow

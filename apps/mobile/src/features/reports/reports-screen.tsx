@@ -21,14 +21,13 @@ import { JobMixSection } from "@/features/reports/job-mix";
 import { openFigure } from "@/features/reports/open-figure";
 import { ProfitSection } from "@/features/reports/profit-section";
 import { TaxSection } from "@/features/reports/tax-section";
-import {
-  JobProfitSection,
-  QuotesSection,
-  TopClientsSection,
-} from "@/features/reports/work-sections";
+import { TopClientsSection } from "@/features/reports/top-clients-section";
+import { JobProfitSection, QuotesSection } from "@/features/reports/work-sections";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 import { useToday } from "@/hooks/use-today";
+
+const DEBTOR_PAGE_SIZE = 20;
 
 function CashFlowSection({ report }: { readonly report: PeriodReport }): ReactNode {
   const { t, format } = useLocalizer();
@@ -69,10 +68,11 @@ export function ReportsScreen(): ReactNode {
   const today = useToday();
   const [pickedPeriod, setPickedPeriod] = useState<Period | null>(null);
   const [basis, setBasis] = useState<ReportBasis>("payment");
+  const [debtorLimit, setDebtorLimit] = useState<number>();
   const period = pickedPeriod ?? getLastTwelveMonths(today);
   const scope = { ...period, basis };
   const reportResult = useQuery(periodReport, scope);
-  const debtsResult = useQuery(debtReport, { today });
+  const debtsResult = useQuery(debtReport, { today, debtorLimit });
 
   return (
     <Screen title={t("common.more.reports")}>
@@ -89,7 +89,13 @@ export function ReportsScreen(): ReactNode {
             <ProfitSection onBasisChange={setBasis} report={report} />
             <TaxSection report={report} />
             <Loaded queryResult={debtsResult}>
-              {(debts) => <DebtSections debts={debts} scope={report.scope} />}
+              {(debts) => (
+                <DebtSections
+                  debts={debts}
+                  onShowMore={() => setDebtorLimit(debts.debtors.length + DEBTOR_PAGE_SIZE)}
+                  scope={report.scope}
+                />
+              )}
             </Loaded>
             <QuotesSection report={report} />
             <JobMixSection report={report} />

@@ -18,7 +18,7 @@ export function TaxSection({ report }: { readonly report: PeriodReport }): React
   const renderTotal = (figure: "taxCollected" | "taxPaid" | "taxDue", detail?: string | false) => (
     <AmountRow
       amount={report[figure]}
-      details={[detail]}
+      detail={detail}
       isTotal
       name={figure}
       onPress={() => openFigure(scope, { figure })}
@@ -33,7 +33,7 @@ export function TaxSection({ report }: { readonly report: PeriodReport }): React
         {taxRates.map(({ rate, base, tax }) => (
           <AmountRow
             amount={tax}
-            details={[t("document.taxBase", { amount: format.money(base) })]}
+            detail={t("document.taxBase", { amount: format.money(base) })}
             key={getTaxKey([rate])}
             name="taxRate"
             onPress={() => openFigure(scope, { figure: "taxCollected", rate })}

@@ -1,11 +1,9 @@
 import { sumOf } from "@panetally/contracts/numbers";
 import type { PeriodReport } from "@panetally/persistence/queries/reports";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Rows, Section } from "@/components/ui/card";
-import { Row } from "@/components/ui/row";
-import { FittedFigure, Text } from "@/components/ui/text";
+import { Text } from "@/components/ui/text";
 import { AmountRow } from "@/features/reports/amount-row";
 import { openFigure } from "@/features/reports/open-figure";
 import { useLocalizer } from "@/hooks/use-localizer";
@@ -22,7 +20,7 @@ export function QuotesSection({ report: { quotesByStatus, scope } }: ReportProps
         {quotesByStatus.map(({ status, count, total }) => (
           <AmountRow
             amount={total}
-            details={[t("reports.quoteCount", { part: format.count(count), total: totalCount })]}
+            detail={t("reports.quoteCount", { part: format.count(count), total: totalCount })}
             key={status}
             name={status}
             onPress={() => openFigure(scope, { figure: "quotes", status })}
@@ -43,40 +41,17 @@ export function JobProfitSection({ report: { profitByType, scope } }: ReportProp
         {profitByType.map(({ type, count, profit }) => (
           <AmountRow
             amount={profit}
-            details={[t("reports.jobCount", { count })]}
+            detail={t("reports.jobCount", { count })}
             key={type}
             name={`${type}Profit`}
             onPress={() => openFigure(scope, { figure: "jobProfit", type })}
             title={t(`jobs.types.${type}`)}
-            tone={profit < 0 ? "danger" : undefined}
           />
         ))}
       </Rows>
       <Text tone="neutral" variant="caption">
         {t("reports.jobProfitHint")}
       </Text>
-    </Section>
-  );
-}
-
-export function TopClientsSection({ report: { topClients } }: ReportProps): ReactNode {
-  const { t, format } = useLocalizer();
-  if (topClients.length === 0) return null;
-  return (
-    <Section title={t("reports.topClients")}>
-      <Rows>
-        {topClients.map(({ clientId, name, revenue }) => (
-          <Row
-            end={<FittedFigure variant="strong">{format.money(revenue)}</FittedFigure>}
-            key={clientId}
-            mark={null}
-            onPress={() => router.navigate(`/clients/${clientId}`)}
-            testID="row"
-            title={name}
-            variant="record"
-          />
-        ))}
-      </Rows>
     </Section>
   );
 }

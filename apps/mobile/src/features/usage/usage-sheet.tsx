@@ -113,7 +113,7 @@ export function UsageSheet({ jobId, edited, onClose }: UsageSheetProps): ReactNo
             name={material?.name}
             onPick={(picked) => {
               form.at("materialId").set(picked.id);
-              // 3.24 m² of mirror are not 3.24 hinges. Sizes that fit the new unit fill the quantity in again.
+              // A quantity is valid only in its unit. Sizes that fit the new unit fill the quantity in again.
               if (picked.unit !== unit) measured.quantity.set("");
               applySizes({ ...measured, unit: picked.unit }, numbers);
             }}

@@ -41,9 +41,9 @@ export function useUsageForm(
   const alertIfLow = useLowStockAlert();
   const announceThen =
     (next: () => void) =>
-    (news: StockMoveResult): void => {
+    (result: StockMoveResult): void => {
       toast(t(edited ? "common.saved" : "inventory.usage.logged"));
-      alertIfLow(news);
+      alertIfLow(result);
       next();
     };
   const form = useForm<TypedUsage, UsageFormInput, StockMoveResult>({

@@ -42,7 +42,10 @@ export function InvoicesScreen(): ReactNode {
   };
   const getTotalHeading = () => {
     if (filter.period)
-      return { name: "invoiced", label: t(view === null ? "jobs.money.invoiced" : "common.total") };
+      return {
+        name: "invoiced",
+        label: t(view === "draft" ? "common.total" : "jobs.money.invoiced"),
+      };
     if (view === "paidThisMonth") return { name: "revenueThisMonth", label: getViewLabel(view) };
     return view === "toRefund"
       ? { name: view, label: getViewLabel(view) }

@@ -1,13 +1,15 @@
 import { execFileSync } from "node:child_process";
-import { join } from "node:path";
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { dirname, join } from "node:path";
 
 import type { BusinessRecords } from "@panetally/contracts/backup/format";
-import { localDay } from "@panetally/contracts/days";
 
 import { App, type Device } from "../../apps/mobile/test/lib/app";
-import { restoreBackup, sampleZip } from "../../apps/mobile/test/lib/backup";
+import { restoreBackup } from "../../apps/mobile/test/lib/backup";
 import { serveBuild } from "../../bin/server.js";
 import { launchChromium } from "../../test/lib/chromium";
+import { writeSampleBackup } from "../sample/write-backup";
 import { createFormat1Zip } from "./format-1-sample";
 
 type InstallOptions = Device & {
@@ -26,22 +28,22 @@ export function buildCheckout(checkoutDirectory: string): void {
 export const inBrowser = async (work: (install: Install) => Promise<void>): Promise<void> => {
   buildCheckout(join(import.meta.dirname, "../.."));
   const servers: Array<Awaited<ReturnType<typeof serveBuild>>> = [];
+  const backupPath = join(mkdtempSync(join(tmpdir(), "panetally-")), "sample.zip");
   const browser = await launchChromium();
   try {
     await work(async (business, { buildDirectory, ...device } = {}) => {
       const server = await serveBuild(0, buildDirectory);
       servers.push(server);
       const app = await App.install(browser, server.address, device);
-      await restoreBackup(
-        app,
-        await (buildDirectory === undefined
-          ? sampleZip(business, localDay(new Date()))
-          : createFormat1Zip(business)),
-      );
+      // Another build may be of release 1, which reads only format 1.
+      if (buildDirectory === undefined) await writeSampleBackup(business, backupPath);
+      else writeFileSync(backupPath, await createFormat1Zip(business));
+      await restoreBackup(app, backupPath);
       return app;
     });
   } finally {
     await browser.close();
+    rmSync(dirname(backupPath), { recursive: true });
     for (const server of servers) server.close();
   }
 };

@@ -23,6 +23,7 @@ import {
   selectSales,
 } from "./report-sources";
 import { periodReport } from "./reports";
+import { workReport } from "./work-report";
 
 /** `today` gives a debt its age. */
 export type FigureFilter = FigureRef & { readonly today: Day };
@@ -86,9 +87,11 @@ const SOURCES: Readonly<Record<ReportFigure, (filter: FigureFilter) => SQL>> = {
     from ${selectJobProfits(filter)} where ${filterBy(sql`+type`, filter.type) ?? sql`true`}`,
 };
 
+const FIGURE_ENTITIES = [...new Set([...periodReport.reads, ...workReport.reads])];
+
 /** Latest first, except that debts are oldest first. */
 export const figureRows: PagedQuery<FigureFilter, FigureRow> = {
-  reads: periodReport.reads,
+  reads: FIGURE_ENTITIES,
   run: async (db, { limit, offset, ...filter }) => {
     const order =
       filter.figure === "owed"
@@ -124,7 +127,7 @@ export const figureRows: PagedQuery<FigureFilter, FigureRow> = {
 
 /** The sum of all of a figure's rows. For `jobs` it is their count. */
 export const figureTotal: Query<FigureFilter, number> = {
-  reads: periodReport.reads,
+  reads: FIGURE_ENTITIES,
   run: async (db, filter) =>
     (
       await onlyRow(

@@ -1,7 +1,5 @@
-import type { QuoteResult } from "@panetally/contracts/billing/quote-status";
 import { monthOf, type Month } from "@panetally/contracts/days";
 import type { ClientId } from "@panetally/contracts/ids";
-import type { JobType } from "@panetally/contracts/jobs/records";
 import { exactly, sumOf, type Money } from "@panetally/contracts/numbers";
 import { splitByMonth, type Period, type ReportScope } from "@panetally/contracts/reports/periods";
 import { invoices } from "@panetally/db/tables/billing";
@@ -9,42 +7,25 @@ import { clients } from "@panetally/db/tables/clients";
 import { expenses } from "@panetally/db/tables/expenses";
 import { jobs } from "@panetally/db/tables/jobs";
 import { payments } from "@panetally/db/tables/payments";
-import { count, desc, eq, getColumnTable, sql } from "drizzle-orm";
+import { desc, eq, getColumnTable, sql } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import type { Query, Sql } from "../query";
 import { exactSum, inPeriod, readSum } from "./fragments";
 import { listPeriodsWithRows } from "./periods";
 import { profitReport, type ProfitReport } from "./profit-report";
-import {
-  IS_COUNTED_JOB,
-  matchCountedJobs,
-  selectJobProfits,
-  selectQuoteResults,
-} from "./report-sources";
+import { IS_COUNTED_JOB } from "./report-sources";
 
 const TOP_CLIENT_COUNT = 5;
 
 /** The money that came in and went out in the report's part of one month, tax included. */
 export type MonthlyCashFlow = Period & { readonly revenue: Money; readonly spending: Money };
 
-type TypeCount = { readonly type: JobType; readonly count: number };
-
 export type PeriodReport = ProfitReport & {
   readonly scope: ReportScope;
   readonly revenue: Money;
   readonly spending: Money;
   readonly months: ReadonlyArray<MonthlyCashFlow>;
-  /** The types that have jobs, most first. */
-  readonly jobsByType: ReadonlyArray<TypeCount>;
-  /** Over the jobs completed in the period, highest first. */
-  readonly profitByType: ReadonlyArray<TypeCount & { readonly profit: Money }>;
-  /** The quotes dated in the period. A status without any is left out. */
-  readonly quotesByStatus: ReadonlyArray<{
-    readonly status: QuoteResult;
-    readonly count: number;
-    readonly total: Money;
-  }>;
   /** Empty only if the period has no payment or refund. */
   readonly topClients: ReadonlyArray<{
     readonly clientId: ClientId;
@@ -75,39 +56,6 @@ async function readMonths(db: Sql, period: Period): Promise<ReadonlyArray<Monthl
   }));
 }
 
-const selectJobsByType = (db: Sql, period: Period) =>
-  db
-    .select({ type: jobs.type, count: count() })
-    .from(jobs)
-    .where(matchCountedJobs(period))
-    .groupBy(jobs.type)
-    .orderBy(desc(count()), jobs.type);
-
-async function readProfitByType(db: Sql, period: Period): Promise<PeriodReport["profitByType"]> {
-  const rows = await db.values<[JobType, number, Money]>(
-    sql`select type, count(*), sum(profit) from ${selectJobProfits(period)} group by 1 order by 3 desc, 1`,
-  );
-  return rows.map(([type, jobCount, profit]) => ({
-    type,
-    count: jobCount,
-    profit: readSum(profit),
-  }));
-}
-
-async function readQuotesByStatus(
-  db: Sql,
-  period: Period,
-): Promise<PeriodReport["quotesByStatus"]> {
-  const rows = await db.values<[QuoteResult, number, Money]>(
-    sql`select result, count(*), sum(total) from ${selectQuoteResults(period)} where result <> 'draft' group by 1 order by 1`,
-  );
-  return rows.map(([status, quoteCount, total]) => ({
-    status,
-    count: quoteCount,
-    total: readSum(total),
-  }));
-}
-
 function selectTopClients(db: Sql, period: Period) {
   const revenue = exactSum(payments.revenue);
   const best = db
@@ -126,7 +74,7 @@ function selectTopClients(db: Sql, period: Period) {
 }
 
 export const periodReport: Query<ReportScope, PeriodReport> = {
-  reads: [...profitReport.reads, "job", "quote", "client"],
+  reads: [...profitReport.reads, "client"],
   run: async (db, scope) => {
     const months = await readMonths(db, scope);
     return {
@@ -135,9 +83,6 @@ export const periodReport: Query<ReportScope, PeriodReport> = {
       revenue: exactly(sumOf(months.map(({ revenue }) => revenue))),
       spending: exactly(sumOf(months.map(({ spending }) => spending))),
       months,
-      jobsByType: await selectJobsByType(db, scope),
-      profitByType: await readProfitByType(db, scope),
-      quotesByStatus: await readQuotesByStatus(db, scope),
       topClients: await selectTopClients(db, scope),
     };
   },

@@ -4,6 +4,7 @@ import { getYearPeriod, REPORT_BASES } from "@panetally/contracts/reports/period
 import { expect, test } from "vitest";
 
 import { periodReport, reportYears } from "../../src/queries/reports";
+import { workReport } from "../../src/queries/work-report";
 import { aClient, aJob, aLine, anInvoice } from "../lib/builders";
 import { queryable } from "../lib/queryable";
 
@@ -60,7 +61,7 @@ test("jobs count by their scheduled day, else the day they were made, unless can
     aJob({ clientId, type: "facade", scheduledDate: "2027-01-01" }),
     aJob({ clientId, type: "awning", createdAt }),
   );
-  expect((await read(periodReport, YEAR_2026)).jobsByType).toEqual([
+  expect((await read(workReport, YEAR_2026)).jobsByType).toEqual([
     { type: "mirror", count: 2 },
     { type: "door", count: 1 },
   ]);
@@ -90,7 +91,9 @@ test("a year's total that cannot be exact fails, though each month's can", async
 
 test.each(REPORT_BASES)("a report by %s scans no table of records", async (basis) => {
   const { read, connection } = await queryable();
-  const plan = await connection.planOf(() => read(periodReport, { ...YEAR_2026, basis }));
+  const plan = await connection.planOf(() =>
+    Promise.all([read(periodReport, { ...YEAR_2026, basis }), read(workReport, YEAR_2026)]),
+  );
   const steps = plan.match(/^\w+ (payments|jobs|invoices|credit_notes|expenses|quotes)\b.*/gm)!;
   expect(steps.filter((step) => !/^SEARCH .*(>\? AND \w+<\?|job_id=\?)\)$/.test(step))).toEqual([]);
 });

@@ -14,6 +14,7 @@ import { refreshOverdue } from "../../src/billing/refresh-overdue";
 import expected from "../cases/small-business.expected.json";
 import { restoreOnNewDevice, SMALL_BUSINESS } from "../lib/backups";
 import { YEAR_2026 } from "../lib/exports";
+import { readFullReport } from "../lib/reports";
 
 vi.stubEnv("TZ", "UTC");
 const { today } = expected;
@@ -29,7 +30,7 @@ const byId = async (entity: "client" | "job", figure: (id: string) => Promise<nu
   );
 
 test("the small business shows every expected figure", async () => {
-  const report = await read(periodReport, YEAR_2026);
+  const report = await readFullReport(read, YEAR_2026);
   const invoices = await read(invoiceList, { limit: 100, offset: 0 });
   expect({
     today,

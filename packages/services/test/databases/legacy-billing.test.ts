@@ -12,7 +12,6 @@ import { jobDetail } from "@panetally/persistence/queries/job-detail";
 import { jobList } from "@panetally/persistence/queries/jobs";
 import { lineSuggestions } from "@panetally/persistence/queries/line-suggestions";
 import { quoteList } from "@panetally/persistence/queries/quotes";
-import { periodReport } from "@panetally/persistence/queries/reports";
 import { aJob, aLine, anInvoice, aQuote } from "@panetally/persistence/test/builders";
 import { describe, expect, test } from "vitest";
 
@@ -24,6 +23,7 @@ import { startDevice } from "../lib/device";
 import { YEAR_2026 } from "../lib/exports";
 import { createLines } from "../lib/job-billing";
 import { copyToVersion1Device, restoreAsFormat } from "../lib/legacy";
+import { readFullReport } from "../lib/reports";
 
 const PAID = { status: "paid", paidAt: "2026-03-10" } as const;
 const createDeposit = (fields?: Partial<Invoice>) => ({
@@ -105,7 +105,7 @@ describe.each([
     (await read(jobDetail, (await device.records.list("job", { title }))[0]!))!;
   const payments = await device.records.list("payment");
   const figures = await read(dashboardFigures, { today: "2026-03-10" });
-  const report = await read(periodReport, YEAR_2026);
+  const report = await readFullReport(read, YEAR_2026);
   const completedJobs = await Promise.all(
     (await device.records.list("job", { status: "completed" })).map(({ title }) => readJob(title)),
   );

@@ -1,5 +1,5 @@
 import { invoicedTotal } from "@panetally/persistence/queries/invoices";
-import { periodReport } from "@panetally/persistence/queries/reports";
+import { workReport } from "@panetally/persistence/queries/work-report";
 import { expect, test } from "vitest";
 
 import { YEAR_2026 } from "../lib/exports";
@@ -10,7 +10,7 @@ test("a quote that is invoiced without a recorded answer is won", async () => {
   const { read, writeQuote, sendFinal } = await openJobBilling();
   await writeQuote(1000_00);
   await sendFinal();
-  expect((await read(periodReport, YEAR_2026)).quotesByStatus).toEqual([
+  expect((await read(workReport, YEAR_2026)).quotesByStatus).toEqual([
     { status: "accepted", count: 1, total: 1000_00 },
   ]);
 });

@@ -15,7 +15,8 @@ import {
 } from "@panetally/persistence/queries/figure-rows";
 import { jobDetail } from "@panetally/persistence/queries/job-detail";
 import { profitReport } from "@panetally/persistence/queries/profit-report";
-import { periodReport, type PeriodReport } from "@panetally/persistence/queries/reports";
+import type { PeriodReport } from "@panetally/persistence/queries/reports";
+import type { WorkReport } from "@panetally/persistence/queries/work-report";
 import { aClient, aJob, anExpense } from "@panetally/persistence/test/builders";
 import { describe, expect, test } from "vitest";
 
@@ -24,6 +25,7 @@ import { MODEL_STEPS } from "../lib/billing-model";
 import { sqliteBooks } from "../lib/books";
 import { readCsvFiles, readSheets, runExport, sumColumn, YEAR_2026 } from "../lib/exports";
 import { payAmount, refundAmount } from "../lib/payments";
+import { readFullReport } from "../lib/reports";
 
 const SEEDS = Array.from({ length: 12 }, (_, index) => index + 1);
 const DAY_COUNT = 150;
@@ -70,7 +72,7 @@ async function generateHistory(seed: number) {
 
 /** The figures of `report` that have rows, each with what names it. */
 const listFigures = (
-  report: PeriodReport,
+  report: PeriodReport & WorkReport,
 ): ReadonlyArray<readonly [Partial<FigureRef>, number]> => [
   ...(["revenue", "spending", "taxCollected", "taxPaid", "taxDue"] as const).map(
     (figure) => [{ figure }, report[figure]] as const,
@@ -92,7 +94,7 @@ const listFigures = (
 ];
 
 /** The non-zero sums, by figure. */
-function sumFigures(...reports: PeriodReport[]) {
+function sumFigures(...reports: (PeriodReport & WorkReport)[]) {
   const sums = new Map<string, number>();
   for (const [selector, amount] of reports.flatMap(listFigures)) {
     const key = JSON.stringify(selector);
@@ -116,21 +118,23 @@ describe.each(SEEDS)("a generated history, seed %i", async (seed) => {
 
     test("a period equals the sum of its parts", async () => {
       const parts = [
-        await read(periodReport, { ...scope, to: splitDay }),
-        await read(periodReport, { ...scope, from: addDays(splitDay, 1) }),
+        await readFullReport(read, { ...scope, to: splitDay }),
+        await readFullReport(read, { ...scope, from: addDays(splitDay, 1) }),
       ];
-      expect(sumFigures(...parts)).toEqual(sumFigures(await read(periodReport, scope)));
+      expect(sumFigures(...parts)).toEqual(sumFigures(await readFullReport(read, scope)));
     });
 
     test("the comparison is the report of the period before", async () => {
-      const previousReport = await read(periodReport, { ...scope, ...shiftPeriod(scope, -1) });
-      expect((await read(periodReport, scope)).profit.previous).toBe(previousReport.profit.current);
+      const previousReport = await readFullReport(read, { ...scope, ...shiftPeriod(scope, -1) });
+      expect((await readFullReport(read, scope)).profit.previous).toBe(
+        previousReport.profit.current,
+      );
     });
 
     test("each figure is the sum of the rows that it opens", async () => {
       const { ages } = await read(debtReport, { today: LAST_DAY });
       const figures = [
-        ...listFigures(await read(periodReport, scope)),
+        ...listFigures(await readFullReport(read, scope)),
         ...ages.map(({ age, amount }) => [{ figure: "owed", age }, amount] as const),
       ];
       for (const [selector, expected] of figures) {
@@ -144,7 +148,7 @@ describe.each(SEEDS)("a generated history, seed %i", async (seed) => {
     });
 
     test("the export's columns sum to the report's figures", async () => {
-      const report = await read(periodReport, scope);
+      const report = await readFullReport(read, scope);
       const sheets = await readSheets((await runExport(database, { scope })).bytes);
       const sumSales = (heading: string) =>
         basis === "payment"
@@ -178,7 +182,7 @@ describe.each(SEEDS)("a generated history, seed %i", async (seed) => {
     const details = await Promise.all(
       (await list("job", { status: "completed" })).map((job) => read(jobDetail, job)),
     );
-    const { profitByType } = await read(periodReport, YEAR_2026);
+    const { profitByType } = await readFullReport(read, YEAR_2026);
     expect(new Map(profitByType.map(({ type, profit }) => [type, profit]))).toEqual(
       new Map(details.map((detail) => [detail!.job.type, calculateMargin(detail!).profit])),
     );

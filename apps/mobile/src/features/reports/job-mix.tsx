@@ -1,4 +1,4 @@
-import type { PeriodReport } from "@panetally/persistence/queries/reports";
+import type { WorkReport } from "@panetally/persistence/queries/work-report";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -14,7 +14,7 @@ import { GUTTER, minimum, radii } from "@/theme/tokens";
 export function JobMixSection({
   report: { jobsByType, scope },
 }: {
-  readonly report: PeriodReport;
+  readonly report: WorkReport;
 }): ReactNode {
   const { t, format } = useLocalizer();
   const { hairline, outline } = usePalette();

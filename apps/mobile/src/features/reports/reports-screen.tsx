@@ -17,12 +17,11 @@ import { PeriodControl } from "@/features/periods/period-control";
 import { CashFlowChart } from "@/features/reports/cash-flow-chart";
 import { DebtSections } from "@/features/reports/debt-sections";
 import { ExportButton } from "@/features/reports/export-button";
-import { JobMixSection } from "@/features/reports/job-mix";
 import { openFigure } from "@/features/reports/open-figure";
 import { ProfitSection } from "@/features/reports/profit-section";
 import { TaxSection } from "@/features/reports/tax-section";
 import { TopClientsSection } from "@/features/reports/top-clients-section";
-import { JobProfitSection, QuotesSection } from "@/features/reports/work-sections";
+import { WorkSections } from "@/features/reports/work-sections";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 import { useToday } from "@/hooks/use-today";
@@ -97,9 +96,7 @@ export function ReportsScreen(): ReactNode {
                 />
               )}
             </Loaded>
-            <QuotesSection report={report} />
-            <JobMixSection report={report} />
-            <JobProfitSection report={report} />
+            <WorkSections scope={report.scope} />
             <TopClientsSection report={report} />
           </>
         )}

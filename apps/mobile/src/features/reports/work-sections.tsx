@@ -1,16 +1,20 @@
 import { sumOf } from "@panetally/contracts/numbers";
-import type { PeriodReport } from "@panetally/persistence/queries/reports";
+import type { ReportScope } from "@panetally/contracts/reports/periods";
+import { workReport, type WorkReport } from "@panetally/persistence/queries/work-report";
 import type { ReactNode } from "react";
 
 import { Rows, Section } from "@/components/ui/card";
+import { Loaded } from "@/components/ui/loaded";
 import { Text } from "@/components/ui/text";
 import { AmountRow } from "@/features/reports/amount-row";
+import { JobMixSection } from "@/features/reports/job-mix";
 import { openFigure } from "@/features/reports/open-figure";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { useQuery } from "@/hooks/use-query";
 
-type ReportProps = { readonly report: PeriodReport };
+type ReportProps = { readonly report: WorkReport };
 
-export function QuotesSection({ report: { quotesByStatus, scope } }: ReportProps): ReactNode {
+function QuotesSection({ report: { quotesByStatus, scope } }: ReportProps): ReactNode {
   const { t, format } = useLocalizer();
   if (quotesByStatus.length === 0) return null;
   const totalCount = format.count(sumOf(quotesByStatus.map(({ count }) => count)));
@@ -32,7 +36,7 @@ export function QuotesSection({ report: { quotesByStatus, scope } }: ReportProps
   );
 }
 
-export function JobProfitSection({ report: { profitByType, scope } }: ReportProps): ReactNode {
+function JobProfitSection({ report: { profitByType, scope } }: ReportProps): ReactNode {
   const { t } = useLocalizer();
   if (profitByType.length === 0) return null;
   return (
@@ -53,5 +57,20 @@ export function JobProfitSection({ report: { profitByType, scope } }: ReportProp
         {t("reports.jobProfitHint")}
       </Text>
     </Section>
+  );
+}
+
+export function WorkSections({ scope }: { readonly scope: ReportScope }): ReactNode {
+  const queryResult = useQuery(workReport, scope);
+  return (
+    <Loaded queryResult={queryResult}>
+      {(report) => (
+        <>
+          <QuotesSection report={report} />
+          <JobMixSection report={report} />
+          <JobProfitSection report={report} />
+        </>
+      )}
+    </Loaded>
   );
 }

@@ -8,7 +8,6 @@ import { count, desc, sql } from "drizzle-orm";
 import type { Query, Sql } from "../query";
 import { readSum } from "./fragments";
 import { matchCountedJobs, selectJobProfits, selectQuoteResults } from "./report-sources";
-import type { PeriodReport } from "./reports";
 
 type TypeCount = { readonly type: JobType; readonly count: number };
 
@@ -34,7 +33,7 @@ const selectJobsByType = (db: Sql, period: Period) =>
     .groupBy(jobs.type)
     .orderBy(desc(count()), jobs.type);
 
-async function readProfitByType(db: Sql, period: Period): Promise<PeriodReport["profitByType"]> {
+async function readProfitByType(db: Sql, period: Period): Promise<WorkReport["profitByType"]> {
   const rows = await db.values<[JobType, number, Money]>(
     sql`select type, count(*), sum(profit) from ${selectJobProfits(period)} group by 1 order by 3 desc, 1`,
   );
@@ -45,10 +44,7 @@ async function readProfitByType(db: Sql, period: Period): Promise<PeriodReport["
   }));
 }
 
-async function readQuotesByStatus(
-  db: Sql,
-  period: Period,
-): Promise<PeriodReport["quotesByStatus"]> {
+async function readQuotesByStatus(db: Sql, period: Period): Promise<WorkReport["quotesByStatus"]> {
   const rows = await db.values<[QuoteResult, number, Money]>(
     sql`select result, count(*), sum(total) from ${selectQuoteResults(period)} where result <> 'draft' group by 1 order by 1`,
   );

@@ -2,9 +2,9 @@ import type { FileLocation } from "@panetally/persistence/file-store";
 import { useEffect, useEffectEvent, useState } from "react";
 
 import type { ShownPhoto } from "@/features/photos/shown-photo";
-import { getFileAddress, type FileAddress } from "@/lib/files";
+import { getFileAddress } from "@/lib/files";
 
-const openAddress = async (location: FileLocation | string): Promise<FileAddress | undefined> =>
+const openAddress = async (location: FileLocation | string) =>
   typeof location === "string"
     ? { uri: location, release: () => {} }
     : getFileAddress(location).catch(() => undefined);

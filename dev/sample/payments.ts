@@ -4,7 +4,7 @@ import { addDays, daysBetween, type Day } from "@panetally/contracts/days";
 import type { Money } from "@panetally/contracts/numbers";
 import { assignPaymentGroups, type Ledger } from "@panetally/contracts/payments/ledger";
 import type { CreditNote, CreditReason, Payment } from "@panetally/contracts/payments/records";
-import { calculatePortionBetween, sumGroups } from "@panetally/contracts/tax/groups";
+import { calculatePortion, subtractGroups, sumGroups } from "@panetally/contracts/tax/groups";
 
 import type { SampleContext } from "./documents";
 
@@ -51,7 +51,7 @@ function createEntries(
     reason,
     note,
     amount: CREDIT_AMOUNT,
-    groups: calculatePortionBetween(netTotals, total - CREDIT_AMOUNT, total),
+    groups: subtractGroups(netTotals.groups, calculatePortion(netTotals, total - CREDIT_AMOUNT)),
     isVoid: false,
     issuedBy,
     issuedTo,

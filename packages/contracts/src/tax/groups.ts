@@ -72,14 +72,6 @@ export function calculatePortion(
   });
 }
 
-/** The difference between two portions, so that consecutive ranges add up to `whole` exactly. */
-export const calculatePortionBetween = (
-  whole: TaxSummary,
-  fromAmount: Money,
-  toAmount: Money,
-): ReadonlyArray<TaxGroup> =>
-  subtractGroups(calculatePortion(whole, toAmount), calculatePortion(whole, fromAmount));
-
 /** Takes `tax` out of a price that includes it, or adds it to one that does not. */
 export function convertPrice(price: Money, tax: Tax, isTaxIncluded: boolean): Money {
   const group = applyTax(tax, price, isTaxIncluded);

@@ -1,13 +1,12 @@
 import type { JobId } from "@panetally/contracts/ids";
 import { JobDeletionInput } from "@panetally/contracts/jobs/inputs";
-import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
 import { getRecordOrFail, service, type Service } from "../action";
 import { findQuote } from "../billing/invoice-context";
 import { removeQuote } from "../billing/quotes";
-import { discardFile } from "../files";
+import { removePhotoFile } from "../photos/photo-files";
 import { moveStock } from "../stock/move-stock";
 
 const returnToStock = Effect.fnUntraced(function* (transaction: Transaction, jobId: JobId) {
@@ -20,7 +19,7 @@ export const deleteJob: Service<JobDeletionInput> = service(
   JobDeletionInput,
   function* ({ id, returnMaterials }, transaction) {
     yield* getRecordOrFail(transaction, "job", id);
-    const { photoFolder } = yield* getRecordOrFail(transaction, "deviceState", SINGLETON_ID);
+
     const photos = yield* transaction.list("jobPhoto", { jobId: id });
     if (returnMaterials) yield* returnToStock(transaction, id);
 
@@ -42,7 +41,7 @@ export const deleteJob: Service<JobDeletionInput> = service(
     }
     yield* transaction.delete("job", { id });
     for (const { fileName } of photos) {
-      yield* transaction.afterCommit(discardFile({ directory: photoFolder, name: fileName }));
+      yield* removePhotoFile(transaction, fileName);
     }
   },
 );

@@ -5,7 +5,7 @@ import type { Invoice, Line, Quote } from "@panetally/contracts/billing/records"
 import { calculateNetTotals } from "@panetally/contracts/billing/totals";
 import { ClientId, InvoiceId, JobId, LineId, QuoteId } from "@panetally/contracts/ids";
 import type { CreditNote, Payment } from "@panetally/contracts/payments/records";
-import { calculatePortion, calculatePortionBetween } from "@panetally/contracts/tax/groups";
+import { calculatePortion, subtractGroups } from "@panetally/contracts/tax/groups";
 import { createUnnamedTax } from "@panetally/contracts/tax/rates";
 import { aLine, anId, anInvoice, aQuote } from "@panetally/persistence/test/builders";
 
@@ -109,6 +109,7 @@ const finalInvoice: Invoice = {
     },
   ],
 };
+const netTotals = calculateNetTotals(finalInvoice);
 const entryFields = {
   invoiceId: finalInvoice.id,
   note: HOSTILE_NAME,
@@ -122,7 +123,7 @@ const payment: Payment = {
   paidAt: "2026-03-18",
   amount: 405_00,
   method: "transfer",
-  groups: calculatePortion(calculateNetTotals(finalInvoice), 405_00),
+  groups: calculatePortion(netTotals, 405_00),
 };
 const creditNote: CreditNote = {
   ...entryFields,
@@ -132,7 +133,7 @@ const creditNote: CreditNote = {
   issueDate: "2026-03-20",
   reason: "correction",
   amount: 81_00,
-  groups: calculatePortionBetween(calculateNetTotals(finalInvoice), 729_00, 810_00),
+  groups: subtractGroups(netTotals.groups, calculatePortion(netTotals, 729_00)),
   isVoid: false,
 };
 const ledger = { payments: [payment], creditNotes: [creditNote] };

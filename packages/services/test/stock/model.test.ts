@@ -104,7 +104,7 @@ function plan(
   }
 }
 
-const answerOf = (outcome: Outcome<StockMoveResult | void>) => {
+const getOutcomeTag = (outcome: Outcome<StockMoveResult | void>) => {
   if (!outcome.ok) return outcome.failure._tag;
   return outcome.value?.ranLow ? "ranLow" : "ok";
 };
@@ -169,7 +169,7 @@ test.each(REPOSITORIES)(
         const known = await expectAgreement(books, model);
         const planned = steps.map((step) => plan(step, model, known));
         const outcomes = await Promise.all(planned.map(([action]) => books.runAction(action)));
-        expect(outcomes.map(answerOf)).toEqual(planned.map(([, answer]) => answer));
+        expect(outcomes.map(getOutcomeTag)).toEqual(planned.map(([, answer]) => answer));
         for (const [, answer] of planned) answers.add(answer);
       }
       await expectAgreement(books, model);

@@ -1,5 +1,6 @@
 import type { Quantity } from "@panetally/contracts/numbers";
 import { DIRECTIONS } from "@panetally/contracts/stock/inputs";
+import { ADJUSTMENT_REASONS } from "@panetally/contracts/stock/records";
 import type { MaterialDetail } from "@panetally/persistence/queries/stock";
 import { useState, type ReactNode } from "react";
 
@@ -23,7 +24,7 @@ import { useLowStockAlert } from "@/features/inventory/use-low-stock-alert";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { toast } from "@/lib/toast-queue";
 
-const MODES: ReadonlyArray<AdjustmentMode> = ["purchase", "usage", "correction", "recount"];
+const MODES: ReadonlyArray<AdjustmentMode> = [...ADJUSTMENT_REASONS, "recount"];
 
 type AdjustStockSheetProps = {
   readonly material: MaterialDetail;

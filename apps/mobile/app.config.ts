@@ -11,9 +11,15 @@ const IOS_TAGS: Readonly<Record<string, string>> = { zh: "zh-Hans" };
 const ANDROID_TAGS: Readonly<Record<string, string>> = { zh: "zh-CN", id: "in" };
 
 const iosLocales = Object.fromEntries(
-  Object.entries(prompts).map(([language, { camera, photos }]) => [
+  Object.entries(prompts).map(([language, { camera, photos, contacts }]) => [
     IOS_TAGS[language] ?? language,
-    { ios: { NSCameraUsageDescription: camera, NSPhotoLibraryUsageDescription: photos } },
+    {
+      ios: {
+        NSCameraUsageDescription: camera,
+        NSPhotoLibraryUsageDescription: photos,
+        NSContactsUsageDescription: contacts,
+      },
+    },
   ]),
 );
 
@@ -51,6 +57,7 @@ const config: ExpoConfig = {
       "android.permission.INTERNET",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_CONTACTS",
       "com.google.android.c2dm.permission.RECEIVE",
     ],
   },
@@ -75,6 +82,7 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    ["expo-contacts", { contactsPermission: prompts.en.contacts }],
     ["expo-notifications", { icon: "./assets/notification-icon.png" }],
     [
       "expo-splash-screen",

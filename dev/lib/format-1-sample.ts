@@ -16,6 +16,7 @@ export async function createFormat1Zip(business: BusinessRecords): Promise<Buffe
               ...JSON.parse(String(content)),
               schemaVersion: 1,
               payments: undefined,
+              visits: undefined,
               creditNotes: undefined,
             })
           : content,

@@ -27,7 +27,7 @@ test("the sample restores as it is, with work at every stage", async () => {
 
   const figures = await device.database.read(dashboardFigures, { today });
   expect(figures).toMatchObject({
-    jobCounts: { pending: 7, inProgress: 2 },
+    jobCounts: { pending: 8, inProgress: 2 },
     overdueCount: 3,
     lowStockCount: 3,
     notInvoicedCount: 1,

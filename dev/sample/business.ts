@@ -13,6 +13,7 @@ import { SHELVES } from "./materials";
 import { samplePhotos } from "./photos";
 import { stagesOf } from "./stages";
 import { sampleStock } from "./stock";
+import { createSampleVisits } from "./visits";
 
 export type SampleSize = {
   readonly jobs: number;
@@ -68,6 +69,7 @@ export const sampleBusiness = ({
     ...stock,
     ...sampleExpenses(chance, works, stock.stockAdjustment),
     ...createSampleDocuments({ chance, settings, today }, works),
+    visit: createSampleVisits(chance, works, today),
   };
   const documentNumbers = [...lists.invoice, ...lists.quote, ...lists.creditNote].map(
     ({ number }) => number,

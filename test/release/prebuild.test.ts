@@ -64,8 +64,9 @@ describe("the Android project", () => {
       "RECEIVE",
       "RECORD_AUDIO",
       "SYSTEM_ALERT_WINDOW",
+      "WRITE_CONTACTS",
     ]);
-    expect(asked("main")).toEqual(["VIBRATE", "WRITE_EXTERNAL_STORAGE"]);
+    expect(asked("main")).toEqual(["READ_CONTACTS", "VIBRATE", "WRITE_EXTERNAL_STORAGE"]);
     expect(manifest("main")).toContain('WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"');
     expect(list("android/app/src")).not.toContain("release");
   });
@@ -121,9 +122,13 @@ describe("the iOS project", () => {
     expect(appDelegate).not.toMatch(/UIWindow\(|startReactNative/);
   });
 
-  test("asks for the camera and the photos alone, in each language's own words", () => {
-    const keys = ["NSCameraUsageDescription", "NSPhotoLibraryUsageDescription"];
-    expect(captures(info(), /<key>(\w+UsageDescription)</g)).toEqual(keys);
+  test("asks for the camera, the photos and the contacts alone, in each language's own words", () => {
+    const keys = [
+      "NSCameraUsageDescription",
+      "NSPhotoLibraryUsageDescription",
+      "NSContactsUsageDescription",
+    ];
+    expect(captures(info(), /<key>(\w+UsageDescription)</g).toSorted()).toEqual(keys.toSorted());
 
     const [locales] = captures(info(), /CFBundleLocalizations<\/key><array>(.*?)<\/array>/g);
     const tags = captures(locales!, /<string>(.+?)</g);

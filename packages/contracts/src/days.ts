@@ -38,6 +38,10 @@ export function addMonths(day: Day, count: number): Day {
   );
 }
 
+/** `firstWeekday` is 0 for Sunday and 6 for Saturday. */
+export const getWeekStart = (day: Day, firstWeekday: number): Day =>
+  addDays(day, -((new Date(startOf(day)).getUTCDay() - firstWeekday + 7) % 7));
+
 export const monthOf = (day: Day): Month => day.slice(0, 7);
 
 /** The day that the device's own calendar shows at that time. */

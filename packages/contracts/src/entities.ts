@@ -14,7 +14,8 @@ import { CreditNote, Payment } from "./payments/records";
 import { JobPhoto } from "./photos/records";
 import { DeviceState, MAX_SEQUENCE, Settings } from "./settings/records";
 import { Material, MaterialUsage, StockAdjustment } from "./stock/records";
-import { calculateUsageCost, calculateStockValue } from "./stock/value";
+import { calculateStockValue, calculateUsageCost } from "./stock/value";
+import { Visit } from "./visits/records";
 
 export type RecordSchema<Value = unknown> = Schema.ConstraintDecoder<Value> & {
   readonly fields: Schema.Struct.Fields;
@@ -62,6 +63,7 @@ function areTotalsWithinLimits(document: PricedDocument): boolean {
 const LIST_DEFINITIONS = {
   client: defineListEntity(Client, { listKey: "clients" }),
   job: defineListEntity(Job, { listKey: "jobs" }),
+  visit: defineListEntity(Visit, { listKey: "visits" }),
   jobPhoto: defineListEntity(JobPhoto, { listKey: "jobPhotos", uniqueFields: ["fileName"] }),
   material: defineListEntity(Material, {
     listKey: "materials",

@@ -5,6 +5,7 @@ import type { BackupError } from "./backup/errors";
 import type { LockReason } from "./billing/invoice-locks";
 import type { Entity } from "./entities";
 import { isCorruptionError, isDiskFullError } from "./error-causes";
+import type { ImportFileError } from "./imports/errors";
 import type { Money, Quantity } from "./numbers";
 import type { ValidationIssue } from "./validation";
 
@@ -126,6 +127,7 @@ export type Failure =
   | MaterialArchived
   | CategoryInUse
   | ExportTooLargeError
+  | ImportFileError
   | BackupError;
 
 export const storageFailed = (cause: unknown): StorageFailed =>

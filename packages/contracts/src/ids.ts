@@ -57,3 +57,6 @@ export type PaymentId = typeof PaymentId.Type;
 
 export const CreditNoteId = createIdSchema("creditNote").pipe(Schema.brand("CreditNoteId"));
 export type CreditNoteId = typeof CreditNoteId.Type;
+
+export const VisitId = createIdSchema("visit").pipe(Schema.brand("VisitId"));
+export type VisitId = typeof VisitId.Type;

@@ -33,15 +33,56 @@ export const fold = (text: string): string =>
     .normalize("NFC")
     .trim();
 
+const DEVANAGARI_ZERO = 0x966;
+
+/** Writes full-width and Devanagari digits as 0 to 9. */
+export const normalizeDigits = (text: string): string =>
+  text
+    .normalize("NFKC")
+    .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
+
+// A space that people type or leave out as they like: beside Chinese, Japanese or Korean, and between a digit and a letter.
+const OPTIONAL_SPACE =
+  / (?=[\u3040-\u9fff\uac00-\ud7a3])|(?<=[\u3040-\u9fff\uac00-\ud7a3]) |(?<=\d) (?=[a-z])|(?<=[a-z]) (?=\d)/g;
+
+const foldWithoutApostrophes = (text: string): string => fold(text).replace(/['`ʼ]/g, "");
+
+/** The form in which `texts` are stored for searching. Other spaces stay, so that "ana" is not in "Juan Alba". */
+export const toSearchText = (...texts: ReadonlyArray<string | null>): string =>
+  texts
+    .flatMap((text) => (text ? [foldWithoutApostrophes(text).replace(OPTIONAL_SPACE, "")] : []))
+    .join("\n");
+
+/** Holds a document's number with and without its padding, so that "INV-12" finds INV-0012. */
+export function toNumberSearchText(number: string): string {
+  const padded = toSearchText(number);
+  const unpadded = padded.replace(/(?<!\d)0+(?=\d+$)/, "");
+  return padded === unpadded ? padded : `${padded}\n${unpadded}`;
+}
+
+/** Sorts as text, with numbers in their numeric order: each starts with the count of its whole digits. */
+export const toSortText = (text: string): string =>
+  foldWithoutApostrophes(text).replace(
+    / ?0*(\d+)(?:[.,](\d+))? ?/g,
+    (_, whole: string, fraction = "") =>
+      ` ${String(whole.length).padStart(3, "0")}${whole}.${fraction} `,
+  );
+
+/** Equal for two names that differ only in case, accents, spaces and apostrophes. */
+export const getNameKey = (name: string): string =>
+  foldWithoutApostrophes(name).replaceAll(" ", "");
+
 // Each word is a condition in SQL, and a pasted page must not pass SQLite's limit on those.
 const MAX_WORDS = 32;
 
-/** A row is found when each of these occurs somewhere in its folded text. */
+/** A row is found when each of these occurs somewhere in its search text. */
 export const searchWords = (query: string): ReadonlyArray<string> =>
-  [...new Set(fold(query).split(" "))].filter((word) => word !== "").slice(0, MAX_WORDS);
+  [...new Set(foldWithoutApostrophes(query).split(" "))]
+    .filter((word) => word !== "")
+    .slice(0, MAX_WORDS);
 
-export const bareDigits = (phone: string): string => fold(phone).replace(/\D/g, "");
+export const bareDigits = (phone: string): string => normalizeDigits(phone).replace(/\D/g, "");
 
-/** Digits with nothing but the punctuation of a phone number, such as `(555)` or `555-0100`. */
-export const looksLikePhone = (word: string): boolean =>
-  /\d/.test(word) && /^[\d+()./\u2010-\u2015\u30fc-]+$/.test(word);
+/** Digits with nothing but the spacing and punctuation of a phone number, such as `(555)` or `555 0100`. */
+export const looksLikePhone = (text: string): boolean =>
+  bareDigits(text) !== "" && /^[\d\s+()./·・\p{Pd}\p{Cf}ー−]+$/u.test(normalizeDigits(text));

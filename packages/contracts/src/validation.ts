@@ -27,6 +27,8 @@ const ISSUE_CODES = [
   "overAmount",
   "beforeFirstDay",
   "distantYear",
+  "jobCancelled",
+  "jobCompleted",
 ] as const;
 export type IssueCode = (typeof ISSUE_CODES)[number];
 

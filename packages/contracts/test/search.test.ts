@@ -1,10 +1,10 @@
 import { expect, test } from "vitest";
 
-import { bareDigits, fold, looksLikePhone, searchWords } from "../src/search";
+import { bareDigits, fold, looksLikePhone, searchWords, toSearchText } from "../src/search";
 import cases from "./cases/search.json";
 
 test.each(cases)("$query in $text: $found", ({ text, query, found }) => {
-  expect(searchWords(query).every((word) => fold(text).includes(word))).toBe(found);
+  expect(searchWords(query).every((word) => toSearchText(text).includes(word))).toBe(found);
 });
 
 test("a phone keyboard's apostrophe, and spaces that cannot be seen, make no difference", () => {

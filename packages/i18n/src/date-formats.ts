@@ -1,9 +1,14 @@
-import type { Day, Timestamp, Month } from "@panetally/contracts/days";
+import type { Day, Month, Timestamp } from "@panetally/contracts/days";
+import { getMinuteOfDay, type Time } from "@panetally/contracts/times";
 
 import { once } from "./once";
 
 export type DateFormats = {
   readonly day: (day: Day) => string;
+  readonly dayWithWeekday: (day: Day) => string;
+  /** The weekday, the day and the month, for a heading. */
+  readonly weekday: (day: Day) => string;
+  readonly time: (time: Time) => string;
   /** Its day and time on the device's clock. */
   readonly moment: (moment: Timestamp) => string;
   readonly month: (month: Month) => string;
@@ -33,6 +38,9 @@ export const createDateFormats = (locale: string): DateFormats => {
   };
   const fullDay = formatter(dayPartsOf(locale));
   const dayAndTime = formatter({ ...dayPartsOf(locale), hour: "numeric", minute: "2-digit" });
+  const fullDayWithWeekday = formatter({ ...dayPartsOf(locale), weekday: "short" });
+  const weekdayAndMonth = formatter({ ...dayPartsOf(locale), year: undefined, weekday: "long" });
+  const timeAlone = formatter({ hour: "numeric", minute: "2-digit" });
   const monthAndYear = formatter({ year: "numeric", month: "long" });
   const yearAlone = formatter({ year: "numeric" });
   const monthAlone = {
@@ -43,6 +51,9 @@ export const createDateFormats = (locale: string): DateFormats => {
 
   return {
     day: (day) => fullDay(Date.parse(day)),
+    dayWithWeekday: (day) => fullDayWithWeekday(Date.parse(day)),
+    weekday: (day) => asLabel(weekdayAndMonth(Date.parse(day))),
+    time: (time) => timeAlone(getMinuteOfDay(time) * MINUTE_MS),
     moment: (moment) => {
       const time = new Date(moment);
       return dayAndTime(time.getTime() - time.getTimezoneOffset() * MINUTE_MS);

@@ -60,6 +60,10 @@ export function describeFailure(failure: Failure, localizer: Localizer): string 
       return t("errors.categoryInUse");
     case "ExportTooLargeError":
       return t("errors.exportTooLarge");
+    case "ImportFileError":
+      return t(`import.refusals.${failure.reason}`, {
+        number: format.count(failure.rowNumber ?? 0),
+      });
     case "BackupFileError":
     case "BackupValueError":
     case "BackupCancelled":

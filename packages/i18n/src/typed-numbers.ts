@@ -1,3 +1,5 @@
+import { normalizeDigits } from "@panetally/contracts/search";
+
 import { withoutTrailingZeros, type Digits } from "./scaled-digits";
 
 export type NumberKind = "money" | "quantity" | "percent" | "whole";
@@ -23,7 +25,7 @@ export type NumberField = {
 };
 
 const MAX_LENGTH = 100;
-const DEVANAGARI_DIGITS = "०१२३४५६७८९";
+
 const GROUPED = /^[1-9]\d{0,2}( \d{3})+$|^[1-9]\d?( \d{2})+ \d{3}$/;
 
 /** The one shape that reads both as a decimal and as thousands. */
@@ -39,12 +41,9 @@ export const within = (limit: number, value: number): TypedNumber =>
   value > limit ? refused("tooLarge") : { ok: true, value };
 
 export const normalizeText = (text: string): string =>
-  text
-    // Without a space before it, normalizing would run the ⅜ of 35⅜ into the 35.
-    .replace(/[¼-¾⅐-⅞]|[¹²³⁰⁴-⁹]+/g, " $&")
-    .normalize("NFKC")
+  // Without a space before it, normalizing would run the ⅜ of 35⅜ into the 35.
+  normalizeDigits(text.replace(/[¼-¾⅐-⅞]|[¹²³⁰⁴-⁹]+/g, " $&"))
     .toLowerCase()
-    .replace(/[०-९]/g, (digit) => String(DEVANAGARI_DIGITS.indexOf(digit)))
     // Chinese and Japanese keyboards put these on the keys for the two marks.
     .replaceAll("。", ".")
     .replaceAll("、", ",")

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { regionCurrency, regionPaper } from "../src/regions";
+import { getFirstWeekday, regionCurrency, regionPaper } from "../src/regions";
 
 test.each([
   ["JP", "¥", 0, "A4"],
@@ -15,4 +15,17 @@ test.each([
 ])("%s uses %s with %d decimals and prints on %s", (region, symbol, decimals, paper) => {
   expect(regionCurrency(region)).toEqual({ symbol, decimals });
   expect(regionPaper(region)).toBe(paper);
+});
+
+test.each([
+  ["GB", 1],
+  ["FR", 1],
+  ["CN", 1],
+  ["US", 0],
+  ["JP", 0],
+  ["IN", 0],
+  ["EG", 6],
+  [null, 1],
+])("the week in %s starts on weekday %i", (region, expected) => {
+  expect(getFirstWeekday(region)).toBe(expected);
 });

@@ -21,6 +21,7 @@ import {
   aPhoto,
   aQuote,
   aUsage,
+  createVisit,
 } from "./lib/builders";
 import { recordsIn, REPOSITORIES } from "./lib/repositories";
 
@@ -58,6 +59,7 @@ describe.each(REPOSITORIES)("the records in the %s repository", (_name, openRepo
       deviceState: FIRST_DEVICE_STATE,
       client,
       job,
+      visit: createVisit({ jobId: job.id, startTime: "09:30", durationMinutes: 90 }),
       jobPhoto: aPhoto({ jobId: job.id }),
       material,
       materialUsage: aUsage({ ...links, sizes }),

@@ -53,7 +53,9 @@ export const transact = <Value>(work: (transaction: Transaction) => Action<Value
   Repository.use((repository) => repository.transact(work));
 
 /** A transaction that counts as one change which no backup holds. */
-const changeRecords = <Value>(work: (transaction: Transaction) => Action<Value>): Action<Value> =>
+export const changeRecords = <Value>(
+  work: (transaction: Transaction) => Action<Value>,
+): Action<Value> =>
   transact(
     Effect.fnUntraced(function* (transaction) {
       const value = yield* work(transaction);

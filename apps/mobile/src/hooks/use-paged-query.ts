@@ -20,16 +20,18 @@ type PagedQueryOptions = {
   readonly pageSize?: number;
   /** Supplies the query's `search` argument. A change re-renders only when its rows arrive. */
   readonly searchStore?: ReadableStore<string>;
+  /** A change starts again from the first page, as a new filter does. */
+  readonly resetCount?: number;
 };
 
 /** Like `useQuery`, one page at a time. */
 export function usePagedQuery<Args, Row extends { readonly id: string }>(
   query: PagedQuery<Args, Row>,
   filter: NoInfer<Args>,
-  { pageSize = 30, searchStore }: PagedQueryOptions = {},
+  { pageSize = 30, searchStore, resetCount = 0 }: PagedQueryOptions = {},
 ): PagedQueryResult<Row> {
   const { read } = useDatabase();
-  const argsKey = JSON.stringify(filter);
+  const argsKey = JSON.stringify([filter, resetCount]);
   const commitCount = useCommitCount(query.reads);
   const [loader] = useState(() => createPageLoader<Row>(pageSize));
 

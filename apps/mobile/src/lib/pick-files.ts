@@ -1,3 +1,4 @@
+import { sumOf } from "@panetally/contracts/numbers";
 import type { FileReader } from "@panetally/persistence/file-store";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
@@ -10,6 +11,11 @@ type PickedFiles = {
   /** Opening may take long, and ends the use of the file that was opened before. */
   readonly openers: ReadonlyArray<() => Promise<FileReader>>;
   readonly release: () => void;
+};
+
+type PickerResult = PickedFiles & {
+  /** The total that the providers report, which is 0 for a streamed file. */
+  readonly reportedSize: number;
 };
 
 function deleteCopy(copy: File): void {
@@ -42,16 +48,19 @@ function wrapContentUris(uris: ReadonlyArray<string>): PickedFiles {
   return { openers: uris.map((uri) => () => openUri(uri)), release: () => deleteCopy(copy) };
 }
 
-/** Any file can be picked, since a backup is judged by its content. Returns null if none was. */
-export async function pickFiles(): Promise<PickedFiles | null> {
+/** Any file can be picked, since it is judged by its content. Returns null if none was. */
+export async function pickFiles({ multiple = true } = {}): Promise<PickerResult | null> {
   // Android's picker would copy on the main thread, and to a directory that Expo Go may not read.
   const isAndroid = Platform.OS === "android";
   const { assets } = await getDocumentAsync({
     type: "*/*",
-    multiple: true,
+    multiple,
     copyToCacheDirectory: !isAndroid,
   });
   if (assets === null || assets.length === 0) return null;
   const uris = assets.map(({ uri }) => uri);
-  return isAndroid ? wrapContentUris(uris) : wrapPickerCopies(uris);
+  return {
+    ...(isAndroid ? wrapContentUris(uris) : wrapPickerCopies(uris)),
+    reportedSize: sumOf(assets.map(({ size = 0 }) => size)),
+  };
 }

@@ -9,6 +9,7 @@ const FILE_TYPES = {
     mimeType: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
     UTI: "org.openxmlformats.spreadsheetml.sheet",
   },
+  calendar: { mimeType: "text/calendar", UTI: "com.apple.ical.ics" },
   text: { mimeType: "text/plain", UTI: "public.plain-text" },
 };
 

@@ -19,7 +19,8 @@ const { system, Platform } = vi.hoisted(() => ({
 vi.mock("expo-notifications", () => system);
 vi.mock("react-native", () => ({ Platform }));
 
-const NOTICE = { materialId: "glass", channel: "Low stock", title: "Glass", body: "2 m²" };
+const CHANNEL = { id: "low-stock", name: "Low stock" } as const;
+const NOTICE = { id: "glass", title: "Glass", body: "2 m²" };
 const tapOn = (identifier: string) => ({ notification: { request: { identifier } } });
 
 beforeEach(() => {
@@ -33,7 +34,7 @@ test.each([
   [{ granted: false, canAskAgain: false }, "blocked"],
 ])("Android is asked once it has a channel, and %j is %s", async (answer, permission) => {
   system.requestPermissionsAsync.mockResolvedValue(answer);
-  expect(await askToNotify("Low stock")).toBe(permission);
+  expect(await askToNotify(CHANNEL)).toBe(permission);
   expect(system.setNotificationChannelAsync).toHaveBeenCalledBefore(system.requestPermissionsAsync);
 });
 
@@ -44,7 +45,7 @@ test.each([
   Platform.OS = OS;
   for (const granted of [false, true]) {
     system.getPermissionsAsync.mockResolvedValue({ granted });
-    await notify(NOTICE);
+    await notify(CHANNEL, NOTICE);
   }
   expect(system.scheduleNotificationAsync).toHaveBeenCalledExactlyOnceWith({
     identifier: "glass",

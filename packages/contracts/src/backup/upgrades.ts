@@ -61,6 +61,8 @@ const REQUIRED_LISTS_IN_1 = [
 
 const REQUIRED_LISTS_IN_2 = [...REQUIRED_LISTS_IN_1, "expenseCategories", "quotes", "quoteLines"];
 
+const REQUIRED_LISTS_IN_3 = [...REQUIRED_LISTS_IN_2, "quoteRevisions", "payments", "creditNotes"];
+
 /** The item at index `n` upgrades format `n + 1`. */
 const UPGRADES: ReadonlyArray<FormatUpgrade> = [
   {
@@ -97,7 +99,7 @@ const UPGRADES: ReadonlyArray<FormatUpgrade> = [
     },
   },
   {
-    requiredLists: [...REQUIRED_LISTS_IN_2, "quoteRevisions", "payments", "creditNotes"],
+    requiredLists: REQUIRED_LISTS_IN_3,
     mappers: {
       materials: addDefaults({ isBoughtToOrder: false }),
       expenseCategories: addDefaults({ isForMaterials: false }),
@@ -105,6 +107,8 @@ const UPGRADES: ReadonlyArray<FormatUpgrade> = [
       payments: addDefaults({ groups: [] }),
     },
   },
+  // Format 5 adds only `visits`, which a restore fills from the jobs' scheduled dates.
+  { requiredLists: REQUIRED_LISTS_IN_3, mappers: {} },
 ];
 
 /** Converts `items`, found under `key` in a file of `schemaVersion`, to the current format. */

@@ -24,7 +24,7 @@ export const isAdvance = ({
 }: Pick<Invoice, "isDeposit" | "isFinal" | "isQuoteShare">): boolean =>
   isDeposit || (isQuoteShare && !isFinal);
 
-type InvoiceRole = Pick<
+export type InvoiceRole = Pick<
   Invoice,
   "status" | "isDeposit" | "isFinal" | "isCancelled" | "isQuoteShare"
 >;

@@ -1,15 +1,14 @@
 import type { JobBilling } from "../billing/deposits";
-import { isActiveFinal, isAdvance, isIssued, omitObsoleteDrafts } from "../billing/invoice-status";
-import { isActiveQuote } from "../billing/quote-status";
-import { calculateNetTotals, calculateTotals } from "../billing/totals";
+import { isIssued } from "../billing/invoice-status";
+import { calculateTotals } from "../billing/totals";
 import { exactly, sumOf, type Money } from "../numbers";
 import {
   calculateBalance,
   calculateUncreditedAmount,
   calculateUncreditedGroups,
 } from "../payments/ledger";
-import { subtractGroups, sumGroups, summarizeGroups, type TaxSummary } from "../tax/groups";
-import type { TaxGroup } from "../tax/records";
+import { sumGroups, summarizeGroups, type TaxSummary } from "../tax/groups";
+import { selectPricedDocuments } from "./priced-documents";
 
 /** `price` = `received` + `toCome` − `toRefund`. */
 type JobMoney = {
@@ -24,35 +23,12 @@ type JobMoney = {
   readonly isRefundPending: boolean;
 };
 
-/** What the final invoice will bill once it is issued. Negative if the deposits exceed the price. */
-function calculatePendingFinalGroups({
-  job,
-  quote,
-  invoices,
-}: JobBilling): ReadonlyArray<TaxGroup> | null {
-  const finalInvoice = invoices.find(isActiveFinal);
-  if (finalInvoice !== undefined) {
-    return isIssued(finalInvoice) || finalInvoice.isQuoteShare
-      ? null
-      : calculateNetTotals(finalInvoice).groups;
-  }
-  if (!isActiveQuote(quote) || job.isNoCharge || job.status === "cancelled") return null;
-  return subtractGroups(
-    calculateTotals(quote).groups,
-    invoices.filter(isIssued).filter(isAdvance).flatMap(calculateUncreditedGroups),
-  );
-}
-
 /** `JobMoney.price` with its summary by tax. */
 export function calculateJobPrice(billing: JobBilling): TaxSummary {
-  const pendingGroups = calculatePendingFinalGroups(billing);
-  // A pending final amount already covers the drafts of the final invoice and of the deposits.
-  const counted = omitObsoleteDrafts(billing.invoices).filter(
-    (invoice) =>
-      isIssued(invoice) || pendingGroups === null || !(invoice.isFinal || isAdvance(invoice)),
-  );
+  const { quote, invoices } = selectPricedDocuments(billing);
+  const quotedGroups = quote === null ? [] : calculateTotals(quote).groups;
   return summarizeGroups(
-    sumGroups([...counted.flatMap(calculateUncreditedGroups), ...(pendingGroups ?? [])]),
+    sumGroups([...quotedGroups, ...invoices.flatMap(calculateUncreditedGroups)]),
   );
 }
 

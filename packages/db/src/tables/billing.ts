@@ -136,6 +136,7 @@ export const invoices = snakeCase.table(
       invoice.searchText,
       invoice.clientId,
       invoice.status,
+      invoice.jobId,
     ),
     // The narrowest that starts with the status, so that SQLite takes it for the unpaid list too.
     index("invoices_by_status").on(invoice.status, invoice.issueDate),

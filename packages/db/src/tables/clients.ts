@@ -9,9 +9,9 @@ export const clients = snakeCase.table(
   {
     ...identity<ClientId>(),
     name: text().notNull(),
-    /** The folded name. */
+    /** The name, with its numbers in numeric order. */
     sortText: text().notNull(),
-    /** The folded name, phone and email. */
+    /** The name and the address, by which its jobs and documents are found too. */
     searchText: text().notNull(),
     phoneDigits: text().notNull(),
     phone: text(),
@@ -22,8 +22,16 @@ export const clients = snakeCase.table(
     updatedAt: text().notNull(),
     address: text(),
     notes: text(),
+    /** The phone and the email. */
+    contactText: text().notNull().default(""),
   },
   (client) => [
-    index("clients_by_name").on(client.sortText, client.id, client.searchText, client.phoneDigits),
+    index("clients_by_name").on(
+      client.sortText,
+      client.id,
+      client.searchText,
+      client.contactText,
+      client.phoneDigits,
+    ),
   ],
 );

@@ -1,14 +1,11 @@
 import type { ClientId, JobId, JobPhotoId } from "@panetally/contracts/ids";
 import type { Job, JobType } from "@panetally/contracts/jobs/records";
 import type { JobStatus } from "@panetally/contracts/jobs/status";
-import { sql, type SQL } from "drizzle-orm";
+import type { JobStage } from "@panetally/contracts/jobs/summary";
 import { check, index, integer, snakeCase, text } from "drizzle-orm/sqlite-core";
 
 import { createFlagColumn, identity, notNegative } from "../columns";
 import { clients } from "./clients";
-
-/** The condition of a partial index, which a query must repeat exactly. */
-export const NEEDS_INVOICE: SQL = sql`needs_invoice = 1`;
 
 export const jobs = snakeCase.table(
   "jobs",
@@ -19,7 +16,7 @@ export const jobs = snakeCase.table(
       .notNull()
       .references(() => clients.id),
     title: text().notNull(),
-    /** The folded title. */
+    /** The title and the site's address. */
     searchText: text().notNull(),
     type: text().$type<JobType>().notNull(),
     status: text().$type<JobStatus>().notNull(),
@@ -39,10 +36,20 @@ export const jobs = snakeCase.table(
     /** The actual cost, or else the estimate. */
     cost: integer().notNull().default(0),
     completedDay: text(),
+    stage: text().$type<JobStage>().notNull().default("notQuoted"),
+    price: integer().notNull().default(0),
+    unbilled: integer().notNull().default(0),
   },
   (job) => [
     // These two hold what a search looks at, so that it reads no row that it does not find.
-    index("jobs_by_age").on(job.createdAt, job.seq, job.searchText, job.clientId),
+    index("jobs_by_age").on(
+      job.createdAt,
+      job.seq,
+      job.searchText,
+      job.clientId,
+      job.status,
+      job.id,
+    ),
     index("jobs_by_status").on(job.status, job.createdAt, job.seq, job.searchText, job.clientId),
     index("jobs_by_type").on(job.type, job.createdAt),
     index("jobs_by_type_and_status").on(job.type, job.status, job.createdAt),
@@ -50,7 +57,7 @@ export const jobs = snakeCase.table(
     index("jobs_by_schedule").on(job.status, job.scheduledDate),
     index("jobs_by_report_day").on(job.reportDay, job.status, job.type),
     index("jobs_by_completed_day").on(job.completedDay, job.type, job.cost, job.id),
-    index("uninvoiced_jobs").on(job.createdAt).where(NEEDS_INVOICE),
+    index("jobs_by_stage").on(job.stage, job.createdAt, job.seq, job.price),
     check("job_costs", notNegative(job.estimatedCost, job.actualCost)),
   ],
 );

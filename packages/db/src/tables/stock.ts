@@ -16,7 +16,7 @@ export const materials = snakeCase.table(
   {
     ...identity<MaterialId>(),
     name: text().notNull(),
-    /** The folded name, which also gives the order. */
+
     searchText: text().notNull(),
     unit: text().notNull(),
     quantity: integer().notNull(),
@@ -27,15 +27,17 @@ export const materials = snakeCase.table(
     archivedAt: text(),
     updatedAt: text().notNull(),
     isBoughtToOrder: createFlagColumn(),
+    sortText: text().notNull().default(""),
   },
   (material) => [
     index("materials_by_name").on(
       material.archivedAt,
-      material.searchText,
+      material.sortText,
       material.seq,
+      material.searchText,
       material.value,
     ),
-    index("materials_by_low").on(material.isLow, material.searchText),
+    index("materials_by_low").on(material.isLow, material.sortText),
     check(
       "material_figures",
       notNegative(material.quantity, material.unitCost, material.lowStockThreshold),

@@ -42,6 +42,9 @@ export const spanishOfTheAmericas = (): Overlay<"es"> => ({
       reportsHint: "Ingresos, ganancia, impuestos y exportación",
     },
   },
+  dashboard: {
+    unanswered: "Cotizaciones sin respuesta",
+  },
   document: {
     quote: "Cotización",
     quoteName: "Cotización {{number}}",
@@ -96,7 +99,13 @@ export const spanishOfTheAmericas = (): Overlay<"es"> => ({
     documents: "Cotización y facturas",
     margin: { title: "Costos y ganancia", expected: "Ganancia prevista" },
     deleteMessage:
-      "Se eliminarán su cotización, sus fotos y sus materiales usados. Sus facturas y gastos se conservan.",
+      "Se eliminarán su cotización, sus visitas, sus fotos y sus materiales usados. Sus facturas y gastos se conservan.",
+    stageNames: {
+      notQuoted: "Sin cotizar",
+      quoteDraft: "Cotización sin enviar",
+      quoteSent: "Cotización enviada",
+      declined: "Cotización rechazada",
+    },
   },
   payments: { amount: "Monto" },
   reports: {

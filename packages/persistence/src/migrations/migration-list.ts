@@ -1,15 +1,17 @@
 import { isTimestamp, localDay } from "@panetally/contracts/days";
-import { fold } from "@panetally/contracts/search";
 import { MIGRATIONS as SQL_MIGRATIONS } from "@panetally/db/migrations";
 
 import type { Connection } from "../connection";
+import { refreshAllJobSummaries } from "../sqlite/job-summaries";
 import { fillPaymentGroups } from "../sqlite/payment-groups";
 import { reconcileBilling } from "../sqlite/reconcile-billing";
+import { ADD_MISSING_FITTINGS } from "../sqlite/reconcile-fittings";
 import { PREPEND_BALANCING_CORRECTIONS } from "../sqlite/reconcile-stock";
 import { updateRowsBySeq } from "../sqlite/update-rows";
 import { fillInvoiceTaxes } from "./invoice-taxes";
 import { convertLegacyBilling } from "./legacy-billing";
 import { LEGACY_COST_STEPS } from "./legacy-costs";
+import { refillSearchColumns } from "./refill-search-columns";
 import type { Migration } from "./run-migrations";
 
 /** Version 1 stores only when the first change since the backup was, so the count is a lower bound. */
@@ -28,15 +30,6 @@ async function estimateChangeCount(
   ].map((rows) => `(SELECT count(*) FROM ${rows})`);
   await connection.exec(
     `UPDATE device_state SET change_count = max(1, ${isIntact ? counts.join(" + ") : 0}) WHERE changed_since IS NOT NULL`,
-  );
-}
-
-async function fillQuoteSearchText(connection: Connection): Promise<void> {
-  const rows = await connection.rows("SELECT seq, number FROM quotes", []);
-  await updateRowsBySeq(
-    connection,
-    "quotes",
-    rows.map(([seq, number]) => ({ seq, search_text: fold(String(number)) })),
   );
 }
 
@@ -67,7 +60,6 @@ const DATA_STEPS: Readonly<Record<number, Migration>> = {
     "UPDATE invoices SET paid_amount = iif(status = 'paid', total, 0), balance = iif(status = 'paid', 0, total)",
     convertLegacyBilling,
     reconcileBilling,
-    fillQuoteSearchText,
   ],
   4: [
     "UPDATE jobs SET cost = coalesce(actual_cost, estimated_cost)",
@@ -78,6 +70,8 @@ const DATA_STEPS: Readonly<Record<number, Migration>> = {
     PREPEND_BALANCING_CORRECTIONS,
     ...LEGACY_COST_STEPS,
   ],
+  // The last two steps apply today's rules. When those need a later column, move the step to that version.
+  5: [ADD_MISSING_FITTINGS, refillSearchColumns, refreshAllJobSummaries],
 };
 
 export const MIGRATIONS: ReadonlyArray<Migration> = SQL_MIGRATIONS.map((sql, index) => [

@@ -4,7 +4,7 @@ import type { Money } from "@panetally/contracts/numbers";
 import { invoices, IS_OVERPAID } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
 import { expenses } from "@panetally/db/tables/expenses";
-import { jobs, NEEDS_INVOICE } from "@panetally/db/tables/jobs";
+import { jobs } from "@panetally/db/tables/jobs";
 import { payments } from "@panetally/db/tables/payments";
 import { materials } from "@panetally/db/tables/stock";
 import { and, eq, lt, sql } from "drizzle-orm";
@@ -12,6 +12,8 @@ import { and, eq, lt, sql } from "drizzle-orm";
 import type { Query } from "../query";
 import { IS_OWED, paidIn } from "./conditions";
 import { exactSumIn, onlyRow } from "./fragments";
+import { matchFollowUp } from "./job-conditions";
+import { agenda, type Agenda } from "./visits";
 
 export type DashboardFigures = {
   readonly jobCounts: Readonly<Record<JobStatus, number>>;
@@ -22,6 +24,9 @@ export type DashboardFigures = {
   readonly refundCount: number;
   readonly lowStockCount: number;
   readonly notInvoicedCount: number;
+  readonly lateCount: number;
+  readonly unansweredCount: number;
+  readonly unscheduledCount: number;
   readonly hasData: boolean;
 };
 
@@ -34,7 +39,7 @@ const HAS_DATA = sql
   .mapWith(Boolean);
 
 export const dashboardFigures: Query<{ readonly today: Day }, DashboardFigures> = {
-  reads: ["client", "job", "invoice", "payment", "material", "expense"],
+  reads: ["client", "job", "visit", "quote", "invoice", "payment", "material", "expense"],
   run: (db, { today }) => {
     const jobCount = (status: JobStatus) => db.$count(jobs, eq(jobs.status, status));
     const figures = db.select({
@@ -50,10 +55,24 @@ export const dashboardFigures: Query<{ readonly today: Day }, DashboardFigures> 
       overdueCount: db.$count(invoices, and(IS_OWED, lt(invoices.dueDate, today))),
       draftCount: db.$count(invoices, eq(invoices.status, "draft")),
       lowStockCount: db.$count(materials, eq(materials.isLow, true)),
-      notInvoicedCount: db.$count(jobs, NEEDS_INVOICE),
+      notInvoicedCount: db.$count(jobs, matchFollowUp("notInvoiced", today)),
+      lateCount: db.$count(jobs, matchFollowUp("late", today)),
+      unansweredCount: db.$count(jobs, eq(jobs.stage, "quoteSent")),
+      unscheduledCount: db.$count(jobs, matchFollowUp("unscheduled", today)),
       refundCount: db.$count(invoices, IS_OVERPAID),
       hasData: HAS_DATA,
     });
     return onlyRow(figures.from(sql`(select 1)`));
   },
+};
+
+type Dashboard = { readonly figures: DashboardFigures; readonly agenda: Agenda };
+
+/** One query, so that the day's rows never push the figures down after they are drawn. */
+export const dashboard: Query<{ readonly today: Day }, Dashboard> = {
+  reads: [...new Set([...dashboardFigures.reads, ...agenda.reads])],
+  run: async (db, args) => ({
+    figures: await dashboardFigures.run(db, args),
+    agenda: await agenda.run(db, args),
+  }),
 };

@@ -6,7 +6,7 @@ import { invoices } from "@panetally/db/tables/billing";
 import { and, desc, sql } from "drizzle-orm";
 
 import type { Query } from "../query";
-import { clientNameOf, IS_OWED } from "./conditions";
+import { selectClientName, IS_OWED } from "./conditions";
 import { exactSum, exactSumIn, inPeriod, onlyRow } from "./fragments";
 
 /** What is owed on one day, whatever the report's period. */
@@ -42,7 +42,7 @@ export const debtReport: Query<{ readonly today: Day; readonly debtorLimit?: num
       const debtors = await db
         .select({
           clientId: invoices.clientId,
-          name: clientNameOf(invoices),
+          name: selectClientName(invoices),
           amount: exactSum(invoices.balance),
           earliestDueDate: sql<Day>`min(${invoices.dueDate})`,
         })

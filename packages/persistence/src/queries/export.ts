@@ -16,7 +16,7 @@ import type { FileLocation } from "../file-store";
 import type { Query } from "../query";
 import { withLines } from "../sqlite/lines";
 import { getRecordColumns } from "../sqlite/tables";
-import { clientNameOf, IS_ISSUED } from "./conditions";
+import { selectClientName, IS_ISSUED } from "./conditions";
 import { expenseList, listExpenses, type ExpenseRow } from "./expenses";
 import { inPeriod } from "./fragments";
 import type { JobInvoice } from "./invoices";
@@ -37,7 +37,7 @@ const matchKeys = (seq: SQLiteColumn, keys: ReadonlyArray<number>): SQL =>
   sql`${seq} in (select value from json_each(${JSON.stringify(keys)}))`;
 
 /** The client's name as the invoice prints it. */
-const BILLED_NAME = sql<string>`coalesce(${invoices.issuedTo} ->> 'name', ${clientNameOf(invoices)})`;
+const BILLED_NAME = sql<string>`coalesce(${invoices.issuedTo} ->> 'name', ${selectClientName(invoices)})`;
 
 /** Clients and materials are those of today, whatever the period. */
 export const exportKeys: Query<Period, ExportKeys> = {

@@ -23,6 +23,8 @@ export const exactSumIn = (
 export const contains = (foldedText: SQLWrapper, word: string): SQL =>
   sql`instr(${foldedText}, ${word}) > 0`;
 
+export const removeSpaces = (text: SQLWrapper): SQL => sql`replace(${text}, ' ', '')`;
+
 /** No condition at all while nothing is typed. */
 export const everyWord = (
   search: string | undefined,

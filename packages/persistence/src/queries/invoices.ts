@@ -4,15 +4,16 @@ import type { Money } from "@panetally/contracts/numbers";
 import type { InvoiceFigures } from "@panetally/contracts/payments/ledger";
 import type { Period } from "@panetally/contracts/reports/periods";
 import { invoiceLines, invoices, IS_OVERPAID } from "@panetally/db/tables/billing";
+import { jobs } from "@panetally/db/tables/jobs";
 import { payments } from "@panetally/db/tables/payments";
-import { and, desc, eq, getColumns, max, sql } from "drizzle-orm";
+import { and, desc, eq, getColumns, max, or, sql } from "drizzle-orm";
 import * as Struct from "effect/Struct";
 
 import type { PagedQuery, Query, Sql } from "../query";
 import { withLines } from "../sqlite/lines";
 import { getRecordColumns } from "../sqlite/tables";
-import { clientNameOf, foundWithClient, IS_ISSUED, IS_OWED, paidIn } from "./conditions";
-import { exactSum, filterBy, hasId, inPeriod, onlyRow } from "./fragments";
+import { IS_ISSUED, IS_OWED, matchClientWord, paidIn, selectClientName } from "./conditions";
+import { contains, everyWord, exactSum, filterBy, hasId, inPeriod, onlyRow } from "./fragments";
 
 const ROW_FIELDS = [
   "id",
@@ -48,7 +49,7 @@ export type InvoiceFilter = {
 
 const getRowColumns = () => ({
   ...Struct.pick(getColumns(invoices), [...ROW_FIELDS, "total", "balance"]),
-  clientName: clientNameOf(invoices),
+  clientName: selectClientName(invoices),
 });
 
 // The plus keeps SQLite on the index that holds the searched text, and so out of the table.
@@ -60,12 +61,20 @@ function matchStatus({ search, status }: InvoiceFilter) {
   return filterBy(search ? UNINDEXED_STATUS : invoices.status, status);
 }
 
+/** `word` is in the invoice's number, or finds its client or its job. */
+const matchWord = (word: string) =>
+  or(
+    contains(invoices.searchText, word),
+    matchClientWord(invoices, word),
+    sql`${invoices.jobId} in (select ${jobs.id} from ${jobs} where ${contains(jobs.searchText, word)})`,
+  );
+
 const matchFilter = (filter: InvoiceFilter) =>
   and(
     matchStatus(filter),
     filter.period ? inPeriod(invoices.issueDate, filter.period) : undefined,
     filterBy(invoices.clientId, filter.clientId),
-    foundWithClient(invoices, filter.search),
+    everyWord(filter.search, matchWord),
   );
 
 const selectByIssueDate = (db: Sql, filter: InvoiceFilter) =>
@@ -96,7 +105,7 @@ function selectPaidInMonth(db: Sql, filter: InvoiceFilter, month: Month) {
 
 /** Newest first: by the day of issue, or by the day of the last payment for one month's payments. */
 export const invoiceList: PagedQuery<InvoiceFilter, InvoiceRow> = {
-  reads: ["invoice", "payment", "client"],
+  reads: ["invoice", "payment", "client", "job"],
   run: (db, { limit, offset, ...filter }) =>
     filter.paidMonth
       ? selectPaidInMonth(db, filter, filter.paidMonth).limit(limit).offset(offset)

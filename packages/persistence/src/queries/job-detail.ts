@@ -1,6 +1,7 @@
 import type { Quote } from "@panetally/contracts/billing/records";
 import type { Client } from "@panetally/contracts/clients/records";
 import type { Job } from "@panetally/contracts/jobs/records";
+import type { JobStage } from "@panetally/contracts/jobs/summary";
 import type { Money } from "@panetally/contracts/numbers";
 import { quoteLines, quotes } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
@@ -18,6 +19,7 @@ import { listJobInvoices, type JobInvoice } from "./invoices";
 export type JobDetail = {
   readonly job: Job;
   readonly client: Client;
+  readonly stage: JobStage;
   readonly quote: (Quote & { readonly total: Money }) | null;
   readonly invoices: ReadonlyArray<JobInvoice>;
   readonly expensesTotal: Money;
@@ -31,6 +33,7 @@ export const jobDetail: Query<{ readonly id: string }, JobDetail | null> = {
       .select({
         job: getRecordColumns("job"),
         client: getRecordColumns("client"),
+        stage: jobs.stage,
         quote: { ...getRecordColumns("quote"), total: quotes.total },
         expensesTotal: exactSumIn(expenses, expenses.amount, hasId(expenses.jobId, id)),
         expensesTax: exactSumIn(expenses, expenses.tax, hasId(expenses.jobId, id)),

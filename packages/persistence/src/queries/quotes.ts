@@ -6,7 +6,7 @@ import { and, desc, eq, inArray, or } from "drizzle-orm";
 
 import type { PagedQuery, Query } from "../query";
 import { getRecordColumns } from "../sqlite/tables";
-import { clientNameOf, foundWithClient } from "./conditions";
+import { matchJobWord, selectClientName } from "./conditions";
 import { contains, everyWord, exactSum, filterBy, hasId, onlyRow } from "./fragments";
 
 export type QuoteRow = Pick<
@@ -20,7 +20,7 @@ export type QuoteRow = Pick<
 
 type QuoteFilter = { readonly search?: string; readonly status?: QuoteStatus | null };
 
-/** Newest first. Each searched word is in the number, the job's title or the client's name. */
+/** Newest first. Each searched word is in the number, or finds the job. */
 export const quoteList: PagedQuery<QuoteFilter, QuoteRow> = {
   reads: ["quote", "job", "client"],
   run: (db, { search, status, limit, offset }) => {
@@ -28,7 +28,7 @@ export const quoteList: PagedQuery<QuoteFilter, QuoteRow> = {
     const matchWord = (word: string) =>
       or(
         contains(quotes.searchText, word),
-        inArray(jobId, db.select({ id: jobs.id }).from(jobs).where(foundWithClient(jobs, word))),
+        inArray(jobId, db.select({ id: jobs.id }).from(jobs).where(matchJobWord(word))),
       );
     return db
       .select({
@@ -41,7 +41,7 @@ export const quoteList: PagedQuery<QuoteFilter, QuoteRow> = {
         total,
         status: quotes.status,
         jobTitle: jobs.title,
-        clientName: clientNameOf(jobs),
+        clientName: selectClientName(jobs),
       })
       .from(quotes)
       .innerJoin(jobs, eq(jobs.id, jobId))

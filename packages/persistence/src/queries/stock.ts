@@ -1,13 +1,13 @@
 import type { MaterialId } from "@panetally/contracts/ids";
 import type { Money } from "@panetally/contracts/numbers";
-import { fold } from "@panetally/contracts/search";
+import { getNameKey } from "@panetally/contracts/search";
 import type { Material } from "@panetally/contracts/stock/records";
 import { materials, materialUsages, stockAdjustments } from "@panetally/db/tables/stock";
 import { and, desc, eq, exists, isNotNull, isNull, max, ne, not, sql } from "drizzle-orm";
 
 import type { PagedQuery, Query, Sql } from "../query";
 import { getRecordColumns } from "../sqlite/tables";
-import { contains, everyWord, exactSum, hasId } from "./fragments";
+import { contains, everyWord, exactSum, hasId, removeSpaces } from "./fragments";
 
 export const MATERIAL_FILTERS = ["low", "archived"] as const;
 export type MaterialFilter = (typeof MATERIAL_FILTERS)[number];
@@ -40,7 +40,7 @@ export const materialList: PagedQuery<
   reads: ["material"],
   run: (db, { search, filter, limit, offset }) =>
     findMaterials(db, filter ?? "current", search)
-      .orderBy(materials.searchText, materials.seq)
+      .orderBy(materials.sortText, materials.seq)
       .limit(limit)
       .offset(offset),
 };
@@ -65,7 +65,7 @@ export const materialChoices: PagedQuery<{ readonly search?: string }, Material>
       .as("last_use");
     return findMaterials(db, search?.trim() ? "all" : "current", search)
       .leftJoin(lastUse, eq(lastUse.materialId, materials.id))
-      .orderBy(CONDITIONS.archived, desc(lastUse.at), materials.searchText, materials.seq)
+      .orderBy(CONDITIONS.archived, desc(lastUse.at), materials.sortText, materials.seq)
       .limit(limit)
       .offset(offset);
   },
@@ -74,7 +74,7 @@ export const materialChoices: PagedQuery<{ readonly search?: string }, Material>
 /** Every low material, for the list that goes to a supplier. */
 export const reorderList: Query<null, ReadonlyArray<Material>> = {
   reads: ["material"],
-  run: (db) => findMaterials(db, "low").orderBy(materials.searchText, materials.seq),
+  run: (db) => findMaterials(db, "low").orderBy(materials.sortText, materials.seq),
 };
 
 export type MaterialDetail = Material & {
@@ -129,7 +129,7 @@ export const materialWithName: Query<
       .from(materials)
       .where(
         and(
-          eq(sql`replace(${materials.searchText}, ' ', '')`, fold(name).replaceAll(" ", "")),
+          eq(removeSpaces(materials.searchText), getNameKey(name)),
           not(hasId(materials.id, excludedId)),
         ),
       )

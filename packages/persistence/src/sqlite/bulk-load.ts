@@ -5,7 +5,9 @@ import * as Effect from "effect/Effect";
 import type { Connection } from "../connection";
 import type { Repository } from "../repository";
 import { insertRecords } from "./insert";
+import { refreshAllJobSummaries } from "./job-summaries";
 import { reconcileRestoredBilling } from "./reconcile-billing";
+import { reconcileFittings } from "./reconcile-fittings";
 import { reconcileRestoredStock } from "./reconcile-stock";
 
 /** The caller has validated `records`: their limits, their uniqueness and their references. */
@@ -49,6 +51,8 @@ export const runBulkLoad = <Value, Failure, Needs>(
         yield* exec(indexes.map(([, sql]) => `${sql};`).join(""));
         yield* attempt(() => reconcileRestoredBilling(connection, schemaVersion));
         yield* attempt(() => reconcileRestoredStock(connection, schemaVersion));
+        yield* attempt(() => reconcileFittings(connection));
+        yield* attempt(() => refreshAllJobSummaries(connection));
         return value;
       }),
     );

@@ -11,6 +11,7 @@ import { createRepository } from "../transactions";
 import { runBulkLoad, type BulkLoad } from "./bulk-load";
 import { createDamageDetector } from "./damage-detector";
 import { checkIntegrity, copyDatabase, readSizeBytes, usesWriteAheadLog } from "./file-operations";
+import { createSummaryTracker } from "./job-summaries";
 import { createSqliteOperations } from "./records";
 import { salvageRows, type SalvagedRows } from "./salvage";
 
@@ -75,10 +76,14 @@ export function createSqliteDatabase(
     return yield* attempt(() => read(reader).finally(reader.close));
   });
 
+  const summaries = createSummaryTracker(connection);
   const repository = createRepository({
-    operations: createSqliteOperations(db, connection),
+    operations: createSqliteOperations(db, connection, summaries),
     begin: (depth) => exec(depth === 0 ? "BEGIN IMMEDIATE" : `SAVEPOINT depth_${depth}`),
-    commit: (depth) => exec(depth === 0 ? "COMMIT" : `RELEASE depth_${depth}`),
+    commit: (depth) =>
+      depth === 0
+        ? Effect.andThen(attempt(summaries.refreshStale), exec("COMMIT"))
+        : exec(`RELEASE depth_${depth}`),
     rollback: (depth) =>
       exec(depth === 0 ? "ROLLBACK" : `ROLLBACK TO depth_${depth}; RELEASE depth_${depth}`),
     withLock,

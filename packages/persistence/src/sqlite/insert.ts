@@ -1,11 +1,13 @@
 import type { Entity, Records } from "@panetally/contracts/entities";
 import type { UnknownRecord } from "@panetally/contracts/field-types";
+import { jobs } from "@panetally/db/tables/jobs";
 import { getColumns, getTableName } from "drizzle-orm";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 
 import type { Connection } from "../connection";
 import { filterDocuments } from "../constraints";
 import { batchesOf } from "./batches";
+import { SUMMARY_COLUMNS } from "./job-summaries";
 import { createLineRows } from "./lines";
 import { DOCUMENT_TABLES, getDerivedColumns, getTable } from "./tables";
 
@@ -17,7 +19,10 @@ type ConflictAction = "fail" | "update";
  * takes longer than SQLite takes to store the rows.
  */
 function createInsertSql(table: SQLiteTable, onConflict: ConflictAction): string {
-  const columns = Object.entries(getColumns(table)).filter(([field]) => field !== "seq");
+  const omittedFields = table === jobs ? ["seq", ...SUMMARY_COLUMNS] : ["seq"];
+  const columns = Object.entries(getColumns(table)).filter(
+    ([field]) => !omittedFields.includes(field),
+  );
   const names = columns.map(([, { name }]) => `"${name}"`);
   // `->>` yields 1 or 0 for a boolean, and JSON text for an object or an array.
   const values = columns.map(([field]) => `value ->> '$.${field}'`);

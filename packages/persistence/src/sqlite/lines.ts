@@ -1,5 +1,4 @@
 import type { Line } from "@panetally/contracts/billing/records";
-import { fold } from "@panetally/contracts/search";
 import type { LineTable } from "@panetally/db/tables/billing";
 import { getColumns, getTableName } from "drizzle-orm";
 import * as Struct from "effect/Struct";
@@ -8,13 +7,14 @@ import type { SavedDocument } from "../constraints";
 import type { Sql } from "../query";
 import { batchesOf } from "./batches";
 import { isInJsonArray, prepareOnce } from "./prepared";
+import { SEARCH_COLUMNS } from "./search-columns";
 
 export const createLineRows = (document: SavedDocument): ReadonlyArray<LineTable["$inferInsert"]> =>
   document.lines.map((line, position) => ({
     ...line,
     documentId: document.id,
     position,
-    searchText: fold(line.description),
+    searchText: SEARCH_COLUMNS.line.searchText(line),
   }));
 
 const getLineColumns = (table: LineTable) =>

@@ -13,6 +13,7 @@ import type { Sql } from "../query";
 import type { RecordOperations, Slice } from "../repository";
 import { batchesOf } from "./batches";
 import { insertRecords } from "./insert";
+import type { SummaryTracker } from "./job-summaries";
 import { withLines } from "./lines";
 import { parseMatch } from "./match";
 import { isInJsonArray, prepareOnce } from "./prepared";
@@ -54,21 +55,27 @@ const select = async <Kind extends Entity>(
 
 const prepareDocumentStatements = (db: Sql, { documents, lines }: DocumentTables) => ({
   selectByNumbers: db
-    .select({ id: documents.id, number: documents.number })
+    .select({ id: documents.id, number: documents.number, jobId: documents.jobId })
     .from(documents)
     .where(isInJsonArray(documents.number, "numbers"))
     .prepare(),
   deleteLines: db.delete(lines).where(isInJsonArray(lines.documentId, "ids")).prepare(),
 });
 
+type Storage = {
+  readonly db: Sql;
+  readonly connection: Connection;
+  readonly summaries: SummaryTracker;
+};
+
 // A constraint's error does not name the value, so the rules that a user can meet are checked first.
 const saveBatch = Effect.fnUntraced(function* <Kind extends Entity>(
-  db: Sql,
-  connection: Connection,
+  { db, connection, summaries }: Storage,
   entity: Kind,
   records: ReadonlyArray<Records[Kind]>,
 ) {
   yield* requireStorable(entity, records);
+  if (entity === "job") summaries.markStale(records.map(({ id }) => id));
   const tables = DOCUMENT_TABLES[entity];
   if (tables !== undefined) {
     const documents = filterDocuments(records);
@@ -78,6 +85,8 @@ const saveBatch = Effect.fnUntraced(function* <Kind extends Entity>(
     const numbers = JSON.stringify(documents.map(({ number }) => number));
     const storedDocuments = yield* attempt(() => selectByNumbers.all({ numbers }));
     yield* requireUniqueNumbers([...storedDocuments, ...documents]);
+    // A document keeps its number, so `storedDocuments` names the job that it may be leaving.
+    summaries.markStale([...storedDocuments, ...documents].map(({ jobId }) => jobId));
     yield* attempt(() => deleteLines.run({ ids: JSON.stringify(documents.map(({ id }) => id)) }));
   }
   yield* attempt(() => insertRecords(connection, entity, records, "update"));
@@ -96,19 +105,36 @@ const requireUnusedClients = Effect.fnUntraced(function* (db: Sql, match: object
   if ((yield* attempt(() => query.all(values))).length > 0) yield* new ClientInUse();
 });
 
-export const createSqliteOperations = (db: Sql, connection: Connection): RecordOperations => ({
+export const createSqliteOperations = (
+  db: Sql,
+  connection: Connection,
+  summaries: SummaryTracker,
+): RecordOperations => ({
   list: (entity, match, slice) => attempt(() => select(db, entity, match, slice)),
   get: (entity, id) => attempt(async () => (await select(db, entity, { id }))[0]),
   save: (entity, records) =>
-    Effect.forEach(batchesOf(records), (batch) => saveBatch(db, connection, entity, batch), {
-      discard: true,
-    }),
+    Effect.forEach(
+      batchesOf(records),
+      (batch) => saveBatch({ db, connection, summaries }, entity, batch),
+      {
+        discard: true,
+      },
+    ),
   delete: (entity, match) =>
     Effect.andThen(
       entity === "client" ? requireUnusedClients(db, match) : Effect.void,
       attempt(async () => {
         const table: RecordTable = getTable(entity);
         const { shape, createCondition, values } = parseMatch(match);
+        const documents = DOCUMENT_TABLES[entity]?.documents;
+        if (documents !== undefined) {
+          const deleted = await db
+            .select({ jobId: documents.jobId })
+            .from(documents)
+            .where(createCondition(documents))
+            .all(values);
+          summaries.markStale(deleted.map(({ jobId }) => jobId));
+        }
         await prepareOnce(db, `delete ${entity} ${shape}`, () =>
           db.delete(table).where(createCondition(table)).prepare(),
         ).run(values);
@@ -124,6 +150,7 @@ export const createSqliteOperations = (db: Sql, connection: Connection): RecordO
           .prepare(),
       );
       await statement.run({ id });
+      summaries.markStale([id]);
     }),
   setUnpaidStatus: (match, status) =>
     attempt(async () => {

@@ -4,7 +4,6 @@ import type { Entity, Records } from "@panetally/contracts/entities";
 import { getJobCost } from "@panetally/contracts/jobs/costs";
 import { getCompletedDay, getReportDay } from "@panetally/contracts/jobs/report-day";
 import { calculateInvoiceFigures, getRevenue } from "@panetally/contracts/payments/ledger";
-import { bareDigits, fold } from "@panetally/contracts/search";
 import { calculateStockValue, isLow } from "@panetally/contracts/stock/value";
 import { sumTaxes } from "@panetally/contracts/tax/groups";
 import {
@@ -22,10 +21,14 @@ import { jobPhotos, jobs } from "@panetally/db/tables/jobs";
 import { creditNotes, payments } from "@panetally/db/tables/payments";
 import { deviceState, settings } from "@panetally/db/tables/settings";
 import { materials, materialUsages, stockAdjustments } from "@panetally/db/tables/stock";
+import { visits } from "@panetally/db/tables/visits";
 import { getColumns } from "drizzle-orm";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import { memoize } from "effect/Function";
 import * as Struct from "effect/Struct";
+
+import { SUMMARY_COLUMNS } from "./job-summaries";
+import { SEARCH_COLUMNS } from "./search-columns";
 
 /** A record field that has no column in its table fails the type check here. */
 const TABLES = {
@@ -33,6 +36,7 @@ const TABLES = {
   deviceState,
   client: clients,
   job: jobs,
+  visit: visits,
   jobPhoto: jobPhotos,
   material: materials,
   materialUsage: materialUsages,
@@ -49,7 +53,11 @@ const TABLES = {
 type Tables = typeof TABLES;
 
 type Row<Kind extends Entity> = Tables[Kind]["$inferSelect"];
-type DerivedColumn<Kind extends Entity> = Exclude<keyof Row<Kind>, keyof Records[Kind] | "seq">;
+type SummaryColumn = (typeof SUMMARY_COLUMNS)[number];
+type DerivedColumn<Kind extends Entity> = Exclude<
+  keyof Row<Kind>,
+  keyof Records[Kind] | "seq" | SummaryColumn
+>;
 
 /** A column that is neither a record field nor calculated here fails the type check. */
 type DerivedColumns = {
@@ -64,22 +72,18 @@ const getQuoteTotals = memoize((quote: Quote) => calculateTotals(quote));
 
 /** The rules' results are stored, so that SQL can filter and sum without repeating a rule. */
 const DERIVED_COLUMNS: DerivedColumns = {
-  client: {
-    sortText: ({ name }) => fold(name),
-    searchText: ({ name, phone, email }) => fold([name, phone, email].join(" ")),
-    phoneDigits: ({ phone }) => bareDigits(phone ?? ""),
-  },
+  client: SEARCH_COLUMNS.client,
   job: {
-    searchText: ({ title }) => fold(title),
+    ...SEARCH_COLUMNS.job,
     reportDay: getReportDay,
     completedDay: getCompletedDay,
     cost: getJobCost,
   },
-  material: { searchText: ({ name }) => fold(name), value: calculateStockValue, isLow },
+  material: { ...SEARCH_COLUMNS.material, value: calculateStockValue, isLow },
   quote: {
     taxable: (quote) => getQuoteTotals(quote).taxable,
     total: (quote) => getQuoteTotals(quote).total,
-    searchText: ({ number }) => fold(number),
+    ...SEARCH_COLUMNS.document,
   },
   invoice: {
     taxable: (invoice) => getInvoiceFigures(invoice).taxable,
@@ -87,7 +91,7 @@ const DERIVED_COLUMNS: DerivedColumns = {
     balance: (invoice) => getInvoiceFigures(invoice).balance,
     groups: (invoice) => getInvoiceFigures(invoice).groups,
     taxReceived: (invoice) => getInvoiceFigures(invoice).taxReceived,
-    searchText: ({ number }) => fold(number),
+    ...SEARCH_COLUMNS.document,
   },
   payment: { revenue: getRevenue, tax: ({ groups }) => sumTaxes(groups) },
   creditNote: { tax: ({ groups }) => sumTaxes(groups) },
@@ -116,12 +120,12 @@ export const DOCUMENT_TABLES: Readonly<Partial<Record<Entity, DocumentTables>>> 
 
 type RecordColumns<Kind extends Entity> = Omit<
   Tables[Kind]["_"]["columns"],
-  DerivedColumn<Kind> | "seq"
+  DerivedColumn<Kind> | "seq" | SummaryColumn
 >;
 
 /** Selecting these gives the record as it was saved, except for a document's lines. */
 export function getRecordColumns<Kind extends Entity>(entity: Kind): RecordColumns<Kind> {
-  const storageColumns = ["seq", ...Object.keys(getDerivedColumns(entity))];
+  const storageColumns = ["seq", ...SUMMARY_COLUMNS, ...Object.keys(getDerivedColumns(entity))];
   return Struct.omit(
     getColumns<SQLiteTable>(getTable(entity)),
     storageColumns,

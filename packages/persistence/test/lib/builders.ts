@@ -53,6 +53,16 @@ export const aJob = builder<"job", "clientId">(() => ({
   updatedAt: MOMENT,
 }));
 
+export const createVisit = builder<"visit", "jobId">(() => ({
+  kind: "survey",
+  firstDay: DAY,
+  lastDay: DAY,
+  startTime: null,
+  durationMinutes: null,
+  reminder: null,
+  note: null,
+}));
+
 /** One piece at 100.00. */
 export const aLine = (fields?: Partial<Line>): Line => ({
   id: anId(),

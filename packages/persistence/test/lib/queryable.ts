@@ -21,7 +21,10 @@ export const queryable = async () => {
     field: keyof Row,
     query: PagedQuery<Args, Row>,
     args: Args & Partial<Page>,
-  ) => (await read(query, { limit: 1000, offset: 0, ...args })).map((row) => row[field]);
+  ) =>
+    (await read(query, { limit: 1000, offset: 0, today: "2026-03-10", ...args })).map(
+      (row) => row[field],
+    );
 
   /** Saves `invoices`, each paid one with a payment of its total. */
   async function putInvoices(...invoices: Invoice[]) {

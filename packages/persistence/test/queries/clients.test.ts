@@ -37,7 +37,14 @@ test("a client's revenue is their paid invoices, and they owe the sent and overd
     for (const status of ["draft", "sent", "overdue"] as const)
       await putInvoices(anInvoice({ clientId, status }));
   }
-  const figures = { revenue: 10_000, owed: 20_000, toRefund: 0, jobCount: 1, invoiceCount: 4 };
+  const figures = {
+    revenue: 10_000,
+    owed: 20_000,
+    toRefund: 0,
+    unbilled: 0,
+    jobCount: 1,
+    invoiceCount: 4,
+  };
   expect(await read(clientDetail, { id: client.id })).toEqual({ client, ...figures });
   expect(await read(clientDetail, { id: "nobody" })).toBeNull();
 });

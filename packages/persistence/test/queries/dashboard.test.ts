@@ -18,6 +18,9 @@ test("empty books show zeros, and a first material already counts as data", asyn
     lowStockCount: 0,
     notInvoicedCount: 0,
     refundCount: 0,
+    lateCount: 0,
+    unansweredCount: 0,
+    unscheduledCount: 0,
     hasData: false,
   });
   await put("material", aMaterial());
@@ -59,6 +62,9 @@ test("each figure counts its own records", async () => {
     lowStockCount: 1,
     notInvoicedCount: 2,
     refundCount: 0,
+    lateCount: 0,
+    unansweredCount: 0,
+    unscheduledCount: 0,
     hasData: true,
   });
 });

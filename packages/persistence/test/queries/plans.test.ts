@@ -5,11 +5,12 @@ import { dashboardFigures } from "../../src/queries/dashboard";
 import { invoiceDetail } from "../../src/queries/documents";
 import { invoiceList, invoicesTotal } from "../../src/queries/invoices";
 import { jobDetail } from "../../src/queries/job-detail";
-import { jobList, upcomingJobs } from "../../src/queries/jobs";
+import { jobList } from "../../src/queries/jobs";
 import { lineSuggestions } from "../../src/queries/line-suggestions";
 import { clientAccount } from "../../src/queries/payments";
 import { quoteList } from "../../src/queries/quotes";
 import { materialChoices } from "../../src/queries/stock";
+import { agenda, visitsInPeriod } from "../../src/queries/visits";
 import type { Query } from "../../src/query";
 import { aClient, aJob, anInvoice, aQuote } from "../lib/builders";
 import { queryable } from "../lib/queryable";
@@ -30,17 +31,10 @@ const planOf = (query: Query<never, unknown>, args: object) =>
 
 test.each([
   ["clients_by_name", { search: "ana 555" }, clientList],
-  ["jobs_by_age", {}, jobList],
-  ["jobs_by_age", { search: "ana" }, jobList],
-  ["jobs_by_status", { status: "completed" }, jobList],
-  ["jobs_by_type", { type: "door" }, jobList],
-  ["jobs_by_type_and_status", { type: "door", status: "pending" }, jobList],
-  ["jobs_by_client", { clientId }, jobList],
   ["invoices_by_age", { search: "ana" }, invoiceList],
   ["invoices_by_age", { search: "ana", status: "paid" }, invoiceList],
   ["invoices_by_status", { status: "paid" }, invoiceList],
   ["overpaid_invoices", { status: "toRefund" }, invoiceList],
-  ["uninvoiced_jobs", { notInvoiced: true }, jobList],
   ["quotes_by_age", {}, quoteList],
   ["quotes_by_status", { status: "sent" }, quoteList],
   ["invoices_by_client", { clientId }, invoiceList],
@@ -57,17 +51,38 @@ test.each([
   ["an invoice", { id: invoiceId }, invoiceDetail],
   ["a client's account", { clientId }, clientAccount],
   ["the total owed", { status: "unpaid" }, invoicesTotal],
-  ["the upcoming jobs", {}, upcomingJobs],
+  ["the day's work", {}, agenda],
+  ["a week", { from: "2026-03-09", to: "2026-03-15" }, visitsInPeriod],
 ] as const)("reading %s only seeks", async (_what, args, query) => {
   const plan = await planOf(query, args);
   expect(plan).toMatch(/^SEARCH/);
   expect(plan).not.toMatch(/SCAN (?!settings|json_each)|AUTOMATIC/);
 });
 
-test("the dashboard reads indexes alone", async () => {
+test.each([
+  ["jobs_by_age", {}],
+  ["jobs_by_age", { search: "ana" }],
+  ["jobs_by_status", { status: "completed" }],
+  ["jobs_by_type", { type: "door" }],
+  ["jobs_by_type_and_status", { type: "door", status: "completed" }],
+  ["jobs_by_client", { clientId }],
+  ["jobs_by_stage", { stage: "paid" }],
+  ["jobs_by_stage", { followUp: "notInvoiced" }],
+] as const)("closed jobs come from %s with no sort: %j", async (index, args) => {
+  const plan = await planOf(jobList, args);
+  const closedPlan = /CO-ROUTINE \(subquery-\d+\)(.*?)SCAN \(subquery/s.exec(plan)![1];
+  expect(closedPlan).toMatch(new RegExp(`INDEX ${index}\\b`));
+  expect(closedPlan).not.toMatch(SORT);
+});
+
+test("the dashboard reads table rows only for pending jobs", async () => {
   const plan = await planOf(dashboardFigures, {});
 
-  for (const slow of [TABLE_SCAN, SORT, /USING INDEX (?!uninvoiced_jobs)/])
+  for (const slow of [
+    TABLE_SCAN,
+    SORT,
+    /USING INDEX (?!jobs_by_schedule|jobs_by_stage|visits_by_job)/,
+  ])
     expect(plan).not.toMatch(slow);
 });
 

@@ -2,7 +2,9 @@ import { calculateTotals } from "@panetally/contracts/billing/totals";
 import type { Day } from "@panetally/contracts/days";
 import { calculateInvoiceFigures } from "@panetally/contracts/payments/ledger";
 import type { Localizer } from "@panetally/i18n/localizer";
+import { formatVisitTiming, formatVisitTitle } from "@panetally/i18n/visit-text";
 
+import type { VisitSources } from "../visits/calendar-file";
 import {
   documentLocalizer,
   type DocumentSources,
@@ -71,5 +73,31 @@ export function createQuoteReminder(sources: InRegion<QuoteSources>, today: Day)
   return {
     title: t("document.quoteName", { number }),
     text: composeMessage(sources, paragraphs, localizer),
+  };
+}
+
+/** Confirms a visit. Its note is the installer's own, and stays out. */
+export function createVisitConfirmation(
+  sources: InRegion<VisitSources & Pick<DocumentSources, "settings">>,
+): Reminder {
+  const { visit, job, client } = sources;
+  const localizer = documentLocalizer(sources);
+  const { t } = localizer;
+  const title = formatVisitTitle(visit, job, localizer);
+  const details = [title, formatVisitTiming(visit, localizer), job.siteAddress ?? client.address];
+  const paragraphs = [
+    t("document.visit.confirmation"),
+    details.filter(Boolean).join("\n"),
+    t("document.visit.reschedule"),
+  ];
+  return { title, text: composeMessage(sources, paragraphs, localizer) };
+}
+
+/** The opening of a message that the user goes on to write. */
+export function createGreeting(sources: InRegion<Omit<DocumentSources, "job">>): Reminder {
+  const { name } = sources.client;
+  return {
+    title: name,
+    text: `${documentLocalizer(sources).t("document.reminder.greeting", { name })}\n\n`,
   };
 }

@@ -36,7 +36,7 @@ export const deleteJob: Service<JobDeletionInput> = service(
     const quote = yield* findQuote(transaction, id);
     if (quote !== null) yield* removeQuote(transaction, quote.id);
     yield* transaction.delete("editorDraft", { ownerId: id });
-    for (const entity of ["jobPhoto", "materialUsage"] as const) {
+    for (const entity of ["visit", "jobPhoto", "materialUsage"] as const) {
       yield* transaction.delete(entity, { jobId: id });
     }
     yield* transaction.delete("job", { id });

@@ -8,6 +8,7 @@ import { statusFields } from "@panetally/contracts/jobs/status";
 import { getRecordOrFail, service, type Service } from "../action";
 import { applyBillingState } from "../billing/job-billing";
 import { newId, now } from "../environment";
+import { syncFitting } from "../visits/fittings";
 import { readMaterialsCost } from "./job-costs";
 
 export const saveJob: Service<JobInput, Job> = service(JobInput, function* (input, transaction) {
@@ -36,5 +37,6 @@ export const saveJob: Service<JobInput, Job> = service(JobInput, function* (inpu
     { job: edited, materialsCost },
   );
   yield* transaction.save("job", [job]);
+  if (job.scheduledDate !== (before?.scheduledDate ?? null)) yield* syncFitting(transaction, job);
   return job;
 });

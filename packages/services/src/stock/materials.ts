@@ -1,3 +1,4 @@
+import type { Timestamp } from "@panetally/contracts/days";
 import { MaterialInUse } from "@panetally/contracts/errors";
 import type { MaterialId } from "@panetally/contracts/ids";
 import {
@@ -13,7 +14,7 @@ import * as Effect from "effect/Effect";
 
 import { failValidation, getRecordOrFail, service, type Action, type Service } from "../action";
 import { newId, now } from "../environment";
-import { moveStock, type StockMoveResult } from "./move-stock";
+import { insertMaterials, moveStock, type StockMoveResult } from "./move-stock";
 
 const addCorrection = (
   transaction: Transaction,
@@ -48,19 +49,23 @@ const amendMaterial = (
     yield* transaction.save("material", [{ ...material, ...details, updatedAt: yield* now }]);
   });
 
+export const buildMaterial = (
+  input: NewMaterial,
+  id: MaterialId,
+  updatedAt: Timestamp,
+): Material => ({
+  ...input,
+  id,
+  isBoughtToOrder: false,
+  archivedAt: null,
+  updatedAt,
+});
+
 export const createMaterial: Service<NewMaterial, Material> = service(
   NewMaterial,
   function* (input, transaction) {
-    const id = yield* newId<MaterialId>();
-    const material = {
-      ...input,
-      id,
-      isBoughtToOrder: false,
-      archivedAt: null,
-      updatedAt: yield* now,
-    };
-    yield* transaction.save("material", [{ ...material, quantity: 0 }]);
-    if (material.quantity > 0) yield* addCorrection(transaction, id, "opening", material.quantity);
+    const material = buildMaterial(input, yield* newId<MaterialId>(), yield* now);
+    yield* insertMaterials(transaction, [material]);
     return material;
   },
 );

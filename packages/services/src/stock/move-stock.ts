@@ -10,7 +10,7 @@ import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
 import { getRecordOrFail, type Action } from "../action";
-import { newId, now } from "../environment";
+import { Environment, newId, now } from "../environment";
 
 /** Without `unitCost`, the stock moves at the material's own. */
 type StockMove = Pick<StockAdjustment, "materialId" | "delta" | "reason"> &
@@ -18,6 +18,8 @@ type StockMove = Pick<StockAdjustment, "materialId" | "delta" | "reason"> &
 
 /** `ranLow` is the material if the write has just taken it to its threshold or below. */
 export type StockMoveResult = { readonly ranLow: Material | null };
+
+const NO_DETAILS = { jobId: null, kind: null, supplier: null, note: null } as const;
 
 /** The only way that a quantity changes, so that it always equals the sum of its adjustments. */
 export const moveStock = (transaction: Transaction, move: StockMove): Action<StockMoveResult> =>
@@ -42,10 +44,7 @@ export const moveStock = (transaction: Transaction, move: StockMove): Action<Sto
     yield* transaction.save("material", [after]);
     yield* transaction.save("stockAdjustment", [
       {
-        jobId: null,
-        kind: null,
-        supplier: null,
-        note: null,
+        ...NO_DETAILS,
         ...move,
         id,
         unitCost,
@@ -53,4 +52,27 @@ export const moveStock = (transaction: Transaction, move: StockMove): Action<Sto
       },
     ]);
     return { ranLow: hasCrossedThreshold(before, after) ? after : null };
+  });
+
+/** Saves new materials, each with the adjustment for its opening stock. */
+export const insertMaterials = (
+  transaction: Transaction,
+  materials: ReadonlyArray<Material>,
+): Action =>
+  Effect.gen(function* () {
+    const { uuid } = yield* Environment;
+    const adjustments = materials
+      .filter(({ quantity }) => quantity > 0)
+      .map(({ id, quantity, unitCost, updatedAt }): StockAdjustment => ({
+        ...NO_DETAILS,
+        id: uuid() as StockAdjustmentId,
+        materialId: id,
+        delta: quantity,
+        reason: "correction",
+        kind: "opening",
+        unitCost,
+        createdAt: updatedAt,
+      }));
+    yield* transaction.save("material", materials);
+    yield* transaction.save("stockAdjustment", adjustments);
   });

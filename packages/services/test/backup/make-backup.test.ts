@@ -1,7 +1,7 @@
-import { aClient, aLine, anInvoice } from "@panetally/persistence/test/builders";
 import * as Effect from "effect/Effect";
 import { expect, test } from "vitest";
 
+import { aClient, aLine, anInvoice } from "../../../persistence/test/lib/builders";
 import {
   addClient,
   backUp,
@@ -43,7 +43,7 @@ test("another reader finds the format's names and plain numbers", async () => {
     }),
   );
   expect(dataIn((await backUp(device)).zip)).toMatchObject({
-    schemaVersion: 4,
+    schemaVersion: 5,
     exportedAt: device.environment.clock().toISOString(),
     part: { number: 1, count: 1 },
     invoices: [{ discountValue: 12.5 }, { discountValue: 2500, taxPercent: 9.975 }],

@@ -3,6 +3,7 @@ import { calculateNetTotals, calculateTotals } from "@panetally/contracts/billin
 import { addDays } from "@panetally/contracts/days";
 import type { Failure } from "@panetally/contracts/errors";
 import { calculateBillingState } from "@panetally/contracts/jobs/billing-state";
+import { calculateJobMoney } from "@panetally/contracts/jobs/money";
 import { sumOf } from "@panetally/contracts/numbers";
 import type { CreditNote } from "@panetally/contracts/payments/records";
 import { createStatement, type ClientAccount } from "@panetally/contracts/payments/statement";
@@ -13,12 +14,13 @@ import type { TaxGroup } from "@panetally/contracts/tax/records";
 import { clientDetail } from "@panetally/persistence/queries/clients";
 import { invoiceDetail } from "@panetally/persistence/queries/documents";
 import { jobDetail, type JobDetail } from "@panetally/persistence/queries/job-detail";
+import { jobList } from "@panetally/persistence/queries/jobs";
 import { clientAccount } from "@panetally/persistence/queries/payments";
 import { periodReport } from "@panetally/persistence/queries/reports";
-import { aJob } from "@panetally/persistence/test/builders";
 import { expect, test } from "vitest";
 
 import { chanceFrom } from "../../../../dev/sample/chance";
+import { aJob } from "../../../persistence/test/lib/builders";
 import { addClient, backUp, readUserData, restoreZips } from "../lib/backups";
 import { MODEL_STEPS, type CashLog } from "../lib/billing-model";
 import { startDevice, type TestDevice } from "../lib/device";
@@ -100,6 +102,10 @@ async function expectAccountsToAgree(
   expect(revenue).toBe(sumOf(monthlyRevenue));
   expect(createStatement(account, "2026-04-01").closingBalance).toBe(owed - toRefund);
   expect(detail.job).toMatchObject(calculateBillingState(detail.job, detail));
+  const jobRows = await read(jobList, { today: "2026-03-10", limit: 2, offset: 0 });
+  const { stage, price } = jobRows.find(({ id }) => id === detail.job.id)!;
+  expect(price).toBe(stage === "declined" ? detail.quote!.total : calculateJobMoney(detail).price);
+  expect(stage === "toInvoice").toBe(detail.job.needsInvoice);
   for (const invoice of detail.invoices.filter(isIssued))
     expect(invoice.status === "paid").toBe(invoice.balance <= 0);
 }

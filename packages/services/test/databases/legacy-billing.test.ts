@@ -12,9 +12,9 @@ import { jobDetail } from "@panetally/persistence/queries/job-detail";
 import { jobList } from "@panetally/persistence/queries/jobs";
 import { lineSuggestions } from "@panetally/persistence/queries/line-suggestions";
 import { quoteList } from "@panetally/persistence/queries/quotes";
-import { aJob, aLine, anInvoice, aQuote } from "@panetally/persistence/test/builders";
 import { describe, expect, test } from "vitest";
 
+import { aJob, aLine, anInvoice, aQuote } from "../../../persistence/test/lib/builders";
 import { markInvoiceSent } from "../../src/billing/invoice-transitions";
 import { saveInvoice } from "../../src/billing/invoices";
 import { addClient, backUp, restoreOnNewDevice } from "../lib/backups";
@@ -109,7 +109,12 @@ describe.each([
   const completedJobs = await Promise.all(
     (await device.records.list("job", { status: "completed" })).map(({ title }) => readJob(title)),
   );
-  const uninvoicedJobs = await read(jobList, { notInvoiced: true, limit: 10, offset: 0 });
+  const uninvoicedJobs = await read(jobList, {
+    followUp: "notInvoiced",
+    today: "2026-03-10",
+    limit: 10,
+    offset: 0,
+  });
 
   test("each paid invoice has one payment on its paid day", async () => {
     const paidInvoices = await source.records.list("invoice", { status: "paid" });

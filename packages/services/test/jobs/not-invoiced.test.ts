@@ -60,9 +60,14 @@ test.each(SCENARIOS)(
     await billing.completeJob();
     await prepare(billing);
     expect(await billing.readDashboard()).toMatchObject({ notInvoicedCount });
-    expect(await billing.read(jobList, { notInvoiced: true, limit: 10, offset: 0 })).toHaveLength(
-      notInvoicedCount,
-    );
+    expect(
+      await billing.read(jobList, {
+        followUp: "notInvoiced",
+        today: "2026-03-10",
+        limit: 10,
+        offset: 0,
+      }),
+    ).toHaveLength(notInvoicedCount);
   },
 );
 

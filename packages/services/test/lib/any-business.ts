@@ -16,10 +16,12 @@ import type { Settings } from "@panetally/contracts/settings/records";
 import { applyTax } from "@panetally/contracts/tax/groups";
 import { createUnnamedTax } from "@panetally/contracts/tax/rates";
 import { check } from "@panetally/contracts/validation";
-import { anAdjustment, anId, seededIds } from "@panetally/persistence/test/builders";
+import type { Visit } from "@panetally/contracts/visits/records";
 import * as Schema from "effect/Schema";
 import type { Arrays } from "effect/SchemaAST";
 import fc from "fast-check";
+
+import { anAdjustment, anId, seededIds } from "../../../persistence/test/lib/builders";
 
 const MAX_ATTEMPTS = 500;
 const EDGE_CASE_TEXTS = [
@@ -28,6 +30,7 @@ const EDGE_CASE_TEXTS = [
   "null",
   "a\u2028b",
   "007",
+  "09:30",
   "__proto__",
   '}]",[{',
   "",
@@ -91,6 +94,23 @@ function settleInvoices(lists: Lists): Lists {
     );
   });
   return { ...lists, payment, creditNote, invoice };
+}
+
+/** Each job's first visit is its fitting, if it has a scheduled date. A job without a visit has none. */
+function scheduleFittings(lists: Lists): Lists {
+  const findFirstVisit = (jobId: string) => lists.visit.find((visit) => visit.jobId === jobId);
+  const job = lists.job.map((record) => ({
+    ...record,
+    scheduledDate: record.scheduledDate && (findFirstVisit(record.id)?.firstDay ?? null),
+  }));
+  const visit = lists.visit.map((record): Visit => {
+    const isFitting =
+      record === findFirstVisit(record.jobId) &&
+      job.some(({ id, scheduledDate }) => id === record.jobId && scheduledDate !== null);
+    if (isFitting) return { ...record, kind: "fitting" };
+    return record.kind === "fitting" ? { ...record, kind: "other" } : record;
+  });
+  return { ...lists, job, visit };
 }
 
 const updateBillingStates = (lists: Lists) =>
@@ -188,7 +208,7 @@ export function generateBusiness(generate: fc.GeneratorValue): BusinessRecords {
       Array.from({ length: recordCount }, () => addRecord(entity)),
     ]),
   ) as unknown as Lists;
-  const settled = settleInvoices(lists);
+  const settled = scheduleFittings(settleInvoices(lists));
   const documentNumbers = [...lists.quote, ...lists.invoice, ...lists.creditNote].map(
     ({ number }) => number,
   );

@@ -10,11 +10,13 @@ import { Segments } from "@/components/ui/segments";
 type ChoiceFieldProps<Value> = Labelled & {
   readonly field: Field<Value>;
   readonly choices: ReadonlyArray<Choice<NoInfer<Value>>>;
+  readonly onChange?: (value: NoInfer<Value>) => void;
 };
 
 export function ChoiceField<Value extends string | number | null>({
   field,
   choices,
+  onChange,
   ...labelled
 }: ChoiceFieldProps<Value>): ReactNode {
   const value = useValue(field);
@@ -28,7 +30,10 @@ export function ChoiceField<Value extends string | number | null>({
         <ChoiceSheet
           choices={choices}
           onClose={close}
-          onPick={(picked) => field.set(picked)}
+          onPick={(picked) => {
+            field.set(picked);
+            onChange?.(picked);
+          }}
           title={labelled.label}
           value={value}
         />
@@ -40,6 +45,7 @@ export function ChoiceField<Value extends string | number | null>({
 export function SegmentsField<Value extends string | number>({
   field,
   choices,
+  onChange,
   ...labelled
 }: ChoiceFieldProps<Value>): ReactNode {
   const value = useValue(field);
@@ -48,7 +54,10 @@ export function SegmentsField<Value extends string | number>({
       <Segments
         choices={choices}
         label={labelled.label}
-        onChange={(picked) => field.set(picked)}
+        onChange={(picked) => {
+          field.set(picked);
+          onChange?.(picked);
+        }}
         testID={testIdOf(field)}
         value={value}
       />

@@ -1,10 +1,11 @@
 import type { Day } from "@panetally/contracts/days";
+import type { Time } from "@panetally/contracts/times";
 import type { ReactNode } from "react";
 
 import { FieldFrame, type Labelled } from "@/components/form/field-frame";
 import type { Field } from "@/components/form/form-state";
 import { testIdOf, useProblem, useValue } from "@/components/form/use-field";
-import { DayPicker } from "@/components/ui/day-picker";
+import { SystemPicker, type SystemPickerProps } from "@/components/ui/system-picker";
 
 type DayFieldProps = Labelled & {
   readonly field: Field<Day | null>;
@@ -13,14 +14,15 @@ type DayFieldProps = Labelled & {
   readonly onChange?: (day: Day | null) => void;
 };
 
-export function DayField({
+function SystemPickerField({
+  mode,
   field,
   label,
   hint,
   optional,
   latest,
   onChange,
-}: DayFieldProps): ReactNode {
+}: DayFieldProps & Pick<SystemPickerProps, "mode">): ReactNode {
   const value = useValue(field);
   const invalid = useProblem(field) !== undefined;
   const change = (day: Day | null): void => {
@@ -34,7 +36,8 @@ export function DayField({
       label={label}
       onClear={optional && value !== null ? () => change(null) : undefined}
     >
-      <DayPicker
+      <SystemPicker
+        mode={mode}
         invalid={invalid}
         label={label}
         latest={latest}
@@ -45,3 +48,11 @@ export function DayField({
     </FieldFrame>
   );
 }
+
+export const DayField = (props: DayFieldProps): ReactNode => (
+  <SystemPickerField mode="date" {...props} />
+);
+
+export const TimeField = (props: Labelled & { readonly field: Field<Time | null> }): ReactNode => (
+  <SystemPickerField mode="time" optional {...props} />
+);

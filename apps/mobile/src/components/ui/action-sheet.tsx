@@ -6,6 +6,8 @@ import { Sheet } from "@/components/ui/sheet";
 export type SheetAction = Pick<RowProps, "title" | "details" | "icon" | "tone"> & {
   readonly testID: string;
   readonly onPress: () => void;
+  /** The action replaces the menu with another sheet, so `onClose` is not called. */
+  readonly opensSheet?: boolean;
 };
 
 type ActionSheetProps = {
@@ -21,13 +23,13 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
     <Sheet onClose={onClose} title={title} variant="rows">
       {actions
         .filter((action) => action !== false)
-        .map((action) => (
+        .map(({ opensSheet, ...action }) => (
           <Row
             key={action.testID}
             variant="action"
             {...action}
             onPress={() => {
-              onClose();
+              if (!opensSheet) onClose();
               action.onPress();
             }}
           />

@@ -16,11 +16,13 @@ import ChartHistogramIcon from "@hugeicons/core-free-icons/ChartHistogramIcon";
 import CheckmarkCircle02Icon from "@hugeicons/core-free-icons/CheckmarkCircle02Icon";
 import Clock01Icon from "@hugeicons/core-free-icons/Clock01Icon";
 import Coins01Icon from "@hugeicons/core-free-icons/Coins01Icon";
+import ContactBookIcon from "@hugeicons/core-free-icons/ContactBookIcon";
 import Copy01Icon from "@hugeicons/core-free-icons/Copy01Icon";
 import DashboardSquare01Icon from "@hugeicons/core-free-icons/DashboardSquare01Icon";
 import Delete02Icon from "@hugeicons/core-free-icons/Delete02Icon";
 import Download04Icon from "@hugeicons/core-free-icons/Download04Icon";
 import File02Icon from "@hugeicons/core-free-icons/File02Icon";
+import FileImportIcon from "@hugeicons/core-free-icons/FileImportIcon";
 import Globe02Icon from "@hugeicons/core-free-icons/Globe02Icon";
 import HashtagIcon from "@hugeicons/core-free-icons/HashtagIcon";
 import Image01Icon from "@hugeicons/core-free-icons/Image01Icon";
@@ -28,9 +30,11 @@ import InformationCircleIcon from "@hugeicons/core-free-icons/InformationCircleI
 import Invoice01Icon from "@hugeicons/core-free-icons/Invoice01Icon";
 import Location01Icon from "@hugeicons/core-free-icons/Location01Icon";
 import Mail01Icon from "@hugeicons/core-free-icons/Mail01Icon";
+import Message01Icon from "@hugeicons/core-free-icons/Message01Icon";
 import MinusSignIcon from "@hugeicons/core-free-icons/MinusSignIcon";
 import Moon02Icon from "@hugeicons/core-free-icons/Moon02Icon";
 import MoreHorizontalIcon from "@hugeicons/core-free-icons/MoreHorizontalIcon";
+import Navigation03Icon from "@hugeicons/core-free-icons/Navigation03Icon";
 import Notification03Icon from "@hugeicons/core-free-icons/Notification03Icon";
 import PackageIcon from "@hugeicons/core-free-icons/PackageIcon";
 import PencilEdit02Icon from "@hugeicons/core-free-icons/PencilEdit02Icon";
@@ -47,6 +51,7 @@ import Upload04Icon from "@hugeicons/core-free-icons/Upload04Icon";
 import UserIcon from "@hugeicons/core-free-icons/UserIcon";
 import UserMultipleIcon from "@hugeicons/core-free-icons/UserMultipleIcon";
 import Wallet01Icon from "@hugeicons/core-free-icons/Wallet01Icon";
+import WhatsappIcon from "@hugeicons/core-free-icons/WhatsappIcon";
 import Wrench01Icon from "@hugeicons/core-free-icons/Wrench01Icon";
 
 // Imported one by one: the package's index would add every icon to the bundle.
@@ -64,18 +69,22 @@ export const ICONS = {
   clients: UserMultipleIcon,
   clock: Clock01Icon,
   close: Cancel01Icon,
+  contacts: ContactBookIcon,
   copy: Copy01Icon,
   dashboard: DashboardSquare01Icon,
   delete: Delete02Icon,
+  directions: Navigation03Icon,
   down: ArrowDown01Icon,
   edit: PencilEdit02Icon,
   email: Mail01Icon,
   expense: Wallet01Icon,
   forward: ArrowRight01Icon,
+  import: FileImportIcon,
   info: InformationCircleIcon,
   invoice: Invoice01Icon,
   job: Wrench01Icon,
   language: Globe02Icon,
+  message: Message01Icon,
   minus: MinusSignIcon,
   money: Coins01Icon,
   more: MoreHorizontalIcon,
@@ -101,4 +110,5 @@ export const ICONS = {
   theme: Moon02Icon,
   tick: Tick02Icon,
   undo: ArrowTurnBackwardIcon,
+  whatsApp: WhatsappIcon,
 } as const;

@@ -16,7 +16,15 @@ import { usePalette } from "@/theme/palette";
 import { radii } from "@/theme/tokens";
 
 export type Progress = {
-  readonly work: "backingUp" | "checking" | "restoring" | "resetting" | "exporting" | "addingPhoto";
+  readonly work:
+    | "backingUp"
+    | "checking"
+    | "restoring"
+    | "resetting"
+    | "exporting"
+    | "addingPhoto"
+    | "reading"
+    | "importing";
   readonly percent?: number;
   readonly onCancel?: () => void;
 };

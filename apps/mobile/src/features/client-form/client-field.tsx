@@ -14,8 +14,8 @@ import { useLocalStore } from "@/hooks/use-store";
 export type PickedClient = Pick<Client, "id" | "name">;
 
 function ClientOptions(props: PickerOptionsProps<Client>): ReactNode {
-  const { t } = useLocalizer();
-  const queryResult = usePagedQuery(clientList, {}, { searchStore: props.searchStore });
+  const { t, region } = useLocalizer();
+  const queryResult = usePagedQuery(clientList, { region }, { searchStore: props.searchStore });
   return (
     <RecordOptions
       describe={({ name, phone, email }) => ({ title: name, details: [phone ?? email] })}
@@ -38,7 +38,11 @@ function ClientPicker({ chosenId, onPick, onClose }: ClientPickerProps): ReactNo
   const [adding, setAdding] = useState(false);
   if (adding)
     return (
-      <NewClientSheet name={searchStore.get()} onClose={() => setAdding(false)} onSaved={onPick} />
+      <NewClientSheet
+        search={searchStore.get()}
+        onClose={() => setAdding(false)}
+        onSaved={onPick}
+      />
     );
   return (
     <RecordSheet

@@ -1,6 +1,7 @@
 import { ClientInput } from "@panetally/contracts/clients/inputs";
 import type { Client } from "@panetally/contracts/clients/records";
 import type { Language } from "@panetally/contracts/languages";
+import { looksLikePhone } from "@panetally/contracts/search";
 import { saveClient } from "@panetally/services/clients/clients";
 import type { ReactNode } from "react";
 
@@ -13,6 +14,9 @@ import { TextField } from "@/components/form/text-field";
 import { useForm, type Form } from "@/components/form/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useShowSaved } from "@/hooks/use-show-saved";
+
+import { PickContactRow } from "./pick-contact-row";
+import { useDuplicateClientQuestions } from "./use-duplicate-client-questions";
 
 type ClientValues = ContactValues & {
   readonly documentLanguage: Language | null;
@@ -31,6 +35,7 @@ const useClientForm = (
     },
     schema: ClientInput,
     toInput: (values) => ({ ...values, id: client.id ?? null }),
+    listQuestions: useDuplicateClientQuestions(client),
     save: saveClient,
     onSaved,
   });
@@ -41,6 +46,7 @@ export function ClientForm({ client }: { readonly client?: Client }): ReactNode 
   const form = useClientForm(client ?? {}, ({ id }) => showSaved(`/clients/${id}`));
   return (
     <FormScreen form={form} title={t(client ? "clients.edit" : "clients.add")}>
+      {client ? null : <PickContactRow form={form} />}
       <TextField
         autoFocus={!client}
         content="name"
@@ -59,18 +65,25 @@ export function ClientForm({ client }: { readonly client?: Client }): ReactNode 
   );
 }
 
+function prefillClient(search: string): Partial<Client> {
+  if (looksLikePhone(search)) return { phone: search };
+  return /^\S+@\S+$/.test(search) ? { email: search } : { name: search };
+}
+
 type NewClientSheetProps = {
-  readonly name: string;
+  /** What the user searched for, which starts the phone, the email or the name. */
+  readonly search: string;
   readonly onSaved: (client: Client) => void;
   readonly onClose: () => void;
 };
 
 /** Adds a client without leaving the form that needs one. */
-export function NewClientSheet({ name, onSaved, onClose }: NewClientSheetProps): ReactNode {
+export function NewClientSheet({ search, onSaved, onClose }: NewClientSheetProps): ReactNode {
   const { t } = useLocalizer();
-  const form = useClientForm({ name }, onSaved);
+  const form = useClientForm(prefillClient(search), onSaved);
   return (
     <FormSheet form={form} onClose={onClose} title={t("clients.add")}>
+      <PickContactRow form={form} />
       <TextField content="name" field={form.at("name")} label={t("clients.name")} />
       <ContactFields form={form} />
     </FormSheet>

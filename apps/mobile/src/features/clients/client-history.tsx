@@ -9,6 +9,7 @@ import { InvoiceListRow } from "@/features/billing/invoices/invoice-row";
 import { JobListRow } from "@/features/jobs/job-row";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedQuery } from "@/hooks/use-paged-query";
+import { useToday } from "@/hooks/use-today";
 
 const PAGE_SIZE = 10;
 
@@ -19,7 +20,8 @@ export function ClientHistory({
   onOpen,
 }: ClientHistoryProps): ReactNode {
   const { t } = useLocalizer();
-  const jobs = usePagedQuery(jobList, { clientId: client.id }, { pageSize: PAGE_SIZE });
+  const today = useToday();
+  const jobs = usePagedQuery(jobList, { clientId: client.id, today }, { pageSize: PAGE_SIZE });
   const invoices = usePagedQuery(invoiceList, { clientId: client.id }, { pageSize: PAGE_SIZE });
   return (
     <>

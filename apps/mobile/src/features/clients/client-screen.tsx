@@ -29,7 +29,7 @@ function ClientPage({ detail }: { readonly detail: ClientDetail }): ReactNode {
   const write = useWrite();
   const leaveDeleted = useLeaveDeleted();
   const [blocked, setBlocked] = useState(false);
-  const { client, revenue, owed, toRefund, jobCount, invoiceCount } = detail;
+  const { client, revenue, owed, unbilled, toRefund, jobCount, invoiceCount } = detail;
   const { id, name } = client;
 
   const remove = (): void => {
@@ -69,6 +69,9 @@ function ClientPage({ detail }: { readonly detail: ClientDetail }): ReactNode {
           tiles={[
             { name: "clientRevenue", label: t("clients.revenue"), value: format.money(revenue) },
             { name: "owed", label: t("clients.owed"), value: format.money(owed) },
+            ...(unbilled > 0
+              ? [{ name: "unbilled", label: t("clients.unbilled"), value: format.money(unbilled) }]
+              : []),
             ...(toRefund > 0
               ? [{ name: "toRefund", label: t("payments.toRefund"), value: format.money(toRefund) }]
               : []),

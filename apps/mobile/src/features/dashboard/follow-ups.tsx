@@ -1,11 +1,11 @@
 import type { DashboardFigures } from "@panetally/persistence/queries/dashboard";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Rows, Section } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Figure } from "@/components/ui/text";
 import { openInvoices } from "@/features/billing/invoices/invoice-views";
+import { openLowStock } from "@/features/inventory/material-filter";
 import { openJobs } from "@/features/jobs/job-filter";
 import { useLocalizer } from "@/hooks/use-localizer";
 
@@ -22,14 +22,35 @@ const FOLLOW_UPS = [
     label: "dashboard.lowStock",
     icon: "stock",
     tone: "warning",
-    open: () => router.navigate("/inventory?filter=low"),
+    open: () => openLowStock(),
+  },
+  {
+    name: "lateCount",
+    label: "jobs.late",
+    icon: "clock",
+    tone: "danger",
+    open: () => openJobs({ followUp: "late" }),
+  },
+  {
+    name: "unansweredCount",
+    label: "dashboard.unanswered",
+    icon: "quote",
+    tone: "info",
+    open: () => openJobs({ stage: "quoteSent" }),
+  },
+  {
+    name: "unscheduledCount",
+    label: "jobs.unscheduled",
+    icon: "calendar",
+    tone: "info",
+    open: () => openJobs({ followUp: "unscheduled" }),
   },
   {
     name: "notInvoicedCount",
     label: "jobs.notInvoiced",
     icon: "job",
     tone: "info",
-    open: () => openJobs({ notInvoiced: true }),
+    open: () => openJobs({ followUp: "notInvoiced" }),
   },
   {
     name: "draftCount",
@@ -47,12 +68,14 @@ const FOLLOW_UPS = [
   },
 ] as const;
 
+const ALWAYS_SHOWN: ReadonlyArray<string> = ["overdueCount", "lowStockCount"];
+
 export function FollowUps({ figures }: { readonly figures: DashboardFigures }): ReactNode {
   const { t, format } = useLocalizer();
   return (
     <Section title={t("dashboard.attention")}>
       <Rows>
-        {FOLLOW_UPS.filter(({ name }) => name !== "refundCount" || figures[name] > 0).map(
+        {FOLLOW_UPS.filter(({ name }) => ALWAYS_SHOWN.includes(name) || figures[name] > 0).map(
           ({ name, label, icon, tone, open }) => (
             <Row
               end={

@@ -1,7 +1,6 @@
 import { localDay } from "@panetally/contracts/days";
 import { backupState } from "@panetally/persistence/queries/backup";
-import { dashboardFigures } from "@panetally/persistence/queries/dashboard";
-import { upcomingJobs } from "@panetally/persistence/queries/jobs";
+import { dashboard } from "@panetally/persistence/queries/dashboard";
 
 import type { Database } from "@/lib/database";
 import { prefetchQuery } from "@/lib/prefetch";
@@ -13,8 +12,7 @@ import { prefetchQuery } from "@/lib/prefetch";
 export async function prefetchDashboard(database: Database): Promise<void> {
   const today = localDay(new Date());
   await Promise.allSettled([
-    prefetchQuery(database, dashboardFigures, { today }),
-    prefetchQuery(database, upcomingJobs, { today }),
+    prefetchQuery(database, dashboard, { today }),
     prefetchQuery(database, backupState, null),
   ]);
 }

@@ -14,13 +14,17 @@ import { ListScreen } from "@/components/ui/list-screen";
 import { Loaded } from "@/components/ui/loaded";
 import { SearchField } from "@/components/ui/search-field";
 import { Tiles } from "@/components/ui/tile";
+import { ImportButton } from "@/features/imports/import-button";
+import { useImportPicker } from "@/features/imports/use-import-picker";
 import { LowStockBanner } from "@/features/inventory/low-stock-banner";
 import { ReorderButton } from "@/features/inventory/reorder-button";
 import { StockBadge } from "@/features/inventory/stock-badge";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedQuery } from "@/hooks/use-paged-query";
 import { useQuery } from "@/hooks/use-query";
-import { useLocalStore } from "@/hooks/use-store";
+import { useStoreValue } from "@/hooks/use-store";
+
+import { materialResetCountStore, materialSearchStore } from "./material-filter";
 
 const showOnly = (filter?: MaterialFilter): void => router.setParams({ filter });
 
@@ -28,22 +32,29 @@ export function InventoryScreen(): ReactNode {
   const { t, format } = useLocalizer();
   const params = useLocalSearchParams<{ filter?: string }>();
   const filter = MATERIAL_FILTERS.find((known) => known === params.filter);
-  const searchStore = useLocalStore("");
+  const resetCount = useStoreValue(materialResetCountStore);
+  const importPicker = useImportPicker("material");
   const figures = useQuery(stockFigures, null);
-  const materials = usePagedQuery(materialList, { filter }, { searchStore });
+  const materials = usePagedQuery(
+    materialList,
+    { filter },
+    { searchStore: materialSearchStore, resetCount },
+  );
   const lowCount = figures.data?.lowCount ?? 0;
 
   const showAll = (): void => {
-    searchStore.set("");
+    materialSearchStore.set("");
     showOnly();
   };
 
   return (
     <ListScreen
+      actions={<ImportButton kind="material" onPress={() => importPicker.start()} />}
       add={{ label: t("inventory.newMaterial"), onPress: () => router.push("/inventory/new") }}
       empty={{ icon: "stock", title: t("inventory.empty"), message: t("inventory.emptyHint") }}
       header={
         <>
+          {importPicker.status}
           <Loaded queryResult={figures}>
             {({ inventoryValue }) => (
               <Tiles
@@ -59,7 +70,7 @@ export function InventoryScreen(): ReactNode {
           </Loaded>
           {filter === "low" ? null : <LowStockBanner count={lowCount} />}
           {filter === "low" && lowCount > 0 ? <ReorderButton /> : null}
-          <SearchField label={t("inventory.search")} store={searchStore} />
+          <SearchField label={t("inventory.search")} store={materialSearchStore} />
           <Inline>
             {MATERIAL_FILTERS.map((each) => (
               <Chip

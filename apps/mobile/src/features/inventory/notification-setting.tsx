@@ -1,43 +1,24 @@
 import { updatePreferences } from "@panetally/services/settings/update-settings";
-import { useEffect, useState, type ReactNode } from "react";
-import { AppState } from "react-native";
+import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Rows, Section } from "@/components/ui/card";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { useNotifyPermission } from "@/hooks/use-notify-permission";
 import { useSettings } from "@/hooks/use-settings";
 import { useWrite } from "@/hooks/use-write";
-import {
-  askToNotify,
-  notifyPermission,
-  openNotifySettings,
-  type NotifyPermission,
-} from "@/lib/notify";
-
-/** The permission can change in the system's settings, so it is read on each return to the app. */
-function useNotifyPermission(): readonly [NotifyPermission | null, () => void] {
-  const { t } = useLocalizer();
-  const [permission, setPermission] = useState<NotifyPermission | null>(null);
-  useEffect(() => {
-    const look = (): void => void notifyPermission().then(setPermission);
-    look();
-    const subscription = AppState.addEventListener("change", look);
-    return () => subscription.remove();
-  }, []);
-  const ask = (): void => {
-    setPermission(null);
-    void askToNotify(t("inventory.filter.low")).then(setPermission);
-  };
-  return [permission, ask];
-}
+import { openNotifySettings } from "@/lib/notify";
 
 export function NotificationSetting(): ReactNode {
   const { t } = useLocalizer();
   const { notifyLowStock } = useSettings();
   const write = useWrite();
-  const [permission, ask] = useNotifyPermission();
+  const [permission, ask] = useNotifyPermission({
+    id: "low-stock",
+    name: t("inventory.filter.low"),
+  });
   const failure = notifyLowStock && permission !== "granted" ? permission : null;
 
   return (

@@ -12,11 +12,13 @@ export function useLowStockAlert(): (result: StockMoveResult) => void {
     if (!notifyLowStock || ranLow === null) return;
     const { id, name, quantity, unit } = ranLow;
     // The write is done and the banner shows, so a notification that fails is not worth an error.
-    notify({
-      materialId: id,
-      channel: t("inventory.filter.low"),
-      title: t("inventory.notify.title", { name }),
-      body: t("inventory.notify.body", { quantity: format.quantityOf(quantity, unit) }),
-    }).catch(() => undefined);
+    notify(
+      { id: "low-stock", name: t("inventory.filter.low") },
+      {
+        id,
+        title: t("inventory.notify.title", { name }),
+        body: t("inventory.notify.body", { quantity: format.quantityOf(quantity, unit) }),
+      },
+    ).catch(() => undefined);
   };
 }

@@ -1,4 +1,5 @@
 import type { Job } from "@panetally/contracts/jobs/records";
+import type { VisitedJob } from "@panetally/contracts/visits/kinds";
 import { jobList, type JobRow } from "@panetally/persistence/queries/jobs";
 import { useState, type ReactNode } from "react";
 
@@ -12,6 +13,7 @@ import { NewJobSheet } from "@/features/job-form/job-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedQuery } from "@/hooks/use-paged-query";
 import { useLocalStore } from "@/hooks/use-store";
+import { useToday } from "@/hooks/use-today";
 
 export type PickedJob = Pick<Job, "id" | "title">;
 
@@ -19,7 +21,12 @@ type JobOptionsProps = PickerOptionsProps<JobRow> & { readonly clientId: string 
 
 function JobOptions({ clientId, ...props }: JobOptionsProps): ReactNode {
   const { t } = useLocalizer();
-  const queryResult = usePagedQuery(jobList, { clientId }, { searchStore: props.searchStore });
+  const today = useToday();
+  const queryResult = usePagedQuery(
+    jobList,
+    { clientId, today },
+    { searchStore: props.searchStore },
+  );
   return (
     <RecordOptions
       describe={({ title, clientName, status }) => ({
@@ -36,7 +43,7 @@ function JobOptions({ clientId, ...props }: JobOptionsProps): ReactNode {
 type JobPickerProps = {
   readonly client: PickedClient | null;
   readonly chosenId: string | null;
-  readonly onPick: (job: PickedJob, client: PickedClient | null) => void;
+  readonly onPick: (job: PickedJob & VisitedJob, client: PickedClient | null) => void;
   readonly onClose: () => void;
 };
 
@@ -76,10 +83,17 @@ type JobFieldProps = {
   readonly client?: PickedClient | null;
   readonly onPick?: JobPickerProps["onPick"];
   readonly onClear?: () => void;
+  readonly isRequired?: boolean;
 };
 
-/** An optional link to a job. */
-export function JobField({ field, client = null, onPick, onClear }: JobFieldProps): ReactNode {
+/** A link to a job. */
+export function JobField({
+  field,
+  client = null,
+  onPick,
+  onClear,
+  isRequired = false,
+}: JobFieldProps): ReactNode {
   const { t } = useLocalizer();
   const chosen = useValue(field);
   const clearJob = (): void => {
@@ -90,8 +104,8 @@ export function JobField({ field, client = null, onPick, onClear }: JobFieldProp
     <PickerField
       field={field}
       label={t("jobs.one")}
-      onClear={chosen ? clearJob : undefined}
-      placeholder={t("jobs.none")}
+      onClear={chosen && !isRequired ? clearJob : undefined}
+      placeholder={isRequired ? undefined : t("jobs.none")}
       shown={chosen?.title}
     >
       {(close) => (
@@ -99,9 +113,9 @@ export function JobField({ field, client = null, onPick, onClear }: JobFieldProp
           chosenId={chosen?.id ?? null}
           client={client}
           onClose={close}
-          onPick={({ id, title }, owner) => {
-            field.set({ id, title });
-            onPick?.({ id, title }, owner);
+          onPick={(job, owner) => {
+            field.set({ id: job.id, title: job.title });
+            onPick?.(job, owner);
             close();
           }}
         />

@@ -8,8 +8,9 @@ import { ChoiceSheet } from "@/components/ui/choice-sheet";
 import { Column } from "@/components/ui/layout";
 import { dotted, Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
+import { ContactActions } from "@/features/contact/contact-actions";
+import { JobBadge } from "@/features/job-form/job-badge";
 import { statusChoices } from "@/features/job-form/job-choices";
-import { JobBadge } from "@/features/jobs/job-row";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useWrite } from "@/hooks/use-write";
 
@@ -17,6 +18,7 @@ import { useWrite } from "@/hooks/use-write";
 export function JobFacts({ job, client }: Pick<JobDetail, "job" | "client">): ReactNode {
   const { t, format } = useLocalizer();
   const write = useWrite();
+  const address = job.siteAddress ?? client.address;
   const [choosing, setChoosing] = useState(false);
   return (
     <Column gap={12}>
@@ -36,6 +38,9 @@ export function JobFacts({ job, client }: Pick<JobDetail, "job" | "client">): Re
           title={client.name}
         />
         {job.siteAddress ? <Row icon="place" title={job.siteAddress} /> : null}
+        {(client.phone ?? client.email ?? address) ? (
+          <ContactActions address={address} client={client} />
+        ) : null}
         <Row
           end={<JobBadge status={job.status} />}
           icon="clock"

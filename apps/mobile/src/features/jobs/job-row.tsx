@@ -1,24 +1,13 @@
-import type { JobStatus } from "@panetally/contracts/jobs/status";
+import type { VisitKind } from "@panetally/contracts/visits/kinds";
+import type { Localizer } from "@panetally/i18n/localizer";
 import type { JobRow } from "@panetally/persistence/queries/jobs";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { Badge } from "@/components/ui/badge";
 import { dotted, Row } from "@/components/ui/row";
+import { Amount } from "@/components/ui/text";
+import { JobBadge } from "@/features/job-form/job-badge";
 import { useLocalizer } from "@/hooks/use-localizer";
-import type { Tone } from "@/theme/tokens";
-
-const TONES: Record<JobStatus, Tone> = {
-  pending: "neutral",
-  inProgress: "info",
-  completed: "success",
-  cancelled: "neutral",
-};
-
-export function JobBadge({ status }: { readonly status: JobStatus }): ReactNode {
-  const { t } = useLocalizer();
-  return <Badge label={t(`jobs.statuses.${status}`)} tone={TONES[status]} />;
-}
 
 type JobListRowProps = {
   readonly job: JobRow;
@@ -26,18 +15,44 @@ type JobListRowProps = {
   readonly onOpen?: () => void;
 };
 
+/** The next visit, and the scheduled date unless that visit is the fitting. */
+function listDateLines(
+  { nextVisit, scheduledDate }: JobRow,
+  { t, format }: Localizer,
+): ReadonlyArray<string | null> {
+  const describeDay = (kind: VisitKind, day: string, time: string | null) =>
+    dotted(t(`visits.kinds.${kind}`), format.dayWithWeekday(day), time && format.time(time));
+  return [
+    nextVisit && describeDay(nextVisit.kind, nextVisit.firstDay, nextVisit.startTime),
+    scheduledDate !== null && nextVisit?.kind !== "fitting"
+      ? describeDay("fitting", scheduledDate, null)
+      : null,
+  ];
+}
+
 export function JobListRow({ job, withClient = true, onOpen }: JobListRowProps): ReactNode {
-  const { t, format } = useLocalizer();
-  const facts = [t(`jobs.types.${job.type}`), job.scheduledDate && format.day(job.scheduledDate)];
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  // The chip already says "In progress" or "Cancelled".
+  const stage = job.stage !== job.status && t(`jobs.stageNames.${job.stage}`);
   return (
     <Row
-      details={withClient ? [job.clientName, dotted(...facts)] : facts}
-      end={<JobBadge status={job.status} />}
+      details={[
+        dotted(withClient && job.clientName, job.street),
+        dotted(stage, t(`jobs.types.${job.type}`)),
+        ...listDateLines(job, localizer),
+      ]}
       mark={null}
       onPress={() => {
         onOpen?.();
         router.navigate(`/jobs/${job.id}`);
       }}
+      end={
+        <>
+          {job.price === 0 ? null : <Amount value={job.price} variant="strong" />}
+          <JobBadge status={job.status} />
+        </>
+      }
       testID="row"
       title={job.title}
       variant="record"

@@ -15,6 +15,7 @@ import { NextStepButton } from "@/features/jobs/next-step-button";
 import { StageStrip } from "@/features/jobs/stage-strip";
 import { JobPhotos } from "@/features/photos/job-photos";
 import { JobMaterials } from "@/features/usage/job-materials";
+import { JobVisits } from "@/features/visits/job-visits";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
@@ -40,6 +41,7 @@ function JobPage({ detail }: { readonly detail: JobDetail }): ReactNode {
         <StageStrip standing={detail} />
         <NextStepButton detail={detail} />
       </Column>
+      <JobVisits detail={detail} />
       <JobDocuments detail={detail} />
       <JobMargin detail={detail} />
       <JobMaterials job={job} />

@@ -5,14 +5,16 @@ import { useRestartNotice } from "@/features/backup/restart-notice";
 import { useDailyMaintenance } from "@/features/backup/use-daily-maintenance";
 import { useDamagePrompt } from "@/features/backup/use-damage-prompt";
 import { useOverdueCheck } from "@/features/billing/invoices/use-overdue-check";
-import { useNotificationTaps } from "@/features/inventory/use-notification-taps";
 import { useInterruptedPhotos } from "@/features/photos/use-interrupted-photos";
 import { LookProvider } from "@/features/shell/look-provider";
 import { RootStack } from "@/features/shell/stacks";
 import { startup, type StartupState } from "@/features/shell/startup";
 import { StartupFailureScreen } from "@/features/shell/startup-failure-screen";
+import { useVisitReminders } from "@/features/visits/use-visit-reminders";
 import { DatabaseContext } from "@/hooks/use-database";
 import { useStoreValue } from "@/hooks/use-store";
+
+import { useNotificationTaps } from "./use-notification-taps";
 
 void preventAutoHideAsync();
 const { stateStore, lookStore } = startup;
@@ -20,6 +22,7 @@ const { stateStore, lookStore } = startup;
 function Screens(): ReactNode {
   useOverdueCheck();
   useNotificationTaps();
+  useVisitReminders();
   useInterruptedPhotos();
   useDailyMaintenance();
   useDamagePrompt();

@@ -1,6 +1,6 @@
 import type { Failure } from "@panetally/contracts/errors";
 import type { Settings } from "@panetally/contracts/settings/records";
-import { dashboardFigures } from "@panetally/persistence/queries/dashboard";
+import { dashboard } from "@panetally/persistence/queries/dashboard";
 import type { SqliteDatabase } from "@panetally/persistence/sqlite/database";
 import { readManifest } from "@panetally/services/databases/manifest";
 import { getValueOrThrow } from "@panetally/services/run-action";
@@ -70,7 +70,7 @@ function startApp(): StartupStores {
     const manifest = getValueOrThrow(await runDeviceAction(readManifest));
     const opening = openAppDatabase(manifest.current.number);
     // SQLite starts on another thread. Meanwhile, load the tables and mount the providers.
-    void preloadModule(() => dashboardFigures)
+    void preloadModule(() => dashboard)
       .then(applySavedAppearance)
       .then(loadFonts);
     const result = await opening;

@@ -1,6 +1,7 @@
 import type { Language } from "@panetally/contracts/languages";
 import { expect } from "vitest";
 
+import { readImportCase } from "../../../../../packages/services/test/lib/imports";
 import type { App } from "../app";
 import { chooseBackup, confirmRestore, sampleZip } from "../backup";
 import { getRoute, ROUTES } from "../routes";
@@ -206,6 +207,29 @@ async function more({ app, see, visit, inspectOverlay }: Tour, books: Books) {
   await see("business-name", "action-sharePdf");
 }
 
+async function inspectDiary(
+  { app, see, visit, inspectOverlay, dismiss }: Tour,
+  { busyJob }: Books,
+) {
+  await app.navigate("/jobs");
+  await see("week", "option-week");
+  await inspectOverlay("book-visit", `day-${TODAY}`);
+  await app.tap("option-list");
+  await visit("visited-job", busyJob);
+  await inspectOverlay("message", "action-message");
+  await see("visit-menu", "visit");
+  await see("edit-visit", "action-edit");
+  await dismiss();
+}
+
+async function inspectImport({ app, see, visit }: Tour) {
+  await visit("import-without-file", "/clients/import");
+  await app.navigate("/inventory");
+  await chooseBackup(app, readImportCase("materials-es.csv"), "action-import");
+  await app.id("confirm").waitFor();
+  await see("import-preview");
+}
+
 type SweepOptions = {
   readonly language: Language;
   /** The subdirectory of `.cache/screenshots/sweep` that `SWEEP_SCREENSHOTS=1` fills. */
@@ -226,7 +250,17 @@ export async function sweep(app: App, { language, screenshotDirectory, findFault
     }
   });
   const books = largeBooks(language);
-  for (const part of [emptyApp, restoring, clientsAndJobs, billing, inspectPayments, stock, more])
+  for (const part of [
+    emptyApp,
+    restoring,
+    clientsAndJobs,
+    billing,
+    inspectDiary,
+    inspectPayments,
+    stock,
+    more,
+    inspectImport,
+  ])
     await part(tour, books);
   expect(faults).toEqual([]);
   expect(ROUTES.filter((route) => !visitedRoutes.has(route))).toEqual([]);

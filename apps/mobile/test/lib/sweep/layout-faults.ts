@@ -1,3 +1,5 @@
+import type { Text } from "@panetally/contracts/text";
+
 /** Runs in the page. Lists text that is cut, split or off the side, and targets too small to tap. */
 export function layoutFaults({ enlarged }: { enlarged: boolean }) {
   const faults = new Set<string>();
@@ -28,8 +30,13 @@ export function layoutFaults({ enlarged }: { enlarged: boolean }) {
 
     const words = boxesOf(/\S+/g).flat();
     for (let holder: Element | null = element; holder; holder = holder.parentElement) {
-      // The strip of inch fractions is the one thing that is meant to scroll sideways.
-      if (holder.querySelector(":scope > [data-testid^=fraction-]")) break;
+      // The strips of inch fractions and of stages are meant to scroll sideways.
+      if (
+        holder.querySelector(
+          ":scope > [data-testid^=fraction-], :scope > * > [data-testid^=filter-stage-]",
+        )
+      )
+        break;
       const box = holder.getBoundingClientRect();
       if (box.width > 0 && words.some((word) => outside(word, box)))
         faults.add(`Overflows: ${node.data}`);

@@ -1,4 +1,5 @@
 import { narrowToHermes } from "./hermes";
+import { createContactsStandIn } from "./native/contacts";
 import { filesStandIn } from "./native/files";
 import { notificationsStandIn } from "./native/notifications";
 import { photosStandIn } from "./native/photos";
@@ -10,6 +11,7 @@ const RENDERER = "react-native/Libraries/ReactNative/RendererProxy";
 
 /** Everything below JavaScript: it outlives a restart of the app. */
 export class Device {
+  readonly contacts = createContactsStandIn();
   readonly files = filesStandIn();
   readonly notifications = notificationsStandIn();
   readonly photos = photosStandIn();
@@ -21,7 +23,7 @@ export class Device {
 
   /** Forgets every loaded module, and puts the stand-ins where a phone puts its native modules. */
   boot() {
-    const { files, notifications, photos, sqlite, system, textInput } = this;
+    const { contacts, files, notifications, photos, sqlite, system, textInput } = this;
     jest.resetModules();
     narrowToHermes();
     jest.dontMock("expo-modules-core");
@@ -38,7 +40,7 @@ export class Device {
 
     const { expo } = globalThis;
     expo.reloadAppAsync = system.reload;
-    for (const { modules } of [files, notifications, photos, sqlite, system]) {
+    for (const { modules } of [contacts, files, notifications, photos, sqlite, system]) {
       for (const [name, members] of Object.entries(modules)) {
         expo.modules[name] = Object.assign(new expo.NativeModule(), members, {
           __expo_module_name__: name,

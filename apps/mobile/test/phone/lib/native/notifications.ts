@@ -12,12 +12,14 @@ export function notificationsStandIn() {
   const channels = new Map<string, object>();
   const offered = new Map<string, Request>();
   const shown: Request[] = [];
+  const pending = new Map<string, Request & { trigger: object }>();
   let lastTap: object | null = null;
 
   return {
     user,
     permission,
     shown,
+    pending,
     tap(request: Request) {
       lastTap = { notification: { request } };
       emit("ExpoNotificationsEmitter", "onDidReceiveNotificationResponse", lastTap);
@@ -36,13 +38,16 @@ export function notificationsStandIn() {
             : Object.assign(permission, { granted: user.allows, canAskAgain: user.allows }),
       },
       ExpoNotificationScheduler: {
+        getAllScheduledNotificationsAsync: async () => [...pending.values()],
+        cancelScheduledNotificationAsync: async (id: string) => void pending.delete(id),
         async scheduleNotificationAsync(
           id: string,
           content: Request["content"],
-          trigger: { channelId: string },
+          trigger: { channelId: string; type?: string },
         ) {
           if (isAndroid && !channels.has(trigger.channelId)) return;
           const request = { identifier: id, content };
+          if (trigger?.type === "date") return void pending.set(id, { ...request, trigger });
           offered.set(id, request);
           emit("ExpoNotificationsHandlerModule", "onHandleNotification", {
             id,

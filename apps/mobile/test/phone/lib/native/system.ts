@@ -26,6 +26,7 @@ export function systemStandIn() {
   const calls = {
     dateDialog: resolves({ action: "dismissedAction" }),
     dismissDateDialog: resolves(false),
+    timeDialog: resolves({ action: "dismissedAction" }),
     hideSplash: jest.fn(),
     keepAwake: resolves(),
     allowSleep: resolves(),
@@ -75,7 +76,7 @@ export function systemStandIn() {
         ? {
             DeviceEventManager: { invokeDefaultBackPressHandler: calls.leaveApp },
             RNCDatePicker: { open: calls.dateDialog, dismiss: calls.dismissDateDialog },
-            RNCTimePicker: {},
+            RNCTimePicker: { open: calls.timeDialog, dismiss: resolves(false) },
             RNCMaterialDatePicker: {},
             RNCMaterialTimePicker: {},
             ShareModule: {

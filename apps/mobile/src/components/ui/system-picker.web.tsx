@@ -1,42 +1,44 @@
-import { isDay } from "@panetally/contracts/days";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useControlFrame } from "@/components/ui/control-frame";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { useLocalizer } from "@/hooks/use-localizer";
 import { usePalette } from "@/theme/palette";
 import { useTypeStyle } from "@/theme/typography";
 
-import type { DayPickerProps } from "./day-picker";
+import type * as Phone from "./system-picker";
+import { usePickerDisplay } from "./use-picker-display";
 
-/** The browser's date input writes days its own way, so it shows only while it is typed in. */
-export function DayPicker({
+export type SystemPickerProps = Phone.SystemPickerProps;
+
+/** The browser's input writes a day or a time its own way, so it shows only while it is typed in. */
+export function SystemPicker({
+  mode,
   label,
   value,
   onChange,
   latest,
   invalid,
   testID,
-}: DayPickerProps): ReactNode {
-  const { t, format } = useLocalizer();
+}: SystemPickerProps): ReactNode {
+  const { icon, placeholder, shown } = usePickerDisplay(mode, value);
   const { card, text } = usePalette();
   const { fontFamily, fontSize } = useTypeStyle("body");
   const [state, setState] = useState<"resting" | "focused" | "typing">("resting");
   const frame = useControlFrame(invalid, state !== "resting");
-  const shown = value !== null && isDay(value) ? format.day(value) : value;
+
   return (
     <View style={frame}>
       <Text aria-hidden style={styles.value} tone={shown ? "default" : "neutral"}>
-        {shown ?? t("common.noDate")}
+        {shown ?? placeholder}
       </Text>
-      <Icon name="calendar" tone="neutral" />
+      <Icon name={icon} tone="neutral" />
       <input
         aria-invalid={invalid}
         aria-label={label}
         data-testid={testID}
-        max={latest ?? "9999-12-31"}
+        max={mode === "date" ? (latest ?? "9999-12-31") : undefined}
         onBlur={() => setState("resting")}
         onChange={(event) => onChange(event.target.value || null)}
         onClick={(event) => event.currentTarget.showPicker()}
@@ -54,7 +56,7 @@ export function DayPicker({
           position: "absolute",
           width: "calc(100% - 24px)",
         }}
-        type="date"
+        type={mode}
         value={value ?? ""}
       />
     </View>

@@ -1,0 +1,1 @@
+export { ClientImportScreen as default } from "@/features/imports/import-screen";

@@ -1,0 +1,1 @@
+export { MaterialImportScreen as default } from "@/features/imports/import-screen";

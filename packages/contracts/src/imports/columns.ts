@@ -1,0 +1,48 @@
+export const IMPORT_KINDS = ["client", "material"] as const;
+export type ImportKind = (typeof IMPORT_KINDS)[number];
+
+/** What a file's column can hold. */
+export const COLUMN_ROLES = {
+  client: [
+    "name",
+    "givenName",
+    "familyName",
+    "company",
+    "phone",
+    "email",
+    "address",
+    "taxNumber",
+    "notes",
+  ],
+  material: ["name", "unit", "quantity", "unitCost", "lowStockThreshold"],
+} as const;
+export type ColumnRole = (typeof COLUMN_ROLES)[ImportKind][number];
+
+/** The values of several such columns are combined. Any other role has one column. */
+export const REPEATABLE_ROLES: ReadonlyArray<ColumnRole> = [
+  "givenName",
+  "familyName",
+  "phone",
+  "email",
+  "address",
+  "notes",
+];
+
+const NAME_ROLES: ReadonlyArray<ColumnRole | null> = ["name", "givenName", "familyName", "company"];
+
+/** By column index. A column without a role is not imported. */
+export type ColumnRoles = ReadonlyArray<ColumnRole | null>;
+
+export const hasNameColumn = (roles: ColumnRoles): boolean =>
+  roles.some((role) => NAME_ROLES.includes(role));
+
+/** Takes a role that is not repeatable away from the column that had it. */
+export const assignColumnRole = (
+  roles: ColumnRoles,
+  columnIndex: number,
+  role: ColumnRole | null,
+): ColumnRoles =>
+  roles.map((current, index) => {
+    if (index === columnIndex) return role;
+    return role !== null && current === role && !REPEATABLE_ROLES.includes(role) ? null : current;
+  });

@@ -1,0 +1,123 @@
+import {
+  isAdvance,
+  isIssued,
+  isUnpaid,
+  omitObsoleteDrafts,
+  type InvoiceRole,
+} from "../billing/invoice-status";
+import { isActiveQuote } from "../billing/quote-status";
+import type { Invoice, Quote } from "../billing/records";
+import { sumOf, type Money } from "../numbers";
+import { isWorkInvoiced } from "./billing-state";
+import { selectPricedDocuments } from "./priced-documents";
+import type { Job } from "./records";
+
+/** In the order in which a job passes through them. */
+export const JOB_STAGES = [
+  "notQuoted",
+  "quoteDraft",
+  "quoteSent",
+  "accepted",
+  "depositDue",
+  "depositPaid",
+  "scheduled",
+  "inProgress",
+  "toInvoice",
+  "invoiceDraft",
+  "invoiced",
+  "partPaid",
+  "toRefund",
+  "paid",
+  "closed",
+  "declined",
+  "cancelled",
+] as const;
+export type JobStage = (typeof JOB_STAGES)[number];
+
+/** The stages of a pending job that the client has agreed to, and that may still lack a date. */
+export const AGREED_STAGES: ReadonlyArray<JobStage> = ["accepted", "depositDue", "depositPaid"];
+
+export type InvoiceSummary = InvoiceRole &
+  Pick<Invoice, "paidAmount"> & {
+    /** After deductions and credit notes. Negative in a draft whose deposits exceed its price. */
+    readonly amount: Money;
+  };
+
+export type JobFacts = {
+  readonly job: Pick<Job, "status" | "scheduledDate" | "needsInvoice" | "isNoCharge">;
+  readonly quote: (Pick<Quote, "status"> & { readonly total: Money }) | null;
+  readonly invoices: ReadonlyArray<InvoiceSummary>;
+};
+
+/** What lists show, filter and sum for a job. */
+export type JobSummary = {
+  readonly stage: JobStage;
+  /** The job's price, or what was quoted if the stage is `declined`. */
+  readonly price: Money;
+  /** The part of an agreed price that no issued invoice bills yet. */
+  readonly unbilled: Money;
+};
+
+const hasPayment = ({ paidAmount }: InvoiceSummary): boolean => paidAmount > 0;
+
+/** Null if no money is outstanding in either direction. */
+function getBalanceStage(invoices: JobFacts["invoices"]): JobStage | null {
+  const unpaid = invoices.filter(isUnpaid);
+  if (unpaid.length > 0) return unpaid.some(hasPayment) ? "partPaid" : "invoiced";
+  return invoices.some(({ paidAmount, amount }) => paidAmount > Math.max(0, amount))
+    ? "toRefund"
+    : null;
+}
+
+function getCompletedStage({ job, invoices }: JobFacts): JobStage {
+  if (job.needsInvoice) return "toInvoice";
+  const balanceStage = getBalanceStage(invoices);
+  if (balanceStage !== null) return balanceStage;
+  if (!omitObsoleteDrafts(invoices).every(isIssued)) return "invoiceDraft";
+  return invoices.some(hasPayment) ? "paid" : "closed";
+}
+
+function getPendingStage({ job, quote, invoices }: JobFacts): JobStage {
+  if (quote?.status === "declined") return "declined";
+  const issued = invoices.filter((invoice) => isIssued(invoice) && !invoice.isCancelled);
+  const deposits = issued.filter(isAdvance);
+  // A client who pays, or is billed in full, has agreed, whatever the quote's status says.
+  const isBilled = deposits.some(hasPayment) || isWorkInvoiced({ quote, invoices: issued });
+  if (!isBilled && quote?.status === "draft") return "quoteDraft";
+  if (!isBilled && quote?.status === "sent") return "quoteSent";
+  if (deposits.some(isUnpaid)) return "depositDue";
+  if (deposits.some(hasPayment)) return "depositPaid";
+  if (job.scheduledDate !== null) return "scheduled";
+  return quote === null ? "notQuoted" : "accepted";
+}
+
+function getJobStage(facts: JobFacts): JobStage {
+  const { job, quote, invoices } = facts;
+  if (job.status === "completed") return getCompletedStage(facts);
+  const balanceStage = getBalanceStage(invoices);
+  if (job.status === "cancelled") return balanceStage ?? "cancelled";
+  // Until the work itself is billed, an unpaid deposit or call-out does not hide where the work stands.
+  if (balanceStage !== null && isWorkInvoiced({ quote, invoices: invoices.filter(isIssued) }))
+    return balanceStage;
+  return job.status === "inProgress" ? "inProgress" : getPendingStage(facts);
+}
+
+const sumAmounts = (invoices: JobFacts["invoices"]): Money =>
+  sumOf(invoices.map(({ amount }) => amount));
+
+function isPriceAgreed({ job, quote }: JobFacts, stage: JobStage): boolean {
+  if (!isActiveQuote(quote) || job.status === "cancelled") return false;
+  return stage !== "quoteDraft" && stage !== "quoteSent";
+}
+
+export function calculateJobSummary(facts: JobFacts): JobSummary {
+  const stage = getJobStage(facts);
+  const priced = selectPricedDocuments(facts);
+  const price = (priced.quote?.total ?? 0) + sumAmounts(priced.invoices);
+  const invoiced = sumAmounts(facts.invoices.filter(isIssued));
+  return {
+    stage,
+    price: stage === "declined" ? (facts.quote?.total ?? 0) : price,
+    unbilled: isPriceAgreed(facts, stage) ? Math.max(0, price - invoiced) : 0,
+  };
+}

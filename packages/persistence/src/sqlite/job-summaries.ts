@@ -1,0 +1,111 @@
+import type { InvoiceStatus, QuoteStatus } from "@panetally/contracts/billing/records";
+import type { Day } from "@panetally/contracts/days";
+import type { JobStatus } from "@panetally/contracts/jobs/status";
+import {
+  calculateJobSummary,
+  type InvoiceSummary,
+  type JobFacts,
+} from "@panetally/contracts/jobs/summary";
+import type { Money } from "@panetally/contracts/numbers";
+import { summarizeGroups } from "@panetally/contracts/tax/groups";
+
+import type { Connection, SqlValue } from "../connection";
+import { batchesOf } from "./batches";
+import { updateRowsBySeq } from "./update-rows";
+
+/** Columns that follow from a job together with its documents. An insert leaves them alone. */
+export const SUMMARY_COLUMNS = ["stage", "price", "unbilled"] as const;
+
+// A draft's `total` stops at 0, so its `groups` give what its deductions exceed its price by.
+const SELECT_FACTS = `
+  SELECT job.seq, job.stage, job.price, job.unbilled, job.status, job.scheduled_date, job.needs_invoice, job.is_no_charge,
+    quote.status, quote.total,
+    (SELECT json_group_array(json_array(
+      status, is_deposit, is_final, is_cancelled, is_quote_share, paid_amount, total - credited_amount, iif(total = 0, "groups", NULL)
+    )) FROM invoices WHERE job_id = job.id)
+  FROM jobs AS job LEFT JOIN quotes AS quote ON quote.job_id = job.id`;
+
+type InvoiceValues = readonly [
+  InvoiceStatus,
+  number,
+  number,
+  number,
+  number,
+  Money,
+  Money,
+  string | null,
+];
+
+const parseInvoiceSummaries = (json: string): ReadonlyArray<InvoiceSummary> =>
+  (JSON.parse(json) as ReadonlyArray<InvoiceValues>).map(
+    ([status, isDeposit, isFinal, isCancelled, isQuoteShare, paidAmount, amount, groupsJson]) => ({
+      status,
+      isDeposit: isDeposit === 1,
+      isFinal: isFinal === 1,
+      isCancelled: isCancelled === 1,
+      isQuoteShare: isQuoteShare === 1,
+      paidAmount,
+      amount: groupsJson === null ? amount : summarizeGroups(JSON.parse(groupsJson)).total,
+    }),
+  );
+
+function parseJobFacts(values: ReadonlyArray<SqlValue>): JobFacts {
+  const [status, scheduledDate, needsInvoice, isNoCharge, quoteStatus, quoteTotal, invoicesJson] =
+    values;
+  return {
+    job: {
+      status: status as JobStatus,
+      scheduledDate: scheduledDate as Day | null,
+      needsInvoice: needsInvoice === 1,
+      isNoCharge: isNoCharge === 1,
+    },
+    quote:
+      quoteStatus === null
+        ? null
+        : { status: quoteStatus as QuoteStatus, total: Number(quoteTotal) },
+    invoices: parseInvoiceSummaries(String(invoicesJson)),
+  };
+}
+
+async function storeChangedSummaries(
+  connection: Connection,
+  rows: ReadonlyArray<ReadonlyArray<SqlValue>>,
+): Promise<void> {
+  const changed = rows.flatMap(([seq, stage, price, unbilled, ...values]) => {
+    const summary = calculateJobSummary(parseJobFacts(values));
+    const isUnchanged =
+      summary.stage === stage && summary.price === price && summary.unbilled === unbilled;
+    return isUnchanged ? [] : [{ seq, ...summary }];
+  });
+  await updateRowsBySeq(connection, "jobs", changed);
+}
+
+/** For a migration or a restore. */
+export async function refreshAllJobSummaries(connection: Connection): Promise<void> {
+  await storeChangedSummaries(connection, await connection.rows(SELECT_FACTS, []));
+}
+
+/** Collects the jobs that a transaction touches, so that no service has to remember their summaries. */
+export type SummaryTracker = {
+  readonly markStale: (jobIds: ReadonlyArray<string | null>) => void;
+  /** Call just before the outermost commit. A job left over from a rollback only costs a read. */
+  readonly refreshStale: () => Promise<void>;
+};
+
+export function createSummaryTracker(connection: Connection): SummaryTracker {
+  const staleIds = new Set<string>();
+  return {
+    markStale: (jobIds) => jobIds.forEach((id) => id !== null && staleIds.add(id)),
+    refreshStale: async () => {
+      const ids = [...staleIds];
+      staleIds.clear();
+      for (const batch of batchesOf(ids)) {
+        const statement = `${SELECT_FACTS} WHERE job.id IN (SELECT value FROM json_each(?))`;
+        await storeChangedSummaries(
+          connection,
+          await connection.rows(statement, [JSON.stringify(batch)]),
+        );
+      }
+    },
+  };
+}

@@ -1,0 +1,81 @@
+import type { ColumnRoles } from "@panetally/contracts/imports/columns";
+import { ImportFileError, MAX_IMPORT_ROWS } from "@panetally/contracts/imports/errors";
+import VCard from "vcf";
+
+import { VALUE_SEPARATOR } from "./client-rows";
+import type { ImportRow, ImportTable } from "./table";
+
+const CARD_START = /^BEGIN:VCARD/gim;
+const QUOTED_PRINTABLE_LINE = /^([^:\n]*QUOTED-PRINTABLE[^:\n]*:)((?:.*=\n)*.*)/gim;
+
+export const isVCardText = (text: string): boolean => /^\s*BEGIN:VCARD/i.test(text);
+
+/** Android exports version 2.1, whose encoding the library leaves as it is. Throws unless the bytes are UTF-8. */
+const decodeQuotedPrintable = (card: string): string =>
+  card.replace(QUOTED_PRINTABLE_LINE, (_, name: string, value: string) => {
+    const percentEncoded = value
+      .replaceAll("=\n", "")
+      .replaceAll("%", "%25")
+      .replace(/=(?=[\dA-F]{2})/gi, "%");
+    return name + decodeURIComponent(percentEncoded).replace(/\r\n?|\n/g, "\\n");
+  });
+
+const unescapeText = (text: string): string =>
+  text.replace(/\\([\\,;:n])/gi, (_, character: string) =>
+    /n/i.test(character) ? "\n" : character,
+  );
+
+const splitComponents = (value = ""): ReadonlyArray<string> =>
+  value.split(/(?<!\\);/).map(unescapeText);
+
+const ROLES: ColumnRoles = [
+  "name",
+  "givenName",
+  "familyName",
+  "company",
+  "phone",
+  "email",
+  "address",
+  "notes",
+];
+
+/** In the order of `ROLES`. Throws for a malformed card. */
+function parseCard(text: string): ReadonlyArray<string> {
+  const { data } = new VCard().parse(decodeQuotedPrintable(text).replaceAll("\n", "\r\n"));
+  const listValues = (name: string) =>
+    [data[name] ?? []].flat().flatMap((property) => property.valueOf() || []);
+  const fullName = unescapeText(listValues("fn")[0] ?? "");
+  const [familyName = "", givenName = ""] =
+    fullName === "" ? splitComponents(listValues("n")[0]) : [];
+  const addresses = listValues("adr").map((value) =>
+    splitComponents(value).filter(Boolean).join(", "),
+  );
+  return [
+    fullName,
+    givenName,
+    familyName,
+    splitComponents(listValues("org")[0])[0] ?? "",
+    listValues("tel")
+      .map((value) => unescapeText(value).replace(/^tel:/, ""))
+      .join(VALUE_SEPARATOR),
+    listValues("email").join(VALUE_SEPARATOR),
+    addresses[0] ?? "",
+    [...listValues("note").map(unescapeText), ...addresses.slice(1)].join("\n"),
+  ];
+}
+
+function createCardRow(text: string, index: number): ImportRow {
+  try {
+    return { number: index + 1, cells: parseCard(text) };
+  } catch {
+    return { number: index + 1, cells: [], isUnreadable: true };
+  }
+}
+
+/** `text` ends its lines with LF. Throws an `ImportFileError`. */
+export function parseVCards(text: string): ImportTable {
+  const cards = text.trim().split(CARD_START).slice(1);
+  if (cards.length > MAX_IMPORT_ROWS) throw new ImportFileError({ reason: "tooManyRows" });
+  const rows = cards.map((card, index) => createCardRow(`BEGIN:VCARD${card}`, index));
+  return { kind: "client", source: "contacts", rows, hasHeadings: false, roles: ROLES };
+}

@@ -1,0 +1,92 @@
+import type { ColumnRole, ImportKind } from "@panetally/contracts/imports/columns";
+import type { Checked } from "@panetally/contracts/validation";
+import { isTotalLabel } from "@panetally/i18n/column-headings";
+import type { Localizer } from "@panetally/i18n/localizer";
+import { describeProblem, type FieldProblem } from "@panetally/i18n/problem-text";
+
+import type { ImportRow } from "./table";
+
+/** Why a row is not imported. */
+export type RowProblem =
+  | { readonly code: "unreadable" | "noName" | "extraCells" | "total" }
+  | { readonly code: "roundedPhone"; readonly text: string }
+  | {
+      readonly code: "field";
+      readonly role: ColumnRole;
+      readonly text: string;
+      readonly issue: FieldProblem;
+    };
+
+export type RowResult<Input> =
+  | { readonly ok: true; readonly value: Input }
+  | { readonly ok: false; readonly name: string; readonly problem: RowProblem };
+
+export type RowReader<Input> = (row: ImportRow) => RowResult<Input>;
+
+const MAX_QUOTED_LENGTH = 40;
+
+export const shortenText = (text: string): string =>
+  text.length > MAX_QUOTED_LENGTH
+    ? `${Array.from(text.slice(0, 2 * MAX_QUOTED_LENGTH))
+        .slice(0, MAX_QUOTED_LENGTH)
+        .join("")}…`
+    : text;
+
+const ROLE_LABELS = {
+  name: "inventory.name",
+  givenName: "import.roles.givenName",
+  familyName: "import.roles.familyName",
+  company: "import.roles.company",
+  phone: "clients.phone",
+  email: "clients.email",
+  address: "clients.address",
+  taxNumber: "clients.taxNumber",
+  notes: "common.notes",
+  unit: "inventory.unit",
+  quantity: "inventory.quantity",
+  unitCost: "inventory.unitCost",
+  lowStockThreshold: "inventory.threshold",
+} as const;
+
+export const getRoleLabel = (kind: ImportKind, role: ColumnRole, { t }: Localizer): string =>
+  t(kind === "client" && role === "name" ? "clients.name" : ROLE_LABELS[role]);
+
+export function describeRowProblem(
+  kind: ImportKind,
+  problem: RowProblem,
+  localizer: Localizer,
+): string {
+  const { t } = localizer;
+  if (problem.code === "roundedPhone")
+    return t("import.problems.roundedPhone", { value: problem.text });
+  if (problem.code !== "field") return t(`import.problems.${problem.code}`);
+  const { issue } = problem;
+  const cell = {
+    field: getRoleLabel(kind, problem.role, localizer),
+    value: shortenText(problem.text),
+  };
+  if (issue.code === "notANumber" || issue.code === "ambiguous")
+    return t(`import.problems.${issue.code}`, cell);
+  return t("import.problems.invalid", { ...cell, reason: describeProblem(issue, localizer) });
+}
+
+/** Turns the first of a row's validation issues into its problem. `texts` has the value of each field. */
+export function toRowResult<Input>(
+  checked: Checked<Input>,
+  texts: Partial<Record<ColumnRole, string>> & { readonly name: string },
+): RowResult<Input> {
+  if (checked.ok) return checked;
+  const [issue = { path: "name", code: "invalid" }] = checked.validationIssues;
+  const role = issue.path as ColumnRole;
+  return {
+    ok: false,
+    name: texts.name,
+    problem: { code: "field", role, text: texts[role] ?? "", issue },
+  };
+}
+
+/** Null for a name that a record can have. */
+export function findNameProblem(name: string): RowProblem | null {
+  if (!/[\p{L}\p{N}]/u.test(name)) return { code: "noName" };
+  return isTotalLabel(name) ? { code: "total" } : null;
+}

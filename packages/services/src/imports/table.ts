@@ -1,0 +1,39 @@
+import type { ColumnRoles, ImportKind } from "@panetally/contracts/imports/columns";
+
+/** Only a workbook has numeric cells. */
+export type ImportCell = string | number;
+
+export type ImportRow = {
+  /** As a spreadsheet shows it, or the position of a vCard in its file. */
+  readonly number: number;
+  readonly cells: ReadonlyArray<ImportCell>;
+  readonly isUnreadable?: boolean;
+};
+
+/** A file's rows that are not empty, and how they are to be read. */
+export type ImportTable = {
+  readonly kind: ImportKind;
+  readonly source: "spreadsheet" | "contacts";
+  /** Without the titles above the table. */
+  readonly rows: ReadonlyArray<ImportRow>;
+  /** Whether the first of `rows` names the columns. */
+  readonly hasHeadings: boolean;
+  readonly roles: ColumnRoles;
+};
+
+export const getCellText = (cell: ImportCell | undefined): string => String(cell ?? "").trim();
+
+export const collapseSpaces = (text: string): string => text.replace(/\s+/g, " ");
+
+export const countFilledCells = ({ cells }: ImportRow): number =>
+  cells.filter((cell) => getCellText(cell) !== "").length;
+
+export const listFilledRows = (
+  grid: ReadonlyArray<ReadonlyArray<ImportCell>>,
+): ReadonlyArray<ImportRow> =>
+  grid.flatMap((cells, index) =>
+    cells.some((cell) => getCellText(cell) !== "") ? [{ number: index + 1, cells }] : [],
+  );
+
+export const listDataRows = ({ rows, hasHeadings }: ImportTable): ReadonlyArray<ImportRow> =>
+  hasHeadings ? rows.slice(1) : rows;

@@ -1,0 +1,64 @@
+import { expect, test } from "vitest";
+
+import { openImporter } from "../lib/importer";
+import { createWorkbook } from "../lib/imports";
+
+const { readInputs, readProblems } = await openImporter();
+
+test.each([
+  ["1.250", "16,06", 1_250_000, 16_06],
+  ["1.250", "16.06", 1250, 16_06],
+  ["1,250", "1,204.50", 1_250_000, 1204_50],
+  ["1,250", "1.204,50", 1250, 1204_50],
+  ["0,5", "1.204", 500, 1204_00],
+  ["1\u00a0200", "$ 4", 1_200_000, 4_00],
+  ["8.45E+01", "１６．０６", 84_500, 16_06],
+  ["", "", 0, 0],
+])("quantity %j beside cost %j is %i at %i", async (quantityText, costText, quantity, unitCost) => {
+  expect(
+    await readInputs("material", `Name;Quantity;Cost\nGlass;${quantityText};${costText}`),
+  ).toMatchObject([{ quantity, unitCost }]);
+});
+
+test("a workbook's numbers do not depend on the language", async () => {
+  const importer = await openImporter("es");
+  const workbook = createWorkbook([
+    ["Material", "Cantidad", "Coste"],
+    ["Vidrio", 1.125, 16.060000000000002],
+  ]);
+  expect(await importer.readInputs("material", workbook)).toMatchObject([
+    { quantity: 1125, unitCost: 16_06 },
+  ]);
+});
+
+test.each([
+  ["tubos", "2", "tube"],
+  ["Sq. ft", "2", "ft2"],
+  ["枚", "2", "sheet"],
+  ["pair", "2", "pair"],
+  ["", "2", "piece"],
+  ["", "2 m²", "m2"],
+])("unit %j with quantity %j is %s", async (unitText, quantityText, unit) => {
+  expect(
+    await readInputs("material", `Name,Unit,Qty\nGlass,${unitText},${quantityText}`),
+  ).toMatchObject([{ unit, quantity: 2000 }]);
+});
+
+test("the cost is preferred to the selling price", async () => {
+  expect(await readInputs("material", "Item,Price,Cost (£)\nGlass,30,12")).toMatchObject([
+    { unitCost: 12_00 },
+  ]);
+});
+
+test.each([
+  ["Glass;m;1,250;4", /could be thousands or decimals/],
+  ["Glass;m;-2;4", /cannot be negative/],
+  ["Glass;m;2 kg;4", /“2 kg” is not a number/],
+  ["Glass;m;2;0.035", /at most 2 decimal places/],
+  ["Glass;m;999999;9999999999", /too large/],
+  ["Total;;2;4", /row of totals/],
+])("row %j is listed as %s", async (row, reason) => {
+  expect(await readProblems("material", `Name;Unit;Quantity;Cost\n${row}`)).toEqual([
+    expect.stringMatching(reason),
+  ]);
+});

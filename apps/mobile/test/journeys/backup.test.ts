@@ -133,7 +133,7 @@ journey(
     const countRemindersOn = async (day: string) => {
       await app.context.clock.setSystemTime(`${day}T08:00:00Z`);
       await app.restart();
-      await app.sees("Nothing scheduled");
+      await app.sees("Nothing on today");
       await app.waitForIdle();
       return app.id("backup-reminder").count();
     };

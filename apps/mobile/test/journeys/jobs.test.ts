@@ -38,19 +38,20 @@ journey(
     await searchFor(app, "zed");
     await app.sees("Nothing matches");
     await searchFor(app, "duc");
-    await shows("Hall", "Porch");
+    await shows("Porch", "Hall");
     await app.pick("filter-type", "door");
     await shows("Porch");
+    await app.expectText("row", /Scheduled · Door.*Fitting · Mon, Mar 15, 2027/);
     await app.pick("filter-status", "completed");
     await app.sees("Nothing matches");
 
     await app.tap("tab-dashboard");
-    await app.expectText("row", /Porch.*Door · Mar 15, 2027/);
+
     await app.tap("figure-notInvoicedCount");
     await app.expectText("filter-status", "Completed, not invoiced");
     await shows("Hall");
     await app.tap("clear-filter");
-    await shows("Hall", "Porch");
+    await shows("Porch", "Hall");
 
     await app.back();
     await app.tap("figure-pending");

@@ -20,6 +20,6 @@ journey(
     await app.context.addInitScript(blockTransactions);
     await app.open();
     await app.expectText("figure-overdueCount", "1");
-    await app.sees("Nothing scheduled");
+    await app.sees("Nothing on today");
   },
 );

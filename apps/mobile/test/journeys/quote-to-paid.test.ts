@@ -22,7 +22,7 @@ async function expectPaidAfterRestart(app: App, job: string, revenue: string) {
   await app.expectText("figure-revenueThisMonth", revenue);
   await app.expectText("figure-owed", "$0.00");
   await app.expectText("figure-completed", "1");
-  await app.expectText("figure-notInvoicedCount", "0");
+  await app.doesNotSee("Completed, not invoiced");
   await app.open(job);
   await app.sees("This job is done and paid.");
 }

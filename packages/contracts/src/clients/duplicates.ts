@@ -7,14 +7,13 @@ type ClientIdentity = Pick<Client, "name" | "phone" | "email" | "address">;
 // Every spelling of a number ends in these digits. Under one name they identify it, at a fraction of the cost of parsing it.
 const COMPARED_DIGITS = 7;
 
+const getNumberKey = (phone: string | null): string | undefined =>
+  extractPhoneNumber(phone ?? "", null)?.slice(-COMPARED_DIGITS);
+
 /** The details that tell two clients of one name apart, most telling first. The last one is the bare name. */
 function listIdentityKeys({ name, phone, email, address }: ClientIdentity): ReadonlyArray<string> {
   const nameKey = getNameKey(name);
-  const details = [
-    phone && extractPhoneNumber(phone, null)?.slice(-COMPARED_DIGITS),
-    email && getNameKey(email),
-    address && getNameKey(address),
-  ];
+  const details = [getNumberKey(phone), email && getNameKey(email), address && getNameKey(address)];
   return [...details.filter(Boolean).map((detail) => `${nameKey}\n${detail}`), nameKey];
 }
 
@@ -32,7 +31,11 @@ export function createClientIndex(): DuplicateIndex<ClientIdentity> {
   };
 }
 
-export function isDuplicateClient(client: ClientIdentity, stored: ClientIdentity): boolean {
-  const [key = ""] = listIdentityKeys(client);
-  return listIdentityKeys(stored).includes(key);
+export function hasSameNameAndNumber(first: ClientIdentity, second: ClientIdentity): boolean {
+  const numberKey = getNumberKey(first.phone);
+  return (
+    numberKey !== undefined &&
+    numberKey === getNumberKey(second.phone) &&
+    getNameKey(first.name) === getNameKey(second.name)
+  );
 }

@@ -5,8 +5,6 @@ import { jobList } from "../../src/queries/jobs";
 import { aCategory, aClient, aJob, anExpense, anInvoice, aQuote } from "../lib/builders";
 import { queryable } from "../lib/queryable";
 
-const today = "2026-03-10";
-
 test("jobs are listed newest first, and the filters and the search combine", async () => {
   const { put, column } = await queryable();
   const { id: ana } = await put("client", aClient());

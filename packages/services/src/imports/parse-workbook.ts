@@ -4,7 +4,7 @@ import {
   MAX_IMPORT_BYTES,
   MAX_IMPORT_ROWS,
 } from "@panetally/contracts/imports/errors";
-import { strFromU8, unzipSync, zipSync, type Unzipped } from "fflate";
+import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from "fflate";
 import readWorkbook from "read-excel-file/universal";
 
 import { createImportTable, findBestCandidate, HEADING_SEARCH_ROWS } from "./detect-columns";
@@ -15,6 +15,7 @@ const MAX_XML_BYTES = 5 * MAX_IMPORT_BYTES;
 const MAX_GRID_CELLS = 10_000_000;
 // A cell element that is not self-closing, with its column letters and row number.
 const FILLED_CELL = /<(?:\w+:)?c [^<>]*?\br="([A-Z]+)(\d+)"[^<>]*(?<!\/)>/g;
+const ERROR_TYPE = ' t="e"';
 // What Excel shows. A formula's result can be off in later digits.
 const SIGNIFICANT_DIGITS = 15;
 
@@ -54,8 +55,13 @@ function toImportCell(value: unknown): ImportCell {
 /** Takes the sheet whose headings match best. Rejects with an `ImportFileError`, or with a library's error. */
 export async function parseWorkbook(kind: ImportKind, bytes: Uint8Array): Promise<ImportTable> {
   const files = extractXmlFiles(bytes);
-  for (const [name, content] of Object.entries(files))
-    if (name.includes("worksheets/")) requireSheetWithinLimits(strFromU8(content));
+  for (const [name, content] of Object.entries(files)) {
+    if (!name.includes("worksheets/")) continue;
+    const xml = strFromU8(content);
+    requireSheetWithinLimits(xml);
+    // The library reads a cell with an error, such as #REF!, as empty, which would import as 0.
+    if (xml.includes(ERROR_TYPE)) files[name] = strToU8(xml.replaceAll(ERROR_TYPE, ' t="str"'));
+  }
   // The library inflates a large entry in a Worker, which Hermes lacks, so it is given stored entries.
   const sheets = await readWorkbook(zipSync(files, { level: 0 }).buffer);
   const candidates = sheets

@@ -4,7 +4,7 @@ import { isTotalLabel } from "@panetally/i18n/column-headings";
 import type { Localizer } from "@panetally/i18n/localizer";
 import { describeProblem, type FieldProblem } from "@panetally/i18n/problem-text";
 
-import type { ImportRow } from "./table";
+import { isFormulaError, type ImportRow } from "./table";
 
 /** Why a row is not imported. */
 export type RowProblem =
@@ -87,6 +87,6 @@ export function toRowResult<Input>(
 
 /** Null for a name that a record can have. */
 export function findNameProblem(name: string): RowProblem | null {
-  if (!/[\p{L}\p{N}]/u.test(name)) return { code: "noName" };
+  if (!/[\p{L}\p{N}]/u.test(name) || isFormulaError(name)) return { code: "noName" };
   return isTotalLabel(name) ? { code: "total" } : null;
 }

@@ -23,6 +23,9 @@ export type ImportTable = {
 
 export const getCellText = (cell: ImportCell | undefined): string => String(cell ?? "").trim();
 
+/** Such as #REF! or #N/A. */
+export const isFormulaError = (text: string): boolean => /^#(?:N\/A|[A-Z/0]+[!?])$/.test(text);
+
 export const collapseSpaces = (text: string): string => text.replace(/\s+/g, " ");
 
 export const countFilledCells = ({ cells }: ImportRow): number =>

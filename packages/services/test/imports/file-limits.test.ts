@@ -29,9 +29,9 @@ test.each([
     () => createWorkbook('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'),
   ],
   [
-    "a workbook that inflates to 1 GB",
+    "a workbook that inflates to 128 MB",
     "tooLarge",
-    () => createZip([{ name: "xl/sheet.xml", content: "x", declaredSize: 2 ** 30 }]),
+    () => createZip([{ name: "xl/sheet.xml", content: Buffer.alloc(2 ** 27) }]),
   ],
 ])("%s is refused as %s", async (_name, reason, createContent) => {
   expect(await readFailure("client", createContent())).toMatchObject({ reason });

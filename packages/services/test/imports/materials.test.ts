@@ -62,3 +62,14 @@ test.each([
     expect.stringMatching(reason),
   ]);
 });
+
+test("a workbook's formula error is listed, and not read as 0", async () => {
+  const createCell = (reference: string, type: string, text: string) =>
+    `<c r="${reference}" t="${type}"><v>${text}</v></c>`;
+  const workbook = createWorkbook(
+    `<row r="1">${createCell("A1", "str", "Name")}${createCell("B1", "str", "Cost")}</row><row r="2">${createCell("A2", "str", "Glass")}${createCell("B2", "e", "#REF!")}</row>`,
+  );
+  expect(await readProblems("material", workbook)).toEqual([
+    "2: Unit cost: “#REF!” is not a number.",
+  ]);
+});

@@ -1,4 +1,4 @@
-import { isDuplicateClient } from "@panetally/contracts/clients/duplicates";
+import { hasSameNameAndNumber } from "@panetally/contracts/clients/duplicates";
 import type { ClientInput } from "@panetally/contracts/clients/inputs";
 import type { Client } from "@panetally/contracts/clients/records";
 import { clientsWithName } from "@panetally/persistence/queries/clients";
@@ -7,7 +7,7 @@ import { createSaveQuestion, type InputQuestion } from "@/components/form/questi
 import { useDatabase } from "@/hooks/use-database";
 import { useLocalizer } from "@/hooks/use-localizer";
 
-/** Returns the function that queries an input which repeats another client. An edit of one that already did is not queried. */
+/** Returns the function that queries an input with another client's name and number. An edit of one that already did is not queried. */
 export function useDuplicateClientQuestions(
   stored: Partial<Client>,
 ): (input: ClientInput) => Promise<ReadonlyArray<InputQuestion>> {
@@ -16,16 +16,16 @@ export function useDuplicateClientQuestions(
   const { read } = useDatabase();
 
   return async (input) => {
-    if (input.id !== null && input.name === stored.name && input.phone === stored.phone) return [];
+    const isUnchanged =
+      input.id !== null && input.name === stored.name && input.phone === stored.phone;
+    if (input.phone === null || isUnchanged) return [];
     // If the database cannot be read, the save that follows reports it.
     const namesakes = await read(clientsWithName, { name: input.name }).catch(() => []);
     const other = namesakes.find(
-      (client) => client.id !== input.id && isDuplicateClient(input, client),
+      (client) => client.id !== input.id && hasSameNameAndNumber(input, client),
     );
     if (other === undefined) return [];
-    const message = [other.phone ?? other.email ?? other.address, t("clients.duplicate")]
-      .filter(Boolean)
-      .join("\n");
+    const message = `${other.phone}\n${t("clients.duplicate")}`;
     return [
       createSaveQuestion(t("inventory.duplicate.title", { name: other.name }), message, localizer),
     ];

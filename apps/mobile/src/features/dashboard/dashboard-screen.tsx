@@ -1,6 +1,7 @@
-import { addDays } from "@panetally/contracts/days";
+import { addDays, type Day } from "@panetally/contracts/days";
 import { JOB_STATUSES } from "@panetally/contracts/jobs/status";
 import { dashboard, type DashboardFigures } from "@panetally/persistence/queries/dashboard";
+import type { Agenda } from "@panetally/persistence/queries/visits";
 import type { ReactNode } from "react";
 
 import { Section } from "@/components/ui/card";
@@ -66,8 +67,32 @@ function JobCounts({ figures }: { readonly figures: DashboardFigures }): ReactNo
   );
 }
 
-export function DashboardScreen(): ReactNode {
+function TodaySection({
+  items,
+  today,
+}: {
+  readonly items: Agenda["today"];
+  readonly today: Day;
+}): ReactNode {
   const { t, format } = useLocalizer();
+  if (items.length === 0) return <NothingToday />;
+  return (
+    <AgendaSection
+      day={today}
+      end={
+        <Text testID="figure-todayCount" tone="neutral" variant="small">
+          {t("dashboard.jobCount", { count: items.length })}
+        </Text>
+      }
+      items={items.slice(0, ROWS_ABOVE_MONEY)}
+      rowTestId="today-row"
+      title={dotted(t("dashboard.today"), format.weekday(today))}
+    />
+  );
+}
+
+export function DashboardScreen(): ReactNode {
+  const { t } = useLocalizer();
   const today = useToday();
   const queryResult = useQuery(dashboard, { today });
 
@@ -80,18 +105,7 @@ export function DashboardScreen(): ReactNode {
             <Column>
               <DamageBanner />
               <UnfinishedDraftBanners />
-              <AgendaSection
-                day={today}
-                end={
-                  <Text testID="figure-todayCount" tone="neutral" variant="small">
-                    {t("dashboard.jobCount", { count: agenda.today.length })}
-                  </Text>
-                }
-                items={agenda.today.slice(0, ROWS_ABOVE_MONEY)}
-                rowTestId="today-row"
-                title={dotted(t("dashboard.today"), format.weekday(today))}
-              />
-              {figures.hasData && agenda.today.length === 0 ? <NothingToday /> : null}
+              {figures.hasData ? <TodaySection items={agenda.today} today={today} /> : null}
               <MoneyTiles figures={figures} />
               <LowStockBanner count={figures.lowStockCount} />
               <BackupReminder />

@@ -17,13 +17,18 @@ const INITIAL_SKIPPED_COUNT = 10;
 
 type PlanRow = PlannedRow<ClientInput | NewMaterial>;
 
-function describeInput(input: PlanRow["input"], { t, format }: Localizer): string {
+function describeInput(
+  input: PlanRow["input"],
+  { t, format }: Localizer,
+): ReadonlyArray<string | null> {
   if (!("unit" in input))
-    return dotted(input.phone, input.email, input.address && collapseSpaces(input.address));
-  return t("inventory.quantityAtCost", {
-    quantity: format.quantityOf(input.quantity, input.unit),
-    cost: format.money(input.unitCost),
-  });
+    return [dotted(input.phone, input.email), input.address && collapseSpaces(input.address)];
+  return [
+    t("inventory.quantityAtCost", {
+      quantity: format.quantityOf(input.quantity, input.unit),
+      cost: format.money(input.unitCost),
+    }),
+  ];
 }
 
 /** Every row of the file, under what becomes of it. */
@@ -61,7 +66,7 @@ export function PlanSections({ table, plan }: ImportPreview): ReactNode {
             items={plan.added}
             renderRow={({ number, input }) => (
               <Row
-                details={[describeInput(input, localizer)]}
+                details={describeInput(input, localizer)}
                 key={number}
                 testID="import-added"
                 title={input.name}
@@ -78,7 +83,7 @@ export function PlanSections({ table, plan }: ImportPreview): ReactNode {
             items={plan.duplicates}
             renderRow={({ number, input }) => (
               <Row
-                details={[describeInput(input, localizer)]}
+                details={describeInput(input, localizer)}
                 key={number}
                 testID="import-duplicate"
                 title={dotted(formatRowNumber(number), input.name)}

@@ -53,11 +53,11 @@ export const toSearchText = (...texts: ReadonlyArray<string | null>): string =>
     .flatMap((text) => (text ? [foldWithoutApostrophes(text).replace(OPTIONAL_SPACE, "")] : []))
     .join("\n");
 
-/** Holds a document's number with and without its padding, so that "INV-12" finds INV-0012. */
+/** Holds a document's number with and without its padding, so that "INV-12" and "inv12" find INV-0012. */
 export function toNumberSearchText(number: string): string {
   const padded = toSearchText(number);
   const unpadded = padded.replace(/(?<!\d)0+(?=\d+$)/, "");
-  return padded === unpadded ? padded : `${padded}\n${unpadded}`;
+  return [...new Set([padded, unpadded, unpadded.replaceAll("-", "")])].join("\n");
 }
 
 /** Sorts as text, with numbers in their numeric order: each starts with the count of its whole digits. */
@@ -71,6 +71,14 @@ export const toSortText = (text: string): string =>
 /** Equal for two names that differ only in case, accents, spaces and apostrophes. */
 export const getNameKey = (name: string): string =>
   foldWithoutApostrophes(name).replaceAll(" ", "");
+
+/** For a name with no other detail to go by: Hùng is not Hưng, and 1 1/2 is not 11/2. */
+export const getAccentedNameKey = (name: string): string =>
+  name
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(/\s+/g, " ")
+    .replace(/(?<!\d) | (?!\d)|['’]/g, "");
 
 // Each word is a condition in SQL, and a pasted page must not pass SQLite's limit on those.
 const MAX_WORDS = 32;

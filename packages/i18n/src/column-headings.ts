@@ -12,7 +12,7 @@ type Headings = string;
 
 const CLIENT_HEADINGS: Partial<Record<ColumnRole, Headings>> = {
   name: [
-    "client name|customer name|display name|full name|name|client|customer|contact name|contact|party name|party",
+    "client name|customer name|display name|name|client|customer|full name|contact name|contact|party name|party",
     "nom du client|nom complet|nom et prénom|nom|nombre del cliente|nombre completo|nombre y apellidos|nombre|cliente|contacto",
     "客户名称|客户姓名|客户|姓名|名称|联系人|顧客名|お客様名|取引先名|得意先名|顧客|取引先|氏名|お名前|名前",
     "고객명|거래처명|고객|거래처|성명|이름|ग्राहक का नाम|पूरा नाम|नाम|ग्राहक|पार्टी",
@@ -34,12 +34,12 @@ const CLIENT_HEADINGS: Partial<Record<ColumnRole, Headings>> = {
     "telepon|nomor telepon|no telepon|no telp|telp|no hp|nomor hp|hp|telefon|no telefon|nombor telefon|no tel|số điện thoại|điện thoại|sđt|di động",
   ].join("|"),
   email: [
-    "email|email address|email id|mail|courriel|adresse e-mail|correo|correo electrónico|邮箱|电子邮箱|电子邮件",
+    "email|email address|email id|adresse de messagerie|mail|courriel|adresse e-mail|correo|correo electrónico|邮箱|电子邮箱|电子邮件",
     "メールアドレス|メール|Eメール|이메일|메일|ईमेल|surel|alamat email|e-mel|thư điện tử",
   ].join("|"),
   address: [
-    "address|address line|address formatted|street|address street|city|address city|town|county|state|province|address region",
-    "postcode|postal code|address postal code|zip|zip code|pin code|adresse|rue|ville|code postal|cp",
+    "address|street address|address line|address formatted|street|address street|city|address city|town|county|state|province|address region",
+    "postcode|postal code|address postal code|zip|zip code|pin code|state/province|apt/suite|adresse|rue|ville|code postal|cp",
     "dirección|domicilio|calle|ciudad|localidad|población|provincia|código postal|地址|联系地址|详细地址|城市|邮编",
     "住所|所在地|郵便番号|都道府県|市区町村|주소|상세주소|우편번호|पता|शहर|पिन कोड",
     "alamat|kota|kode pos|bandar|negeri|poskod|địa chỉ|thành phố|tỉnh",
@@ -49,24 +49,24 @@ const CLIENT_HEADINGS: Partial<Record<ColumnRole, Headings>> = {
     "税号|纳税人识别号|登録番号|사업자등록번호|사업자번호|टैक्स नंबर|npwp|no cukai|mã số thuế|mst",
   ].join("|"),
   notes:
-    "notes|note|comments|comment|remarks|remarques|commentaire|commentaires|notas|nota|observaciones|备注|メモ|備考|메모|비고|नोट|टिप्पणी|catatan|keterangan|ghi chú",
+    "notes|note|public notes|private notes|comments|comment|remarks|remarques|commentaire|commentaires|notas|nota|observaciones|备注|メモ|備考|메모|비고|नोट|टिप्पणी|catatan|keterangan|ghi chú",
 };
 
 const MATERIAL_HEADINGS: Partial<Record<ColumnRole, Headings>> = {
   name: [
-    "material name|item name|product name|name|nom|nombre|désignation|nama barang|nama bahan|nama|tên vật tư|tên hàng|tên",
+    "material name|item name|product name|product/service name|product/service|name|nom|nombre|désignation|nama barang|nama bahan|nama|tên vật tư|tên hàng|tên",
     "材料名称|品名|名称|商品名称|資材名|商品名|材料名|名前|자재명|품명|품목명|이름|सामान का नाम|नाम",
-    "material|fourniture|matériau|product|produit|producto|description|descripción|libellé|item|article|artículo|concepto",
+    "material|fourniture|matériau|product|produit|producto|item|article|artículo|item description|description|descripción|libellé|concepto",
     "材料|資材|品目|자재|품목|सामान|सामग्री|barang|bahan|produk|vật tư|vật liệu|sản phẩm",
   ].join("|"),
   unit: "unit|unit of measure|uom|unité|unidad|unidad de medida|ud|单位|単位|단위|यूनिट|इकाई|satuan|đơn vị|đơn vị tính|đvt",
   quantity: [
     "quantity on hand|on hand|in stock|stock|quantity|qty|quantité en stock|quantité|qté|cantidad en stock|existencias|cantidad|cant",
     "现有数量|库存数量|库存|在庫数|在庫|数量|보유 수량|재고 수량|재고|수량|स्टॉक में मात्रा|स्टॉक|मात्रा",
-    "stok saat ini|stok semasa|stok|kuantitas|kuantiti|jumlah|số lượng tồn|tồn kho|số lượng|sl",
+    "stok saat ini|stok semasa|stok|kuantitas|kuantiti|banyaknya|jumlah|số lượng tồn|tồn kho|số lượng|sl",
   ].join("|"),
   unitCost: [
-    "unit cost|cost per unit|cost price|purchase price|cost|coût unitaire|prix d’achat|coût|coste unitario|costo unitario|precio de compra|coste|costo",
+    "unit cost|cost per unit|cost price|purchase price|purchase cost|cost|coût unitaire|prix d’achat|coût|coste unitario|costo unitario|precio de compra|coste|costo",
     "进货单价|进价|成本|仕入単価|原価|매입 단가|원가|खरीद रेट|लागत|harga beli satuan|harga beli|kos seunit|kos|đơn giá nhập|giá nhập|giá vốn",
     "unit price|price|rate|prix unitaire|prix unitaire ht|prix ht|prix|precio unitario|precio|单价|价格|単価|価格|단가|가격|रेट|कीमत|दर",
     "harga satuan|harga seunit|harga|đơn giá|giá",
@@ -78,7 +78,13 @@ const MATERIAL_HEADINGS: Partial<Record<ColumnRole, Headings>> = {
 };
 
 // The words that address books put around a heading: "Phone 1 - Value", "Home Street".
-const QUALIFIERS = /^(?:home|business|work|billing|primary|main|other|client|customer)|value$/g;
+const QUALIFIERS =
+  /^(?:home|business|work|billing|shipping|service|primary|main|other|client|customer|contact|po|sa)|value$|s$/g;
+const MOBILE_WORDS =
+  /mobile|^cell|portable|movil|^celular|whatsapp|hp$|didong|手机|携帯|휴대|핸드폰|मोबाइल/;
+const PHONE_WORDS = /phone|^tel/;
+// "Phone 1 - Label" and "Mobile fax" hold no number to call.
+const NOT_A_NUMBER_WORDS = /label|type|fax|phonetic|copie/;
 
 /** Without case, accents, punctuation, numbering, or a remark in brackets. */
 const toHeadingKey = (heading: string): string =>
@@ -109,13 +115,30 @@ const MAX_HEADING_LENGTH = 100;
 /** A lower `rank` is a better match for its role. */
 export function matchHeading(kind: ImportKind, heading: string): HeadingMatch | undefined {
   const [index, key] = [INDEXES[kind](), toHeadingKey(heading.slice(0, MAX_HEADING_LENGTH))];
-  return index.get(key) ?? index.get(key.replace(QUALIFIERS, ""));
+  const match = index.get(key) ?? index.get(key.replace(QUALIFIERS, ""));
+  // "Customer #" and "Stock #" hold ids.
+  if (/[#№]/.test(heading) && match?.role !== "phone" && match?.role !== "taxNumber")
+    return undefined;
+  const isPhone =
+    kind === "client" &&
+    (PHONE_WORDS.test(key) || MOBILE_WORDS.test(key)) &&
+    !NOT_A_NUMBER_WORDS.test(key);
+  return match ?? (isPhone ? { role: "phone", rank: 0 } : undefined);
 }
+
+export const isMobileHeading = (heading: string): boolean =>
+  MOBILE_WORDS.test(toHeadingKey(heading));
+
+/** Equal for the columns of one address: "Home Street" and "Home City", or "Address 2 - Street" and "Address 2 - City". */
+export const getAddressGroup = (heading: string): string =>
+  /^(?:home|business|work|billing|shipping|service|other|address \d+ -)|^(?:po|sa)(?=address|city|postal)/i
+    .exec(heading)?.[0]
+    .toLowerCase() ?? "";
 
 const getTotalKeys = once(
   () =>
     new Set(
-      "total|totals|grand total|subtotal|total général|合计|总计|合計|小計|합계|총계|कुल|jumlah|tổng|tổng cộng"
+      "total|totals|total value|grand total|subtotal|total général|合计|总计|合計|小計|합계|총계|कुल|jumlah|tổng|tổng cộng"
         .split("|")
         .map(toHeadingKey),
     ),
@@ -123,4 +146,4 @@ const getTotalKeys = once(
 
 /** Whether `name` labels a row of sums. */
 export const isTotalLabel = (name: string): boolean =>
-  !/\d/.test(name) && getTotalKeys().has(toHeadingKey(name));
+  getTotalKeys().has(toHeadingKey(name.replace(/[:：].*/, ""))) && !/^[^:：]*\d/.test(name);

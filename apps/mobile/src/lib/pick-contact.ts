@@ -4,12 +4,7 @@ export type PickedContact = Readonly<Record<"name" | "phone" | "email" | "addres
 
 type ContactPicker = () => Promise<PickedContact | "denied" | "cancelled">;
 
-/** Null where the platform has no address book. */
-export const pickContact: ContactPicker | null = async () => {
-  // The picker returns only an id, and reading its details needs the permission.
-  if (!(await requestPermissionsAsync()).granted) return "denied";
-  const contact = await Contact.presentPicker();
-  if (contact === null) return "cancelled";
+async function readDetails(contact: Contact): Promise<PickedContact> {
   const { fullName, company, phones, emails, addresses } = await contact.getDetails([
     ContactField.FULL_NAME,
     ContactField.COMPANY,
@@ -26,4 +21,17 @@ export const pickContact: ContactPicker | null = async () => {
       .filter(Boolean)
       .join("\n"),
   };
+}
+
+/** Null where the platform has no address book. */
+export const pickContact: ContactPicker | null = async () => {
+  // The picker returns only an id, and reading its details needs the permission.
+  const { granted, accessPrivileges } = await requestPermissionsAsync();
+  if (!granted) return "denied";
+  const contact = await Contact.presentPicker();
+  if (contact === null) return "cancelled";
+  // Under iOS's limited access, the picker also shows the contacts that the app may not read.
+  return readDetails(contact).catch((error: unknown) =>
+    accessPrivileges === "limited" ? "denied" : Promise.reject(error),
+  );
 };

@@ -63,3 +63,11 @@ journey("a file in another encoding is refused on the list", async ({ app }) => 
   await importFile(app, readImportCase("windows-1252.csv"));
   await app.expectText("error", /not UTF-8/);
 });
+
+journey("another sheet of a workbook can be chosen", async ({ app }) => {
+  await app.open("/clients");
+  await importFile(app, createWorkbook(createClientGrid(2), createClientGrid(3)));
+  await app.expectText("figure-added", "2");
+  await app.pick("field-sheet", "1");
+  await app.expectText("figure-added", "3");
+});

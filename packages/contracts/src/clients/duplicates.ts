@@ -1,5 +1,5 @@
-import { extractPhoneNumber } from "../phone-numbers";
-import { getNameKey } from "../search";
+import { findNumberRun } from "../phone-numbers";
+import { bareDigits, getAccentedNameKey, getNameKey } from "../search";
 import type { Client } from "./records";
 
 type ClientIdentity = Pick<Client, "name" | "phone" | "email" | "address">;
@@ -8,13 +8,16 @@ type ClientIdentity = Pick<Client, "name" | "phone" | "email" | "address">;
 const COMPARED_DIGITS = 7;
 
 const getNumberKey = (phone: string | null): string | undefined =>
-  extractPhoneNumber(phone ?? "", null)?.slice(-COMPARED_DIGITS);
+  bareDigits(findNumberRun(phone ?? "") ?? "").slice(-COMPARED_DIGITS) || undefined;
 
 /** The details that tell two clients of one name apart, most telling first. The last one is the bare name. */
 function listIdentityKeys({ name, phone, email, address }: ClientIdentity): ReadonlyArray<string> {
   const nameKey = getNameKey(name);
   const details = [getNumberKey(phone), email && getNameKey(email), address && getNameKey(address)];
-  return [...details.filter(Boolean).map((detail) => `${nameKey}\n${detail}`), nameKey];
+  return [
+    ...details.filter(Boolean).map((detail) => `${nameKey}\n${detail}`),
+    getAccentedNameKey(name),
+  ];
 }
 
 export type DuplicateIndex<Value> = {

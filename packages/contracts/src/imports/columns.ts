@@ -36,13 +36,17 @@ export type ColumnRoles = ReadonlyArray<ColumnRole | null>;
 export const hasNameColumn = (roles: ColumnRoles): boolean =>
   roles.some((role) => NAME_ROLES.includes(role));
 
-/** Takes a role that is not repeatable away from the column that had it. */
-export const assignColumnRole = (
+/** Takes a role that is not repeatable away from the column that had it. A material's name may span columns: a type and a thickness. */
+export function assignColumnRole(
+  kind: ImportKind,
   roles: ColumnRoles,
   columnIndex: number,
   role: ColumnRole | null,
-): ColumnRoles =>
-  roles.map((current, index) => {
+): ColumnRoles {
+  const isShared =
+    role === null || REPEATABLE_ROLES.includes(role) || (kind === "material" && role === "name");
+  return roles.map((current, index) => {
     if (index === columnIndex) return role;
-    return role !== null && current === role && !REPEATABLE_ROLES.includes(role) ? null : current;
+    return current === role && !isShared ? null : current;
   });
+}

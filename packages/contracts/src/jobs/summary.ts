@@ -34,9 +34,6 @@ export const JOB_STAGES = [
 ] as const;
 export type JobStage = (typeof JOB_STAGES)[number];
 
-/** The stages of a pending job that the client has agreed to, and that may still lack a date. */
-export const AGREED_STAGES: ReadonlyArray<JobStage> = ["accepted", "depositDue", "depositPaid"];
-
 export type InvoiceSummary = InvoiceRole &
   Pick<Invoice, "paidAmount"> & {
     /** After deductions and credit notes. Negative in a draft whose deposits exceed its price. */
@@ -79,14 +76,15 @@ function getCompletedStage({ job, invoices }: JobFacts): JobStage {
 
 function getPendingStage({ job, quote, invoices }: JobFacts): JobStage {
   if (quote?.status === "declined") return "declined";
-  const issued = invoices.filter((invoice) => isIssued(invoice) && !invoice.isCancelled);
-  const deposits = issued.filter(isAdvance);
-  // A client who pays, or is billed in full, has agreed, whatever the quote's status says.
-  const isBilled = deposits.some(hasPayment) || isWorkInvoiced({ quote, invoices: issued });
-  if (!isBilled && quote?.status === "draft") return "quoteDraft";
-  if (!isBilled && quote?.status === "sent") return "quoteSent";
+  const deposits = invoices.filter(
+    (invoice) => isAdvance(invoice) && isIssued(invoice) && !invoice.isCancelled,
+  );
+  // A client who pays a deposit has agreed, whatever the quote's status says.
+  const hasPaidDeposit = deposits.some(hasPayment);
+  if (!hasPaidDeposit && quote?.status === "draft") return "quoteDraft";
+  if (!hasPaidDeposit && quote?.status === "sent") return "quoteSent";
   if (deposits.some(isUnpaid)) return "depositDue";
-  if (deposits.some(hasPayment)) return "depositPaid";
+  if (hasPaidDeposit) return "depositPaid";
   if (job.scheduledDate !== null) return "scheduled";
   return quote === null ? "notQuoted" : "accepted";
 }
@@ -97,8 +95,9 @@ function getJobStage(facts: JobFacts): JobStage {
   const balanceStage = getBalanceStage(invoices);
   if (job.status === "cancelled") return balanceStage ?? "cancelled";
   // Until the work itself is billed, an unpaid deposit or call-out does not hide where the work stands.
-  if (balanceStage !== null && isWorkInvoiced({ quote, invoices: invoices.filter(isIssued) }))
-    return balanceStage;
+  const isBilled = isWorkInvoiced({ quote, invoices: invoices.filter(isIssued) });
+  if (isBilled && balanceStage !== null) return balanceStage;
+  if (isBilled && invoices.some(hasPayment)) return "paid";
   return job.status === "inProgress" ? "inProgress" : getPendingStage(facts);
 }
 

@@ -722,6 +722,8 @@ export const english = {
         "Row {{number}} has a stray quotation mark. Remove it, or choose the .xlsx file.",
       contactsOnly: "This file holds contacts. Import it under Clients.",
     },
+    sheet: "Sheet",
+    sheetHint: "One sheet is imported at a time.",
   },
   inventory: {
     totalValue: "Inventory value",

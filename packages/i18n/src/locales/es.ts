@@ -740,6 +740,8 @@ export const spanish = (): Catalogue<"es"> => ({
         "La fila {{number}} tiene unas comillas sueltas. Quítalas o elige el archivo .xlsx.",
       contactsOnly: "Este archivo tiene contactos. Impórtalo en Clientes.",
     },
+    sheet: "Hoja",
+    sheetHint: "Se importa una hoja cada vez.",
   },
   inventory: {
     totalValue: "Valor del inventario",

@@ -751,6 +751,8 @@ export const french = (): Catalogue<"fr"> => ({
         "La ligne {{number}} contient un guillemet isolé. Retirez-le, ou choisissez le fichier .xlsx.",
       contactsOnly: "Ce fichier contient des contacts. Importez-le dans Clients.",
     },
+    sheet: "Feuille",
+    sheetHint: "Une seule feuille est importée à la fois.",
   },
   inventory: {
     totalValue: "Valeur du stock",

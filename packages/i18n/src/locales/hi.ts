@@ -696,6 +696,8 @@ export const hindi = (): Catalogue<"hi"> => ({
       unclosedQuote: "पंक्ति {{number}} में एक फ़ालतू उद्धरण चिह्न है। उसे हटाएँ, या .xlsx फ़ाइल चुनें।",
       contactsOnly: "इस फ़ाइल में संपर्क हैं। इसे ग्राहक टैब में इंपोर्ट करें।",
     },
+    sheet: "शीट",
+    sheetHint: "एक बार में एक ही शीट इंपोर्ट होती है।",
   },
   inventory: {
     totalValue: "स्टॉक की कीमत",

@@ -717,6 +717,8 @@ export const indonesian = (): Catalogue<"id"> => ({
         "Baris {{number}} berisi tanda kutip tanpa pasangan. Hapus, atau pilih file .xlsx.",
       contactsOnly: "File ini berisi kontak. Impor di Pelanggan.",
     },
+    sheet: "Lembar",
+    sheetHint: "Satu lembar diimpor setiap kali.",
   },
   inventory: {
     totalValue: "Nilai stok",

@@ -712,6 +712,8 @@ export const japanese = (): Catalogue<"ja"> => ({
         "{{number}}行目に余分な引用符があります。削除するか、.xlsxファイルを選んでください。",
       contactsOnly: "連絡先のファイルです。「顧客」で取り込んでください。",
     },
+    sheet: "シート",
+    sheetHint: "一度に取り込めるのは1シートです。",
   },
   inventory: {
     totalValue: "在庫総額",

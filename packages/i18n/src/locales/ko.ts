@@ -703,6 +703,8 @@ export const korean = (): Catalogue<"ko"> => ({
         "{{number}}행에 짝이 없는 따옴표가 있습니다. 지우거나 .xlsx 파일을 선택하세요.",
       contactsOnly: "연락처 파일입니다. 고객 탭에서 가져오세요.",
     },
+    sheet: "시트",
+    sheetHint: "한 번에 시트 하나만 가져옵니다.",
   },
   inventory: {
     totalValue: "총 재고 금액",

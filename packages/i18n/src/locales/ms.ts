@@ -724,6 +724,8 @@ export const malay = (): Catalogue<"ms"> => ({
         "Baris {{number}} ada tanda petik tanpa pasangan. Buangnya, atau pilih fail .xlsx.",
       contactsOnly: "Fail ini mengandungi kenalan. Import di Pelanggan.",
     },
+    sheet: "Helaian",
+    sheetHint: "Satu helaian diimport pada satu masa.",
   },
   inventory: {
     totalValue: "Nilai stok",

@@ -712,6 +712,8 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       unclosedQuote: "Dòng {{number}} có dấu ngoặc kép thừa. Hãy xóa nó, hoặc chọn tệp .xlsx.",
       contactsOnly: "Đây là tệp danh bạ. Hãy nhập ở mục Khách hàng.",
     },
+    sheet: "Trang tính",
+    sheetHint: "Mỗi lần chỉ nhập một trang tính.",
   },
   inventory: {
     totalValue: "Giá trị tồn kho",

@@ -677,6 +677,8 @@ export const chinese = (): Catalogue<"zh"> => ({
       unclosedQuote: "第 {{number}} 行有多余的引号。请删除，或改选 .xlsx 文件。",
       contactsOnly: "这是通讯录文件，请在“客户”中导入。",
     },
+    sheet: "工作表",
+    sheetHint: "每次只导入一个工作表。",
   },
   inventory: {
     totalValue: "库存总值",

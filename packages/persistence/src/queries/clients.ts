@@ -15,18 +15,13 @@ import { contains, everyWord, exactSumIn, hasId, removeSpaces } from "./fragment
 /** `region` is the one in which a searched number is dialled. */
 type ClientFilter = { readonly search?: string; readonly region?: string | null };
 
-// Fewer digits, such as the 7 of "07", would be in nearly every number.
-const MIN_NATIONAL_DIGITS = 4;
-
 /** Finds a number whether it was saved or searched with its country code. */
 function matchPhone(text: string, region: string | null): SQL | undefined {
   if (!looksLikePhone(text)) return undefined;
   const nationalDigits = getNationalDigits(text, region);
   return or(
     contains(clients.phoneDigits, bareDigits(text)),
-    nationalDigits.length >= MIN_NATIONAL_DIGITS
-      ? contains(clients.phoneDigits, nationalDigits)
-      : undefined,
+    nationalDigits === "" ? undefined : contains(clients.phoneDigits, nationalDigits),
   );
 }
 
@@ -35,11 +30,15 @@ function matchSearch({ search = "", region = null }: ClientFilter): SQL | undefi
     or(
       contains(clients.searchText, word),
       contains(clients.contactText, word),
-      matchPhone(word, region),
+      looksLikePhone(word) ? contains(clients.phoneDigits, bareDigits(word)) : undefined,
     );
-  return or(
-    everyWord(search, matchWord),
-    search.includes(" ") ? matchPhone(search, region) : undefined,
+  // A number is often typed in groups, which are one number together.
+  const words = search.split(/\s+/);
+  const numberText = words.filter(looksLikePhone).join(" ");
+  const otherText = words.filter((word) => !looksLikePhone(word)).join(" ");
+  return and(
+    everyWord(otherText, matchWord),
+    or(everyWord(numberText, matchWord), matchPhone(numberText, region)),
   );
 }
 

@@ -58,7 +58,7 @@ export const exportKeys: Query<Period, ExportKeys> = {
       creditNotes: await listKeys(creditNotes.issueDate, inPeriod(creditNotes.issueDate, period)),
       expenses: await listKeys(expenses.date, inPeriod(expenses.date, period)),
       clients: await listKeys(clients.sortText),
-      materials: await listKeys(materials.searchText, isNull(materials.archivedAt)),
+      materials: await listKeys(materials.sortText, isNull(materials.archivedAt)),
     };
   },
 };
@@ -143,7 +143,7 @@ export const exportedMaterials: ExportQuery<Material> = {
       .select(getRecordColumns("material"))
       .from(materials)
       .where(matchKeys(materials.seq, keys))
-      .orderBy(materials.searchText, materials.seq),
+      .orderBy(materials.sortText, materials.seq),
 };
 
 /** The receipt photos of the expenses in a period, oldest first. */

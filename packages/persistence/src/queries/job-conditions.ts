@@ -1,9 +1,8 @@
 import type { Day } from "@panetally/contracts/days";
-import { AGREED_STAGES } from "@panetally/contracts/jobs/summary";
 import { clients } from "@panetally/db/tables/clients";
 import { jobs } from "@panetally/db/tables/jobs";
 import { visits } from "@panetally/db/tables/visits";
-import { inArray, sql, type SQL } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 
 /** The jobs that the Dashboard asks the user to follow up, beyond those of one stage. */
 export const JOB_FOLLOW_UPS = ["notInvoiced", "late", "unscheduled"] as const;
@@ -18,7 +17,8 @@ export function matchFollowUp(followUp: JobFollowUp, today: Day): SQL {
       return sql`${jobs.status} = 'pending' and ${jobs.scheduledDate} < ${today} and not exists (
         select 1 from visits where job_id = jobs.id and kind = 'fitting' and last_day >= ${today})`;
     case "unscheduled":
-      return sql`${inArray(jobs.stage, AGREED_STAGES)} and +${jobs.scheduledDate} is null`;
+      return sql`${jobs.status} = 'pending' and ${jobs.scheduledDate} is null and (+${jobs.stage} in ('depositDue', 'depositPaid')
+        or exists (select 1 from quotes where job_id = jobs.id and +quotes.status = 'accepted'))`;
   }
 }
 

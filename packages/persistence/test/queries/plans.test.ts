@@ -81,7 +81,7 @@ test("the dashboard reads table rows only for pending jobs", async () => {
   for (const slow of [
     TABLE_SCAN,
     SORT,
-    /USING INDEX (?!jobs_by_schedule|jobs_by_stage|visits_by_job)/,
+    /USING INDEX (?!jobs_by_schedule|jobs_by_stage|visits_by_job|sqlite_autoindex_quotes)/,
   ])
     expect(plan).not.toMatch(slow);
 });

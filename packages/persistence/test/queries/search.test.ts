@@ -68,7 +68,7 @@ test.each(["hill lane", "mill road"])("a job is found by the street %j", async (
   ]);
 });
 
-test.each(["porch", "hill lane", "INV-12", "INV-0012", "inv 12"])(
+test.each(["porch", "hill lane", "INV-12", "INV-0012", "inv 12", "inv12"])(
   "an invoice is found by %j",
   async (search) => {
     expect(await (await openSearchedRecords()).column("number", invoiceList, { search })).toEqual([
@@ -84,6 +84,8 @@ test.each([
   ["07700 900123", "+44 7700 900123", null],
   ["07700 900123", "0044 7700 900123", "FR"],
   ["07700 900123", "+44 7700", "GB"],
+  ["+33 6 12 34 56 78", "06 12", "FR"],
+  ["07700 900123", "ana +44 7700 900123", "GB"],
   ["(202) 555-0100", "1 202 555 0100", "US"],
   ["९८७६५४३२१०", "98765 43210", "IN"],
 ])("a client saved with %s is found by %s in %s", async (phone, search, region) => {

@@ -1,5 +1,5 @@
 import { SEEDED_CATEGORIES, type ExpenseCategory } from "@panetally/contracts/expenses/records";
-import { fold, searchWords } from "@panetally/contracts/search";
+import { searchWords, toSearchText, toSortText } from "@panetally/contracts/search";
 import type { Translate } from "@panetally/i18n/translator";
 import { capitalize } from "effect/String";
 
@@ -25,8 +25,9 @@ export const findCategories = <Category extends Pick<ExpenseCategory, "name">>(
 ): ReadonlyArray<Category> => {
   const words = searchWords(search);
   return categories
-    .map((category) => ({ category, text: fold(formatCategoryName(category.name, t)) }))
-    .filter(({ text }) => words.every((word) => text.includes(word)))
+    .map((category) => ({ category, name: formatCategoryName(category.name, t) }))
+    .filter(({ name }) => words.every((word) => toSearchText(name).includes(word)))
+    .map(({ category, name }) => ({ category, text: toSortText(name) }))
     .sort((left, right) => Number(left.text > right.text) - Number(left.text < right.text))
     .map(({ category }) => category)
     .sort((left, right) => Number(left.name === "other") - Number(right.name === "other"));

@@ -29,9 +29,19 @@ export function findDecimalMark(cells: ReadonlyArray<ImportCell>): string | null
 const toUnambiguousText = (value: number): string =>
   Number.isInteger(value) ? String(value) : String(value).replace(/\.\d{3}$/, "$&0");
 
-function resolveNumberText(cell: ImportCell, decimalMark: string | null): string {
-  if (typeof cell === "number") return toUnambiguousText(cell);
+const MAX_ROUNDING_SHARE = 0.005;
+
+/** A formula's result is rounded as the sheet shows it, unless that changes it much, as 0.035 to 0.04 would. */
+function roundFormulaResult(value: number, decimals: number): number {
+  const rounded = Number(value.toFixed(decimals));
+  return Math.abs(rounded - value) <= Math.abs(value) * MAX_ROUNDING_SHARE ? rounded : value;
+}
+
+function resolveNumberText(cell: ImportCell, decimalMark: string | null, decimals: number): string {
+  if (typeof cell === "number") return toUnambiguousText(roundFormulaResult(cell, decimals));
   const text = removeCurrencySigns(cell);
+  // The accounting format writes 0 as a dash.
+  if (text === "-") return "0";
   if (SCIENTIFIC.test(text)) return toUnambiguousText(Number(text.replace(",", ".")));
   const [, whole, mark, digits] = TWO_WAY_SHAPE.exec(text) ?? [];
   if (mark === undefined || decimalMark === null) return text;
@@ -44,4 +54,4 @@ export const parseCellNumber = (
   kind: "money" | "quantity",
   decimalMark: string | null,
   { numbers }: Localizer,
-): TypedNumber => numbers.parse(resolveNumberText(cell, decimalMark), kind);
+): TypedNumber => numbers.parse(resolveNumberText(cell, decimalMark, numbers.decimals(kind)), kind);

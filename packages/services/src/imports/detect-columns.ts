@@ -5,17 +5,57 @@ import {
   type ColumnRoles,
   type ImportKind,
 } from "@panetally/contracts/imports/columns";
-import { looksLikePhone } from "@panetally/contracts/search";
-import { matchHeading } from "@panetally/i18n/column-headings";
+import { bareDigits, looksLikePhone } from "@panetally/contracts/search";
+import { matchHeading, type HeadingMatch } from "@panetally/i18n/column-headings";
 
-import { countFilledCells, getCellText, type ImportRow, type ImportTable } from "./table";
+import {
+  countFilledCells,
+  getCellText,
+  type ImportRow,
+  type ImportSheet,
+  type ImportTable,
+} from "./table";
 
 /** The headings are among this many rows at the top. */
 export const HEADING_SEARCH_ROWS = 20;
 
+// One word with a digit in it, such as 12 or GL-004.
+const CODE = /^[^\s\d]*\d\S*$/;
+const CODE_RANK_PENALTY = 1000;
+const MIN_PHONE_DIGITS = 7;
+
+/** A heading such as "Contact" or "Item" may stand over numbers or codes instead of names. */
+function checkNameValues(
+  kind: ImportKind,
+  match: HeadingMatch,
+  values: ReadonlyArray<string>,
+): HeadingMatch | undefined {
+  if (values.length === 0) return match;
+  if (values.every(looksLikePhone)) {
+    const isPhone =
+      kind === "client" && values.every((value) => bareDigits(value).length >= MIN_PHONE_DIGITS);
+    return isPhone ? { role: "phone", rank: 0 } : undefined;
+  }
+  return values.every((value) => CODE.test(value))
+    ? { ...match, rank: match.rank + CODE_RANK_PENALTY }
+    : match;
+}
+
 /** Of several columns that match a role that is not repeatable, the best match gets it. */
-function matchColumns(kind: ImportKind, { cells }: ImportRow): ColumnRoles {
-  const matches = cells.map((cell) => matchHeading(kind, getCellText(cell)));
+function matchColumns(
+  kind: ImportKind,
+  { cells }: ImportRow,
+  rowsBelow: ReadonlyArray<ImportRow>,
+): ColumnRoles {
+  const matches = cells.map((cell, index) => {
+    const match = matchHeading(kind, getCellText(cell));
+    if (match?.role !== "name") return match;
+    return checkNameValues(
+      kind,
+      match,
+      rowsBelow.map((row) => getCellText(row.cells[index])).filter(Boolean),
+    );
+  });
   const bestMatches = new Map<ColumnRole, { rank: number; index: number }>();
   matches.forEach((match, index) => {
     if (match !== undefined && match.rank < (bestMatches.get(match.role)?.rank ?? Infinity))
@@ -47,7 +87,7 @@ function detectColumns(kind: ImportKind, rows: ReadonlyArray<ImportRow>): Detect
   const topRows = rows.slice(0, HEADING_SEARCH_ROWS);
   const tableWidth = Math.max(0, ...topRows.map(countFilledCells));
   const candidates = topRows.map((row, index) => {
-    const roles = matchColumns(kind, row);
+    const roles = matchColumns(kind, row, topRows.slice(index + 1));
     return { index, roles, score: scoreHeadings(row, roles, tableWidth) };
   });
   const [best] = candidates.sort((first, second) => second.score - first.score);
@@ -82,3 +122,12 @@ export function findBestCandidate(
 
 export const createImportTable = (kind: ImportKind, rows: ReadonlyArray<ImportRow>): ImportTable =>
   detectColumns(kind, rows).table;
+
+export const createSheetTable = (
+  kind: ImportKind,
+  sheets: ReadonlyArray<ImportSheet>,
+  sheetIndex: number,
+): ImportTable => ({
+  ...createImportTable(kind, sheets[sheetIndex]?.rows ?? []),
+  workbook: { sheets, sheetIndex },
+});

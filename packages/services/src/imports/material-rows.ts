@@ -27,15 +27,22 @@ const NUMBER_ROLES = ["quantity", "unitCost", "lowStockThreshold"] as const;
 // "84.5 m²": the unit starts at the first letter.
 const QUANTITY_WITH_UNIT = /^([^\p{L}]*\d)\s*([\p{L}㎡].*)$/u;
 
-/** An empty number is 0, and an empty unit is a piece. */
+/** An empty number is 0, and an empty unit is that of the quantity's heading, or a piece. */
 export function createMaterialRowReader(
   table: ImportTable,
   localizer: Localizer,
 ): RowReader<NewMaterial> {
   const validate = createValidator(NewMaterial);
   const matchUnit = createUnitMatcher(localizer.language);
+  const nameIndexes = table.roles.flatMap((role, index) => (role === "name" ? [index] : []));
   const getCell = ({ cells }: ImportRow, role: ColumnRole) =>
     cells[table.roles.indexOf(role)] ?? "";
+
+  // "Quantity (m²)"
+  const quantityHeading = table.hasHeadings
+    ? getCellText(table.rows[0]?.cells[table.roles.indexOf("quantity")])
+    : "";
+  const defaultUnit = matchUnit(/\(([^()]*)\)/.exec(quantityHeading)?.[1] ?? "") ?? "piece";
 
   /** Splits off a unit that follows the quantity, unless the unit column says otherwise. */
   function readQuantityAndUnit(row: ImportRow): { quantity: ImportCell; unit: string } {
@@ -45,7 +52,7 @@ export function createMaterialRowReader(
     const suffixUnit = matchUnit(suffix);
     if (suffixUnit !== undefined && (unit === "" || unit === suffixUnit))
       return { quantity: amount, unit: suffixUnit };
-    return { quantity, unit: unit || "piece" };
+    return { quantity, unit: unit || defaultUnit };
   }
 
   const decimalMark = findDecimalMark(
@@ -53,7 +60,9 @@ export function createMaterialRowReader(
   );
 
   return (row) => {
-    const name = collapseSpaces(getCellText(getCell(row, "name")));
+    const name = collapseSpaces(
+      nameIndexes.map((index) => getCellText(row.cells[index])).join(" "),
+    ).trim();
     const nameProblem = findNameProblem(name);
     if (nameProblem !== null) return { ok: false, name, problem: nameProblem };
     const { quantity, unit } = readQuantityAndUnit(row);

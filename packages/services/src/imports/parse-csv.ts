@@ -22,16 +22,22 @@ function chooseDelimiter(kind: ImportKind, text: string): string {
   return delimiters[findBestCandidate(kind, samples)] ?? ",";
 }
 
-/** Papa reads a quotation mark after a space as text. The first alternative passes over what is already quoted. */
-const removeSpacesBeforeQuotes = (text: string, delimiter: string): string =>
-  text.replace(new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, "gm"), "$1$2");
+/** Papa reads a quotation mark after a space as text, and fails on text after a closing one: "Bob" Smith. */
+const normalizeQuotedCells = (text: string, delimiter: string): string =>
+  text.replace(
+    new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")([^${delimiter}\\n]*)`, "gm"),
+    (_, start: string, quoted: string, rest: string) => {
+      const isPlainText = rest.trim() !== "" && !quoted.includes("\n");
+      return start + (isPlainText ? `"${(quoted + rest).replaceAll('"', '""')}"` : quoted + rest);
+    },
+  );
 
 /** `text` ends its lines with LF. Throws an `ImportFileError`. */
 export function parseCsv(kind: ImportKind, text: string): ImportTable {
   const delimiter = chooseDelimiter(kind, text);
   const rows: Array<ImportRow> = [];
   let number = 0;
-  Papa.parse<Array<string>>(removeSpacesBeforeQuotes(text, delimiter), {
+  Papa.parse<Array<string>>(normalizeQuotedCells(text, delimiter), {
     delimiter,
     newline: "\n",
     step: ({ data: cells, errors }) => {

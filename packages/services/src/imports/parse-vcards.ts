@@ -2,11 +2,13 @@ import type { ColumnRoles } from "@panetally/contracts/imports/columns";
 import { ImportFileError, MAX_IMPORT_ROWS } from "@panetally/contracts/imports/errors";
 import VCard from "vcf";
 
-import { VALUE_SEPARATOR } from "./client-rows";
-import type { ImportRow, ImportTable } from "./table";
+import { VALUE_SEPARATOR, type ImportRow, type ImportTable } from "./table";
 
 const CARD_START = /^BEGIN:VCARD/gim;
 const QUOTED_PRINTABLE_LINE = /^([^:\n]*QUOTED-PRINTABLE[^:\n]*:)((?:.*=\n)*.*)/gim;
+
+// The library ends a property's name at the first colon, even one inside these.
+const QUOTED_PARAMETER = /;(?:LABEL|GEO|TZ)="[^"]*"/gi;
 
 export const isVCardText = (text: string): boolean => /^\s*BEGIN:VCARD/i.test(text);
 
@@ -28,6 +30,14 @@ const unescapeText = (text: string): string =>
 const splitComponents = (value = ""): ReadonlyArray<string> =>
   value.split(/(?<!\\);/).map(unescapeText);
 
+/** Mobiles first, and no fax or pager. */
+function listPhones(properties: ReadonlyArray<VCard.Property>): ReadonlyArray<string> {
+  return properties
+    .filter((property) => !property.is("fax") && !property.is("pager"))
+    .sort((first, second) => Number(second.is("cell")) - Number(first.is("cell")))
+    .map((property) => unescapeText(property.valueOf() || "").replace(/^tel:/, ""));
+}
+
 const ROLES: ColumnRoles = [
   "name",
   "givenName",
@@ -41,7 +51,9 @@ const ROLES: ColumnRoles = [
 
 /** In the order of `ROLES`. Throws for a malformed card. */
 function parseCard(text: string): ReadonlyArray<string> {
-  const { data } = new VCard().parse(decodeQuotedPrintable(text).replaceAll("\n", "\r\n"));
+  const { data } = new VCard().parse(
+    decodeQuotedPrintable(text).replace(QUOTED_PARAMETER, "").replaceAll("\n", "\r\n"),
+  );
   const listValues = (name: string) =>
     [data[name] ?? []].flat().flatMap((property) => property.valueOf() || []);
   const fullName = unescapeText(listValues("fn")[0] ?? "");
@@ -55,9 +67,7 @@ function parseCard(text: string): ReadonlyArray<string> {
     givenName,
     familyName,
     splitComponents(listValues("org")[0])[0] ?? "",
-    listValues("tel")
-      .map((value) => unescapeText(value).replace(/^tel:/, ""))
-      .join(VALUE_SEPARATOR),
+    listPhones([data.tel ?? []].flat()).join(VALUE_SEPARATOR),
     listValues("email").join(VALUE_SEPARATOR),
     addresses[0] ?? "",
     [...listValues("note").map(unescapeText), ...addresses.slice(1)].join("\n"),

@@ -7,7 +7,7 @@ import {
 import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from "fflate";
 import readWorkbook from "read-excel-file/universal";
 
-import { createImportTable, findBestCandidate, HEADING_SEARCH_ROWS } from "./detect-columns";
+import { createSheetTable, findBestCandidate, HEADING_SEARCH_ROWS } from "./detect-columns";
 import { listFilledRows, type ImportCell, type ImportTable } from "./table";
 
 const MAX_XML_BYTES = 5 * MAX_IMPORT_BYTES;
@@ -64,8 +64,18 @@ export async function parseWorkbook(kind: ImportKind, bytes: Uint8Array): Promis
   }
   // The library inflates a large entry in a Worker, which Hermes lacks, so it is given stored entries.
   const sheets = await readWorkbook(zipSync(files, { level: 0 }).buffer);
-  const candidates = sheets
-    .map(({ data }) => listFilledRows(data.map((cells) => cells.map(toImportCell))))
-    .filter((rows) => rows.length > 0);
-  return createImportTable(kind, candidates[findBestCandidate(kind, candidates)] ?? []);
+  const filledSheets = sheets
+    .map(({ sheet, data }) => ({
+      name: sheet,
+      rows: listFilledRows(data.map((cells) => cells.map(toImportCell))),
+    }))
+    .filter(({ rows }) => rows.length > 0);
+  return createSheetTable(
+    kind,
+    filledSheets,
+    findBestCandidate(
+      kind,
+      filledSheets.map(({ rows }) => rows),
+    ),
+  );
 }

@@ -2,7 +2,7 @@ import { createClientIndex, type DuplicateIndex } from "@panetally/contracts/cli
 import type { ClientInput } from "@panetally/contracts/clients/inputs";
 import type { Records } from "@panetally/contracts/entities";
 import type { ImportKind } from "@panetally/contracts/imports/columns";
-import { getNameKey } from "@panetally/contracts/search";
+import { getAccentedNameKey } from "@panetally/contracts/search";
 import type { NewMaterial } from "@panetally/contracts/stock/inputs";
 import type { Material } from "@panetally/contracts/stock/records";
 import type { Localizer } from "@panetally/i18n/localizer";
@@ -40,8 +40,8 @@ const ROWS_PER_REPORT = 100;
 function createMaterialIndex(): DuplicateIndex<Pick<Material, "name">> {
   const keys = new Set<string>();
   return {
-    add: ({ name }) => void keys.add(getNameKey(name)),
-    has: ({ name }) => keys.has(getNameKey(name)),
+    add: ({ name }) => void keys.add(getAccentedNameKey(name)),
+    has: ({ name }) => keys.has(getAccentedNameKey(name)),
   };
 }
 

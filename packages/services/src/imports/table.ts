@@ -10,6 +10,8 @@ export type ImportRow = {
   readonly isUnreadable?: boolean;
 };
 
+export type ImportSheet = { readonly name: string; readonly rows: ReadonlyArray<ImportRow> };
+
 /** A file's rows that are not empty, and how they are to be read. */
 export type ImportTable = {
   readonly kind: ImportKind;
@@ -19,12 +21,20 @@ export type ImportTable = {
   /** Whether the first of `rows` names the columns. */
   readonly hasHeadings: boolean;
   readonly roles: ColumnRoles;
+  /** For a workbook: its sheets that have data, and the one that `rows` are from. */
+  readonly workbook?: { readonly sheets: ReadonlyArray<ImportSheet>; readonly sheetIndex: number };
 };
 
 export const getCellText = (cell: ImportCell | undefined): string => String(cell ?? "").trim();
 
 /** Such as #REF! or #N/A. */
 export const isFormulaError = (text: string): boolean => /^#(?:N\/A|[A-Z/0]+[!?])$/.test(text);
+
+/** Google Contacts puts this between several values in one cell. */
+export const VALUE_SEPARATOR = ":::";
+
+export const splitValues = (text: string): ReadonlyArray<string> =>
+  text.split(VALUE_SEPARATOR).map((value) => value.trim());
 
 export const collapseSpaces = (text: string): string => text.replace(/\s+/g, " ");
 

@@ -36,3 +36,7 @@ test.each([
   const found = findCategories(categories, search, translator("en"));
   expect(found.map(({ name }) => name)).toEqual(names);
 });
+
+test.each(["main-d'œuvre", "doeuvre"])("a name with an apostrophe is found by %j", (search) => {
+  expect(findCategories([{ name: "labour" }], search, translator("fr"))).toHaveLength(1);
+});

@@ -56,6 +56,13 @@ const CASES: ReadonlyArray<
   ["an accepted quote", [acceptQuote], "accepted", 1000_00, 1000_00],
   ["an accepted quote and a date", [acceptQuote, scheduleJob], "scheduled", 1000_00, 1000_00],
   [
+    "an invoice paid in advance",
+    [async ({ run, sendSeparate }) => run(payBalance(await sendSeparate(50_00), DAY))],
+    "paid",
+    50_00,
+    0,
+  ],
+  [
     "a sent deposit",
     [acceptQuote, ({ sendDeposit }) => sendDeposit(300_00)],
     "depositDue",
@@ -140,4 +147,11 @@ test("a job's value follows a change of the currency's decimals", async () => {
   await acceptQuote(billing);
   await billing.run(updateCurrency({ currencySymbol: "¥", currencyDecimals: 0 }));
   expect(await readSummary(billing)).toMatchObject({ price: 1000, unbilled: 1000 });
+});
+
+test("an accepted job without a date is followed up even when it is invoiced in advance", async () => {
+  const billing = await openJobBilling();
+  await acceptQuote(billing);
+  await billing.sendFinal();
+  expect(await billing.readDashboard()).toMatchObject({ unscheduledCount: 1 });
 });

@@ -90,7 +90,10 @@ export function ColumnMatches({ table, onChange }: ColumnMatchesProps): ReactNod
           }))}
           onClose={() => setOpenIndex(null)}
           onPick={(role) =>
-            onChange({ ...table, roles: assignColumnRole(table.roles, openColumn.index, role) })
+            onChange({
+              ...table,
+              roles: assignColumnRole(table.kind, table.roles, openColumn.index, role),
+            })
           }
           title={openColumn.title}
           value={openColumn.role}

@@ -20,6 +20,7 @@ import { toast } from "@/lib/toast-queue";
 
 import { ColumnMatches } from "./column-matches";
 import { PlanSections } from "./plan-sections";
+import { SheetPicker } from "./sheet-picker";
 import { IMPORT_LIST_ROUTES, importPreviewStore, useImportPicker } from "./use-import-picker";
 
 // A smaller file is read again before a progress dialog could be seen.
@@ -80,6 +81,7 @@ function Preview({ table, plan }: ImportPreview): ReactNode {
         <Banner message={t("import.chooseName")} testID="error" tone="warning" />
       )}
       {task.status}
+      <SheetPicker onChange={task.start} table={table} />
       {hasName ? <PlanSections plan={plan} table={table} /> : null}
       {table.source === "spreadsheet" ? (
         <ColumnMatches onChange={task.start} table={table} />

@@ -1,4 +1,4 @@
-import { fold } from "@panetally/contracts/search";
+import { toSearchText } from "@panetally/contracts/search";
 import { recentExpenseDetails } from "@panetally/persistence/queries/expenses";
 import type { ReactNode } from "react";
 
@@ -17,7 +17,9 @@ export function SupplierField({ field }: { readonly field: Field<string> }): Rea
   const typed = useValue(field);
   const suppliers = useQuery(recentExpenseDetails, null).data?.suppliers ?? [];
   const suggestions = suppliers
-    .filter((supplier) => supplier !== typed && fold(supplier).includes(fold(typed)))
+    .filter(
+      (supplier) => supplier !== typed && toSearchText(supplier).includes(toSearchText(typed)),
+    )
     .slice(0, SUGGESTION_COUNT);
   return (
     <TextField

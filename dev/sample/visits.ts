@@ -6,7 +6,7 @@ import type { Visit } from "@panetally/contracts/visits/records";
 import type { Chance } from "./chance";
 import type { Work } from "./jobs";
 
-const START_TIMES = ["08:00", "08:30", "09:00", "13:00"];
+const START_TIMES = ["08:00", "08:30", "09:00"];
 const LONG_JOB_TYPES: ReadonlyArray<JobType> = ["facade", "glassPartition", "railing"];
 const CALL_BACK_AGE = 27;
 
@@ -44,11 +44,12 @@ export function createSampleVisits(
       visits.push(createVisit(job, "survey", today, { startTime: "15:30", durationMinutes: 60 }));
     if (job.scheduledDate !== null) {
       const isLong = job.status === "inProgress" || LONG_JOB_TYPES.includes(job.type);
+      const startTime = job.scheduledDate === today ? "11:00" : chance.pick(START_TIMES);
       const lastDay = addDays(job.scheduledDate, isLong ? 1 : 0);
       visits.push(
         createVisit(job, "fitting", job.scheduledDate, {
           lastDay,
-          startTime: chance.pick(START_TIMES),
+          startTime,
         }),
       );
     }

@@ -119,7 +119,7 @@ journey(
     await searchFor(app, "zebra");
     await app.expectText("figure-stage-quoteSent", "2 · $500.00");
     await app.tap("filter-stage-quoteSent");
-    await expect.poll(() => app.id("row", /Quote sent.*\$250\.00/).count()).toBe(2);
+    await expect.poll(() => app.id("row", /\$250\.00.*Quote sent/).count()).toBe(2);
     expect(await app.id("row").count()).toBe(2);
   },
 );

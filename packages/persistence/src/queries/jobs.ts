@@ -62,7 +62,7 @@ function selectPage({ limit, offset, ...filter }: JobFilter & Page): SQL {
   const openJobs = sql`select 0 as is_closed, ${getSortKey(filter.today)} as sort_key, created_at, seq
     from ${jobs} indexed by jobs_by_status where ${inArray(jobs.status, OPEN_STATUSES)} and ${condition}`;
   const closedJobs = sql`select 1, null, created_at, seq from ${jobs}
-    where ${notInArray(sql`+${jobs.status}`, [...OPEN_STATUSES])} and ${condition}
+    where ${condition} and ${notInArray(sql`+${jobs.status}`, [...OPEN_STATUSES])}
     order by created_at desc, seq desc limit ${rowCount}`;
   return sql`(${openJobs} union all select * from (${closedJobs})
     order by 1, 2, 3 desc, 4 desc limit ${limit} offset ${offset}) as page`;

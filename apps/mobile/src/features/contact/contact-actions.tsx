@@ -71,14 +71,13 @@ export function ContactActions({ client, address }: ContactActionsProps): ReactN
 const styles = StyleSheet.create({
   action: {
     alignItems: "center",
-    flexDirection: "row",
     flexGrow: 1,
-    gap: 8,
     justifyContent: "center",
     maxWidth: "100%",
     minHeight: minimum.control,
-    paddingHorizontal: 8,
+    minWidth: minimum.touch,
+    padding: 8,
   },
   actions: { flexDirection: "row", flexWrap: "wrap" },
-  label: { flexShrink: 1 },
+  label: { textAlign: "center" },
 });

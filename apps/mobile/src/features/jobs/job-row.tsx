@@ -3,11 +3,15 @@ import type { Localizer } from "@panetally/i18n/localizer";
 import type { JobRow } from "@panetally/persistence/queries/jobs";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
-import { dotted, Row } from "@/components/ui/row";
-import { Amount } from "@/components/ui/text";
+import { Split } from "@/components/ui/layout";
+import { Press } from "@/components/ui/press";
+import { dotted } from "@/components/ui/row";
+import { Amount, Text } from "@/components/ui/text";
 import { JobBadge } from "@/features/job-form/job-badge";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { GUTTER } from "@/theme/tokens";
 
 type JobListRowProps = {
   readonly job: JobRow;
@@ -35,27 +39,33 @@ export function JobListRow({ job, withClient = true, onOpen }: JobListRowProps):
   const { t } = localizer;
   // The chip already says "In progress" or "Cancelled".
   const stage = job.stage !== job.status && t(`jobs.stageNames.${job.stage}`);
+  const openJob = (): void => {
+    onOpen?.();
+    router.navigate(`/jobs/${job.id}`);
+  };
+  const whereLine = dotted(withClient && job.clientName, job.street);
+  const dateLines = listDateLines(job, localizer).filter(Boolean).join("\n");
+  // Unlike in `Row`, the value and the chip do not narrow the other lines.
   return (
-    <Row
-      details={[
-        dotted(withClient && job.clientName, job.street),
-        dotted(stage, t(`jobs.types.${job.type}`)),
-        ...listDateLines(job, localizer),
-      ]}
-      mark={null}
-      onPress={() => {
-        onOpen?.();
-        router.navigate(`/jobs/${job.id}`);
-      }}
-      end={
-        <>
-          {job.price === 0 ? null : <Amount value={job.price} variant="strong" />}
-          <JobBadge status={job.status} />
-        </>
-      }
-      testID="row"
-      title={job.title}
-      variant="record"
-    />
+    <Press onPress={openJob} style={styles.row} testID="row">
+      <Split end={job.price === 0 ? null : <Amount value={job.price} variant="strong" />}>
+        <Text variant="strong">{job.title}</Text>
+      </Split>
+      {whereLine ? (
+        <Text tone="neutral" variant="small">
+          {whereLine}
+        </Text>
+      ) : null}
+      <Split end={<JobBadge status={job.status} />}>
+        <Text variant="small">{dotted(stage, t(`jobs.types.${job.type}`))}</Text>
+      </Split>
+      {dateLines ? (
+        <Text tone="neutral" variant="small">
+          {dateLines}
+        </Text>
+      ) : null}
+    </Press>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: GUTTER, paddingVertical: 12 } });

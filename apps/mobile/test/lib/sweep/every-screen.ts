@@ -1,7 +1,6 @@
 import type { Language } from "@panetally/contracts/languages";
 import { expect } from "vitest";
 
-import { readImportCase } from "../../../../../packages/services/test/lib/imports";
 import type { App } from "../app";
 import { chooseBackup, confirmRestore, sampleZip } from "../backup";
 import { getRoute, ROUTES } from "../routes";
@@ -225,7 +224,13 @@ async function inspectDiary(
 async function inspectImport({ app, see, visit }: Tour) {
   await visit("import-without-file", "/clients/import");
   await app.navigate("/inventory");
-  await chooseBackup(app, readImportCase("materials-es.csv"), "action-import");
+  await chooseBackup(
+    app,
+    Buffer.from(
+      "Name,Quantity,Cost,Shelf\nMirror 3 mm,12,1250000,A\nmirror 3mm,1,1,B\nPutty,some,4,C",
+    ),
+    "action-import",
+  );
   await app.id("confirm").waitFor();
   await see("import-preview");
 }

@@ -11,13 +11,13 @@ export const formatVisitTitle = (
   { t }: Localizer,
 ): string => t("common.labelled", { label: t(`visits.kinds.${kind}`), value: title });
 
-export const formatVisitDays = (
+const formatVisitDays = (
   { firstDay, lastDay }: VisitTiming,
   { format }: Localizer,
 ): string => [...new Set([firstDay, lastDay])].map(format.dayWithWeekday).join(" – ");
 
 /** Null for a visit without a start time. */
-export function formatVisitTimes(
+function formatVisitTimes(
   { startTime, durationMinutes }: VisitTiming,
   { format }: Localizer,
 ): string | null {

@@ -7,7 +7,7 @@ export type VisitTiming = Pick<Visit, "firstDay" | "lastDay" | "startTime" | "du
 /** For a visit that has a start time and no duration. */
 export const DEFAULT_DURATION_MINUTES = 60;
 
-export const isVisitOnDay = ({ firstDay, lastDay }: VisitTiming, day: Day): boolean =>
+const isVisitOnDay = ({ firstDay, lastDay }: VisitTiming, day: Day): boolean =>
   firstDay <= day && day <= lastDay;
 
 /** Keeps the number of days. */

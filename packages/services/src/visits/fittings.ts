@@ -9,7 +9,7 @@ import * as Effect from "effect/Effect";
 import { failValidation, getRecordOrFail, type Action } from "../action";
 import { newId, now } from "../environment";
 
-export const listFittings = (
+const listFittings = (
   transaction: Transaction,
   jobId: JobId,
 ): Action<ReadonlyArray<Visit>> => transaction.list("visit", { jobId, kind: "fitting" });

@@ -11,10 +11,8 @@ export const formatVisitTitle = (
   { t }: Localizer,
 ): string => t("common.labelled", { label: t(`visits.kinds.${kind}`), value: title });
 
-const formatVisitDays = (
-  { firstDay, lastDay }: VisitTiming,
-  { format }: Localizer,
-): string => [...new Set([firstDay, lastDay])].map(format.dayWithWeekday).join(" – ");
+const formatVisitDays = ({ firstDay, lastDay }: VisitTiming, { format }: Localizer): string =>
+  [...new Set([firstDay, lastDay])].map(format.dayWithWeekday).join(" – ");
 
 /** Null for a visit without a start time. */
 function formatVisitTimes(

@@ -9,10 +9,8 @@ import * as Effect from "effect/Effect";
 import { failValidation, getRecordOrFail, type Action } from "../action";
 import { newId, now } from "../environment";
 
-const listFittings = (
-  transaction: Transaction,
-  jobId: JobId,
-): Action<ReadonlyArray<Visit>> => transaction.list("visit", { jobId, kind: "fitting" });
+const listFittings = (transaction: Transaction, jobId: JobId): Action<ReadonlyArray<Visit>> =>
+  transaction.list("visit", { jobId, kind: "fitting" });
 
 const UNTIMED = { startTime: null, durationMinutes: null, reminder: null, note: null } as const;
 

@@ -1,16 +1,11 @@
-import {
-  COLUMN_ROLES,
-  type ColumnRole,
-  type ImportKind,
-} from "@panetally/contracts/imports/columns";
-import { fold } from "@panetally/contracts/search";
-
-import { once } from "./once";
+import type { ColumnRole } from "@panetally/contracts/imports/columns";
 
 /** Headings separated by `|`, in all ten languages. An earlier one is the better match. */
 type Headings = string;
 
-const CLIENT_HEADINGS: Partial<Record<ColumnRole, Headings>> = {
+export type HeadingsByRole = Partial<Record<ColumnRole, Headings>>;
+
+export const CLIENT_HEADINGS: HeadingsByRole = {
   name: [
     "client name|customer name|display name|name|client|customer|full name|contact name|contact|party name|party",
     "nom du client|nom complet|nom et prénom|nom|nombre del cliente|nombre completo|nombre y apellidos|nombre|cliente|contacto",
@@ -52,7 +47,7 @@ const CLIENT_HEADINGS: Partial<Record<ColumnRole, Headings>> = {
     "notes|note|public notes|private notes|comments|comment|remarks|remarques|commentaire|commentaires|notas|nota|observaciones|备注|メモ|備考|메모|비고|नोट|टिप्पणी|catatan|keterangan|ghi chú",
 };
 
-const MATERIAL_HEADINGS: Partial<Record<ColumnRole, Headings>> = {
+export const MATERIAL_HEADINGS: HeadingsByRole = {
   name: [
     "material name|item name|product name|product/service name|product/service|name|nom|nombre|désignation|nama barang|nama bahan|nama|tên vật tư|tên hàng|tên",
     "材料名称|品名|名称|商品名称|資材名|商品名|材料名|名前|자재명|품명|품목명|이름|सामान का नाम|नाम",
@@ -76,74 +71,3 @@ const MATERIAL_HEADINGS: Partial<Record<ColumnRole, Headings>> = {
     "库存预警值|最低库存|安全库存|発注の目安|発注点|最低在庫|재고 부족 기준|안전 재고|최소 재고|कम स्टॉक की सीमा|न्यूनतम स्टॉक|stok minimum|tồn tối thiểu",
   ].join("|"),
 };
-
-// The words that address books put around a heading: "Phone 1 - Value", "Home Street".
-const QUALIFIERS =
-  /^(?:home|business|work|billing|shipping|service|primary|main|other|client|customer|contact|po|sa)|value$|s$/g;
-const MOBILE_WORDS =
-  /mobile|^cell|portable|movil|^celular|whatsapp|hp$|didong|手机|携帯|휴대|핸드폰|मोबाइल/;
-const PHONE_WORDS = /phone|^tel/;
-// "Phone 1 - Label" and "Mobile fax" hold no number to call.
-const NOT_A_NUMBER_WORDS = /label|type|fax|phonetic|copie/;
-
-/** Without case, accents, punctuation, numbering, or a remark in brackets. */
-const toHeadingKey = (heading: string): string =>
-  fold(heading).replace(/\(.*?\)|[^\p{L}\p{M}]/gu, "");
-
-export type HeadingMatch = { readonly role: ColumnRole; readonly rank: number };
-
-function indexHeadings(
-  kind: ImportKind,
-  headings: Partial<Record<ColumnRole, Headings>>,
-): ReadonlyMap<string, HeadingMatch> {
-  return new Map(
-    COLUMN_ROLES[kind].flatMap((role) =>
-      (headings[role]?.split("|") ?? []).map(
-        (heading, rank) => [toHeadingKey(heading), { role, rank }] as const,
-      ),
-    ),
-  );
-}
-
-const INDEXES = {
-  client: once(() => indexHeadings("client", CLIENT_HEADINGS)),
-  material: once(() => indexHeadings("material", MATERIAL_HEADINGS)),
-};
-
-const MAX_HEADING_LENGTH = 100;
-
-/** A lower `rank` is a better match for its role. */
-export function matchHeading(kind: ImportKind, heading: string): HeadingMatch | undefined {
-  const [index, key] = [INDEXES[kind](), toHeadingKey(heading.slice(0, MAX_HEADING_LENGTH))];
-  const match = index.get(key) ?? index.get(key.replace(QUALIFIERS, ""));
-  // "Customer #" and "Stock #" hold ids.
-  if (/[#№]/.test(heading) && match?.role !== "phone" && match?.role !== "taxNumber")
-    return undefined;
-  const isPhone =
-    kind === "client" &&
-    (PHONE_WORDS.test(key) || MOBILE_WORDS.test(key)) &&
-    !NOT_A_NUMBER_WORDS.test(key);
-  return match ?? (isPhone ? { role: "phone", rank: 0 } : undefined);
-}
-
-export const isMobileHeading = (heading: string): boolean =>
-  MOBILE_WORDS.test(toHeadingKey(heading));
-
-/** Equal for the columns of one address: "Home Street" and "Home City", or "Address 2 - Street" and "Address 2 - City". */
-export const getAddressGroup = (heading: string): string =>
-  /^(?:home|business|work|billing|shipping|service|other|address \d+ -)|^(?:po|sa)(?=address|city|postal)/i
-    .exec(heading)?.[0]
-    .toLowerCase() ?? "";
-
-const getTotalKeys = once(
-  () =>
-    new Set(
-      "total|totals|total value|grand total|subtotal|total général|合计|总计|合計|小計|합계|총계|कुल|jumlah|tổng|tổng cộng"
-        .split("|")
-        .map(toHeadingKey),
-    ),
-);
-
-/** Whether `name` labels a row of sums. */
-export const isTotalLabel = (name: string): boolean =>
-  getTotalKeys().has(toHeadingKey(name.replace(/[:：].*/, ""))) && !/^[^:：]*\d/.test(name);

@@ -1,11 +1,10 @@
 import * as Schema from "effect/Schema";
 
 import { VisitId } from "../ids";
-import { rule } from "../validation";
-import { Visit } from "./records";
+import { endsAfterStart, Visit } from "./records";
 
 export const VisitInput = Schema.Struct({ ...Visit.fields, id: Schema.NullOr(VisitId) }).check(
-  rule("beforeFirstDay", ({ firstDay, lastDay }) => lastDay >= firstDay, { at: "lastDay" }),
+  endsAfterStart,
 );
 export type VisitInput = typeof VisitInput.Type;
 

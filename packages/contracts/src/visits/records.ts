@@ -9,6 +9,12 @@ import { rule } from "../validation";
 import { VISIT_KINDS } from "./kinds";
 import { REMINDERS } from "./reminders";
 
+export const endsAfterStart = rule<{ readonly firstDay: Day; readonly lastDay: Day }>(
+  "beforeFirstDay",
+  ({ firstDay, lastDay }) => lastDay >= firstDay,
+  { at: "lastDay" },
+);
+
 export const Visit = Schema.Struct({
   id: VisitId,
   jobId: JobId,
@@ -21,5 +27,5 @@ export const Visit = Schema.Struct({
   durationMinutes: Schema.NullOr(wholeNumber(1, MINUTES_PER_DAY)),
   reminder: Schema.NullOr(Schema.Literals(REMINDERS)),
   note: Note,
-}).check(rule("beforeFirstDay", ({ firstDay, lastDay }) => lastDay >= firstDay, { at: "lastDay" }));
+}).check(endsAfterStart);
 export type Visit = typeof Visit.Type;

@@ -10,10 +10,10 @@ import { materials } from "@panetally/db/tables/stock";
 import { and, eq, lt, sql } from "drizzle-orm";
 
 import type { Query } from "../query";
+import { agenda, type Agenda } from "./agenda";
 import { IS_OWED, paidIn } from "./conditions";
 import { exactSumIn, onlyRow } from "./fragments";
 import { matchFollowUp } from "./job-conditions";
-import { agenda, type Agenda } from "./visits";
 
 export type DashboardFigures = {
   readonly jobCounts: Readonly<Record<JobStatus, number>>;

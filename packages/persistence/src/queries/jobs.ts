@@ -1,7 +1,7 @@
 import type { Day } from "@panetally/contracts/days";
 import type { Job, JobType } from "@panetally/contracts/jobs/records";
 import { OPEN_STATUSES, type JobStatus } from "@panetally/contracts/jobs/status";
-import { JOB_STAGES, type JobStage, type JobSummary } from "@panetally/contracts/jobs/summary";
+import type { JobStage, JobSummary } from "@panetally/contracts/jobs/summary";
 import type { Money } from "@panetally/contracts/numbers";
 import type { Visit } from "@panetally/contracts/visits/records";
 import { clients } from "@panetally/db/tables/clients";
@@ -35,12 +35,15 @@ export type JobFilter = {
 };
 
 // `~` sorts after every day and every time.
+const getVisitOrder = (today: Day) =>
+  sql`max(${visits.firstDay}, ${today}) || coalesce(${visits.startTime}, '~')`;
+
 const selectNextVisit = (columns: SQL, today: Day) =>
   sql`(select ${columns} from ${visits} where ${visits.jobId} = ${jobs.id} and ${matchVisitsFrom(today)}
-    order by max(${visits.firstDay}, ${today}), coalesce(${visits.startTime}, '~') limit 1)`;
+    order by ${getVisitOrder(today)} limit 1)`;
 
 const getSortKey = (today: Day) =>
-  sql`coalesce(${selectNextVisit(sql`max(first_day, ${today}) || coalesce(start_time, '~')`, today)}, '~')`;
+  sql`coalesce(${selectNextVisit(getVisitOrder(today), today)}, '~')`;
 
 const matchFilter = ({ today, search, status, stage, followUp, type, clientId }: JobFilter) =>
   and(
@@ -101,14 +104,12 @@ export type StageTotal = {
   readonly total: Money;
 };
 
-/** The stages that have jobs, in the order of `JOB_STAGES`. */
+/** The stages that have jobs, in no particular order. */
 export const stageTotals: Query<null, ReadonlyArray<StageTotal>> = {
   reads: ["job", "quote", "invoice"],
-  run: async (db) => {
-    const rows = await db
+  run: (db) =>
+    db
       .select({ stage: jobs.stage, jobCount: count(), total: exactSum(jobs.price) })
       .from(jobs)
-      .groupBy(jobs.stage);
-    return JOB_STAGES.flatMap((stage) => rows.filter((row) => row.stage === stage));
-  },
+      .groupBy(jobs.stage),
 };

@@ -1,13 +1,12 @@
-import { addDays, type Day } from "@panetally/contracts/days";
+import type { Day } from "@panetally/contracts/days";
 import type { JobId } from "@panetally/contracts/ids";
 import type { Job } from "@panetally/contracts/jobs/records";
 import type { Period } from "@panetally/contracts/reports/periods";
 import type { Visit } from "@panetally/contracts/visits/records";
-import { listVisitsOnDay, type DayVisit } from "@panetally/contracts/visits/schedule";
 import { clients } from "@panetally/db/tables/clients";
 import { jobs } from "@panetally/db/tables/jobs";
 import { visits } from "@panetally/db/tables/visits";
-import { and, desc, eq, gte, isNotNull, lte, sql, type SQL } from "drizzle-orm";
+import { and, eq, gte, isNotNull, lte, sql, type SQL } from "drizzle-orm";
 
 import type { Query, Sql } from "../query";
 import { getRecordColumns } from "../sqlite/tables";
@@ -23,7 +22,8 @@ export type JobHeading = Pick<Job, "title" | "status"> & {
 /** `lastDay` is earlier than the stored one if the job was completed during its fitting. */
 export type VisitRow = Visit & JobHeading;
 
-const getHeadingColumns = () => ({
+// oxlint-disable-next-line typescript/explicit-module-boundary-types -- Drizzle infers the columns
+export const getHeadingColumns = () => ({
   jobId: jobs.id,
   title: jobs.title,
   status: jobs.status,
@@ -68,46 +68,4 @@ export const remindedVisits: Query<{ readonly today: Day }, ReadonlyArray<VisitR
       db,
       and(matchVisitsFrom(today), gte(visits.firstDay, today), isNotNull(visits.reminder)),
     ),
-};
-
-/** One job's work on one day. A job that is only in progress has no visits. */
-export type AgendaItem = JobHeading & { readonly visits: ReadonlyArray<DayVisit<VisitRow>> };
-
-function listAgendaItems(
-  periodVisits: ReadonlyArray<VisitRow>,
-  day: Day,
-): ReadonlyArray<AgendaItem> {
-  const items = new Map<JobId, AgendaItem>();
-  for (const visit of listVisitsOnDay(periodVisits, day))
-    items.set(visit.jobId, {
-      ...visit,
-      visits: [...(items.get(visit.jobId)?.visits ?? []), visit],
-    });
-  return [...items.values()];
-}
-
-export type Agenda = Readonly<Record<"today" | "tomorrow", ReadonlyArray<AgendaItem>>>;
-
-/** A job is today's if a visit covers today, or if it is in progress. */
-export const agenda: Query<{ readonly today: Day }, Agenda> = {
-  reads: visitsInPeriod.reads,
-  run: async (db, { today }) => {
-    const tomorrow = addDays(today, 1);
-    const periodVisits = await visitsInPeriod.run(db, { from: today, to: tomorrow });
-    const jobsInProgress = await db
-      .select(getHeadingColumns())
-      .from(jobs)
-      .innerJoin(clients, eq(clients.id, jobs.clientId))
-      .where(eq(jobs.status, "inProgress"))
-      .orderBy(desc(jobs.createdAt), desc(jobs.seq));
-    const visitedItems = listAgendaItems(periodVisits, today);
-    const visitedIds = new Set(visitedItems.map(({ jobId }) => jobId));
-    const unvisitedItems = jobsInProgress
-      .filter(({ jobId }) => !visitedIds.has(jobId))
-      .map((job) => ({ ...job, visits: [] }));
-    return {
-      today: [...visitedItems, ...unvisitedItems],
-      tomorrow: listAgendaItems(periodVisits, tomorrow),
-    };
-  },
 };

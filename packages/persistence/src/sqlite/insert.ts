@@ -1,15 +1,13 @@
 import type { Entity, Records } from "@panetally/contracts/entities";
 import type { UnknownRecord } from "@panetally/contracts/field-types";
-import { jobs } from "@panetally/db/tables/jobs";
 import { getColumns, getTableName } from "drizzle-orm";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 
 import type { Connection } from "../connection";
 import { filterDocuments } from "../constraints";
 import { batchesOf } from "./batches";
-import { SUMMARY_COLUMNS } from "./job-summaries";
 import { createLineRows } from "./lines";
-import { DOCUMENT_TABLES, getDerivedColumns, getTable } from "./tables";
+import { DOCUMENT_TABLES, getDerivedColumns, getSummaryColumns, getTable } from "./tables";
 
 /** What an insert does if a row with the same id exists. */
 type ConflictAction = "fail" | "update";
@@ -18,10 +16,13 @@ type ConflictAction = "fail" | "update";
  * Binds each batch as one JSON array. Drizzle's multi-row insert binds every value separately, which
  * takes longer than SQLite takes to store the rows.
  */
-function createInsertSql(table: SQLiteTable, onConflict: ConflictAction): string {
-  const omittedFields = table === jobs ? ["seq", ...SUMMARY_COLUMNS] : ["seq"];
+function createInsertSql(
+  table: SQLiteTable,
+  onConflict: ConflictAction,
+  omittedFields: ReadonlyArray<string>,
+): string {
   const columns = Object.entries(getColumns(table)).filter(
-    ([field]) => !omittedFields.includes(field),
+    ([field]) => field !== "seq" && !omittedFields.includes(field),
   );
   const names = columns.map(([, { name }]) => `"${name}"`);
   // `->>` yields 1 or 0 for a boolean, and JSON text for an object or an array.
@@ -47,9 +48,10 @@ async function insertRows(
   table: SQLiteTable,
   rows: ReadonlyArray<UnknownRecord>,
   onConflict: ConflictAction,
+  omittedFields: ReadonlyArray<string> = [],
 ): Promise<void> {
   const key = `${getTableName(table)} ${onConflict}`;
-  const sql = insertSqlCache.get(key) ?? createInsertSql(table, onConflict);
+  const sql = insertSqlCache.get(key) ?? createInsertSql(table, onConflict, omittedFields);
   insertSqlCache.set(key, sql);
   for (const batch of batchesOf(rows)) await connection.run(sql, [JSON.stringify(batch)]);
 }
@@ -74,7 +76,13 @@ export async function insertRecords<Kind extends Entity>(
   records: ReadonlyArray<Records[Kind]>,
   onConflict: ConflictAction,
 ): Promise<void> {
-  await insertRows(connection, getTable(entity), addDerivedColumns(entity, records), onConflict);
+  await insertRows(
+    connection,
+    getTable(entity),
+    addDerivedColumns(entity, records),
+    onConflict,
+    getSummaryColumns(entity),
+  );
   const lineTable = DOCUMENT_TABLES[entity]?.lines;
   if (lineTable === undefined) return;
   await insertRows(connection, lineTable, filterDocuments(records).flatMap(createLineRows), "fail");

@@ -13,9 +13,6 @@ import type { Connection, SqlValue } from "../connection";
 import { batchesOf } from "./batches";
 import { updateRowsBySeq } from "./update-rows";
 
-/** Columns that follow from a job together with its documents. An insert leaves them alone. */
-export const SUMMARY_COLUMNS = ["stage", "price", "unbilled"] as const;
-
 // A draft's `total` stops at 0, so its `groups` give what its deductions exceed its price by.
 const SELECT_FACTS = `
   SELECT job.seq, job.stage, job.price, job.unbilled, job.status, job.scheduled_date, job.needs_invoice, job.is_no_charge,

@@ -27,7 +27,6 @@ import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import { memoize } from "effect/Function";
 import * as Struct from "effect/Struct";
 
-import { SUMMARY_COLUMNS } from "./job-summaries";
 import { SEARCH_COLUMNS } from "./search-columns";
 
 /** A record field that has no column in its table fails the type check here. */
@@ -53,10 +52,22 @@ const TABLES = {
 type Tables = typeof TABLES;
 
 type Row<Kind extends Entity> = Tables[Kind]["$inferSelect"];
-type SummaryColumn = (typeof SUMMARY_COLUMNS)[number];
+
+/** Columns that follow from a record together with others, and are written just before the commit. */
+const SUMMARY_COLUMNS = { job: ["stage", "price", "unbilled"] } as const;
+
+type SummaryColumn<Kind extends Entity> = Kind extends keyof typeof SUMMARY_COLUMNS
+  ? (typeof SUMMARY_COLUMNS)[Kind][number]
+  : never;
+
+export function getSummaryColumns(entity: Entity): ReadonlyArray<string> {
+  const columns: Partial<Record<Entity, ReadonlyArray<string>>> = SUMMARY_COLUMNS;
+  return columns[entity] ?? [];
+}
+
 type DerivedColumn<Kind extends Entity> = Exclude<
   keyof Row<Kind>,
-  keyof Records[Kind] | "seq" | SummaryColumn
+  keyof Records[Kind] | "seq" | SummaryColumn<Kind>
 >;
 
 /** A column that is neither a record field nor calculated here fails the type check. */
@@ -120,12 +131,16 @@ export const DOCUMENT_TABLES: Readonly<Partial<Record<Entity, DocumentTables>>> 
 
 type RecordColumns<Kind extends Entity> = Omit<
   Tables[Kind]["_"]["columns"],
-  DerivedColumn<Kind> | "seq" | SummaryColumn
+  DerivedColumn<Kind> | "seq" | SummaryColumn<Kind>
 >;
 
 /** Selecting these gives the record as it was saved, except for a document's lines. */
 export function getRecordColumns<Kind extends Entity>(entity: Kind): RecordColumns<Kind> {
-  const storageColumns = ["seq", ...SUMMARY_COLUMNS, ...Object.keys(getDerivedColumns(entity))];
+  const storageColumns = [
+    "seq",
+    ...getSummaryColumns(entity),
+    ...Object.keys(getDerivedColumns(entity)),
+  ];
   return Struct.omit(
     getColumns<SQLiteTable>(getTable(entity)),
     storageColumns,

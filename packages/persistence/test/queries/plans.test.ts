@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 
+import { agenda } from "../../src/queries/agenda";
 import { clientDetail, clientList } from "../../src/queries/clients";
 import { dashboardFigures } from "../../src/queries/dashboard";
 import { invoiceDetail } from "../../src/queries/documents";
@@ -10,7 +11,7 @@ import { lineSuggestions } from "../../src/queries/line-suggestions";
 import { clientAccount } from "../../src/queries/payments";
 import { quoteList } from "../../src/queries/quotes";
 import { materialChoices } from "../../src/queries/stock";
-import { agenda, visitsInPeriod } from "../../src/queries/visits";
+import { visitsInPeriod } from "../../src/queries/visits";
 import type { Query } from "../../src/query";
 import { aClient, aJob, anInvoice, aQuote } from "../lib/builders";
 import { queryable } from "../lib/queryable";

@@ -2,8 +2,8 @@ import type { Job } from "@panetally/contracts/jobs/records";
 import type { Visit } from "@panetally/contracts/visits/records";
 import { expect, test } from "vitest";
 
+import { agenda } from "../../src/queries/agenda";
 import { jobList } from "../../src/queries/jobs";
-import { agenda } from "../../src/queries/visits";
 import { aClient, aJob, createVisit } from "../lib/builders";
 import { queryable } from "../lib/queryable";
 

@@ -1,4 +1,4 @@
-import { getAddressGroup } from "@panetally/i18n/column-headings";
+import { getAddressGroup } from "@panetally/i18n/match-heading";
 
 import { collapseSpaces, splitValues } from "./table";
 

@@ -3,8 +3,8 @@ import type { ColumnRole, ColumnRoles } from "@panetally/contracts/imports/colum
 import type { Language } from "@panetally/contracts/languages";
 import { restorePhonePrefix } from "@panetally/contracts/phone-numbers";
 import { createValidator } from "@panetally/contracts/validation";
-import { isMobileHeading } from "@panetally/i18n/column-headings";
 import type { Localizer } from "@panetally/i18n/localizer";
+import { isMobileHeading } from "@panetally/i18n/match-heading";
 
 import { listAddresses } from "./client-address";
 import { findNameProblem, toRowResult, type RowReader } from "./row-problems";

@@ -6,7 +6,7 @@ import {
   type ImportKind,
 } from "@panetally/contracts/imports/columns";
 import { bareDigits, looksLikePhone } from "@panetally/contracts/search";
-import { matchHeading, type HeadingMatch } from "@panetally/i18n/column-headings";
+import { matchHeading, type HeadingMatch } from "@panetally/i18n/match-heading";
 
 import {
   countFilledCells,

@@ -1,4 +1,4 @@
-import type { ColumnRoles } from "@panetally/contracts/imports/columns";
+import { COLUMN_ROLES } from "@panetally/contracts/imports/columns";
 import { ImportFileError, MAX_IMPORT_ROWS } from "@panetally/contracts/imports/errors";
 import VCard from "vcf";
 
@@ -38,18 +38,7 @@ function listPhones(properties: ReadonlyArray<VCard.Property>): ReadonlyArray<st
     .map((property) => unescapeText(property.valueOf() || "").replace(/^tel:/, ""));
 }
 
-const ROLES: ColumnRoles = [
-  "name",
-  "givenName",
-  "familyName",
-  "company",
-  "phone",
-  "email",
-  "address",
-  "notes",
-];
-
-/** In the order of `ROLES`. Throws for a malformed card. */
+/** In the order of `COLUMN_ROLES.client`. Throws for a malformed card. */
 function parseCard(text: string): ReadonlyArray<string> {
   const { data } = new VCard().parse(
     decodeQuotedPrintable(text).replace(QUOTED_PARAMETER, "").replaceAll("\n", "\r\n"),
@@ -62,16 +51,18 @@ function parseCard(text: string): ReadonlyArray<string> {
   const addresses = listValues("adr").map((value) =>
     splitComponents(value).filter(Boolean).join(", "),
   );
-  return [
-    fullName,
+  const cells = {
+    name: fullName,
     givenName,
     familyName,
-    splitComponents(listValues("org")[0])[0] ?? "",
-    listPhones([data.tel ?? []].flat()).join(VALUE_SEPARATOR),
-    listValues("email").join(VALUE_SEPARATOR),
-    addresses[0] ?? "",
-    [...listValues("note").map(unescapeText), ...addresses.slice(1)].join("\n"),
-  ];
+    company: splitComponents(listValues("org")[0])[0] ?? "",
+    phone: listPhones([data.tel ?? []].flat()).join(VALUE_SEPARATOR),
+    email: listValues("email").join(VALUE_SEPARATOR),
+    address: addresses[0] ?? "",
+    taxNumber: "",
+    notes: [...listValues("note").map(unescapeText), ...addresses.slice(1)].join("\n"),
+  };
+  return COLUMN_ROLES.client.map((role) => cells[role]);
 }
 
 function createCardRow(text: string, index: number): ImportRow {
@@ -87,5 +78,11 @@ export function parseVCards(text: string): ImportTable {
   const cards = text.trim().split(CARD_START).slice(1);
   if (cards.length > MAX_IMPORT_ROWS) throw new ImportFileError({ reason: "tooManyRows" });
   const rows = cards.map((card, index) => createCardRow(`BEGIN:VCARD${card}`, index));
-  return { kind: "client", source: "contacts", rows, hasHeadings: false, roles: ROLES };
+  return {
+    kind: "client",
+    source: "contacts",
+    rows,
+    hasHeadings: false,
+    roles: COLUMN_ROLES.client,
+  };
 }

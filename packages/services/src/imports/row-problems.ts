@@ -1,7 +1,7 @@
 import type { ColumnRole, ImportKind } from "@panetally/contracts/imports/columns";
 import type { Checked } from "@panetally/contracts/validation";
-import { isTotalLabel } from "@panetally/i18n/column-headings";
 import type { Localizer } from "@panetally/i18n/localizer";
+import { isTotalLabel } from "@panetally/i18n/match-heading";
 import { describeProblem, type FieldProblem } from "@panetally/i18n/problem-text";
 
 import { isFormulaError, type ImportRow } from "./table";

@@ -1,12 +1,12 @@
 import { expect, test } from "vitest";
 
+import { createInvoiceReminder, createQuoteReminder } from "../../src/documents/client-messages";
 import {
   createCreditNoteView,
   createReceiptView,
   createStatementView,
 } from "../../src/documents/ledger-views";
 import type { Labelled } from "../../src/documents/page-view";
-import { createInvoiceReminder, createQuoteReminder } from "../../src/documents/reminder";
 import { documentLocalizer } from "../../src/documents/sources";
 import { createInvoiceView, createQuoteView } from "../../src/documents/view";
 import { documentLine, ledgerSources, sources, withInvoice } from "../lib/document-sources";

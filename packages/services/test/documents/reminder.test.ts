@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { createInvoiceReminder } from "../../src/documents/reminder";
+import { createInvoiceReminder } from "../../src/documents/client-messages";
 import { HOSTILE_NAME, sources, withInvoice } from "../lib/document-sources";
 
 test("a reminder gives the number, the amount, the due date and today's way to pay", () => {

@@ -1,7 +1,7 @@
 import { assignColumnRole, COLUMN_ROLES, IMPORT_KINDS } from "@panetally/contracts/imports/columns";
 import { LANGUAGES } from "@panetally/contracts/languages";
-import { matchHeading } from "@panetally/i18n/column-headings";
 import { createLocalizer } from "@panetally/i18n/localizer";
+import { matchHeading } from "@panetally/i18n/match-heading";
 import { expect, test } from "vitest";
 
 import { planImport } from "../../src/imports/plan-import";

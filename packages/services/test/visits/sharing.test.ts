@@ -5,7 +5,7 @@ import ICAL from "ical.js";
 import { afterEach, describe, expect, test, vi } from "vitest";
 
 import { aClient, aJob, createVisit } from "../../../persistence/test/lib/builders";
-import { createVisitConfirmation } from "../../src/documents/reminder";
+import { createVisitConfirmation } from "../../src/documents/client-messages";
 import { renderCalendarFile } from "../../src/visits/calendar-file";
 import { listVisitNotifications } from "../../src/visits/notifications";
 import { LOCAL_DEFAULTS } from "../lib/device";

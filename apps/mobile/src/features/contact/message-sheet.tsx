@@ -1,6 +1,6 @@
 import type { Client } from "@panetally/contracts/clients/records";
 import { extractPhoneNumber, toInternationalNumber } from "@panetally/contracts/phone-numbers";
-import { createGreeting } from "@panetally/services/documents/reminder";
+import { createGreeting } from "@panetally/services/documents/client-messages";
 import type { ReactNode } from "react";
 
 import { ActionSheet } from "@/components/ui/action-sheet";

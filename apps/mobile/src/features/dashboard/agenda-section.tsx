@@ -1,5 +1,5 @@
 import type { Day } from "@panetally/contracts/days";
-import type { AgendaItem } from "@panetally/persistence/queries/visits";
+import type { AgendaItem } from "@panetally/persistence/queries/agenda";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 

@@ -1,7 +1,7 @@
 import { addDays, type Day } from "@panetally/contracts/days";
 import { JOB_STATUSES } from "@panetally/contracts/jobs/status";
+import type { Agenda } from "@panetally/persistence/queries/agenda";
 import { dashboard, type DashboardFigures } from "@panetally/persistence/queries/dashboard";
-import type { Agenda } from "@panetally/persistence/queries/visits";
 import type { ReactNode } from "react";
 
 import { Section } from "@/components/ui/card";

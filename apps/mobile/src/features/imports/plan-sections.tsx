@@ -12,8 +12,8 @@ import { GrowingRows } from "@/components/ui/growing-rows";
 import { dotted, Row } from "@/components/ui/row";
 import { useLocalizer } from "@/hooks/use-localizer";
 
-const INITIAL_ADDED_COUNT = 5;
-const INITIAL_SKIPPED_COUNT = 10;
+const INITIAL_RECORD_COUNT = 5;
+const INITIAL_FAILED_COUNT = 10;
 
 type PlanRow = PlannedRow<ClientInput | NewMaterial>;
 
@@ -45,7 +45,7 @@ export function PlanSections({ table, plan }: ImportPreview): ReactNode {
       {plan.failed.length > 0 ? (
         <Section title={t("import.failed")}>
           <GrowingRows
-            initialCount={INITIAL_SKIPPED_COUNT}
+            initialCount={INITIAL_FAILED_COUNT}
             items={plan.failed}
             renderRow={({ number, name, problem }) => (
               <Row
@@ -59,39 +59,25 @@ export function PlanSections({ table, plan }: ImportPreview): ReactNode {
           />
         </Section>
       ) : null}
-      {plan.added.length > 0 ? (
-        <Section title={t("import.added")}>
-          <GrowingRows<PlanRow>
-            initialCount={INITIAL_ADDED_COUNT}
-            items={plan.added}
-            renderRow={({ number, input }) => (
-              <Row
-                details={describeInput(input, localizer)}
-                key={number}
-                testID="import-added"
-                title={input.name}
-                variant="record"
-              />
-            )}
-          />
-        </Section>
-      ) : null}
-      {plan.duplicates.length > 0 ? (
-        <Section title={t("import.duplicates")}>
-          <GrowingRows<PlanRow>
-            initialCount={INITIAL_ADDED_COUNT}
-            items={plan.duplicates}
-            renderRow={({ number, input }) => (
-              <Row
-                details={describeInput(input, localizer)}
-                key={number}
-                testID="import-duplicate"
-                title={dotted(formatRowNumber(number), input.name)}
-              />
-            )}
-          />
-        </Section>
-      ) : null}
+      {(["added", "duplicates"] as const).map((outcome) =>
+        plan[outcome].length === 0 ? null : (
+          <Section key={outcome} title={t(`import.${outcome}`)}>
+            <GrowingRows<PlanRow>
+              initialCount={INITIAL_RECORD_COUNT}
+              items={plan[outcome]}
+              renderRow={({ number, input }) => (
+                <Row
+                  details={describeInput(input, localizer)}
+                  key={number}
+                  testID={`import-${outcome}`}
+                  title={dotted(outcome === "duplicates" && formatRowNumber(number), input.name)}
+                  variant="record"
+                />
+              )}
+            />
+          </Section>
+        ),
+      )}
     </>
   );
 }

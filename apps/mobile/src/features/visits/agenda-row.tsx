@@ -1,6 +1,7 @@
 import { daysBetween, type Day } from "@panetally/contracts/days";
 import type { Localizer } from "@panetally/i18n/localizer";
-import type { AgendaItem, VisitRow } from "@panetally/persistence/queries/visits";
+import type { AgendaItem } from "@panetally/persistence/queries/agenda";
+import type { VisitRow } from "@panetally/persistence/queries/visits";
 import { Fragment, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 

@@ -1,5 +1,5 @@
 import { formatVisitTiming, formatVisitTitle } from "@panetally/i18n/visit-text";
-import { createVisitConfirmation } from "@panetally/services/documents/reminder";
+import { createVisitConfirmation } from "@panetally/services/documents/client-messages";
 import { writeCalendarFile, type VisitSources } from "@panetally/services/visits/calendar-file";
 import { deleteVisit } from "@panetally/services/visits/visits";
 import { router } from "expo-router";

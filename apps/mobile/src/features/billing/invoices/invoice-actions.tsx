@@ -16,7 +16,7 @@ import {
   takeQuoteLines,
 } from "@panetally/services/billing/draft-invoices";
 import { markInvoiceSent, revertInvoice } from "@panetally/services/billing/invoice-transitions";
-import { createInvoiceReminder } from "@panetally/services/documents/reminder";
+import { createInvoiceReminder } from "@panetally/services/documents/client-messages";
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/banner";

@@ -2,7 +2,7 @@ import { canTakeDeposit } from "@panetally/contracts/billing/deposits";
 import type { Quote } from "@panetally/contracts/billing/records";
 import { jobDetail, type JobDetail } from "@panetally/persistence/queries/job-detail";
 import { deleteQuote, keepQuoteDate, setQuoteStatus } from "@panetally/services/billing/quotes";
-import { createQuoteReminder } from "@panetally/services/documents/reminder";
+import { createQuoteReminder } from "@panetally/services/documents/client-messages";
 import { createQuoteView } from "@panetally/services/documents/view";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";

@@ -123,3 +123,11 @@ journey(
     expect(await app.id("row").count()).toBe(2);
   },
 );
+
+journey("jobs that share one stage and have no value show no stage filter", async ({ app }) => {
+  await seedRecords(app, async (seed) => seed.addJob(await seed.addClient()));
+  await app.open("/jobs");
+  await app.expectText("row", /Not quoted/);
+  await app.waitForIdle();
+  expect(await app.id("filter-stage").count()).toBe(0);
+});

@@ -135,3 +135,17 @@ journey("deleting the fitting clears the job's date", LONDON, async ({ app }) =>
   await app.tap("confirm");
   await app.doesNotSee("26 Mar 2026");
 });
+
+journey("a visit's confirmation is in the client's language", LONDON, async ({ app }) => {
+  const job = await seedRecords(app, async (seed) =>
+    seed.addJob(await seed.addClient({ documentLanguage: "fr" }), { scheduledDate: "2026-03-26" }),
+  );
+  await app.context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  await app.open(`/jobs/${job.id}`);
+  await app.tap("visit");
+  await app.tap("action-confirmVisit");
+  await app.tap("option-share");
+  await expect
+    .poll(() => app.page.evaluate(() => navigator.clipboard.readText()))
+    .toMatch(/^Bonjour Ana Test.*26 mars 2026/s);
+});

@@ -60,7 +60,8 @@ export function StageFilter({ selected }: { readonly selected: JobStage | null }
       totals.find((total) => total.stage === stage) ??
       (stage === selected ? { stage, jobCount: 0, total: 0 } : []),
   );
-  if (cards.length === 0) return null;
+  // A single stage with no value would filter nothing and sum nothing.
+  if (selected === null && cards.length < 2 && !cards[0]?.total) return null;
   return (
     <ScrollView
       contentContainerStyle={styles.cards}

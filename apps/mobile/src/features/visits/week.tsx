@@ -97,7 +97,7 @@ export function Week(): ReactNode {
           repeatable
           testID="action-previousWeek"
         />
-        <Text aria-level={2} role="heading" style={styles.title} testID="week" variant="strong">
+        <Text aria-level={2} role="heading" style={styles.title} testID="week" variant="label">
           {`${format.day(from)} – ${format.day(to)}`}
         </Text>
         <IconButton

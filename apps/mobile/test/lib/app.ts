@@ -83,7 +83,8 @@ export class App {
 
   async open(path = "/") {
     await this.page.goto(path);
-    await this.onScreen(this.page.locator("#root").getByText(/\S/)).first().waitFor();
+    // A dialog that opens at start-up covers the root, possibly before the first poll.
+    await this.onScreen(this.page.locator("#root, [aria-modal]").getByText(/\S/)).first().waitFor();
   }
 
   /** Replaces the open screens with the one at `path`, as `open` does, but without a page load. */

@@ -10,7 +10,18 @@ import { stripVTControlCharacters } from "node:util";
 const MAX_MESSAGE_LENGTH = 200;
 
 /**
- * Returns one entry for each failed test: its file, its name and the first line of its error.
+ * Returns the name of `filePath`, with the line of its innermost stack frame if it has one.
+ * @param {string} filePath
+ * @param {string[]} frames
+ * @returns {string}
+ */
+function formatLocation(filePath, frames) {
+  const lineNumber = frames.find((frame) => frame.includes(filePath))?.match(/:(\d+):\d+/)?.[1];
+  return lineNumber ? `${basename(filePath)}:${lineNumber}` : basename(filePath);
+}
+
+/**
+ * Returns one entry for each failed test: its location, its name and the first line of its error.
  * @param {TestReport} report
  * @returns {string[]}
  */
@@ -19,8 +30,8 @@ export function listFailedTests({ testResults }) {
     assertionResults
       .filter(({ status }) => status === "failed")
       .map(({ fullName, failureMessages: [message = ""] }) => {
-        const [firstLine = ""] = stripVTControlCharacters(message).split("\n");
-        return `${basename(filePath)}: ${fullName}\n  ${firstLine.slice(0, MAX_MESSAGE_LENGTH)}`;
+        const [firstLine = "", ...frames] = stripVTControlCharacters(message).split("\n");
+        return `${formatLocation(filePath, frames)}: ${fullName}\n  ${firstLine.slice(0, MAX_MESSAGE_LENGTH)}`;
       }),
   );
 }

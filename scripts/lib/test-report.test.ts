@@ -17,6 +17,14 @@ test("a failed test is listed with the first line of its error", () => {
   expect(listFailedTests(report)).toEqual(["jobs.test.ts: saves\n  Error: timeout"]);
 });
 
+test("a failed test is listed with the line that failed", () => {
+  const stack = "Error: timeout\n    at tap (test/app.ts:9:3)\n    at test/jobs.test.ts:42:7";
+
+  expect(listFailedTests(createReport("failed", [stack]))).toEqual([
+    "jobs.test.ts:42: saves\n  Error: timeout",
+  ]);
+});
+
 test("a passed test is not listed", () => {
   expect(listFailedTests(createReport("passed", []))).toEqual([]);
 });

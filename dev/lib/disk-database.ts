@@ -6,7 +6,6 @@ import { join } from "node:path";
 import type { LocalDefaults } from "@panetally/contracts/settings/defaults";
 import type { Read } from "@panetally/persistence/query";
 import type { Repository } from "@panetally/persistence/repository";
-import { createDatabaseDirectory } from "@panetally/persistence/test/database-directory";
 import type { Action } from "@panetally/services/action";
 import { makeBackup } from "@panetally/services/backup/make-backup";
 import { restoreBackup } from "@panetally/services/backup/restore-backup";
@@ -21,9 +20,10 @@ import {
 } from "@panetally/services/run-action";
 import type { Database } from "better-sqlite3";
 
+import { createDatabaseDirectory } from "../../packages/persistence/test/lib/database-directory";
 import { diskFileStore, openDiskFile } from "./disk";
 
-const LOCAL_DEFAULTS: LocalDefaults = { language: "en", currency: { symbol: "$", decimals: 2 } };
+const LOCAL_DEFAULTS: LocalDefaults = { language: "en", region: null };
 
 export type DiskDatabase = {
   readonly database: Database;

@@ -2,8 +2,12 @@ import type { BusinessRecords } from "@panetally/contracts/backup/format";
 import { advanceSequences } from "@panetally/contracts/backup/sequences";
 import type { Client } from "@panetally/contracts/clients/records";
 import { addDays, type Day } from "@panetally/contracts/days";
-import { firstSettings } from "@panetally/contracts/settings/defaults";
+import { ImageId, LetterheadId } from "@panetally/contracts/ids";
+import type { Settings } from "@panetally/contracts/settings/records";
+import { createLetterheadContent } from "@panetally/services/documents/letterheads";
+import { createCountrySettings } from "@panetally/services/settings/country-defaults";
 
+import { addSampleBranding, createSampleLogo } from "./branding";
 import { chanceFrom } from "./chance";
 import { BUSINESS, sampleClient } from "./clients";
 import { createSampleDocuments, SALES_TAX } from "./documents";
@@ -22,8 +26,12 @@ export type SampleSize = {
   readonly seed?: number;
   /** Multiplies the prices on the jobs' lines. */
   readonly priceFactor?: number;
+  /** Replaces the settings of a business in the United States. */
+  readonly overrides?: Partial<Settings>;
 };
 
+const LOGO_ID = ImageId.make("00000000-0000-4000-8000-000000000001");
+const LETTERHEAD_ID = LetterheadId.make("00000000-0000-4000-8000-000000000002");
 const JOBS_PER_CLIENT = 5;
 const JOBS_PER_MATERIAL = 20;
 const USAGES_PER_JOB = 4;
@@ -35,15 +43,21 @@ export const sampleBusiness = ({
   today,
   seed = 1,
   priceFactor = 1,
+  overrides,
 }: SampleSize): BusinessRecords => {
   const chance = chanceFrom(seed);
-  const settings = {
-    ...firstSettings({ language: "en", currency: { symbol: "$", decimals: 2 } }),
+  const logo = createSampleLogo(LOGO_ID);
+  const settings: Settings = {
+    ...addSampleBranding(createCountrySettings({ language: "en", region: "US" }), logo.id),
+    countryStatus: "confirmed",
+    unitSystem: "metric",
     defaultTaxPercent: 8000,
     defaultTaxParts: SALES_TAX,
     taxes: [SALES_TAX],
     business: BUSINESS,
+    ...overrides,
   };
+  const letterhead = { ...createLetterheadContent(settings, settings.language), id: LETTERHEAD_ID };
 
   const clients: Array<Client> = [];
   const newClient = (day: Day): Client => {
@@ -66,9 +80,11 @@ export const sampleBusiness = ({
     client: clients,
     job: works.map(({ job }) => job),
     jobPhoto,
+    image: [logo],
+    letterhead: [letterhead],
     ...stock,
     ...sampleExpenses(chance, works, stock.stockAdjustment),
-    ...createSampleDocuments({ chance, settings, today }, works),
+    ...createSampleDocuments({ chance, settings, today, letterheadId: letterhead.id }, works),
     visit: createSampleVisits(chance, works, today),
   };
   const documentNumbers = [...lists.invoice, ...lists.quote, ...lists.creditNote].map(

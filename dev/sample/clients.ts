@@ -45,6 +45,7 @@ export const sampleClient = (chance: Chance, index: number, createdAt: Timestamp
     notes: chance.oneIn(4) ? chance.pick(NOTES) : null,
     taxNumber: null,
     documentLanguage: null,
+    isCompany: null,
     createdAt,
     updatedAt: createdAt,
   };

@@ -1,11 +1,12 @@
 import type { Lists } from "@panetally/contracts/backup/format";
 import { createDeduction } from "@panetally/contracts/billing/deductions";
 import { createDepositPricing } from "@panetally/contracts/billing/deposits";
-import { frozenDetails, NOT_FROZEN } from "@panetally/contracts/billing/frozen-details";
+import { copyJob, copyRecipient, NOT_FROZEN } from "@panetally/contracts/billing/frozen-details";
 import { dueDateFor } from "@panetally/contracts/billing/invoice-status";
 import { documentNumber } from "@panetally/contracts/billing/numbering";
 import { getInvoicePricing, type Pricing } from "@panetally/contracts/billing/quote-pricing";
 import { validUntilFor } from "@panetally/contracts/billing/quote-status";
+import type { FrozenDetails } from "@panetally/contracts/billing/records";
 import type {
   Invoice,
   InvoiceStatus,
@@ -15,12 +16,15 @@ import type {
 } from "@panetally/contracts/billing/records";
 import { calculateTotals } from "@panetally/contracts/billing/totals";
 import { addDays, type Day } from "@panetally/contracts/days";
+import { NO_EXTRAS } from "@panetally/contracts/documents/defaults";
+import type { LetterheadId } from "@panetally/contracts/ids";
 import { percentOf } from "@panetally/contracts/numbers";
 import { applyLedger, UNSETTLED } from "@panetally/contracts/payments/ledger";
 import type { Settings } from "@panetally/contracts/settings/records";
 import { createUnnamedTax, getTaxFields } from "@panetally/contracts/tax/rates";
 import type { Tax } from "@panetally/contracts/tax/records";
 
+import { drawSignature } from "./branding";
 import type { Chance } from "./chance";
 import type { Work } from "./jobs";
 import { createSampleLedger } from "./payments";
@@ -29,8 +33,22 @@ import { lineOf } from "./trades";
 export type SampleContext = {
   readonly chance: Chance;
   readonly settings: Settings;
+  readonly letterheadId: LetterheadId;
   readonly today: Day;
 };
+
+const freezeDetails = (
+  { settings, letterheadId }: SampleContext,
+  { client, job }: Work,
+  isFinal: boolean,
+): FrozenDetails => ({
+  ...copyRecipient(client),
+  letterheadId,
+  issuedBy: settings.business,
+  issuedJob: copyJob(job, isFinal),
+});
+
+const SIGNED_QUOTE_INTERVAL = 7;
 
 export const SALES_TAX: Tax = [{ name: "Sales tax", percent: 8000 }];
 
@@ -42,11 +60,14 @@ const DISCOUNTS = [
 const DEPOSIT_PERCENT = 50_000;
 
 function createQuote(
-  { chance, settings }: SampleContext,
-  { job, lines, enteredOn, stage }: Work,
+  context: SampleContext,
+  work: Work,
   status: QuoteStatus,
   sequence: number,
 ): Quote {
+  const { chance, settings } = context;
+  const { job, client, lines, enteredOn, stage } = work;
+  const isSigned = status === "accepted" && sequence % SIGNED_QUOTE_INTERVAL === 0;
   const isLabourUntaxed = chance.oneIn(6);
   const option = lineOf(chance, ["Easy-clean coating", 9500]);
   return {
@@ -54,6 +75,11 @@ function createQuote(
     jobId: job.id,
     number: documentNumber(settings.quotePrefix, sequence),
     revision: stage.isRevised ? 2 : 1,
+    ...NO_EXTRAS,
+    ...(status === "draft" ? NOT_FROZEN : freezeDetails(context, work, false)),
+    signature: isSigned
+      ? { name: client.name, day: enteredOn, path: drawSignature(sequence) }
+      : null,
     issueDate: enteredOn,
     isIssueDateFixed: false,
     validUntil: validUntilFor(enteredOn),
@@ -79,7 +105,13 @@ const createEarlierRevision = (
   id: chance.id(),
   quoteId,
   number,
-  content: { ...content, revision: 1, status: "sent", lines: content.lines.slice(0, 1) },
+  content: {
+    ...content,
+    revision: 1,
+    status: "sent",
+    signature: null,
+    lines: content.lines.slice(0, 1),
+  },
 });
 
 type PlannedInvoice = {
@@ -116,17 +148,22 @@ function getPlannedPricing({ work, quote, isDeposit }: PlannedInvoice): Pricing 
 }
 
 function createInvoice(
-  { chance, settings }: SampleContext,
+  context: SampleContext,
   planned: PlannedInvoice,
   sequence: number,
   deposit: Invoice | undefined,
 ): Invoice {
+  const { chance, settings } = context;
   const { work, quote, isDeposit, status, issueDate } = planned;
   const pricing = getPlannedPricing(planned);
   return {
     ...pricing,
     ...UNSETTLED,
-    ...(status === "draft" ? NOT_FROZEN : frozenDetails(work.client, settings.business)),
+    ...(status === "draft"
+      ? NOT_FROZEN
+      : freezeDetails(context, work, quote !== undefined && !isDeposit)),
+    ...NO_EXTRAS,
+    reference: work.client.notes?.includes("purchase order") ? `PO-${4000 + sequence}` : null,
     id: chance.id(),
     number: documentNumber(settings.invoicePrefix, sequence),
     clientId: work.client.id,

@@ -72,6 +72,7 @@ export const sampleWork = (
     costSource: null,
     notes: chance.oneIn(4) ? chance.pick(NOTES) : null,
     isNoCharge: false,
+    signature: null,
     needsInvoice: isDone && stage.invoice === undefined,
     createdAt,
     updatedAt,

@@ -17,7 +17,15 @@ function createEntries(
   invoice: Invoice,
   settlement: Settlement,
 ): Ledger {
-  const { id: invoiceId, issueDate, issuedBy, issuedTo } = invoice;
+  const {
+    id: invoiceId,
+    issueDate,
+    letterheadId,
+    issuedBy,
+    issuedTo,
+    isIssuedToCompany,
+    issuedJob,
+  } = invoice;
   const netTotals = calculateNetTotals(invoice);
   const { total } = netTotals;
   const isRepair = !invoice.isDeposit && !invoice.isFinal;
@@ -53,8 +61,11 @@ function createEntries(
     amount: CREDIT_AMOUNT,
     groups: subtractGroups(netTotals.groups, calculatePortion(netTotals, total - CREDIT_AMOUNT)),
     isVoid: false,
+    letterheadId,
     issuedBy,
     issuedTo,
+    isIssuedToCompany,
+    issuedJob,
     createdAt: `${lastDay}T13:00:00.000Z`,
   });
 

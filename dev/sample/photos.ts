@@ -61,7 +61,7 @@ const pngChunk = (type: string, ...parts: ReadonlyArray<Buffer>): Buffer => {
   return Buffer.concat([uint32(body.length - type.length), body, uint32(crc32(body))]);
 };
 
-const encodePng = (getColor: (x: number, y: number) => Color): Uint8Array => {
+export const encodePng = (getColor: (x: number, y: number) => Color): Uint8Array => {
   // Each row starts with a byte that names its filter, and zero is none.
   const rowLength = 1 + WIDTH * 3;
   const rows = Buffer.alloc(rowLength * HEIGHT);

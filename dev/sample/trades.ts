@@ -115,6 +115,7 @@ export const lineOf = (
   description,
   unit,
   unitPrice,
+  code: null,
   taxParts: null,
   option: null,
   ...amount,

@@ -18,6 +18,7 @@ const LAYERS = [
   "features/client-form",
   "features/job-form",
   "features/visits",
+  "features/business-form",
   "features/billing",
   "features/expenses",
   "features/jobs",

@@ -6,6 +6,8 @@ import { SERIES } from "./billing/numbering";
 import { Invoice, Quote, QuoteRevision, type PricedDocument } from "./billing/records";
 import { calculateTotals } from "./billing/totals";
 import { Client } from "./clients/records";
+import { Image } from "./documents/branding";
+import { Letterhead } from "./documents/letterhead";
 import { Expense, ExpenseCategory } from "./expenses/records";
 import { getFieldTypes, listLeafFields, type FieldTypes, type LeafField } from "./field-types";
 import { Job } from "./jobs/records";
@@ -76,6 +78,8 @@ const LIST_DEFINITIONS = {
   stockAdjustment: defineListEntity(StockAdjustment, { listKey: "stockAdjustments" }),
   expenseCategory: defineListEntity(ExpenseCategory, { listKey: "expenseCategories" }),
   expense: defineListEntity(Expense, { listKey: "expenses", uniqueFields: ["receiptFileName"] }),
+  image: defineListEntity(Image, { listKey: "images" }),
+  letterhead: defineListEntity(Letterhead, { listKey: "letterheads" }),
   quote: defineListEntity(Quote, {
     listKey: "quotes",
     lineList: { key: "quoteLines", ownerField: "quoteId" },
@@ -94,13 +98,13 @@ const LIST_DEFINITIONS = {
 };
 
 const DEFINITIONS = {
+  ...LIST_DEFINITIONS,
   settings: defineEntity(Settings, {
     isWithinLimits: (settings) =>
       Object.values(SERIES).every(({ next }) => settings[next] <= MAX_SEQUENCE),
   }),
   deviceState: defineEntity(DeviceState),
   editorDraft: defineEntity(EditorDraft),
-  ...LIST_DEFINITIONS,
 };
 
 export type Entity = keyof typeof DEFINITIONS;

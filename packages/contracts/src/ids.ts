@@ -60,3 +60,7 @@ export type CreditNoteId = typeof CreditNoteId.Type;
 
 export const VisitId = createIdSchema("visit").pipe(Schema.brand("VisitId"));
 export type VisitId = typeof VisitId.Type;
+export const ImageId = createIdSchema("image").pipe(Schema.brand("ImageId"));
+export type ImageId = typeof ImageId.Type;
+export const LetterheadId = createIdSchema("letterhead").pipe(Schema.brand("LetterheadId"));
+export type LetterheadId = typeof LetterheadId.Type;

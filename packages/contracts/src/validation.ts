@@ -29,6 +29,15 @@ const ISSUE_CODES = [
   "distantYear",
   "jobCancelled",
   "jobCompleted",
+  "notAColor",
+  "notAnIban",
+  "notInSepa",
+  "notABic",
+  "notAUpiId",
+  "notAnAccount",
+  "notACurrencyCode",
+  "notSigned",
+  "numberTooLong",
 ] as const;
 export type IssueCode = (typeof ISSUE_CODES)[number];
 
@@ -56,6 +65,9 @@ export const rule = <Value>(
   const failure = { path: at === undefined ? [] : [at], issue };
   return Schema.makeFilter<Value>((value) => holds(value) || failure, { predicate: holds }, true);
 };
+
+export const withinCount = (limit: number): ReturnType<typeof rule<ReadonlyArray<unknown>>> =>
+  rule("tooMany", (items) => items.length <= limit, { limit });
 
 const flatten = SchemaIssue.makeFormatterStandardSchemaV1();
 
@@ -87,3 +99,13 @@ export const check = <Value>(schema: InputSchema<Value>, input: unknown): Checke
 
 /** A schema that yields `Value`, for code that passes one on without importing Effect. */
 export type InputSchema<Value> = Schema.ConstraintDecoder<Value>;
+
+/** `fallback` stands in for an input that is not valid. */
+export function decodeOr<Value, Fallback>(
+  schema: InputSchema<Value>,
+  input: unknown,
+  fallback: Fallback,
+): Value | Fallback {
+  const checked = check(schema, input);
+  return checked.ok ? checked.value : fallback;
+}

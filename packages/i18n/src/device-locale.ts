@@ -20,14 +20,37 @@ export const LANGUAGE_NAMES: Readonly<Record<Language, string>> = {
   vi: "Tiếng Việt",
 };
 
-const languageOf = ({ languageCode, languageTag }: DeviceLocale): Language | undefined => {
-  const code = languageCode ?? languageTag.split("-")[0];
+function getLanguageCode({ languageCode, languageTag }: DeviceLocale): string {
+  const code = languageCode ?? languageTag.split("-")[0] ?? "";
   // Android still reports Indonesian by its withdrawn code.
-  return code === "in" ? "id" : LANGUAGES.find((language) => language === code);
+  return code === "in" ? "id" : code;
+}
+
+// From the Unicode CLDR's language matching: the language that speakers of another one read best.
+const SECOND_LANGUAGES: Readonly<Record<string, Language>> = {
+  ast: "es",
+  ay: "es",
+  ca: "es",
+  eu: "es",
+  gl: "es",
+  gn: "es",
+  qu: "es",
+  br: "fr",
+  co: "fr",
+  ht: "fr",
+  oc: "fr",
+  jv: "id",
+  su: "id",
 };
 
-export const deviceLanguage = (locales: ReadonlyArray<DeviceLocale>): Language =>
-  locales.map(languageOf).find((language) => language !== undefined) ?? "en";
+export function deviceLanguage(locales: ReadonlyArray<DeviceLocale>): Language {
+  const codes = locales.map(getLanguageCode);
+  const candidates = [
+    ...codes.map((code) => LANGUAGES.find((language) => language === code)),
+    ...codes.map((code) => SECOND_LANGUAGES[code]),
+  ];
+  return candidates.find((language) => language !== undefined) ?? "en";
+}
 
 /** Only a well-formed region counts, since Intl throws on any other. */
 export const deviceRegion = (locales: ReadonlyArray<DeviceLocale>): string | null =>

@@ -23,6 +23,7 @@ export type Formats = NumberFormats &
 type FormatSources = {
   readonly language: Language;
   readonly notation: Notation;
+  readonly dateLocale: string;
   readonly numeric: NumberFormats;
   readonly t: Translate;
 };
@@ -30,9 +31,15 @@ type FormatSources = {
 const isBuiltIn = (unit: string): unit is BuiltInUnit =>
   BUILT_IN_UNITS.some((builtIn) => builtIn === unit);
 
-export const createFormats = ({ language, notation, numeric, t }: FormatSources): Formats => ({
+export const createFormats = ({
+  language,
+  notation,
+  dateLocale,
+  numeric,
+  t,
+}: FormatSources): Formats => ({
   ...numeric,
-  ...createDateFormats(notation.locale),
+  ...createDateFormats(dateLocale),
   unit: (unit) => (isBuiltIn(unit) ? t(`units.name.${unit}`) : unit),
   quantityOf: (thousandths, unit) => {
     const quantity = numeric.quantity(thousandths);

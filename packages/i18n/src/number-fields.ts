@@ -36,7 +36,11 @@ const CURRENCY_WORDS = new Map([
   ["₹", ["Rs"]],
 ]);
 
-export const createNumberFields = ({ decimalMark, currency }: Notation): NumberFields => {
+export const createNumberFields = ({
+  decimalMark,
+  moneyDecimalMark,
+  currency,
+}: Notation): NumberFields => {
   const words = CURRENCY_WORDS.get(currency.symbol.normalize("NFKC")) ?? [];
   const kinds: Readonly<Record<NumberKind, KindRules>> = {
     money: { decimals: currency.decimals, limit: MAX_MONEY, symbols: [currency.symbol, ...words] },
@@ -46,11 +50,13 @@ export const createNumberFields = ({ decimalMark, currency }: Notation): NumberF
     whole: { decimals: 0, limit: Number.MAX_SAFE_INTEGER, symbols: [] },
   };
 
+  const getMark = (kind: NumberKind): string => (kind === "money" ? moneyDecimalMark : decimalMark);
+
   return {
     decimalMark,
     parse: (text, kind) => {
       const { decimals, limit, symbols } = kinds[kind];
-      const field = { decimalMark, decimals, usualDecimals: decimals, limit };
+      const field = { decimalMark: getMark(kind), decimals, usualDecimals: decimals, limit };
       return readTyped(text, symbols, (numericText) => {
         const result = readDecimal(numericText, field);
         if (result.ok || result.problem !== "notANumber" || kind !== "money") return result;
@@ -63,7 +69,7 @@ export const createNumberFields = ({ decimalMark, currency }: Notation): NumberF
       const needed = withoutTrailingZeros(fraction);
       // Money opens as 12 or 12.50, never as 12.5.
       const shown = kind === "money" && needed !== "" ? fraction : needed;
-      return `${value < 0 ? "-" : ""}${joinDigits({ whole, fraction: shown }, decimalMark)}`;
+      return `${value < 0 ? "-" : ""}${joinDigits({ whole, fraction: shown }, getMark(kind))}`;
     },
     decimals: (kind) => kinds[kind].decimals,
     parseSide: (text, measure) => parseSide(text, measure, decimalMark),

@@ -18,15 +18,35 @@ export type NumberFormats = {
   readonly count: (integer: number) => string;
 };
 
+export type DecimalMark = "." | ",";
+
 export type Notation = {
   readonly locale: string;
   readonly decimalMark: string;
+  /** Differs from `decimalMark` in Switzerland. */
+  readonly moneyDecimalMark: DecimalMark;
   readonly currency: Currency;
 };
 
-export const notationOf = (locale: string, currency: Currency): Notation => ({
+export const getDecimalMark = (locale: string, options?: Intl.NumberFormatOptions): DecimalMark =>
+  new Intl.NumberFormat(locale, options).format(0.5).includes(",") ? "," : ".";
+
+/** Swiss French writes 1 234,5 m but 1 234.50 CHF. The digits are grouped as in any other number, which must not take the same mark. */
+function getMoneyDecimalMark(locale: string): DecimalMark {
+  const mark = getDecimalMark(locale, { style: "currency", currency: "CHF" });
+  return new Intl.NumberFormat(locale).format(1_000_000).includes(mark)
+    ? getDecimalMark(locale)
+    : mark;
+}
+
+export const createNotation = (
+  locale: string,
+  currency: Currency,
+  moneyDecimalMark?: DecimalMark,
+): Notation => ({
   locale,
-  decimalMark: new Intl.NumberFormat(locale).format(0.5).includes(",") ? "," : ".",
+  decimalMark: getDecimalMark(locale),
+  moneyDecimalMark: moneyDecimalMark ?? getMoneyDecimalMark(locale),
   currency,
 });
 
@@ -58,7 +78,7 @@ const moneyPattern = (
 };
 
 export const createNumberFormats = (notation: Notation): NumberFormats => {
-  const { locale, decimalMark, currency } = notation;
+  const { locale, moneyDecimalMark, currency } = notation;
   const formatter = (style: "decimal" | "percent"): ((value: number) => string) => {
     const intl = once(
       () => new Intl.NumberFormat(locale, { style, maximumFractionDigits: QUANTITY_DECIMALS }),
@@ -75,7 +95,7 @@ export const createNumberFormats = (notation: Notation): NumberFormats => {
     money: (minorUnits) => {
       const { whole, fraction } = digitsOf(minorUnits, currency.decimals);
       const pattern = minorUnits < 0 ? negative() : positive();
-      return pattern(joinDigits({ whole: decimal(Number(whole)), fraction }, decimalMark));
+      return pattern(joinDigits({ whole: decimal(Number(whole)), fraction }, moneyDecimalMark));
     },
     quantity: (thousandths) => decimal(thousandths / THOUSANDTHS),
     percent: (thousandths) => percent(thousandths / HUNDRED_PERCENT),

@@ -5,6 +5,7 @@ import { english } from "./locales/en";
 import { spanish } from "./locales/es";
 import { spanishOfTheAmericas } from "./locales/es-americas";
 import { french } from "./locales/fr";
+import { frenchOfTheAmericas } from "./locales/fr-americas";
 import { hindi } from "./locales/hi";
 import { indonesian } from "./locales/id";
 import { japanese } from "./locales/ja";
@@ -27,7 +28,8 @@ export const CATALOGUES: { readonly [Code in Language]: () => Catalogue<Code> } 
   vi: () => vietnamese(),
 };
 
-/** Laid over a language's catalogue on devices in the Americas. */
+/** Laid over a language's catalogue for a business in the Americas. */
 export const AMERICAS_OVERLAYS: { readonly [Code in Language]?: () => Overlay<Code> } = {
   es: () => spanishOfTheAmericas(),
+  fr: () => frenchOfTheAmericas(),
 };

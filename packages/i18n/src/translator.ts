@@ -3,6 +3,7 @@ import type { Language } from "@panetally/contracts/languages";
 import { createInstance, type FormatterModule, type i18n, type TFunction } from "i18next";
 
 import { english } from "./locales/en";
+import type { Label } from "./page-labels";
 import { isInAmericas } from "./regions";
 import { AMERICAS_OVERLAYS, CATALOGUES } from "./registry";
 
@@ -18,6 +19,8 @@ type TranslatorOptions = {
   readonly language: Language;
   readonly region: string | null;
   readonly formatCount: (count: number) => string;
+  /** These take precedence over the catalogue. */
+  readonly labels?: ReadonlyArray<Label>;
 };
 
 // `count` must stay a number to pick the plural form, so it alone is formatted in here.
@@ -30,17 +33,29 @@ const countFormatter = (formatCount: (count: number) => string): FormatterModule
     options?.interpolationkey === "count" ? formatCount(value) : value,
 });
 
-export const createTranslator = ({ language, region, formatCount }: TranslatorOptions): i18n => {
+export const createTranslator = ({
+  language,
+  region,
+  formatCount,
+  labels = [],
+}: TranslatorOptions): i18n => {
   const overlay = isInAmericas(region) ? AMERICAS_OVERLAYS[language] : undefined;
-  // i18next looks for a key in `es-419`, then in `es`, then in English.
-  const americas = `${language}-419`;
+  const [frozen, americas] = [`${language}-001`, `${language}-419`];
+  const lookupOrder = [
+    ...(labels.length > 0 ? [frozen] : []),
+    ...(overlay === undefined ? [] : [americas]),
+    language,
+    "en",
+  ];
   const instance = createInstance().use(countFormatter(formatCount));
   void instance.init({
-    lng: overlay === undefined ? language : americas,
-    fallbackLng: "en",
+    lng: lookupOrder[0],
+    fallbackLng: lookupOrder.slice(1),
+    load: "currentOnly",
     resources: {
       [language]: { translation: CATALOGUES[language]() },
       [americas]: { translation: overlay?.() ?? {} },
+      [frozen]: { translation: Object.fromEntries(labels.map(({ key, text }) => [key, text])) },
       en: { translation: english },
     },
     initAsync: false,

@@ -5,8 +5,8 @@ import { MEASURES, SIDE_SCALE } from "@panetally/contracts/stock/records";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
+import { getRegionCurrency } from "../src/currencies";
 import { createLocalizer } from "../src/localizer";
-import { regionCurrency } from "../src/regions";
 import cases from "./cases/typed-numbers.json";
 import { localizerFor } from "./lib/localizer";
 
@@ -181,7 +181,7 @@ describe("a stored value", () => {
   });
 
   test("of money is unchanged by pasting it as it is shown", () => {
-    const symbol = fc.constantFrom(...regions.map((region) => regionCurrency(region).symbol));
+    const symbol = fc.constantFrom(...regions.map((region) => getRegionCurrency(region).symbol));
     const property = fc.property(
       localizerWith(symbol),
       upTo(MAX_MONEY),

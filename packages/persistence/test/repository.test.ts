@@ -2,7 +2,7 @@ import { NOT_FROZEN } from "@panetally/contracts/billing/frozen-details";
 import { ENTITIES, type Entity } from "@panetally/contracts/entities";
 import type { InvoiceId } from "@panetally/contracts/ids";
 import { MAX_MONEY, MAX_QUANTITY } from "@panetally/contracts/numbers";
-import { FIRST_DEVICE_STATE, firstSettings } from "@panetally/contracts/settings/defaults";
+import { FIRST_DEVICE_STATE, createBaseSettings } from "@panetally/contracts/settings/defaults";
 import { createUnnamedTax } from "@panetally/contracts/tax/rates";
 import * as Effect from "effect/Effect";
 import { describe, expect, test } from "vitest";
@@ -39,7 +39,7 @@ describe.each(REPOSITORIES)("the records in the %s repository", (_name, openRepo
 
   test("come back with every field as it was saved, and no other", async () => {
     const { put, snapshot, client, clientId } = await open();
-    const settings = firstSettings({ language: "vi", currency: { symbol: "₫", decimals: 0 } });
+    const settings = createBaseSettings("vi");
     const sizes = { measure: "mm", rows: [{ sides: [1_200_000_000, 5], pieces: 2 }] } as const;
     const job = aJob({ clientId, actualCost: MAX_MONEY, notes: AWKWARD });
     const material = aMaterial({ name: "007", quantity: 2_550_000_000 });
@@ -66,6 +66,18 @@ describe.each(REPOSITORIES)("the records in the %s repository", (_name, openRepo
       stockAdjustment: anAdjustment({ ...links, delta: -MAX_QUANTITY }),
       expenseCategory,
       expense: anExpense({ categoryId: expenseCategory.id }),
+      image: { id: anId(), base64: "bG9nbw==" },
+      letterhead: {
+        id: anId(),
+        language: "vi",
+        region: "VN",
+        dateRegion: null,
+        moneyDecimalMark: ",",
+        currency: { symbol: "₫", decimals: 0, code: "VND" },
+        branding: settings.branding,
+        pageOptions: settings.pageOptions,
+        labels: [{ key: "document.total", text: AWKWARD }],
+      },
       quote: aQuote({ id: quoteId, jobId: job.id, lines: [] }),
       quoteRevision: { id: anId(), quoteId, number, content },
       invoice: anInvoice({

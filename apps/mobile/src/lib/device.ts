@@ -1,7 +1,6 @@
 import { storageFailed } from "@panetally/contracts/errors";
 import type { LocalDefaults } from "@panetally/contracts/settings/defaults";
 import { deviceLanguage, deviceRegion } from "@panetally/i18n/device-locale";
-import { regionCurrency } from "@panetally/i18n/regions";
 import type { Environment } from "@panetally/services/environment";
 import {
   createDeviceActionRunner,
@@ -30,7 +29,7 @@ export const runDeviceAction: RunDeviceAction = createDeviceActionRunner({
 
 export function getLocalDefaults(): LocalDefaults {
   const locales = getLocales();
-  return { language: deviceLanguage(locales), currency: regionCurrency(deviceRegion(locales)) };
+  return { language: deviceLanguage(locales), region: deviceRegion(locales) };
 }
 
 /** Classifies and logs an error that a device API threw outside an action. */

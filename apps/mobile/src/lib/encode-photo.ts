@@ -6,16 +6,21 @@ import { takeBytes } from "@/lib/take-bytes";
 
 const QUALITY = 0.8;
 
+export type EncodeOptions = { readonly longestSide?: number; readonly quality?: number };
+
 /** An upright JPEG made from the pixels alone, so that no GPS data comes with it. */
-export async function encodePhoto(uri: string): Promise<Uint8Array> {
+export async function encodePhoto(
+  uri: string,
+  { longestSide, quality = QUALITY }: EncodeOptions = {},
+): Promise<Uint8Array> {
   const context = ImageManipulator.manipulate(uri);
   let upright: ImageRef | undefined;
   let fitted: ImageRef | undefined;
   try {
     // Measured after decoding, since a picker may give the size before rotation, or none.
     upright = await context.renderAsync();
-    fitted = await renderOnWhite(context, storedSize(upright), uri);
-    const saved = await fitted.saveAsync({ format: SaveFormat.JPEG, compress: QUALITY });
+    fitted = await renderOnWhite(context, storedSize(upright, longestSide), uri);
+    const saved = await fitted.saveAsync({ format: SaveFormat.JPEG, compress: quality });
     return await takeBytes(saved.uri);
   } finally {
     // A decoded photo holds tens of megabytes, which a batch cannot leave to the collector.

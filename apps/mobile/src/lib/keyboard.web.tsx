@@ -8,7 +8,7 @@ export type KeyboardAwareScrollViewRef = ScrollView;
 
 type KeyboardAwareScrollViewProps = ScrollViewProps & {
   readonly bottomOffset: number;
-  readonly ref: Ref<ScrollView>;
+  readonly ref?: Ref<ScrollView>;
 };
 
 export const KeyboardProvider = ({ children }: PropsWithChildren): ReactNode => children;

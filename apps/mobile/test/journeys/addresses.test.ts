@@ -46,6 +46,7 @@ async function seedEveryRoute(seed: Seed) {
       "row",
     "/more/settings": "field-language",
     "/more/settings/business": "field-taxName",
+    "/more/settings/pages": "field-quoteTerms",
     "/more/settings/recovery": "action-restore",
   };
 }

@@ -9,18 +9,6 @@ import type { JobInput } from "@panetally/contracts/jobs/inputs";
 import type { Job } from "@panetally/contracts/jobs/records";
 import type { NewMaterial } from "@panetally/contracts/stock/inputs";
 import { deviceLanguage } from "@panetally/i18n/device-locale";
-import { regionCurrency } from "@panetally/i18n/regions";
-import {
-  aCategory,
-  aClient,
-  aJob,
-  aLine,
-  anExpense,
-  anInvoice,
-  aQuote,
-} from "@panetally/persistence/test/builders";
-import { fakeFileStore } from "@panetally/persistence/test/fake-file-store";
-import { openSqlite } from "@panetally/persistence/test/sqlite-connection";
 import type { Action } from "@panetally/services/action";
 import { markInvoiceSent } from "@panetally/services/billing/invoice-transitions";
 import { saveInvoice } from "@panetally/services/billing/invoices";
@@ -34,6 +22,17 @@ import { initializeDatabase } from "@panetally/services/settings/initialize-data
 import { createMaterial } from "@panetally/services/stock/materials";
 import type { Database } from "better-sqlite3";
 
+import {
+  aCategory,
+  aClient,
+  aJob,
+  aLine,
+  anExpense,
+  anInvoice,
+  aQuote,
+} from "../../../../packages/persistence/test/lib/builders";
+import { fakeFileStore } from "../../../../packages/persistence/test/lib/fake-file-store";
+import { openSqlite } from "../../../../packages/persistence/test/lib/sqlite-connection";
 import { getLocalizer } from "../../../../packages/services/test/lib/localizer";
 import { payBalance } from "../../../../packages/services/test/lib/payments";
 import type { App } from "./app";
@@ -108,7 +107,7 @@ export async function seedRecords<Result>(
 
   const { language: languageCode, region: regionCode = null } = new Intl.Locale(device.locale);
   const language = deviceLanguage([{ languageTag: device.locale, languageCode, regionCode }]);
-  await run(initializeDatabase({ language, currency: regionCurrency(regionCode) }));
+  await run(initializeDatabase({ language, region: regionCode }));
   const result = await addRecords(
     createSeed(run, localDay(environment.clock())),
     connection.database,

@@ -88,3 +88,16 @@ export async function killApp(app: App) {
   await app.waitForIdle();
   await app.restart();
 }
+
+/** On the screen that is handed to the client. */
+export async function drawSignature(app: App) {
+  await app.id("signature-pad").waitFor();
+  await app.waitForIdle();
+  const { x, y, width, height } = (await app.id("signature-pad").boundingBox())!;
+  const { mouse } = app.page;
+  await mouse.move(x + width * 0.1, y + height * 0.7);
+  await mouse.down();
+  for (const step of [2, 3, 4, 5, 6, 7])
+    await mouse.move(x + (width * step) / 10, y + height * (step % 2 === 0 ? 0.3 : 0.7));
+  await mouse.up();
+}

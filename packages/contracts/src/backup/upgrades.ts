@@ -1,5 +1,6 @@
 import { isObject } from "effect/Predicate";
 
+import { DEFAULT_BRANDING, DEFAULT_PAGE_OPTIONS, NO_EXTRAS } from "../documents/defaults";
 import type { UnknownRecord } from "../field-types";
 import type { RecordMapper } from "../record-mapper";
 
@@ -46,6 +47,11 @@ const addDefaults =
   (record) => ({ ...record, ...defaults });
 
 const DOCUMENT_DEFAULTS_IN_3 = { isIssueDateFixed: false, pricesIncludeTax: false };
+
+const upgradeRevisionFrom5: RecordMapper = (revision) =>
+  isObject(revision.content)
+    ? { ...revision, content: { ...revision.content, ...NO_EXTRAS } }
+    : revision;
 
 const REQUIRED_LISTS_IN_1 = [
   "clients",
@@ -109,6 +115,20 @@ const UPGRADES: ReadonlyArray<FormatUpgrade> = [
   },
   // Format 5 adds only `visits`, which a restore fills from the jobs' scheduled dates.
   { requiredLists: REQUIRED_LISTS_IN_3, mappers: {} },
+  {
+    requiredLists: [...REQUIRED_LISTS_IN_3, "visits"],
+    mappers: {
+      settings: addDefaults({
+        countryStatus: "unrecorded",
+        unitSystem: "metric",
+        branding: DEFAULT_BRANDING,
+        pageOptions: DEFAULT_PAGE_OPTIONS,
+      }),
+      quotes: addDefaults(NO_EXTRAS),
+      quoteRevisions: upgradeRevisionFrom5,
+      invoices: addDefaults(NO_EXTRAS),
+    },
+  },
 ];
 
 /** Converts `items`, found under `key` in a file of `schemaVersion`, to the current format. */

@@ -61,6 +61,7 @@ export function createDepositPricing(quote: Quote, amount: Money, description: s
     discountValue: 0,
     lines: shares.map(({ parts, unitPrice }, index) => ({
       description,
+      code: null,
       quantity: THOUSANDTHS,
       unit: null,
       unitPrice,

@@ -1,16 +1,38 @@
+import { isCompanyClient } from "../clients/company";
 import type { Client } from "../clients/records";
-import type { Business } from "../settings/records";
-import type { Invoice } from "./records";
+import type { Job } from "../jobs/records";
+import type { Business, Party } from "../settings/records";
+import type { FrozenDetails } from "./records";
 
-type Frozen = Pick<Invoice, "issuedBy" | "issuedTo">;
+export const NOT_FROZEN: FrozenDetails = {
+  letterheadId: null,
+  issuedBy: null,
+  issuedTo: null,
+  isIssuedToCompany: null,
+  issuedJob: null,
+};
 
-export const NOT_FROZEN: Frozen = { issuedBy: null, issuedTo: null };
+export type Recipient = Pick<Client, keyof Party | "isCompany">;
+export type PrintedJob = Pick<Job, "title" | "siteAddress" | "signature">;
 
-/** A business with no name yet is left open, so that the invoice takes its details once set. */
-export const frozenDetails = (
-  { name, address, phone, email, taxNumber }: Client,
-  business: Business,
-): Frozen => ({
-  issuedBy: business.name === null ? null : business,
-  issuedTo: { name, address, phone, email, taxNumber },
-});
+export const copyRecipient = (
+  client: Recipient,
+): Pick<FrozenDetails, "issuedTo" | "isIssuedToCompany"> => {
+  const { name, address, phone, email, taxNumber } = client;
+  return {
+    issuedTo: { name, address, phone, email, taxNumber },
+    isIssuedToCompany: isCompanyClient(client),
+  };
+};
+
+/** Only a final invoice prints the signature for the finished work. */
+export const copyJob = (job: PrintedJob | null, isFinal: boolean): FrozenDetails["issuedJob"] =>
+  job && {
+    title: job.title,
+    siteAddress: job.siteAddress,
+    signature: isFinal ? job.signature : null,
+  };
+
+/** A business with no name is not copied, so that the document takes its first details. */
+export const copyBusiness = (business: Business): FrozenDetails["issuedBy"] =>
+  business.name === null ? null : business;

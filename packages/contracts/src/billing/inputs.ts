@@ -2,6 +2,7 @@ import * as Schema from "effect/Schema";
 import * as Struct from "effect/Struct";
 
 import { Day } from "../day-schemas";
+import { SignatureInput } from "../documents/signature";
 import { ClientId, InvoiceId, JobId, LineId, QuoteId } from "../ids";
 import { JobInput } from "../jobs/inputs";
 import { Percent, PositiveMoney } from "../number-schemas";
@@ -25,6 +26,8 @@ export type LineInput = typeof LineInput.Type;
 export const DocumentInput = Schema.Struct({
   ...Struct.omit(PricedDocument.fields, ["number"]),
   lines: Schema.Array(LineInput).check(withinLineLimit),
+  /** Replaces the details that an issued document has kept with today's. */
+  takesCurrentDetails: Schema.optionalKey(Schema.Boolean),
 });
 export type DocumentInput = typeof DocumentInput.Type;
 
@@ -46,6 +49,13 @@ export const QuoteStatusInput = Schema.Struct({
   chosenLineIds: Schema.optionalKey(Schema.Array(LineId)),
 });
 export type QuoteStatusInput = typeof QuoteStatusInput.Type;
+
+export const QuoteSignatureInput = Schema.Struct({
+  id: QuoteId,
+  chosenLineIds: Schema.Array(LineId),
+  signature: SignatureInput,
+});
+export type QuoteSignatureInput = typeof QuoteSignatureInput.Type;
 
 /** Overrides whether a final invoice deducts the invoice with `number`. */
 const DeductionChoice = Schema.Struct({ number: Schema.String, isDeducted: Schema.Boolean });

@@ -24,6 +24,7 @@ export const getPricing = (document: Pricing): Pricing => ({
   lines: document.lines.map((line) =>
     Struct.pick(line, [
       "description",
+      "code",
       "quantity",
       "unit",
       "unitPrice",

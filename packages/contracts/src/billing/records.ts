@@ -2,8 +2,11 @@ import * as Schema from "effect/Schema";
 import * as Struct from "effect/Struct";
 
 import { Day } from "../day-schemas";
+import { DocumentExtras } from "../documents/extras";
+import { Signature } from "../documents/signature";
 import { withKind, type NumberKind } from "../field-kinds";
-import { ClientId, InvoiceId, JobId, LineId, QuoteId, QuoteRevisionId } from "../ids";
+import { ClientId, InvoiceId, JobId, LetterheadId, LineId, QuoteId, QuoteRevisionId } from "../ids";
+import { Job } from "../jobs/records";
 import { Money, Percent, PositiveQuantity, THOUSANDTHS_KIND, wholeNumber } from "../number-schemas";
 import { HUNDRED_PERCENT } from "../numbers";
 import { PAYMENT_METHODS } from "../payments/methods";
@@ -11,10 +14,11 @@ import { Business, Party } from "../settings/records";
 import { MAX_UNIT, Sizes } from "../stock/records";
 import { Tax, TaxGroup } from "../tax/records";
 import { Note, optionalText, requiredText } from "../text";
-import { rule } from "../validation";
+import { rule, withinCount } from "../validation";
 
 export const MAX_LINES = 500;
 const MAX_DESCRIPTION = 1000;
+const MAX_CODE_LENGTH = 20;
 
 export const DISCOUNT_TYPES = ["none", "percent", "fixed"] as const;
 export type DiscountType = (typeof DISCOUNT_TYPES)[number];
@@ -34,6 +38,8 @@ export type QuoteStatus = (typeof QUOTE_STATUSES)[number];
 export const Line = Schema.Struct({
   id: LineId,
   description: requiredText(MAX_DESCRIPTION),
+  /** A product or tax code, such as an HSN code. */
+  code: optionalText(MAX_CODE_LENGTH),
   quantity: PositiveQuantity,
   unit: optionalText(MAX_UNIT),
   unitPrice: Money,
@@ -45,11 +51,21 @@ export const Line = Schema.Struct({
 });
 export type Line = typeof Line.Type;
 
-export const withinLineLimit = rule<ReadonlyArray<unknown>>(
-  "tooMany",
-  (lines) => lines.length <= MAX_LINES,
-  { limit: MAX_LINES },
-);
+export const withinLineLimit = withinCount(MAX_LINES);
+
+/** What a document printed when it was issued. Every field is null on a draft that never was. */
+export const FrozenDetails = Schema.Struct({
+  letterheadId: Schema.NullOr(LetterheadId),
+  /** Null also while the business has no name. */
+  issuedBy: Schema.NullOr(Business),
+  issuedTo: Schema.NullOr(Party),
+  /** Null also on a document from version 1.0.0, where the name decides. */
+  isIssuedToCompany: Schema.NullOr(Schema.Boolean),
+  issuedJob: Schema.NullOr(
+    Schema.Struct(Struct.pick(Job.fields, ["title", "siteAddress", "signature"])),
+  ),
+});
+export type FrozenDetails = typeof FrozenDetails.Type;
 
 /** What a quote and an invoice share. */
 export const PricedDocument = Schema.Struct({
@@ -68,6 +84,7 @@ export const PricedDocument = Schema.Struct({
   taxParts: Schema.NullOr(Tax),
   pricesIncludeTax: Schema.Boolean,
   note: Note,
+  ...DocumentExtras.fields,
   lines: Schema.Array(Line).check(withinLineLimit),
 });
 export type PricedDocument = typeof PricedDocument.Type;
@@ -130,8 +147,7 @@ export const Invoice = Schema.Struct({
   /** The day and the method of the payment that was last reverted. */
   lastPaidAt: Schema.NullOr(Day),
   lastPaymentMethod: Schema.NullOr(Schema.Literals(PAYMENT_METHODS)),
-  issuedBy: Schema.NullOr(Business),
-  issuedTo: Schema.NullOr(Party),
+  ...FrozenDetails.fields,
 }).check(
   discountInRange,
   dueAfterIssue,
@@ -148,6 +164,8 @@ export const Quote = Schema.Struct({
   validUntil: Day,
   status: Schema.Literals(QUOTE_STATUSES),
   revision: wholeNumber(1, Number.MAX_SAFE_INTEGER),
+  signature: Schema.NullOr(Signature),
+  ...FrozenDetails.fields,
 }).check(discountInRange, validAfterIssue);
 export type Quote = typeof Quote.Type;
 

@@ -14,6 +14,8 @@ export const Client = Schema.Struct({
   notes: Note,
   taxNumber: TaxNumber,
   documentLanguage: Schema.NullOr(Language),
+  /** Decides the honorific in Japanese and Korean. Null until the user chooses. */
+  isCompany: Schema.NullOr(Schema.Boolean),
   createdAt: Timestamp,
   updatedAt: Timestamp,
 });

@@ -1,6 +1,7 @@
 import * as Schema from "effect/Schema";
 import * as Struct from "effect/Struct";
 
+import { SignatureInput } from "../documents/signature";
 import { JobId } from "../ids";
 import { Money } from "../number-schemas";
 import { Job } from "./records";
@@ -11,6 +12,7 @@ export const JobInput = Schema.Struct({
     "costSource",
     "isNoCharge",
     "needsInvoice",
+    "signature",
     "createdAt",
     "updatedAt",
   ]),
@@ -22,6 +24,13 @@ export type JobInput = typeof JobInput.Type;
 
 export const JobStatusInput = Schema.Struct({ id: JobId, status: Job.fields.status });
 export type JobStatusInput = typeof JobStatusInput.Type;
+
+/** A signature completes the job. Null removes the one that it has. */
+export const JobSignatureInput = Schema.Struct({
+  id: JobId,
+  signature: Schema.NullOr(SignatureInput),
+});
+export type JobSignatureInput = typeof JobSignatureInput.Type;
 
 export const JobDeletionInput = Schema.Struct({ id: JobId, returnMaterials: Schema.Boolean });
 export type JobDeletionInput = typeof JobDeletionInput.Type;

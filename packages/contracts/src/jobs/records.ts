@@ -1,6 +1,7 @@
 import * as Schema from "effect/Schema";
 
 import { Day, Timestamp } from "../day-schemas";
+import { Signature } from "../documents/signature";
 import { ClientId, JobId } from "../ids";
 import { Money } from "../number-schemas";
 import { Note, requiredText } from "../text";
@@ -34,6 +35,8 @@ export const Job = Schema.Struct({
   /** With `materials`, `actualCost` follows the usages. With `estimate`, the user has chosen to keep the estimate. */
   costSource: Schema.NullOr(Schema.Literals(["materials", "estimate"])),
   notes: Note,
+  /** The client's, for the finished work. */
+  signature: Schema.NullOr(Signature),
   /** The user has closed the completed job without invoicing it. */
   isNoCharge: Schema.Boolean,
   /** "Completed, not invoiced". `calculateBillingState` gives it whenever the job or its documents change. */

@@ -1,6 +1,6 @@
 import * as Schema from "effect/Schema";
 
-import { Invoice } from "../billing/records";
+import { FrozenDetails, Invoice } from "../billing/records";
 import { Day, Timestamp } from "../day-schemas";
 import { ClientId, CreditNoteId, InvoiceId, PaymentId } from "../ids";
 import { PositiveMoney } from "../number-schemas";
@@ -39,8 +39,7 @@ export const CreditNote = Schema.Struct({
   amount: PositiveMoney,
   groups: Schema.Array(TaxGroup),
   isVoid: Schema.Boolean,
-  issuedBy: Invoice.fields.issuedBy,
-  issuedTo: Invoice.fields.issuedTo,
+  ...FrozenDetails.fields,
   createdAt: Timestamp,
 });
 export type CreditNote = typeof CreditNote.Type;

@@ -1,16 +1,23 @@
+import { DEFAULT_BRANDING, DEFAULT_PAGE_OPTIONS } from "../documents/defaults";
 import type { Language } from "../languages";
-import type { Currency, DeviceState, Settings } from "./records";
+import type { Measure } from "../stock/records";
+import type { DeviceState, Settings } from "./records";
 import { SINGLETON_ID } from "./singleton-id";
 
 /** What the first launch takes from the device. */
-export type LocalDefaults = { readonly language: Language; readonly currency: Currency };
+export type LocalDefaults = { readonly language: Language; readonly region: string | null };
 
-export const firstSettings = ({ language, currency }: LocalDefaults): Settings => ({
+/** The settings before any country's defaults. */
+export const createBaseSettings = (language: Language): Settings => ({
   id: SINGLETON_ID,
   language,
   theme: "system",
-  currencySymbol: currency.symbol,
-  currencyDecimals: currency.decimals,
+  currencySymbol: "$",
+  currencyDecimals: 2,
+  currencyCode: null,
+  region: null,
+  countryStatus: "assumed",
+  unitSystem: "metric",
   defaultTaxPercent: 0,
   defaultTaxParts: null,
   taxes: [],
@@ -23,6 +30,7 @@ export const firstSettings = ({ language, currency }: LocalDefaults): Settings =
   nextQuoteSeq: 1,
   creditNotePrefix: "CN-",
   nextCreditNoteSeq: 1,
+  maxNumberLength: null,
   highestSeq: [],
   skippedSeq: [],
   notifyLowStock: false,
@@ -35,6 +43,8 @@ export const firstSettings = ({ language, currency }: LocalDefaults): Settings =
     taxName: null,
     paymentInstructions: null,
   },
+  branding: DEFAULT_BRANDING,
+  pageOptions: DEFAULT_PAGE_OPTIONS,
 });
 
 export const FIRST_DEVICE_STATE: DeviceState = {
@@ -48,3 +58,6 @@ export const FIRST_DEVICE_STATE: DeviceState = {
   changeCount: 0,
   pendingParts: [],
 };
+
+export const getDefaultMeasure = ({ unitSystem }: Pick<Settings, "unitSystem">): Measure =>
+  unitSystem === "imperial" ? "in" : "mm";

@@ -4,8 +4,9 @@ import * as Struct from "effect/Struct";
 import { Percent, wholeNumber } from "../number-schemas";
 import { PeriodDay } from "../reports/inputs";
 import { MAX_NAMED_TAXES, MAX_TAX_NAME_LENGTH } from "../tax/rates";
-import { requiredText, TypedEmail } from "../text";
-import { Business, Settings } from "./records";
+import { Tax } from "../tax/records";
+import { requiredText } from "../text";
+import { Region, Settings } from "./records";
 
 const { fields } = Settings;
 
@@ -17,11 +18,18 @@ export const PreferencesInput = Schema.Struct({
 });
 export type PreferencesInput = typeof PreferencesInput.Type;
 
-export const BusinessInput = Schema.Struct({ ...Business.fields, email: TypedEmail });
-export type BusinessInput = typeof BusinessInput.Type;
+export const UnitSystemInput = Schema.Struct(Struct.pick(fields, ["unitSystem"]));
+export type UnitSystemInput = typeof UnitSystemInput.Type;
+
+export const CountryInput = Schema.Struct({
+  region: Region,
+  /** The default tax, or null for a business that charges none. */
+  tax: Schema.NullOr(Tax),
+});
+export type CountryInput = typeof CountryInput.Type;
 
 export const CurrencyInput = Schema.Struct(
-  Struct.pick(fields, ["currencySymbol", "currencyDecimals"]),
+  Struct.pick(fields, ["currencySymbol", "currencyDecimals", "currencyCode"]),
 );
 export type CurrencyInput = typeof CurrencyInput.Type;
 
@@ -43,6 +51,7 @@ export const NumberingInput = Schema.Struct(
     "nextQuoteSeq",
     "creditNotePrefix",
     "nextCreditNoteSeq",
+    "maxNumberLength",
   ]),
 );
 export type NumberingInput = typeof NumberingInput.Type;

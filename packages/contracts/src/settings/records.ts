@@ -1,6 +1,8 @@
 import * as Schema from "effect/Schema";
 
 import { Day, Timestamp } from "../day-schemas";
+import { Branding } from "../documents/branding";
+import { PageOptions } from "../documents/page-options";
 import { withKind } from "../field-kinds";
 import { Language } from "../languages";
 import { Percent, wholeNumber } from "../number-schemas";
@@ -19,7 +21,7 @@ import {
   Text,
   trimmedText,
 } from "../text";
-import { rule } from "../validation";
+import { rule, withinCount } from "../validation";
 import { SINGLETON_ID } from "./singleton-id";
 
 export const THEMES = ["light", "dark", "system"] as const;
@@ -28,6 +30,17 @@ export type Theme = (typeof THEMES)[number];
 export const CURRENCY_DECIMALS = [0, 2, 3] as const;
 export type CurrencyDecimals = (typeof CURRENCY_DECIMALS)[number];
 export type Currency = { readonly symbol: string; readonly decimals: CurrencyDecimals };
+
+/** `code` is from ISO 4217, or null if it is not known. */
+export type CodedCurrency = Currency & { readonly code: string | null };
+
+export const UNIT_SYSTEMS = ["metric", "imperial"] as const;
+export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
+
+/** An ISO 3166 or UN M49 code. `Intl` throws on any other shape. */
+export const Region = Text.check(rule("invalid", (text) => /^([A-Z]{2}|\d{3})$/.test(text)));
+
+const CurrencyCode = Text.check(rule("notACurrencyCode", (text) => /^[A-Z]{3}$/.test(text)));
 
 /** Whom a document is from or to. */
 export const Party = Schema.Struct({
@@ -56,12 +69,18 @@ export const Settings = Schema.Struct({
   theme: Schema.Literals(THEMES),
   currencySymbol: requiredText(8),
   currencyDecimals: Schema.Literals(CURRENCY_DECIMALS),
+  currencyCode: Schema.NullOr(CurrencyCode),
+  region: Schema.NullOr(Region),
+  /**
+   * `unrecorded`: the data is from before regions were stored. `kept`: such data, which has since got the device's
+   * region but none of its defaults. `assumed`: a first launch applied the defaults, and the user has not confirmed them.
+   */
+  countryStatus: Schema.Literals(["unrecorded", "kept", "assumed", "confirmed"]),
+  unitSystem: Schema.Literals(UNIT_SYSTEMS),
   defaultTaxPercent: Percent,
   /** The named tax that `defaultTaxPercent` is the sum of, or null for a typed percent. */
   defaultTaxParts: Schema.NullOr(Tax),
-  taxes: Schema.Array(Tax).check(
-    rule("tooMany", (taxes) => taxes.length <= MAX_NAMED_TAXES, { limit: MAX_NAMED_TAXES }),
-  ),
+  taxes: Schema.Array(Tax).check(withinCount(MAX_NAMED_TAXES)),
   pricesIncludeTax: Schema.Boolean,
   /** The first day of any one tax year. Null until the user sets it. */
   taxYearStart: Schema.NullOr(Day),
@@ -72,6 +91,7 @@ export const Settings = Schema.Struct({
   nextQuoteSeq: Sequence,
   creditNotePrefix: Prefix,
   nextCreditNoteSeq: Sequence,
+  maxNumberLength: Schema.NullOr(wholeNumber(4, 60)),
   // A list, since a prefix is the user's text and may be any object key.
   highestSeq: withKind(Schema.Array(Schema.Struct({ prefix: Text, sequence: Sequence })), {
     kind: "dictionary",
@@ -86,6 +106,8 @@ export const Settings = Schema.Struct({
   ),
   notifyLowStock: Schema.Boolean,
   business: Business,
+  branding: Branding,
+  pageOptions: PageOptions,
 });
 export type Settings = typeof Settings.Type;
 

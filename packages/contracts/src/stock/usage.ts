@@ -40,6 +40,7 @@ export const linesFromUsages = (
     unit,
     unitPrice: unitCostAtUse + percentOf(unitCostAtUse, markup),
     sizes,
+    code: null,
     taxParts: null,
     option: null,
   }));

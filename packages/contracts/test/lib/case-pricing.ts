@@ -25,6 +25,7 @@ export const parseCasePricing = ({
     unitPrice,
     sizes: null,
     option: null,
+    code: null,
     taxParts: taxPercents.map((percent) => ({ name: null, percent: toThousandths(percent) })),
   })),
   discountType: discountType as DiscountType,

@@ -6,6 +6,8 @@ import type {
   QuoteRevision,
   QuoteStatus,
 } from "@panetally/contracts/billing/records";
+import type { DocumentExtras } from "@panetally/contracts/documents/extras";
+import type { Signature } from "@panetally/contracts/documents/signature";
 import type {
   ClientId,
   InvoiceId,
@@ -15,7 +17,6 @@ import type {
   QuoteRevisionId,
 } from "@panetally/contracts/ids";
 import type { PaymentMethod } from "@panetally/contracts/payments/methods";
-import type { Business, Party } from "@panetally/contracts/settings/records";
 import type { Sizes } from "@panetally/contracts/stock/records";
 import type { Tax, TaxGroup } from "@panetally/contracts/tax/records";
 import { sql, type SQL } from "drizzle-orm";
@@ -32,6 +33,7 @@ import {
 import { createFlagColumn, identity, notNegative } from "../columns";
 import { clients } from "./clients";
 import { jobs } from "./jobs";
+import { createFrozenColumns, IS_FROZEN } from "./letterheads";
 
 const pricedDocument = () => ({
   number: text().notNull().unique(),
@@ -46,6 +48,11 @@ const pricedDocument = () => ({
   isIssueDateFixed: createFlagColumn(),
   pricesIncludeTax: createFlagColumn(),
   taxParts: text({ mode: "json" }).$type<Tax>(),
+  workDate: text(),
+  reference: text(),
+  extraFields: text({ mode: "json" }).$type<DocumentExtras["extraFields"]>().notNull().default([]),
+  photos: text({ mode: "json" }).$type<DocumentExtras["photos"]>().notNull().default([]),
+  ...createFrozenColumns(),
 });
 
 export const quotes = snakeCase.table(
@@ -63,10 +70,12 @@ export const quotes = snakeCase.table(
     revision: integer().notNull().default(1),
     /** The folded number. */
     searchText: text().notNull().default(""),
+    signature: text({ mode: "json" }).$type<Signature>(),
   },
   (quote) => [
     index("quotes_by_age").on(quote.issueDate, quote.seq, quote.searchText, quote.jobId),
     index("quotes_by_status").on(quote.status, quote.issueDate, quote.seq, quote.total),
+    index("quotes_by_letterhead").on(quote.letterheadId).where(IS_FROZEN),
     check("quote_figures", notNegative(quote.discountValue, quote.taxPercent, quote.total)),
     check("quote_dates", sql`${quote.validUntil} >= ${quote.issueDate}`),
   ],
@@ -111,8 +120,7 @@ export const invoices = snakeCase.table(
     paidAt: text(),
     lastPaidAt: text(),
     ...pricedDocument(),
-    issuedBy: text({ mode: "json" }).$type<Business>(),
-    issuedTo: text({ mode: "json" }).$type<Party>(),
+
     isFinal: createFlagColumn(),
     isQuoteShare: createFlagColumn(),
     isQuoteChanged: createFlagColumn(),
@@ -161,6 +169,7 @@ export const invoices = snakeCase.table(
     index("overpaid_invoices")
       .on(invoice.issueDate, invoice.seq, invoice.balance)
       .where(IS_OVERPAID),
+    index("invoices_by_letterhead").on(invoice.letterheadId).where(IS_FROZEN),
     check("invoice_figures", notNegative(invoice.discountValue, invoice.taxPercent, invoice.total)),
     check("invoice_dates", sql`${invoice.dueDate} >= ${invoice.issueDate}`),
     check(
@@ -189,6 +198,7 @@ const linesOf = (name: string, documentId: SQLiteColumn) =>
       sizes: text({ mode: "json" }).$type<Sizes>(),
       taxParts: text({ mode: "json" }).$type<Tax>(),
       option: text().$type<Line["option"]>(),
+      code: text(),
     },
     (line) => [
       uniqueIndex(`${name}_by_document`).on(line.documentId, line.position),

@@ -1,6 +1,6 @@
 import type { ClientId } from "@panetally/contracts/ids";
 import type { Language } from "@panetally/contracts/languages";
-import { index, snakeCase, text } from "drizzle-orm/sqlite-core";
+import { index, integer, snakeCase, text } from "drizzle-orm/sqlite-core";
 
 import { identity } from "../columns";
 
@@ -24,6 +24,7 @@ export const clients = snakeCase.table(
     notes: text(),
     /** The phone and the email. */
     contactText: text().notNull().default(""),
+    isCompany: integer({ mode: "boolean" }),
   },
   (client) => [
     index("clients_by_name").on(

@@ -39,6 +39,7 @@ export const jobs = snakeCase.table(
     stage: text().$type<JobStage>().notNull().default("notQuoted"),
     price: integer().notNull().default(0),
     unbilled: integer().notNull().default(0),
+    signature: text({ mode: "json" }).$type<Job["signature"]>(),
   },
   (job) => [
     // These two hold what a search looks at, so that it reads no row that it does not find.

@@ -1,13 +1,13 @@
 import type { ClientId, CreditNoteId, InvoiceId, PaymentId } from "@panetally/contracts/ids";
 import type { PaymentMethod } from "@panetally/contracts/payments/methods";
 import type { CreditNote, CreditReason, Payment } from "@panetally/contracts/payments/records";
-import type { Business, Party } from "@panetally/contracts/settings/records";
 import { sql } from "drizzle-orm";
 import { check, index, integer, snakeCase, text } from "drizzle-orm/sqlite-core";
 
 import { identity } from "../columns";
 import { invoices } from "./billing";
 import { clients } from "./clients";
+import { createFrozenColumns, IS_FROZEN } from "./letterheads";
 
 const referenceInvoice = () =>
   text()
@@ -64,14 +64,14 @@ export const creditNotes = snakeCase.table(
     createdAt: text().notNull(),
     groups: text({ mode: "json" }).$type<CreditNote["groups"]>().notNull(),
     note: text(),
-    issuedBy: text({ mode: "json" }).$type<Business>(),
-    issuedTo: text({ mode: "json" }).$type<Party>(),
+    ...createFrozenColumns(),
     /** The tax in `amount`. */
     tax: integer().notNull().default(0),
   },
   (creditNote) => [
     index("credit_notes_by_invoice").on(creditNote.invoiceId),
     index("credit_notes_by_day").on(creditNote.issueDate),
+    index("credit_notes_by_letterhead").on(creditNote.letterheadId).where(IS_FROZEN),
     check("credit_note_amount", sql`${creditNote.amount} > 0`),
   ],
 );

@@ -1,3 +1,4 @@
+import { DEFAULT_BRANDING, DEFAULT_PAGE_OPTIONS } from "@panetally/contracts/documents/defaults";
 import type { Language } from "@panetally/contracts/languages";
 import type { PaymentMethod } from "@panetally/contracts/payments/methods";
 import type {
@@ -34,6 +35,19 @@ export const settings = snakeCase.table("settings", {
   nextCreditNoteSeq: integer().notNull().default(1),
   skippedSeq: text({ mode: "json" }).$type<Settings["skippedSeq"]>().notNull().default([]),
   taxYearStart: text(),
+  currencyCode: text(),
+  region: text(),
+  countryStatus: text().$type<Settings["countryStatus"]>().notNull().default("unrecorded"),
+  unitSystem: text().$type<Settings["unitSystem"]>().notNull().default("metric"),
+  maxNumberLength: integer(),
+  branding: text({ mode: "json" })
+    .$type<Settings["branding"]>()
+    .notNull()
+    .default(DEFAULT_BRANDING),
+  pageOptions: text({ mode: "json" })
+    .$type<Settings["pageOptions"]>()
+    .notNull()
+    .default(DEFAULT_PAGE_OPTIONS),
 });
 
 export const deviceState = snakeCase.table("device_state", {

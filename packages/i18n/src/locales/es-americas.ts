@@ -47,7 +47,6 @@ export const spanishOfTheAmericas = (): Overlay<"es"> => ({
   },
   document: {
     quote: "Cotización",
-    quoteName: "Cotización {{number}}",
     taxNumber: "Id. fiscal: {{number}}",
     validUntil: "Válida hasta",
     taxable: "Subtotal con descuento",
@@ -56,6 +55,8 @@ export const spanishOfTheAmericas = (): Overlay<"es"> => ({
       quote:
         "¿Ha podido revisar la cotización {{number}} del {{date}}, por {{amount}}? Con gusto resolveremos cualquier duda.",
     },
+    wordsWhole: "{{major}} 00/100",
+    wordsFraction: "{{major}} {{minor}}",
   },
   errors: {
     depositLimit: "Este anticipo no puede superar {{amount}}, el resto de la cotización.",
@@ -125,5 +126,13 @@ export const spanishOfTheAmericas = (): Overlay<"es"> => ({
         "Tu cuenta bancaria u otras indicaciones. Se imprimen en cotizaciones y facturas.",
     },
     numbering: { quotePrefix: "Prefijo de cotización", nextQuoteSeq: "Próxima cotización" },
+    pages: {
+      terms: {
+        quote: "En cada cotización",
+      },
+      switches: {
+        isSignatureBoxShown: "Recuadro de firma en cotizaciones",
+      },
+    },
   },
 });

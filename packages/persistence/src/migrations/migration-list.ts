@@ -12,6 +12,7 @@ import { fillInvoiceTaxes } from "./invoice-taxes";
 import { convertLegacyBilling } from "./legacy-billing";
 import { LEGACY_COST_STEPS } from "./legacy-costs";
 import { refillSearchColumns } from "./refill-search-columns";
+import { upgradeRevisionContents } from "./revision-contents";
 import type { Migration } from "./run-migrations";
 
 /** Version 1 stores only when the first change since the backup was, so the count is a lower bound. */
@@ -72,6 +73,7 @@ const DATA_STEPS: Readonly<Record<number, Migration>> = {
   ],
   // The last two steps apply today's rules. When those need a later column, move the step to that version.
   5: [ADD_MISSING_FITTINGS, refillSearchColumns, refreshAllJobSummaries],
+  6: [upgradeRevisionContents],
 };
 
 export const MIGRATIONS: ReadonlyArray<Migration> = SQL_MIGRATIONS.map((sql, index) => [

@@ -5,6 +5,7 @@ import {
 } from "@panetally/contracts/billing/invoice-locks";
 import type { Invoice } from "@panetally/contracts/billing/records";
 import type { Client } from "@panetally/contracts/clients/records";
+import type { Letterhead } from "@panetally/contracts/documents/letterhead";
 import type { Job } from "@panetally/contracts/jobs/records";
 import { invoiceLines, invoices } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
@@ -15,10 +16,16 @@ import type { Query, Sql } from "../query";
 import { linesOf } from "../sqlite/lines";
 import { getRecordColumns } from "../sqlite/tables";
 import { hasId } from "./fragments";
+import { jobDetail, type JobDetail } from "./job-detail";
+import { findLetterhead } from "./letterheads";
 import { selectLedger } from "./payments";
 
 /** The client and the job are as they are now. */
-export type InvoiceDetail = InvoiceContext & { readonly client: Client; readonly job: Job | null };
+export type InvoiceDetail = InvoiceContext & {
+  readonly client: Client;
+  readonly job: Job | null;
+  readonly letterhead: Letterhead | null;
+};
 
 async function findDeductingNumber(
   db: Sql,
@@ -56,8 +63,26 @@ export const invoiceDetail: Query<{ readonly id: string }, InvoiceDetail | null>
     return {
       ...found,
       invoice: { ...invoice, lines: await linesOf(db, invoiceLines, invoice.id) },
+      letterhead: await findLetterhead(db, invoice.letterheadId),
       ledger: await selectLedger(db, [invoice.id]),
       deductedBy: await findDeductingNumber(db, invoice),
     };
+  },
+};
+
+/** `letterhead` is the quote's. */
+export type QuoteDetail = JobDetail & { readonly letterhead: Letterhead | null };
+
+/** `id` is the job's. */
+export const quoteDetail: Query<{ readonly id: string }, QuoteDetail | null> = {
+  reads: jobDetail.reads,
+  run: async (db, args) => {
+    const detail = await jobDetail.run(db, args);
+    return (
+      detail && {
+        ...detail,
+        letterhead: await findLetterhead(db, detail.quote?.letterheadId ?? null),
+      }
+    );
   },
 };

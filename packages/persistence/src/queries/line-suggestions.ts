@@ -14,7 +14,7 @@ const SUGGESTIONS = 3;
 // A rare one is still found, however old.
 const MATCHES_READ = 200;
 
-export type LineSuggestion = Pick<Line, "description" | "unit" | "unitPrice">;
+export type LineSuggestion = Pick<Line, "description" | "code" | "unit" | "unitPrice">;
 
 /**
  * The app writes the lines of a deposit, and in version 1.0.0 wrote a balance line with the quote's number.
@@ -42,7 +42,12 @@ const latestMatches = (db: Sql, { documents, lines }: DocumentTables, search: st
     .limit(MATCHES_READ);
   return db
     .select({
-      line: { description: lines.description, unit: lines.unit, unitPrice: lines.unitPrice },
+      line: {
+        description: lines.description,
+        code: lines.code,
+        unit: lines.unit,
+        unitPrice: lines.unitPrice,
+      },
       folded: lines.searchText,
       lineTax: lines.taxParts,
       taxPercent: documents.taxPercent,

@@ -11,6 +11,7 @@ import { createRepository } from "../transactions";
 import { runBulkLoad, type BulkLoad } from "./bulk-load";
 import { createDamageDetector } from "./damage-detector";
 import { checkIntegrity, copyDatabase, readSizeBytes, usesWriteAheadLog } from "./file-operations";
+import { freezeLegacyDocuments, type LegacyFreeze } from "./freeze-documents";
 import { createSummaryTracker } from "./job-summaries";
 import { createSqliteOperations } from "./records";
 import { salvageRows, type SalvagedRows } from "./salvage";
@@ -29,6 +30,8 @@ export type SqliteDatabase = {
   readonly copyTo: (name: string) => StorageEffect;
   readonly salvageRows: (entity: Entity) => StorageEffect<SalvagedRows>;
   readonly bulkLoad: BulkLoad;
+  /** Call inside `repository.transact`. */
+  readonly freezeLegacyDocuments: (freeze: LegacyFreeze) => StorageEffect;
   readonly close: StorageEffect;
 };
 
@@ -106,6 +109,7 @@ export function createSqliteDatabase(
     copyTo: (name) => readWholeFile((reader) => copyDatabase(reader, name)),
     salvageRows: (entity) => runLocked(() => salvageRows(connection, entity)),
     bulkLoad: (schemaVersion, load) => runBulkLoad(connection, repository, schemaVersion, load),
+    freezeLegacyDocuments: (freeze) => attempt(() => freezeLegacyDocuments(connection, freeze)),
     close: semaphore.withPermit(attempt(() => connection.close())),
   };
 }

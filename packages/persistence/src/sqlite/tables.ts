@@ -18,6 +18,7 @@ import { clients } from "@panetally/db/tables/clients";
 import { editorDrafts } from "@panetally/db/tables/editor-drafts";
 import { expenseCategories, expenses } from "@panetally/db/tables/expenses";
 import { jobPhotos, jobs } from "@panetally/db/tables/jobs";
+import { images, letterheads } from "@panetally/db/tables/letterheads";
 import { creditNotes, payments } from "@panetally/db/tables/payments";
 import { deviceState, settings } from "@panetally/db/tables/settings";
 import { materials, materialUsages, stockAdjustments } from "@panetally/db/tables/stock";
@@ -42,6 +43,8 @@ const TABLES = {
   stockAdjustment: stockAdjustments,
   expenseCategory: expenseCategories,
   expense: expenses,
+  image: images,
+  letterhead: letterheads,
   quote: quotes,
   quoteRevision: quoteRevisions,
   invoice: invoices,

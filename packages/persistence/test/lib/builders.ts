@@ -1,4 +1,6 @@
+import { NOT_FROZEN } from "@panetally/contracts/billing/frozen-details";
 import type { Line } from "@panetally/contracts/billing/records";
+import { NO_EXTRAS } from "@panetally/contracts/documents/defaults";
 import type { Entity, Records } from "@panetally/contracts/entities";
 import { UNSETTLED } from "@panetally/contracts/payments/ledger";
 
@@ -32,6 +34,7 @@ export const aClient = builder<"client">(() => ({
   notes: null,
   taxNumber: null,
   documentLanguage: null,
+  isCompany: null,
   createdAt: MOMENT,
   updatedAt: MOMENT,
 }));
@@ -48,6 +51,7 @@ export const aJob = builder<"job", "clientId">(() => ({
   costSource: null,
   isNoCharge: false,
   needsInvoice: false,
+  signature: null,
   notes: null,
   createdAt: MOMENT,
   updatedAt: MOMENT,
@@ -67,6 +71,7 @@ export const createVisit = builder<"visit", "jobId">(() => ({
 export const aLine = (fields?: Partial<Line>): Line => ({
   id: anId(),
   description: "Tempered glass",
+  code: null,
   quantity: 1000,
   unit: null,
   unitPrice: 10_000,
@@ -88,12 +93,15 @@ const aDocument = () => ({
   isIssueDateFixed: true,
   note: null,
   lines: [aLine()],
+  ...NO_EXTRAS,
+  ...NOT_FROZEN,
 });
 
 export const aQuote = builder<"quote", "jobId">(() => ({
   ...aDocument(),
   validUntil: "2026-04-09",
   revision: 1,
+  signature: null,
 }));
 
 export const anInvoice = builder<"invoice", "clientId">(() => ({
@@ -108,8 +116,6 @@ export const anInvoice = builder<"invoice", "clientId">(() => ({
   ...UNSETTLED,
   lastPaymentMethod: null,
   lastPaidAt: null,
-  issuedBy: null,
-  issuedTo: null,
 }));
 
 export const aPhoto = builder<"jobPhoto", "jobId">(() => ({

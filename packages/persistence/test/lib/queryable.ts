@@ -1,6 +1,6 @@
 import type { Invoice } from "@panetally/contracts/billing/records";
 import { calculateDocumentTotal, calculateNetTotals } from "@panetally/contracts/billing/totals";
-import { firstSettings } from "@panetally/contracts/settings/defaults";
+import { createBaseSettings } from "@panetally/contracts/settings/defaults";
 
 import type { Page, PagedQuery } from "../../src/query";
 import { anId } from "./builders";
@@ -11,10 +11,7 @@ import { openSqlite } from "./sqlite-connection";
 export const queryable = async () => {
   const { repository, read, connection } = await openSqlite();
   const { put, list } = recordsIn(repository);
-  const settings = await put(
-    "settings",
-    firstSettings({ language: "en", currency: { symbol: "$", decimals: 2 } }),
-  );
+  const settings = await put("settings", createBaseSettings("en"));
 
   /** One field of each row that the query gives. */
   const column = async <Args, Row>(

@@ -20,6 +20,7 @@ test("an invoice comes with its lines in order, its client and its job", async (
     job,
     ledger: { payments: [], creditNotes: [] },
     deductedBy: null,
+    letterhead: null,
   });
   expect(await read(invoiceDetail, { id: loose.id })).toMatchObject({ invoice: loose, job: null });
   expect(await read(currentSettings, {})).toEqual(settings);

@@ -3,6 +3,7 @@ import {
   getDeductedAmount,
   listDeductions,
 } from "@panetally/contracts/billing/deductions";
+import { copyJob } from "@panetally/contracts/billing/frozen-details";
 import { isAdvance } from "@panetally/contracts/billing/invoice-status";
 import type { Invoice } from "@panetally/contracts/billing/records";
 import { calculateNetTotals } from "@panetally/contracts/billing/totals";
@@ -25,11 +26,11 @@ import * as Equal from "effect/Equal";
 
 import { failValidation, getRecordOrFail, service, type Action, type Service } from "../action";
 import { newId, now, today } from "../environment";
+import { freezeDetails } from "./freeze-details";
 import {
   findDeductingInvoice,
   getInvoiceForTransition,
   listSiblingInvoices,
-  readPartyDetails,
 } from "./invoice-context";
 import { requireNoOtherFinal } from "./job-billing";
 import { settleInvoice } from "./settle-invoice";
@@ -48,7 +49,8 @@ export const addCreditNote = (
     );
     const creditNote: CreditNote = {
       ...input,
-      ...(yield* readPartyDetails(transaction, invoice.clientId)),
+      ...(yield* freezeDetails(transaction, { ...invoice, jobId: null }, invoice.letterheadId)),
+      issuedJob: copyJob(invoice.issuedJob, false),
       id: yield* newId<CreditNoteId>(),
       number: yield* takeNumber(transaction, "creditNote"),
       invoiceId: invoice.id,

@@ -1,5 +1,4 @@
 import { isDeductible } from "@panetally/contracts/billing/deductions";
-import { frozenDetails } from "@panetally/contracts/billing/frozen-details";
 import { isDeductedOnIssued } from "@panetally/contracts/billing/invoice-locks";
 import {
   isTransitionAllowed,
@@ -7,9 +6,8 @@ import {
 } from "@panetally/contracts/billing/invoice-status";
 import type { Invoice, Quote } from "@panetally/contracts/billing/records";
 import { InvoiceTransitionError, type StorageFailed } from "@panetally/contracts/errors";
-import type { ClientId, InvoiceId, JobId } from "@panetally/contracts/ids";
+import type { InvoiceId, JobId } from "@panetally/contracts/ids";
 import type { Ledger } from "@panetally/contracts/payments/ledger";
-import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
@@ -76,14 +74,3 @@ export const getInvoiceForTransition = (
       ? Effect.succeed(invoice)
       : Effect.fail(new InvoiceTransitionError({ number: invoice.number })),
   );
-
-/** Today's details of the business and of the client `clientId`. */
-export const readPartyDetails = (
-  transaction: Transaction,
-  clientId: ClientId,
-): Action<Pick<Invoice, "issuedBy" | "issuedTo">> =>
-  Effect.gen(function* () {
-    const client = yield* getRecordOrFail(transaction, "client", clientId);
-    const { business } = yield* getRecordOrFail(transaction, "settings", SINGLETON_ID);
-    return frozenDetails(client, business);
-  });

@@ -14,13 +14,13 @@ import { service, transact, type Action, type Service } from "../action";
 import { today } from "../environment";
 import { markCreditNoteVoid } from "./credit-notes";
 import { creditExcessDeposits, voidExcessCredits } from "./excess-deposits";
+import { freezeDetails } from "./freeze-details";
 import {
   findDeductingInvoice,
   getInvoiceForTransition,
   listActiveFinals,
   listSiblingInvoices,
   readLedger,
-  readPartyDetails,
 } from "./invoice-context";
 import { refreshDraftDeductions, requireDepositWithinQuote } from "./job-billing";
 import { requireLines } from "./lines";
@@ -41,7 +41,7 @@ export const issueInvoice = (transaction: Transaction, draft: Invoice, day: Day)
   Effect.gen(function* () {
     yield* requireIssuable(transaction, draft);
     const invoice = yield* creditExcessDeposits(transaction, redateInvoice(draft, day));
-    const details = yield* readPartyDetails(transaction, draft.clientId);
+    const details = yield* freezeDetails(transaction, draft);
     return yield* settleInvoice(transaction, { ...invoice, ...details, isQuoteChanged: false });
   });
 

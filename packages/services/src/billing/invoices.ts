@@ -21,14 +21,17 @@ import * as Effect from "effect/Effect";
 import * as Struct from "effect/Struct";
 
 import { getRecordOrFail, service, type Action, type Service } from "../action";
+import { findLetterhead } from "../documents/letterheads";
 import { newId } from "../environment";
+import { releasePhotoFiles, resolveChosenPhotos } from "../photos/document-photos";
+import { translateDeposit } from "./deposit-language";
 import { creditExcessDeposits } from "./excess-deposits";
+import { freezeDetails, readJobCopy } from "./freeze-details";
 import {
   findDeductingInvoice,
   findQuote,
   listSiblingInvoices,
   readLedger,
-  readPartyDetails,
 } from "./invoice-context";
 import {
   refreshBillingState,
@@ -81,15 +84,35 @@ const requireKindAllowedOnJob = Effect.fnUntraced(function* (
     yield* requireDepositWithinQuote(transaction, edited);
 });
 
-/** Editing an issued invoice renews its copy of the parties' details. */
+/** An issued invoice keeps its copy of the details, except for a client or a job that it no longer has. */
+const updateFrozenDetails = Effect.fnUntraced(function* (
+  transaction: Transaction,
+  edited: Invoice,
+  stored: Invoice | null,
+  takesCurrentDetails: boolean,
+) {
+  if (stored === null || !isIssued(stored)) return edited;
+  if (!takesCurrentDetails && stored.clientId === edited.clientId) {
+    const hasSameJob = stored.jobId === edited.jobId && stored.isFinal === edited.isFinal;
+    return hasSameJob ? edited : { ...edited, issuedJob: yield* readJobCopy(transaction, edited) };
+  }
+  const invoice = {
+    ...edited,
+    ...(yield* freezeDetails(
+      transaction,
+      edited,
+      takesCurrentDetails ? null : stored.letterheadId,
+    )),
+  };
+  const from = (yield* findLetterhead(transaction, stored.letterheadId))?.language;
+  const to = (yield* findLetterhead(transaction, invoice.letterheadId))?.language;
+  return from && to ? yield* translateDeposit(transaction, invoice, { from, to }) : invoice;
+});
+
 const storeInvoice = Effect.fnUntraced(function* (transaction: Transaction, invoice: Invoice) {
   if (!isIssued(invoice)) return yield* Effect.as(transaction.save("invoice", [invoice]), invoice);
   yield* requireLines(invoice);
-  const details = yield* readPartyDetails(transaction, invoice.clientId);
-  return yield* settleInvoice(transaction, {
-    ...(yield* creditExcessDeposits(transaction, invoice)),
-    ...details,
-  });
+  return yield* settleInvoice(transaction, yield* creditExcessDeposits(transaction, invoice));
 });
 
 const readDeductions = Effect.fnUntraced(function* (
@@ -149,9 +172,10 @@ export const saveInvoice: Service<InvoiceInput, Invoice> = service(
       stored?.jobId === input.jobId &&
       stored.isFinal === input.isFinal &&
       stored.isDeposit === input.isDeposit;
+    const hasSameOwner = stored?.jobId === input.jobId && stored.clientId === input.clientId;
     const edited: Invoice = {
       ...(stored ?? NEW_INVOICE_FIELDS),
-      ...Struct.omit(input, ["deductionChoices"]),
+      ...Struct.omit(input, ["deductionChoices", "takesCurrentDetails"]),
       ...getTaxFields(getTax(input)),
       id: input.id ?? (yield* newId<InvoiceId>()),
       number: stored?.number ?? (yield* takeNumber(transaction, "invoice")),
@@ -159,12 +183,24 @@ export const saveInvoice: Service<InvoiceInput, Invoice> = service(
       isQuoteChanged:
         hasSameRole && stored.isQuoteChanged && (yield* isDifferentFromQuote(transaction, input)),
       deductions: input.isFinal ? yield* readDeductions(transaction, input, stored) : [],
+      photos: yield* resolveChosenPhotos(
+        transaction,
+        input.jobId,
+        input.photos,
+        hasSameOwner ? stored.photos : [],
+      ),
       lines: yield* withLineIds(input.lines.map((line) => ({ ...line, option: null }))),
     };
     yield* requireKindAllowedOnJob(transaction, edited, stored);
-    const invoice = yield* storeInvoice(transaction, edited);
+    const invoice = yield* storeInvoice(
+      transaction,
+      yield* updateFrozenDetails(transaction, edited, stored, input.takesCurrentDetails ?? false),
+    );
 
-    if (stored !== null) yield* refreshDraftDeductions(transaction, stored);
+    if (stored !== null) {
+      yield* refreshDraftDeductions(transaction, stored);
+      yield* releasePhotoFiles(transaction, stored, stored.photos);
+    }
     if (!hasSameRole) yield* refreshJobsOfInvoice(transaction, invoice, stored);
     return invoice;
   },
@@ -177,6 +213,7 @@ export const deleteInvoice: Service<InvoiceRef> = service(
     yield* requireNoEntries(transaction, invoice);
     yield* transaction.delete("invoice", { id });
     yield* transaction.delete("editorDraft", { ownerId: id });
+    yield* releasePhotoFiles(transaction, invoice, invoice.photos);
     yield* refreshDraftDeductions(transaction, invoice);
     yield* refreshBillingState(transaction, invoice.jobId);
   },

@@ -1,8 +1,10 @@
 import { ClientInput, ClientRef } from "@panetally/contracts/clients/inputs";
 import type { Client } from "@panetally/contracts/clients/records";
 import type { ClientId } from "@panetally/contracts/ids";
+import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 
 import { getRecordOrFail, service, type Service } from "../action";
+import { translateDraftDeposits } from "../billing/deposit-language";
 import { newId, now } from "../environment";
 
 export const saveClient: Service<ClientInput, Client> = service(
@@ -18,6 +20,13 @@ export const saveClient: Service<ClientInput, Client> = service(
       updatedAt: moment,
     };
     yield* transaction.save("client", [client]);
+    if (before !== undefined && before.documentLanguage !== client.documentLanguage) {
+      const { language } = yield* getRecordOrFail(transaction, "settings", SINGLETON_ID);
+      yield* translateDraftDeposits(transaction, client.id, {
+        from: before.documentLanguage ?? language,
+        to: client.documentLanguage ?? language,
+      });
+    }
     return client;
   },
 );

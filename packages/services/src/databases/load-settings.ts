@@ -1,4 +1,5 @@
 import { attempt, StorageFailed } from "@panetally/contracts/errors";
+import type { Failure } from "@panetally/contracts/errors";
 import type { LocalDefaults } from "@panetally/contracts/settings/defaults";
 import type { Settings } from "@panetally/contracts/settings/records";
 import { storedSettings } from "@panetally/persistence/queries/settings";
@@ -9,6 +10,9 @@ import * as Effect from "effect/Effect";
 import type { DeviceAction } from "../action";
 import { initializeDatabase } from "../settings/initialize-database";
 import { readManifest, updateManifest } from "./manifest";
+import { recordRegion } from "./record-region";
+
+const isDamage = (failure: Failure): boolean => failure._tag === "StorageFailed" && failure.damaged;
 
 /** Returns the current database's settings. The first launch writes them from `getDefaults`. */
 export const loadSettings = (
@@ -17,6 +21,12 @@ export const loadSettings = (
 ): DeviceAction<Settings> =>
   Effect.gen(function* () {
     const [stored] = yield* attempt(() => database.read(storedSettings, null));
+    if (stored?.countryStatus === "unrecorded") {
+      // The records of a damaged file must stay within reach. The next start tries again.
+      return yield* recordRegion(database, stored, getDefaults().region).pipe(
+        Effect.catchIf(isDamage, () => Effect.succeed({ ...stored, region: getDefaults().region })),
+      );
+    }
     if (stored !== undefined) return stored;
 
     // SQLite opens an emptied or missing file as a new one, which would hide the loss.

@@ -14,6 +14,8 @@ type LabelContext = {
   readonly localizer: Localizer;
   /** The business's name for a typed percent. */
   readonly taxName: string | null;
+  /** Prints the amount before tax, and each rate's base, even where another row has the same figure. */
+  readonly isTaxBaseShown?: boolean;
 };
 
 export const hasTaxRate = (groups: ReadonlyArray<TaxGroup>): boolean =>
@@ -47,7 +49,12 @@ export function listTaxRows(
 ): ReadonlyArray<Labelled> {
   if (!hasTaxRate(groups)) return [];
   const { t, format } = context.localizer;
-  const rows = listRateRows(groups, "tax", groups.length > 1, context);
+  const rows = listRateRows(
+    groups,
+    "tax",
+    groups.length > 1 || context.isTaxBaseShown === true,
+    context,
+  );
   return rows.length === 1
     ? rows
     : [...rows, { key: "tax", label: t("document.totalTax"), value: format.money(tax) }];
@@ -78,7 +85,7 @@ export function listNetTaxRows(
   }));
 }
 
-/** The steps from the lines to the full price. Empty when there is no discount and no tax. */
+/** The steps from the lines to the full price. Usually empty when there is no discount and no tax. */
 export function listPriceRows(
   priced: Priced,
   totals: Totals,
@@ -103,11 +110,11 @@ export function listPriceRows(
         : t("document.discount");
     rows.push({ key: "discount", label, value: format.money(-totals.discount) });
   }
-  if (priced.pricesIncludeTax) return [...rows, ...listInclusiveRows(totals, context)];
-  if (isDiscounted && isTaxed)
+  if (priced.pricesIncludeTax && isTaxed) return [...rows, ...listInclusiveRows(totals, context)];
+  if (context.isTaxBaseShown || (isDiscounted && isTaxed))
     rows.push({
       key: "taxable",
-      label: t("document.taxable"),
+      label: t(context.isTaxBaseShown ? "document.beforeTax" : "document.taxable"),
       value: format.money(totals.taxable),
     });
   return [...rows, ...listTaxRows(totals, context)];

@@ -1,14 +1,16 @@
 import { calculateTotals } from "@panetally/contracts/billing/totals";
+import { isCompanyClient } from "@panetally/contracts/clients/company";
 import type { Day } from "@panetally/contracts/days";
 import { calculateInvoiceFigures } from "@panetally/contracts/payments/ledger";
 import type { Localizer } from "@panetally/i18n/localizer";
 import { formatVisitTiming, formatVisitTitle } from "@panetally/i18n/visit-text";
 
 import type { VisitSources } from "../visits/calendar-file";
+import { toIssuedCurrency } from "./issued-currency";
+import { getTitle } from "./page-setup";
 import {
-  documentLocalizer,
-  type DocumentSources,
-  type InRegion,
+  createClientLocalizer,
+  type MessageSources,
   type InvoiceSources,
   type QuoteSources,
 } from "./sources";
@@ -16,24 +18,31 @@ import { formatQuoteNumber } from "./view";
 
 export type Reminder = { readonly title: string; readonly text: string };
 
+const formatGreeting = (client: MessageSources["client"], { t }: Localizer): string =>
+  t(isCompanyClient(client) ? "document.reminder.companyGreeting" : "document.reminder.greeting", {
+    name: client.name,
+  });
+
 function composeMessage(
-  { client, settings }: Omit<DocumentSources, "job">,
+  { client, settings }: MessageSources,
   paragraphs: ReadonlyArray<string>,
-  { t }: Localizer,
+  localizer: Localizer,
 ): string {
+  const { t } = localizer;
   const { name } = settings.business;
   return [
-    t("document.reminder.greeting", { name: client.name }),
+    formatGreeting(client, localizer),
     ...paragraphs,
     name === null ? t("document.reminder.thanks") : t("document.reminder.signedThanks", { name }),
   ].join("\n\n");
 }
 
-/** Uses today's details, not the frozen ones, so that the money goes to the account now in use. */
-export function createInvoiceReminder(sources: InRegion<Omit<InvoiceSources, "job">>): Reminder {
+/** Asks for the invoice's own currency, but with today's details, so that the money goes to the account now in use. */
+export function createInvoiceReminder(storedSources: Omit<InvoiceSources, "job">): Reminder {
+  const sources = toIssuedCurrency(storedSources);
   const { invoice, settings } = sources;
   const instructions = settings.business.paymentInstructions;
-  const localizer = documentLocalizer(sources);
+  const localizer = createClientLocalizer(sources);
   const { t, format } = localizer;
   const { total, balance } = calculateInvoiceFigures(invoice);
   const debt = {
@@ -55,9 +64,10 @@ export function createInvoiceReminder(sources: InRegion<Omit<InvoiceSources, "jo
 }
 
 /** Asks for an answer to a sent quote. */
-export function createQuoteReminder(sources: InRegion<QuoteSources>, today: Day): Reminder {
+export function createQuoteReminder(storedSources: QuoteSources, today: Day): Reminder {
+  const sources = toIssuedCurrency(storedSources);
   const { quote } = sources;
-  const localizer = documentLocalizer(sources);
+  const localizer = createClientLocalizer(sources);
   const { t, format } = localizer;
   const number = formatQuoteNumber(quote, localizer);
   const paragraphs = [
@@ -71,17 +81,15 @@ export function createQuoteReminder(sources: InRegion<QuoteSources>, today: Day)
       : [t("document.reminder.quoteValid", { date: format.day(quote.validUntil) })]),
   ];
   return {
-    title: t("document.quoteName", { number }),
+    title: `${getTitle(sources.settings, "quote", localizer)} ${number}`,
     text: composeMessage(sources, paragraphs, localizer),
   };
 }
 
 /** Confirms a visit. Its note is the installer's own, and stays out. */
-export function createVisitConfirmation(
-  sources: InRegion<VisitSources & Pick<DocumentSources, "settings">>,
-): Reminder {
+export function createVisitConfirmation(sources: VisitSources & MessageSources): Reminder {
   const { visit, job, client } = sources;
-  const localizer = documentLocalizer(sources);
+  const localizer = createClientLocalizer(sources);
   const { t } = localizer;
   const title = formatVisitTitle(visit, job, localizer);
   const details = [title, formatVisitTiming(visit, localizer), job.siteAddress ?? client.address];
@@ -94,10 +102,7 @@ export function createVisitConfirmation(
 }
 
 /** The opening of a message that the user goes on to write. */
-export function createGreeting(sources: InRegion<Omit<DocumentSources, "job">>): Reminder {
-  const { name } = sources.client;
-  return {
-    title: name,
-    text: `${documentLocalizer(sources).t("document.reminder.greeting", { name })}\n\n`,
-  };
-}
+export const createGreeting = (sources: MessageSources): Reminder => ({
+  title: sources.client.name,
+  text: `${formatGreeting(sources.client, createClientLocalizer(sources))}\n\n`,
+});

@@ -12,28 +12,27 @@ import { negateGroup, summarizeGroups } from "@panetally/contracts/tax/groups";
 import type { Localizer } from "@panetally/i18n/localizer";
 
 import { listInclusiveRows } from "./breakdown";
-import {
-  createPartiesView,
-  getParties,
-  listDates,
-  listRemarks,
-  type TabularView,
-} from "./page-view";
+import { getInvoiceTitles, getPageSetup, getTitle, type PageSetup } from "./page-setup";
+import { createPartiesView, listDates, listRemarks, type TabularView } from "./page-view";
 import type { CreditNoteSources, ReceiptSources, StatementSources } from "./sources";
 
 /** The receipt for a payment, or the confirmation of a refund. Its balance is that just after it. */
 export function createReceiptView(sources: ReceiptSources, localizer: Localizer): TabularView {
   const { t, format } = localizer;
   const { invoice, ledger, payment } = sources;
-  const parties = getParties(sources, invoice);
+  const setup = getPageSetup(sources, invoice);
   const isRefund = payment.kind === "refund";
-  const title = t(isRefund ? "document.refundReceipt" : "document.receipt");
+  const title = isRefund ? t("document.refundReceipt") : getTitle(setup, "receipt", localizer);
 
   const entries = listEntries(ledger);
   const entriesSoFar = entries.slice(0, entries.findIndex(({ id }) => id === payment.id) + 1);
   const balance = calculateDocumentTotal(invoice) - sumOf(entriesSoFar.map(getSettledAmount));
   const summary = summarizeGroups(isRefund ? payment.groups.map(negateGroup) : payment.groups);
-  const taxRows = listInclusiveRows(summary, { localizer, taxName: parties.business.taxName });
+  const taxRows = listInclusiveRows(summary, {
+    localizer,
+    taxName: setup.business.taxName,
+    isTaxBaseShown: setup.pageOptions.isTaxBaseShown,
+  });
   const overpayment = {
     key: "overpayment",
     label: t("document.overpayment"),
@@ -45,7 +44,7 @@ export function createReceiptView(sources: ReceiptSources, localizer: Localizer)
     value: format.money(payment.amount),
   };
   return {
-    ...createPartiesView(parties, localizer),
+    ...createPartiesView(setup, localizer),
     title,
     number: invoice.number,
     name: [title, invoice.number, payment.paidAt].join(" "),
@@ -63,7 +62,7 @@ export function createReceiptView(sources: ReceiptSources, localizer: Localizer)
       headings: [t("document.description"), t("document.invoiceTotal"), t("payments.amount")],
       rows: [
         {
-          text: describeInvoice(invoice, localizer),
+          text: describeInvoice(invoice, setup, localizer),
           details: [],
           figures: [format.money(calculateDocumentTotal(invoice)), amount.value],
         },
@@ -72,10 +71,14 @@ export function createReceiptView(sources: ReceiptSources, localizer: Localizer)
     breakdown:
       taxRows.length > 0 && summary.total < payment.amount ? [...taxRows, overpayment] : taxRows,
     total: amount,
+    totalAmount: payment.amount,
     afterTotal: [
       { key: "balanceAfter", label: t("document.balance"), value: format.money(balance) },
     ],
-    remarks: listRemarks({ note: payment.note }, localizer),
+    remarks: listRemarks(
+      { note: payment.note, terms: isRefund ? null : setup.pageOptions.terms.receipt },
+      localizer,
+    ),
   };
 }
 
@@ -85,21 +88,26 @@ export function createCreditNoteView(
 ): TabularView {
   const { t, format } = localizer;
   const { invoice, creditNote } = sources;
-  const parties = getParties(sources, creditNote);
+  const setup = getPageSetup(sources, creditNote);
+  const title = getTitle(setup, "creditNote", localizer);
   const amount = {
     key: "total",
     label: t("document.amountCredited"),
     value: format.money(creditNote.amount),
   };
   return {
-    ...createPartiesView(parties, localizer),
-    title: t(creditNote.isVoid ? "document.voidCreditNote" : "document.creditNote"),
+    ...createPartiesView(setup, localizer),
+    title: creditNote.isVoid ? t("document.voidCreditNote") : title,
     number: creditNote.number,
-    name: describeEntry(creditNote, localizer),
+    name: `${title} ${creditNote.number}`,
     toLabel: t("document.client"),
     facts: [
       ...listDates({ issueDate: creditNote.issueDate }, localizer),
-      { key: "invoice", label: t("document.invoice"), value: invoice.number },
+      {
+        key: "invoice",
+        label: getInvoiceTitles(setup, invoice, localizer).name,
+        value: invoice.number,
+      },
     ],
     headline: amount,
     table: {
@@ -107,18 +115,22 @@ export function createCreditNoteView(
       rows: [
         {
           text: t(`payments.reasons.${creditNote.reason}`),
-          details: [describeInvoice(invoice, localizer)],
+          details: [describeInvoice(invoice, setup, localizer)],
           figures: [amount.value],
         },
       ],
     },
     breakdown: listInclusiveRows(summarizeGroups(creditNote.groups), {
       localizer,
-      taxName: getParties(sources, invoice).business.taxName,
+      taxName: getPageSetup(sources, invoice).business.taxName,
     }),
     total: amount,
+    totalAmount: creditNote.amount,
     afterTotal: [],
-    remarks: listRemarks({ note: creditNote.note }, localizer),
+    remarks: listRemarks(
+      { note: creditNote.note, terms: setup.pageOptions.terms.creditNote },
+      localizer,
+    ),
   };
 }
 
@@ -127,6 +139,7 @@ export function createStatementView(sources: StatementSources, localizer: Locali
   const { account, fromDay, today } = sources;
   const { openingBalance, rows, closingBalance } = createStatement(account, fromDay);
   const title = t("document.statement");
+  const setup = getPageSetup(sources);
   const openingRows =
     fromDay === null
       ? []
@@ -138,7 +151,7 @@ export function createStatementView(sources: StatementSources, localizer: Locali
           },
         ];
   const entryRows = rows.map(({ day, invoiceNumber, entry, amount, balance }) => {
-    const invoiceName = t("document.invoiceName", { number: invoiceNumber });
+    const invoiceName = `${getTitle(setup, "invoice", localizer)} ${invoiceNumber}`;
     return {
       text: entry === null ? invoiceName : describeEntry(entry, localizer),
       details: entry === null ? [] : [invoiceName],
@@ -146,7 +159,7 @@ export function createStatementView(sources: StatementSources, localizer: Locali
     };
   });
   return {
-    ...createPartiesView(getParties(sources), localizer),
+    ...createPartiesView(setup, localizer),
     title,
     number: "",
     name: [title, sources.client.name, today].join(" "),
@@ -176,8 +189,13 @@ export function createStatementView(sources: StatementSources, localizer: Locali
   };
 }
 
-function describeInvoice({ number, issueDate }: Invoice, { t, format }: Localizer): string {
-  return t("document.invoiceOfDay", { number, date: format.day(issueDate) });
+function describeInvoice(invoice: Invoice, setup: PageSetup, localizer: Localizer): string {
+  const title = getInvoiceTitles(setup, invoice, localizer).name;
+  return localizer.t("document.invoiceOfDay", {
+    title,
+    number: invoice.number,
+    date: localizer.format.day(invoice.issueDate),
+  });
 }
 
 /** "Payment", "Refund" or "Credit note CN-0001". */

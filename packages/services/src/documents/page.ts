@@ -1,124 +1,112 @@
-import { languageTag, type Localizer } from "@panetally/i18n/localizer";
-import type { Paper } from "@panetally/i18n/regions";
-import type { Translate } from "@panetally/i18n/translator";
+import { formatAmountInWords } from "@panetally/i18n/amount-in-words";
+import { languageTag } from "@panetally/i18n/localizer";
 
 import { markup, type Markup } from "./markup";
-import type { Labelled, PageView, PartyView, TableView, TabularView } from "./page-view";
+import {
+  renderImage,
+  renderPaymentCode,
+  renderPhotoPage,
+  renderSignatures,
+  type PageContext,
+} from "./page-graphics";
+import { createLineTable, renderTable } from "./page-table";
+import type { Labelled, PageView, PartyView, TabularView } from "./page-view";
 import { stylesheet } from "./stylesheet";
-import type { DocumentView, LineView } from "./view";
+import type { DocumentView } from "./view";
 
-const SHORT_REMARK = 300;
+const MAX_SHORT_REMARK_LENGTH = 300;
+const MAX_SHORT_REMARK_LINES = 8;
 
-const detail = (text: string): Markup => markup`<p class="detail">${text}</p>`;
+const renderParty = ({ name, details }: PartyView): Markup =>
+  markup`<p class="name">${name}</p>${details.map((detail) => markup`<p class="detail">${detail}</p>`)}`;
 
-const party = ({ name, details }: PartyView): Markup =>
-  markup`<p class="name">${name}</p>${details.map(detail)}`;
-
-const section = (heading: string, body: Markup): Markup =>
+const renderSection = (heading: string, body: Markup): Markup =>
   markup`<section><h2>${heading}</h2>${body}</section>`;
 
-const entry = ({ key, label, note, value }: Labelled): Markup =>
+const renderEntry = ({ key, label, note, value }: Labelled): Markup =>
   markup`<div class="${key}"><dt>${label}${note === undefined ? null : markup` <small>${note}</small>`}</dt><dd>${value}</dd></div>`;
 
-const remark = ({ label, value }: Labelled): Markup => section(label, markup`<p>${value}</p>`);
-
-const jobSection = ({ job }: PageView, t: Translate): Markup | null =>
-  job &&
-  section(
-    t("document.job"),
-    party({ name: job.title, details: job.site === null ? [] : [job.site] }),
-  );
-
-const renderRow = ({ text, details, figures }: TableView["rows"][number]): Markup => markup`
-<tr>
-  <td><p>${text}</p>${details.map(detail)}</td>
-  ${figures.map((figure) => markup`<td class="figure">${figure}</td> `)}
-</tr>`;
-
-const renderLine = (line: LineView): Markup => markup`
-<tr>
-  <td><p>${line.description}</p>${line.sizes.map(detail)}${line.tax && detail(line.tax)}</td>
-  <td class="figure"><p>${line.quantity}</p></td>
-  <td class="figure">${line.unitPrice}</td>
-  <td class="figure">${line.amount}</td>
-</tr>`;
+const renderRemark = ({ label, value }: Labelled): Markup =>
+  renderSection(label, markup`<p>${value}</p>`);
 
 // Beside the totals, short remarks never end up alone on a page. Long ones need its whole width.
-const fitsBesideTotals = ({ value }: Labelled): boolean => value.length <= SHORT_REMARK;
+const fitsBesideTotals = ({ key, value }: Labelled): boolean =>
+  key !== "terms" &&
+  value.length <= MAX_SHORT_REMARK_LENGTH &&
+  value.split("\n").length <= MAX_SHORT_REMARK_LINES;
 
-const remarkBelow = (each: Labelled): Markup | null =>
-  fitsBesideTotals(each) ? null : markup`<div class="remark">${remark(each)}</div>`;
-
-// As the table's last row, the totals move to a new page whole and take a line with them.
-const closingRow = (
-  { remarks, breakdown, total, afterTotal }: PageView,
-  columnCount: number,
-): Markup => markup`
-<tr class="closing">
-  <td colspan="${String(columnCount)}">
-    <div class="columns">
-      <aside>${remarks.filter(fitsBesideTotals).map(remark)}</aside>
-      <dl class="totals">${[...breakdown, total, ...afterTotal].map(entry)}</dl>
-    </div>
-  </td>
-</tr>`;
-
-const renderTable = (
-  [textHeading = "", ...figureHeadings]: TableView["headings"],
-  rows: ReadonlyArray<Markup>,
-): Markup => markup`
-<table>
-  <thead>
-    <tr><th>${textHeading}</th> ${figureHeadings.map((heading) => markup`<th class="figure">${heading}</th> `)}</tr>
-  </thead>
-  <tbody>${rows}</tbody>
-</table>`;
-
-function renderLineTables(view: DocumentView, t: Translate): ReadonlyArray<Markup> {
-  const figureHeadings = view.isTaxIncluded
-    ? [t("document.quantity"), t("document.unitPriceWithTax"), t("payments.amount")]
-    : [t("document.quantity"), t("document.unitPrice"), t("document.amount")];
-  const headings = [t("document.description"), ...figureHeadings];
-  const lineTable = renderTable(headings, [
-    ...view.lines.map(renderLine),
-    closingRow(view, headings.length),
-  ]);
-  if (view.options.length === 0) return [lineTable];
-  return [
-    lineTable,
-    renderTable([t("document.options"), ...figureHeadings], view.options.map(renderLine)),
-  ];
+function renderHeader({ from, title, number, setup }: PageView, context: PageContext): Markup {
+  const seal = setup.pageOptions.isSealBesideName
+    ? renderImage("seal", setup.branding.sealId, context)
+    : null;
+  return markup`
+<header>
+  <div class="from">${renderImage("logo", setup.branding.logoId, context)}<div class="sender"><div>${renderParty(from)}</div>${seal}</div></div>
+  <div class="heading"><h1>${title}</h1><p>${number}</p></div>
+</header>`;
 }
 
-const renderEntryTable = (view: TabularView): Markup =>
-  renderTable(view.table.headings, [
-    ...view.table.rows.map(renderRow),
-    closingRow(view, view.table.headings.length),
-  ]);
+function renderRecipient({ to, toLabel, job }: PageView, { localizer }: PageContext): Markup {
+  const jobSection =
+    job &&
+    renderSection(
+      localizer.t("document.job"),
+      renderParty({ name: job.title, details: job.site === null ? [] : [job.site] }),
+    );
+  return markup`<div class="columns">${renderSection(toLabel, renderParty(to))}${jobSection}</div>`;
+}
+
+function renderAmountInWords(
+  { setup, totalAmount }: PageView,
+  { localizer, currency }: PageContext,
+): Markup | null {
+  if (!setup.pageOptions.isAmountInWordsShown || totalAmount === undefined) return null;
+  return renderRemark({
+    key: "words",
+    label: localizer.t("document.inWords"),
+    value: formatAmountInWords(totalAmount, currency.code, localizer),
+  });
+}
+
+const renderClosing = (view: PageView, context: PageContext): Markup => markup`
+<div class="columns">
+  <aside>${renderAmountInWords(view, context)}${view.remarks.filter(fitsBesideTotals).map(renderRemark)}${renderPaymentCode(view, context)}</aside>
+  <dl class="totals">${[...view.breakdown, view.total, ...view.afterTotal].map(renderEntry)}</dl>
+</div>`;
+
+function renderTables(view: DocumentView | TabularView, context: PageContext): Markup {
+  const { t } = context.localizer;
+  const closing = renderClosing(view, context);
+  if ("table" in view) return renderTable(view.table, closing);
+  const options =
+    view.options.length === 0 ? null : renderTable(createLineTable(view, "options", t), null);
+  return markup`${renderTable(createLineTable(view, "lines", t), closing)}${options}`;
+}
 
 /** One self-contained HTML page: it loads nothing and runs nothing. */
-export const documentPage = (
-  view: DocumentView | TabularView,
-  { t, language }: Localizer,
-  paper: Paper,
-): Markup =>
-  markup`<!DOCTYPE html>
+export function renderPage(view: DocumentView | TabularView, context: PageContext): Markup {
+  const { language } = context.localizer;
+  const { pageOptions, branding } = view.setup;
+  const { references = [] } = view;
+  const longRemarks = view.remarks.filter((remark) => !fitsBesideTotals(remark));
+  return markup`<!DOCTYPE html>
 <html lang="${languageTag(language)}">
 <head>
   <meta charset="utf-8">
-  <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+  <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data:">
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>${view.name}</title>
-  ${stylesheet({ language, paper, footer: view.name })}
+  ${stylesheet({ language, paper: pageOptions.paper, accentColor: branding.accentColor, footer: view.name })}
 </head>
 <body>
-  <header>
-    <div class="from">${party(view.from)}</div>
-    <div class="heading"><h1>${view.title}</h1><p>${view.number}</p></div>
-  </header>
-  <div class="columns">${section(view.toLabel, party(view.to))}${jobSection(view, t)}</div>
-  <dl class="panes">${[...view.facts, view.headline].map(entry)}</dl>
-  ${"table" in view ? renderEntryTable(view) : renderLineTables(view, t)}
-  ${view.remarks.map(remarkBelow)}
+  ${renderHeader(view, context)}
+  ${renderRecipient(view, context)}
+  <dl class="panes">${[...view.facts, view.headline].map(renderEntry)}</dl>
+  ${references.length === 0 ? null : markup`<dl class="references">${references.map(renderEntry)}</dl>`}
+  ${renderTables(view, context)}
+  ${longRemarks.map((remark) => markup`<div class="remark ${remark.key}">${renderRemark(remark)}</div>`)}
+  ${renderSignatures(view, context)}
+  ${renderPhotoPage(view, context)}
 </body>
 </html>`;
+}

@@ -1,4 +1,4 @@
-import type { Paper } from "@panetally/i18n/regions";
+import type { Paper } from "@panetally/contracts/documents/constants";
 
 /** In points, 72 to the inch. */
 export const PAPER_SIZES: Readonly<

@@ -1,14 +1,16 @@
-import type { Localizer } from "@panetally/i18n/localizer";
-import { regionPaper, type Paper } from "@panetally/i18n/regions";
+import type { Paper } from "@panetally/contracts/documents/constants";
+import { getSettingsCurrency } from "@panetally/contracts/settings/currency";
+import { createLetterheadLocalizer, type Localizer } from "@panetally/i18n/localizer";
 
+import { toIssuedCurrency } from "./issued-currency";
 import { createCreditNoteView, createReceiptView, createStatementView } from "./ledger-views";
-import { documentPage } from "./page";
+import { renderPage } from "./page";
+import type { PageImages } from "./page-graphics";
 import type { TabularView } from "./page-view";
 import {
-  documentLocalizer,
+  createClientLocalizer,
   type CreditNoteSources,
   type DocumentSources,
-  type InRegion,
   type InvoiceSources,
   type QuoteSources,
   type ReceiptSources,
@@ -23,40 +25,43 @@ export type Printable = {
   readonly paper: Paper;
 };
 
+export type Renderer<Sources> = (sources: Sources, images?: PageImages) => Printable;
+
 // A file's name may take 255 bytes, and a character takes up to four.
 const MAX_NAME_CHARACTERS = 60;
 
-const fileNameOf = (name: string): string => {
+function toFileName(name: string): string {
   const words = name.normalize("NFC").match(/[\p{L}\p{M}\p{N}_]+/gu) ?? [];
   // The end is kept, since that is where the sequence stands.
   return `${Array.from(words.join("-")).slice(-MAX_NAME_CHARACTERS).join("")}.pdf`;
-};
-
-function createPrintable<Sources extends DocumentSources>(
-  createView: (sources: Sources, localizer: Localizer) => DocumentView | TabularView,
-  sources: InRegion<Sources>,
-): Printable {
-  const localizer = documentLocalizer(sources);
-  const view = createView(sources, localizer);
-  const paper = regionPaper(sources.region);
-  return {
-    html: documentPage(view, localizer, paper).html,
-    fileName: fileNameOf(view.name),
-    paper,
-  };
 }
 
-export const renderQuote = (sources: InRegion<QuoteSources>): Printable =>
-  createPrintable(createQuoteView, sources);
+/** Speaks the language of the document's page. `sources` comes from `toIssuedCurrency`. */
+export function createPageLocalizer(sources: DocumentSources): Localizer {
+  const { letterhead, settings } = sources;
+  return letterhead === null
+    ? createClientLocalizer(sources)
+    : createLetterheadLocalizer({ ...letterhead, currency: getSettingsCurrency(settings) });
+}
 
-export const renderInvoice = (sources: InRegion<InvoiceSources>): Printable =>
-  createPrintable(createInvoiceView, sources);
+const createRenderer =
+  <Sources extends DocumentSources>(
+    createView: (sources: Sources, localizer: Localizer) => DocumentView | TabularView,
+  ): Renderer<Sources> =>
+  (storedSources, images = new Map()) => {
+    const sources = toIssuedCurrency(storedSources);
+    const localizer = createPageLocalizer(sources);
+    const view = createView(sources, localizer);
+    return {
+      html: renderPage(view, { localizer, images, currency: getSettingsCurrency(sources.settings) })
+        .html,
+      fileName: toFileName(view.name),
+      paper: view.setup.pageOptions.paper,
+    };
+  };
 
-export const renderReceipt = (sources: InRegion<ReceiptSources>): Printable =>
-  createPrintable(createReceiptView, sources);
-
-export const renderCreditNote = (sources: InRegion<CreditNoteSources>): Printable =>
-  createPrintable(createCreditNoteView, sources);
-
-export const renderStatement = (sources: InRegion<StatementSources>): Printable =>
-  createPrintable(createStatementView, sources);
+export const renderQuote: Renderer<QuoteSources> = createRenderer(createQuoteView);
+export const renderInvoice: Renderer<InvoiceSources> = createRenderer(createInvoiceView);
+export const renderReceipt: Renderer<ReceiptSources> = createRenderer(createReceiptView);
+export const renderCreditNote: Renderer<CreditNoteSources> = createRenderer(createCreditNoteView);
+export const renderStatement: Renderer<StatementSources> = createRenderer(createStatementView);

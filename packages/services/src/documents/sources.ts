@@ -1,21 +1,25 @@
+import type { PrintedJob, Recipient } from "@panetally/contracts/billing/frozen-details";
 import type { Invoice, Quote } from "@panetally/contracts/billing/records";
 import type { Client } from "@panetally/contracts/clients/records";
 import type { Day } from "@panetally/contracts/days";
-import type { Job } from "@panetally/contracts/jobs/records";
+import type { LetterheadContent } from "@panetally/contracts/documents/letterhead";
+import type { Language } from "@panetally/contracts/languages";
 import type { Ledger } from "@panetally/contracts/payments/ledger";
 import type { CreditNote, Payment } from "@panetally/contracts/payments/records";
 import type { ClientAccount } from "@panetally/contracts/payments/statement";
-import type { Party, Settings } from "@panetally/contracts/settings/records";
+import { getSettingsCurrency } from "@panetally/contracts/settings/currency";
+import type { Settings } from "@panetally/contracts/settings/records";
 import { createLocalizer, type Localizer } from "@panetally/i18n/localizer";
 
-/** The records around a quote or an invoice, as they are now. */
-export type DocumentSources = {
-  readonly client: Pick<Client, keyof Party | "documentLanguage">;
-  readonly job: Pick<Job, "title" | "siteAddress"> | null;
-  readonly settings: Pick<
-    Settings,
-    "language" | "currencySymbol" | "currencyDecimals" | "business"
-  >;
+export type MessageSources = {
+  readonly client: Recipient & Pick<Client, "documentLanguage">;
+  readonly settings: Settings;
+};
+
+/** The records around a document, as they are now, and the letterhead that it was issued with. */
+export type DocumentSources = MessageSources & {
+  readonly job: PrintedJob | null;
+  readonly letterhead: LetterheadContent | null;
 };
 
 export type QuoteSources = DocumentSources & { readonly quote: Quote };
@@ -32,17 +36,12 @@ export type StatementSources = DocumentSources & {
   readonly today: Day;
 };
 
-/** The device's region, which settles the formats and the paper. */
-export type InRegion<Sources> = Sources & { readonly region: string | null };
+export const createSettingsLocalizer = (
+  settings: Settings,
+  language: Language = settings.language,
+): Localizer =>
+  createLocalizer({ language, region: settings.region, currency: getSettingsCurrency(settings) });
 
 /** Speaks the client's document language, else the app's. */
-export const documentLocalizer = ({
-  client,
-  settings,
-  region,
-}: InRegion<Omit<DocumentSources, "job">>): Localizer =>
-  createLocalizer({
-    language: client.documentLanguage ?? settings.language,
-    region,
-    currency: { symbol: settings.currencySymbol, decimals: settings.currencyDecimals },
-  });
+export const createClientLocalizer = ({ client, settings }: MessageSources): Localizer =>
+  createSettingsLocalizer(settings, client.documentLanguage ?? settings.language);

@@ -1,6 +1,7 @@
+import type { Paper } from "@panetally/contracts/documents/constants";
 import type { Language } from "@panetally/contracts/languages";
-import type { Paper } from "@panetally/i18n/regions";
 
+import { createAccentStyles } from "./accent-styles";
 import type { Markup } from "./markup";
 import { PAGE_MARGIN } from "./paper";
 
@@ -34,7 +35,11 @@ dd, .figure { white-space: nowrap; font-variant-numeric: tabular-nums; }
 .detail { color: ${GREY}; }
 
 header { display: flex; align-items: baseline; gap: 32pt; }
-.from { flex: 1; }
+header:has(.logo) { align-items: flex-start; }
+.from { flex: 1; min-width: 0; }
+.logo { display: block; max-width: 170pt; max-height: 56pt; margin-bottom: 8pt; }
+.sender { display: flex; align-items: flex-start; gap: 12pt; }
+.sender .seal { max-width: 60pt; max-height: 60pt; }
 .from .name { margin-bottom: 4pt; font-size: 15pt; line-height: 1.35; }
 .from .detail { font-size: 9pt; }
 .heading { max-width: 48%; text-align: right; }
@@ -52,14 +57,23 @@ h1 { font-size: 23pt; font-weight: 400; line-height: 1.25; }
 .panes .paidAt + .total { background: #ebf5f1; }
 .panes .paidAt + .total * { color: ${GREEN}; }
 
+.references { display: flex; flex-wrap: wrap; gap: 4pt 24pt; margin-top: 10pt; }
+.references dt { color: ${GREY}; font-size: 8.5pt; }
+.references dd { white-space: pre-line; overflow-wrap: anywhere; }
+
 table { width: 100%; margin-top: 22pt; border-spacing: 0; }
-tr { break-inside: avoid; }
+tr, .ending { break-inside: avoid; }
+.long, .ending:has(.long) { break-inside: auto; }
+.continued td { padding-bottom: 0; border: 0; }
+.continuation td { padding-top: 0; }
 th { padding-bottom: 5pt; border-bottom: 1pt solid ${INK}; text-align: left; }
 td { padding: 6pt 0; border-bottom: ${HAIRLINE}; vertical-align: baseline; }
 td:first-child { width: 100%; }
+.text:empty { height: 1.5em; }
 td .detail { font-size: 8.5pt; }
 .figure { padding-left: 22pt; text-align: right; }
-.figure p { width: max-content; max-width: 90pt; margin-left: auto; }
+.figure p { width: max-content; margin-left: auto; white-space: nowrap; }
+.figure:not(:nth-last-child(-n + 2)) p { max-width: 90pt; white-space: pre-line; }
 
 .closing { break-before: avoid; }
 .closing td { border: 0; }
@@ -76,20 +90,39 @@ aside section + section, .remark { margin-top: 12pt; }
 .totals .fullPrice, .totals .balance { font-weight: 600; }
 .totals div + .fullPrice, .totals .balance { margin-top: 3pt; padding-top: 5pt; border-top: ${HAIRLINE}; }
 .totals div + .total { margin-top: 6pt; padding-top: 7pt; border-top: 1pt solid ${INK}; }
+
+.terms p { font-size: 8.5pt; }
+.payment-code { display: flex; align-items: center; gap: 6pt; margin-top: 6pt; }
+.payment-code svg { flex: none; width: 104pt; height: 104pt; margin-left: -8pt; shape-rendering: crispEdges; }
+.payment-picture { max-width: 130pt; max-height: 170pt; }
+.signatures { display: flex; align-items: flex-end; gap: 32pt; margin-top: 16pt; break-inside: avoid; }
+.signatures .seal { display: block; max-width: 150pt; max-height: 70pt; }
+.client-signature { flex: none; width: calc(50% - 16pt); margin-left: auto; }
+.pad { height: 68pt; margin-bottom: 2pt; border: ${HAIRLINE}; }
+.pad svg { width: 100%; height: 100%; fill: none; stroke: ${INK}; stroke-linecap: round; stroke-linejoin: round; }
+
+.photo-page { break-before: page; }
+.photos { display: grid; gap: 10pt 14pt; margin-top: 6pt; }
+.photos.grid { grid-template-columns: 1fr 1fr; }
+.photos figure { min-width: 0; break-inside: avoid; }
+.photos figcaption { margin-top: 3pt; font-size: 8pt; line-height: 1.3; overflow-wrap: anywhere; }
+.photo { display: block; max-width: 100%; max-height: 295pt; }
+.grid .photo { max-height: 170pt; }
 `;
 
 // Every character is written as its code, so that none can end the string or the style.
 const cssString = (text: string): string =>
   `"${Array.from(text, (character) => `\\${character.codePointAt(0)?.toString(16)}`).join("")}"`;
 
-type PageSetup = {
+type StyleOptions = {
+  readonly accentColor: string | null;
   readonly language: Language;
   readonly paper: Paper;
   /** Stands at the foot of every page, opposite its number. */
   readonly footer: string;
 };
 
-export const stylesheet = ({ language, paper, footer }: PageSetup): Markup => {
+export const stylesheet = ({ language, paper, accentColor, footer }: StyleOptions): Markup => {
   const fonts = [...LATIN_FONTS, ...(SCRIPT_FONTS[language] ?? [])].map((font) => `"${font}"`);
   const family = `font-family: ${fonts.join(", ")}, sans-serif;`;
   // The empty top box takes the place of the date and title that a browser would print there.
@@ -101,6 +134,6 @@ export const stylesheet = ({ language, paper, footer }: PageSetup): Markup => {
   @bottom-left { content: ${cssString(footer)}; }
   @bottom-right { content: counter(page) " / " counter(pages); white-space: nowrap; }
 }
-body { ${family} }${LAYOUT}</style>`,
+body { ${family} }${LAYOUT}${accentColor === null ? "" : createAccentStyles(accentColor)}</style>`,
   };
 };

@@ -12,10 +12,11 @@ import type { Localizer } from "@panetally/i18n/localizer";
 import { describeTax } from "@panetally/i18n/tax-text";
 
 import { hasTaxRate, listDeductionRows, listNetTaxRows, listPriceRows } from "./breakdown";
+import { getInvoiceTitles, getPageSetup, getTitle, type PageSetup } from "./page-setup";
 import {
   createPartiesView,
-  getParties,
   listDates,
+  listReferences,
   listRemarks,
   type Labelled,
   type PageView,
@@ -25,6 +26,7 @@ import type { InvoiceSources, QuoteSources } from "./sources";
 export type LineView = {
   readonly id: LineId;
   readonly description: string;
+  readonly code: string | null;
   readonly sizes: ReadonlyArray<string>;
   /** With its unit. */
   readonly quantity: string;
@@ -39,21 +41,24 @@ export type DocumentView = PageView & {
   readonly lines: ReadonlyArray<LineView>;
   /** The optional lines that are not chosen. */
   readonly options: ReadonlyArray<LineView>;
+  readonly codeLabel: string;
   /** Whether the lines' prices and amounts have a tax in them. */
   readonly isTaxIncluded: boolean;
 };
 
-function createLineViews(priced: PricedDocument, taxName: string | null, localizer: Localizer) {
-  const { format } = localizer;
+function createLineViews(priced: PricedDocument, setup: PageSetup, localizer: Localizer) {
+  const { t, format } = localizer;
+  const { taxName } = setup.business;
   const getLineTax = ({ taxParts }: Line) => taxParts ?? getTax(priced);
   const taxes = priced.lines.map(getLineTax);
   const hasMixedTaxes = new Set(taxes.map(getTaxKey)).size > 1;
   const isTaxIncluded = priced.pricesIncludeTax && taxes.some((tax) => sumTaxPercents(tax) > 0);
   const createLineView = (line: Line): LineView => {
-    const { id, description, sizes, quantity, unit, unitPrice } = line;
+    const { id, description, code, sizes, quantity, unit, unitPrice } = line;
     return {
       id,
       description,
+      code,
       sizes: sizes?.rows.map((row) => format.sizeRow(row, sizes.measure)) ?? [],
       quantity: format.quantityOf(quantity, unit),
       unitPrice: format.money(unitPrice),
@@ -65,6 +70,7 @@ function createLineViews(priced: PricedDocument, taxName: string | null, localiz
     lines: priced.lines.filter(isCountedLine).map(createLineView),
     options: priced.lines.filter((line) => !isCountedLine(line)).map(createLineView),
     isTaxIncluded,
+    codeLabel: setup.pageOptions.lineCodeLabel ?? t("document.code"),
   };
 }
 
@@ -80,24 +86,35 @@ export const formatQuoteNumber = (
 export function createQuoteView(sources: QuoteSources, localizer: Localizer): DocumentView {
   const { t, format } = localizer;
   const { quote } = sources;
-  const parties = getParties(sources);
-  const { taxName, paymentInstructions } = parties.business;
+  const setup = getPageSetup(sources, quote);
+  const { taxName, paymentInstructions } = setup.business;
+  const { terms, isTaxBaseShown, isSignatureBoxShown } = setup.pageOptions;
+  const title = getTitle(setup, "quote", localizer);
   const totals = calculateTotals(quote);
   const number = formatQuoteNumber(quote, localizer);
   const total = { key: "total", label: t("document.total"), value: format.money(totals.total) };
   return {
-    ...createPartiesView(parties, localizer),
-    ...createLineViews(quote, taxName, localizer),
-    title: t("document.quote"),
+    ...createPartiesView(setup, localizer),
+    ...createLineViews(quote, setup, localizer),
+    title,
     number,
-    name: t("document.quoteName", { number }),
+    name: `${title} ${number}`,
     toLabel: t("document.quoteFor"),
     facts: listDates({ issueDate: quote.issueDate, validUntil: quote.validUntil }, localizer),
+    references: listReferences(quote, localizer),
     headline: total,
-    breakdown: listPriceRows(quote, totals, { localizer, taxName }),
+    breakdown: listPriceRows(quote, totals, { localizer, taxName, isTaxBaseShown }),
     total: hasTaxRate(totals.groups) ? { ...total, label: t("document.totalWithTax") } : total,
+    totalAmount: totals.total,
     afterTotal: [],
-    remarks: listRemarks({ note: quote.note, payment: paymentInstructions }, localizer),
+    remarks: listRemarks(
+      { note: quote.note, payment: paymentInstructions, terms: terms.quote },
+      localizer,
+    ),
+    ...((isSignatureBoxShown || quote.signature !== null) && {
+      signOff: { heading: getTitle(setup, "acceptance", localizer), signature: quote.signature },
+    }),
+    photos: quote.photos,
   };
 }
 
@@ -148,9 +165,12 @@ export function createInvoiceView(
 ): DocumentView {
   const { t, format } = localizer;
   const { invoice } = sources;
-  const parties = getParties(sources, invoice);
-  const { taxName, paymentInstructions } = parties.business;
+  const setup = getPageSetup(sources, invoice);
+  const { taxName, paymentInstructions } = setup.business;
+  const { terms, isTaxBaseShown } = setup.pageOptions;
+  const signature = setup.job?.signature ?? null;
   const fullPrice = calculateTotals(invoice);
+  const titles = getInvoiceTitles(setup, invoice, localizer);
   const { total, balance } = calculateInvoiceFigures(invoice);
   const deductionRows = listDeductionRows(fullPrice.total, invoice.deductions, localizer);
   const netTaxRows =
@@ -162,24 +182,35 @@ export function createInvoiceView(
   // An invoice that credit notes alone have settled was never paid.
   const paidAt = invoice.creditedAmount > 0 && invoice.paidAmount === 0 ? null : invoice.paidAt;
   return {
-    ...createPartiesView(parties, localizer),
-    ...createLineViews(invoice, taxName, localizer),
-    title: invoice.isDeposit ? t("document.depositInvoice") : t("document.invoice"),
+    ...createPartiesView(setup, localizer),
+    ...createLineViews(invoice, setup, localizer),
+    title: titles.heading,
     number: invoice.number,
-    name: t("document.invoiceName", { number: invoice.number }),
+    name: `${titles.name} ${invoice.number}`,
     toLabel: t("document.billTo"),
     facts: listDates({ issueDate: invoice.issueDate, dueDate: invoice.dueDate, paidAt }, localizer),
+    references: listReferences(invoice, localizer),
     headline: createInvoiceHeadline(invoice, balance, localizer),
-    breakdown: [...listPriceRows(invoice, fullPrice, { localizer, taxName }), ...deductionRows],
+    breakdown: [
+      ...listPriceRows(invoice, fullPrice, { localizer, taxName, isTaxBaseShown }),
+      ...deductionRows,
+    ],
     total: {
       key: "total",
       label: t(hasTaxRate(fullPrice.groups) ? "document.totalWithTax" : "document.total"),
       value: format.money(total),
     },
+    totalAmount: total,
+    amountToPay: balance,
     afterTotal: [
       ...netTaxRows,
       ...(isBalanceShown ? listSettlementRows(invoice, balance, localizer) : []),
     ],
-    remarks: listRemarks({ note: invoice.note, payment: paymentInstructions }, localizer),
+    remarks: listRemarks(
+      { note: invoice.note, payment: paymentInstructions, terms: terms.invoice },
+      localizer,
+    ),
+    ...(signature && { signOff: { heading: t("document.completion"), signature } }),
+    photos: invoice.photos,
   };
 }

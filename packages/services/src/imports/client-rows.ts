@@ -123,6 +123,9 @@ export function createClientRowReader(
       taxNumber: getWords("taxNumber"),
       notes: [...listTexts("notes"), ...extras].filter(Boolean).join("\n"),
     };
-    return toRowResult(validate({ ...texts, id: null, documentLanguage: null }), texts);
+    return toRowResult(
+      validate({ ...texts, id: null, documentLanguage: null, isCompany: null }),
+      texts,
+    );
   };
 }

@@ -1,6 +1,7 @@
 import { QuoteCopyInput } from "@panetally/contracts/billing/inputs";
 import { chooseOptions } from "@panetally/contracts/billing/quote-pricing";
 import { validUntilFor } from "@panetally/contracts/billing/quote-status";
+import { NO_EXTRAS } from "@panetally/contracts/documents/defaults";
 import type { Job } from "@panetally/contracts/jobs/records";
 
 import { getRecordOrFail, service, type Service } from "../action";
@@ -17,6 +18,7 @@ export const copyQuoteToNewJob: Service<QuoteCopyInput, Job> = service(
     const issueDate = yield* today;
     yield* saveQuote({
       ...source,
+      ...NO_EXTRAS,
       jobId: job.id,
       issueDate,
       isIssueDateFixed: false,

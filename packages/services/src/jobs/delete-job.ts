@@ -1,3 +1,4 @@
+import { isIssued } from "@panetally/contracts/billing/invoice-status";
 import type { JobId } from "@panetally/contracts/ids";
 import { JobDeletionInput } from "@panetally/contracts/jobs/inputs";
 import type { Transaction } from "@panetally/persistence/repository";
@@ -6,7 +7,7 @@ import * as Effect from "effect/Effect";
 import { getRecordOrFail, service, type Service } from "../action";
 import { findQuote } from "../billing/invoice-context";
 import { removeQuote } from "../billing/quotes";
-import { removePhotoFile } from "../photos/photo-files";
+import { listQuotePhotos, releasePhotoFiles } from "../photos/document-photos";
 import { moveStock } from "../stock/move-stock";
 
 const returnToStock = Effect.fnUntraced(function* (transaction: Transaction, jobId: JobId) {
@@ -18,15 +19,23 @@ const returnToStock = Effect.fnUntraced(function* (transaction: Transaction, job
 export const deleteJob: Service<JobDeletionInput> = service(
   JobDeletionInput,
   function* ({ id, returnMaterials }, transaction) {
-    yield* getRecordOrFail(transaction, "job", id);
+    const { clientId } = yield* getRecordOrFail(transaction, "job", id);
 
-    const photos = yield* transaction.list("jobPhoto", { jobId: id });
+    const photos = [
+      ...(yield* transaction.list("jobPhoto", { jobId: id })),
+      ...(yield* listQuotePhotos(transaction, id)),
+    ];
     if (returnMaterials) yield* returnToStock(transaction, id);
 
     const invoices = yield* transaction.list("invoice", { jobId: id });
     yield* transaction.save(
       "invoice",
-      invoices.map((invoice) => ({ ...invoice, jobId: null, isQuoteChanged: false })),
+      invoices.map((invoice) => ({
+        ...invoice,
+        jobId: null,
+        isQuoteChanged: false,
+        photos: isIssued(invoice) ? invoice.photos : [],
+      })),
     );
     for (const entity of ["expense", "stockAdjustment"] as const) {
       const linked = yield* transaction.list(entity, { jobId: id });
@@ -40,8 +49,6 @@ export const deleteJob: Service<JobDeletionInput> = service(
       yield* transaction.delete(entity, { jobId: id });
     }
     yield* transaction.delete("job", { id });
-    for (const { fileName } of photos) {
-      yield* removePhotoFile(transaction, fileName);
-    }
+    yield* releasePhotoFiles(transaction, { jobId: null, clientId }, photos);
   },
 );

@@ -30,6 +30,7 @@ export const saveJob: Service<JobInput, Job> = service(JobInput, function* (inpu
     createdAt: before?.createdAt ?? moment,
     isNoCharge: before?.isNoCharge ?? false,
     needsInvoice: false,
+    signature: before?.signature ?? null,
   });
   const materialsCost = yield* readMaterialsCost(transaction, edited.id);
   const job = applyMaterialsCost(

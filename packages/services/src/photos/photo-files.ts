@@ -1,10 +1,10 @@
 import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
-import type { FileLocation } from "@panetally/persistence/file-store";
+import { FileStore, type FileLocation } from "@panetally/persistence/file-store";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
 import { getRecordOrFail, type Action } from "../action";
-import { discardFile, writeFile } from "../files";
+import { discardFile, readFileSizes, writeFile } from "../files";
 
 const getPhotoLocation = (transaction: Transaction, name: string): Action<FileLocation> =>
   Effect.map(getRecordOrFail(transaction, "deviceState", SINGLETON_ID), ({ photoFolder }) => ({
@@ -29,3 +29,18 @@ export const removePhotoFile = (transaction: Transaction, fileName: string): Act
   Effect.flatMap(getPhotoLocation(transaction, fileName), (location) =>
     transaction.afterCommit(discardFile(location)),
   );
+
+/** Null for a file that is not on this device, as after a restore of the records alone. */
+export const readPhotoFile = (
+  transaction: Transaction,
+  fileName: string,
+): Action<Uint8Array | null> =>
+  Effect.gen(function* () {
+    const location = yield* getPhotoLocation(transaction, fileName);
+    const files = yield* FileStore;
+    return yield* Effect.catch(files.read(location), (failure) =>
+      Effect.flatMap(readFileSizes(location.directory), (sizes) =>
+        sizes.has(fileName) ? Effect.fail(failure) : Effect.succeed(null),
+      ),
+    );
+  });

@@ -4,7 +4,8 @@ import type { JobPhoto } from "@panetally/contracts/photos/records";
 
 import { getRecordOrFail, service, type Service } from "../action";
 import { newId, now } from "../environment";
-import { removePhotoFile, writePhotoFile } from "./photo-files";
+import { releasePhotoFiles, replaceDraftPhoto } from "./document-photos";
+import { writePhotoFile } from "./photo-files";
 
 export const addPhoto: Service<PhotoInput, JobPhoto> = service(
   PhotoInput,
@@ -28,11 +29,16 @@ export const captionPhoto: Service<CaptionInput> = service(
   function* ({ id, caption }, transaction) {
     const photo = yield* getRecordOrFail(transaction, "jobPhoto", id);
     yield* transaction.save("jobPhoto", [{ ...photo, caption }]);
+    yield* replaceDraftPhoto(transaction, photo.jobId, photo.fileName, {
+      fileName: photo.fileName,
+      caption,
+    });
   },
 );
 
 export const deletePhoto: Service<PhotoRef> = service(PhotoRef, function* ({ id }, transaction) {
   const photo = yield* getRecordOrFail(transaction, "jobPhoto", id);
   yield* transaction.delete("jobPhoto", { id });
-  yield* removePhotoFile(transaction, photo.fileName);
+  yield* replaceDraftPhoto(transaction, photo.jobId, photo.fileName, null);
+  yield* releasePhotoFiles(transaction, { jobId: photo.jobId }, [photo]);
 });

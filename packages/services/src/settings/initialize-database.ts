@@ -1,6 +1,6 @@
 import {
   FIRST_DEVICE_STATE,
-  firstSettings,
+  getDefaultMeasure,
   type LocalDefaults,
 } from "@panetally/contracts/settings/defaults";
 import { Settings } from "@panetally/contracts/settings/records";
@@ -9,6 +9,7 @@ import * as Effect from "effect/Effect";
 
 import { decode, transact, type Action } from "../action";
 import { firstCategories } from "../expenses/categories";
+import { createCountrySettings } from "./country-defaults";
 
 /** Writes the first launch's records, unless settings are already stored. */
 export const initializeDatabase = (locale: LocalDefaults): Action<Settings> =>
@@ -17,9 +18,11 @@ export const initializeDatabase = (locale: LocalDefaults): Action<Settings> =>
       const stored = yield* transaction.get("settings", SINGLETON_ID);
       if (stored !== undefined) return stored;
 
-      const settings = yield* decode(Settings, firstSettings(locale));
+      const settings = yield* decode(Settings, createCountrySettings(locale));
       yield* transaction.save("settings", [settings]);
-      yield* transaction.save("deviceState", [FIRST_DEVICE_STATE]);
+      yield* transaction.save("deviceState", [
+        { ...FIRST_DEVICE_STATE, lastMeasure: getDefaultMeasure(settings) },
+      ]);
       yield* transaction.save("expenseCategory", yield* firstCategories);
       return settings;
     }),

@@ -1,7 +1,7 @@
-import { findFreeSequence, SERIES } from "@panetally/contracts/billing/numbering";
+import { documentNumber, findFreeSequence, SERIES } from "@panetally/contracts/billing/numbering";
 import { isRangeUsed, listUsedRanges } from "@panetally/contracts/billing/used-numbers";
+import { PageOptionsInput, toPageOptions } from "@panetally/contracts/documents/page-options";
 import {
-  BusinessInput,
   CurrencyInput,
   NumberingInput,
   PreferencesInput,
@@ -22,48 +22,50 @@ import {
   type Action,
   type Service,
 } from "../action";
+import { translateDraftDeposits } from "../billing/deposit-language";
 import { convertAmounts } from "./convert-amounts";
 
-const amend = (transaction: Transaction, changes: Partial<Settings>): Action<Settings> =>
+/** Amounts keep their face value if `changes` has other decimals. */
+export const amendSettings = (
+  transaction: Transaction,
+  changes: Partial<Settings>,
+): Action<Settings> =>
   Effect.gen(function* () {
-    const settings = {
-      ...(yield* getRecordOrFail(transaction, "settings", SINGLETON_ID)),
-      ...changes,
-    };
+    const stored = yield* getRecordOrFail(transaction, "settings", SINGLETON_ID);
+    const settings = { ...stored, ...changes };
+    const [from, to] = [stored.currencyDecimals, settings.currencyDecimals];
+    if (from !== to) yield* convertAmounts(transaction, { from, to });
     yield* transaction.save("settings", [settings]);
+    yield* translateDraftDeposits(transaction, null, {
+      from: stored.language,
+      to: settings.language,
+    });
     return settings;
   });
 
 export const updatePreferences: Service<PreferencesInput, Settings> = (input) =>
   Effect.flatMap(decode(PreferencesInput, input), (changes) =>
-    transact((transaction) => amend(transaction, changes)),
+    transact((transaction) => amendSettings(transaction, changes)),
   );
 
-export const updateBusiness: Service<BusinessInput, Settings> = service(
-  BusinessInput,
-  function* (business, transaction) {
-    return yield* amend(transaction, { business });
+export const updatePageOptions: Service<PageOptionsInput, Settings> = service(
+  PageOptionsInput,
+  function* (input, transaction) {
+    return yield* amendSettings(transaction, { pageOptions: toPageOptions(input) });
   },
 );
 
 export const updateTerms: Service<TermsInput, Settings> = service(
   TermsInput,
   function* (terms, transaction) {
-    return yield* amend(transaction, terms);
+    return yield* amendSettings(transaction, terms);
   },
 );
 
 export const updateCurrency: Service<CurrencyInput, Settings> = service(
   CurrencyInput,
   function* (currency, transaction) {
-    const { currencyDecimals: from } = yield* getRecordOrFail(
-      transaction,
-      "settings",
-      SINGLETON_ID,
-    );
-    const to = currency.currencyDecimals;
-    if (from !== to) yield* convertAmounts(transaction, { from, to });
-    return yield* amend(transaction, currency);
+    return yield* amendSettings(transaction, currency);
   },
 );
 
@@ -72,19 +74,29 @@ export const updateNumbering: Service<NumberingInput, Settings> = service(
   function* (numbering, transaction) {
     const settings = yield* getRecordOrFail(transaction, "settings", SINGLETON_ID);
     for (const { prefix, next } of Object.values(SERIES)) {
+      const { maxNumberLength } = numbering;
+      if (
+        maxNumberLength !== null &&
+        documentNumber(numbering[prefix], numbering[next]).length > maxNumberLength
+      )
+        return yield* failValidation({
+          path: prefix,
+          code: "numberTooLong",
+          limit: maxNumberLength,
+        });
       const range = { prefix: numbering[prefix], first: numbering[next], last: numbering[next] };
       if (isRangeUsed(settings, range)) {
         const limit = findFreeSequence(listUsedRanges(settings), range.prefix, range.first);
         return yield* failValidation({ path: next, code: "numberGiven", limit });
       }
     }
-    return yield* amend(transaction, numbering);
+    return yield* amendSettings(transaction, numbering);
   },
 );
 
 export const updateTaxYear: Service<TaxYearInput, Settings> = service(
   TaxYearInput,
   function* (taxYear, transaction) {
-    return yield* amend(transaction, taxYear);
+    return yield* amendSettings(transaction, taxYear);
   },
 );

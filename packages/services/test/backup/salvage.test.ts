@@ -1,8 +1,8 @@
 import { readFileSync, writeFileSync } from "node:fs";
 
-import { aClient, aJob, aLine, anInvoice } from "@panetally/persistence/test/builders";
 import { expect, test, vi } from "vitest";
 
+import { aClient, aJob, aLine, anInvoice } from "../../../persistence/test/lib/builders";
 import type { SalvageReport } from "../../src/backup/salvage/salvage-snapshot";
 import { updateCurrency } from "../../src/settings/update-settings";
 import {
@@ -124,7 +124,9 @@ test("a damaged index loses nothing", async () => {
 
 test("unreadable settings come from the daily copy", async () => {
   const device = await startDeviceWithPhotos();
-  const settings = await device.run(updateCurrency({ currencySymbol: "¥", currencyDecimals: 0 }));
+  const settings = await device.run(
+    updateCurrency({ currencySymbol: "¥", currencyCode: null, currencyDecimals: 0 }),
+  );
   await device.launchAt("2026-03-11T08:00");
   await expect(damagePage(device, "settings")).rejects.toMatchObject({ damaged: true });
   expect((await salvageAndRestore(device)).restored.settings).toEqual([settings]);

@@ -1,7 +1,7 @@
 import { calculateMargin } from "@panetally/contracts/jobs/margin";
-import { aCategory, aLine, anExpense } from "@panetally/persistence/test/builders";
 import { expect, test } from "vitest";
 
+import { aCategory, aLine, anExpense } from "../../../persistence/test/lib/builders";
 import { markInvoiceSent, revertInvoice } from "../../src/billing/invoice-transitions";
 import { deleteInvoice, saveInvoice } from "../../src/billing/invoices";
 import { deleteQuote, setQuoteStatus } from "../../src/billing/quotes";
@@ -61,7 +61,7 @@ test("each write on the way changes nothing when any one of its statements fails
     setQuoteStatus({ id: quote.id, status: "declined" }),
     saveInvoice({ ...invoice, lines: [aLine(), aLine()] }),
     payBalance(invoice, paidAt),
-    updateCurrency({ currencySymbol: "¥", currencyDecimals: 0 }),
+    updateCurrency({ currencySymbol: "¥", currencyCode: null, currencyDecimals: 0 }),
     revertInvoice(invoice),
     deleteInvoice(invoice),
     deleteQuote(quote),

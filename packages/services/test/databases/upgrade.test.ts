@@ -1,8 +1,8 @@
 import { MIGRATIONS } from "@panetally/db/migrations";
-import { copyToVersion1 } from "@panetally/persistence/test/version-1";
 import Database from "better-sqlite3";
 import { expect, test } from "vitest";
 
+import { copyToVersion1 } from "../../../persistence/test/lib/version-1";
 import { restoreDailyCopy } from "../../src/databases/recovery";
 import {
   addClient,
@@ -17,7 +17,11 @@ import { TestDevice } from "../lib/device";
 
 const source = await startDeviceWithPhotos(1);
 await addClient(source, "Bo");
-const expected = await readUserData(source);
+const sourceData = await readUserData(source);
+const expected = {
+  ...sourceData,
+  settings: sourceData.settings.map((settings) => ({ ...settings, countryStatus: "kept" })),
+};
 
 /** A device as version 1.0.0 left it, with its records in database `number`. */
 function createVersion1Device(number = 1, photoDirectory = "photos") {

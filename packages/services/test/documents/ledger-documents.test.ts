@@ -7,11 +7,11 @@ import {
   createStatementView,
 } from "../../src/documents/ledger-views";
 import type { Labelled } from "../../src/documents/page-view";
-import { documentLocalizer } from "../../src/documents/sources";
+import { createClientLocalizer } from "../../src/documents/sources";
 import { createInvoiceView, createQuoteView } from "../../src/documents/view";
 import { documentLine, ledgerSources, sources, withInvoice } from "../lib/document-sources";
 
-const localizer = documentLocalizer(sources);
+const localizer = createClientLocalizer(sources);
 const formatRows = (rows: ReadonlyArray<Labelled>) =>
   rows.map(({ label, note, value }) => [label, note, value].filter(Boolean).join(" | "));
 

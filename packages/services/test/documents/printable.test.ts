@@ -1,20 +1,17 @@
-import { join } from "node:path";
-
+import { createCanvas } from "@napi-rs/canvas";
 import { LANGUAGES } from "@panetally/contracts/languages";
-import type { Browser, Page } from "playwright-core";
-import { extractText, getDocumentProxy } from "unpdf";
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { expect, test } from "vitest";
 
-import { launchChromium } from "../../../../test/lib/chromium";
-import { PAGE_MARGIN, PAPER_SIZES } from "../../src/documents/paper";
+import { PAPER_SIZES } from "../../src/documents/paper";
+import { createPreview } from "../../src/documents/preview";
 import {
   renderCreditNote,
   renderInvoice,
   renderQuote,
   renderReceipt,
   renderStatement,
-  type Printable,
 } from "../../src/documents/printable";
+import { createCountrySettings } from "../../src/settings/country-defaults";
 import {
   documentLine,
   HOSTILE_NAME,
@@ -22,29 +19,10 @@ import {
   sources,
   withInvoice,
 } from "../lib/document-sources";
+import { createPrinter } from "../lib/pdf";
 
-const KEPT = join(import.meta.dirname, "../../../../.cache/pdf");
-const PIXELS_PER_POINT = 96 / 72;
-
-let browser: Browser;
-let page: Page;
-
-beforeAll(async () => {
-  browser = await launchChromium();
-  const width = Math.round((PAPER_SIZES.A4.width - 2 * PAGE_MARGIN) * PIXELS_PER_POINT);
-  page = await browser.newPage({ viewport: { width, height: 1000 }, offline: true });
-});
-afterAll(() => browser.close());
-
-const print = async ({ html }: Printable, path?: string) => {
-  await page.setContent(html);
-  const pdf = await getDocumentProxy(
-    new Uint8Array(await page.pdf({ path, preferCSSPageSize: true })),
-  );
-  const { text } = await extractText(pdf);
-  const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
-  return { pages: text.map((each) => each.replace(/\s+/g, " ")), width, height };
-};
+const printer = createPrinter();
+const { print } = printer;
 
 const paneLines = (length: number) =>
   Array.from({ length }, (_, index) =>
@@ -97,7 +75,13 @@ test.each([
   ["GB", "A4"],
   ["US", "Letter"],
 ] as const)("a quote in %s is one %s page", async (region, paper) => {
-  const quote = renderQuote({ ...sources, region });
+  const quote = renderQuote({
+    ...sources,
+    settings: {
+      ...sources.settings,
+      pageOptions: createCountrySettings({ language: "en", region }).pageOptions,
+    },
+  });
   const { pages, width, height } = await print(quote);
   expect(quote).toMatchObject({ paper, fileName: "Quote-QUO-0003.pdf" });
   expect({ width: Math.round(width), height: Math.round(height) }).toEqual(PAPER_SIZES[paper]);
@@ -120,7 +104,7 @@ test("a sent invoice prints the address that it was sent to", async () => {
 test("the client's document language comes before the app's", async () => {
   const client = { ...sources.client, name: "ガラス工房 유리", documentLanguage: "ja" } as const;
   const { pages } = await print(renderInvoice({ ...sources, client }));
-  expect(await page.locator("html").getAttribute("lang")).toBe("ja");
+  expect(await printer.page.locator("html").getAttribute("lang")).toBe("ja");
   expect(pages[0]!.normalize("NFKC").replaceAll(" ", "")).toMatch(/ガラス工房유리.*2026年3月15日/);
 });
 
@@ -140,10 +124,7 @@ test.each([
   "an invoice in %s is read back, with every script on its page",
   async (documentLanguage, title) => {
     const client = { ...sources.client, name: "Đức 玻璃 ガラス 유리 काम", documentLanguage };
-    const { pages } = await print(
-      renderInvoice({ ...sources, client }),
-      join(KEPT, `${documentLanguage}.pdf`),
-    );
+    const { pages } = await print(renderInvoice({ ...sources, client }), `${documentLanguage}`);
     expect(pages).toHaveLength(1);
     const text = pages[0]!.normalize("NFKC").replaceAll(" ", "");
     for (const part of [title, "INV-0007", "Đức玻璃ガラス유리काम"]) expect(text).toContain(part);
@@ -153,15 +134,15 @@ test.each([
 
 test.each([HOSTILE_NAME, `"}</style></title><b>&amp;\\`])("%s stays text", async (text) => {
   const { pages } = await print(renderInvoice(filledWith(text)));
-  expect(await page.locator("b").count()).toBe(0);
-  expect(await page.locator(".name").allInnerTexts()).toEqual([text, text, text]);
-  expect(await page.title()).toBe(`Invoice ${text}`);
+  expect(await printer.page.locator("b").count()).toBe(0);
+  expect(await printer.page.locator(".name").allInnerTexts()).toEqual([text, text, text]);
+  expect(await printer.page.title()).toBe(`Invoice ${text}`);
   expect(pages[0]).toContain(text.slice(-11));
 });
 
 test("unbroken text and the largest amounts stay inside the page", async () => {
-  await page.setContent(renderInvoice(filledWith("W".repeat(200))).html);
-  const overflowing = await page
+  await printer.page.setContent(renderInvoice(filledWith("W".repeat(200))).html);
+  const overflowing = await printer.page
     .locator("body, body *")
     .evaluateAll((all) =>
       all.filter((each) => each.scrollWidth > each.clientWidth + 1).map((each) => each.tagName),
@@ -193,9 +174,9 @@ test.each(LANGUAGES)(
     for (const [name, render, amount] of LEDGER_DOCUMENTS) {
       const { pages } = await print(
         render({ ...ledgerSources, client }),
-        join(KEPT, `${documentLanguage}-${name}.pdf`),
+        `${documentLanguage}-${name}`,
       );
-      expect(await page.locator("html").getAttribute("lang")).toContain(documentLanguage);
+      expect(await printer.page.locator("html").getAttribute("lang")).toContain(documentLanguage);
       expect(pages[0]).toMatch(amount);
     }
   },
@@ -204,7 +185,93 @@ test.each(LANGUAGES)(
 test.each([renderReceipt, renderCreditNote])(
   "the note of a ledger entry stays text",
   async (render) => {
-    await page.setContent(render(ledgerSources).html);
-    expect(await page.locator("aside p").innerText()).toBe(HOSTILE_NAME);
+    await printer.page.setContent(render(ledgerSources).html);
+    expect(await printer.page.locator("aside p").innerText()).toBe(HOSTILE_NAME);
+  },
+);
+
+const createSizes = (length: number) =>
+  ({
+    measure: "mm",
+    rows: Array.from({ length }, (_, index) => ({
+      sides: [(1000 + index) * 1e6, 900e6],
+      pieces: 1,
+    })),
+  }) as const;
+
+test("a line with 60 sizes starts on page 1, and runs on", async () => {
+  const { pages } = await print(
+    renderInvoice(withInvoice({ lines: [documentLine({ sizes: createSizes(60) })] })),
+    "long-line",
+  );
+  expect(pages[0]).toMatch(/Toughened glass.*1000 × 900.*1020 × 900/);
+  expect(pages.join(" ").match(/10\d\d × 900/g)).toHaveLength(60);
+});
+
+test.each([14, 18, 22, 26, 30, 34])(
+  "the totals after %d sizes share a page with the last of them",
+  async (count) => {
+    const { pages } = await print(
+      renderInvoice(withInvoice({ lines: [documentLine({ sizes: createSizes(count) })] })),
+    );
+    expect(pages.at(-1)).toMatch(new RegExp(`${999 + count} × 900.*Total £`));
+  },
+);
+
+test("a description of 1,000 characters starts on page 1", async () => {
+  const { pages } = await print(
+    renderInvoice(withInvoice({ lines: [documentLine({ description: "W ".repeat(500) })] })),
+  );
+  expect(pages[0]).toContain("W W W");
+});
+
+test("the user's titles, terms and labels stay text", async () => {
+  const text = `</style><b>"$t(x)" {{y}} $&`;
+  const { settings } = sources;
+  const { html } = renderInvoice({
+    ...withInvoice({
+      reference: text,
+      extraFields: [{ label: text, value: text }],
+      lines: [documentLine({ code: text })],
+    }),
+    settings: {
+      ...settings,
+      branding: {
+        ...settings.branding,
+        taxNumberLabel: text,
+        registrations: [{ label: text, value: text }],
+      },
+      pageOptions: {
+        ...settings.pageOptions,
+        lineCodeLabel: text,
+        titles: [{ language: "en", kind: "invoice", text }],
+        terms: { ...settings.pageOptions.terms, invoice: text },
+      },
+    },
+  });
+  await printer.page.setContent(createPreview({ html, paper: "A4", fileName: "" }).html);
+  expect(await printer.page.locator("b").count()).toBe(0);
+  expect((await printer.page.locator("body").textContent())!.split(text)).toHaveLength(11);
+});
+
+test.each(["A4", "Letter"] as const)(
+  "six photos with long captions fit on one last page of %s",
+  async (paper) => {
+    const photos = Array.from({ length: 6 }, (_, index) => ({
+      fileName: `${index}.jpg`,
+      caption: "A long caption. ".repeat(40),
+    }));
+    const jpeg = createCanvas(1200, 1600).toBuffer("image/jpeg").toString("base64");
+    const settings = {
+      ...sources.settings,
+      pageOptions: { ...sources.settings.pageOptions, paper },
+    };
+    const { pages } = await print(
+      renderInvoice(
+        { ...withInvoice({ photos }), settings },
+        new Map(photos.map(({ fileName }) => [fileName, jpeg])),
+      ),
+    );
+    expect(pages).toEqual([expect.stringContaining("Total"), expect.stringContaining("Photos")]);
   },
 );

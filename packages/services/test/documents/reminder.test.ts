@@ -31,3 +31,13 @@ test("it is in the client's language, with the name exactly as typed", () => {
   expect(text).toContain(HOSTILE_NAME);
   expect(text).toContain("2026年3月29日");
 });
+
+test("a reminder addresses a company as its invoice does", () => {
+  const client = {
+    ...sources.client,
+    name: "山田工務店",
+    documentLanguage: "ja",
+    isCompany: true,
+  } as const;
+  expect(createInvoiceReminder({ ...sources, client }).text).toMatch(/^山田工務店 御中/);
+});

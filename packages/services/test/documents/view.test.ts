@@ -2,11 +2,11 @@ import type { Invoice } from "@panetally/contracts/billing/records";
 import { expect, test } from "vitest";
 
 import type { Labelled } from "../../src/documents/page-view";
-import { documentLocalizer } from "../../src/documents/sources";
+import { createClientLocalizer } from "../../src/documents/sources";
 import { createInvoiceView, createQuoteView } from "../../src/documents/view";
 import { sources, withInvoice } from "../lib/document-sources";
 
-const localizer = documentLocalizer(sources);
+const localizer = createClientLocalizer(sources);
 const createView = (changes: Partial<Invoice> = {}) =>
   createInvoiceView(withInvoice(changes), localizer);
 const read = (rows: ReadonlyArray<Labelled>) => rows.map(({ label, value }) => `${label} ${value}`);
@@ -64,7 +64,7 @@ test.each([
   ["ko", "주식회사 한빛", "주식회사 한빛 귀중"],
 ] as const)("in %s, %s is addressed as %s", (documentLanguage, name, addressed) => {
   const theirs = { ...sources, client: { ...sources.client, name, documentLanguage } };
-  expect(createInvoiceView(theirs, documentLocalizer(theirs)).to.name).toBe(addressed);
+  expect(createInvoiceView(theirs, createClientLocalizer(theirs)).to.name).toBe(addressed);
 });
 
 test("a paid invoice says when, and asks for nothing", () => {

@@ -1,7 +1,7 @@
 import { calculateMargin } from "@panetally/contracts/jobs/margin";
-import { anExpense } from "@panetally/persistence/test/builders";
 import { expect, test } from "vitest";
 
+import { anExpense } from "../../../persistence/test/lib/builders";
 import { setQuoteStatus } from "../../src/billing/quotes";
 import { saveJob } from "../../src/jobs/save-job";
 import { setJobStatus } from "../../src/jobs/set-job-status";
@@ -54,6 +54,6 @@ test("a cancelled job has no forecast", async () => {
 test("the tax in a part payment does not prevent a change to a currency without decimals", async () => {
   const { run, sendSeparate, list } = await openCostedJob(0);
   await run(payAmount(await sendSeparate(100_00, { taxPercent: 20_000 }), 50_00));
-  await run(updateCurrency({ currencySymbol: "¥", currencyDecimals: 0 }));
+  await run(updateCurrency({ currencySymbol: "¥", currencyCode: null, currencyDecimals: 0 }));
   expect(await list("payment")).toMatchObject([{ amount: 50, groups: [{ base: 42, taxes: [8] }] }]);
 });

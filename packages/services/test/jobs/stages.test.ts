@@ -145,7 +145,9 @@ test.each<[string, (invoice: Invoice) => Action<unknown>]>([
 test("a job's value follows a change of the currency's decimals", async () => {
   const billing = await openJobBilling();
   await acceptQuote(billing);
-  await billing.run(updateCurrency({ currencySymbol: "¥", currencyDecimals: 0 }));
+  await billing.run(
+    updateCurrency({ currencySymbol: "¥", currencyCode: null, currencyDecimals: 0 }),
+  );
   expect(await readSummary(billing)).toMatchObject({ price: 1000, unbilled: 1000 });
 });
 

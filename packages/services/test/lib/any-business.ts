@@ -32,6 +32,9 @@ const EDGE_CASE_TEXTS = [
   "007",
   "09:30",
   "__proto__",
+  "GB",
+  "EUR",
+  "#1d4ed8",
   '}]",[{',
   "",
 ];
@@ -213,7 +216,10 @@ export function generateBusiness(generate: fc.GeneratorValue): BusinessRecords {
     ({ number }) => number,
   );
   return {
-    settings: advanceSequences(addRecord("settings") as Settings, documentNumbers),
+    settings: advanceSequences(
+      { ...(addRecord("settings") as Settings), countryStatus: "confirmed" },
+      documentNumbers,
+    ),
     lists: {
       ...settled,
       stockAdjustment: balanceStock(lists),

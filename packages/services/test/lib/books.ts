@@ -1,9 +1,9 @@
 import type { Repository } from "@panetally/persistence/repository";
-import { seededIds } from "@panetally/persistence/test/builders";
-import { fakeFileStore } from "@panetally/persistence/test/fake-file-store";
-import { recordsIn } from "@panetally/persistence/test/repositories";
-import { openSqlite } from "@panetally/persistence/test/sqlite-connection";
 
+import { seededIds } from "../../../persistence/test/lib/builders";
+import { fakeFileStore } from "../../../persistence/test/lib/fake-file-store";
+import { recordsIn } from "../../../persistence/test/lib/repositories";
+import { openSqlite } from "../../../persistence/test/lib/sqlite-connection";
 import type { Action } from "../../src/action";
 import { createActionRunner } from "../../src/run-action";
 import { initializeDatabase } from "../../src/settings/initialize-database";
@@ -34,7 +34,7 @@ export const booksOn = async (repository: Repository["Service"]) => {
   /** Takes an ISO time, which is local unless it names its zone. */
   const setClock = (to: string) => void (time = new Date(to));
 
-  await run(initializeDatabase({ language: "en", currency: { symbol: "$", decimals: 2 } }));
+  await run(initializeDatabase({ language: "en", region: null }));
   return {
     ...recordsIn(repository),
     repository,

@@ -2,13 +2,14 @@ import { mkdtempSync, readdirSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
+import type { Language } from "@panetally/contracts/languages";
 import type { SqliteDatabase } from "@panetally/persistence/sqlite/database";
-import { seededIds } from "@panetally/persistence/test/builders";
-import { createDatabaseDirectory } from "@panetally/persistence/test/database-directory";
-import { fakeFileStore } from "@panetally/persistence/test/fake-file-store";
-import { recordsIn } from "@panetally/persistence/test/repositories";
 import { afterAll } from "vitest";
 
+import { seededIds } from "../../../persistence/test/lib/builders";
+import { createDatabaseDirectory } from "../../../persistence/test/lib/database-directory";
+import { fakeFileStore } from "../../../persistence/test/lib/fake-file-store";
+import { recordsIn } from "../../../persistence/test/lib/repositories";
 import type { Action, DeviceAction } from "../../src/action";
 import { runDailyMaintenance } from "../../src/daily-maintenance";
 import { loadSettings } from "../../src/databases/load-settings";
@@ -20,7 +21,7 @@ import {
   getValueOrThrow,
 } from "../../src/run-action";
 
-export const LOCAL_DEFAULTS = { language: "en", currency: { symbol: "$", decimals: 2 } } as const;
+export const LOCAL_DEFAULTS = { language: "en", region: null } as const;
 
 const devices: TestDevice[] = [];
 afterAll(() => {
@@ -43,6 +44,8 @@ export class TestDevice {
     logError: (_source: string, error: unknown) => void this.loggedErrors.push(error),
   };
   readonly tryDeviceAction = createDeviceActionRunner(this);
+  language: Language = LOCAL_DEFAULTS.language;
+  region: string | null = LOCAL_DEFAULTS.region;
   database!: SqliteDatabase;
   databaseName = "";
 
@@ -91,7 +94,9 @@ export class TestDevice {
     const { number } = (await this.readManifest()).current;
     this.databaseName = getDatabaseName(number);
     this.database = await this.runOnDevice(openDatabaseFile(number));
-    await this.runOnDevice(loadSettings(this.database, () => LOCAL_DEFAULTS));
+    await this.runOnDevice(
+      loadSettings(this.database, () => ({ language: this.language, region: this.region })),
+    );
     return this;
   }
 

@@ -5,17 +5,19 @@ import type { Invoice, Line, Quote } from "@panetally/contracts/billing/records"
 import { calculateNetTotals } from "@panetally/contracts/billing/totals";
 import { ClientId, InvoiceId, JobId, LineId, QuoteId } from "@panetally/contracts/ids";
 import type { CreditNote, Payment } from "@panetally/contracts/payments/records";
+import { createBaseSettings } from "@panetally/contracts/settings/defaults";
 import { calculatePortion, subtractGroups } from "@panetally/contracts/tax/groups";
 import { createUnnamedTax } from "@panetally/contracts/tax/rates";
-import { aLine, anId, anInvoice, aQuote } from "@panetally/persistence/test/builders";
 
-import type { DocumentSources, InRegion } from "../../src/documents/sources";
+import { aLine, anId, anInvoice, aQuote } from "../../../persistence/test/lib/builders";
+import type { DocumentSources } from "../../src/documents/sources";
 
 export const HOSTILE_NAME = "<b>Đức</b> & 玻璃 काँच $t(x) {{y}}";
 
 export const documentLine = (changes: Partial<Line> = {}): Line => ({
   id: LineId.make(randomUUID()),
   description: "Toughened glass, 10 mm",
+  code: null,
   quantity: 2160,
   unit: "m2",
   unitPrice: 12_500,
@@ -44,9 +46,9 @@ const priced = {
   ],
 } as const;
 
-export const sources: InRegion<DocumentSources> & { invoice: Invoice; quote: Quote } = {
-  region: "GB",
-  job: { title: "Shower screen", siteAddress: "Flat 2, 9 Quay Street, Bristol" },
+export const sources: DocumentSources & { invoice: Invoice; quote: Quote } = {
+  letterhead: null,
+  job: { signature: null, title: "Shower screen", siteAddress: "Flat 2, 9 Quay Street, Bristol" },
   client: {
     name: "Maya Okafor",
     address: "14 Orchard Lane\nBath BA1 5LT",
@@ -54,9 +56,12 @@ export const sources: InRegion<DocumentSources> & { invoice: Invoice; quote: Quo
     email: null,
     taxNumber: null,
     documentLanguage: null,
+    isCompany: null,
   },
   settings: {
-    language: "en",
+    ...createBaseSettings("en"),
+    region: "GB",
+    currencyCode: "GBP",
     currencySymbol: "£",
     currencyDecimals: 2,
     business: {

@@ -4,7 +4,7 @@ import { profitReport } from "@panetally/persistence/queries/profit-report";
 import { expect, test } from "vitest";
 
 import { voidCreditNote } from "../../src/billing/credit-notes";
-import { updateBusiness } from "../../src/settings/update-settings";
+import { updateBusiness } from "../../src/settings/update-business";
 import type { SqliteBooks } from "../lib/books";
 import { createLines, openJobBilling } from "../lib/job-billing";
 import { creditAmount, payAmount, payBalance } from "../lib/payments";

@@ -29,9 +29,7 @@ onEachRepository("preparing the books", (open) => {
     const books = await open();
     await books.run(transact((transaction) => transaction.delete("expenseCategory", {})));
     const before = await books.snapshot();
-    const settings = await books.run(
-      initializeDatabase({ language: "ja", currency: { symbol: "¥", decimals: 0 } }),
-    );
+    const settings = await books.run(initializeDatabase({ language: "ja", region: "JP" }));
     expect([settings]).toEqual(before.settings);
     expect(await books.snapshot()).toEqual(before);
   });

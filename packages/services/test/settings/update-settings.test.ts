@@ -1,15 +1,15 @@
 import { MAX_MONEY } from "@panetally/contracts/numbers";
 import type { CurrencyDecimals } from "@panetally/contracts/settings/records";
-import { aCategory, aMaterial, anExpense, aUsage } from "@panetally/persistence/test/builders";
 import { expect, test } from "vitest";
 
+import { aCategory, aMaterial, anExpense, aUsage } from "../../../persistence/test/lib/builders";
 import { markInvoiceSent } from "../../src/billing/invoice-transitions";
-import { updatePreferences, updateCurrency, updateTerms } from "../../src/settings/update-settings";
+import { updateCurrency, updatePreferences, updateTerms } from "../../src/settings/update-settings";
 import { withJob } from "../lib/billing";
 import { onEachRepository } from "../lib/suites";
 
 const toDecimals = (currencyDecimals: CurrencyDecimals) =>
-  updateCurrency({ currencySymbol: "$", currencyDecimals });
+  updateCurrency({ currencySymbol: "$", currencyCode: null, currencyDecimals });
 
 onEachRepository("settings", (open) => {
   test("change one section at a time, and appearance is no reason to back up", async () => {

@@ -94,7 +94,7 @@ test("a material that is bought to order is never low", async () => {
 test("a price in history is rounded when the currency loses its decimals", async () => {
   const { run, glass, readHistory } = await openStock({ unitCost: 7_99 });
   await run(updateMaterial({ ...glass, unitCost: 9_00 }));
-  await run(updateCurrency({ currencySymbol: "¥", currencyDecimals: 0 }));
+  await run(updateCurrency({ currencySymbol: "¥", currencyCode: null, currencyDecimals: 0 }));
   expect((await readHistory()).map(({ unitCost }) => unitCost)).toEqual([8, 9]);
 });
 

@@ -1,8 +1,8 @@
 import { forecastUsage, linesFromUsages } from "@panetally/contracts/stock/usage";
 import { calculateUsageCost } from "@panetally/contracts/stock/value";
-import { anId } from "@panetally/persistence/test/builders";
 import { expect, test } from "vitest";
 
+import { anId } from "../../../persistence/test/lib/builders";
 import { deleteJob } from "../../src/jobs/delete-job";
 import { takeUsagesAsActualCost } from "../../src/jobs/job-costs";
 import { deleteUsage, updateUsage } from "../../src/stock/usages";
@@ -126,6 +126,7 @@ onEachRepository("usages", (open) => {
         sizes: TWO_PANES,
         taxParts: null,
         option: null,
+        code: null,
       },
     ]);
   });

@@ -1,5 +1,5 @@
 import { addDays } from "@panetally/contracts/days";
-import { firstSettings } from "@panetally/contracts/settings/defaults";
+import { createBaseSettings } from "@panetally/contracts/settings/defaults";
 import type { Visit } from "@panetally/contracts/visits/records";
 import ICAL from "ical.js";
 import { afterEach, describe, expect, test, vi } from "vitest";
@@ -8,7 +8,6 @@ import { aClient, aJob, createVisit } from "../../../persistence/test/lib/builde
 import { createVisitConfirmation } from "../../src/documents/client-messages";
 import { renderCalendarFile } from "../../src/visits/calendar-file";
 import { listVisitNotifications } from "../../src/visits/notifications";
-import { LOCAL_DEFAULTS } from "../lib/device";
 import { getLocalizer } from "../lib/localizer";
 
 const client = aClient({ phone: "07700 900123", address: "1 Mill Road\nLeeds" });
@@ -100,7 +99,7 @@ describe("reminders", () => {
 
 test("a confirmation is in the client's language, without the installer's note", () => {
   const visit = createVisit({ jobId: job.id, ...NOON, note: "Slow payer" });
-  const settings = firstSettings(LOCAL_DEFAULTS);
+  const settings = createBaseSettings("en");
   const { text } = createVisitConfirmation({
     visit,
     job,

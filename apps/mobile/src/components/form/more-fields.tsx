@@ -7,11 +7,17 @@ type MoreFieldsProps = {
   readonly label: string;
   /** Shows the fields without a tap, for a user who fills them in. */
   readonly isExpanded: boolean;
+  readonly testID?: string;
   readonly children: ReactNode;
 };
 
 /** Optional fields, behind one row until they are needed. */
-export function MoreFields({ label, isExpanded, children }: MoreFieldsProps): ReactNode {
+export function MoreFields({
+  label,
+  isExpanded,
+  testID = "action-more",
+  children,
+}: MoreFieldsProps): ReactNode {
   const [isOpened, setIsOpened] = useState(false);
   if (isExpanded || isOpened) return children;
   return (
@@ -19,7 +25,7 @@ export function MoreFields({ label, isExpanded, children }: MoreFieldsProps): Re
       <Row
         icon="add"
         onPress={() => setIsOpened(true)}
-        testID="action-more"
+        testID={testID}
         title={label}
         variant="action"
       />

@@ -44,12 +44,14 @@ import Search01Icon from "@hugeicons/core-free-icons/Search01Icon";
 import SentIcon from "@hugeicons/core-free-icons/SentIcon";
 import Settings01Icon from "@hugeicons/core-free-icons/Settings01Icon";
 import Share08Icon from "@hugeicons/core-free-icons/Share08Icon";
+import SignatureIcon from "@hugeicons/core-free-icons/SignatureIcon";
 import Store01Icon from "@hugeicons/core-free-icons/Store01Icon";
 import Tag01Icon from "@hugeicons/core-free-icons/Tag01Icon";
 import Tick02Icon from "@hugeicons/core-free-icons/Tick02Icon";
 import Upload04Icon from "@hugeicons/core-free-icons/Upload04Icon";
 import UserIcon from "@hugeicons/core-free-icons/UserIcon";
 import UserMultipleIcon from "@hugeicons/core-free-icons/UserMultipleIcon";
+import ViewIcon from "@hugeicons/core-free-icons/ViewIcon";
 import Wallet01Icon from "@hugeicons/core-free-icons/Wallet01Icon";
 import WhatsappIcon from "@hugeicons/core-free-icons/WhatsappIcon";
 import Wrench01Icon from "@hugeicons/core-free-icons/Wrench01Icon";
@@ -96,6 +98,7 @@ export const ICONS = {
   phone: CallIcon,
   photo: Image01Icon,
   place: Location01Icon,
+  preview: ViewIcon,
   previous: ArrowLeft01Icon,
   quote: File02Icon,
   report: ChartHistogramIcon,
@@ -104,6 +107,7 @@ export const ICONS = {
   send: SentIcon,
   settings: Settings01Icon,
   share: Share08Icon,
+  signature: SignatureIcon,
   sizes: RulerIcon,
   stock: PackageIcon,
   tag: Tag01Icon,

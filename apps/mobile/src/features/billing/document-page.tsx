@@ -40,7 +40,7 @@ function PricedLine({ line }: { readonly line: LineView }): ReactNode {
   return (
     <Column gap={0}>
       <Fact
-        details={line.tax === null ? line.sizes : [...line.sizes, line.tax]}
+        details={[line.code, ...line.sizes, line.tax].filter((detail) => detail !== null)}
         value={line.description}
       />
       <Split
@@ -55,7 +55,8 @@ function PricedLine({ line }: { readonly line: LineView }): ReactNode {
 
 /** A quote or an invoice as a page to read, with what its PDF says. */
 export function DocumentPage({ view }: { readonly view: DocumentView }): ReactNode {
-  const { t } = useLocalizer();
+  const { t, format } = useLocalizer();
+  const signature = view.signOff?.signature;
   return (
     <Card>
       {view.from.name ? (
@@ -66,7 +67,7 @@ export function DocumentPage({ view }: { readonly view: DocumentView }): ReactNo
       ) : null}
       <Fact details={view.to.details} label={view.toLabel} value={view.to.name} />
       <Shares least={136}>
-        {view.facts.map(({ key, label, value }) => (
+        {[...view.facts, ...(view.references ?? [])].map(({ key, label, value }) => (
           <Fact key={key} label={label} testID={`figure-${key}`} value={value} />
         ))}
       </Shares>
@@ -94,6 +95,13 @@ export function DocumentPage({ view }: { readonly view: DocumentView }): ReactNo
       {view.remarks.map(({ key, label, value }) => (
         <Fact key={key} label={label} value={value} />
       ))}
+      {signature ? (
+        <Fact
+          label={view.signOff?.heading}
+          testID="signed-by"
+          value={t("document.signedBy", { name: signature.name, date: format.day(signature.day) })}
+        />
+      ) : null}
     </Card>
   );
 }

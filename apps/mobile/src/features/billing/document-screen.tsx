@@ -1,3 +1,4 @@
+import type { Invoice, Quote } from "@panetally/contracts/billing/records";
 import type { Client } from "@panetally/contracts/clients/records";
 import type { Job } from "@panetally/contracts/jobs/records";
 import type { Translate } from "@panetally/i18n/translator";
@@ -20,6 +21,8 @@ import { useLocalizer } from "@/hooks/use-localizer";
 import { useWrite } from "@/hooks/use-write";
 import type { RouteMatcher } from "@/lib/obsolete-routes";
 
+import { PreviewRow } from "./share-pdf-button";
+
 type Deletion = {
   readonly label: string;
   readonly action: Action;
@@ -37,6 +40,7 @@ export const createDeleteQuestion = (number: string, t: Translate): Question => 
 });
 
 type DocumentScreenProps = {
+  readonly document: Quote | Invoice;
   readonly view: DocumentView;
   readonly client: Client;
   readonly job: Job | null;
@@ -54,6 +58,7 @@ type DocumentScreenProps = {
 };
 
 export function DocumentScreen({
+  document,
   view,
   client,
   job,
@@ -125,7 +130,10 @@ export function DocumentScreen({
         </Column>
         <Column>{children}</Column>
       </Column>
-      <DocumentPage view={view} />
+      <Column>
+        <PreviewRow document={document} />
+        <DocumentPage view={view} />
+      </Column>
       {footer}
       <Rows>
         {job ? (

@@ -1,80 +1,84 @@
-import { redateInvoice, redateQuote } from "@panetally/contracts/billing/issue-date";
-import type { Settings } from "@panetally/contracts/settings/records";
+import type { Invoice, Quote } from "@panetally/contracts/billing/records";
+import type { Action } from "@panetally/services/action";
 import {
   checkInvoiceSendable,
   markInvoiceSent,
 } from "@panetally/services/billing/invoice-transitions";
 import { checkQuoteSendable, setQuoteStatus } from "@panetally/services/billing/quotes";
-import {
-  renderInvoice,
-  renderQuote,
-  type Printable,
-} from "@panetally/services/documents/printable";
-import type { InvoiceSources, QuoteSources } from "@panetally/services/documents/sources";
+import { loadInvoicePage, loadQuotePage } from "@panetally/services/documents/load-printable";
 import { formatQuoteNumber } from "@panetally/services/documents/view";
 import type { ReactNode } from "react";
 
 import { Button, type ButtonLook } from "@/components/ui/button";
+import { Rows } from "@/components/ui/card";
 import { confirm } from "@/components/ui/dialog";
-import { useSharePdf } from "@/features/billing/use-share-pdf";
+import { Row } from "@/components/ui/row";
+import { Spinner } from "@/components/ui/spinner";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useToday } from "@/hooks/use-today";
 import { useWrite } from "@/hooks/use-write";
 
-type SharePdfButtonProps = ButtonLook & {
-  readonly subject: Omit<QuoteSources, "settings"> | Omit<InvoiceSources, "settings">;
-};
+import { useSharePdf, type ShareRequest } from "./use-share-pdf";
 
-export function SharePdfButton({ subject, ...look }: SharePdfButtonProps): ReactNode {
+type DocumentProps = { readonly document: Quote | Invoice };
+
+function useShareRequest(document: Quote | Invoice): ShareRequest {
   const localizer = useLocalizer();
-  const { t, region } = localizer;
-  const today = useToday();
+  const { t } = localizer;
   const write = useWrite();
-  const { share, isPending, businessSheet } = useSharePdf();
-  const isQuote = "quote" in subject;
+  const isQuote = "validUntil" in document;
+  const loadPage = () => (isQuote ? loadQuotePage(document.id) : loadInvoicePage(document.id));
+  if (document.status !== "draft") return { loadPage };
 
-  const render = (settings: Settings): Printable =>
+  const markSent = (): Action<unknown> =>
     isQuote
-      ? renderQuote({ ...subject, quote: redateQuote(subject.quote, today), settings, region })
-      : renderInvoice({
-          ...subject,
-          invoice: redateInvoice(subject.invoice, today),
-          settings,
-          region,
-        });
-
-  // A share sheet does not report whether anything was sent.
-  const offerMarkSent = (): void =>
-    confirm(
-      {
-        title: t("billing.sentTitle", {
-          number: isQuote ? formatQuoteNumber(subject.quote, localizer) : subject.invoice.number,
-        }),
-        message: t("billing.sentHint"),
-        action: t("billing.markSent"),
-        dismiss: t("common.notNow"),
-      },
-      () =>
-        write.run<unknown>(
-          isQuote
-            ? setQuoteStatus({ id: subject.quote.id, status: "sent" })
-            : markInvoiceSent({ id: subject.invoice.id }),
-          { done: t("billing.markedSent") },
-        ),
-    );
-
-  const startSharing = (): void => {
-    const { status } = isQuote ? subject.quote : subject.invoice;
-    if (status !== "draft") return share({ render });
-    write.run(isQuote ? checkQuoteSendable(subject.quote) : checkInvoiceSendable(subject.invoice), {
-      onDone: () => share({ render, onShared: offerMarkSent }),
-    });
+      ? setQuoteStatus({ id: document.id, status: "sent" })
+      : markInvoiceSent({ id: document.id });
+  return {
+    loadPage,
+    precondition: isQuote ? checkQuoteSendable(document) : checkInvoiceSendable(document),
+    // A share sheet does not report whether anything was sent.
+    onShared: () =>
+      confirm(
+        {
+          title: t("billing.sentTitle", {
+            number: isQuote ? formatQuoteNumber(document, localizer) : document.number,
+          }),
+          message: t("billing.sentHint"),
+          action: t("billing.markSent"),
+          dismiss: t("common.notNow"),
+        },
+        () => write.run(markSent(), { done: t("billing.markedSent") }),
+      ),
   };
+}
 
+export function SharePdfButton({ document, ...look }: DocumentProps & ButtonLook): ReactNode {
+  const request = useShareRequest(document);
+  const { share, isPending, overlays } = useSharePdf();
   return (
     <>
-      <Button onPress={startSharing} pending={isPending} {...look} />
-      {businessSheet}
+      <Button onPress={() => share(request)} pending={isPending} {...look} />
+      {overlays}
+    </>
+  );
+}
+
+export function PreviewRow({ document }: DocumentProps): ReactNode {
+  const { t } = useLocalizer();
+  const request = useShareRequest(document);
+  const { preview, isPending, overlays } = useSharePdf();
+  return (
+    <>
+      <Rows>
+        <Row
+          icon="preview"
+          mark={isPending ? <Spinner /> : undefined}
+          onPress={() => preview(request)}
+          testID="action-preview"
+          title={t("billing.previewAction")}
+        />
+      </Rows>
+      {overlays}
     </>
   );
 }

@@ -15,11 +15,13 @@ import { useForm, type Form } from "@/components/form/use-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useShowSaved } from "@/hooks/use-show-saved";
 
+import { CompanyField } from "./company-field";
 import { PickContactRow } from "./pick-contact-row";
 import { useDuplicateClientQuestions } from "./use-duplicate-client-questions";
 
 type ClientValues = ContactValues & {
   readonly documentLanguage: Language | null;
+  readonly isCompany: boolean | null;
   readonly notes: string;
 };
 
@@ -31,6 +33,7 @@ const useClientForm = (
     initial: {
       ...contactValues(client),
       documentLanguage: client.documentLanguage ?? null,
+      isCompany: client.isCompany ?? null,
       notes: client.notes ?? "",
     },
     schema: ClientInput,
@@ -60,6 +63,7 @@ export function ClientForm({ client }: { readonly client?: Client }): ReactNode 
         field={form.at("documentLanguage")}
         label={t("clients.documentLanguage")}
       />
+      <CompanyField form={form} />
       <TextField content="lines" field={form.at("notes")} label={t("common.notes")} />
     </FormScreen>
   );
@@ -85,6 +89,7 @@ export function NewClientSheet({ search, onSaved, onClose }: NewClientSheetProps
     <FormSheet form={form} onClose={onClose} title={t("clients.add")}>
       <PickContactRow form={form} />
       <TextField content="name" field={form.at("name")} label={t("clients.name")} />
+      <CompanyField form={form} />
       <ContactFields form={form} />
     </FormSheet>
   );

@@ -1,7 +1,7 @@
 import { addDays, type Day } from "@panetally/contracts/days";
 import type { ClientDetail } from "@panetally/persistence/queries/clients";
 import { clientAccount } from "@panetally/persistence/queries/payments";
-import { renderStatement } from "@panetally/services/documents/printable";
+import { loadStatementPage } from "@panetally/services/documents/load-printable";
 import { useState, type ReactNode } from "react";
 
 import { ActionSheet } from "@/components/ui/action-sheet";
@@ -9,7 +9,7 @@ import { Rows } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Spinner } from "@/components/ui/spinner";
 import { ClientPaymentSheet } from "@/features/billing/payments/client-payment-sheet";
-import { useSharePdf } from "@/features/billing/use-share-pdf";
+import { useSharePdf, type ShareRequest } from "@/features/billing/use-share-pdf";
 import { useDatabase } from "@/hooks/use-database";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useToday } from "@/hooks/use-today";
@@ -22,21 +22,22 @@ export function ClientAccountRows({
 }: {
   readonly detail: ClientDetail;
 }): ReactNode {
-  const { t, region } = useLocalizer();
+  const { t } = useLocalizer();
   const { read } = useDatabase();
   const today = useToday();
-  const { share, isPending, businessSheet } = useSharePdf();
+  const { share, preview, isPending, overlays } = useSharePdf();
   const [openSheet, setOpenSheet] = useState<"payment" | "statement" | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   if (invoiceCount === 0) return null;
 
-  const shareStatement = (fromDay: Day | null): void =>
-    share({
-      render: async (settings) => {
-        const account = await read(clientAccount, { clientId: client.id });
-        return renderStatement({ account, fromDay, today, client, job: null, settings, region });
-      },
-    });
+  const requestStatement = (fromDay: Day | null): ShareRequest => ({
+    loadPage: async () =>
+      loadStatementPage(client.id, {
+        fromDay,
+        account: await read(clientAccount, { clientId: client.id }),
+      }),
+  });
+  const recentStatement = requestStatement(addDays(today, -RECENT_DAYS));
   return (
     <>
       <Rows>
@@ -67,21 +68,28 @@ export function ClientAccountRows({
             {
               icon: "calendar",
               title: t("payments.statementRecent"),
-              onPress: () => shareStatement(addDays(today, -RECENT_DAYS)),
+              onPress: () => share(recentStatement),
               testID: "option-recent",
             },
             {
               icon: "clock",
               title: t("payments.statementAll"),
-              onPress: () => shareStatement(null),
+              onPress: () => share(requestStatement(null)),
               testID: "option-all",
+            },
+            {
+              icon: "preview",
+              title: t("billing.previewAction"),
+              details: [t("payments.statementRecent")],
+              onPress: () => preview(recentStatement),
+              testID: "action-preview",
             },
           ]}
           onClose={closeSheet}
           title={t("document.statement")}
         />
       ) : null}
-      {businessSheet}
+      {overlays}
     </>
   );
 }

@@ -24,7 +24,7 @@ export function MessageSheet({ client, message, onClose }: MessageSheetProps): R
   const settings = useSettings();
   const openLink = useOpenLink();
   const shareText = useShareText();
-  const { title, text } = message ?? createGreeting({ client, settings, region });
+  const { title, text } = message ?? createGreeting({ client, settings });
   const number = extractPhoneNumber(client.phone ?? "", region);
 
   const openWhatsApp = (dialled: string): void => {

@@ -16,7 +16,10 @@ import { Divider } from "@/components/ui/layout";
 import { Row } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { useSettings } from "@/hooks/use-settings";
 import { allowNextTap } from "@/lib/double-tap";
+
+const IMPERIAL_UNITS = ["ft2", "ft"];
 
 type UnitSheetProps = {
   readonly onPick: (unit: string | null) => void;
@@ -72,7 +75,10 @@ function UnitSheet({
 }): ReactNode {
   const { t, format } = useLocalizer();
   const [typing, setTyping] = useState(false);
-  const offered = [...new Set([...units, value, null])].filter((unit) => optional || unit !== null);
+  const firstUnits = useSettings().unitSystem === "imperial" ? IMPERIAL_UNITS : [];
+  const offered = [...new Set([...firstUnits, ...units, value, null])].filter(
+    (unit) => optional || unit !== null,
+  );
   if (typing) return <OtherUnitSheet onClose={() => setTyping(false)} onPick={onPick} />;
   return (
     <Sheet onClose={onClose} title={title} variant="rows">

@@ -1,5 +1,5 @@
 import { canTakeDeposit } from "@panetally/contracts/billing/deposits";
-import { isFullPriceIssued } from "@panetally/contracts/billing/invoice-status";
+import { isIssued, isFullPriceIssued } from "@panetally/contracts/billing/invoice-status";
 import { getNextStep } from "@panetally/contracts/jobs/next-step";
 import type { JobDetail } from "@panetally/persistence/queries/job-detail";
 import { formatQuoteNumber } from "@panetally/services/documents/view";
@@ -18,12 +18,16 @@ import { JobMoneyCard } from "@/features/jobs/job-money";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useWrite } from "@/hooks/use-write";
 
+import { JobSignatureRow } from "./job-signature-row";
+
 export function JobDocuments({ detail }: { readonly detail: JobDetail }): ReactNode {
   const localizer = useLocalizer();
   const { t } = localizer;
   const write = useWrite();
   const [asking, setAsking] = useState(false);
   const { job, quote, invoices } = detail;
+  const isFinalDraftWaiting =
+    job.status === "completed" && invoices.some((invoice) => invoice.isFinal && !isIssued(invoice));
   return (
     <Section title={t("jobs.documents")}>
       {invoices.some(isFullPriceIssued) ? <DraftDepositBanners invoices={invoices} /> : null}
@@ -72,6 +76,12 @@ export function JobDocuments({ detail }: { readonly detail: JobDetail }): ReactN
           title={t("jobs.steps.createInvoice")}
           variant="action"
         />
+        {job.signature !== null ||
+        job.status === "inProgress" ||
+        job.needsInvoice ||
+        isFinalDraftWaiting ? (
+          <JobSignatureRow client={detail.client} job={job} />
+        ) : null}
         {job.needsInvoice ? (
           <Row
             details={[t("jobs.noChargeHint")]}

@@ -35,7 +35,7 @@ function FinishedBanner({ job }: { readonly job: Job }): ReactNode {
 export function NextStepButton({ detail }: { readonly detail: JobDetail }): ReactNode {
   const { t } = useLocalizer();
   const write = useWrite();
-  const { job, client, quote } = detail;
+  const { job, quote } = detail;
   const next = getNextStep(detail);
   if (next === null) return job.status === "completed" ? <FinishedBanner job={job} /> : null;
 
@@ -49,7 +49,7 @@ export function NextStepButton({ detail }: { readonly detail: JobDetail }): Reac
     case "reviseQuote":
       return <Button onPress={() => router.navigate(`/jobs/${job.id}/quote/edit`)} {...look} />;
     case "sendQuote":
-      return quote && <SharePdfButton subject={{ quote, client, job }} {...look} />;
+      return quote && <SharePdfButton document={quote} {...look} />;
     case "recordAnswer":
       return quote && <RecordAnswerButton job={job} quote={quote} {...look} />;
     case "startWork":
@@ -69,7 +69,7 @@ export function NextStepButton({ detail }: { readonly detail: JobDetail }): Reac
     case "createInvoice":
       return <Button onPress={() => createInvoice(job.id)} {...look} />;
     case "sendInvoice":
-      return <SharePdfButton subject={{ invoice: next.invoice, client, job }} {...look} />;
+      return <SharePdfButton document={next.invoice} {...look} />;
     case "reviewInvoice":
       return (
         <>

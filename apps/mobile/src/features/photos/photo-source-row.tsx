@@ -17,7 +17,7 @@ const SOURCES = [
 
 type PhotoSourceRowProps = {
   readonly title: string;
-  /** Null for a receipt, of which one is picked. */
+  /** Null for a receipt or a logo, of which one is picked. */
   readonly jobId: JobId | null;
   readonly onPicked: (photos: ReadonlyArray<QueuedPhoto>) => Promise<void>;
 };

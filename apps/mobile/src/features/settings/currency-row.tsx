@@ -1,5 +1,6 @@
 import { CurrencyInput } from "@panetally/contracts/settings/inputs";
 import { CURRENCY_DECIMALS } from "@panetally/contracts/settings/records";
+import { getCurrency, inferCurrencyCode, isKnownCurrencyCode } from "@panetally/i18n/currencies";
 import { createLocalizer, type Localizer } from "@panetally/i18n/localizer";
 import { updateCurrency } from "@panetally/services/settings/update-settings";
 import type { ReactNode } from "react";
@@ -9,19 +10,32 @@ import { FormSheet } from "@/components/form/form-sheet";
 import { TextField } from "@/components/form/text-field";
 import { useValue } from "@/components/form/use-field";
 import { useForm } from "@/components/form/use-form";
+import { Shares } from "@/components/ui/layout";
 import { SumLine } from "@/components/ui/sum-line";
 import { SettingRow, type SettingSheetProps } from "@/features/settings/setting-row";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { useSettings } from "@/hooks/use-settings";
+
+import { useCurrencyQuestions } from "./use-currency-questions";
 
 const exampleIn = ({ format, currency }: Localizer): string =>
   format.money(12_500 * 10 ** currency.decimals);
 
+const toCurrencyCode = (text: string): string | null =>
+  text.normalize("NFKC").trim().toUpperCase() || null;
+
 function CurrencySheet(sheet: SettingSheetProps): ReactNode {
   const { t, format, language, region, currency } = useLocalizer();
+  const { currencyCode } = useSettings();
   const form = useForm({
-    initial: { currencySymbol: currency.symbol, currencyDecimals: currency.decimals },
+    initial: {
+      currencySymbol: currency.symbol,
+      currencyCode: currencyCode ?? "",
+      currencyDecimals: currency.decimals,
+    },
     schema: CurrencyInput,
-    toInput: (values) => values,
+    toInput: (values) => ({ ...values, currencyCode: toCurrencyCode(values.currencyCode) }),
+    listQuestions: useCurrencyQuestions(),
     save: updateCurrency,
     onSaved: sheet.onClose,
   });
@@ -31,14 +45,39 @@ function CurrencySheet(sheet: SettingSheetProps): ReactNode {
     region,
     currency: { symbol: currencySymbol.trim(), decimals: currencyDecimals },
   });
+  const followSymbol = (symbol: string): void => {
+    const code = inferCurrencyCode(symbol.trim(), region);
+    if (code !== undefined) form.at("currencyCode").set(code ?? "");
+  };
+
+  const followCode = (text: string): void => {
+    const code = toCurrencyCode(text);
+    if (
+      code === null ||
+      !isKnownCurrencyCode(code) ||
+      inferCurrencyCode(currencySymbol.trim(), region) === undefined
+    )
+      return;
+    form.at("currencySymbol").set(getCurrency(code).symbol);
+  };
+
   return (
     <FormSheet form={form} {...sheet}>
-      <TextField
-        autoCapitalize="none"
-        content="code"
-        field={form.at("currencySymbol")}
-        label={t("settings.currency.symbol")}
-      />
+      <Shares>
+        <TextField
+          autoCapitalize="none"
+          content="code"
+          field={form.at("currencySymbol")}
+          label={t("settings.currency.symbol")}
+          onChangeText={followSymbol}
+        />
+        <TextField
+          content="code"
+          field={form.at("currencyCode")}
+          label={t("settings.currency.code")}
+          onChangeText={followCode}
+        />
+      </Shares>
       <SegmentsField
         choices={CURRENCY_DECIMALS.map((value) => ({ value, label: format.count(value) }))}
         field={form.at("currencyDecimals")}

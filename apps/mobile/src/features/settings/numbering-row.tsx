@@ -1,5 +1,6 @@
 import { documentNumber, SERIES } from "@panetally/contracts/billing/numbering";
 import { NumberingInput } from "@panetally/contracts/settings/inputs";
+import { getCountry } from "@panetally/i18n/countries";
 import { updateNumbering } from "@panetally/services/settings/update-settings";
 import type { ReactNode } from "react";
 
@@ -21,7 +22,11 @@ function NumberingSheet(sheet: SettingSheetProps): ReactNode {
     nextInvoiceSeq,
     creditNotePrefix,
     nextCreditNoteSeq,
+    maxNumberLength,
+    region,
   } = useSettings();
+  const hasLengthLimit =
+    maxNumberLength !== null || getCountry(region).maxNumberLength !== undefined;
   const form = useForm({
     initial: {
       quotePrefix,
@@ -30,6 +35,7 @@ function NumberingSheet(sheet: SettingSheetProps): ReactNode {
       nextInvoiceSeq: numbers.toField(nextInvoiceSeq, "whole"),
       creditNotePrefix,
       nextCreditNoteSeq: numbers.toField(nextCreditNoteSeq, "whole"),
+      maxNumberLength: numbers.toField(maxNumberLength, "whole"),
     },
     schema: NumberingInput,
     toInput: (values, number) => ({
@@ -37,6 +43,7 @@ function NumberingSheet(sheet: SettingSheetProps): ReactNode {
       nextQuoteSeq: number("nextQuoteSeq", "whole"),
       nextInvoiceSeq: number("nextInvoiceSeq", "whole"),
       nextCreditNoteSeq: number("nextCreditNoteSeq", "whole"),
+      maxNumberLength: number("maxNumberLength", "whole"),
     }),
     save: updateNumbering,
     onSaved: sheet.onClose,
@@ -53,6 +60,13 @@ function NumberingSheet(sheet: SettingSheetProps): ReactNode {
           <NumberField field={form.at(next)} kind="whole" label={t(`settings.numbering.${next}`)} />
         </Shares>
       ))}
+      {hasLengthLimit ? (
+        <NumberField
+          field={form.at("maxNumberLength")}
+          kind="whole"
+          label={t("settings.numbering.maxLength")}
+        />
+      ) : null}
     </FormSheet>
   );
 }

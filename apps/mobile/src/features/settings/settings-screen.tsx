@@ -1,5 +1,6 @@
-import { THEMES } from "@panetally/contracts/settings/records";
+import { THEMES, UNIT_SYSTEMS } from "@panetally/contracts/settings/records";
 import { LANGUAGE_NAMES } from "@panetally/i18n/device-locale";
+import { updateUnitSystem } from "@panetally/services/settings/update-country";
 import { updatePreferences } from "@panetally/services/settings/update-settings";
 import Constants from "expo-constants";
 import { router } from "expo-router";
@@ -23,6 +24,8 @@ import { TermsRow } from "@/features/settings/terms-row";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
 import { useWrite } from "@/hooks/use-write";
+
+import { CountryRow } from "./country/country-row";
 
 export function SettingsScreen(): ReactNode {
   const { t } = useLocalizer();
@@ -63,6 +66,24 @@ export function SettingsScreen(): ReactNode {
               />
             )}
           </SettingRow>
+          <SettingRow
+            icon="sizes"
+            testID="field-unitSystem"
+            title={t("settings.units.title")}
+            value={t(`settings.units.systems.${settings.unitSystem}`)}
+          >
+            {(sheet) => (
+              <ChoiceSheet
+                choices={UNIT_SYSTEMS.map((value) => ({
+                  value,
+                  label: t(`settings.units.systems.${value}`),
+                }))}
+                onPick={(unitSystem) => write.run(updateUnitSystem({ unitSystem }))}
+                value={settings.unitSystem}
+                {...sheet}
+              />
+            )}
+          </SettingRow>
         </Rows>
       </Section>
       <Section title={t("settings.billing")}>
@@ -74,6 +95,14 @@ export function SettingsScreen(): ReactNode {
             testID="open-business"
             title={t("settings.business.title")}
           />
+          <Row
+            details={[t("settings.pages.hint")]}
+            icon="quote"
+            onPress={() => router.navigate("/more/settings/pages")}
+            testID="open-pages"
+            title={t("settings.pages.title")}
+          />
+          <CountryRow />
           <CurrencyRow />
           <TermsRow />
           <TaxesRow />

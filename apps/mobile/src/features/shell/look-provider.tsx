@@ -1,8 +1,5 @@
 import type { Currency } from "@panetally/contracts/settings/records";
-import { deviceRegion } from "@panetally/i18n/device-locale";
-import { createLocalizer } from "@panetally/i18n/localizer";
-import { regionCurrency } from "@panetally/i18n/regions";
-import { useLocales } from "expo-localization";
+import { createLocalizer, type Localizer } from "@panetally/i18n/localizer";
 import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useLayoutEffect, type ReactNode } from "react";
@@ -20,23 +17,22 @@ import { PaletteContext } from "@/theme/palette";
 import { applySystemLook } from "@/theme/system-look";
 import { COLUMN_WIDTH, palettes } from "@/theme/tokens";
 
-export type LookOptions = Appearance & { readonly currency?: Currency };
+export type LookOptions = Appearance & Partial<Pick<Localizer, "region" | "currency">>;
 
 type LookProviderProps = LookOptions & { readonly children: ReactNode };
+
+// No amount is shown before the database has opened.
+const NO_CURRENCY: Currency = { symbol: "", decimals: 0 };
 
 /** The language, the theme and the layers that every screen is drawn in. */
 export function LookProvider({
   language,
   theme,
-  currency,
+  region = null,
+  currency = NO_CURRENCY,
   children,
 }: LookProviderProps): ReactNode {
-  const region = deviceRegion(useLocales());
-  const localizer = createLocalizer({
-    language,
-    region,
-    currency: currency ?? regionCurrency(region),
-  });
+  const localizer = createLocalizer({ language, region, currency });
   const { t } = useTranslation(undefined, { i18n: localizer.i18n });
   const deviceScheme = useColorScheme() === "dark" ? "dark" : "light";
   const palette = palettes[theme === "system" ? deviceScheme : theme];

@@ -1,4 +1,5 @@
 import type { Failure } from "@panetally/contracts/errors";
+import { getSettingsCurrency } from "@panetally/contracts/settings/currency";
 import type { Settings } from "@panetally/contracts/settings/records";
 import { dashboard } from "@panetally/persistence/queries/dashboard";
 import type { SqliteDatabase } from "@panetally/persistence/sqlite/database";
@@ -37,7 +38,8 @@ type StartupStores = {
 const getLookOptions = (settings: Settings): LookOptions => ({
   language: settings.language,
   theme: settings.theme,
-  currency: { symbol: settings.currencySymbol, decimals: settings.currencyDecimals },
+  region: settings.region,
+  currency: getSettingsCurrency(settings),
 });
 
 // The system's font stands in for one that fails to load.

@@ -25,7 +25,7 @@ type VisitMenuProps = VisitSources & {
 /** What can be done with one visit. It stays mounted while the sheet of its choice is open. */
 export function VisitMenu({ canOpenJob = false, onClose, ...sources }: VisitMenuProps): ReactNode {
   const localizer = useLocalizer();
-  const { t, region } = localizer;
+  const { t } = localizer;
   const settings = useSettings();
   const write = useWrite();
   const [openSheet, setOpenSheet] = useState<"edit" | "message" | null>(null);
@@ -36,7 +36,7 @@ export function VisitMenu({ canOpenJob = false, onClose, ...sources }: VisitMenu
     return (
       <MessageSheet
         client={client}
-        message={createVisitConfirmation({ ...sources, settings, region })}
+        message={createVisitConfirmation({ ...sources, settings })}
         onClose={onClose}
       />
     );

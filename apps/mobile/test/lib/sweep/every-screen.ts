@@ -22,6 +22,9 @@ async function emptyApp({ app, see, visit }: Tour) {
   await app.open();
   await app.id("figure-owed").waitFor();
   await see("first-run");
+  await see("first-run-tax", "field-chargesTax");
+  await see("countries", "field-region");
+  await app.tap("close");
   for (const tab of ["jobs", "clients", "inventory", "more"])
     await see(`empty-${tab}`, `tab-${tab}`);
   await see("empty-quotes", "open-quotes");
@@ -74,12 +77,18 @@ async function billing({ app, see, visit, inspectOverlay, dismiss }: Tour, books
   await inspectOverlay("answer", "action-next");
   await visit("quote", `${books.quotedJob}/quote`);
   await inspectOverlay("deposit", "action-askDeposit");
+  await app.tap("action-signQuote");
+  await app.id("signature-pad").waitFor();
+  await see("signing");
+  await app.tap("close");
+  await inspectOverlay("preview", "action-preview");
   await inspectOverlay("cancel-job", "action-declineQuote");
   await see("quote-editor", "action-edit", "option-fixed");
   await see("open-line", "folded-line");
   await see("line-menu", "action-more");
   await see("line-tax", "action-lineTax");
   await inspectOverlay("remove-line", "action-removeLine");
+  await see("document-details", "action-moreDetails", "action-addField");
   await fillAll(app, { note: "Frosted" });
   await see("discard", "back");
   await app.tap("confirm");
@@ -192,13 +201,15 @@ async function more({ app, see, visit, inspectOverlay }: Tour, books: Books) {
   for (const opener of [
     "field-language",
     "field-theme",
+    "open-country",
     "open-currency",
     "open-terms",
     "open-numbering",
   ]) {
     await inspectOverlay(opener.split("-")[1]!, opener);
   }
-  await see("business", "open-business");
+  await see("pages", "open-pages");
+  await see("business", "back", "open-business");
   await fillAll(app, { name: "" });
   await see("saved", "save");
   await app.waitForToastToClose();

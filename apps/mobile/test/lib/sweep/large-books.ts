@@ -1,6 +1,7 @@
 import type { Language } from "@panetally/contracts/languages";
 
 import { sampleBusiness } from "../../../../../dev/sample/business";
+import { LOCALES } from "../locales";
 
 export const TODAY = "2027-09-28";
 
@@ -10,19 +11,28 @@ const MONEY_FIELDS = new Set(["unitCost", "unitCostAtUse", "amount", "tax"]);
 
 /** A sample business with long amounts, and the records that show each state of a screen. */
 export function largeBooks(language: Language) {
-  const sample = sampleBusiness({ jobs: 100, years: 1, today: TODAY, priceFactor: INFLATION });
+  const region = new Intl.Locale(LOCALES[language]).region!;
+  const overrides = {
+    language,
+    region,
+    currencySymbol: "Rp",
+    currencyDecimals: 0,
+    currencyCode: "IDR",
+  } as const;
+  const sample = sampleBusiness({
+    jobs: 100,
+    years: 1,
+    today: TODAY,
+    priceFactor: INFLATION,
+    overrides,
+  });
   const { material, materialUsage, stockAdjustment, expense } = sample.lists;
   const costLists = JSON.parse(
     JSON.stringify({ material, materialUsage, stockAdjustment, expense }),
     (key, value) => (MONEY_FIELDS.has(key) ? value * INFLATION : value),
   );
   const lists: typeof sample.lists = { ...sample.lists, ...costLists };
-  const settings = {
-    ...sample.settings,
-    language,
-    currencySymbol: "Rp",
-    currencyDecimals: 0 as const,
-  };
+  const { settings } = sample;
   const invoice = (status: string) =>
     `/more/invoices/${lists.invoice.find((each) => each.status === status)!.id}`;
 

@@ -16,6 +16,7 @@ import {
 import { THOUSANDTHS } from "@panetally/contracts/numbers";
 import { getRecordLabel } from "@panetally/contracts/record-label";
 import { isStorable } from "@panetally/contracts/record-limits";
+import { createRecordMapper, type RecordMapper } from "@panetally/contracts/record-mapper";
 import { createUnnamedTax } from "@panetally/contracts/tax/rates";
 import { check } from "@panetally/contracts/validation";
 
@@ -59,6 +60,7 @@ function restoreStoredTotal(
   const line = check(Line, {
     id: context.createId(),
     description: context.placeholderText,
+    code: null,
     quantity: THOUSANDTHS,
     unit: null,
     unitPrice: storedTotal - calculateNetTotals(undiscounted).total,
@@ -97,14 +99,13 @@ export function createRecordSalvager(
     };
   }
 
-  /** An optional link to a lost record is cleared. A required one gets a placeholder later. */
-  function clearLostLinks({ entity, references }: EntityState, row: UnknownRecord): UnknownRecord {
-    const lostLinks = references.filter(({ path: [name = ""], entity: target }) => {
-      const type = ENTITY_DEFINITIONS[entity].fields[name];
-      return type?.kind === "id" && type.isNullable && !getState(target).ids.has(row[name]);
-    });
-    return { ...row, ...Object.fromEntries(lostLinks.map(({ path }) => [path[0], null])) };
-  }
+  /** An optional link to a lost record is cleared, at any depth. A required one gets a placeholder later. */
+  const createLinkCleaner = (entity: ListEntity): RecordMapper =>
+    createRecordMapper(ENTITY_DEFINITIONS[entity].fields, (fieldKind, isNullable) =>
+      fieldKind.kind === "id" && isNullable
+        ? (id) => (getState(fieldKind.entity).ids.has(id) ? id : null)
+        : undefined,
+    );
 
   function addMissingParents({ references }: EntityState, record: UnknownRecord): void {
     for (const { path, entity } of references) {
@@ -119,8 +120,8 @@ export function createRecordSalvager(
   }
 
   /** Returns null for a row that cannot be kept. */
-  function salvageRow(state: EntityState, storedRow: UnknownRecord) {
-    const { row, areLinesRepaired } = repairLines(clearLostLinks(state, storedRow));
+  function salvageRow(state: EntityState, storedRow: UnknownRecord, clearLostLinks: RecordMapper) {
+    const { row, areLinesRepaired } = repairLines(clearLostLinks(storedRow));
     const result = state.repair(row);
     if (result === null || !isStorable(state.entity, result.record)) return null;
     const record: UnknownRecord = result.record;
@@ -149,7 +150,11 @@ export function createRecordSalvager(
     entity: ListEntity,
     rows: ReadonlyArray<UnknownRecord>,
   ): ReadonlyArray<DamagedRecord> {
-    const results = rows.map((row) => ({ row, salvaged: salvageRow(getState(entity), row) }));
+    const clearLostLinks = createLinkCleaner(entity);
+    const results = rows.map((row) => ({
+      row,
+      salvaged: salvageRow(getState(entity), row, clearLostLinks),
+    }));
     builder.addRecords(
       entity,
       results.flatMap(({ salvaged }) => (salvaged === null ? [] : [salvaged.record])),

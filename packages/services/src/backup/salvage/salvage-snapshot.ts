@@ -1,5 +1,5 @@
 import { LIST_ENTITIES, type ListEntity } from "@panetally/contracts/entities";
-import { firstSettings, type LocalDefaults } from "@panetally/contracts/settings/defaults";
+import type { LocalDefaults } from "@panetally/contracts/settings/defaults";
 import { Settings } from "@panetally/contracts/settings/records";
 import type { SqliteDatabase } from "@panetally/persistence/sqlite/database";
 import { chunksOf } from "effect/Array";
@@ -9,6 +9,7 @@ import type { DeviceAction } from "../../action";
 import { readDailyCopySettings } from "../../databases/daily-copy";
 import { Environment, now } from "../../environment";
 import type { ProgressReporter } from "../../progress";
+import { createCountrySettings } from "../../settings/country-defaults";
 import { createSnapshotBuilder, type Snapshot } from "../write/snapshot-builder";
 import { createRecordSalvager, type DamagedRecord } from "./record-salvager";
 import { createRecordRepairer, type RepairContext } from "./repair-record";
@@ -37,7 +38,7 @@ const salvageSettings = Effect.fnUntraced(function* (
   const [row = {}] = (yield* database.salvageRows("settings")).rows;
   const fallback =
     (yield* Effect.orElseSucceed(readDailyCopySettings, () => null)) ??
-    firstSettings(localDefaults);
+    createCountrySettings(localDefaults);
   return (
     createRecordRepairer(Settings, context)(row, fallback) ?? { record: fallback, isRepaired: true }
   );

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from "react";
 import { DayField } from "@/components/form/day-field";
 import { FormScreen } from "@/components/form/form-screen";
 import type { Field } from "@/components/form/form-state";
+import { SwitchField } from "@/components/form/switch-field";
 import { TextField } from "@/components/form/text-field";
 import { Card, Section } from "@/components/ui/card";
 import { Shares } from "@/components/ui/layout";
@@ -15,11 +16,17 @@ import { LiveTotal, TotalsCard } from "@/features/billing/editor/totals-card";
 import type { DocumentForm } from "@/features/billing/editor/use-document-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 
+import { ExtrasFields } from "./extras-fields";
+
 type DocumentEditorProps = Omit<LinesEditorProps, "form"> & {
   readonly form: DocumentForm;
   /** What a final invoice takes off. */
   readonly deductions?: ReadonlyArray<Deduction>;
   readonly title: string;
+  /** The job whose photos can be chosen. */
+  readonly jobId: string | undefined;
+  /** Whether the document was issued with other details than today's. */
+  readonly hasOutdatedDetails: boolean;
   /** The due or valid-until date, which follows the issue date until the user sets it. */
   readonly lastDay: {
     readonly field: Field<Day | null>;
@@ -34,6 +41,8 @@ export function DocumentEditor({
   form,
   title,
   deductions = [],
+  jobId,
+  hasOutdatedDetails,
   lastDay,
   children,
   ...lineOptions
@@ -59,6 +68,13 @@ export function DocumentEditor({
       title={title}
     >
       <RestoredDraftBanner form={form} />
+      {hasOutdatedDetails ? (
+        <SwitchField
+          field={form.at("takesCurrentDetails")}
+          hint={t("billing.editor.currentDetailsHint")}
+          label={t("billing.editor.currentDetails")}
+        />
+      ) : null}
       {children}
       <LinesEditor form={form} {...lineOptions} />
       <Section title={t("billing.editor.adjustments")}>
@@ -87,6 +103,7 @@ export function DocumentEditor({
             hint={t("billing.editor.noteHint")}
             label={t("document.note")}
           />
+          <ExtrasFields form={form} jobId={jobId} />
         </Card>
       </Section>
     </FormScreen>

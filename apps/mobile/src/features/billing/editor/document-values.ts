@@ -2,6 +2,7 @@ import type { DocumentInput, LineInput } from "@panetally/contracts/billing/inpu
 import type { Pricing } from "@panetally/contracts/billing/quote-pricing";
 import type { DiscountType } from "@panetally/contracts/billing/records";
 import type { Day } from "@panetally/contracts/days";
+import type { DocumentExtras } from "@panetally/contracts/documents/extras";
 import { THOUSANDTHS } from "@panetally/contracts/numbers";
 import type { Settings } from "@panetally/contracts/settings/records";
 import { getTax, getTaxFields } from "@panetally/contracts/tax/rates";
@@ -10,12 +11,16 @@ import type { NumberKind } from "@panetally/i18n/typed-numbers";
 
 import type { ReadNumber } from "@/components/form/use-form";
 
+import { createExtrasValues, type ExtrasValues } from "./extras-values";
+
 export type LineValues = Pick<
   LineInput,
   "description" | "unit" | "sizes" | "taxParts" | "option"
 > & {
   /** Identifies the line while lines are added, moved and removed. */
   readonly key: number;
+  /** Null while the line shows no code field. */
+  readonly code: string | null;
   readonly quantity: string;
   readonly unitPrice: string;
   /** While it is false, `lineTaxPercent` and `taxParts` are ignored. */
@@ -30,11 +35,13 @@ type PricingValues = Pick<Pricing, "discountType" | "taxParts" | "pricesIncludeT
 };
 
 /** What the one editor holds, for a quote or an invoice. */
-export type DocumentValues = PricingValues & {
-  readonly issueDate: Day | null;
-  readonly isIssueDateFixed: boolean;
-  readonly note: string;
-};
+export type DocumentValues = PricingValues &
+  ExtrasValues & {
+    readonly takesCurrentDetails: boolean;
+    readonly issueDate: Day | null;
+    readonly isIssueDateFixed: boolean;
+    readonly note: string;
+  };
 
 /** A new document's lines may lack a description or a price. */
 export type InitialPricing = Omit<Pricing, "lines"> & {
@@ -62,6 +69,7 @@ export function createLineValues(
   return {
     key,
     description: line.description ?? "",
+    code: line.code ?? null,
     quantity: numbers.toField(line.quantity ?? THOUSANDTHS, "quantity"),
     unit: line.unit ?? null,
     unitPrice: numbers.toField(line.unitPrice ?? null, "money"),
@@ -92,13 +100,17 @@ export function createPricingValues(pricing: InitialPricing, numbers: NumberFiel
 }
 
 export const createDocumentValues = (
-  document: InitialPricing & Pick<DocumentInput, "issueDate" | "isIssueDateFixed" | "note">,
+  document: InitialPricing &
+    DocumentExtras &
+    Pick<DocumentInput, "issueDate" | "isIssueDateFixed" | "note">,
   numbers: NumberFields,
 ): DocumentValues => ({
   ...createPricingValues(document, numbers),
   issueDate: document.issueDate,
   isIssueDateFixed: document.isIssueDateFixed,
   note: document.note ?? "",
+  ...createExtrasValues(document),
+  takesCurrentDetails: false,
 });
 
 export const createDocumentInput = (

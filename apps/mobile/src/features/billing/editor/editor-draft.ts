@@ -10,7 +10,7 @@ import { useDatabase } from "@/hooks/use-database";
 import type { Store } from "@/lib/store";
 
 // Raise this when the editors' values change shape. A draft of another version is not restored.
-const DRAFT_VERSION = 1;
+const DRAFT_VERSION = 2;
 const AUTOSAVE_DELAY_MS = 400;
 
 export type DraftKey = Omit<EditorDraft, "valuesJson">;

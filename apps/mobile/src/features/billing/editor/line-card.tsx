@@ -21,6 +21,7 @@ import { applySizes } from "@/features/sizes/apply-sizes";
 import { QuantityField } from "@/features/sizes/quantity-field";
 import { SizeRows } from "@/features/sizes/size-rows";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { useSettings } from "@/hooks/use-settings";
 
 type LineCardProps = {
   readonly form: Field<DocumentValues>;
@@ -33,6 +34,17 @@ type LineCardProps = {
   readonly onDuplicate: () => void;
   readonly onRemove: (name: string) => void;
 };
+
+function LineCodeField({
+  field,
+  label,
+}: {
+  readonly field: Field<string | null>;
+  readonly label: string;
+}): ReactNode {
+  const textField = { ...field, get: () => field.get() ?? "" } as Field<string>;
+  return <TextField content="code" field={textField} label={label} />;
+}
 
 /** The one line that is being edited. */
 export function LineCard({
@@ -50,6 +62,7 @@ export function LineCard({
   const { t, format, numbers } = localizer;
   const field = form.at("lines").at(index);
   const line = useValue(field);
+  const { lineCodeLabel } = useSettings().pageOptions;
   const isTaxIncluded = usePicked(
     form,
     (values) => values.pricesIncludeTax && hasTypedTax(values, numbers),
@@ -61,10 +74,11 @@ export function LineCard({
   const stopSuggesting = (): void => setIsSuggesting(false);
   const measured = { quantity: field.at("quantity"), sizes: field.at("sizes") };
   const applyUnit = (unit: string | null): void => applySizes({ ...measured, unit }, numbers);
-  const applySuggestion = ({ description, unit, unitPrice }: LineSuggestion): void => {
+  const applySuggestion = ({ description, code, unit, unitPrice }: LineSuggestion): void => {
     field.set({
       ...field.get(),
       description,
+      code: code ?? field.get().code,
       unit,
       unitPrice: numbers.toField(unitPrice, "money"),
     });
@@ -146,6 +160,9 @@ export function LineCard({
         label={t(isTaxIncluded ? "document.unitPriceWithTax" : "document.unitPrice")}
         onChangeText={stopSuggesting}
       />
+      {line.code !== null || lineCodeLabel !== null ? (
+        <LineCodeField field={field.at("code")} label={lineCodeLabel ?? t("document.code")} />
+      ) : null}
       {line.hasOwnTax ? (
         <TaxField
           label={t("billing.editor.lineTax")}

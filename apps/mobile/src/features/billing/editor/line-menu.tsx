@@ -5,6 +5,7 @@ import { useValue } from "@/components/form/use-field";
 import { ActionSheet } from "@/components/ui/action-sheet";
 import type { DocumentValues, LineValues } from "@/features/billing/editor/document-values";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { useSettings } from "@/hooks/use-settings";
 
 type LineMenuProps = {
   readonly form: Field<DocumentValues>;
@@ -25,6 +26,7 @@ export function LineMenu({
 }: LineMenuProps): ReactNode {
   const { t } = useLocalizer();
   const line = useValue(field);
+  const { lineCodeLabel } = useSettings().pageOptions;
   const toggleOwnTax = (): void => {
     const { taxPercent, taxParts } = form.get();
     field.set({ ...line, hasOwnTax: !line.hasOwnTax, lineTaxPercent: taxPercent, taxParts });
@@ -44,6 +46,13 @@ export function LineMenu({
           onPress: toggleOwnTax,
           testID: "action-lineTax",
         },
+        line.code === null &&
+          lineCodeLabel === null && {
+            icon: "number",
+            title: t("billing.editor.addCode"),
+            onPress: () => field.at("code").set(""),
+            testID: "action-lineCode",
+          },
         allowsOptions && {
           icon: "tag",
           title: t(

@@ -81,7 +81,7 @@ function DraftActions({ detail }: InvoiceActionsProps): ReactNode {
       <StaleDateBanner document={invoice} keepDate={keepInvoiceDate(invoice)} />
       <SharePdfButton
         label={t("jobs.steps.sendInvoice")}
-        subject={detail}
+        document={invoice}
         testID="action-sharePdf"
         variant="filled"
       />
@@ -144,7 +144,7 @@ function PaidActions({ detail }: InvoiceActionsProps): ReactNode {
       <Shares gap={8} least={160}>
         <SharePdfButton
           label={t("billing.sharePdf")}
-          subject={detail}
+          document={invoice}
           testID="action-sharePdf"
           variant={isOverpaid ? "outline" : "filled"}
         />
@@ -155,10 +155,10 @@ function PaidActions({ detail }: InvoiceActionsProps): ReactNode {
 }
 
 function UnpaidActions({ detail }: InvoiceActionsProps): ReactNode {
-  const { t, region } = useLocalizer();
+  const { t } = useLocalizer();
   const settings = useSettings();
   const shareText = useShareText();
-  const { invoice, client } = detail;
+  const { invoice } = detail;
   return (
     <>
       <MarkPaidButton
@@ -168,10 +168,10 @@ function UnpaidActions({ detail }: InvoiceActionsProps): ReactNode {
         variant="filled"
       />
       <Shares gap={8}>
-        <SharePdfButton label={t("billing.sharePdf")} subject={detail} testID="action-sharePdf" />
+        <SharePdfButton label={t("billing.sharePdf")} document={invoice} testID="action-sharePdf" />
         <Button
           label={t("billing.invoices.remind")}
-          onPress={() => shareText(createInvoiceReminder({ invoice, client, settings, region }))}
+          onPress={() => shareText(createInvoiceReminder({ ...detail, settings }))}
           testID="action-remind"
         />
       </Shares>

@@ -14,6 +14,7 @@ import { check } from "@panetally/contracts/validation";
 import { clientDetail } from "@panetally/persistence/queries/clients";
 import { invoiceDetail, type InvoiceDetail } from "@panetally/persistence/queries/documents";
 import { jobDetail, type JobDetail } from "@panetally/persistence/queries/job-detail";
+import { hasOutdatedDetails } from "@panetally/services/documents/current-details";
 import { composeDeposit } from "@panetally/services/documents/deposit-lines";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
@@ -24,6 +25,7 @@ import { describeInvoicedAmount } from "@/features/billing/already-invoiced";
 import { DraftLoader } from "@/features/billing/editor/draft-loader";
 import { InvoiceEditor } from "@/features/billing/invoices/invoice-editor";
 import {
+  createInvoiceExtras,
   createPrefill,
   getDefaultKind,
   getInvoiceKind,
@@ -37,6 +39,7 @@ import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
 import { useSettings } from "@/hooks/use-settings";
+import { useToday } from "@/hooks/use-today";
 
 /** Null unless the route asks for a deposit that the job can take. */
 function getDepositRequest(detail: JobDetail, params: NewInvoiceParams): DepositRequest | null {
@@ -62,16 +65,18 @@ type NewInvoiceProps = {
 };
 
 function NewInvoiceEditor({ params, detail, client }: NewInvoiceProps): ReactNode {
-  const { t, format, region } = useLocalizer();
+  const { t, format } = useLocalizer();
   const settings = useSettings();
+  const today = useToday();
   const route = getNewInvoiceRoute(params);
 
   const getPrefill = (): InvoicePrefill => {
     const request = detail && getDepositRequest(detail, params);
     if (!detail?.quote || request === null)
-      return createPrefill(detail, getDefaultKind(detail), settings);
+      return createPrefill(detail, getDefaultKind(detail), settings, today);
     return {
-      ...composeDeposit({ quote: detail.quote, client: detail.client, settings, region }, request),
+      ...composeDeposit({ quote: detail.quote, client: detail.client, settings }, request),
+      ...createInvoiceExtras(detail, "deposit", settings, today),
       kind: "deposit",
       note: detail.quote.note,
     };
@@ -132,7 +137,9 @@ export function NewInvoiceScreen(): ReactNode {
   );
 }
 
-function StoredInvoiceEditor({ invoice, client }: InvoiceDetail): ReactNode {
+function StoredInvoiceEditor({ invoice, client, job, letterhead }: InvoiceDetail): ReactNode {
+  const settings = useSettings();
+  const isOutdated = hasOutdatedDetails({ invoice, client, job, letterhead, settings });
   const queryResult = useQuery(jobDetail, { id: invoice.jobId ?? "" });
   const route = `/more/invoices/${invoice.id}/edit`;
   return (
@@ -144,6 +151,7 @@ function StoredInvoiceEditor({ invoice, client }: InvoiceDetail): ReactNode {
               client={client}
               draftJson={draftJson}
               initialJob={detail}
+              hasOutdatedDetails={isOutdated}
               prefill={{ ...invoice, kind: getInvoiceKind(invoice) }}
               route={route}
               stored={invoice}

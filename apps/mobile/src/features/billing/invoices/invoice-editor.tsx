@@ -41,6 +41,8 @@ import { useSettings } from "@/hooks/use-settings";
 import { useShowSaved } from "@/hooks/use-show-saved";
 import { useToday } from "@/hooks/use-today";
 
+import { createExtrasValues } from "../editor/extras-values";
+
 type InvoiceEditorProps = {
   /** Null for a new invoice. */
   readonly stored: Invoice | null;
@@ -49,6 +51,7 @@ type InvoiceEditorProps = {
   /** The job that the editor opens with. */
   readonly initialJob: JobDetail | null;
   readonly priceHint?: string;
+  readonly hasOutdatedDetails?: boolean;
   readonly route: string;
   readonly draftJson: string | null;
 };
@@ -80,6 +83,7 @@ export function InvoiceEditor({
   client,
   initialJob,
   priceHint,
+  hasOutdatedDetails = false,
   route,
   draftJson,
 }: InvoiceEditorProps): ReactNode {
@@ -103,6 +107,7 @@ export function InvoiceEditor({
       ),
       dueDate: stored?.dueDate ?? getDueDate(today),
       prefilled: stored === null ? getPrefilledValues(prefill, numbers) : null,
+      prefilledExtras: createExtrasValues(prefill),
     },
     schema: InvoiceInput,
     toInput: (values, readNumber) => ({
@@ -176,6 +181,8 @@ export function InvoiceEditor({
     <DocumentEditor
       deductions={kind === "final" ? finalDeductions : []}
       form={{ ...form, submit }}
+      hasOutdatedDetails={hasOutdatedDetails}
+      jobId={jobId}
       lastDay={{ field: form.at("dueDate"), label: t("document.dueDate"), after: getDueDate }}
       materialsOf={jobId}
       priceHint={jobId === initialJob?.job.id ? priceHint : undefined}

@@ -24,14 +24,14 @@ import { RefundSheet } from "@/features/billing/payments/refund-sheet";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
-import { useSettings } from "@/hooks/use-settings";
 import { useToday } from "@/hooks/use-today";
 import { matchRecordRoutes } from "@/lib/obsolete-routes";
 
+import { IssuedSymbol, useIssuedCurrency } from "../issued-currency";
+
 function InvoicePage({ detail }: { readonly detail: InvoiceDetail }): ReactNode {
-  const localizer = useLocalizer();
-  const { t } = localizer;
-  const settings = useSettings();
+  const { t } = useLocalizer();
+  const { sources, localizer } = useIssuedCurrency(detail);
   const { invoice, client, job, deductedBy } = detail;
   const [openSheet, setOpenSheet] = useState<ManualCreditReason | "refund" | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -47,6 +47,7 @@ function InvoicePage({ detail }: { readonly detail: InvoiceDetail }): ReactNode 
   return (
     <DocumentScreen
       client={client}
+      document={invoice}
       deletion={
         getDeleteLock(detail) === null
           ? {
@@ -69,7 +70,11 @@ function InvoicePage({ detail }: { readonly detail: InvoiceDetail }): ReactNode 
           ? { label: t("billing.invoices.edit"), route: `/more/invoices/${invoice.id}/edit` }
           : null
       }
-      footer={<LedgerSection detail={detail} />}
+      footer={
+        <IssuedSymbol letterhead={detail.letterhead}>
+          <LedgerSection detail={detail} />
+        </IssuedSymbol>
+      }
       job={job}
       moreActions={[
         canCredit && {
@@ -111,8 +116,8 @@ function InvoicePage({ detail }: { readonly detail: InvoiceDetail }): ReactNode 
           ) : null}
         </>
       }
-      totalNote={describeBalance(calculateInvoiceFigures(invoice), localizer)}
-      view={createInvoiceView({ invoice, client, job, settings }, localizer, {
+      totalNote={describeBalance(calculateInvoiceFigures(sources.invoice), localizer)}
+      view={createInvoiceView(sources, localizer, {
         isBalanceAlwaysShown: isIssued(invoice),
       })}
     >

@@ -17,6 +17,9 @@ import {
 import { useDatabase } from "@/hooks/use-database";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
+import { useToday } from "@/hooks/use-today";
+
+import { createExtrasValues, type ExtrasValues } from "../editor/extras-values";
 
 type InvoicePrefiller = {
   /** Call after the job has been picked or cleared. */
@@ -35,6 +38,7 @@ export function useInvoicePrefill(
   const { read } = useDatabase();
   const { t, numbers } = useLocalizer();
   const settings = useSettings();
+  const today = useToday();
 
   const applyPrefill = (prefill: InvoicePrefill): void => {
     const current = form.get();
@@ -45,6 +49,21 @@ export function useInvoicePrefill(
       kind: prefill.kind,
       note: hasTypedNote ? current.note : (prefill.note ?? ""),
       prefilled: getPrefilledValues(prefill, numbers),
+    });
+  };
+
+  /** Replaces only what the user has left as it was filled in. */
+  const applyExtras = (prefill: InvoicePrefill): void => {
+    const current = form.get();
+    const extras = createExtrasValues(prefill);
+    const pickValue = <Name extends keyof ExtrasValues>(name: Name): ExtrasValues[Name] =>
+      Equal.equals(current[name], current.prefilledExtras[name]) ? extras[name] : current[name];
+    form.set({
+      ...current,
+      workDate: pickValue("workDate"),
+      reference: pickValue("reference"),
+      extraFields: pickValue("extraFields"),
+      prefilledExtras: extras,
     });
   };
 
@@ -60,13 +79,15 @@ export function useInvoicePrefill(
         kind: getKindOnJob(jobId),
         isKindConfirmed: false,
         deductionChoices: [],
+        photos: stored?.jobId === jobId ? stored.photos : [],
       });
       if (stored !== null) return;
       const detail = jobId === null ? null : await read(jobDetail, { id: jobId }).catch(() => null);
       const values = form.get();
       if ((values.jobId?.id ?? null) !== jobId) return;
 
-      const prefill = createPrefill(detail, getDefaultKind(detail), settings);
+      const prefill = createPrefill(detail, getDefaultKind(detail), settings, today);
+      applyExtras(prefill);
       if (!hasTypedLines(values)) {
         if (values.prefilled !== null || prefill.kind === "final") applyPrefill(prefill);
       } else if (values.prefilled !== null && jobId !== null) {
@@ -81,8 +102,9 @@ export function useInvoicePrefill(
       }
     },
     applyKind: (detail, kind) => {
-      if (kind !== form.get().kind && !hasTypedLines(form.get()))
-        applyPrefill(createPrefill(detail, kind, settings));
+      const prefill = createPrefill(detail, kind, settings, today);
+      if (kind !== form.get().kind && !hasTypedLines(form.get())) applyPrefill(prefill);
+      if (stored === null) applyExtras(prefill);
       form.set({ ...form.get(), kind, isKindConfirmed: true });
     },
   };

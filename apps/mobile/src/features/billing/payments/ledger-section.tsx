@@ -12,7 +12,7 @@ import type { InvoiceDetail } from "@panetally/persistence/queries/documents";
 import { voidCreditNote } from "@panetally/services/billing/credit-notes";
 import { deletePayment, updatePayment } from "@panetally/services/billing/payments";
 import { describeEntry } from "@panetally/services/documents/ledger-views";
-import { renderCreditNote, renderReceipt } from "@panetally/services/documents/printable";
+import { loadCreditNotePage, loadReceiptPage } from "@panetally/services/documents/load-printable";
 import { useState, type ReactNode } from "react";
 
 import { ActionSheet, type SheetAction } from "@/components/ui/action-sheet";
@@ -24,7 +24,7 @@ import { LedgerRow } from "@/components/ui/ledger-row";
 import { dotted } from "@/components/ui/row";
 import { Amount } from "@/components/ui/text";
 import { PaymentSheet } from "@/features/billing/payments/payment-sheet";
-import { useSharePdf } from "@/features/billing/use-share-pdf";
+import { useSharePdf, type ShareRequest } from "@/features/billing/use-share-pdf";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useWrite } from "@/hooks/use-write";
 
@@ -88,9 +88,9 @@ function EntryRow({
 /** An invoice's payments, refunds and credit notes. Each row opens what can be done with it. */
 export function LedgerSection({ detail }: { readonly detail: InvoiceDetail }): ReactNode {
   const localizer = useLocalizer();
-  const { t, format, region } = localizer;
+  const { t, format } = localizer;
   const write = useWrite();
-  const { share, businessSheet } = useSharePdf();
+  const { share, preview, overlays } = useSharePdf();
   const [selectedEntry, setSelectedEntry] = useState<LedgerEntry | null>(null);
   const [editedPayment, setEditedPayment] = useState<Payment | null>(null);
   const entries = listEntries(detail.ledger);
@@ -121,14 +121,21 @@ export function LedgerSection({ detail }: { readonly detail: InvoiceDetail }): R
       () => write.run(voidCreditNote(creditNote)),
     );
 
+  const createPreviewAction = (loadPage: ShareRequest["loadPage"]): SheetAction => ({
+    icon: "preview",
+    title: t("billing.previewAction"),
+    onPress: () => preview({ loadPage }),
+    testID: "action-preview",
+  });
+
   const listPaymentActions = (payment: Payment): ReadonlyArray<SheetAction> => [
     {
       icon: "share",
       title: t("payments.shareReceipt"),
-      onPress: () =>
-        share({ render: (settings) => renderReceipt({ ...detail, payment, settings, region }) }),
+      onPress: () => share({ loadPage: () => loadReceiptPage(payment.id) }),
       testID: "action-shareReceipt",
     },
+    createPreviewAction(() => loadReceiptPage(payment.id)),
     {
       icon: "edit",
       title: t("common.edit"),
@@ -147,12 +154,10 @@ export function LedgerSection({ detail }: { readonly detail: InvoiceDetail }): R
     {
       icon: "share",
       title: t("billing.sharePdf"),
-      onPress: () =>
-        share({
-          render: (settings) => renderCreditNote({ ...detail, creditNote, settings, region }),
-        }),
+      onPress: () => share({ loadPage: () => loadCreditNotePage(creditNote.id) }),
       testID: "action-sharePdf",
     },
+    createPreviewAction(() => loadCreditNotePage(creditNote.id)),
     !creditNote.isVoid && {
       icon: "close",
       title: t("payments.voidAction"),
@@ -187,7 +192,7 @@ export function LedgerSection({ detail }: { readonly detail: InvoiceDetail }): R
           payment={editedPayment}
         />
       ) : null}
-      {businessSheet}
+      {overlays}
     </Section>
   );
 }

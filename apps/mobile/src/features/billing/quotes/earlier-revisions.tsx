@@ -1,7 +1,7 @@
+import type { Quote } from "@panetally/contracts/billing/records";
 import { calculateTotals } from "@panetally/contracts/billing/totals";
 import { earlierRevisions } from "@panetally/persistence/queries/quotes";
-import { renderQuote } from "@panetally/services/documents/printable";
-import type { QuoteSources } from "@panetally/services/documents/sources";
+import { loadQuotePage } from "@panetally/services/documents/load-printable";
 import { formatQuoteNumber } from "@panetally/services/documents/view";
 import type { ReactNode } from "react";
 
@@ -14,15 +14,11 @@ import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 
 /** Each row shares the PDF of a revision as it stood. */
-export function EarlierRevisions({
-  quote,
-  client,
-  job,
-}: Omit<QuoteSources, "settings">): ReactNode {
+export function EarlierRevisions({ quote }: { readonly quote: Quote }): ReactNode {
   const localizer = useLocalizer();
-  const { t, format, region } = localizer;
+  const { t, format } = localizer;
   const { data: revisions = [] } = useQuery(earlierRevisions, { quoteId: quote.id });
-  const { share, businessSheet } = useSharePdf();
+  const { share, overlays } = useSharePdf();
   if (revisions.length === 0) return null;
   return (
     <Section title={t("billing.quotes.earlierRevisions")}>
@@ -36,23 +32,23 @@ export function EarlierRevisions({
                   format.day(revision.issueDate),
                   t(`billing.quotes.statuses.${revision.status}`),
                 ),
+                revision.signature &&
+                  t("document.signedBy", {
+                    name: revision.signature.name,
+                    date: format.day(revision.signature.day),
+                  }),
               ]}
               end={<Amount value={calculateTotals(revision).total} />}
               key={id}
               mark={<Icon name="share" size={16} tone="neutral" />}
-              onPress={() =>
-                share({
-                  render: (settings) =>
-                    renderQuote({ quote: revision, client, job, settings, region }),
-                })
-              }
+              onPress={() => share({ loadPage: () => loadQuotePage(quote.id, id) })}
               testID="revision"
               title={formatQuoteNumber(revision, localizer)}
             />
           );
         })}
       </Rows>
-      {businessSheet}
+      {overlays}
     </Section>
   );
 }

@@ -1,22 +1,20 @@
-import { chooseOptions } from "@panetally/contracts/billing/quote-pricing";
 import type { Quote } from "@panetally/contracts/billing/records";
-import { calculateTotals, isCountedLine } from "@panetally/contracts/billing/totals";
 import type { LineId } from "@panetally/contracts/ids";
 import type { Job } from "@panetally/contracts/jobs/records";
-import { priceOf } from "@panetally/contracts/numbers";
 import { setQuoteStatus } from "@panetally/services/billing/quotes";
 import { setJobStatus } from "@panetally/services/jobs/set-job-status";
 import { useState, type ReactNode } from "react";
 
 import { Button, type ButtonLook, type ButtonProps } from "@/components/ui/button";
-import { Rows, Section } from "@/components/ui/card";
 import { confirm } from "@/components/ui/dialog";
 import { Column } from "@/components/ui/layout";
 import { Sheet } from "@/components/ui/sheet";
-import { SumLine } from "@/components/ui/sum-line";
-import { SwitchRow } from "@/components/ui/switch-row";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useWrite } from "@/hooks/use-write";
+import { toast } from "@/lib/toast-queue";
+
+import { listChosenLineIds, OptionSwitches } from "./option-switches";
+import { QuoteSigning } from "./quote-signing";
 
 type Quoted = { readonly quote: Quote; readonly job: Job };
 
@@ -31,7 +29,7 @@ export function useQuoteAnswers({
   job,
   chosenLineIds,
   onAnswered,
-}: AnswerOptions): Record<"accept" | "decline", ButtonProps> {
+}: AnswerOptions): Record<"accept" | "decline", ButtonProps> & { readonly onSigned: () => void } {
   const { t } = useLocalizer();
   const write = useWrite();
   const handleDeclined = (): void => {
@@ -62,6 +60,10 @@ export function useQuoteAnswers({
     );
   };
   return {
+    onSigned: () => {
+      toast(t("billing.quotes.accepted"));
+      handleAccepted();
+    },
     accept: {
       label: t("billing.quotes.accept"),
       onPress: () =>
@@ -86,43 +88,40 @@ export function AnswerSheet({
   job,
   onClose,
 }: Quoted & { readonly onClose: () => void }): ReactNode {
-  const { t, format } = useLocalizer();
-  const options = quote.lines.filter(({ option }) => option !== null);
-  const [chosenLineIds, setChosenLineIds] = useState(
-    options.filter(isCountedLine).map(({ id }) => id),
-  );
-  const { accept, decline } = useQuoteAnswers({ quote, job, chosenLineIds, onAnswered: onClose });
-  const { total } = calculateTotals({ ...quote, lines: chooseOptions(quote.lines, chosenLineIds) });
+  const { t } = useLocalizer();
+  const [chosenLineIds, setChosenLineIds] = useState(() => listChosenLineIds(quote));
+  const [isSigning, setIsSigning] = useState(false);
+  const { accept, decline, onSigned } = useQuoteAnswers({
+    quote,
+    job,
+    chosenLineIds,
+    onAnswered: onClose,
+  });
+  if (isSigning)
+    return (
+      <QuoteSigning
+        initialLineIds={chosenLineIds}
+        onClose={() => setIsSigning(false)}
+        onSigned={onSigned}
+        quote={quote}
+      />
+    );
   return (
     <Sheet onClose={onClose} title={t("billing.quotes.answerTitle")}>
-      {options.length > 0 ? (
-        <Section title={t("billing.quotes.options")}>
-          <Rows>
-            {options.map(({ id, description, quantity, unitPrice }) => (
-              <SwitchRow
-                details={[format.money(priceOf(quantity, unitPrice))]}
-                key={id}
-                onChange={(isChosen) =>
-                  setChosenLineIds((ids) =>
-                    isChosen ? [...ids, id] : ids.filter((other) => other !== id),
-                  )
-                }
-                testID="field-option"
-                title={description}
-                value={chosenLineIds.includes(id)}
-              />
-            ))}
-          </Rows>
-          <SumLine
-            label={t("document.total")}
-            name="acceptedTotal"
-            value={format.money(total)}
-            variant="result"
-          />
-        </Section>
-      ) : null}
+      <OptionSwitches
+        chosenLineIds={chosenLineIds}
+        onChange={setChosenLineIds}
+        quote={quote}
+        title={t("billing.quotes.options")}
+      />
       <Column>
         <Button variant="filled" {...accept} />
+        <Button
+          icon="signature"
+          label={t("signing.quoteAction")}
+          onPress={() => setIsSigning(true)}
+          testID="action-signQuote"
+        />
         <Button {...decline} />
       </Column>
     </Sheet>

@@ -2,8 +2,9 @@ import { QuoteInput } from "@panetally/contracts/billing/inputs";
 import { offeredQuoteDates, validUntilFor } from "@panetally/contracts/billing/quote-status";
 import type { Quote } from "@panetally/contracts/billing/records";
 import type { Day } from "@panetally/contracts/days";
-import { jobDetail, type JobDetail } from "@panetally/persistence/queries/job-detail";
+import { quoteDetail, type QuoteDetail } from "@panetally/persistence/queries/documents";
 import { saveQuote } from "@panetally/services/billing/quotes";
+import { hasOutdatedDetails } from "@panetally/services/documents/current-details";
 import type { ReactNode } from "react";
 
 import { Found } from "@/components/ui/not-found";
@@ -25,16 +26,18 @@ import { useSettings } from "@/hooks/use-settings";
 import { useShowSaved } from "@/hooks/use-show-saved";
 import { useToday } from "@/hooks/use-today";
 
+import { createBlankExtras } from "../editor/extras-values";
+
 type QuoteValues = DocumentValues & { readonly validUntil: Day | null };
 
 type QuoteEditorProps = {
-  readonly detail: JobDetail;
+  readonly detail: QuoteDetail;
   readonly route: string;
   readonly draftJson: string | null;
 };
 
 function QuoteEditor({
-  detail: { job, client, quote },
+  detail: { job, client, quote, letterhead },
   route,
   draftJson,
 }: QuoteEditorProps): ReactNode {
@@ -48,7 +51,14 @@ function QuoteEditor({
   const form = useDocumentForm<QuoteValues, QuoteInput, Quote>({
     initial: {
       ...createDocumentValues(
-        { ...createBlankPricing(settings), note: null, ...quote, issueDate, isIssueDateFixed },
+        {
+          ...createBlankPricing(settings),
+          ...createBlankExtras(settings),
+          note: null,
+          ...quote,
+          issueDate,
+          isIssueDateFixed,
+        },
         numbers,
       ),
       validUntil,
@@ -68,6 +78,10 @@ function QuoteEditor({
     <DocumentEditor
       allowsOptions
       form={form}
+      hasOutdatedDetails={
+        quote !== null && hasOutdatedDetails({ quote, client, job, letterhead, settings })
+      }
+      jobId={job.id}
       lastDay={{
         field: form.at("validUntil"),
         label: t("document.validUntil"),
@@ -82,7 +96,7 @@ function QuoteEditor({
 
 export function QuoteEditorScreen(): ReactNode {
   const id = useRouteId();
-  const queryResult = useQuery(jobDetail, { id });
+  const queryResult = useQuery(quoteDetail, { id });
   const route = `/jobs/${id}/quote/edit`;
   return (
     <Found backTo="/jobs" queryResult={queryResult}>

@@ -1,6 +1,6 @@
 import { canTakeDeposit } from "@panetally/contracts/billing/deposits";
 import type { Quote } from "@panetally/contracts/billing/records";
-import { jobDetail, type JobDetail } from "@panetally/persistence/queries/job-detail";
+import { quoteDetail, type QuoteDetail } from "@panetally/persistence/queries/documents";
 import { deleteQuote, keepQuoteDate, setQuoteStatus } from "@panetally/services/billing/quotes";
 import { createQuoteReminder } from "@panetally/services/documents/client-messages";
 import { createQuoteView } from "@panetally/services/documents/view";
@@ -29,26 +29,35 @@ import { useToday } from "@/hooks/use-today";
 import { useWrite } from "@/hooks/use-write";
 import { matchQuoteRoutes } from "@/lib/obsolete-routes";
 
-type QuotePageProps = { readonly quote: Quote; readonly detail: JobDetail };
+import { IssuedSymbol, useIssuedCurrency } from "../issued-currency";
+import { listChosenLineIds } from "./option-switches";
+import { QuoteSigning } from "./quote-signing";
+
+type QuotePageProps = { readonly quote: Quote; readonly detail: QuoteDetail };
 
 function QuotePage({ quote, detail }: QuotePageProps): ReactNode {
-  const localizer = useLocalizer();
-  const { t, region } = localizer;
+  const { t } = useLocalizer();
   const settings = useSettings();
+  const { sources, localizer } = useIssuedCurrency({ ...detail, quote });
   const today = useToday();
   const write = useWrite();
   const shareText = useShareText();
   const { job, client, invoices } = detail;
   const { id, status } = quote;
-  const subject = { quote, client, job };
+
   const answers = useQuoteAnswers({ quote, job });
-  const [openSheet, setOpenSheet] = useState<"deposit" | "answer" | null>(null);
+  const [openSheet, setOpenSheet] = useState<"deposit" | "answer" | "signing" | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   const hasOptions = quote.lines.some(({ option }) => option !== null);
   const accept = hasOptions
     ? { ...answers.accept, onPress: () => setOpenSheet("answer") }
     : answers.accept;
+  const sign = {
+    label: t("signing.quoteAction"),
+    onPress: () => setOpenSheet("signing"),
+    testID: "action-signQuote",
+  };
   const askDeposit = canTakeDeposit(detail) && {
     label: t("billing.deposit.ask"),
     onPress: () => setOpenSheet("deposit"),
@@ -57,7 +66,7 @@ function QuotePage({ quote, detail }: QuotePageProps): ReactNode {
   const shareButton = (
     <SharePdfButton
       label={t(status === "draft" ? "jobs.steps.sendQuote" : "billing.sharePdf")}
-      subject={subject}
+      document={quote}
       testID="action-sharePdf"
       variant={status === "sent" ? "outline" : "filled"}
     />
@@ -69,6 +78,7 @@ function QuotePage({ quote, detail }: QuotePageProps): ReactNode {
   return (
     <DocumentScreen
       client={client}
+      document={quote}
       deletion={{
         label: t("billing.quotes.delete"),
         action: deleteQuote({ id }),
@@ -84,11 +94,21 @@ function QuotePage({ quote, detail }: QuotePageProps): ReactNode {
               {renderActionRow(answers.decline, "close")}
             </Rows>
           )}
-          {quote.revision > 1 ? <EarlierRevisions {...subject} /> : null}
+          {quote.revision > 1 ? (
+            <IssuedSymbol letterhead={detail.letterhead}>
+              <EarlierRevisions quote={quote} />
+            </IssuedSymbol>
+          ) : null}
         </>
       }
       job={job}
       moreActions={[
+        (status === "declined" || (status === "accepted" && quote.signature === null)) && {
+          icon: "signature",
+          title: sign.label,
+          onPress: sign.onPress,
+          testID: sign.testID,
+        },
         hasOptions &&
           status === "accepted" && {
             icon: "tag",
@@ -104,7 +124,7 @@ function QuotePage({ quote, detail }: QuotePageProps): ReactNode {
         },
       ]}
       status={<QuoteBadge quote={quote} />}
-      view={createQuoteView({ ...subject, settings }, localizer)}
+      view={createQuoteView(sources, localizer)}
     >
       <StaleDateBanner document={quote} keepDate={keepQuoteDate({ id })} />
       {status === "sent" ? <Button variant="filled" {...accept} /> : shareButton}
@@ -113,7 +133,7 @@ function QuotePage({ quote, detail }: QuotePageProps): ReactNode {
         {status === "sent" ? (
           <Button
             label={t("billing.invoices.remind")}
-            onPress={() => shareText(createQuoteReminder({ ...subject, settings, region }, today))}
+            onPress={() => shareText(createQuoteReminder({ ...detail, quote, settings }, today))}
             testID="action-remind"
           />
         ) : null}
@@ -128,17 +148,29 @@ function QuotePage({ quote, detail }: QuotePageProps): ReactNode {
         ) : null}
         {status === "draft" || status === "declined" ? <Button {...accept} /> : null}
         {status === "accepted" && askDeposit ? <Button {...askDeposit} /> : null}
+        {status === "draft" || status === "sent" ? <Button {...sign} /> : null}
       </Shares>
       {openSheet === "deposit" ? (
         <DepositSheet invoices={invoices} onClose={closeSheet} quote={quote} />
       ) : null}
       {openSheet === "answer" ? <AnswerSheet job={job} onClose={closeSheet} quote={quote} /> : null}
+      {openSheet === "signing" ? (
+        <QuoteSigning
+          initialLineIds={listChosenLineIds(quote)}
+          onClose={closeSheet}
+          onSigned={() => {
+            closeSheet();
+            answers.onSigned();
+          }}
+          quote={quote}
+        />
+      ) : null}
     </DocumentScreen>
   );
 }
 
 export function QuoteScreen(): ReactNode {
-  const queryResult = useQuery(jobDetail, { id: useRouteId() });
+  const queryResult = useQuery(quoteDetail, { id: useRouteId() });
   return (
     <Found backTo="/jobs" queryResult={queryResult}>
       {(detail) =>

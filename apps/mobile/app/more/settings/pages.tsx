@@ -1,0 +1,1 @@
+export { PageOptionsScreen as default } from "@/features/settings/page-options-screen";

@@ -1,0 +1,56 @@
+import { MAX_EXTRA_FIELDS } from "@panetally/contracts/documents/constants";
+import { useState, type ReactNode } from "react";
+
+import { DayField } from "@/components/form/day-field";
+import type { Field } from "@/components/form/form-state";
+import { AddLabelledValue, LabelledValueFields } from "@/components/form/labelled-value-fields";
+import { MoreFields } from "@/components/form/more-fields";
+import { TextField } from "@/components/form/text-field";
+import { usePicked } from "@/components/form/use-field";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { useSettings } from "@/hooks/use-settings";
+
+import type { DocumentValues } from "./document-values";
+import { PhotosField } from "./photos-field";
+
+type ExtrasFieldsProps = {
+  readonly form: Field<DocumentValues>;
+  readonly jobId: string | undefined;
+};
+
+/** What the business always fills in is in sight, and the rest is one row. */
+export function ExtrasFields({ form, jobId }: ExtrasFieldsProps): ReactNode {
+  const { t } = useLocalizer();
+  const { isWorkDateShown } = useSettings().pageOptions;
+  const isInUse = usePicked(
+    form,
+    ({ reference, photos, workDate }) =>
+      reference !== "" || photos.length > 0 || (workDate !== null && !isWorkDateShown),
+  );
+  // Emptying a field must not hide it.
+  const [wasInUse, setWasInUse] = useState(isInUse);
+  if (isInUse && !wasInUse) setWasInUse(true);
+  const workDateField = (
+    <DayField field={form.at("workDate")} label={t("document.workDate")} optional />
+  );
+  return (
+    <>
+      {isWorkDateShown ? workDateField : null}
+      <LabelledValueFields field={form.at("extraFields")} />
+      <MoreFields
+        isExpanded={wasInUse}
+        label={t("billing.editor.moreDetails")}
+        testID="action-moreDetails"
+      >
+        <AddLabelledValue
+          field={form.at("extraFields")}
+          label={t("billing.editor.addField")}
+          limit={MAX_EXTRA_FIELDS}
+        />
+        {isWorkDateShown ? null : workDateField}
+        <TextField field={form.at("reference")} label={t("billing.editor.reference")} />
+        <PhotosField field={form.at("photos")} jobId={jobId} />
+      </MoreFields>
+    </>
+  );
+}

@@ -131,7 +131,13 @@ export type Failure =
   | BackupError;
 
 export const storageFailed = (cause: unknown): StorageFailed =>
-  new StorageFailed({ diskFull: isDiskFullError(cause), damaged: isCorruptionError(cause), cause });
+  cause instanceof StorageFailed
+    ? cause
+    : new StorageFailed({
+        diskFull: isDiskFullError(cause),
+        damaged: isCorruptionError(cause),
+        cause,
+      });
 
 /** Runs work on storage, and fails with whatever it throws. */
 export const attempt = <Value>(

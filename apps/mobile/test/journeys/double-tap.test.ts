@@ -2,6 +2,7 @@ import { expect } from "vitest";
 
 import { doubleTapElement } from "../lib/double-tap";
 import { journey } from "../lib/journey";
+import { METRIC_DEVICE } from "../lib/locales";
 import { seedRecords } from "../lib/seed";
 import { startOnJob, startOnJobWithStock, startOnQuote } from "../lib/seeded-starts";
 import { fillAll } from "../lib/steps";
@@ -17,7 +18,7 @@ journey("a double tap on Accept does not decline the quote", async ({ app }) => 
   await app.expectText("status", /Accepted/);
 });
 
-journey("a double tap on Remove deletes one size row", async ({ app }) => {
+journey("a double tap on Remove deletes one size row", METRIC_DEVICE, async ({ app }) => {
   await startOnJobWithStock(app);
   await startUsage(app);
   await app.tap("action-sizes");

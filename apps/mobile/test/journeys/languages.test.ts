@@ -3,6 +3,7 @@ import { expect } from "vitest";
 
 import { journey } from "../lib/journey";
 import { LOCALES } from "../lib/locales";
+import { seedRecords } from "../lib/seed";
 import {
   addClient,
   addJob,
@@ -64,6 +65,8 @@ for (const language of LANGUAGES) {
 journey(
   "Japanese and the dark theme apply at once, and from the first frame of a restart",
   async ({ app }) => {
+    // With a client, the Dashboard shows no codes such as "USD".
+    await seedRecords(app, (seed) => seed.addClient());
     await app.open("/more/settings");
     await app.pick("field-language", "ja");
     await app.sees("設定");

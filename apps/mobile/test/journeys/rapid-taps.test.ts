@@ -3,6 +3,7 @@ import { expect } from "vitest";
 
 import type { App } from "../lib/app";
 import { journey } from "../lib/journey";
+import { METRIC_DEVICE } from "../lib/locales";
 import { startOnJobWithStock } from "../lib/seeded-starts";
 import { addClientAndJob, fillAll } from "../lib/steps";
 import { addMaterial, startUsage } from "../lib/stock-steps";
@@ -44,7 +45,7 @@ journey("four rapid taps on Back go back four screens", async ({ app }) => {
   await expect.poll(() => new URL(app.page.url()).pathname).toBe("/clients");
 });
 
-journey("Save works immediately after Use these sizes", async ({ app }) => {
+journey("Save works immediately after Use these sizes", METRIC_DEVICE, async ({ app }) => {
   await startOnJobWithStock(app);
   await startUsage(app);
   await app.tap("action-sizes");

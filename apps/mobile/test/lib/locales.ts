@@ -11,3 +11,6 @@ export const LOCALES = {
   es: "es-ES",
   vi: "vi-VN",
 } as const;
+
+/** Dollars, and sizes that start in millimetres. */
+export const METRIC_DEVICE = { locale: "en-CA" } as const;

@@ -176,9 +176,9 @@ test.each([
   [
     "zh-CN",
     0,
-    "报价单|纳税人识别号:111|人民币壹仟零陆拾元整",
+    "报价单|纳税人识别号:111|币壹仟零陆拾元整",
     "账单|增值税(6%)",
-    "收据|人民币柒佰陆拾元整",
+    "收据|币柒佰陆拾元整",
   ],
 ])(
   "a first launch in %s prints its country's quote, final invoice and receipt",

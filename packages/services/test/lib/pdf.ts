@@ -13,6 +13,13 @@ import type { Printable } from "../../src/documents/printable";
 const OUTPUT_DIRECTORY = join(import.meta.dirname, "../../../../.cache/pdf");
 const PIXELS_PER_POINT = 96 / 72;
 
+// pdf.js needs this method to draw, and Node 20 lacks it.
+ArrayBuffer.prototype.transferToFixedLength ??= function (byteLength: number) {
+  const bytes = new Uint8Array(byteLength);
+  bytes.set(new Uint8Array(this).subarray(0, byteLength));
+  return bytes.buffer;
+};
+
 /** Starts Chromium for the test file. `page` is as wide as A4 between its margins. */
 export function createPrinter() {
   let browser: Browser;

@@ -25,7 +25,7 @@ function project({ watchPlugins: _, ...preset }) {
       ...assets,
     },
     transformIgnorePatterns: [
-      "/node_modules/(?!@?react-native|@?expo|standard-navigation|@gorhom|@shopify|@formatjs|@hugeicons|react-freeze|nanoid|effect|drizzle-orm)",
+      "/node_modules/(?!@?react-native|@?expo|standard-navigation|@gorhom|@shopify|@formatjs|@hugeicons|react-freeze|nanoid|effect|drizzle-orm|n2words|country-to-currency)",
     ],
   };
 }

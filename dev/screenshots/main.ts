@@ -30,6 +30,12 @@ await inBrowser(async (install) => {
   await app.fill("field-quantity", "2");
   await picture("usage");
 
+  const quote = business.lists.quote.find(({ signature }) => signature !== null);
+  await app.open(`/jobs/${quote?.jobId}/quote`);
+  await app.tap("action-preview");
+  await app.id("page-preview").contentFrame().locator("img.logo").waitFor();
+  await picture("page");
+
   await app.open("/more/settings");
   await app.pick("field-theme", "dark");
   await app.pick("field-language", "ja");

@@ -1,9 +1,11 @@
 import type { CodedCurrency, CurrencyDecimals } from "@panetally/contracts/settings/records";
 import countryToCurrency from "country-to-currency";
 
-// Where a currency's symbol or decimals in everyday prices may differ from what `Intl` gives. Right-to-left
-// symbols are in their Latin form, since all ten languages run left to right.
-const EVERYDAY_FORMS: ReadonlyArray<readonly [symbol: string, CurrencyDecimals, codes: string]> = [
+// Where a currency's symbol or decimals in retail prices may differ from what `Intl` gives. Right-to-left
+// symbols are in their Latin form, since all ten languages run left to right. A code's first row is its default.
+const CURRENCY_OVERRIDES: ReadonlyArray<
+  readonly [symbol: string, CurrencyDecimals, codes: string]
+> = [
   ["$", 2, "ARS AUD BBD BMD BND BSD BZD CAD CUP FJD GYD JMD KYD LRD MXN NAD NZD"],
   ["$", 2, "SBD SGD SRD TTD USD UYU XCD"],
   ["€", 2, "EUR"],
@@ -32,7 +34,7 @@ const EVERYDAY_FORMS: ReadonlyArray<readonly [symbol: string, CurrencyDecimals, 
   ["KHR", 0, "KHR"],
   ["Ks", 0, "MMK"],
   ["₹", 2, "INR"],
-  ["Rs", 2, "LKR MUR NPR PKR SCR"],
+  ["Rs", 2, "INR LKR MUR NPR PKR SCR"],
   ["Tk", 2, "BDT"],
   ["₸", 2, "KZT"],
   ["BHD", 3, "BHD"],
@@ -109,7 +111,7 @@ export const isKnownCurrencyCode = (code: string): boolean =>
 
 /** `code` must be three letters. */
 export function getCurrency(code: string): CodedCurrency {
-  const form = EVERYDAY_FORMS.find(([, , codes]) => codes.includes(code));
+  const form = CURRENCY_OVERRIDES.find(([, , codes]) => codes.includes(code));
   if (form !== undefined) return { symbol: form[0], decimals: form[1], code };
   const formatter = new Intl.NumberFormat("en", {
     style: "currency",
@@ -136,8 +138,9 @@ export function inferCurrencyCode(
   const local = getRegionCurrency(region);
   if (symbol === local.symbol) return local.code;
   if (isKnownCurrencyCode(symbol)) return symbol;
-  const [code, ...otherCodes] = EVERYDAY_FORMS.filter(([known]) => known === symbol).flatMap(
+  const candidates = CURRENCY_OVERRIDES.filter(([known]) => known === symbol).flatMap(
     ([, , codes]) => codes.split(" "),
   );
-  return otherCodes.length === 0 ? code : null;
+  if (candidates.length <= 1) return candidates[0];
+  return candidates.find((code) => code === local.code) ?? null;
 }

@@ -100,7 +100,7 @@ export const createLocalizer = ({
     currency: { symbol, decimals },
   });
 
-/** Speaks and formats as `letterhead` did when it was made. */
+/** Uses the labels and the formats that `letterhead` stores. */
 export function createLetterheadLocalizer(letterhead: LetterheadContent): Localizer {
   const { language, region, dateRegion, moneyDecimalMark, currency, labels } = letterhead;
   const options = { language, region, dateRegion, moneyDecimalMark, currency, labels };

@@ -8,7 +8,7 @@ import { toCardinal as spellIndonesian } from "n2words/id-ID";
 import { toCardinal as spellPlainJapanese } from "n2words/ja-JP";
 import { toCardinal as spellPlainKorean } from "n2words/ko-KR";
 import { toCardinal as spellMalay } from "n2words/ms-MY";
-import { toCardinal as spellVietnamese } from "n2words/vi-VN";
+import { toCardinal as spellPlainVietnamese } from "n2words/vi-VN";
 import { toCardinal as spellChinese } from "n2words/zh-Hans-CN";
 
 const SPANISH_SCALES = [
@@ -32,14 +32,20 @@ function spellSpanish(value: number): string {
 // The forms that a stroke cannot turn into another numeral.
 const FORMAL_KANJI: Readonly<Record<string, string>> = { 一: "壱", 二: "弐", 三: "参", 十: "拾" };
 
+// On a bill each "one" is written out, so that no digit can be put before its scale.
 const spellJapanese = (value: number): string =>
-  spellPlainJapanese(value).replace(/[一二三十]/g, (numeral) => FORMAL_KANJI[numeral] ?? numeral);
+  spellPlainJapanese(value)
+    .replace(/(?<![一二三四五六七八九])(?=[十百千])/g, "一")
+    .replace(/[一二三十]/g, (numeral) => FORMAL_KANJI[numeral] ?? numeral);
 
-/** On a bill the leading "one" is written out, so that no digit can be put before it. */
 const spellKorean = (value: number): string =>
   spellPlainKorean(value)
     .replaceAll(" ", "")
-    .replace(/^(?=[십백천만억조])/, "일");
+    .replace(/(?<![일이삼사오육칠팔구])(?=[십백천])|(?<=^|[억조])(?=[만억조])/g, "일");
+
+/** "Lẻ" stands only before units. Before tens, a bill names the missing hundreds. */
+const spellVietnamese = (value: number): string =>
+  spellPlainVietnamese(value).replace(/lẻ (?=mười|\S+ mươi)/g, "không trăm ");
 
 // Each calls its library inside a function, so that only the language in use is evaluated.
 const SPELLERS: Readonly<Record<Language, (value: number) => string>> = {
@@ -51,7 +57,7 @@ const SPELLERS: Readonly<Record<Language, (value: number) => string>> = {
   ja: spellJapanese,
   ko: spellKorean,
   ms: (value) => spellMalay(value),
-  vi: (value) => spellVietnamese(value),
+  vi: spellVietnamese,
   zh: (value) => spellChinese(value),
 };
 
@@ -63,3 +69,14 @@ export const spellNumber = (value: number, language: Language, region: string | 
   language === "en" && LAKH_REGIONS.includes(region ?? "")
     ? spellIndianEnglish(value)
     : SPELLERS[language](value);
+
+// The French and Spanish names of currencies that are feminine.
+const FEMININE_UNIT = /^(livre|roupie|couronne|libra|rupia|corona|lira)/;
+
+/** Makes French or Spanish `words` agree with the currency's name `unit`. A count of millions stays masculine. */
+export function inflectNumber(words: string, unit: string, language: Language): string {
+  if (!FEMININE_UNIT.test(unit)) return words;
+  if (language === "fr") return words.replace(/\bun$/, "une");
+  if (language !== "es") return words;
+  return words.replace(/ientos(?!.*llon)/g, "ientas").replace(/(\bu|ú)n$/, "una");
+}

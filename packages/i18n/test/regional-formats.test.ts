@@ -40,6 +40,7 @@ test.each([
   ["$", "MX", "MXN"],
   ["$", "FR", null],
   ["CHF", "FR", "CHF"],
+  ["Rs", "IN", "INR"],
   ["pts", "FR", undefined],
 ])("the symbol %s in %s stands for %s", (symbol, region, expected) => {
   expect(inferCurrencyCode(symbol, region)).toBe(expected);

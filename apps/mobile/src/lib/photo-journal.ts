@@ -8,23 +8,27 @@ export type PhotoSource = "camera" | "gallery";
 
 export type PickerRequest = {
   readonly id: string;
-  /** Null for a receipt, which waits in the expense form. */
+  /** Null for an image that waits in a form. */
   readonly jobId: JobId | null;
+  /** Whether that form is Business details, and not an expense. */
+  readonly isForBusiness?: boolean;
   readonly source: PhotoSource;
 };
 
 export type QueuedPhoto = {
   /** Assigned before the import, so that repeating the import cannot add a second photo. */
   readonly id: JobPhotoId;
-  /** Null for a receipt, which waits in the expense form. */
+  /** Null for an image that waits in a form. */
   readonly jobId: JobId | null;
+  /** Whether that form is Business details, and not an expense. */
+  readonly isForBusiness?: boolean;
   readonly uri: string;
   readonly takenAt: Timestamp | null;
   /** Whether a launch has already resumed this photo's import. */
   readonly isResumed: boolean;
 };
 
-/** The photos on their way into a job or an expense, persisted because the process can be killed at any step. */
+/** The photos on their way into a job or a form, persisted because the process can be killed at any step. */
 export type PhotoJournal = {
   /** Pickers that have not returned. */
   readonly requests: ReadonlyArray<PickerRequest>;

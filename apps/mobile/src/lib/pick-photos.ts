@@ -53,7 +53,11 @@ async function runRequest(request: PickerRequest): Promise<ReadonlyArray<QueuedP
             allowsMultipleSelection: request.jobId !== null,
             exif: true,
           });
-    photos = await createQueuedPhotos(request.jobId, result);
+    const { jobId, isForBusiness } = request;
+    photos = (await createQueuedPhotos(jobId, result)).map((photo) => ({
+      ...photo,
+      isForBusiness,
+    }));
     return photos;
   } finally {
     await updatePhotoJournal(({ requests, queue }) => ({
@@ -70,11 +74,11 @@ async function runRequest(request: PickerRequest): Promise<ReadonlyArray<QueuedP
  */
 export async function pickPhotos(
   source: PhotoSource,
-  jobId: JobId | null,
+  target: Pick<PickerRequest, "jobId" | "isForBusiness">,
 ): Promise<ReadonlyArray<QueuedPhoto> | "denied" | "diskFull" | "failed"> {
   try {
     if (source === "camera" && !(await requestCameraPermissionsAsync()).granted) return "denied";
-    return await runRequest({ id: randomUUID(), jobId, source });
+    return await runRequest({ ...target, id: randomUUID(), source });
   } catch (error) {
     if (isDiskFullError(error)) return "diskFull";
     return isRefusal(error) ? "denied" : "failed";

@@ -15,6 +15,7 @@ export type PhotoRecovery = {
   readonly lostJobId: JobId | null;
   /** Whether an expense form was lost while it held or awaited a receipt. */
   readonly isReceiptLost: boolean;
+  readonly isBusinessImageLost: boolean;
 };
 
 type RequestResult = ReadonlyArray<QueuedPhoto> | "lost";
@@ -46,7 +47,7 @@ async function recoverRequest({ requests, knownFileNames }: PhotoJournal): Promi
   if (request === undefined) return [];
   // A result does not identify its request, so it could be attached to the wrong job.
   if (requests.length > 1) return "lost";
-  // The form that asked for a receipt is gone.
+  // The form that asked for the image is gone.
   if (request.jobId === null) return "lost";
   return request.source === "camera"
     ? recoverCameraResult(request.jobId, knownFileNames)
@@ -63,6 +64,7 @@ export async function recoverPhotos(): Promise<PhotoRecovery> {
     pickerJobId: null,
     lostJobId: null,
     isReceiptLost: false,
+    isBusinessImageLost: false,
   };
   await updatePhotoJournal(async (journal) => {
     const jobQueue = journal.queue.filter(({ jobId }) => jobId !== null);
@@ -78,11 +80,15 @@ export async function recoverPhotos(): Promise<PhotoRecovery> {
     const resumable = interrupted.filter(({ isResumed }) => !isResumed);
     const photos = [...resumable, ...picked].map((photo) => ({ ...photo, isResumed: true }));
 
+    const formEntries = [...journal.requests, ...journal.queue].filter(
+      ({ jobId }) => jobId === null,
+    );
     recovery = {
       photos,
       pickerJobId: picked[0]?.jobId ?? null,
       lostJobId: lostRequest?.jobId ?? abandonedPhoto?.jobId ?? null,
-      isReceiptLost: [...journal.requests, ...journal.queue].some(({ jobId }) => jobId === null),
+      isReceiptLost: formEntries.some(({ isForBusiness }) => !isForBusiness),
+      isBusinessImageLost: formEntries.some(({ isForBusiness }) => isForBusiness),
     };
     return { requests: [], knownFileNames: [], queue: [...running, ...photos] };
   });

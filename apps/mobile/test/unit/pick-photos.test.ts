@@ -1,6 +1,7 @@
 import type { JobId } from "@panetally/contracts/ids";
-import { anId } from "@panetally/persistence/test/builders";
 import { beforeEach, describe, expect, test, vi } from "vitest";
+
+import { anId } from "../../../../packages/persistence/test/lib/builders";
 
 // A browser never refuses the camera or kills the app, so stand-ins play the phone.
 const { picker, storage, storedItems, cachedFileSizes } = vi.hoisted(() => ({
@@ -29,7 +30,13 @@ vi.mock("@/lib/picker-cache", () => ({
 }));
 
 const MODIFIED_AT = "2026-03-07T14:05:09.000Z";
-const NOTHING_TO_RECOVER = { photos: [], pickerJobId: null, lostJobId: null, isReceiptLost: false };
+const NOTHING_TO_RECOVER = {
+  photos: [],
+  pickerJobId: null,
+  lostJobId: null,
+  isReceiptLost: false,
+  isBusinessImageLost: false,
+};
 const jobId = anId<JobId>();
 const otherJobId = anId<JobId>();
 
@@ -58,20 +65,24 @@ async function pickFromGallery(name: string, targetJobId: JobId | null = jobId) 
     cachedFileSizes.set(name, 9000);
     return { assets: [{ uri: getUri(name) }] };
   });
-  const photos = await app.pickPhotos("gallery", targetJobId);
+  const photos = await app.pickPhotos("gallery", { jobId: targetJobId });
   if (typeof photos === "string") throw new Error(`pickPhotos returned "${photos}"`);
   return photos;
 }
 
 /** Resolves once the picker is open. The picker never returns. */
-function openPicker(source: "camera" | "gallery", targetJobId: JobId | null = jobId) {
+function openPicker(
+  source: "camera" | "gallery",
+  targetJobId: JobId | null = jobId,
+  isForBusiness = false,
+) {
   const launch = source === "camera" ? picker.launchCameraAsync : picker.launchImageLibraryAsync;
   return new Promise<void>((resolve) => {
     launch.mockImplementationOnce(() => {
       resolve();
       return new Promise(() => {});
     });
-    void app.pickPhotos(source, targetJobId);
+    void app.pickPhotos(source, { jobId: targetJobId, isForBusiness });
   });
 }
 
@@ -90,7 +101,7 @@ beforeEach(async () => {
 describe("pickPhotos", () => {
   test("does not open a refused camera", async () => {
     picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
-    expect(await app.pickPhotos("camera", jobId)).toBe("denied");
+    expect(await app.pickPhotos("camera", { jobId })).toBe("denied");
     expect(picker.launchCameraAsync).not.toHaveBeenCalled();
   });
 
@@ -104,12 +115,12 @@ describe("pickPhotos", () => {
     ["ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT", "failed"],
   ])("maps the error code %s to %s", async (code, expected) => {
     picker.launchCameraAsync.mockRejectedValue(Object.assign(new Error(), { code }));
-    expect(await app.pickPhotos("camera", jobId)).toBe(expected);
+    expect(await app.pickPhotos("camera", { jobId })).toBe(expected);
   });
 
   test("returns no photos for a cancelled picker", async () => {
     picker.launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
-    expect(await app.pickPhotos("camera", jobId)).toEqual([]);
+    expect(await app.pickPhotos("camera", { jobId })).toEqual([]);
   });
 });
 
@@ -119,7 +130,7 @@ describe("the picker's cache", () => {
       cachedFileSizes.set("partial.jpeg", 10);
       throw new Error("copy failed");
     });
-    await app.pickPhotos("gallery", jobId);
+    await app.pickPhotos("gallery", { jobId });
     await expect.poll(listCache).toEqual([]);
   });
 
@@ -149,6 +160,11 @@ describe("recoverPhotos", () => {
     await openPicker("camera", null);
     cachedFileSizes.set("output.jpeg", 5000);
     expect(await recoverAfterKill()).toEqual({ ...NOTHING_TO_RECOVER, isReceiptLost: true });
+  });
+
+  test("tells a lost logo from a lost receipt", async () => {
+    await openPicker("gallery", null, true);
+    expect(await recoverAfterKill()).toEqual({ ...NOTHING_TO_RECOVER, isBusinessImageLost: true });
   });
 
   test("writes nothing on an ordinary launch", async () => {

@@ -13,7 +13,7 @@ import { PAYMENT_METHODS } from "../payments/methods";
 import { Business, Party } from "../settings/records";
 import { MAX_UNIT, Sizes } from "../stock/records";
 import { Tax, TaxGroup } from "../tax/records";
-import { Note, optionalText, requiredText } from "../text";
+import { Note, optionalText, requiredText, Text } from "../text";
 import { rule, withinCount } from "../validation";
 
 export const MAX_LINES = 500;
@@ -62,7 +62,11 @@ export const FrozenDetails = Schema.Struct({
   /** Null also on a document from version 1.0.0, where the name decides. */
   isIssuedToCompany: Schema.NullOr(Schema.Boolean),
   issuedJob: Schema.NullOr(
-    Schema.Struct(Struct.pick(Job.fields, ["title", "siteAddress", "signature"])),
+    Schema.Struct({
+      ...Struct.pick(Job.fields, ["title", "siteAddress", "signature"]),
+      /** The job's client at the time. It is no reference, since that client may have been deleted. */
+      clientId: Text,
+    }),
   ),
 });
 export type FrozenDetails = typeof FrozenDetails.Type;

@@ -34,10 +34,15 @@ export function calculateBillingState(
 }
 
 /** Whether a final invoice would have a quote to settle or an earlier invoice to deduct. */
-export const canHaveFinalInvoice = ({ quote, invoices }: JobDocuments): boolean =>
+type FinalInvoiceFacts = JobDocuments & { readonly job?: Pick<Job, "signature"> };
+
+/** A job without a quote has a final invoice only to deduct another invoice, or to print its signature. */
+export const canHaveFinalInvoice = ({ job, quote, invoices }: FinalInvoiceFacts): boolean =>
   !invoices.some(isActiveFinal) &&
-  (isActiveQuote(quote) || invoices.some(({ isCancelled }) => !isCancelled));
+  (isActiveQuote(quote) ||
+    Boolean(job?.signature) ||
+    invoices.some(({ isCancelled }) => !isCancelled));
 
 /** Whether the job's next invoice starts as its final one. */
-export const isFinalInvoiceDue = (documents: JobDocuments): boolean =>
+export const isFinalInvoiceDue = (documents: FinalInvoiceFacts): boolean =>
   canHaveFinalInvoice(documents) && !isWorkInvoiced(documents);

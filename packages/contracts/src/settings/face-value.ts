@@ -17,8 +17,9 @@ export const hasMoneyFields = (entity: Entity): boolean =>
 
 /** The total and the tax that a client has seen. Empty for any other record. */
 function listIssuedFigures(record: Records[Entity]): ReadonlyArray<Money> {
-  if (!("lines" in record) || record.status === "draft") return [];
-  const { total, tax } = calculateTotals(record);
+  const document = "content" in record ? record.content : record;
+  if (!("lines" in document) || document.status === "draft") return [];
+  const { total, tax } = calculateTotals(document);
   return [total, tax];
 }
 

@@ -1278,6 +1278,7 @@ export const english = {
       paymentPicture: "Picture of your code",
       add: "Add a picture",
       unreadable: "That is not a picture. Use PNG or JPEG.",
+      lost: "Panetally was closed while you were adding a picture to your business details. Add it again.",
     },
     accent: {
       title: "Accent colour",

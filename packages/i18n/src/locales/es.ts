@@ -540,7 +540,7 @@ export const spanish = (): Catalogue<"es"> => ({
     amountRefunded: "Importe devuelto",
     amountCredited: "Importe abonado",
     overpayment: "Pagado de más",
-    invoiceTotal: "Total de la factura",
+    invoiceTotal: "Importe total",
     invoiceOfDay: "{{title}} {{number}} del {{date}}",
     creditNote: "Nota de crédito",
     voidCreditNote: "Nota de crédito anulada",
@@ -1313,6 +1313,7 @@ export const spanish = (): Catalogue<"es"> => ({
       paymentPicture: "Imagen de tu código",
       add: "Añadir una imagen",
       unreadable: "No es una imagen. Usa PNG o JPEG.",
+      lost: "Panetally se cerró mientras añadías una imagen a los datos del negocio. Añádela de nuevo.",
     },
     accent: {
       title: "Color de acento",

@@ -1331,6 +1331,7 @@ export const french = (): Catalogue<"fr"> => ({
       paymentPicture: "Image de votre code",
       add: "Ajouter une image",
       unreadable: "Image illisible. Prenez un PNG ou un JPEG.",
+      lost: "Panetally a été fermé pendant l’ajout d’une image à votre entreprise. Ajoutez-la de nouveau.",
     },
     accent: {
       title: "Couleur d’accent",

@@ -1247,6 +1247,7 @@ export const hindi = (): Catalogue<"hi"> => ({
       paymentPicture: "आपके कोड की तस्वीर",
       add: "तस्वीर जोड़ें",
       unreadable: "यह तस्वीर नहीं है। PNG या JPEG लें।",
+      lost: "फ़र्म की जानकारी में तस्वीर जोड़ते समय Panetally बंद हो गया। उसे फिर से जोड़ें।",
     },
     accent: {
       title: "मुख्य रंग",

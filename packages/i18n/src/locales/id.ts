@@ -1273,6 +1273,7 @@ export const indonesian = (): Catalogue<"id"> => ({
       paymentPicture: "Gambar kode Anda",
       add: "Tambah gambar",
       unreadable: "Itu bukan gambar. Pakai PNG atau JPEG.",
+      lost: "Panetally tertutup saat Anda menambahkan gambar ke profil usaha. Tambahkan lagi.",
     },
     accent: {
       title: "Warna aksen",

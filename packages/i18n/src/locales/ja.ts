@@ -1253,6 +1253,7 @@ export const japanese = (): Catalogue<"ja"> => ({
       paymentPicture: "コードの画像",
       add: "画像を追加",
       unreadable: "読み込めません。PNG か JPEG を選んでください。",
+      lost: "自社情報に画像を追加している途中で Panetally が終了しました。もう一度追加してください。",
     },
     accent: {
       title: "アクセントカラー",

@@ -1245,6 +1245,7 @@ export const korean = (): Catalogue<"ko"> => ({
       paymentPicture: "코드 이미지",
       add: "이미지 추가",
       unreadable: "읽을 수 없습니다. PNG나 JPEG를 쓰세요.",
+      lost: "사업자 정보에 이미지를 추가하던 중 Panetally가 종료되었습니다. 다시 추가하세요.",
     },
     accent: {
       title: "강조 색상",

@@ -1281,6 +1281,7 @@ export const malay = (): Catalogue<"ms"> => ({
       paymentPicture: "Gambar kod anda",
       add: "Tambah gambar",
       unreadable: "Itu bukan gambar. Guna PNG atau JPEG.",
+      lost: "Panetally ditutup semasa anda menambah gambar pada maklumat perniagaan. Tambah sekali lagi.",
     },
     accent: {
       title: "Warna aksen",

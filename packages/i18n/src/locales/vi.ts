@@ -477,18 +477,18 @@ export const vietnamese = (): Catalogue<"vi"> => ({
     note: "Ghi chú",
     payment: "Thông tin thanh toán",
     reminder: {
-      title: "Nhắc thanh toán hóa đơn {{number}}",
+      title: "Nhắc thanh toán chứng từ {{number}}",
       greeting: "Kính gửi {{name}},",
-      due: "Chúng tôi xin thông báo hóa đơn {{number}} với số tiền {{amount}} có hạn thanh toán là ngày {{date}}.",
+      due: "Chúng tôi xin thông báo chứng từ {{number}} với số tiền {{amount}} có hạn thanh toán là ngày {{date}}.",
       overdue:
-        "Hóa đơn {{number}} với số tiền {{amount}} đã đến hạn từ ngày {{date}}. Kính mong Quý khách sớm thanh toán.",
+        "Chứng từ {{number}} với số tiền {{amount}} đã đến hạn từ ngày {{date}}. Kính mong Quý khách sớm thanh toán.",
       howToPay: "Thông tin thanh toán:\n{{instructions}}",
       thanks: "Trân trọng cảm ơn.",
       signedThanks: "Trân trọng cảm ơn,\n{{name}}",
       dueBalance:
-        "Chúng tôi xin thông báo hóa đơn {{number}} còn {{amount}} chưa thanh toán, hạn là ngày {{date}}.",
+        "Chúng tôi xin thông báo chứng từ {{number}} còn {{amount}} chưa thanh toán, hạn là ngày {{date}}.",
       overdueBalance:
-        "Hóa đơn {{number}} đã đến hạn từ ngày {{date}} và còn {{amount}} chưa thanh toán. Kính mong Quý khách sớm thanh toán.",
+        "Chứng từ {{number}} đã đến hạn từ ngày {{date}} và còn {{amount}} chưa thanh toán. Kính mong Quý khách sớm thanh toán.",
       quote:
         "Quý khách đã xem báo giá {{number}} ngày {{date}} với số tiền {{amount}} chưa ạ? Chúng tôi sẵn sàng giải đáp mọi thắc mắc.",
       quoteValid: "Giá này có hiệu lực đến ngày {{date}}.",
@@ -518,7 +518,7 @@ export const vietnamese = (): Catalogue<"vi"> => ({
     amountRefunded: "Số tiền đã hoàn",
     amountCredited: "Số tiền giảm trừ",
     overpayment: "Trả thừa",
-    invoiceTotal: "Tổng hóa đơn",
+    invoiceTotal: "Tổng tiền",
     invoiceOfDay: "{{title}} {{number}} ngày {{date}}",
     creditNote: "Phiếu giảm trừ",
     voidCreditNote: "Phiếu giảm trừ (đã hủy)",
@@ -1272,6 +1272,7 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       paymentPicture: "Ảnh mã của bạn",
       add: "Thêm ảnh",
       unreadable: "Không phải ảnh. Hãy dùng PNG hoặc JPEG.",
+      lost: "Panetally bị đóng khi bạn đang thêm ảnh vào thông tin cơ sở. Hãy thêm lại.",
     },
     accent: {
       title: "Màu nhấn",

@@ -1215,6 +1215,7 @@ export const chinese = (): Catalogue<"zh"> => ({
       paymentPicture: "收款码图片",
       add: "添加图片",
       unreadable: "无法读取图片，请用 PNG 或 JPEG。",
+      lost: "给商户信息添加图片时 Panetally 被关闭了，请重新添加。",
     },
     accent: {
       title: "主题色",

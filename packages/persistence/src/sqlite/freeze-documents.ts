@@ -17,7 +17,8 @@ const LETTERHEAD_ID =
 const RECIPIENT = `json_object(
   'name', client.name, 'address', client.address, 'phone', client.phone, 'email', client.email, 'taxNumber', client.tax_number
 )`;
-const JOB = "json_object('title', job.title, 'siteAddress', job.site_address, 'signature', NULL)";
+const JOB =
+  "json_object('title', job.title, 'siteAddress', job.site_address, 'signature', NULL, 'clientId', job.client_id)";
 
 const createAssignments = (tableName: string): string => `
   letterhead_id = ${LETTERHEAD_ID},

@@ -1,8 +1,9 @@
 import { calculateDepositPercent } from "@panetally/contracts/billing/deposits";
-import type { Invoice } from "@panetally/contracts/billing/records";
+import type { Invoice, Quote } from "@panetally/contracts/billing/records";
 import { calculateTotals } from "@panetally/contracts/billing/totals";
 import type { ClientId } from "@panetally/contracts/ids";
 import type { Language } from "@panetally/contracts/languages";
+import type { Percent } from "@panetally/contracts/numbers";
 import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
@@ -17,6 +18,13 @@ type LanguageChange = { readonly from: Language; readonly to: Language };
 // A deposit keeps its amount and not its percent, which was typed with up to three decimals.
 const PERCENT_STEPS = [1000, 100, 10, 1];
 
+/** Null stands for a deposit that was asked for as an amount. */
+function listPossiblePercents(quote: Quote, deposit: Invoice): ReadonlyArray<Percent | null> {
+  if (calculateTotals(quote).total === 0) return [null];
+  const share = calculateDepositPercent(quote, calculateTotals(deposit).total);
+  return [null, ...PERCENT_STEPS.map((step) => Math.round(share / step) * step)];
+}
+
 /** Rewrites the lines that the app wrote on the deposit `invoice`. A line that the user has edited stays. */
 export const translateDeposit = (
   transaction: Transaction,
@@ -26,14 +34,19 @@ export const translateDeposit = (
   Effect.gen(function* () {
     if (from === to || !invoice.isDeposit || invoice.jobId === null) return invoice;
     const quote = yield* findQuote(transaction, invoice.jobId);
-    if (quote === null || calculateTotals(quote).total === 0) return invoice;
+    if (quote === null) return invoice;
     const settings = yield* getRecordOrFail(transaction, "settings", SINGLETON_ID);
-    const share = calculateDepositPercent(quote, calculateTotals(invoice).total);
+    const revisions = yield* transaction.list("quoteRevision", { quoteId: quote.id });
     const translations = new Map(
-      [null, ...PERCENT_STEPS.map((step) => Math.round(share / step) * step)].map((percent) => [
-        describeDeposit(quote, percent, createSettingsLocalizer(settings, from)),
-        describeDeposit(quote, percent, createSettingsLocalizer(settings, to)),
-      ]),
+      [quote, ...revisions.map(({ content }) => ({ ...quote, ...content }))].flatMap((revision) =>
+        listPossiblePercents(revision, invoice).map(
+          (percent) =>
+            [
+              describeDeposit(revision, percent, createSettingsLocalizer(settings, from)),
+              describeDeposit(revision, percent, createSettingsLocalizer(settings, to)),
+            ] as const,
+        ),
+      ),
     );
     return {
       ...invoice,

@@ -1,5 +1,5 @@
 import { selectDeductions } from "@panetally/contracts/billing/deductions";
-import { NOT_FROZEN } from "@panetally/contracts/billing/frozen-details";
+import { isCurrencyFixed, NOT_FROZEN } from "@panetally/contracts/billing/frozen-details";
 import { InvoiceInput, InvoiceRef } from "@panetally/contracts/billing/inputs";
 import {
   getDeleteLock,
@@ -101,7 +101,7 @@ const updateFrozenDetails = Effect.fnUntraced(function* (
     ...(yield* freezeDetails(
       transaction,
       edited,
-      takesCurrentDetails ? null : stored.letterheadId,
+      takesCurrentDetails && !isCurrencyFixed(stored) ? null : stored.letterheadId,
     )),
   };
   const from = (yield* findLetterhead(transaction, stored.letterheadId))?.language;

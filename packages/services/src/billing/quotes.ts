@@ -80,7 +80,7 @@ export const saveQuote: Service<QuoteInput, Quote> = service(
   QuoteInput,
   function* (input, transaction) {
     const { jobId } = input;
-    yield* getRecordOrFail(transaction, "job", jobId);
+    const { clientId } = yield* getRecordOrFail(transaction, "job", jobId);
     const stored = yield* findQuote(transaction, jobId);
     const storedPhotos = stored?.photos ?? [];
     const edited = {
@@ -89,6 +89,7 @@ export const saveQuote: Service<QuoteInput, Quote> = service(
       photos: yield* resolveChosenPhotos(transaction, jobId, input.photos, storedPhotos),
     };
     const isRevised = stored !== null && isNewRevision(stored, edited);
+    const isForOtherClient = isRevised && stored.issuedJob?.clientId !== clientId;
     const changed: Quote = {
       ...(stored ?? FIRST_REVISION),
       ...Struct.omit(edited, ["takesCurrentDetails"]),
@@ -96,7 +97,7 @@ export const saveQuote: Service<QuoteInput, Quote> = service(
         ...(yield* archiveRevision(transaction, stored)),
         status: getRevisionStatus(stored, edited),
       }),
-      ...(input.takesCurrentDetails && NOT_FROZEN),
+      ...((input.takesCurrentDetails || isForOtherClient) && NOT_FROZEN),
       id: stored?.id ?? (yield* newId<QuoteId>()),
       number: stored?.number ?? (yield* takeNumber(transaction, "quote")),
       lines: yield* withLineIds(input.lines),

@@ -1,6 +1,7 @@
-import { NOT_FROZEN } from "@panetally/contracts/billing/frozen-details";
+import { isCurrencyFixed, NOT_FROZEN } from "@panetally/contracts/billing/frozen-details";
 import { listImageIds } from "@panetally/contracts/documents/branding";
 
+import { toIssuedCurrency } from "./issued-currency";
 import { renderInvoice, renderQuote } from "./printable";
 import type { InvoiceSources, QuoteSources } from "./sources";
 
@@ -12,14 +13,11 @@ export function hasOutdatedDetails(sources: QuoteSources | InvoiceSources): bool
   const images = new Map(
     [letterhead.branding, settings.branding].flatMap(listImageIds).map((id) => [id, id]),
   );
-  const [issued, current] =
-    "invoice" in sources
-      ? [
-          sources,
-          { ...sources, letterhead: null, invoice: { ...sources.invoice, ...NOT_FROZEN } },
-        ].map((each) => renderInvoice(each, images))
-      : [sources, { ...sources, letterhead: null, quote: { ...sources.quote, ...NOT_FROZEN } }].map(
-          (each) => renderQuote(each, images),
-        );
-  return issued?.html !== current?.html;
+  if ("quote" in sources) {
+    const current = { ...sources, letterhead: null, quote: { ...sources.quote, ...NOT_FROZEN } };
+    return renderQuote(current, images).html !== renderQuote(sources, images).html;
+  }
+  const priced = isCurrencyFixed(sources.invoice) ? toIssuedCurrency(sources) : sources;
+  const current = { ...priced, letterhead: null, invoice: { ...priced.invoice, ...NOT_FROZEN } };
+  return renderInvoice(current, images).html !== renderInvoice(sources, images).html;
 }

@@ -1,4 +1,6 @@
+import { calculateNetTotals } from "@panetally/contracts/billing/totals";
 import type { Entity, Records } from "@panetally/contracts/entities";
+import { assignPaymentGroups } from "@panetally/contracts/payments/ledger";
 import { toCurrencyFields } from "@panetally/contracts/settings/currency";
 import {
   createAmountConverter,
@@ -24,21 +26,27 @@ function rescaleRecords(records: MoneyRecords, change: DecimalsChange): MoneyRec
     return record;
   }
   const { quote, invoice, payment, creditNote, ledger } = records;
-  const rescaled = {
+  const rescaled: MoneyRecords = {
     ...(quote && { quote: rescale("quote", quote) }),
     ...(invoice && { invoice: rescale("invoice", invoice) }),
     ...(creditNote && { creditNote: rescale("creditNote", creditNote) }),
-    // Only a receipt prints the ledger, and then none of its taxes.
-    ...(payment &&
-      ledger && {
-        payment: rescale("payment", payment),
-        ledger: {
-          payments: ledger.payments.map((entry) => rescale("payment", { ...entry, groups: [] })),
-          creditNotes: ledger.creditNotes.map((entry) => rescale("creditNote", entry)),
-        },
-      }),
   };
-  return isExact ? rescaled : null;
+  if (!payment || !ledger || !rescaled.invoice) return isExact ? rescaled : null;
+
+  // A payment's taxes are shares that are rounded to the minor unit, so they are calculated again.
+  const payments = assignPaymentGroups(
+    calculateNetTotals(rescaled.invoice),
+    rescaled.invoice.creditedGroups,
+    ledger.payments.map((entry) => rescale("payment", { ...entry, groups: [] })),
+  );
+  const creditNotes = ledger.creditNotes.map((entry) => rescale("creditNote", entry));
+  return isExact
+    ? {
+        ...rescaled,
+        payment: payments.find(({ id }) => id === payment.id),
+        ledger: { payments, creditNotes },
+      }
+    : null;
 }
 
 /**

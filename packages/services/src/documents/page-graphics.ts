@@ -1,7 +1,7 @@
 import { SIGNATURE_BOX, SIGNATURE_STROKE_WIDTH } from "@panetally/contracts/documents/signature";
 import type { CodedCurrency } from "@panetally/contracts/settings/records";
 import type { Localizer } from "@panetally/i18n/localizer";
-import { renderSVG } from "uqr";
+import { encode } from "uqr";
 
 import { markup, type Markup } from "./markup";
 import type { PageView } from "./page-view";
@@ -30,6 +30,18 @@ export function renderImage(
 const SCHEME_NAMES = { upi: "UPI", vietQr: "VietQR", epc: "SEPA" } as const;
 // The margin that a scanner needs, in modules.
 const QUIET_ZONE = 4;
+// A long payload has more modules, and so gets a larger code.
+const MIN_MODULE_POINTS = 2;
+const MIN_CODE_POINTS = 104;
+
+function renderQrCode(payload: string): Markup {
+  const { data, size } = encode(payload, { ecc: "M", border: QUIET_ZONE });
+  const path = data
+    .flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : "")))
+    .join("");
+  const side = `${Math.max(MIN_CODE_POINTS, size * MIN_MODULE_POINTS)}pt`;
+  return markup`<svg width="${side}" height="${side}" viewBox="0 0 ${String(size)} ${String(size)}"><path d="${path}"/></svg>`;
+}
 
 export function renderPaymentCode(
   { setup, amountToPay = 0, number }: PageView,
@@ -55,9 +67,8 @@ export function renderPaymentCode(
   };
   const payload = createPaymentPayload(paymentCode, request);
   if (payload === null) return null;
-  // The SVG holds only the modules, and none of the payload's text.
-  const qrCode = { html: renderSVG(payload, { ecc: "M", border: QUIET_ZONE, pixelSize: 1 }) };
-  return markup`<figure class="payment-code">${qrCode}<figcaption>${caption}<p class="detail">${SCHEME_NAMES[scheme]}</p></figcaption></figure>`;
+
+  return markup`<figure class="payment-code">${renderQrCode(payload)}<figcaption>${caption}<p class="detail">${SCHEME_NAMES[scheme]}</p></figcaption></figure>`;
 }
 
 function renderClientSignature(

@@ -36,7 +36,7 @@ function toFileName(name: string): string {
   return `${Array.from(words.join("-")).slice(-MAX_NAME_CHARACTERS).join("")}.pdf`;
 }
 
-/** Speaks the language of the document's page. `sources` comes from `toIssuedCurrency`. */
+/** The localizer of the document's page. `sources` comes from `toIssuedCurrency`. */
 export function createPageLocalizer(sources: DocumentSources): Localizer {
   const { letterhead, settings } = sources;
   return letterhead === null

@@ -42,6 +42,6 @@ export const createSettingsLocalizer = (
 ): Localizer =>
   createLocalizer({ language, region: settings.region, currency: getSettingsCurrency(settings) });
 
-/** Speaks the client's document language, else the app's. */
+/** For the client's document language, else the app's. */
 export const createClientLocalizer = ({ client, settings }: MessageSources): Localizer =>
   createSettingsLocalizer(settings, client.documentLanguage ?? settings.language);

@@ -63,7 +63,8 @@ h1 { font-size: 23pt; font-weight: 400; line-height: 1.25; }
 
 table { width: 100%; margin-top: 22pt; border-spacing: 0; }
 tr, .ending { break-inside: avoid; }
-.long, .ending:has(.long) { break-inside: auto; }
+.long { break-inside: auto; }
+.ending:has(.long) { break-inside: auto; }
 .continued td { padding-bottom: 0; border: 0; }
 .continuation td { padding-top: 0; }
 th { padding-bottom: 5pt; border-bottom: 1pt solid ${INK}; text-align: left; }
@@ -93,9 +94,9 @@ aside section + section, .remark { margin-top: 12pt; }
 
 .terms p { font-size: 8.5pt; }
 .payment-code { display: flex; align-items: center; gap: 6pt; margin-top: 6pt; }
-.payment-code svg { flex: none; width: 104pt; height: 104pt; margin-left: -8pt; shape-rendering: crispEdges; }
+.payment-code svg { flex: none; margin-left: -8pt; shape-rendering: crispEdges; }
 .payment-picture { max-width: 130pt; max-height: 170pt; }
-.signatures { display: flex; align-items: flex-end; gap: 32pt; margin-top: 16pt; break-inside: avoid; }
+.signatures { display: flex; align-items: flex-end; gap: 32pt; margin-top: 16pt; break-before: avoid; break-inside: avoid; }
 .signatures .seal { display: block; max-width: 150pt; max-height: 70pt; }
 .client-signature { flex: none; width: calc(50% - 16pt); margin-left: auto; }
 .pad { height: 68pt; margin-bottom: 2pt; border: ${HAIRLINE}; }

@@ -1,3 +1,4 @@
+import { NOT_FROZEN } from "@panetally/contracts/billing/frozen-details";
 import { JobClientLocked } from "@panetally/contracts/errors";
 import type { JobId } from "@panetally/contracts/ids";
 import { applyMaterialsCost } from "@panetally/contracts/jobs/costs";
@@ -18,6 +19,12 @@ export const saveJob: Service<JobInput, Job> = service(JobInput, function* (inpu
   if (before !== undefined && before.clientId !== input.clientId) {
     const invoices = yield* transaction.list("invoice", { jobId: before.id }, { limit: 1 });
     if (invoices.length > 0) return yield* new JobClientLocked();
+    // A revision in draft still has its copy of the previous client.
+    const drafts = yield* transaction.list("quote", { jobId: before.id, status: "draft" });
+    yield* transaction.save(
+      "quote",
+      drafts.map((draft) => ({ ...draft, ...NOT_FROZEN })),
+    );
   }
   const moment = yield* now;
   const edited = yield* applyBillingState(transaction, {
@@ -30,7 +37,7 @@ export const saveJob: Service<JobInput, Job> = service(JobInput, function* (inpu
     createdAt: before?.createdAt ?? moment,
     isNoCharge: before?.isNoCharge ?? false,
     needsInvoice: false,
-    signature: before?.signature ?? null,
+    signature: before?.clientId === input.clientId ? before.signature : null,
   });
   const materialsCost = yield* readMaterialsCost(transaction, edited.id);
   const job = applyMaterialsCost(

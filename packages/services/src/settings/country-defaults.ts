@@ -1,7 +1,7 @@
 import { recordUsedRanges } from "@panetally/contracts/billing/numbering";
 import { MAX_REGISTRATIONS, TITLE_KINDS } from "@panetally/contracts/documents/constants";
 import type { Title } from "@panetally/contracts/documents/page-options";
-import { LANGUAGES, type Language } from "@panetally/contracts/languages";
+import { LANGUAGES } from "@panetally/contracts/languages";
 import { THOUSANDTHS } from "@panetally/contracts/numbers";
 import { toCurrencyFields } from "@panetally/contracts/settings/currency";
 import { createBaseSettings, type LocalDefaults } from "@panetally/contracts/settings/defaults";
@@ -22,6 +22,9 @@ import * as Equal from "effect/Equal";
 
 export const toSuggestedTax = ({ parts }: TaxSuggestion): Tax =>
   parts.map(([name, percent]) => ({ name, percent: Math.round((percent ?? 0) * THOUSANDTHS) }));
+
+export const listSuggestedTaxes = (region: string | null): ReadonlyArray<Tax> =>
+  (getCountry(region).taxes ?? []).map(toSuggestedTax);
 
 /** The suggestion that `tax` was made from: the same tax, or else the first with the same names. */
 export function findTaxSuggestion(
@@ -92,18 +95,16 @@ export function createCountrySettings(
 }
 
 /** Every set of defaults that `settings` can have started from. */
-function listEarlierDefaults({
-  region,
-  countryStatus,
-  language: appLanguage,
-}: Settings): ReadonlyArray<Settings> {
-  const taxes = [null, ...(getCountry(region).taxes ?? []).map(toSuggestedTax)];
-  const createForLanguage = (language: Language) =>
-    taxes.map((tax) => createCountrySettings({ language, region }, tax));
-  return [
-    ...LANGUAGES.flatMap(createForLanguage),
-    ...(countryStatus === "kept" ? [createBaseSettings(appLanguage)] : []),
-  ];
+function listEarlierDefaults(settings: Settings): ReadonlyArray<Settings> {
+  const { region, countryStatus } = settings;
+  if (countryStatus === "kept") {
+    const base = createBaseSettings(settings.language);
+    return [{ ...base, pageOptions: { ...base.pageOptions, paper: getRegionPaper(region) } }];
+  }
+  const taxes = [null, ...listSuggestedTaxes(region)];
+  return LANGUAGES.flatMap((language) =>
+    taxes.map((tax) => createCountrySettings({ language, region }, tax)),
+  );
 }
 
 /** Replaces each of `keys` that still has an earlier default. A value that the user has set stays. */
@@ -120,38 +121,53 @@ function replaceDefaults<Fields extends object>(
 }
 
 function applyTax(settings: Settings, { region, tax }: CountryInput): Partial<Settings> {
-  if (tax === null) return { defaultTaxPercent: 0, defaultTaxParts: null };
   const country = getCountry(region);
+  const isOtherCountry = settings.region !== region && settings.countryStatus !== "kept";
+  const obsoleteTaxes = isOtherCountry ? listSuggestedTaxes(settings.region) : [];
+  const keptTaxes = settings.taxes.filter(
+    (stored) => !obsoleteTaxes.some((obsolete) => isSameTax(obsolete, stored)),
+  );
+  if (tax === null)
+    return {
+      defaultTaxPercent: 0,
+      defaultTaxParts: null,
+      taxes: keptTaxes,
+      pricesIncludeTax: false,
+    };
+
   const { taxPercent, taxParts } = getTaxFields(tax);
   const chosen = findTaxSuggestion(country, tax);
-  const otherTaxes = country.usesEveryTax
-    ? (country.taxes ?? []).filter((suggestion) => suggestion !== chosen).map(toSuggestedTax)
-    : [];
+  const isFirstTax =
+    isOtherCountry || settings.countryStatus !== "confirmed" || settings.defaultTaxPercent === 0;
+  const otherTaxes =
+    country.usesEveryTax && isFirstTax
+      ? (country.taxes ?? []).filter((suggestion) => suggestion !== chosen).map(toSuggestedTax)
+      : [];
   const addedTaxes = [...(taxParts === null ? [] : [taxParts]), ...otherTaxes].filter(
-    (added) => !settings.taxes.some((stored) => isSameTax(stored, added)),
+    (added) => !keptTaxes.some((stored) => isSameTax(stored, added)),
   );
+  // A business that already quotes with this country's tax keeps its way of pricing.
+  const keepsPricing = !isOtherCountry && settings.defaultTaxPercent > 0;
   return {
     defaultTaxPercent: taxPercent,
     defaultTaxParts: taxParts,
-    taxes: [...settings.taxes, ...addedTaxes].slice(0, MAX_NAMED_TAXES),
-    // A business that already quotes with a tax keeps its way of pricing.
-    pricesIncludeTax:
-      settings.defaultTaxPercent > 0
-        ? settings.pricesIncludeTax
-        : (country.pricesIncludeTax ?? false),
+    taxes: [...keptTaxes, ...addedTaxes].slice(0, MAX_NAMED_TAXES),
+    pricesIncludeTax: keepsPricing
+      ? settings.pricesIncludeTax
+      : (country.pricesIncludeTax ?? false),
   };
 }
 
-function applyCurrency(settings: Settings, next: Settings): Partial<Settings> {
-  // A first launch applied the region's currency, so any other is the user's choice.
-  if (settings.region === next.region && settings.countryStatus !== "kept") return {};
+function applyCurrency(settings: Settings, region: string): Partial<Settings> {
+  const currency = getRegionCurrency(region);
+  // The region's currency was applied at the first launch, so any other is the user's choice. Version 1.0.0 gave some regions "$".
+  const hasFallbackSymbol = settings.countryStatus === "kept" && settings.currencySymbol === "$";
+  if (settings.region === region && !hasFallbackSymbol) return {};
   const isSame =
     settings.currencyCode === null
-      ? settings.currencySymbol === next.currencySymbol
-      : settings.currencyCode === next.currencyCode;
-  return isSame
-    ? { currencyCode: next.currencyCode }
-    : toCurrencyFields(getRegionCurrency(next.region));
+      ? settings.currencySymbol === currency.symbol
+      : settings.currencyCode === currency.code;
+  return isSame ? { currencyCode: currency.code } : toCurrencyFields(currency);
 }
 
 /** Returns `settings` once the user has accepted the country `input.region`. It converts no amount. */
@@ -173,12 +189,21 @@ export function applyCountry(settings: Settings, input: CountryInput): Settings 
 
   const ownTitles = omitDefaults(({ pageOptions }) => pageOptions.titles);
   const ownRegistrations = omitDefaults(({ branding }) => branding.registrations);
+  // Confirming a country again changes only its tax and the labels that follow from that.
+  const isRepeated = settings.countryStatus === "confirmed" && settings.region === input.region;
+  const generalKeys = [
+    "quotePrefix",
+    "invoicePrefix",
+    "creditNotePrefix",
+    "unitSystem",
+    "maxNumberLength",
+  ] as const;
   const applied: Settings = {
     ...replaceDefaults(
-      ["quotePrefix", "invoicePrefix", "creditNotePrefix", "unitSystem", "maxNumberLength"],
+      isRepeated ? [] : generalKeys,
       compare((source) => source),
     ),
-    ...applyCurrency(settings, next),
+    ...applyCurrency(settings, input.region),
     ...applyTax(settings, input),
     region: input.region,
     countryStatus: "confirmed",
@@ -198,27 +223,29 @@ export function applyCountry(settings: Settings, input: CountryInput): Settings 
         ),
       ].slice(0, MAX_REGISTRATIONS),
     },
-    pageOptions: {
-      ...replaceDefaults(
-        [
-          "paper",
-          "fieldLabels",
-          "lineCodeLabel",
-          "isWorkDateShown",
-          "isAmountInWordsShown",
-          "isTaxBaseShown",
-          "isSealBesideName",
-        ],
-        compare(({ pageOptions }) => pageOptions),
-      ),
-      titles: [
-        ...ownTitles,
-        ...next.pageOptions.titles.filter(
-          ({ language, kind }) =>
-            !ownTitles.some((own) => own.language === language && own.kind === kind),
-        ),
-      ],
-    },
+    pageOptions: isRepeated
+      ? settings.pageOptions
+      : {
+          ...replaceDefaults(
+            [
+              "paper",
+              "fieldLabels",
+              "lineCodeLabel",
+              "isWorkDateShown",
+              "isAmountInWordsShown",
+              "isTaxBaseShown",
+              "isSealBesideName",
+            ],
+            compare(({ pageOptions }) => pageOptions),
+          ),
+          titles: [
+            ...ownTitles,
+            ...next.pageOptions.titles.filter(
+              ({ language, kind }) =>
+                !ownTitles.some((own) => own.language === language && own.kind === kind),
+            ),
+          ],
+        },
   };
   // A new prefix may have been used before.
   return recordUsedRanges(applied, []);

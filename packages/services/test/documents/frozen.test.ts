@@ -274,6 +274,7 @@ test.each([
     ...composeDeposit({ quote, client, settings }, { amount: 330_00, percent: 30_000 }),
     isDeposit: true,
   });
+  await device.run(saveQuote({ ...quote, lines: [aLine({ unitPrice: 2000_00 })] }));
   await device.run(createChange(issuing));
   const { html } = await device.run(loadInvoicePage(draft.id));
   expect(html).toMatch(/前金.*QUO-0001.*30%/);
@@ -330,4 +331,38 @@ test("a backup can still be made after the letterheads are lost", async () => {
     (await backUp(device, { confirmSalvage: async () => true })).zip,
   );
   expect(await loadEveryPage(restored)).toHaveLength(2);
+});
+
+test("a receipt keeps its tax after a change of decimals", async () => {
+  const { device, sendInvoice } = await startIssuing();
+  await device.run(payAmount(await sendInvoice(), 500_00));
+  const expected = await loadEveryPage(device);
+  await device.run(updateCurrency({ ...EUROS, currencyDecimals: 0 }));
+  expect(await loadEveryPage(device)).toEqual(expected);
+});
+
+test("a change of decimals that would alter an earlier revision's total is refused", async () => {
+  const { device, sendQuote } = await startIssuing();
+  const quote = await sendQuote({ lines: [aLine({ unitPrice: 1005_00 })] });
+  await device.run(saveQuote({ ...quote, lines: [aLine()] }));
+  await expect(device.run(updateCurrency({ ...EUROS, currencyDecimals: 0 }))).rejects.toMatchObject(
+    { reason: "totalChanges", entity: "quoteRevision" },
+  );
+});
+
+test("a part-paid invoice keeps its currency when it takes today's details", async () => {
+  const { device, sendInvoice } = await startIssuing();
+  const invoice = await device.run(payAmount(await sendInvoice(), 500_00));
+  await device.run(updateCurrency(EUROS));
+  await device.run(saveInvoice({ ...invoice, takesCurrentDetails: true }));
+  expect((await device.run(loadInvoicePage(invoice.id))).html).toContain("$600.00");
+});
+
+test("after a job has moved to another client, its quote's next revision is theirs", async () => {
+  const { device, job, sendQuote } = await startIssuing();
+  const quote = await sendQuote();
+  const other = await device.run(saveClient({ ...aClient({ name: "Bo Other" }), id: null }));
+  await device.run(saveJob({ ...job, clientId: other.id }));
+  await device.run(saveQuote({ ...quote, note: "Revised" }));
+  expect((await device.run(loadQuotePage(quote.id))).html).toContain("Bo Other");
 });

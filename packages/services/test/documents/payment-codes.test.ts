@@ -123,7 +123,9 @@ test("the longest EPC code fits its 331 bytes, and still scans", async () => {
     "EUR",
     { number: "璃".repeat(60) },
   );
-  const payload = await scanQrCode((await print(renderInvoice(invoiceSources))).bytes);
+  const payload = await scanQrCode(
+    (await print(renderInvoice(invoiceSources), "code-longest")).bytes,
+  );
   expect(payload).toMatch(/^BCD\n002\n1\nSCT\nCOBADEFFXXX\n玻+\nDE\d+\nEUR3000\.00\n\n\n璃+$/);
   expect(Buffer.byteLength(payload!)).toBeLessThanOrEqual(331);
 });

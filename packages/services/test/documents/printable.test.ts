@@ -275,3 +275,13 @@ test.each(["A4", "Letter"] as const)(
     expect(pages).toEqual([expect.stringContaining("Total"), expect.stringContaining("Photos")]);
   },
 );
+
+test.each([4, 5, 6])(
+  "the box to sign after %d lines shares its page with the total",
+  async (count) => {
+    const { pages } = await print(
+      renderQuote({ ...sources, quote: { ...sources.quote, lines: paneLines(count) } }),
+    );
+    expect(pages.at(-1)).toMatch(/Total £.*Name, date and signature/);
+  },
+);

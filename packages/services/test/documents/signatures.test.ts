@@ -1,9 +1,13 @@
+import { isFinalInvoiceDue } from "@panetally/contracts/jobs/billing-state";
+import { jobDetail } from "@panetally/persistence/queries/job-detail";
 import { expect, test } from "vitest";
 
 import { aLine } from "../../../persistence/test/lib/builders";
 import { saveQuote, setQuoteStatus, signQuote } from "../../src/billing/quotes";
 import { loadInvoicePage, loadQuotePage } from "../../src/documents/load-printable";
+import { saveJob } from "../../src/jobs/save-job";
 import { setJobSignature } from "../../src/jobs/set-job-status";
+import { addClient } from "../lib/backups";
 import { SIGNATURE, startIssuing } from "../lib/issuing";
 
 const SIGNED_BY = "Signed by Ana Test on Mar 10, 2026";
@@ -100,4 +104,17 @@ test("a signature for the work prints on the final invoice and on no other", asy
     SIGNED_BY,
   );
   expect((await device.run(loadInvoicePage((await sendFinal()).id))).html).toContain(SIGNED_BY);
+});
+
+test("the first invoice of a signed job without a quote starts as its final one", async () => {
+  const { device, job } = await startIssuing();
+  await device.run(setJobSignature({ id: job.id, signature: SIGNATURE }));
+  expect(isFinalInvoiceDue((await device.database.read(jobDetail, job))!)).toBe(true);
+});
+
+test("a job that moves to another client loses the first one's signature", async () => {
+  const { device, job } = await startIssuing();
+  await device.run(setJobSignature({ id: job.id, signature: SIGNATURE }));
+  const { id: clientId } = await addClient(device, "Bo Other");
+  expect((await device.run(saveJob({ ...job, clientId }))).signature).toBeNull();
 });

@@ -48,7 +48,12 @@ const priced = {
 
 export const sources: DocumentSources & { invoice: Invoice; quote: Quote } = {
   letterhead: null,
-  job: { signature: null, title: "Shower screen", siteAddress: "Flat 2, 9 Quay Street, Bristol" },
+  job: {
+    signature: null,
+    clientId: ClientId.make(randomUUID()),
+    title: "Shower screen",
+    siteAddress: "Flat 2, 9 Quay Street, Bristol",
+  },
   client: {
     name: "Maya Okafor",
     address: "14 Orchard Lane\nBath BA1 5LT",

@@ -119,3 +119,38 @@ test("in India a number of over 16 characters is refused at its prefix", async (
     validationIssues: [{ path: "invoicePrefix", code: "numberTooLong", limit: 16 }],
   });
 });
+
+test("confirming the same country again keeps a prefix that another language has by default", () => {
+  const confirmed = applyCountry(createCountrySettings({ language: "en", region: "BE" }), {
+    region: "BE",
+    tax: null,
+  });
+  expect(
+    applyCountry({ ...confirmed, invoicePrefix: "FAC-" }, { region: "BE", tax: TVA }).invoicePrefix,
+  ).toBe("FAC-");
+});
+
+test.each([
+  ["€", "€"],
+  ["$", "Lek"],
+])(
+  "an upgraded business in Albania with %s has %s after accepting its country",
+  (currencySymbol, expected) => {
+    const settings = {
+      ...createBaseSettings("en"),
+      region: "AL",
+      countryStatus: "kept",
+      currencySymbol,
+    } as const;
+    expect(applyCountry(settings, { region: "AL", tax: null }).currencySymbol).toBe(expected);
+  },
+);
+
+test("correcting the country replaces its taxes and its way of pricing", () => {
+  const gst = [{ name: "GST", percent: 10_000 }];
+  const inFrance = applyCountry(createBaseSettings("en"), { region: "FR", tax: TVA });
+  expect(applyCountry(inFrance, { region: "AU", tax: gst })).toMatchObject({
+    taxes: [gst],
+    pricesIncludeTax: true,
+  });
+});

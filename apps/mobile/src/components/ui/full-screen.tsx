@@ -17,7 +17,7 @@ type FullScreenProps = {
   readonly children: ReactNode;
 };
 
-/** The content of an `Overlay` that fills the window. */
+/** The content of an `Overlay` that fills the window. Close stands where Back does, which a toast leaves free. */
 export function FullScreen({ title, onClose, footer, children }: FullScreenProps): ReactNode {
   const { t } = useLocalizer();
   const { screen, hairline } = usePalette();
@@ -37,10 +37,10 @@ export function FullScreen({ title, onClose, footer, children }: FullScreenProps
     >
       <View style={styles.column}>
         <View style={[styles.head, { borderColor: hairline }]}>
+          <IconButton icon="close" label={t("common.close")} onPress={onClose} testID="close" />
           <Text aria-level={2} role="heading" style={styles.fill} variant="heading">
             {title}
           </Text>
-          <IconButton icon="close" label={t("common.close")} onPress={onClose} testID="close" />
         </View>
         <View style={styles.fill}>{children}</View>
         {footer ? <View style={[styles.footer, { borderColor: hairline }]}>{footer}</View> : null}
@@ -57,8 +57,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     borderBottomWidth: 1,
     flexDirection: "row",
-    paddingEnd: 4,
-    paddingStart: GUTTER,
+    paddingEnd: GUTTER,
+    paddingStart: 4,
     paddingVertical: 6,
   },
   window: { alignItems: "center", flex: 1 },

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { CrashRelay } from "@/components/ui/crash-relay";
 import { Layer } from "@/components/ui/layer";
+import { LocalizerContext, useLocalizer } from "@/hooks/use-localizer";
 import { OverlayFocusContext, useIsScreenFocused } from "@/hooks/use-screen-focus";
 import { createStore } from "@/lib/store";
 
@@ -30,18 +31,22 @@ export const hasVisibleOverlay = (): boolean =>
  */
 export function Overlay(props: OverlayProps): ReactNode {
   const id = useId();
+  // The children are mounted in the host, away from a provider that the screen has set.
+  const localizer = useLocalizer();
   const [crash, setCrash] = useState<Error | null>(null);
   const isFocused = useIsScreenFocused() || props.isAppModal === true;
   useLayoutEffect(() => {
     const children = (
       <OverlayFocusContext value={isFocused}>
         <CrashRelay onCrash={setCrash}>
-          <GestureHandlerRootView>{props.children}</GestureHandlerRootView>
+          <LocalizerContext value={localizer}>
+            <GestureHandlerRootView>{props.children}</GestureHandlerRootView>
+          </LocalizerContext>
         </CrashRelay>
       </OverlayFocusContext>
     );
     overlays.set(new Map(overlays.get()).set(id, { ...props, children, hidden: !isFocused }));
-  }, [id, props, isFocused]);
+  }, [id, props, isFocused, localizer]);
   useLayoutEffect(
     () => () => overlays.set(new Map([...overlays.get()].filter(([key]) => key !== id))),
     [id],

@@ -61,7 +61,12 @@ export function ImageField({ field, kind }: ImageFieldProps): ReactNode {
       >
         {base64 === null ? (
           <Rows>
-            <PhotoSourceRow jobId={null} onPicked={setImage} title={t("settings.images.add")} />
+            <PhotoSourceRow
+              isForBusiness
+              jobId={null}
+              onPicked={setImage}
+              title={t("settings.images.add")}
+            />
           </Rows>
         ) : (
           <Card style={styles.paper}>

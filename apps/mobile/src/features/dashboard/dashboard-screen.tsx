@@ -4,7 +4,7 @@ import type { Agenda } from "@panetally/persistence/queries/agenda";
 import { dashboard, type DashboardFigures } from "@panetally/persistence/queries/dashboard";
 import type { ReactNode } from "react";
 
-import { Section } from "@/components/ui/card";
+import { Rows, Section } from "@/components/ui/card";
 import { Counts } from "@/components/ui/counts";
 import { Column } from "@/components/ui/layout";
 import { Loaded } from "@/components/ui/loaded";
@@ -17,8 +17,10 @@ import { DamageBanner, PendingPartsBanner } from "@/features/backup/storage-bann
 import { openInvoices } from "@/features/billing/invoices/invoice-views";
 import { LowStockBanner } from "@/features/inventory/low-stock-banner";
 import { openJobs } from "@/features/jobs/job-filter";
+import { CountryRow } from "@/features/settings/country/country-row";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
+import { useSettings } from "@/hooks/use-settings";
 import { useToday } from "@/hooks/use-today";
 
 import { AgendaSection, NothingToday } from "./agenda-section";
@@ -95,6 +97,7 @@ export function DashboardScreen(): ReactNode {
   const { t } = useLocalizer();
   const today = useToday();
   const queryResult = useQuery(dashboard, { today });
+  const isCountryAssumed = useSettings().countryStatus === "assumed";
 
   return (
     <Screen title={t("common.tabs.dashboard")}>
@@ -110,6 +113,11 @@ export function DashboardScreen(): ReactNode {
               <LowStockBanner count={figures.lowStockCount} />
               <BackupReminder />
               <PendingPartsBanner />
+              {figures.hasData && isCountryAssumed ? (
+                <Rows>
+                  <CountryRow />
+                </Rows>
+              ) : null}
             </Column>
             <AgendaSection
               day={today}

@@ -1,5 +1,9 @@
 import { canTakeDeposit } from "@panetally/contracts/billing/deposits";
-import { isIssued, isFullPriceIssued } from "@panetally/contracts/billing/invoice-status";
+import {
+  isActiveFinal,
+  isIssued,
+  isFullPriceIssued,
+} from "@panetally/contracts/billing/invoice-status";
 import { getNextStep } from "@panetally/contracts/jobs/next-step";
 import type { JobDetail } from "@panetally/persistence/queries/job-detail";
 import { formatQuoteNumber } from "@panetally/services/documents/view";
@@ -26,8 +30,12 @@ export function JobDocuments({ detail }: { readonly detail: JobDetail }): ReactN
   const write = useWrite();
   const [asking, setAsking] = useState(false);
   const { job, quote, invoices } = detail;
-  const isFinalDraftWaiting =
-    job.status === "completed" && invoices.some((invoice) => invoice.isFinal && !isIssued(invoice));
+  // Once the final invoice has gone out, a signature would print on nothing.
+  const final = invoices.find(isActiveFinal);
+  const canSign =
+    final === undefined
+      ? job.status === "inProgress" || job.needsInvoice
+      : !isIssued(final) && job.status !== "cancelled";
   return (
     <Section title={t("jobs.documents")}>
       {invoices.some(isFullPriceIssued) ? <DraftDepositBanners invoices={invoices} /> : null}
@@ -76,10 +84,7 @@ export function JobDocuments({ detail }: { readonly detail: JobDetail }): ReactN
           title={t("jobs.steps.createInvoice")}
           variant="action"
         />
-        {job.signature !== null ||
-        job.status === "inProgress" ||
-        job.needsInvoice ||
-        isFinalDraftWaiting ? (
+        {job.signature !== null || canSign ? (
           <JobSignatureRow client={detail.client} job={job} />
         ) : null}
         {job.needsInvoice ? (

@@ -19,17 +19,18 @@ type PhotoSourceRowProps = {
   readonly title: string;
   /** Null for a receipt or a logo, of which one is picked. */
   readonly jobId: JobId | null;
+  readonly isForBusiness?: boolean;
   readonly onPicked: (photos: ReadonlyArray<QueuedPhoto>) => Promise<void>;
 };
 
 /** A row that offers the camera and the gallery, and explains why either gave no photo. */
-export function PhotoSourceRow({ title, jobId, onPicked }: PhotoSourceRowProps): ReactNode {
+export function PhotoSourceRow({ title, onPicked, ...target }: PhotoSourceRowProps): ReactNode {
   const { t } = useLocalizer();
   const [isChoosing, setIsChoosing] = useState(false);
 
   const pickFrom = async (source: PhotoSource): Promise<void> => {
     setIsChoosing(false);
-    const picked = await pickPhotos(source, jobId);
+    const picked = await pickPhotos(source, target);
     if (picked === "diskFull") return toast(t("errors.diskFull"), "danger");
     if (picked === "failed") return toast(t(`photos.failed.${source}`), "danger");
     if (picked !== "denied") return onPicked(picked);

@@ -14,7 +14,7 @@ export function useInterruptedPhotos(): void {
     // A failed recovery leaves the journal and the files as they are, for the next launch.
     const recovery = await recoverPhotos().catch(() => null);
     if (recovery === null) return;
-    const { photos, pickerJobId, lostJobId, isReceiptLost } = recovery;
+    const { photos, pickerJobId, lostJobId, isReceiptLost, isBusinessImageLost } = recovery;
     if (photos.length > 0) await importPhotos(photos);
     if (pickerJobId !== null) router.navigate(`/jobs/${pickerJobId}`);
     if (isReceiptLost) {
@@ -26,6 +26,17 @@ export function useInterruptedPhotos(): void {
           dismiss: t("common.notNow"),
         },
         () => router.navigate("/more/expenses"),
+      );
+    }
+    if (isBusinessImageLost) {
+      confirm(
+        {
+          title: t("photos.lostTitle"),
+          message: t("settings.images.lost"),
+          action: t("settings.business.title"),
+          dismiss: t("common.notNow"),
+        },
+        () => router.navigate("/more/settings/business"),
       );
     }
     if (lostJobId !== null) {

@@ -79,8 +79,8 @@ function BusinessForm({ images }: { readonly images: BrandingImages }): ReactNod
       picture={imagesField.at("paymentPicture")}
     />
   );
-  const isSealInSight = pageOptions.isSealBesideName || images.seal !== null;
-  const isPaymentCodeInSight = branding.paymentCode.scheme !== null;
+  const isSealVisible = pageOptions.isSealBesideName || images.seal !== null;
+  const isPaymentCodeVisible = branding.paymentCode.scheme !== null;
 
   return (
     <FormScreen form={form} title={t("settings.business.title")}>
@@ -97,7 +97,7 @@ function BusinessForm({ images }: { readonly images: BrandingImages }): ReactNod
       />
       <TextField content="name" field={form.at("name")} label={t("settings.business.name")} />
       <ImageField field={imagesField.at("logo")} kind="logo" />
-      {isSealInSight ? sealField : null}
+      {isSealVisible ? sealField : null}
       <ContactFields form={form} />
       <TextField
         content="code"
@@ -122,11 +122,11 @@ function BusinessForm({ images }: { readonly images: BrandingImages }): ReactNod
         hint={t("settings.business.paymentHint")}
         label={t("settings.business.paymentInstructions")}
       />
-      {isPaymentCodeInSight ? paymentCodeFields : null}
+      {isPaymentCodeVisible ? paymentCodeFields : null}
       <MoreFields isExpanded={branding.accentColor !== null} label={t("settings.business.more")}>
-        {isPaymentCodeInSight ? null : paymentCodeFields}
+        {isPaymentCodeVisible ? null : paymentCodeFields}
         <AccentColorField field={brandingField.at("accentColor")} />
-        {isSealInSight ? null : sealField}
+        {isSealVisible ? null : sealField}
         <TextField
           field={brandingField.at("taxNumberLabel")}
           label={t("settings.business.taxNumberLabel")}

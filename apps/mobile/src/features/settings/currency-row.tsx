@@ -47,7 +47,8 @@ function CurrencySheet(sheet: SettingSheetProps): ReactNode {
   });
   const followSymbol = (symbol: string): void => {
     const code = inferCurrencyCode(symbol.trim(), region);
-    if (code !== undefined) form.at("currencyCode").set(code ?? "");
+    // A symbol that is not known leaves the stored code, whatever its first letters stood for.
+    form.at("currencyCode").set((code === undefined ? currencyCode : code) ?? "");
   };
 
   const followCode = (text: string): void => {

@@ -13,7 +13,7 @@ import { useLocalizer } from "@/hooks/use-localizer";
 // A web view reloads for each new page, which is too slow for every keystroke.
 const REFRESH_DELAY_MS = 300;
 
-function useSettledValue<Value>(field: Field<Value>): Value {
+function useDebouncedValue<Value>(field: Field<Value>): Value {
   const [value, setValue] = useState(field.get);
   const { state, get } = field;
   useEffect(() => {
@@ -38,7 +38,7 @@ type LivePreviewProps<Values> = {
 /** The top of a page as the form's values would print it, and a row that opens all of it. */
 export function LivePreview<Values>({ form, render }: LivePreviewProps<Values>): ReactNode {
   const { t } = useLocalizer();
-  const printable = render(useSettledValue(form));
+  const printable = render(useDebouncedValue(form));
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

@@ -18,7 +18,7 @@ type ExtrasFieldsProps = {
   readonly jobId: string | undefined;
 };
 
-/** What the business always fills in is in sight, and the rest is one row. */
+/** The fields that the settings ask for are visible, and the others are collapsed into one row. */
 export function ExtrasFields({ form, jobId }: ExtrasFieldsProps): ReactNode {
   const { t } = useLocalizer();
   const { isWorkDateShown } = useSettings().pageOptions;

@@ -35,6 +35,7 @@ import {
   getNewInvoiceRoute,
   type NewInvoiceParams,
 } from "@/features/billing/invoices/new-invoice-route";
+import { IssuedSymbol } from "@/features/billing/issued-currency";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
@@ -167,7 +168,11 @@ export function EditInvoiceScreen(): ReactNode {
   const queryResult = useQuery(invoiceDetail, { id: useRouteId() });
   return (
     <Found backTo="/more/invoices" queryResult={queryResult}>
-      {(detail) => <StoredInvoiceEditor {...detail} />}
+      {(detail) => (
+        <IssuedSymbol letterhead={detail.letterhead}>
+          <StoredInvoiceEditor {...detail} />
+        </IssuedSymbol>
+      )}
     </Found>
   );
 }

@@ -23,6 +23,7 @@ import {
   createDocumentValues,
   isUntouched,
 } from "@/features/billing/editor/document-values";
+import { createExtrasValues } from "@/features/billing/editor/extras-values";
 import { useDocumentForm } from "@/features/billing/editor/use-document-form";
 import { DeductionSwitches } from "@/features/billing/invoices/deduction-switches";
 import { DraftDepositBanners } from "@/features/billing/invoices/draft-deposit-banners";
@@ -40,8 +41,6 @@ import { useQuery } from "@/hooks/use-query";
 import { useSettings } from "@/hooks/use-settings";
 import { useShowSaved } from "@/hooks/use-show-saved";
 import { useToday } from "@/hooks/use-today";
-
-import { createExtrasValues } from "../editor/extras-values";
 
 type InvoiceEditorProps = {
   /** Null for a new invoice. */
@@ -145,7 +144,7 @@ export function InvoiceEditor({
   const isKindShown =
     detail !== null &&
     kind !== "deposit" &&
-    (kind === "final" || canHaveFinalInvoice({ quote: detail.quote, invoices: otherInvoices }));
+    (kind === "final" || canHaveFinalInvoice({ ...detail, invoices: otherInvoices }));
   // A final invoice keeps its deductions after its job is deleted.
   const finalDeductions =
     detail === null

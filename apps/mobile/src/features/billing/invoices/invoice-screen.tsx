@@ -15,6 +15,7 @@ import { Text } from "@/components/ui/text";
 import { DocumentScreen } from "@/features/billing/document-screen";
 import { InvoiceActions } from "@/features/billing/invoices/invoice-actions";
 import { describeBalance, InvoiceBadge } from "@/features/billing/invoices/invoice-row";
+import { IssuedSymbol, useIssuedCurrency } from "@/features/billing/issued-currency";
 import {
   CreditNoteSheet,
   type ManualCreditReason,
@@ -26,8 +27,6 @@ import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
 import { useToday } from "@/hooks/use-today";
 import { matchRecordRoutes } from "@/lib/obsolete-routes";
-
-import { IssuedSymbol, useIssuedCurrency } from "../issued-currency";
 
 function InvoicePage({ detail }: { readonly detail: InvoiceDetail }): ReactNode {
   const { t } = useLocalizer();
@@ -70,11 +69,7 @@ function InvoicePage({ detail }: { readonly detail: InvoiceDetail }): ReactNode 
           ? { label: t("billing.invoices.edit"), route: `/more/invoices/${invoice.id}/edit` }
           : null
       }
-      footer={
-        <IssuedSymbol letterhead={detail.letterhead}>
-          <LedgerSection detail={detail} />
-        </IssuedSymbol>
-      }
+      footer={<LedgerSection detail={detail} />}
       job={job}
       moreActions={[
         canCredit && {
@@ -139,7 +134,11 @@ export function InvoiceScreen(): ReactNode {
   const queryResult = useQuery(invoiceDetail, { id: useRouteId() });
   return (
     <Found backTo="/more/invoices" queryResult={queryResult}>
-      {(detail) => <InvoicePage detail={detail} />}
+      {(detail) => (
+        <IssuedSymbol letterhead={detail.letterhead}>
+          <InvoicePage detail={detail} />
+        </IssuedSymbol>
+      )}
     </Found>
   );
 }

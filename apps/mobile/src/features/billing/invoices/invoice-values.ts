@@ -18,10 +18,9 @@ import {
   type DocumentValues,
   type InitialPricing,
 } from "@/features/billing/editor/document-values";
+import { createBlankExtras, type ExtrasValues } from "@/features/billing/editor/extras-values";
 import type { PickedClient } from "@/features/client-form/client-field";
 import type { PickedJob } from "@/features/job-form/job-field";
-
-import { createBlankExtras, type ExtrasValues } from "../editor/extras-values";
 
 export type InvoiceKind = "deposit" | "final" | "separate";
 

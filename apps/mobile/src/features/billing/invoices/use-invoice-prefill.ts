@@ -5,6 +5,7 @@ import * as Equal from "effect/Equal";
 import type { Field } from "@/components/form/form-state";
 import { confirm } from "@/components/ui/dialog";
 import { createPricingValues, isUntouched } from "@/features/billing/editor/document-values";
+import { createExtrasValues, type ExtrasValues } from "@/features/billing/editor/extras-values";
 import {
   createPrefill,
   getDefaultKind,
@@ -18,8 +19,6 @@ import { useDatabase } from "@/hooks/use-database";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
 import { useToday } from "@/hooks/use-today";
-
-import { createExtrasValues, type ExtrasValues } from "../editor/extras-values";
 
 type InvoicePrefiller = {
   /** Call after the job has been picked or cleared. */

@@ -18,15 +18,15 @@ import {
   type DocumentValues,
 } from "@/features/billing/editor/document-values";
 import { DraftLoader } from "@/features/billing/editor/draft-loader";
+import { createBlankExtras } from "@/features/billing/editor/extras-values";
 import { useDocumentForm } from "@/features/billing/editor/use-document-form";
+import { IssuedSymbol } from "@/features/billing/issued-currency";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
 import { useSettings } from "@/hooks/use-settings";
 import { useShowSaved } from "@/hooks/use-show-saved";
 import { useToday } from "@/hooks/use-today";
-
-import { createBlankExtras } from "../editor/extras-values";
 
 type QuoteValues = DocumentValues & { readonly validUntil: Day | null };
 
@@ -102,7 +102,11 @@ export function QuoteEditorScreen(): ReactNode {
     <Found backTo="/jobs" queryResult={queryResult}>
       {(detail) => (
         <DraftLoader id={route}>
-          {(draftJson) => <QuoteEditor detail={detail} draftJson={draftJson} route={route} />}
+          {(draftJson) => (
+            <IssuedSymbol letterhead={detail.letterhead}>
+              <QuoteEditor detail={detail} draftJson={draftJson} route={route} />
+            </IssuedSymbol>
+          )}
         </DraftLoader>
       )}
     </Found>

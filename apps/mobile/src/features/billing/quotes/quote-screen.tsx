@@ -14,6 +14,7 @@ import { Shares } from "@/components/ui/layout";
 import { Found, NotFound } from "@/components/ui/not-found";
 import { Row } from "@/components/ui/row";
 import { DocumentScreen } from "@/features/billing/document-screen";
+import { IssuedSymbol, useIssuedCurrency } from "@/features/billing/issued-currency";
 import { DepositSheet } from "@/features/billing/quotes/deposit-sheet";
 import { EarlierRevisions } from "@/features/billing/quotes/earlier-revisions";
 import { AnswerSheet, useQuoteAnswers } from "@/features/billing/quotes/quote-answer";
@@ -29,7 +30,6 @@ import { useToday } from "@/hooks/use-today";
 import { useWrite } from "@/hooks/use-write";
 import { matchQuoteRoutes } from "@/lib/obsolete-routes";
 
-import { IssuedSymbol, useIssuedCurrency } from "../issued-currency";
 import { listChosenLineIds } from "./option-switches";
 import { QuoteSigning } from "./quote-signing";
 
@@ -94,11 +94,7 @@ function QuotePage({ quote, detail }: QuotePageProps): ReactNode {
               {renderActionRow(answers.decline, "close")}
             </Rows>
           )}
-          {quote.revision > 1 ? (
-            <IssuedSymbol letterhead={detail.letterhead}>
-              <EarlierRevisions quote={quote} />
-            </IssuedSymbol>
-          ) : null}
+          {quote.revision > 1 ? <EarlierRevisions quote={quote} /> : null}
         </>
       }
       job={job}
@@ -175,7 +171,9 @@ export function QuoteScreen(): ReactNode {
     <Found backTo="/jobs" queryResult={queryResult}>
       {(detail) =>
         detail.quote ? (
-          <QuotePage detail={detail} quote={detail.quote} />
+          <IssuedSymbol letterhead={detail.letterhead}>
+            <QuotePage detail={detail} quote={detail.quote} />
+          </IssuedSymbol>
         ) : (
           <NotFound backTo="/jobs" />
         )

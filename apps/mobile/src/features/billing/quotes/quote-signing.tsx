@@ -8,12 +8,12 @@ import { createPageLocalizer } from "@panetally/services/documents/printable";
 import { createQuoteView } from "@panetally/services/documents/view";
 import { useState, type ReactNode } from "react";
 
+import { DocumentPage } from "@/features/billing/document-page";
+import { useIssuedCurrency } from "@/features/billing/issued-currency";
+import { SigningOverlay } from "@/features/billing/signing/signing-overlay";
 import { useQuery } from "@/hooks/use-query";
 import { useToday } from "@/hooks/use-today";
 
-import { DocumentPage } from "../document-page";
-import { useIssuedCurrency } from "../issued-currency";
-import { SigningOverlay } from "../signing/signing-overlay";
 import { OptionSwitches } from "./option-switches";
 
 type QuoteSigningProps = {

@@ -16,7 +16,7 @@ import { PaletteContext } from "@/theme/palette";
 import { palettes, radii } from "@/theme/tokens";
 
 const { width: BOX_WIDTH, height: BOX_HEIGHT } = SIGNATURE_BOX;
-// Ink on paper, in both themes.
+// The pad is light in both themes, like the printed page.
 const PAPER = palettes.light;
 
 const clamp = (value: number, max: number): number => Math.round(Math.min(max, Math.max(0, value)));

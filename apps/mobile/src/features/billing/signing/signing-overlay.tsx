@@ -44,7 +44,7 @@ function SigningForm({
   onClose,
   children,
 }: SigningProps): ReactNode {
-  const localizer = useLocalizer();
+  const { t } = useLocalizer();
   const form = useForm({
     initial: { name: isCompanyClient(client) ? "" : client.name, path: "" },
     schema: SignatureInput,
@@ -61,33 +61,27 @@ function SigningForm({
       <FormActions form={form} saveLabel={saveLabel} />
     </>
   );
-  // An overlay's children are mounted elsewhere in the tree, so they need the localizer again.
+
   return (
     <Overlay label={title} onDismiss={close}>
-      <LocalizerContext value={localizer}>
-        <FullScreen footer={footer} onClose={close} title={title}>
-          <KeyboardAwareScrollView
-            bottomOffset={GUTTER}
-            keyboardDismissMode="on-drag"
-            keyboardShouldPersistTaps="handled"
-          >
-            <View style={styles.content}>
-              <Text>{statement}</Text>
-              <TextField
-                content="name"
-                field={form.at("name")}
-                label={localizer.t("signing.name")}
-              />
-              {children}
-            </View>
-          </KeyboardAwareScrollView>
-        </FullScreen>
-      </LocalizerContext>
+      <FullScreen footer={footer} onClose={close} title={title}>
+        <KeyboardAwareScrollView
+          bottomOffset={GUTTER}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+        >
+          <View style={styles.content}>
+            <Text>{statement}</Text>
+            <TextField content="name" field={form.at("name")} label={t("signing.name")} />
+            {children}
+          </View>
+        </KeyboardAwareScrollView>
+      </FullScreen>
     </Overlay>
   );
 }
 
-/** The screen that is handed to the client. `localizer` speaks their language. */
+/** The screen that is handed to the client. `localizer` is for their language. */
 export function SigningOverlay({
   localizer,
   ...props

@@ -2,7 +2,7 @@ import { documentNumber } from "@panetally/contracts/billing/numbering";
 import { getCountry, getLocalized } from "@panetally/i18n/countries";
 import { describeTax } from "@panetally/i18n/tax-text";
 import { getTitle } from "@panetally/services/documents/page-setup";
-import { applyCountry, toSuggestedTax } from "@panetally/services/settings/country-defaults";
+import { applyCountry, listSuggestedTaxes } from "@panetally/services/settings/country-defaults";
 import type { ReactNode } from "react";
 
 import type { Field } from "@/components/form/form-state";
@@ -27,7 +27,7 @@ function TaxFields({ form }: CountryFieldsProps): ReactNode {
   const { t, numbers } = localizer;
   const taxField = form.at("tax");
   const partCount = usePicked(taxField, ({ length }) => length);
-  const suggestions = (getCountry(useValue(form.at("region"))).taxes ?? []).map(toSuggestedTax);
+  const suggestions = listSuggestedTaxes(useValue(form.at("region")));
   return (
     <>
       {suggestions.length > 1 ? (

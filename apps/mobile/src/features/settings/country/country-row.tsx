@@ -4,10 +4,10 @@ import type { ReactNode } from "react";
 import { FormSheet } from "@/components/form/form-sheet";
 import { dotted } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
+import { SettingRow, type SettingSheetProps } from "@/features/settings/setting-row";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
 
-import { SettingRow, type SettingSheetProps } from "../setting-row";
 import { CountryFields } from "./country-fields";
 import { useCountryForm } from "./use-country-form";
 

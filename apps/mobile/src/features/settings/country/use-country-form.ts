@@ -1,17 +1,15 @@
 import { CountryInput } from "@panetally/contracts/settings/inputs";
 import type { Settings } from "@panetally/contracts/settings/records";
-import { sumTaxPercents } from "@panetally/contracts/tax/rates";
+import { createUnnamedTax, sumTaxPercents } from "@panetally/contracts/tax/rates";
 import type { Tax } from "@panetally/contracts/tax/records";
-import { getCountry } from "@panetally/i18n/countries";
 import type { NumberFields } from "@panetally/i18n/number-fields";
-import { applyCountry, toSuggestedTax } from "@panetally/services/settings/country-defaults";
+import { applyCountry, listSuggestedTaxes } from "@panetally/services/settings/country-defaults";
 import { confirmCountry } from "@panetally/services/settings/update-country";
 
 import { useForm, type Form } from "@/components/form/use-form";
+import { useCurrencyQuestions } from "@/features/settings/use-currency-questions";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
-
-import { useCurrencyQuestions } from "../use-currency-questions";
 
 export type CountryValues = {
   readonly region: string | null;
@@ -27,8 +25,7 @@ export const createTaxValues = (tax: Tax, numbers: NumberFields): CountryValues[
   }));
 
 export function getSuggestedTax(region: string | null): Tax {
-  const [suggestion] = getCountry(region).taxes ?? [];
-  return suggestion === undefined ? [{ name: null, percent: 0 }] : toSuggestedTax(suggestion);
+  return listSuggestedTaxes(region)[0] ?? createUnnamedTax(0);
 }
 
 /** The business's default tax if it has one, under the country's name if it has no name. */
@@ -36,9 +33,7 @@ function getInitialTax({ region, defaultTaxPercent, defaultTaxParts, business }:
   const suggested = getSuggestedTax(region);
   if (defaultTaxPercent === 0) return suggested;
   if (defaultTaxParts !== null) return defaultTaxParts;
-  const match = getCountry(region)
-    .taxes?.map(toSuggestedTax)
-    .find((tax) => sumTaxPercents(tax) === defaultTaxPercent);
+  const match = listSuggestedTaxes(region).find((tax) => sumTaxPercents(tax) === defaultTaxPercent);
   return (
     match ?? [
       {

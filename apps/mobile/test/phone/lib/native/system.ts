@@ -64,6 +64,10 @@ export function systemStandIn() {
         setColorScheme: (forced: string) => changeLook({ forced }),
       },
       ImageLoader: { getSizeWithHeaders: resolves({ width: 1200, height: 1600 }) },
+      RNCWebViewModule: {
+        isFileUploadSupported: resolves(true),
+        shouldStartLoadWithLockIdentifier() {},
+      },
       KeyboardController: {
         ...EMITTER,
         getConstants: () => ({ keyboardBorderRadius: 0 }),

@@ -17,6 +17,12 @@ export const toLabelledValues = (
   items: ReadonlyArray<{ readonly label: string; readonly value: string | null }>,
 ): ReadonlyArray<LabelledValue> => items.map(({ label, value }) => ({ label, value: value ?? "" }));
 
+/** Call before a save: a row that was added and left empty is not worth an error. */
+export function removeBlankRows(field: Field<ReadonlyArray<LabelledValue>>): void {
+  const filledRows = field.get().filter(({ label, value }) => (label + value).trim() !== "");
+  if (filledRows.length < field.get().length) field.set(filledRows);
+}
+
 type LabelledValueRowProps = {
   readonly field: Field<LabelledValue>;
   readonly onRemove: () => void;
@@ -25,7 +31,7 @@ type LabelledValueRowProps = {
 function LabelledValueRow({ field, onRemove }: LabelledValueRowProps): ReactNode {
   const { t } = useLocalizer();
   const label = useValue(field.at("label"));
-  const [isEditingLabel, setIsEditingLabel] = useState(label === "");
+  const [isEditingLabel, setIsEditingLabel] = useState(false);
   if (!isEditingLabel && label !== "") {
     const editButton = (
       <View style={styles.editButton}>
@@ -64,18 +70,12 @@ type LabelledValuesProps = { readonly field: Field<ReadonlyArray<LabelledValue>>
 /** Fields whose labels the user writes. */
 export function LabelledValueFields({ field }: LabelledValuesProps): ReactNode {
   const count = usePicked(field, ({ length }) => length);
-  // A removal shifts the rows, so each must forget whether its label was open.
-  const [removalCount, setRemovalCount] = useState(0);
+
   const removeRow = (index: number): void => {
     field.set(field.get().filter((_, otherIndex) => otherIndex !== index));
-    setRemovalCount(removalCount + 1);
   };
   return Array.from({ length: count }, (_, index) => (
-    <LabelledValueRow
-      field={field.at(index)}
-      key={`${removalCount} ${index}`}
-      onRemove={() => removeRow(index)}
-    />
+    <LabelledValueRow field={field.at(index)} key={index} onRemove={() => removeRow(index)} />
   ));
 }
 

@@ -9,7 +9,11 @@ import type { ReactNode } from "react";
 
 import { ContactFields, contactValues } from "@/components/form/contact-fields";
 import { FormScreen } from "@/components/form/form-screen";
-import { AddLabelledValue, LabelledValueFields } from "@/components/form/labelled-value-fields";
+import {
+  AddLabelledValue,
+  LabelledValueFields,
+  removeBlankRows,
+} from "@/components/form/labelled-value-fields";
 import { MoreFields } from "@/components/form/more-fields";
 import { TextField } from "@/components/form/text-field";
 import { useValue } from "@/components/form/use-field";
@@ -82,8 +86,13 @@ function BusinessForm({ images }: { readonly images: BrandingImages }): ReactNod
   const isSealVisible = pageOptions.isSealBesideName || images.seal !== null;
   const isPaymentCodeVisible = branding.paymentCode.scheme !== null;
 
+  const submit = (): void => {
+    removeBlankRows(brandingField.at("registrations"));
+    form.submit();
+  };
+
   return (
-    <FormScreen form={form} title={t("settings.business.title")}>
+    <FormScreen form={{ ...form, submit }} title={t("settings.business.title")}>
       <LivePreview
         form={form}
         render={(values) =>

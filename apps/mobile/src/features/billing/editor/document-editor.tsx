@@ -5,6 +5,7 @@ import { useState, type ReactNode } from "react";
 import { DayField } from "@/components/form/day-field";
 import { FormScreen } from "@/components/form/form-screen";
 import type { Field } from "@/components/form/form-state";
+import { removeBlankRows } from "@/components/form/labelled-value-fields";
 import { SwitchField } from "@/components/form/switch-field";
 import { TextField } from "@/components/form/text-field";
 import { Card, Section } from "@/components/ui/card";
@@ -58,6 +59,7 @@ export function DocumentEditor({
   const submit = (): void => {
     const written = lines.get().filter((line) => !isUntouched(line));
     if (written.length > 0) lines.set(written);
+    removeBlankRows(form.at("extraFields"));
     form.submit();
   };
 

@@ -8,6 +8,7 @@ import type {
 } from "@panetally/contracts/errors";
 import type { JobId } from "@panetally/contracts/ids";
 import type { BillingState } from "@panetally/contracts/jobs/billing-state";
+import type { Settings } from "@panetally/contracts/settings/records";
 import * as Context from "effect/Context";
 import type * as Effect from "effect/Effect";
 
@@ -51,6 +52,8 @@ export type RecordOperations = {
   ) => Effect.Effect<void, StorageFailed | ClientInUse>;
   /** Updates only these two fields. A `save` would rewrite the job in every index. */
   readonly setBillingState: (id: JobId, state: BillingState) => Effect.Effect<void, StorageFailed>;
+  /** Updates only the settings that giving a number changes. A `save` would rewrite the terms and the titles too. */
+  readonly setSequences: (settings: Settings) => Effect.Effect<void, StorageFailed | OverLimit>;
   /**
    * Updates the status of the matching invoices without loading them, and returns their count.
    * No derived column depends on these two statuses.

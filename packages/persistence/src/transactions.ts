@@ -58,6 +58,8 @@ function createTransaction(operations: RecordOperations, frame: Frame): Transact
       Effect.andThen(markChanged(entity), operations.delete(entity, match)),
     setBillingState: (id, state) =>
       Effect.andThen(markChanged("job"), operations.setBillingState(id, state)),
+    setSequences: (settings) =>
+      Effect.andThen(markChanged("settings"), operations.setSequences(settings)),
     setUnpaidStatus: (match, status) =>
       Effect.tap(operations.setUnpaidStatus(match, status), (updatedCount) =>
         updatedCount === 0 ? Effect.void : markChanged("invoice"),

@@ -105,6 +105,9 @@ const requireUnusedClients = Effect.fnUntraced(function* (db: Sql, match: object
   if ((yield* attempt(() => query.all(values))).length > 0) yield* new ClientInUse();
 });
 
+const UPDATE_SEQUENCES =
+  "UPDATE settings SET next_quote_seq = ?, next_invoice_seq = ?, next_credit_note_seq = ?, highest_seq = ?, skipped_seq = ?";
+
 export const createSqliteOperations = (
   db: Sql,
   connection: Connection,
@@ -152,6 +155,20 @@ export const createSqliteOperations = (
       await statement.run({ id });
       summaries.markStale([id]);
     }),
+  setSequences: (settings) =>
+    Effect.andThen(
+      requireStorable("settings", [settings]),
+      attempt(() =>
+        connection.run(UPDATE_SEQUENCES, [
+          settings.nextQuoteSeq,
+          settings.nextInvoiceSeq,
+          settings.nextCreditNoteSeq,
+          JSON.stringify(settings.highestSeq),
+          JSON.stringify(settings.skippedSeq),
+        ]),
+      ),
+    ),
+
   setUnpaidStatus: (match, status) =>
     attempt(async () => {
       const { createCondition, values } = parseMatch(match);

@@ -80,6 +80,12 @@ export const memoryRepository = () => {
         const job = { ...table("job").get(id)!, isNoCharge, needsInvoice };
         tables.set("job", new Map(table("job")).set(id, job));
       }),
+    setSequences: (settings) =>
+      Effect.andThen(
+        requireStorable("settings", [settings]),
+        Effect.sync(() => void tables.set("settings", new Map([[settings.id, settings]]))),
+      ),
+
     setUnpaidStatus: (match, status) =>
       Effect.sync(() => {
         const matched = all("invoice").filter((invoice) => matches(invoice, match));

@@ -26,6 +26,6 @@ export const takeNumber = (transaction: Transaction, kind: DocumentKind): Action
     while ((yield* listHolders(sequence)).length > 0) {
       sequence = findFreeSequence(usedRanges, prefix, sequence + 1);
     }
-    yield* transaction.save("settings", [recordGivenNumber(settings, prefix, sequence)]);
+    yield* transaction.setSequences(recordGivenNumber(settings, prefix, sequence));
     return documentNumber(prefix, sequence);
   });

@@ -33,7 +33,7 @@ function project({ watchPlugins: _, ...preset }) {
 module.exports = {
   projects: [getIOSPreset(), getAndroidPreset()].map(project),
   // The first launch compiles the whole app.
-  testTimeout: 10 * 60_000,
+  testTimeout: 20 * 60_000,
   // Each launch loads the app afresh, and Jest lets little of it go.
   workerIdleMemoryLimit: "1GB",
 };

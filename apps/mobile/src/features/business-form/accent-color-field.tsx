@@ -12,6 +12,7 @@ import { minimum, radii } from "@/theme/tokens";
 
 import { toAccentColor } from "./branding-values";
 
+// These are stored and printed on white paper, so they do not follow the theme.
 const SWATCHES = [
   ["blue", "#1d4ed8"],
   ["teal", "#0f766e"],

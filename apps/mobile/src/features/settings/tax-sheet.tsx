@@ -6,18 +6,18 @@ import { deleteNamedTax, saveNamedTax } from "@panetally/services/settings/named
 import type { ReactNode } from "react";
 
 import { FormSheet } from "@/components/form/form-sheet";
-import { NumberField } from "@/components/form/number-field";
 import { SwitchField } from "@/components/form/switch-field";
-import { TextField } from "@/components/form/text-field";
 import { useValue } from "@/components/form/use-field";
 import { useForm } from "@/components/form/use-form";
 import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { confirm } from "@/components/ui/dialog";
-import { Inline, Shares } from "@/components/ui/layout";
+import { Inline } from "@/components/ui/layout";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
 import { useWrite } from "@/hooks/use-write";
+
+import { TaxPartFields } from "./tax-part-fields";
 
 const BLANK_PART = { name: "", percent: "" };
 
@@ -84,18 +84,7 @@ export function TaxSheet({ index, onClose }: TaxSheetProps): ReactNode {
       title={t(index === null ? "settings.taxes.add" : "settings.taxes.edit")}
     >
       {parts.map((_, partIndex) => (
-        <Shares key={partIndex}>
-          <TextField
-            content="code"
-            field={partsField.at(partIndex).at("name")}
-            label={t("settings.business.taxName")}
-          />
-          <NumberField
-            field={partsField.at(partIndex).at("percent")}
-            kind="percent"
-            label={t("billing.editor.taxPercent")}
-          />
-        </Shares>
+        <TaxPartFields field={partsField.at(partIndex)} key={partIndex} />
       ))}
       <Inline>
         {parts.length < MAX_TAX_PARTS ? (

@@ -6,14 +6,13 @@ import { applyCountry, listSuggestedTaxes } from "@panetally/services/settings/c
 import type { ReactNode } from "react";
 
 import type { Field } from "@/components/form/form-state";
-import { NumberField } from "@/components/form/number-field";
 import { SwitchField } from "@/components/form/switch-field";
-import { TextField } from "@/components/form/text-field";
 import { usePicked, useValue } from "@/components/form/use-field";
 import { Chip } from "@/components/ui/chip";
-import { Inline, Shares } from "@/components/ui/layout";
+import { Inline } from "@/components/ui/layout";
 import { dotted } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
+import { TaxPartFields } from "@/features/settings/tax-part-fields";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
 
@@ -43,18 +42,7 @@ function TaxFields({ form }: CountryFieldsProps): ReactNode {
         </Inline>
       ) : null}
       {Array.from({ length: partCount }, (_, index) => (
-        <Shares key={index} least={112}>
-          <TextField
-            content="code"
-            field={taxField.at(index).at("name")}
-            label={t("settings.business.taxName")}
-          />
-          <NumberField
-            field={taxField.at(index).at("percent")}
-            kind="percent"
-            label={t("billing.editor.taxPercent")}
-          />
-        </Shares>
+        <TaxPartFields field={taxField.at(index)} key={index} />
       ))}
       <Text tone="neutral" variant="caption">
         {t("settings.country.checkRate")}

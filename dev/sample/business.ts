@@ -85,6 +85,8 @@ export const sampleBusiness = ({
     ...stock,
     ...sampleExpenses(chance, works, stock.stockAdjustment),
     ...createSampleDocuments({ chance, settings, today, letterheadId: letterhead.id }, works),
+    product: [],
+    opening: [],
     visit: createSampleVisits(chance, works, today),
   };
   const documentNumbers = [...lists.invoice, ...lists.quote, ...lists.creditNote].map(

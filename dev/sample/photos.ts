@@ -31,7 +31,7 @@ export const samplePhotos = (chance: Chance, works: ReadonlyArray<Work>): Readon
     ])
     .map((photo) => {
       const id = chance.id<JobPhotoId>();
-      return { id, fileName: `${id}.png`, ...photo };
+      return { id, openingId: null, fileName: `${id}.png`, ...photo };
     });
 
 /** A brick wall with an opening, which is bare or glazed. */

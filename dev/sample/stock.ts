@@ -98,6 +98,7 @@ export const sampleStock = (
         unitCostAtUse: nth(material, index).unitCost,
         note: null,
         usedAt,
+        needChecksum: null,
       });
     }
   }

@@ -2,7 +2,7 @@ import type { Line } from "@panetally/contracts/billing/records";
 import type { JobType } from "@panetally/contracts/jobs/records";
 import { THOUSANDTHS, type Money, type Quantity } from "@panetally/contracts/numbers";
 import { SIDE_SCALE, type Sizes } from "@panetally/contracts/stock/records";
-import { quantityFromSizes } from "@panetally/contracts/stock/sizes";
+import { calculateQuantity } from "@panetally/contracts/stock/sizes";
 
 import type { Chance } from "./chance";
 
@@ -97,7 +97,7 @@ export const counted = (count: number): Measured => ({
 const measured = (unit: string, millimetres: ReadonlyArray<number>, pieces: number): Measured => {
   const sides = millimetres.map((side) => side * SIDE_SCALE);
   const sizes: Sizes = { measure: "mm", rows: [{ sides, pieces }] };
-  return { quantity: quantityFromSizes(sizes, unit) ?? 0, sizes };
+  return { quantity: calculateQuantity(sizes, unit) ?? 0, sizes };
 };
 
 export const surveyOf = (chance: Chance, type: JobType, panes: number): Survey => {

@@ -12,8 +12,10 @@ import { Expense, ExpenseCategory } from "./expenses/records";
 import { getFieldTypes, listLeafFields, type FieldTypes, type LeafField } from "./field-types";
 import { Job } from "./jobs/records";
 import { MAX_MONEY } from "./numbers";
+import { Opening } from "./openings/records";
 import { CreditNote, Payment } from "./payments/records";
 import { JobPhoto } from "./photos/records";
+import { Product } from "./products/records";
 import { DeviceState, MAX_SEQUENCE, Settings } from "./settings/records";
 import { Material, MaterialUsage, StockAdjustment } from "./stock/records";
 import { calculateStockValue, calculateUsageCost } from "./stock/value";
@@ -66,7 +68,7 @@ const LIST_DEFINITIONS = {
   client: defineListEntity(Client, { listKey: "clients" }),
   job: defineListEntity(Job, { listKey: "jobs" }),
   visit: defineListEntity(Visit, { listKey: "visits" }),
-  jobPhoto: defineListEntity(JobPhoto, { listKey: "jobPhotos", uniqueFields: ["fileName"] }),
+
   material: defineListEntity(Material, {
     listKey: "materials",
     isWithinLimits: (material) => calculateStockValue(material) <= MAX_MONEY,
@@ -76,6 +78,9 @@ const LIST_DEFINITIONS = {
     isWithinLimits: (usage) => calculateUsageCost(usage) <= MAX_MONEY,
   }),
   stockAdjustment: defineListEntity(StockAdjustment, { listKey: "stockAdjustments" }),
+  product: defineListEntity(Product, { listKey: "products" }),
+  opening: defineListEntity(Opening, { listKey: "openings" }),
+  jobPhoto: defineListEntity(JobPhoto, { listKey: "jobPhotos", uniqueFields: ["fileName"] }),
   expenseCategory: defineListEntity(ExpenseCategory, { listKey: "expenseCategories" }),
   expense: defineListEntity(Expense, { listKey: "expenses", uniqueFields: ["receiptFileName"] }),
   image: defineListEntity(Image, { listKey: "images" }),

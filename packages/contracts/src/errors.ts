@@ -7,6 +7,8 @@ import type { Entity } from "./entities";
 import { isCorruptionError, isDiskFullError } from "./error-causes";
 import type { ImportFileError } from "./imports/errors";
 import type { Money, Quantity } from "./numbers";
+import type { Piece } from "./openings/pieces";
+import type { Material } from "./stock/records";
 import type { ValidationIssue } from "./validation";
 
 export class InvalidInput extends Data.TaggedError("InvalidInput")<{
@@ -94,6 +96,27 @@ export class NotEnoughStock extends Data.TaggedError("NotEnoughStock")<{
 
 export class MaterialInUse extends Data.TaggedError("MaterialInUse") {}
 
+/** `productName` is that of a product whose recipe has the material. */
+export class MaterialInRecipeError extends Data.TaggedError("MaterialInRecipeError")<{
+  readonly productName: string;
+}> {}
+
+export class OpeningLimitError extends Data.TaggedError("OpeningLimitError")<{
+  readonly limit: number;
+}> {}
+
+/** A recipe gives `piece` a side of 0 or less. */
+export class InvalidCutError extends Data.TaggedError("InvalidCutError")<{
+  readonly piece: Piece;
+  readonly materialName: string;
+}> {}
+
+/** A job needs `shortage` more of `material` than is in stock. */
+export class ShortageError extends Data.TaggedError("ShortageError")<{
+  readonly material: Material;
+  readonly shortage: Quantity;
+}> {}
+
 export class MaterialArchived extends Data.TaggedError("MaterialArchived") {}
 
 export class CategoryInUse extends Data.TaggedError("CategoryInUse") {}
@@ -124,6 +147,10 @@ export type Failure =
   | DecimalsChangeError
   | NotEnoughStock
   | MaterialInUse
+  | MaterialInRecipeError
+  | OpeningLimitError
+  | InvalidCutError
+  | ShortageError
   | MaterialArchived
   | CategoryInUse
   | ExportTooLargeError

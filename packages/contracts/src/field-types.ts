@@ -1,5 +1,5 @@
 import { isObject } from "effect/Predicate";
-import type { AST } from "effect/SchemaAST";
+import { isOptional, type AST } from "effect/SchemaAST";
 
 import { getFieldKind, type FieldKind } from "./field-kinds";
 
@@ -12,7 +12,12 @@ type FieldShape =
   | { readonly kind: "struct"; readonly fields: FieldTypes };
 
 /** A schema reduced to its structure and its field kinds. */
-export type FieldType = FieldShape & { readonly ast: AST; readonly isNullable: boolean };
+export type FieldType = FieldShape & {
+  readonly ast: AST;
+  readonly isNullable: boolean;
+  /** Whether the key may be absent. */
+  readonly isOptional: boolean;
+};
 export type FieldTypes = Readonly<Record<string, FieldType>>;
 
 function getFieldShape(ast: AST, path: string): FieldShape {
@@ -34,7 +39,7 @@ export function getFieldType(ast: AST, path: string): FieldType {
   const isNullable =
     ast._tag === "Union" && ast.types.length === 2 && ast.types[1]?._tag === "Null";
   const valueAst = (isNullable && ast.types[0]) || ast;
-  return { ...getFieldShape(valueAst, path), ast, isNullable };
+  return { ...getFieldShape(valueAst, path), ast, isNullable, isOptional: isOptional(ast) };
 }
 
 /** `getFieldType` for each field of the struct `ast`. */

@@ -64,3 +64,9 @@ export const ImageId = createIdSchema("image").pipe(Schema.brand("ImageId"));
 export type ImageId = typeof ImageId.Type;
 export const LetterheadId = createIdSchema("letterhead").pipe(Schema.brand("LetterheadId"));
 export type LetterheadId = typeof LetterheadId.Type;
+
+export const ProductId = createIdSchema("product").pipe(Schema.brand("ProductId"));
+export type ProductId = typeof ProductId.Type;
+
+export const OpeningId = createIdSchema("opening").pipe(Schema.brand("OpeningId"));
+export type OpeningId = typeof OpeningId.Type;

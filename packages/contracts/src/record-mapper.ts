@@ -41,13 +41,16 @@ function createFieldMapper(type: FieldType, selectMapper: MapperSelector): Field
   }
 }
 
-/** The mapped record has exactly `fields`, at every depth. An absent field becomes null. */
+/** The mapped record has exactly `fields`, at every depth. An absent field becomes null, unless it is optional. */
 export function createRecordMapper(fields: FieldTypes, selectMapper: MapperSelector): RecordMapper {
   const fieldMappers = Object.entries(fields).map(([name, type]) => ({
     name,
+    isOptional: type.isOptional,
     mapField: createFieldMapper(type, selectMapper),
   }));
-  const emptyRecord = Object.fromEntries(fieldMappers.map(({ name }) => [name, null]));
+  const emptyRecord = Object.fromEntries(
+    fieldMappers.filter(({ isOptional }) => !isOptional).map(({ name }) => [name, null]),
+  );
   return (record) => {
     const mapped: Record<string, unknown> = { ...emptyRecord };
     fieldMappers.forEach(({ name, mapField }) => {

@@ -1,5 +1,5 @@
 import { isObject } from "effect/Predicate";
-import type { AST } from "effect/SchemaAST";
+import { isOptional, type AST } from "effect/SchemaAST";
 
 type Guard = (value: unknown) => boolean;
 
@@ -43,8 +43,13 @@ function createStructureGuard(ast: AST): Guard {
       const fields = ast.propertySignatures.map(({ name, type }) => ({
         name,
         guard: createSchemaGuard(type),
+        mayBeAbsent: isOptional(type),
       }));
-      return (value) => isObject(value) && fields.every(({ name, guard }) => guard(value[name]));
+      return (value) =>
+        isObject(value) &&
+        fields.every(
+          ({ name, guard, mayBeAbsent }) => (mayBeAbsent && !(name in value)) || guard(value[name]),
+        );
     }
     default:
       return rejectValue;

@@ -38,6 +38,8 @@ const ISSUE_CODES = [
   "notACurrencyCode",
   "notSigned",
   "numberTooLong",
+  "notWhole",
+  "notCuttable",
 ] as const;
 export type IssueCode = (typeof ISSUE_CODES)[number];
 

@@ -2,6 +2,7 @@ import type { Failure } from "@panetally/contracts/errors";
 
 import { describeBackupFailure, formatRecordLabel } from "./backup-failure-text";
 import type { Localizer } from "./localizer";
+import { describeInvalidCut } from "./opening-text";
 
 export function describeFailure(failure: Failure, localizer: Localizer): string {
   const { t, format } = localizer;
@@ -54,6 +55,17 @@ export function describeFailure(failure: Failure, localizer: Localizer): string 
       });
     case "MaterialInUse":
       return t("errors.materialInUse");
+    case "MaterialInRecipeError":
+      return t("survey.errors.materialInRecipe", { product: failure.productName });
+    case "OpeningLimitError":
+      return t("survey.errors.openingLimit", { limit: format.count(failure.limit) });
+    case "InvalidCutError":
+      return describeInvalidCut(failure.piece, failure.materialName, localizer);
+    case "ShortageError":
+      return t("survey.errors.shortage", {
+        name: failure.material.name,
+        short: format.quantityOf(failure.shortage, failure.material.unit),
+      });
     case "MaterialArchived":
       return t("errors.materialArchived");
     case "CategoryInUse":

@@ -16,7 +16,11 @@ export type Formats = NumberFormats &
   DateFormats & {
     readonly unit: (unit: string) => string;
     readonly quantityOf: (thousandths: Quantity, unit: string | null) => string;
-    readonly sizeRow: (row: SizeRow, measure: Measure) => string;
+    /** Without its measure: "47 1/2". */
+    readonly side: (side: number, measure: Measure) => string;
+    /** "1200 × 900 mm" */
+    readonly sides: (sides: ReadonlyArray<number>, measure: Measure) => string;
+    readonly sizeRow: (row: Pick<SizeRow, "sides" | "pieces">, measure: Measure) => string;
     readonly list: (items: ReadonlyArray<string>) => string;
   };
 
@@ -30,6 +34,9 @@ type FormatSources = {
 
 const isBuiltIn = (unit: string): unit is BuiltInUnit =>
   BUILT_IN_UNITS.some((builtIn) => builtIn === unit);
+
+const joinSides = (sides: ReadonlyArray<number>, measure: Measure, { decimalMark }: Notation) =>
+  sides.map((side) => writeSide(side, measure, decimalMark)).join(" × ");
 
 export const createFormats = ({
   language,
@@ -50,9 +57,15 @@ export const createFormats = ({
     // A line never ends between a number and its unit.
     return text.replace(" ", "\u00A0");
   },
+  side: (side, measure) => writeSide(side, measure, notation.decimalMark),
+  sides: (sides, measure) =>
+    t("units.typedUnit", {
+      quantity: joinSides(sides, measure, notation),
+      unit: t(`units.measure.${measure}`),
+    }),
   sizeRow: ({ sides, pieces }, measure) =>
     t("units.sizeRow", {
-      sides: sides.map((side) => writeSide(side, measure, notation.decimalMark)).join(" × "),
+      sides: joinSides(sides, measure, notation),
       measure: t(`units.measure.${measure}`),
       pieces: numeric.count(pieces),
     }),

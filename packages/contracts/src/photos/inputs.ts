@@ -8,6 +8,7 @@ export const PhotoInput = Schema.Struct({
   /** Makes the call idempotent: if a photo with this id exists, no other is added. */
   id: Schema.optionalKey(JobPhotoId),
   jobId: JobId,
+  openingId: Schema.optionalKey(JobPhoto.fields.openingId),
   jpeg: Schema.Uint8Array,
   /** A missing or future value is replaced by the current time. */
   takenAt: Schema.optionalKey(Schema.NullOr(Timestamp)),

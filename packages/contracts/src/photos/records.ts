@@ -2,7 +2,7 @@ import * as Schema from "effect/Schema";
 
 import { Timestamp } from "../day-schemas";
 import { withKind } from "../field-kinds";
-import { JobId, JobPhotoId } from "../ids";
+import { JobId, JobPhotoId, OpeningId } from "../ids";
 import { Note } from "../text";
 import { rule } from "../validation";
 
@@ -14,6 +14,7 @@ export const FileName = withKind(Schema.String, { kind: "file" }).check(
 export const JobPhoto = Schema.Struct({
   id: JobPhotoId,
   jobId: JobId,
+  openingId: Schema.NullOr(OpeningId),
   fileName: FileName,
   caption: Note,
   takenAt: Timestamp,

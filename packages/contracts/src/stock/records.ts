@@ -4,7 +4,8 @@ import { Timestamp } from "../day-schemas";
 import { withKind } from "../field-kinds";
 import { JobId, MaterialId, MaterialUsageId, StockAdjustmentId } from "../ids";
 import { Money, PositiveQuantity, Quantity, SignedQuantity, wholeNumber } from "../number-schemas";
-import { Note, requiredText, Supplier } from "../text";
+import { OPENING_STYLES } from "../openings/styles";
+import { Note, requiredText, Supplier, Text } from "../text";
 import { rule } from "../validation";
 
 export const MATERIAL_UNITS = [
@@ -34,7 +35,8 @@ export type Measure = typeof Measure.Type;
 
 /** A side is in millionths of its measure, which holds 64ths of an inch exactly. */
 export const SIDE_SCALE = 1_000_000;
-export const MAX_SIZE_ROWS = 100;
+export const MAX_SIZE_ROWS = 500;
+export const MAX_LABEL_LENGTH = 60;
 const MAX_SIDE = 1_000_000;
 
 export const Side = withKind(Schema.Number, { kind: "quantity", scale: SIDE_SCALE }).check(
@@ -43,12 +45,33 @@ export const Side = withKind(Schema.Number, { kind: "quantity", scale: SIDE_SCAL
   rule("atMost", (side) => side <= MAX_SIDE * SIDE_SCALE, { limit: MAX_SIDE }),
 );
 
+const Checksum = wholeNumber(0, 2 ** 32 - 1);
+
+/** An opening as it was when its size was copied. `id` is no reference, since the opening may be deleted. */
+export const OpeningVersion = Schema.Struct({ id: Text, checksum: Checksum });
+export type OpeningVersion = typeof OpeningVersion.Type;
+
 /** Width and height for an area, or one length. */
 export const SizeRow = Schema.Struct({
   sides: Schema.Array(Side).check(rule("invalid", ({ length }) => length === 1 || length === 2)),
   pieces: wholeNumber(1, 100_000),
+  label: Schema.optionalKey(requiredText(MAX_LABEL_LENGTH)),
+  /** A row with a style is drawn. */
+  style: Schema.optionalKey(Schema.Literals(OPENING_STYLES)),
+  opening: Schema.optionalKey(OpeningVersion),
 });
 export type SizeRow = typeof SizeRow.Type;
+
+/** How a measured size becomes the size that is charged. */
+export const Charging = Schema.Struct({
+  /** Of `step`, and of a product's allowances. */
+  measure: Measure,
+  /** Each side is taken up to a multiple of it. */
+  step: Schema.NullOr(Side),
+  /** For each piece, in the unit of the price. */
+  minimum: Quantity,
+});
+export type Charging = typeof Charging.Type;
 
 export const Sizes = Schema.Struct({
   measure: Measure,
@@ -56,6 +79,9 @@ export const Sizes = Schema.Struct({
     rule("required", (rows) => rows.length > 0),
     rule("tooMany", (rows) => rows.length <= MAX_SIZE_ROWS, { limit: MAX_SIZE_ROWS }),
   ),
+  charging: Schema.optionalKey(Charging),
+  /** The product of the rows' openings. It is no reference, since the product may be deleted. */
+  productId: Schema.optionalKey(Text),
 });
 export type Sizes = typeof Sizes.Type;
 
@@ -81,6 +107,8 @@ export const MaterialUsage = Schema.Struct({
   unitCostAtUse: Money,
   note: Note,
   sizes: Schema.NullOr(Sizes),
+  /** Set if the usage was logged from the job's needs: that of the material's need at the time. */
+  needChecksum: Schema.NullOr(Checksum),
   usedAt: Timestamp,
 });
 export type MaterialUsage = typeof MaterialUsage.Type;

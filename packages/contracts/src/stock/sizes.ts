@@ -1,77 +1,106 @@
-import * as Schema from "effect/Schema";
-
 import { divideHalfUp, THOUSANDTHS, type Quantity } from "../numbers";
-import type { IssueCode, InputSchema } from "../validation";
-import { SIDE_SCALE, Sizes, type Measure } from "./records";
+import { FOOT, fromBaseLength, METRE, toBaseLength } from "./lengths";
+import { SIDE_SCALE, type Charging, type Measure, type SizeRow, type Sizes } from "./records";
 
-// Lengths are in tenths of a millimetre, in which an inch and a foot are both whole.
-const MEASURE_LENGTHS: Readonly<Record<Measure, bigint>> = { mm: 10n, cm: 100n, in: 254n };
-const METRE = 10_000n;
-const FOOT = 3048n;
+/** `extent` is one unit as a base length, or its square for an area. */
+type UnitGeometry = { readonly sideCount: 0 | 1 | 2; readonly extent: bigint };
 
-const MEASURED_UNITS = new Map<string | null, { readonly sides: 1 | 2; readonly length: bigint }>([
-  ["m2", { sides: 2, length: METRE }],
-  ["ft2", { sides: 2, length: FOOT }],
-  ["m", { sides: 1, length: METRE }],
-  ["ft", { sides: 1, length: FOOT }],
+const MEASURED_UNITS = new Map<string | null, UnitGeometry>([
+  ["m2", { sideCount: 2, extent: METRE * METRE }],
+  ["ft2", { sideCount: 2, extent: FOOT * FOOT }],
+  ["m", { sideCount: 1, extent: METRE }],
+  ["ft", { sideCount: 1, extent: FOOT }],
 ]);
+
+const getUnitGeometry = (unit: string | null): UnitGeometry =>
+  MEASURED_UNITS.get(unit) ?? { sideCount: 0, extent: 1n };
 
 /** Two for an area, one for a length, and null for a unit that is not measured. */
 export const getSideCount = (unit: string | null): 1 | 2 | null =>
-  MEASURED_UNITS.get(unit)?.sides ?? null;
+  getUnitGeometry(unit).sideCount || null;
 
-/** The rows summed exactly and rounded once, or null where they do not fit the unit. */
-export const quantityFromSizes = (
-  { measure, rows }: Sizes,
+/** A row that carries its own measure. */
+export type MeasuredRow = Pick<SizeRow, "sides" | "pieces"> & { readonly measure: Measure };
+
+/** The base lengths of the sides that `unit` counts, each taken up to the step. */
+function listChargedLengths(
+  { sides, measure }: MeasuredRow,
   unit: string | null,
-): Quantity | null => {
-  const target = MEASURED_UNITS.get(unit);
-  if (target === undefined || rows.some(({ sides }) => sides.length !== target.sides)) return null;
-
-  const extents = rows.map(({ sides, pieces }) =>
-    sides.reduce((size, side) => size * BigInt(side) * MEASURE_LENGTHS[measure], BigInt(pieces)),
-  );
-  const total = extents.reduce((sum, extent) => sum + extent, 0n);
-  const edge = target.length * BigInt(SIDE_SCALE);
-  return divideHalfUp(total * BigInt(THOUSANDTHS), target.sides === 2 ? edge * edge : edge);
-};
-
-const MIN_SIDE_MM = 10;
-// In cm or inches, a row whose sides are all under these was typed in metres or feet.
-const MIN_LONGEST_SIDE_MM = { cm: 50, in: 75 };
-// In cm or inches, a side over these was typed in millimetres.
-const MAX_LONGEST_SIDE_MM = 20_000;
-const MAX_SHORTEST_PANE_SIDE_MM = 5000;
-
-/** For each of a row's `sides`, the issue if it was surely typed in another measure. */
-function listSideIssues(
-  sides: ReadonlyArray<number>,
-  measure: Measure,
-): ReadonlyArray<IssueCode | null> {
-  const sidesMm = sides.map(
-    (side) => (side * Number(MEASURE_LENGTHS[measure])) / Number(MEASURE_LENGTHS.mm) / SIDE_SCALE,
-  );
-  if (measure === "mm")
-    return sidesMm.map((sideMm) => (sideMm < MIN_SIDE_MM ? "notMillimetres" : null));
-
-  const isRowTooSmall = Math.max(...sidesMm) < MIN_LONGEST_SIDE_MM[measure];
-  const isPaneTooLarge = sides.length === 2 && Math.min(...sidesMm) > MAX_SHORTEST_PANE_SIDE_MM;
-  return sidesMm.map((sideMm) => {
-    if (isRowTooSmall || sideMm < MIN_SIDE_MM) return "sideTooSmall";
-    return isPaneTooLarge || sideMm > MAX_LONGEST_SIDE_MM ? "sideTooLarge" : null;
-  });
+  charging?: Charging,
+): ReadonlyArray<bigint> {
+  const step = charging?.step ? toBaseLength(charging.step, charging.measure) : 1n;
+  return sides
+    .slice(0, getUnitGeometry(unit).sideCount)
+    .map((side) => ((toBaseLength(side, measure) + step - 1n) / step) * step);
 }
 
-/** Nothing is cut to 2.4 mm or to 1200 × 900 cm: such sides were typed in another measure. */
-export const SizesInput: InputSchema<Sizes> = Sizes.check(
-  Schema.makeFilter<Sizes>(({ measure, rows }) =>
-    rows.flatMap(({ sides }, rowIndex) =>
-      listSideIssues(sides, measure).flatMap((issue, sideIndex) =>
-        issue === null ? [] : [{ path: ["rows", rowIndex, "sides", sideIndex], issue }],
-      ),
-    ),
-  ),
-);
+/** One piece before the minimum, in thousandths of the unit's `extent`. */
+const calculatePieceExtent = (row: MeasuredRow, unit: string | null, charging?: Charging): bigint =>
+  listChargedLengths(row, unit, charging).reduce(
+    (extent, length) => extent * length,
+    BigInt(THOUSANDTHS),
+  );
+
+const getMinimumExtent = (unit: string | null, charging?: Charging): bigint =>
+  BigInt(charging?.minimum ?? 0) * getUnitGeometry(unit).extent;
+
+/** Sums exactly and rounds once. A length counts the first side, and an unmeasured unit the pieces. */
+export function sumRows(
+  rows: ReadonlyArray<MeasuredRow>,
+  unit: string | null,
+  charging?: Charging,
+): Quantity {
+  const minimum = getMinimumExtent(unit, charging);
+  const total = rows.reduce((sum, row) => {
+    const extent = calculatePieceExtent(row, unit, charging);
+    return sum + (extent > minimum ? extent : minimum) * BigInt(row.pieces);
+  }, 0n);
+  return divideHalfUp(total, getUnitGeometry(unit).extent);
+}
+
+/** An opening that is priced by length is charged by its width. */
+export function isRowInUnit({ sides, style }: SizeRow, unit: string | null): boolean {
+  const sideCount = getSideCount(unit);
+  return (
+    sideCount === null || sides.length === sideCount || (sideCount === 1 && style !== undefined)
+  );
+}
+
+/** The quantity that is charged for `sizes`, or null where their rows do not fit `unit`. */
+export const calculateQuantity = (
+  { measure, rows, charging }: Sizes,
+  unit: string | null,
+): Quantity | null =>
+  rows.every((row) => isRowInUnit(row, unit))
+    ? sumRows(
+        rows.map(({ sides, pieces }) => ({ sides, pieces, measure })),
+        unit,
+        charging,
+      )
+    : null;
+
+export type ChargedSize =
+  | { readonly kind: "minimum"; readonly quantity: Quantity }
+  | { readonly kind: "rounded"; readonly sides: ReadonlyArray<number>; readonly measure: Measure };
+
+/** What one piece of `row` is charged as, or null if that is its measured size. */
+export function getChargedSize(
+  row: MeasuredRow,
+  unit: string | null,
+  charging: Charging,
+): ChargedSize | null {
+  const extent = calculatePieceExtent(row, unit, charging);
+  if (extent < getMinimumExtent(unit, charging))
+    return { kind: "minimum", quantity: charging.minimum };
+  if (extent === calculatePieceExtent(row, unit)) return null;
+  const { measure } = charging;
+  const lengths = listChargedLengths(row, unit, charging);
+  return {
+    kind: "rounded",
+    measure,
+    sides: lengths.map((length) => fromBaseLength(length, measure)),
+  };
+}
 
 /** The marks between two inches on a tape: the eighths, then the rarer sixteenths. */
 export const TAPE_FRACTIONS: ReadonlyArray<number> = [

@@ -2,8 +2,10 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { SIDE_SCALE, type Measure } from "../../src/stock/records";
-import { quantityFromSizes, SizesInput, withFraction } from "../../src/stock/sizes";
+import { SizesInput } from "../../src/stock/size-inputs";
+import { calculateQuantity, withFraction } from "../../src/stock/sizes";
 import { check } from "../../src/validation";
+import chargedCases from "../cases/charged-sizes.json";
 import cases from "../cases/sizes.json";
 
 const sideOf = (text: string | number) => {
@@ -17,24 +19,53 @@ const sizes = (measure: string, ...rows: Array<Array<string | number>>) => ({
 });
 
 test.each(cases)("$rows in $typedIn make $quantity $unit", ({ unit, typedIn, rows, quantity }) => {
-  expect(quantityFromSizes(sizes(typedIn, ...rows), unit)).toBe(Math.round(quantity * 1000));
+  expect(calculateQuantity(sizes(typedIn, ...rows), unit)).toBe(Math.round(quantity * 1000));
 });
 
 test("rows are summed before the one rounding", () => {
   const sliver = [20, 20, 1];
-  expect(quantityFromSizes(sizes("mm", sliver), "m2")).toBe(0);
-  expect(quantityFromSizes(sizes("mm", sliver, sliver), "m2")).toBe(1);
+  expect(calculateQuantity(sizes("mm", sliver), "m2")).toBe(0);
+  expect(calculateQuantity(sizes("mm", sliver, sliver), "m2")).toBe(1);
 });
 
-test.each(["m", "ft", "sheet", "constructor", null])("an area does not fit %s", (unit) => {
-  expect(quantityFromSizes(sizes("mm", [1200, 900, 1]), unit)).toBeNull();
+test.each(["m", "ft"])("an area does not fit %s", (unit) => {
+  expect(calculateQuantity(sizes("mm", [1200, 900, 1]), unit)).toBeNull();
+});
+
+test.each(["piece", "sheet", "constructor", null])("the unit %s counts the pieces", (unit) => {
+  expect(calculateQuantity(sizes("mm", [1200, 900, 2], [400, 300, 1]), unit)).toBe(3000);
+});
+
+test.each(chargedCases)(
+  "$rows with step $step and minimum $minimum are charged as $expectQuantity $unit",
+  ({ unit, measure, rows, step, minimum, expectQuantity }) => {
+    const measured = sizes(measure, ...rows.map(({ sides, pieces }) => [...sides, pieces]));
+    const charging = {
+      measure: measured.measure,
+      step: sideOf(step) || null,
+      minimum: Math.round(minimum * 1000),
+    };
+    expect(calculateQuantity({ ...measured, charging }, unit)).toBe(
+      Math.round(expectQuantity * 1000),
+    );
+  },
+);
+
+test("a step in inches applies to sides in millimetres", () => {
+  const charging = { measure: "in", step: sideOf(6), minimum: 0 } as const;
+  expect(calculateQuantity({ ...sizes("mm", [1200, 900, 1]), charging }, "ft2")).toBe(12_000);
+});
+
+test("an opening that is priced by length is charged by its width", () => {
+  const row = { sides: [sideOf(3200), sideOf(1100)], pieces: 2, style: "run3" } as const;
+  expect(calculateQuantity({ measure: "mm", rows: [row] }, "m")).toBe(6400);
 });
 
 test("a pane is as large whichever measure it is taken in", () => {
   const inches = fc.integer({ min: 1, max: 5000 });
   const same = (width: number, height: number, pieces: number, unit: string) => {
     const results = Object.entries({ in: 1, cm: 2.54, mm: 25.4 }).map(([measure, scale]) =>
-      quantityFromSizes(sizes(measure, [width * scale, height * scale, pieces]), unit),
+      calculateQuantity(sizes(measure, [width * scale, height * scale, pieces]), unit),
     );
     expect(new Set(results).size).toBe(1);
   };

@@ -1,4 +1,4 @@
-import type { ClientId, JobId, JobPhotoId } from "@panetally/contracts/ids";
+import type { ClientId, JobId } from "@panetally/contracts/ids";
 import type { Job, JobType } from "@panetally/contracts/jobs/records";
 import type { JobStatus } from "@panetally/contracts/jobs/status";
 import type { JobStage } from "@panetally/contracts/jobs/summary";
@@ -61,19 +61,4 @@ export const jobs = snakeCase.table(
     index("jobs_by_stage").on(job.stage, job.createdAt, job.seq, job.price),
     check("job_costs", notNegative(job.estimatedCost, job.actualCost)),
   ],
-);
-
-export const jobPhotos = snakeCase.table(
-  "job_photos",
-  {
-    ...identity<JobPhotoId>(),
-    jobId: text()
-      .$type<JobId>()
-      .notNull()
-      .references(() => jobs.id),
-    fileName: text().notNull().unique(),
-    takenAt: text().notNull(),
-    caption: text(),
-  },
-  (photo) => [index("photos_by_job").on(photo.jobId, photo.takenAt)],
 );

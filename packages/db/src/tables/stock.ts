@@ -62,6 +62,7 @@ export const materialUsages = snakeCase.table(
     usedAt: text().notNull(),
     sizes: text({ mode: "json" }).$type<Sizes>(),
     note: text(),
+    needChecksum: integer(),
   },
   (usage) => [
     index("usages_by_job").on(usage.jobId),

@@ -1,3 +1,7 @@
+import { english as orders } from "./orders/en";
+import { english as products } from "./products/en";
+import { english as survey } from "./survey/en";
+
 /** The source of every key, and the fallback for a missing one. */
 export const english = {
   backup: {
@@ -79,6 +83,8 @@ export const english = {
       visit: "Visits",
       image: "Logos and seals",
       letterhead: "Letterheads",
+      product: "Products",
+      opening: "Openings",
     },
     refusals: {
       unreadable: "This file could not be read. Save a copy on this device and choose that.",
@@ -356,6 +362,8 @@ export const english = {
       settingsHint: "Your business, language and backup",
       quotes: "Quotes",
       quotesHint: "What you have offered, and who has answered",
+      products: "Price list",
+      productsHint: "What you sell, and what it is made of",
     },
     save: "Save",
     saved: "Saved",
@@ -551,6 +559,7 @@ export const english = {
     wordsMillions: "{{words}} {{unit}}",
     wordsWhole: "{{major}} only",
     wordsFraction: "{{major}} and {{minor}} only",
+    chargedAs: "charged as {{size}}",
   },
   errorLog: {
     share: "Share the error log",
@@ -598,6 +607,7 @@ export const english = {
       notACurrencyCode: "Enter three letters, like EUR.",
       notSigned: "Please sign in the box.",
       numberTooLong: "With its digits, a number can have at most {{limit}} characters.",
+      notCuttable: "A bar needs a material kept in m or ft, and a pane one kept in m² or ft².",
     },
     invalidInput: "Something here is not valid, so nothing was saved.",
     recordMissing: "That record no longer exists. Nothing was changed.",
@@ -1033,6 +1043,7 @@ export const english = {
       cancelled: "Cancelled",
     },
   },
+  orders,
   payments: {
     title: "Payments and credit notes",
     kinds: { payment: "Payment", refund: "Refund" },
@@ -1129,6 +1140,7 @@ export const english = {
     deleteTitle: "Delete this photo?",
     deleted: "Photo deleted",
   },
+  products,
   recovery: {
     title: "Recovery",
     damaged: "The file with your records is damaged",
@@ -1376,6 +1388,7 @@ export const english = {
     removeTitle: "Delete this signature?",
     removeMessage: "An invoice that has already gone out keeps it.",
   },
+  survey,
   units: {
     name: {
       m2: "m²",

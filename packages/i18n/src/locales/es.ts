@@ -1,4 +1,7 @@
 import type { Catalogue } from "../catalogue";
+import { spanish as orders } from "./orders/es";
+import { spanish as products } from "./products/es";
+import { spanish as survey } from "./survey/es";
 
 export const spanish = (): Catalogue<"es"> => ({
   backup: {
@@ -86,6 +89,8 @@ export const spanish = (): Catalogue<"es"> => ({
       visit: "Visitas",
       image: "Logotipos y sellos",
       letterhead: "Membretes",
+      product: "Productos",
+      opening: "Huecos",
     },
     refusals: {
       unreadable:
@@ -371,6 +376,8 @@ export const spanish = (): Catalogue<"es"> => ({
       settingsHint: "Tu negocio, idioma y copia de seguridad",
       quotes: "Presupuestos",
       quotesHint: "Lo que has ofrecido y quién ha respondido",
+      products: "Lista de precios",
+      productsHint: "Lo que vendes y de qué está hecho",
     },
     save: "Guardar",
     saved: "Guardado",
@@ -567,6 +574,7 @@ export const spanish = (): Catalogue<"es"> => ({
     wordsMillions: "{{words}} de {{unit}}",
     wordsWhole: "{{major}}",
     wordsFraction: "{{major}} con {{minor}}",
+    chargedAs: "se cobra como {{size}}",
   },
   errorLog: {
     share: "Compartir el registro de errores",
@@ -614,6 +622,7 @@ export const spanish = (): Catalogue<"es"> => ({
       notACurrencyCode: "Escribe tres letras, como EUR.",
       notSigned: "Firme en el recuadro.",
       numberTooLong: "Con sus cifras, un número admite como máximo {{limit}} caracteres.",
+      notCuttable: "Una barra necesita un material en m o ft, y un vidrio, uno en m² o ft².",
     },
     invalidInput: "Hay un dato que no es válido, así que no se guardó nada.",
     recordMissing: "Ese registro ya no existe. No se hizo ningún cambio.",
@@ -1054,6 +1063,7 @@ export const spanish = (): Catalogue<"es"> => ({
       cancelled: "Cancelado",
     },
   },
+  orders: orders(),
   payments: {
     title: "Pagos y notas de crédito",
     kinds: { payment: "Pago", refund: "Devolución" },
@@ -1160,6 +1170,7 @@ export const spanish = (): Catalogue<"es"> => ({
     deleteTitle: "¿Eliminar esta foto?",
     deleted: "Foto eliminada",
   },
+  products: products(),
   recovery: {
     title: "Recuperación",
     damaged: "El archivo de tus datos está dañado",
@@ -1411,6 +1422,7 @@ export const spanish = (): Catalogue<"es"> => ({
     removeTitle: "¿Eliminar esta firma?",
     removeMessage: "Una factura ya emitida la conserva.",
   },
+  survey: survey(),
   units: {
     name: {
       m2: "m²",

@@ -1,4 +1,7 @@
 import type { Catalogue } from "../catalogue";
+import { french as orders } from "./orders/fr";
+import { french as products } from "./products/fr";
+import { french as survey } from "./survey/fr";
 
 export const french = (): Catalogue<"fr"> => ({
   backup: {
@@ -91,6 +94,8 @@ export const french = (): Catalogue<"fr"> => ({
       visit: "Rendez-vous",
       image: "Logos et cachets",
       letterhead: "En-têtes",
+      product: "Produits",
+      opening: "Ouvertures",
     },
     refusals: {
       unreadable:
@@ -377,6 +382,8 @@ export const french = (): Catalogue<"fr"> => ({
       settingsHint: "Entreprise, langue et sauvegarde",
       quotes: "Devis",
       quotesHint: "Vos offres et leurs réponses",
+      products: "Tarifs",
+      productsHint: "Ce que vous vendez, et sa composition",
     },
     save: "Enregistrer",
     saved: "Enregistré",
@@ -573,6 +580,7 @@ export const french = (): Catalogue<"fr"> => ({
     wordsMillions: "{{words}} de {{unit}}",
     wordsWhole: "{{major}}",
     wordsFraction: "{{major}} et {{minor}}",
+    chargedAs: "compté {{size}}",
   },
   errorLog: {
     share: "Partager le journal d’erreurs",
@@ -620,6 +628,8 @@ export const french = (): Catalogue<"fr"> => ({
       notACurrencyCode: "Saisissez trois lettres, comme EUR.",
       notSigned: "Veuillez signer dans le cadre.",
       numberTooLong: "Chiffres compris, un numéro compte au plus {{limit}} caractères.",
+      notCuttable:
+        "Une barre demande un matériau géré en m ou en pi, et un vitrage en m² ou en pi².",
     },
     invalidInput: "Une valeur n’est pas valide : rien n’a été enregistré.",
     recordMissing: "Cet élément n’existe plus. Rien n’a été modifié.",
@@ -1067,6 +1077,7 @@ export const french = (): Catalogue<"fr"> => ({
       cancelled: "Annulé",
     },
   },
+  orders: orders(),
   payments: {
     title: "Paiements et avoirs",
     kinds: { payment: "Paiement", refund: "Remboursement" },
@@ -1177,6 +1188,7 @@ export const french = (): Catalogue<"fr"> => ({
     deleteTitle: "Supprimer cette photo ?",
     deleted: "Photo supprimée",
   },
+  products: products(),
   recovery: {
     title: "Récupération",
     damaged: "Le fichier de vos données est endommagé",
@@ -1430,6 +1442,7 @@ export const french = (): Catalogue<"fr"> => ({
     removeTitle: "Supprimer cette signature ?",
     removeMessage: "Une facture déjà émise la conserve.",
   },
+  survey: survey(),
   units: {
     name: {
       m2: "m²",

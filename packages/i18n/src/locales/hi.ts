@@ -1,4 +1,7 @@
 import type { Catalogue } from "../catalogue";
+import { hindi as orders } from "./orders/hi";
+import { hindi as products } from "./products/hi";
+import { hindi as survey } from "./survey/hi";
 
 export const hindi = (): Catalogue<"hi"> => ({
   backup: {
@@ -75,6 +78,8 @@ export const hindi = (): Catalogue<"hi"> => ({
       visit: "विज़िट",
       image: "लोगो और मुहर",
       letterhead: "लेटरहेड",
+      product: "उत्पाद",
+      opening: "ओपनिंग",
     },
     refusals: {
       unreadable: "यह फ़ाइल खुल नहीं पाई। इसकी कॉपी इस फ़ोन में सेव करें, फिर उसे चुनें।",
@@ -344,6 +349,8 @@ export const hindi = (): Catalogue<"hi"> => ({
       settingsHint: "आपकी फ़र्म, भाषा और बैकअप",
       quotes: "कोटेशन",
       quotesHint: "आपने क्या भाव दिया और किसने जवाब दिया",
+      products: "रेट लिस्ट",
+      productsHint: "आप क्या बेचते हैं और वह किससे बनता है",
     },
     save: "सेव करें",
     saved: "सेव हो गया",
@@ -534,6 +541,7 @@ export const hindi = (): Catalogue<"hi"> => ({
     wordsMillions: "{{words}} {{unit}}",
     wordsWhole: "{{major}} मात्र",
     wordsFraction: "{{major}} और {{minor}} मात्र",
+    chargedAs: "बिलिंग नाप {{size}}",
   },
   errorLog: {
     share: "एरर लॉग शेयर करें",
@@ -580,6 +588,7 @@ export const hindi = (): Catalogue<"hi"> => ({
       notACurrencyCode: "INR जैसे तीन अक्षर लिखें।",
       notSigned: "कृपया खाने में साइन करें।",
       numberTooLong: "अंकों समेत नंबर में ज़्यादा से ज़्यादा {{limit}} अक्षर हो सकते हैं।",
+      notCuttable: "बार के लिए m या ft वाली, और काँच के लिए m² या ft² वाली सामग्री चुनें।",
     },
     invalidInput: "कोई जानकारी सही नहीं है, इसलिए कुछ सेव नहीं हुआ।",
     recordMissing: "यह एंट्री अब मौजूद नहीं है। कुछ नहीं बदला।",
@@ -1004,6 +1013,7 @@ export const hindi = (): Catalogue<"hi"> => ({
       cancelled: "रद्द",
     },
   },
+  orders: orders(),
   payments: {
     title: "भुगतान और क्रेडिट नोट",
     kinds: { payment: "भुगतान", refund: "रिफ़ंड" },
@@ -1099,6 +1109,7 @@ export const hindi = (): Catalogue<"hi"> => ({
     deleteTitle: "यह फ़ोटो डिलीट करें?",
     deleted: "फ़ोटो डिलीट हो गई",
   },
+  products: products(),
   recovery: {
     title: "डेटा वापस पाएँ",
     damaged: "आपके डेटा की फ़ाइल खराब है",
@@ -1344,6 +1355,7 @@ export const hindi = (): Catalogue<"hi"> => ({
     removeTitle: "यह साइन हटाएँ?",
     removeMessage: "जो बिल जारी हो चुका है, उस पर यह रहेगा।",
   },
+  survey: survey(),
   units: {
     name: {
       m2: "वर्ग मीटर",

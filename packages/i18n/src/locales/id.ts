@@ -1,4 +1,7 @@
 import type { Catalogue } from "../catalogue";
+import { indonesian as orders } from "./orders/id";
+import { indonesian as products } from "./products/id";
+import { indonesian as survey } from "./survey/id";
 
 export const indonesian = (): Catalogue<"id"> => ({
   backup: {
@@ -75,6 +78,8 @@ export const indonesian = (): Catalogue<"id"> => ({
       visit: "Kunjungan",
       image: "Logo dan stempel",
       letterhead: "Kop surat",
+      product: "Produk",
+      opening: "Bukaan",
     },
     refusals: {
       unreadable:
@@ -353,6 +358,8 @@ export const indonesian = (): Catalogue<"id"> => ({
       settingsHint: "Profil usaha, bahasa, dan cadangan data",
       quotes: "Penawaran",
       quotesHint: "Yang Anda tawarkan dan jawabannya",
+      products: "Daftar harga",
+      productsHint: "Yang Anda jual, dan bahannya",
     },
     save: "Simpan",
     saved: "Tersimpan",
@@ -548,6 +555,7 @@ export const indonesian = (): Catalogue<"id"> => ({
     wordsMillions: "{{words}} {{unit}}",
     wordsWhole: "{{major}}",
     wordsFraction: "{{major}} dan {{minor}}",
+    chargedAs: "dihitung {{size}}",
   },
   errorLog: {
     share: "Bagikan log kesalahan",
@@ -595,6 +603,7 @@ export const indonesian = (): Catalogue<"id"> => ({
       notACurrencyCode: "Masukkan tiga huruf, seperti IDR.",
       notSigned: "Silakan tanda tangan di kotak.",
       numberTooLong: "Nomor beserta angkanya paling banyak {{limit}} karakter.",
+      notCuttable: "Batang perlu bahan bersatuan m atau ft, dan kaca perlu m² atau ft².",
     },
     invalidInput: "Ada isian yang tidak valid, jadi belum tersimpan.",
     recordMissing: "Data itu sudah tidak ada. Tidak ada yang berubah.",
@@ -1027,6 +1036,7 @@ export const indonesian = (): Catalogue<"id"> => ({
       cancelled: "Dibatalkan",
     },
   },
+  orders: orders(),
   payments: {
     title: "Pembayaran dan nota kredit",
     kinds: { payment: "Pembayaran", refund: "Pengembalian dana" },
@@ -1127,6 +1137,7 @@ export const indonesian = (): Catalogue<"id"> => ({
     deleteTitle: "Hapus foto ini?",
     deleted: "Foto dihapus",
   },
+  products: products(),
   recovery: {
     title: "Penyelamatan data",
     damaged: "File data Anda rusak",
@@ -1372,6 +1383,7 @@ export const indonesian = (): Catalogue<"id"> => ({
     removeTitle: "Hapus tanda tangan ini?",
     removeMessage: "Faktur yang sudah terbit tetap memuatnya.",
   },
+  survey: survey(),
   units: {
     name: {
       m2: "m²",

@@ -1,4 +1,7 @@
 import type { Catalogue } from "../catalogue";
+import { japanese as orders } from "./orders/ja";
+import { japanese as products } from "./products/ja";
+import { japanese as survey } from "./survey/ja";
 
 export const japanese = (): Catalogue<"ja"> => ({
   backup: {
@@ -75,6 +78,8 @@ export const japanese = (): Catalogue<"ja"> => ({
       visit: "訪問予定",
       image: "ロゴ・印影",
       letterhead: "書類の体裁",
+      product: "商品",
+      opening: "開口部",
     },
     refusals: {
       unreadable: "ファイルを読み込めませんでした。この端末に保存してから選び直してください。",
@@ -352,6 +357,8 @@ export const japanese = (): Catalogue<"ja"> => ({
       settingsHint: "自社情報・バックアップなど",
       quotes: "見積書",
       quotesHint: "提出した見積と返事の状況",
+      products: "単価表",
+      productsHint: "販売する商品とその部材",
     },
     save: "保存",
     saved: "保存しました",
@@ -546,6 +553,7 @@ export const japanese = (): Catalogue<"ja"> => ({
     wordsMillions: "{{words}}{{unit}}",
     wordsWhole: "金{{major}}也",
     wordsFraction: "金{{major}} {{minor}}也",
+    chargedAs: "計算寸法 {{size}}",
   },
   errorLog: {
     share: "エラーログを共有",
@@ -593,6 +601,7 @@ export const japanese = (): Catalogue<"ja"> => ({
       notACurrencyCode: "JPY のような英字3文字で入力してください。",
       notSigned: "枠内にご署名ください。",
       numberTooLong: "番号は数字を含めて{{limit}}文字までです。",
+      notCuttable: "形材はmかft、ガラスはm²かft²で管理する材料を選んでください。",
     },
     invalidInput: "入力内容に誤りがあるため、保存できませんでした。",
     recordMissing: "対象のデータはすでにありません。何も変更されていません。",
@@ -1018,6 +1027,7 @@ export const japanese = (): Catalogue<"ja"> => ({
       cancelled: "中止",
     },
   },
+  orders: orders(),
   payments: {
     title: "入金と減額",
     kinds: { payment: "入金", refund: "返金" },
@@ -1110,6 +1120,7 @@ export const japanese = (): Catalogue<"ja"> => ({
     deleteTitle: "この写真を削除しますか？",
     deleted: "写真を削除しました",
   },
+  products: products(),
   recovery: {
     title: "データの復旧",
     damaged: "データのファイルが破損しています",
@@ -1350,6 +1361,7 @@ export const japanese = (): Catalogue<"ja"> => ({
     removeTitle: "この署名を削除しますか？",
     removeMessage: "発行済みの請求書には残ります。",
   },
+  survey: survey(),
   units: {
     name: {
       m2: "m²",

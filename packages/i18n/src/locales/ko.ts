@@ -1,4 +1,7 @@
 import type { Catalogue } from "../catalogue";
+import { korean as orders } from "./orders/ko";
+import { korean as products } from "./products/ko";
+import { korean as survey } from "./survey/ko";
 
 export const korean = (): Catalogue<"ko"> => ({
   backup: {
@@ -74,6 +77,8 @@ export const korean = (): Catalogue<"ko"> => ({
       visit: "방문 일정",
       image: "로고·도장",
       letterhead: "문서 서식",
+      product: "품목",
+      opening: "개구부",
     },
     refusals: {
       unreadable: "파일을 읽을 수 없습니다. 이 기기에 저장한 뒤 다시 선택하세요.",
@@ -346,6 +351,8 @@ export const korean = (): Catalogue<"ko"> => ({
       settingsHint: "사업자 정보, 언어, 백업",
       quotes: "견적서",
       quotesHint: "제안한 견적과 답변 현황",
+      products: "단가표",
+      productsHint: "판매 품목과 구성 자재",
     },
     save: "저장",
     saved: "저장했습니다",
@@ -538,6 +545,7 @@ export const korean = (): Catalogue<"ko"> => ({
     wordsMillions: "{{words}}{{unit}}",
     wordsWhole: "일금 {{major}}정",
     wordsFraction: "일금 {{major}} {{minor}}정",
+    chargedAs: "적용 치수 {{size}}",
   },
   errorLog: {
     share: "오류 로그 공유",
@@ -584,6 +592,7 @@ export const korean = (): Catalogue<"ko"> => ({
       notACurrencyCode: "KRW 같은 영문 세 글자를 입력하세요.",
       notSigned: "칸 안에 서명해 주세요.",
       numberTooLong: "번호는 숫자를 포함해 {{limit}}자까지입니다.",
+      notCuttable: "바는 m나 ft, 유리는 m²나 ft² 단위의 자재를 선택하세요.",
     },
     invalidInput: "잘못 입력된 내용이 있어 저장하지 못했습니다.",
     recordMissing: "이미 삭제된 기록입니다. 바뀐 내용은 없습니다.",
@@ -1008,6 +1017,7 @@ export const korean = (): Catalogue<"ko"> => ({
       cancelled: "취소됨",
     },
   },
+  orders: orders(),
   payments: {
     title: "입금 및 감액",
     kinds: { payment: "입금", refund: "환불" },
@@ -1100,6 +1110,7 @@ export const korean = (): Catalogue<"ko"> => ({
     deleteTitle: "이 사진을 삭제할까요?",
     deleted: "사진을 삭제했습니다",
   },
+  products: products(),
   recovery: {
     title: "데이터 복구",
     damaged: "데이터 파일이 손상되었습니다",
@@ -1342,6 +1353,7 @@ export const korean = (): Catalogue<"ko"> => ({
     removeTitle: "이 서명을 삭제할까요?",
     removeMessage: "이미 발행한 청구서에는 남습니다.",
   },
+  survey: survey(),
   units: {
     name: {
       m2: "m²",

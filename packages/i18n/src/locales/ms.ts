@@ -1,4 +1,7 @@
 import type { Catalogue } from "../catalogue";
+import { malay as orders } from "./orders/ms";
+import { malay as products } from "./products/ms";
+import { malay as survey } from "./survey/ms";
 
 export const malay = (): Catalogue<"ms"> => ({
   backup: {
@@ -77,6 +80,8 @@ export const malay = (): Catalogue<"ms"> => ({
       visit: "Lawatan",
       image: "Logo dan cop",
       letterhead: "Kepala surat",
+      product: "Produk",
+      opening: "Bukaan",
     },
     refusals: {
       unreadable:
@@ -357,6 +362,8 @@ export const malay = (): Catalogue<"ms"> => ({
       settingsHint: "Perniagaan anda, bahasa dan sandaran",
       quotes: "Sebut harga",
       quotesHint: "Tawaran anda dan jawapannya",
+      products: "Senarai harga",
+      productsHint: "Apa yang anda jual, dan bahannya",
     },
     save: "Simpan",
     saved: "Disimpan",
@@ -551,6 +558,7 @@ export const malay = (): Catalogue<"ms"> => ({
     wordsMillions: "{{words}} {{unit}}",
     wordsWhole: "{{major}} sahaja",
     wordsFraction: "{{major}} dan {{minor}} sahaja",
+    chargedAs: "dikira {{size}}",
   },
   errorLog: {
     share: "Kongsi log ralat",
@@ -598,6 +606,7 @@ export const malay = (): Catalogue<"ms"> => ({
       notACurrencyCode: "Masukkan tiga huruf, seperti MYR.",
       notSigned: "Sila tandatangan di dalam kotak.",
       numberTooLong: "Nombor bersama angkanya paling banyak {{limit}} aksara.",
+      notCuttable: "Batang perlukan bahan dalam m atau ft, dan kaca dalam m² atau ft².",
     },
     invalidInput: "Ada maklumat yang tidak sah, jadi tiada apa-apa disimpan.",
     recordMissing: "Rekod itu tidak wujud lagi. Tiada perubahan dibuat.",
@@ -1035,6 +1044,7 @@ export const malay = (): Catalogue<"ms"> => ({
       cancelled: "Dibatalkan",
     },
   },
+  orders: orders(),
   payments: {
     title: "Bayaran dan nota kredit",
     kinds: { payment: "Bayaran", refund: "Bayaran balik" },
@@ -1135,6 +1145,7 @@ export const malay = (): Catalogue<"ms"> => ({
     deleteTitle: "Padam gambar ini?",
     deleted: "Gambar dipadam",
   },
+  products: products(),
   recovery: {
     title: "Selamatkan rekod",
     damaged: "Fail rekod anda rosak",
@@ -1380,6 +1391,7 @@ export const malay = (): Catalogue<"ms"> => ({
     removeTitle: "Padam tandatangan ini?",
     removeMessage: "Invois yang sudah dikeluarkan mengekalkannya.",
   },
+  survey: survey(),
   units: {
     name: {
       m2: "m²",

@@ -1,4 +1,7 @@
 import type { Catalogue } from "../catalogue";
+import { vietnamese as orders } from "./orders/vi";
+import { vietnamese as products } from "./products/vi";
+import { vietnamese as survey } from "./survey/vi";
 
 export const vietnamese = (): Catalogue<"vi"> => ({
   backup: {
@@ -77,6 +80,8 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       visit: "Lịch hẹn",
       image: "Logo và con dấu",
       letterhead: "Mẫu chứng từ",
+      product: "Sản phẩm",
+      opening: "Ô cửa",
     },
     refusals: {
       unreadable: "Không đọc được tệp này. Hãy lưu một bản vào máy rồi chọn bản đó.",
@@ -352,6 +357,8 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       settingsHint: "Thông tin cơ sở, ngôn ngữ và sao lưu",
       quotes: "Báo giá",
       quotesHint: "Giá đã chào và phản hồi của khách",
+      products: "Bảng giá",
+      productsHint: "Những gì bạn bán và vật tư cấu thành",
     },
     save: "Lưu",
     saved: "Đã lưu",
@@ -545,6 +552,7 @@ export const vietnamese = (): Catalogue<"vi"> => ({
     wordsMillions: "{{words}} {{unit}}",
     wordsWhole: "{{major}}",
     wordsFraction: "{{major}} và {{minor}}",
+    chargedAs: "tính theo {{size}}",
   },
   errorLog: {
     share: "Chia sẻ nhật ký lỗi",
@@ -592,6 +600,7 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       notACurrencyCode: "Nhập ba chữ cái, như VND.",
       notSigned: "Vui lòng ký vào khung.",
       numberTooLong: "Số chứng từ, kể cả chữ số, có tối đa {{limit}} ký tự.",
+      notCuttable: "Thanh cần vật tư tính theo m hoặc ft, tấm kính cần m² hoặc ft².",
     },
     invalidInput: "Có thông tin không hợp lệ nên chưa lưu được.",
     recordMissing: "Mục này không còn nữa. Dữ liệu vẫn giữ nguyên.",
@@ -1022,6 +1031,7 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       cancelled: "Đã hủy",
     },
   },
+  orders: orders(),
   payments: {
     title: "Thanh toán và giảm trừ",
     kinds: { payment: "Thanh toán", refund: "Hoàn tiền" },
@@ -1124,6 +1134,7 @@ export const vietnamese = (): Catalogue<"vi"> => ({
     deleteTitle: "Xóa ảnh này?",
     deleted: "Đã xóa ảnh",
   },
+  products: products(),
   recovery: {
     title: "Cứu dữ liệu",
     damaged: "Tệp dữ liệu bị hỏng",
@@ -1370,6 +1381,7 @@ export const vietnamese = (): Catalogue<"vi"> => ({
     removeTitle: "Xóa chữ ký này?",
     removeMessage: "Hóa đơn đã phát hành vẫn giữ chữ ký.",
   },
+  survey: survey(),
   units: {
     name: {
       m2: "m²",

@@ -1,4 +1,7 @@
 import type { Catalogue } from "../catalogue";
+import { chinese as orders } from "./orders/zh";
+import { chinese as products } from "./products/zh";
+import { chinese as survey } from "./survey/zh";
 
 export const chinese = (): Catalogue<"zh"> => ({
   backup: {
@@ -71,6 +74,8 @@ export const chinese = (): Catalogue<"zh"> => ({
       visit: "上门安排",
       image: "标志和印章",
       letterhead: "单据版式",
+      product: "产品",
+      opening: "洞口",
     },
     refusals: {
       unreadable: "无法读取此文件。请先将它保存到本机，再重新选择。",
@@ -329,6 +334,8 @@ export const chinese = (): Catalogue<"zh"> => ({
       settingsHint: "商户信息、语言、备份",
       quotes: "报价单",
       quotesHint: "已报的价和客户的答复",
+      products: "价目表",
+      productsHint: "您销售的产品及其用料",
     },
     save: "保存",
     saved: "已保存",
@@ -519,6 +526,7 @@ export const chinese = (): Catalogue<"zh"> => ({
     wordsMillions: "{{words}}{{unit}}",
     wordsWhole: "{{major}}整",
     wordsFraction: "{{major}}又{{minor}}",
+    chargedAs: "按 {{size}} 计价",
   },
   errorLog: {
     share: "分享错误日志",
@@ -565,6 +573,7 @@ export const chinese = (): Catalogue<"zh"> => ({
       notACurrencyCode: "请输入三个字母，如 CNY。",
       notSigned: "请在框内签字。",
       numberTooLong: "编号连同数字最多 {{limit}} 个字符。",
+      notCuttable: "型材须选以米或英尺计的材料，玻璃须选以平方米或平方英尺计的材料。",
     },
     invalidInput: "填写的内容有误，未能保存。",
     recordMissing: "该记录已不存在，数据没有改动。",
@@ -982,6 +991,7 @@ export const chinese = (): Catalogue<"zh"> => ({
       cancelled: "已取消",
     },
   },
+  orders: orders(),
   payments: {
     title: "收款与冲减",
     kinds: { payment: "收款", refund: "退款" },
@@ -1073,6 +1083,7 @@ export const chinese = (): Catalogue<"zh"> => ({
     deleteTitle: "删除这张照片？",
     deleted: "照片已删除",
   },
+  products: products(),
   recovery: {
     title: "找回数据",
     damaged: "数据文件已损坏",
@@ -1312,6 +1323,7 @@ export const chinese = (): Catalogue<"zh"> => ({
     removeTitle: "删除此签字？",
     removeMessage: "已开出的账单仍保留该签字。",
   },
+  survey: survey(),
   units: {
     name: {
       m2: "m²",

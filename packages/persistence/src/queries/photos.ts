@@ -1,5 +1,5 @@
 import type { JobPhoto } from "@panetally/contracts/photos/records";
-import { jobPhotos } from "@panetally/db/tables/jobs";
+import { jobPhotos } from "@panetally/db/tables/photos";
 import { deviceState } from "@panetally/db/tables/settings";
 import { desc, sql, type SQL } from "drizzle-orm";
 

@@ -1,6 +1,7 @@
 import type { Line, PricedDocument } from "@panetally/contracts/billing/records";
 import type { Client } from "@panetally/contracts/clients/records";
 import type { Job } from "@panetally/contracts/jobs/records";
+import type { Product } from "@panetally/contracts/products/records";
 import {
   bareDigits,
   toNumberSearchText,
@@ -26,6 +27,11 @@ export const SEARCH_COLUMNS = {
   material: {
     sortText: ({ name }: Pick<Material, "name">): string => toSortText(name),
     searchText: ({ name }: Pick<Material, "name">): string => toSearchText(name),
+  },
+  product: {
+    sortText: ({ name }: Pick<Product, "name">): string => toSortText(name),
+    searchText: ({ name, code }: Pick<Product, "name" | "code">): string =>
+      toSearchText(name, code),
   },
   document: {
     searchText: ({ number }: Pick<PricedDocument, "number">): string => toNumberSearchText(number),

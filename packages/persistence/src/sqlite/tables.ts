@@ -17,9 +17,12 @@ import {
 import { clients } from "@panetally/db/tables/clients";
 import { editorDrafts } from "@panetally/db/tables/editor-drafts";
 import { expenseCategories, expenses } from "@panetally/db/tables/expenses";
-import { jobPhotos, jobs } from "@panetally/db/tables/jobs";
+import { jobs } from "@panetally/db/tables/jobs";
 import { images, letterheads } from "@panetally/db/tables/letterheads";
+import { openings } from "@panetally/db/tables/openings";
 import { creditNotes, payments } from "@panetally/db/tables/payments";
+import { jobPhotos } from "@panetally/db/tables/photos";
+import { products } from "@panetally/db/tables/products";
 import { deviceState, settings } from "@panetally/db/tables/settings";
 import { materials, materialUsages, stockAdjustments } from "@panetally/db/tables/stock";
 import { visits } from "@panetally/db/tables/visits";
@@ -41,6 +44,8 @@ const TABLES = {
   material: materials,
   materialUsage: materialUsages,
   stockAdjustment: stockAdjustments,
+  product: products,
+  opening: openings,
   expenseCategory: expenseCategories,
   expense: expenses,
   image: images,
@@ -94,6 +99,7 @@ const DERIVED_COLUMNS: DerivedColumns = {
     cost: getJobCost,
   },
   material: { ...SEARCH_COLUMNS.material, value: calculateStockValue, isLow },
+  product: SEARCH_COLUMNS.product,
   quote: {
     taxable: (quote) => getQuoteTotals(quote).taxable,
     total: (quote) => getQuoteTotals(quote).total,

@@ -3,6 +3,7 @@ import type { Line } from "@panetally/contracts/billing/records";
 import { NO_EXTRAS } from "@panetally/contracts/documents/defaults";
 import type { Entity, Records } from "@panetally/contracts/entities";
 import { UNSETTLED } from "@panetally/contracts/payments/ledger";
+import { SIDE_SCALE } from "@panetally/contracts/stock/records";
 
 const MOMENT = "2026-03-10T12:00:00.000Z";
 const DAY = "2026-03-10";
@@ -120,6 +121,7 @@ export const anInvoice = builder<"invoice", "clientId">(() => ({
 
 export const aPhoto = builder<"jobPhoto", "jobId">(() => ({
   fileName: `${anId()}.jpg`,
+  openingId: null,
   caption: null,
   takenAt: MOMENT,
 }));
@@ -139,8 +141,36 @@ export const aUsage = builder<"materialUsage", "jobId" | "materialId">(() => ({
   quantity: 1000,
   unitCostAtUse: 1000,
   note: null,
+  needChecksum: null,
   sizes: null,
   usedAt: MOMENT,
+}));
+
+/** Sold by the square metre at 100.00, with no step, minimum or recipe. */
+export const aProduct = builder<"product">(() => ({
+  name: "Sealed unit",
+  code: null,
+  unit: "m2",
+  unitPrice: 100_00,
+  taxParts: null,
+  unitCost: null,
+  measure: "mm",
+  step: null,
+  minimum: 0,
+  style: null,
+  recipe: [],
+}));
+
+/** One pane of 1200 × 900 mm. */
+export const anOpening = builder<"opening", "jobId">(() => ({
+  label: null,
+  measure: "mm",
+  width: 1200 * SIDE_SCALE,
+  height: 900 * SIDE_SCALE,
+  pieces: 1,
+  style: "pane",
+  productId: null,
+  note: null,
 }));
 
 export const anAdjustment = builder<"stockAdjustment", "materialId" | "delta">(() => ({

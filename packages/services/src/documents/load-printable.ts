@@ -21,6 +21,7 @@ import { readLedger } from "../billing/invoice-context";
 import { today } from "../environment";
 import { readPhotoFile } from "../photos/photo-files";
 import { findLetterhead } from "./letterheads";
+import type { PageImages } from "./page-graphics";
 import {
   renderCreditNote,
   renderInvoice,
@@ -47,22 +48,24 @@ const readSources = (
     letterhead: findLetterhead(transaction, letterheadId),
   });
 
-const readImages = Effect.fnUntraced(function* (
+/** The branding's images and `photos`, in base 64. */
+export const readImages = (
   transaction: Transaction,
-  { letterhead, settings }: DocumentSources,
+  { letterhead, settings }: Pick<DocumentSources, "letterhead" | "settings">,
   photos: ReadonlyArray<DocumentPhoto> = [],
-) {
-  const images = new Map<string, string>();
-  for (const id of listImageIds((letterhead ?? settings).branding)) {
-    const image = yield* transaction.get("image", id);
-    if (image !== undefined) images.set(id, image.base64);
-  }
-  for (const { fileName } of photos) {
-    const jpeg = yield* readPhotoFile(transaction, fileName);
-    if (jpeg !== null) images.set(fileName, Base64.encode(jpeg));
-  }
-  return images;
-});
+): Action<PageImages> =>
+  Effect.gen(function* () {
+    const images = new Map<string, string>();
+    for (const id of listImageIds((letterhead ?? settings).branding)) {
+      const image = yield* transaction.get("image", id);
+      if (image !== undefined) images.set(id, image.base64);
+    }
+    for (const { fileName } of photos) {
+      const jpeg = yield* readPhotoFile(transaction, fileName);
+      if (jpeg !== null) images.set(fileName, Base64.encode(jpeg));
+    }
+    return images;
+  });
 
 /** With `revisionId`, the earlier revision. A draft is dated as it would go out today. */
 export const loadQuotePage = (id: QuoteId, revisionId?: QuoteRevisionId): Action<Printable> =>

@@ -19,7 +19,7 @@ export type PageContext = {
 export function renderImage(
   className: string,
   key: string | null,
-  { images }: PageContext,
+  { images }: Pick<PageContext, "images">,
 ): Markup | null {
   const base64 = images.get(key ?? "");
   return base64 === undefined

@@ -1,7 +1,10 @@
 import type { Translate } from "@panetally/i18n/translator";
+import * as Arrays from "effect/Array";
 
 import { markup, type Markup } from "./markup";
+import { PRINT_COLORS, renderOpeningSvg } from "./opening-svg";
 import type { TableView } from "./page-view";
+import { formatSizeView, type SizeView } from "./size-views";
 import type { DocumentView, LineView } from "./view";
 
 type Row = TableView["rows"][number];
@@ -10,10 +13,26 @@ type Row = TableView["rows"][number];
 const MAX_UNSPLIT_LINES = 6;
 const CHARACTERS_PER_LINE = 40;
 
+const DRAWING_BOX = { width: 104, height: 68 };
+const DRAWINGS_PER_ROW = 2;
+
 type TextLine = { readonly text: string; readonly className: string };
 
+const renderDrawing = ({ label, details, drawing }: SizeView): Markup => markup`
+<figure>${drawing && renderOpeningSvg(drawing, DRAWING_BOX, PRINT_COLORS)}<figcaption><p>${label}</p>${details.map((detail) => markup`<p class="detail">${detail}</p>`)}</figcaption></figure>`;
+
+function renderDrawingRows({ drawings = [], figures }: Row): ReadonlyArray<Markup> {
+  const chunks = Arrays.chunksOf(drawings, DRAWINGS_PER_ROW);
+  return chunks.map(
+    (chunk, index) => markup`
+<tr class="${index < chunks.length - 1 ? "drawings continuation continued" : "drawings continuation"}">
+  <td colspan="${String(figures.length + 1)}"><div>${chunk.map(renderDrawing)}</div></td>
+</tr>`,
+  );
+}
+
 /** One `<tr>` for a short row, and several for a long one. */
-function renderRow({ text, details, figures }: Row): ReadonlyArray<Markup> {
+function renderTextRows({ text, details, figures, drawings = [] }: Row): ReadonlyArray<Markup> {
   const lines: ReadonlyArray<TextLine> = [
     ...text.split("\n").map((line) => ({ text: line, className: "text" })),
     ...details.map((detail) => ({ text: detail, className: "detail" })),
@@ -27,7 +46,8 @@ function renderRow({ text, details, figures }: Row): ReadonlyArray<Markup> {
     const isLong = part.some((line) => line.text.length > MAX_UNSPLIT_LINES * CHARACTERS_PER_LINE);
     const classes = [
       index > 0 && "continuation",
-      index < parts.length - 1 && "continued",
+      (index < parts.length - 1 || drawings.length > 0) && "continued",
+      drawings.length > 0 && "captioning",
       isLong && "long",
     ];
     return markup`
@@ -43,7 +63,7 @@ export function renderTable(
   { headings: [textHeading = "", ...figureHeadings], rows }: TableView,
   closing: Markup | null,
 ): Markup {
-  const tableRows = rows.flatMap(renderRow);
+  const tableRows = rows.flatMap((row) => [...renderTextRows(row), ...renderDrawingRows(row)]);
   const closingRow =
     closing &&
     markup`<tr class="closing"><td colspan="${String(figureHeadings.length + 1)}">${closing}</td></tr>`;
@@ -65,7 +85,11 @@ export function createLineTable(
   const hasCodes = view[kind].some(({ code }) => code !== null);
   const createRow = (line: LineView): Row => ({
     text: line.description,
-    details: line.tax === null ? line.sizes : [...line.sizes, line.tax],
+    details: [
+      ...line.sizes.filter(({ drawing }) => drawing === null).map(formatSizeView),
+      ...(line.tax === null ? [] : [line.tax]),
+    ],
+    drawings: line.sizes.filter(({ drawing }) => drawing !== null),
     figures: [...(hasCodes ? [line.code ?? ""] : []), line.quantity, line.unitPrice, line.amount],
   });
   return {

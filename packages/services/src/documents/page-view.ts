@@ -8,6 +8,7 @@ import type { Localizer } from "@panetally/i18n/localizer";
 import * as Struct from "effect/Struct";
 
 import type { PageSetup } from "./page-setup";
+import type { SizeView } from "./size-views";
 
 /** On a screen, the value's test id is `figure-<key>`. */
 export type Labelled = {
@@ -67,12 +68,14 @@ export type TableView = {
     readonly text: string;
     readonly details: ReadonlyArray<string>;
     readonly figures: ReadonlyArray<string>;
+    /** Drawn side by side under the row. */
+    readonly drawings?: ReadonlyArray<SizeView>;
   }>;
 };
 
 export type TabularView = PageView & { readonly table: TableView };
 
-function createPartyView(
+export function createPartyView(
   { name, address, phone, email, taxNumber }: Party,
   { taxNumberLabel, registrations }: Pick<Branding, "taxNumberLabel" | "registrations">,
   { t }: Localizer,

@@ -30,7 +30,7 @@ export type Renderer<Sources> = (sources: Sources, images?: PageImages) => Print
 // A file's name may take 255 bytes, and a character takes up to four.
 const MAX_NAME_CHARACTERS = 60;
 
-function toFileName(name: string): string {
+export function toFileName(name: string): string {
   const words = name.normalize("NFC").match(/[\p{L}\p{M}\p{N}_]+/gu) ?? [];
   // The end is kept, since that is where the sequence stands.
   return `${Array.from(words.join("-")).slice(-MAX_NAME_CHARACTERS).join("")}.pdf`;

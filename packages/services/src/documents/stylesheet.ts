@@ -76,6 +76,12 @@ td .detail { font-size: 8.5pt; }
 .figure p { width: max-content; margin-left: auto; white-space: nowrap; }
 .figure:not(:nth-last-child(-n + 2)) p { max-width: 90pt; white-space: pre-line; }
 
+.captioning { break-after: avoid; }
+.drawings div { display: grid; grid-template-columns: 1fr 1fr; gap: 12pt; padding-top: 4pt; }
+.drawings figure { display: flex; align-items: center; gap: 8pt; min-width: 0; }
+.drawings svg { flex: none; width: 104pt; height: 68pt; overflow: visible; }
+.drawings figcaption { min-width: 0; }
+
 .closing { break-before: avoid; }
 .closing td { border: 0; }
 .closing .columns { margin-top: 4pt; }

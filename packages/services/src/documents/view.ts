@@ -21,13 +21,14 @@ import {
   type Labelled,
   type PageView,
 } from "./page-view";
+import { listSizeViews, type SizeView } from "./size-views";
 import type { InvoiceSources, QuoteSources } from "./sources";
 
 export type LineView = {
   readonly id: LineId;
   readonly description: string;
   readonly code: string | null;
-  readonly sizes: ReadonlyArray<string>;
+  readonly sizes: ReadonlyArray<SizeView>;
   /** With its unit. */
   readonly quantity: string;
   readonly unitPrice: string;
@@ -54,12 +55,12 @@ function createLineViews(priced: PricedDocument, setup: PageSetup, localizer: Lo
   const hasMixedTaxes = new Set(taxes.map(getTaxKey)).size > 1;
   const isTaxIncluded = priced.pricesIncludeTax && taxes.some((tax) => sumTaxPercents(tax) > 0);
   const createLineView = (line: Line): LineView => {
-    const { id, description, code, sizes, quantity, unit, unitPrice } = line;
+    const { id, description, code, quantity, unit, unitPrice } = line;
     return {
       id,
       description,
       code,
-      sizes: sizes?.rows.map((row) => format.sizeRow(row, sizes.measure)) ?? [],
+      sizes: listSizeViews(line, localizer),
       quantity: format.quantityOf(quantity, unit),
       unitPrice: format.money(unitPrice),
       amount: format.money(priceOf(quantity, unitPrice)),

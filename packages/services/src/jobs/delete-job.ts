@@ -45,7 +45,7 @@ export const deleteJob: Service<JobDeletionInput> = service(
     const quote = yield* findQuote(transaction, id);
     if (quote !== null) yield* removeQuote(transaction, quote.id);
     yield* transaction.delete("editorDraft", { ownerId: id });
-    for (const entity of ["visit", "jobPhoto", "materialUsage"] as const) {
+    for (const entity of ["visit", "jobPhoto", "opening", "materialUsage"] as const) {
       yield* transaction.delete(entity, { jobId: id });
     }
     yield* transaction.delete("job", { id });

@@ -17,7 +17,12 @@ export const addPhoto: Service<PhotoInput, JobPhoto> = service(
     const currentTime = yield* now;
     const takenAt =
       options.takenAt && options.takenAt < currentTime ? options.takenAt : currentTime;
-    const photo = { id, jobId, fileName: `${id}.jpg`, caption: null, takenAt };
+    // A photo that is recovered after a restart may be for an opening that is gone.
+    const opening = options.openingId
+      ? yield* transaction.get("opening", options.openingId)
+      : undefined;
+    const openingId = opening?.jobId === jobId ? opening.id : null;
+    const photo = { id, jobId, openingId, fileName: `${id}.jpg`, caption: null, takenAt };
     yield* writePhotoFile(transaction, photo.fileName, jpeg);
     yield* transaction.save("jobPhoto", [photo]);
     return photo;

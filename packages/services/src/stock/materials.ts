@@ -1,5 +1,5 @@
 import type { Timestamp } from "@panetally/contracts/days";
-import { MaterialInUse } from "@panetally/contracts/errors";
+import { MaterialInRecipeError, MaterialInUse } from "@panetally/contracts/errors";
 import type { MaterialId } from "@panetally/contracts/ids";
 import {
   BoughtToOrderInput,
@@ -36,6 +36,9 @@ const requireNoMovedStock = Effect.fnUntraced(function* (
 const requireUnused = Effect.fnUntraced(function* (transaction: Transaction, id: MaterialId) {
   const usages = yield* transaction.list("materialUsage", { materialId: id }, { limit: 1 });
   if (usages.length > 0) yield* new MaterialInUse();
+  const products = yield* transaction.list("product", {});
+  const product = products.find(({ recipe }) => recipe.some(({ materialId }) => materialId === id));
+  if (product !== undefined) yield* new MaterialInRecipeError({ productName: product.name });
 });
 
 /** Changes anything but the quantity, which only `moveStock` does. */

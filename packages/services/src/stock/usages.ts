@@ -2,7 +2,7 @@ import { MaterialArchived } from "@panetally/contracts/errors";
 import type { MaterialUsageId } from "@panetally/contracts/ids";
 import { NewUsage, UsageEdit, UsageRef } from "@panetally/contracts/stock/inputs";
 import type { Material, MaterialUsage } from "@panetally/contracts/stock/records";
-import { quantityFromSizes } from "@panetally/contracts/stock/sizes";
+import { calculateQuantity, getSideCount } from "@panetally/contracts/stock/sizes";
 import { calculateUsageCost } from "@panetally/contracts/stock/value";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
@@ -20,7 +20,10 @@ const saveUsage = Effect.fnUntraced(function* (
   stored: MaterialUsage | null,
 ) {
   const { materialId, jobId, quantity, sizes, note } = usage;
-  if (sizes !== null && quantityFromSizes(sizes, unit) !== quantity) {
+  if (
+    sizes !== null &&
+    (getSideCount(unit) === null || calculateQuantity(sizes, unit) !== quantity)
+  ) {
     yield* failValidation({ path: "quantity", code: "invalid" });
   }
   const delta = (stored?.quantity ?? 0) - quantity;
@@ -44,7 +47,13 @@ export const logUsage: Service<NewUsage, StockMoveResult> = service(
     const material = yield* getRecordOrFail(transaction, "material", input.materialId);
     if (material.archivedAt !== null) yield* new MaterialArchived();
     const id = yield* newId<MaterialUsageId>();
-    const usage = { ...input, id, unitCostAtUse: material.unitCost, usedAt: yield* now };
+    const usage = {
+      ...input,
+      id,
+      unitCostAtUse: material.unitCost,
+      needChecksum: null,
+      usedAt: yield* now,
+    };
     return yield* saveUsage(transaction, usage, material, null);
   },
 );

@@ -15,7 +15,7 @@ test("lines carry their sizes and units, and add up step by step to the total", 
   const { lines, breakdown, total } = createView();
   expect(lines).toMatchObject([
     {
-      sizes: ["1200 × 900 mm × 2"],
+      sizes: [{ details: ["1200 × 900 mm × 2"] }],
       quantity: "2.16\u00A0m²",
       unitPrice: "£125.00",
       amount: "£270.00",

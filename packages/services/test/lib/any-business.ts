@@ -184,7 +184,9 @@ export function generateBusiness(generate: fc.GeneratorValue): BusinessRecords {
 
   const generateStruct = (fields: FieldTypes) =>
     Object.fromEntries(
-      Object.entries(fields).map(([name, type]) => [name, generateField(name, type)]),
+      Object.entries(fields)
+        .filter(([, type]) => !type.isOptional || draw(fc.boolean()))
+        .map(([name, type]) => [name, generateField(name, type)]),
     );
 
   function addRecord(entity: Entity) {

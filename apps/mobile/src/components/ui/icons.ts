@@ -20,6 +20,7 @@ import ContactBookIcon from "@hugeicons/core-free-icons/ContactBookIcon";
 import Copy01Icon from "@hugeicons/core-free-icons/Copy01Icon";
 import DashboardSquare01Icon from "@hugeicons/core-free-icons/DashboardSquare01Icon";
 import Delete02Icon from "@hugeicons/core-free-icons/Delete02Icon";
+import DeliveryTruck01Icon from "@hugeicons/core-free-icons/DeliveryTruck01Icon";
 import Download04Icon from "@hugeicons/core-free-icons/Download04Icon";
 import File02Icon from "@hugeicons/core-free-icons/File02Icon";
 import FileImportIcon from "@hugeicons/core-free-icons/FileImportIcon";
@@ -28,6 +29,7 @@ import HashtagIcon from "@hugeicons/core-free-icons/HashtagIcon";
 import Image01Icon from "@hugeicons/core-free-icons/Image01Icon";
 import InformationCircleIcon from "@hugeicons/core-free-icons/InformationCircleIcon";
 import Invoice01Icon from "@hugeicons/core-free-icons/Invoice01Icon";
+import Layout2ColumnIcon from "@hugeicons/core-free-icons/Layout2ColumnIcon";
 import Location01Icon from "@hugeicons/core-free-icons/Location01Icon";
 import Mail01Icon from "@hugeicons/core-free-icons/Mail01Icon";
 import Message01Icon from "@hugeicons/core-free-icons/Message01Icon";
@@ -93,6 +95,8 @@ export const ICONS = {
   moveDown: ArrowDown02Icon,
   moveUp: ArrowUp02Icon,
   number: HashtagIcon,
+  opening: Layout2ColumnIcon,
+  order: DeliveryTruck01Icon,
   paid: CheckmarkCircle02Icon,
   percent: PercentIcon,
   phone: CallIcon,

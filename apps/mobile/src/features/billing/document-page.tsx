@@ -1,4 +1,5 @@
 import type { PartyView } from "@panetally/services/documents/page-view";
+import { formatSizeView } from "@panetally/services/documents/size-views";
 import type { DocumentView, LineView } from "@panetally/services/documents/view";
 import { Fragment, type ReactNode } from "react";
 
@@ -40,7 +41,9 @@ function PricedLine({ line }: { readonly line: LineView }): ReactNode {
   return (
     <Column gap={0}>
       <Fact
-        details={[line.code, ...line.sizes, line.tax].filter((detail) => detail !== null)}
+        details={[line.code, ...line.sizes.map(formatSizeView), line.tax].filter(
+          (detail) => detail !== null,
+        )}
         value={line.description}
       />
       <Split

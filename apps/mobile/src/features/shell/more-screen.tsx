@@ -9,6 +9,7 @@ import { useLocalizer } from "@/hooks/use-localizer";
 const PLACES = [
   { name: "quotes", icon: "quote" },
   { name: "invoices", icon: "invoice" },
+  { name: "products", icon: "tag" },
   { name: "expenses", icon: "expense" },
   { name: "reports", icon: "report" },
   { name: "settings", icon: "settings" },

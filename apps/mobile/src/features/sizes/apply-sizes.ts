@@ -1,5 +1,5 @@
 import type { Sizes } from "@panetally/contracts/stock/records";
-import { quantityFromSizes } from "@panetally/contracts/stock/sizes";
+import { calculateQuantity } from "@panetally/contracts/stock/sizes";
 import type { NumberFields } from "@panetally/i18n/number-fields";
 
 import type { Field } from "@/components/form/form-state";
@@ -14,7 +14,7 @@ export type MeasuredFields = {
 export function applySizes({ quantity, sizes, unit }: MeasuredFields, numbers: NumberFields): void {
   const entered = sizes.get();
   if (entered === null) return;
-  const worked = quantityFromSizes(entered, unit);
+  const worked = calculateQuantity(entered, unit);
   if (worked === null) sizes.set(null);
   else quantity.set(numbers.toField(worked, "quantity"));
 }

@@ -1,5 +1,6 @@
 import { MEASURES, SizeRow, type Measure, type Sizes } from "@panetally/contracts/stock/records";
-import { quantityFromSizes, getSideCount, SizesInput } from "@panetally/contracts/stock/sizes";
+import { SizesInput } from "@panetally/contracts/stock/size-inputs";
+import { calculateQuantity, getSideCount } from "@panetally/contracts/stock/sizes";
 import { check } from "@panetally/contracts/validation";
 import type { NumberFields } from "@panetally/i18n/number-fields";
 import type { TypedNumber } from "@panetally/i18n/typed-numbers";
@@ -63,7 +64,7 @@ function SizesForm({
   const write = useWrite();
   const earlier = useValue(field);
   const blankRow = { sides: getSideCount(unit) === 2 ? ["", ""] : [""], pieces: "1" };
-  const form = useForm<TypedSizes, Sizes>({
+  const form = useForm<TypedSizes, Pick<Sizes, "measure" | "rows">>({
     initial: earlier ? typedFrom(earlier, numbers) : { measure: usualMeasure, rows: [blankRow] },
     schema: SizesInput,
     toInput: ({ measure, rows }, number) => {
@@ -85,7 +86,7 @@ function SizesForm({
     },
   });
   const typed = useValue(form);
-  const total = quantityFromSizes(finishedRows(typed, numbers), unit) ?? 0;
+  const total = calculateQuantity(finishedRows(typed, numbers), unit) ?? 0;
 
   return (
     <FormSheet

@@ -1,0 +1,24 @@
+import type { JobId } from "@panetally/contracts/ids";
+import { calculateNeeds, type JobNeeds } from "@panetally/contracts/openings/needs";
+import type { Transaction } from "@panetally/persistence/repository";
+import * as Effect from "effect/Effect";
+
+import { getRecordOrFail, type Action } from "../action";
+
+/** What the query `jobNeeds` shows, read inside `transaction`. */
+export const readJobNeeds = (transaction: Transaction, jobId: JobId): Action<JobNeeds> =>
+  Effect.gen(function* () {
+    const openings = yield* transaction.list("opening", { jobId });
+    const productIds = new Set(openings.flatMap(({ productId }) => productId ?? []));
+    const products = yield* Effect.forEach(productIds, (id) =>
+      getRecordOrFail(transaction, "product", id),
+    );
+    const usages = yield* transaction.list("materialUsage", { jobId });
+    const materialIds = new Set(
+      [...products.flatMap(({ recipe }) => recipe), ...usages].map(({ materialId }) => materialId),
+    );
+    const materials = yield* Effect.forEach(materialIds, (id) =>
+      getRecordOrFail(transaction, "material", id),
+    );
+    return calculateNeeds({ openings, products, materials, usages, orderedPieces: [] });
+  });

@@ -4,14 +4,12 @@ import { ImageManipulator, SaveFormat, type ImageRef } from "expo-image-manipula
 import { renderOnWhite } from "@/lib/render-on-white";
 import { takeBytes } from "@/lib/take-bytes";
 
-const QUALITY = 0.8;
-
-export type EncodeOptions = { readonly longestSide?: number; readonly quality?: number };
+export type EncodeOptions = { readonly longestSide?: number; readonly quality: number };
 
 /** An upright JPEG made from the pixels alone, so that no GPS data comes with it. */
 export async function encodePhoto(
   uri: string,
-  { longestSide, quality = QUALITY }: EncodeOptions = {},
+  { longestSide, quality }: EncodeOptions,
 ): Promise<Uint8Array> {
   const context = ImageManipulator.manipulate(uri);
   let upright: ImageRef | undefined;

@@ -83,12 +83,20 @@ function installIdleTracker() {
     spyOn(window, cancelMethod, (_, id) => finishOperation(`${scheduleMethod} ${id}`));
   }
 
-  function trackFileAccess() {
+  function trackPromiseApis() {
     for (const [owner, method] of [
+      // Effect yields with this, for example when the database's semaphore passes to the next query.
+      [Scheduler.prototype, "postTask"],
+      [StorageManager.prototype, "estimate"],
       [StorageManager.prototype, "getDirectory"],
       [FileSystemDirectoryHandle.prototype, "getDirectoryHandle"],
       [FileSystemDirectoryHandle.prototype, "getFileHandle"],
+      [FileSystemDirectoryHandle.prototype, "removeEntry"],
+      [FileSystemFileHandle.prototype, "createWritable"],
       [FileSystemFileHandle.prototype, "getFile"],
+      [FileSystemWritableFileStream.prototype, "write"],
+      [WritableStream.prototype, "close"],
+      [Blob.prototype, "arrayBuffer"],
     ]) {
       spyOn(owner, method, (result) => trackPromise(method, result));
     }
@@ -126,7 +134,7 @@ function installIdleTracker() {
   trackChannelMessages();
   trackCallbacks("setTimeout", "clearTimeout");
   trackCallbacks("requestAnimationFrame", "cancelAnimationFrame");
-  trackFileAccess();
+  trackPromiseApis();
 
   window.waitForIdle = (timeoutMs) =>
     new Promise((resolve, reject) => {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { Field } from "@/components/form/form-state";
 import { NumberField } from "@/components/form/number-field";
+import { TaxField } from "@/components/form/tax-field";
 import { TextField } from "@/components/form/text-field";
 import { usePicked, useValue } from "@/components/form/use-field";
 import { IconButton } from "@/components/ui/button";
@@ -15,7 +16,6 @@ import type { DocumentValues } from "@/features/billing/editor/document-values";
 import { LineMenu } from "@/features/billing/editor/line-menu";
 import { LineSuggestions } from "@/features/billing/editor/line-suggestions";
 import { hasTypedTax, liveLineAmount, shownAmount } from "@/features/billing/editor/live-totals";
-import { TaxField } from "@/features/billing/tax-field";
 import { UnitField } from "@/features/inventory/unit-field";
 import { applySizes } from "@/features/sizes/apply-sizes";
 import { QuantityField } from "@/features/sizes/quantity-field";

@@ -8,6 +8,7 @@ import { SegmentsField } from "@/components/form/choice-field";
 import type { Field } from "@/components/form/form-state";
 import { NumberField } from "@/components/form/number-field";
 import { SwitchField } from "@/components/form/switch-field";
+import { TaxField } from "@/components/form/tax-field";
 import { usePicked, useValue } from "@/components/form/use-field";
 import { Card } from "@/components/ui/card";
 import { Column, Divider, Shares } from "@/components/ui/layout";
@@ -15,7 +16,6 @@ import { SumLine } from "@/components/ui/sum-line";
 import { getDiscountKind, type DocumentValues } from "@/features/billing/editor/document-values";
 import { hasTypedTax, liveTotals, shownAmount } from "@/features/billing/editor/live-totals";
 import { SumRows } from "@/features/billing/sum-rows";
-import { TaxField } from "@/features/billing/tax-field";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
 

@@ -87,6 +87,9 @@ export const sampleBusiness = ({
     ...createSampleDocuments({ chance, settings, today, letterheadId: letterhead.id }, works),
     product: [],
     opening: [],
+    supplier: [],
+    order: [],
+    delivery: [],
     visit: createSampleVisits(chance, works, today),
   };
   const documentNumbers = [...lists.invoice, ...lists.quote, ...lists.creditNote].map(

@@ -13,12 +13,15 @@ import { getFieldTypes, listLeafFields, type FieldTypes, type LeafField } from "
 import { Job } from "./jobs/records";
 import { MAX_MONEY } from "./numbers";
 import { Opening } from "./openings/records";
+import { calculateOrderCost } from "./orders/costs";
+import { Delivery, Order } from "./orders/records";
 import { CreditNote, Payment } from "./payments/records";
 import { JobPhoto } from "./photos/records";
 import { Product } from "./products/records";
 import { DeviceState, MAX_SEQUENCE, Settings } from "./settings/records";
 import { Material, MaterialUsage, StockAdjustment } from "./stock/records";
 import { calculateStockValue, calculateUsageCost } from "./stock/value";
+import { Supplier } from "./suppliers/records";
 import { Visit } from "./visits/records";
 
 export type RecordSchema<Value = unknown> = Schema.ConstraintDecoder<Value> & {
@@ -83,6 +86,13 @@ const LIST_DEFINITIONS = {
   jobPhoto: defineListEntity(JobPhoto, { listKey: "jobPhotos", uniqueFields: ["fileName"] }),
   expenseCategory: defineListEntity(ExpenseCategory, { listKey: "expenseCategories" }),
   expense: defineListEntity(Expense, { listKey: "expenses", uniqueFields: ["receiptFileName"] }),
+  supplier: defineListEntity(Supplier, { listKey: "suppliers" }),
+  order: defineListEntity(Order, {
+    listKey: "orders",
+    uniqueFields: ["number"],
+    isWithinLimits: (order) => calculateOrderCost(order) <= MAX_MONEY,
+  }),
+  delivery: defineListEntity(Delivery, { listKey: "deliveries" }),
   image: defineListEntity(Image, { listKey: "images" }),
   letterhead: defineListEntity(Letterhead, { listKey: "letterheads" }),
   quote: defineListEntity(Quote, {

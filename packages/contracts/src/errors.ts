@@ -8,6 +8,7 @@ import { isCorruptionError, isDiskFullError } from "./error-causes";
 import type { ImportFileError } from "./imports/errors";
 import type { Money, Quantity } from "./numbers";
 import type { Piece } from "./openings/pieces";
+import type { OrderRefusal } from "./orders/status";
 import type { Material } from "./stock/records";
 import type { ValidationIssue } from "./validation";
 
@@ -117,6 +118,27 @@ export class ShortageError extends Data.TaggedError("ShortageError")<{
   readonly shortage: Quantity;
 }> {}
 
+/** The status or the deliveries of the order `number` do not allow the action. */
+export class OrderStateError extends Data.TaggedError("OrderStateError")<{
+  readonly reason: OrderRefusal;
+  readonly number: string;
+}> {}
+
+export class EmptyOrderError extends Data.TaggedError("EmptyOrderError") {}
+
+export class EmptyDeliveryError extends Data.TaggedError("EmptyDeliveryError") {}
+
+/** A delivery brought `delivered` of `material`, which now has less than that. */
+export class DeliveryUsedError extends Data.TaggedError("DeliveryUsedError")<{
+  readonly material: Material;
+  readonly delivered: Quantity;
+}> {}
+
+/** The order `number` holds the material and is not received. */
+export class MaterialOnOrderError extends Data.TaggedError("MaterialOnOrderError")<{
+  readonly number: string;
+}> {}
+
 export class MaterialArchived extends Data.TaggedError("MaterialArchived") {}
 
 export class CategoryInUse extends Data.TaggedError("CategoryInUse") {}
@@ -151,6 +173,11 @@ export type Failure =
   | OpeningLimitError
   | InvalidCutError
   | ShortageError
+  | OrderStateError
+  | EmptyOrderError
+  | EmptyDeliveryError
+  | DeliveryUsedError
+  | MaterialOnOrderError
   | MaterialArchived
   | CategoryInUse
   | ExportTooLargeError

@@ -70,3 +70,12 @@ export type ProductId = typeof ProductId.Type;
 
 export const OpeningId = createIdSchema("opening").pipe(Schema.brand("OpeningId"));
 export type OpeningId = typeof OpeningId.Type;
+
+export const SupplierId = createIdSchema("supplier").pipe(Schema.brand("SupplierId"));
+export type SupplierId = typeof SupplierId.Type;
+
+export const OrderId = createIdSchema("order").pipe(Schema.brand("OrderId"));
+export type OrderId = typeof OrderId.Type;
+
+export const DeliveryId = createIdSchema("delivery").pipe(Schema.brand("DeliveryId"));
+export type DeliveryId = typeof DeliveryId.Type;

@@ -66,6 +66,20 @@ export function describeFailure(failure: Failure, localizer: Localizer): string 
         name: failure.material.name,
         short: format.quantityOf(failure.shortage, failure.material.unit),
       });
+    case "OrderStateError":
+      return t(`orders.errors.${failure.reason}`, { number: failure.number });
+    case "EmptyOrderError":
+      return t("orders.errors.emptyOrder");
+    case "EmptyDeliveryError":
+      return t("orders.errors.emptyDelivery");
+    case "DeliveryUsedError":
+      return t("orders.errors.deliveryUsed", {
+        name: failure.material.name,
+        delivered: format.quantityOf(failure.delivered, failure.material.unit),
+        available: format.quantityOf(failure.material.quantity, failure.material.unit),
+      });
+    case "MaterialOnOrderError":
+      return t("orders.errors.materialOnOrder", { number: failure.number });
     case "MaterialArchived":
       return t("errors.materialArchived");
     case "CategoryInUse":

@@ -2,6 +2,7 @@ import { NOT_FROZEN } from "@panetally/contracts/billing/frozen-details";
 import { ENTITIES, type Entity } from "@panetally/contracts/entities";
 import type { InvoiceId } from "@panetally/contracts/ids";
 import { MAX_MONEY, MAX_QUANTITY } from "@panetally/contracts/numbers";
+import { createStockItem } from "@panetally/contracts/orders/items";
 import { FIRST_DEVICE_STATE, createBaseSettings } from "@panetally/contracts/settings/defaults";
 import { createUnnamedTax } from "@panetally/contracts/tax/rates";
 import * as Effect from "effect/Effect";
@@ -19,6 +20,10 @@ import {
   anId,
   anInvoice,
   aPhoto,
+  anOpening,
+  anOrder,
+  aProduct,
+  aSupplier,
   aQuote,
   aUsage,
   createVisit,
@@ -54,6 +59,12 @@ describe.each(REPOSITORIES)("the records in the %s repository", (_name, openRepo
       createdAt: job.createdAt,
     };
     const groups = [{ parts: [{ name: AWKWARD, percent: 9975 }], base: -1, taxes: [2] }];
+    const opening = anOpening({ jobId: job.id, label: AWKWARD });
+    const order = anOrder({
+      number: "PO-0001",
+      jobId: job.id,
+      stock: [createStockItem(material, 1500)],
+    });
     const saved = {
       settings,
       deviceState: FIRST_DEVICE_STATE,
@@ -64,8 +75,21 @@ describe.each(REPOSITORIES)("the records in the %s repository", (_name, openRepo
       material,
       materialUsage: aUsage({ ...links, sizes }),
       stockAdjustment: anAdjustment({ ...links, delta: -MAX_QUANTITY }),
+      product: aProduct(),
+      opening,
       expenseCategory,
       expense: anExpense({ categoryId: expenseCategory.id }),
+      supplier: aSupplier({ name: AWKWARD }),
+      order,
+      delivery: {
+        id: anId(),
+        orderId: order.id,
+        date: "2026-03-10",
+        glass: [],
+        stock: [{ itemIndex: 0, quantity: 1500, purchaseId: null, previousUnitCost: 1 }],
+        glassExpenseId: null,
+        stockExpenseId: null,
+      },
       image: { id: anId(), base64: "bG9nbw==" },
       letterhead: {
         id: anId(),

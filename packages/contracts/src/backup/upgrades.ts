@@ -129,8 +129,10 @@ const UPGRADES: ReadonlyArray<FormatUpgrade> = [
       invoices: addDefaults(NO_EXTRAS),
     },
   },
-  // Format 7 adds only lists and optional fields.
-  { requiredLists: [...REQUIRED_LISTS_IN_3, "visits", "images", "letterheads"], mappers: {} },
+  {
+    requiredLists: [...REQUIRED_LISTS_IN_3, "visits", "images", "letterheads"],
+    mappers: { settings: addDefaults({ orderPrefix: "PO-", nextOrderSeq: 1 }) },
+  },
 ];
 
 /** Converts `items`, found under `key` in a file of `schemaVersion`, to the current format. */

@@ -8,6 +8,7 @@ export const SERIES = {
   quote: { prefix: "quotePrefix", next: "nextQuoteSeq" },
   invoice: { prefix: "invoicePrefix", next: "nextInvoiceSeq" },
   creditNote: { prefix: "creditNotePrefix", next: "nextCreditNoteSeq" },
+  order: { prefix: "orderPrefix", next: "nextOrderSeq" },
 } as const;
 export type DocumentKind = keyof typeof SERIES;
 

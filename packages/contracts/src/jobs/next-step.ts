@@ -11,10 +11,12 @@ export type JobStanding<Bill extends InvoiceProgress = InvoiceProgress> = {
   readonly job: Pick<Job, "status" | "needsInvoice" | "isNoCharge">;
   readonly quote: Pick<Quote, "status"> | null;
   readonly invoices: ReadonlyArray<Bill>;
+  /** An order of the job that is ordered and not fully received. */
+  readonly awaitedOrderId?: string | null;
 };
 
 type QuoteStep = "writeQuote" | "sendQuote" | "recordAnswer" | "reviseQuote";
-type JobStep = QuoteStep | "startWork" | "completeJob" | "createInvoice";
+type JobStep = QuoteStep | "receiveOrder" | "startWork" | "completeJob" | "createInvoice";
 type InvoiceStep = "reviewInvoice" | "sendInvoice" | "markPaid" | "recordRefund";
 export type Step = JobStep | InvoiceStep;
 
@@ -34,8 +36,7 @@ export const isPaidUp = (standing: JobStanding): boolean =>
   (standing.job.isNoCharge || isWorkInvoiced(standing)) &&
   omitObsoleteDrafts(standing.invoices).every(({ status }) => status === "paid");
 
-/** A suggestion only. A job that is cancelled, or completed and paid, has none. */
-export function getNextStep<Bill extends InvoiceProgress>(
+function getStepWithoutOrders<Bill extends InvoiceProgress>(
   standing: JobStanding<Bill>,
 ): NextStep<Bill> | null {
   const { job, quote } = standing;
@@ -57,4 +58,13 @@ export function getNextStep<Bill extends InvoiceProgress>(
   if (invoices.some(({ isDeposit, isCancelled }) => isDeposit && !isCancelled))
     return { step: "startWork" };
   return { step: quote === null ? "writeQuote" : AFTER_QUOTE[quote.status] };
+}
+
+/** A suggestion only. A job that is cancelled, or completed and paid, has none. */
+export function getNextStep<Bill extends InvoiceProgress>(
+  standing: JobStanding<Bill>,
+): NextStep<Bill> | null {
+  const next = getStepWithoutOrders(standing);
+  const isWorkNext = next?.step === "startWork" || next?.step === "completeJob";
+  return isWorkNext && standing.awaitedOrderId ? { step: "receiveOrder" } : next;
 }

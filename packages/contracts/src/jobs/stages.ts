@@ -13,6 +13,7 @@ const STAGE_OF: Readonly<Record<Step, Stage>> = {
   sendQuote: "quote",
   recordAnswer: "quote",
   reviseQuote: "quote",
+  receiveOrder: "work",
   startWork: "work",
   completeJob: "work",
   createInvoice: "invoice",

@@ -11,6 +11,7 @@ import { sumOf, type Money } from "../numbers";
 import { isWorkInvoiced } from "./billing-state";
 import { selectPricedDocuments } from "./priced-documents";
 import type { Job } from "./records";
+import { OPEN_STATUSES } from "./status";
 
 /** In the order in which a job passes through them. */
 export const JOB_STAGES = [
@@ -20,6 +21,7 @@ export const JOB_STAGES = [
   "accepted",
   "depositDue",
   "depositPaid",
+  "waitingForGlass",
   "scheduled",
   "inProgress",
   "toInvoice",
@@ -44,6 +46,8 @@ export type JobFacts = {
   readonly job: Pick<Job, "status" | "scheduledDate" | "needsInvoice" | "isNoCharge">;
   readonly quote: (Pick<Quote, "status"> & { readonly total: Money }) | null;
   readonly invoices: ReadonlyArray<InvoiceSummary>;
+  /** Whether one of the job's orders is ordered and not fully received. */
+  readonly isAwaitingOrder?: boolean;
 };
 
 /** What lists show, filter and sum for a job. */
@@ -114,8 +118,10 @@ export function calculateJobSummary(facts: JobFacts): JobSummary {
   const priced = selectPricedDocuments(facts);
   const price = (priced.quote?.total ?? 0) + sumAmounts(priced.invoices);
   const invoiced = sumAmounts(facts.invoices.filter(isIssued));
+  const isWaiting =
+    facts.isAwaitingOrder && OPEN_STATUSES.includes(facts.job.status) && stage !== "declined";
   return {
-    stage,
+    stage: isWaiting ? "waitingForGlass" : stage,
     price: stage === "declined" ? (facts.quote?.total ?? 0) : price,
     unbilled: isPriceAgreed(facts, stage) ? Math.max(0, price - invoiced) : 0,
   };

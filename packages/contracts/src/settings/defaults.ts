@@ -30,6 +30,8 @@ export const createBaseSettings = (language: Language): Settings => ({
   nextQuoteSeq: 1,
   creditNotePrefix: "CN-",
   nextCreditNoteSeq: 1,
+  orderPrefix: "PO-",
+  nextOrderSeq: 1,
   maxNumberLength: null,
   highestSeq: [],
   skippedSeq: [],

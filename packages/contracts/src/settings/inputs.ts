@@ -43,8 +43,8 @@ export const TermsInput = Schema.Struct(
 );
 export type TermsInput = typeof TermsInput.Type;
 
-export const NumberingInput = Schema.Struct(
-  Struct.pick(fields, [
+export const NumberingInput = Schema.Struct({
+  ...Struct.pick(fields, [
     "invoicePrefix",
     "nextInvoiceSeq",
     "quotePrefix",
@@ -53,7 +53,10 @@ export const NumberingInput = Schema.Struct(
     "nextCreditNoteSeq",
     "maxNumberLength",
   ]),
-);
+  /** Without these two, the orders' sequence stays as it is. */
+  orderPrefix: Schema.optionalKey(fields.orderPrefix),
+  nextOrderSeq: Schema.optionalKey(fields.nextOrderSeq),
+});
 export type NumberingInput = typeof NumberingInput.Type;
 
 /** A position in `Settings.taxes`. */

@@ -91,6 +91,8 @@ export const Settings = Schema.Struct({
   nextQuoteSeq: Sequence,
   creditNotePrefix: Prefix,
   nextCreditNoteSeq: Sequence,
+  orderPrefix: Prefix,
+  nextOrderSeq: Sequence,
   maxNumberLength: Schema.NullOr(wholeNumber(4, 60)),
   // A list, since a prefix is the user's text and may be any object key.
   highestSeq: withKind(Schema.Array(Schema.Struct({ prefix: Text, sequence: Sequence })), {

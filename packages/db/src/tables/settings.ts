@@ -48,6 +48,8 @@ export const settings = snakeCase.table("settings", {
     .$type<Settings["pageOptions"]>()
     .notNull()
     .default(DEFAULT_PAGE_OPTIONS),
+  orderPrefix: text().notNull().default("PO-"),
+  nextOrderSeq: integer().notNull().default(1),
 });
 
 export const deviceState = snakeCase.table("device_state", {

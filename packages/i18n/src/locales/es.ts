@@ -91,6 +91,9 @@ export const spanish = (): Catalogue<"es"> => ({
       letterhead: "Membretes",
       product: "Productos",
       opening: "Huecos",
+      supplier: "Proveedores",
+      order: "Pedidos",
+      delivery: "Entregas",
     },
     refusals: {
       unreadable:
@@ -1006,6 +1009,7 @@ export const spanish = (): Catalogue<"es"> => ({
       markPaid: "Registrar pago",
       reviewInvoice: "Revisar factura",
       recordRefund: "Registrar devolución",
+      receiveOrder: "Recibir el pedido",
     },
     finished: "Este trabajo está terminado y pagado.",
     documents: "Presupuesto y facturas",
@@ -1061,6 +1065,7 @@ export const spanish = (): Catalogue<"es"> => ({
       closed: "Cerrado sin cobro",
       declined: "Presupuesto rechazado",
       cancelled: "Cancelado",
+      waitingForGlass: "Esperando el vidrio",
     },
   },
   orders: orders(),
@@ -1303,6 +1308,8 @@ export const spanish = (): Catalogue<"es"> => ({
       creditNotePrefix: "Prefijo de nota de crédito",
       nextCreditNoteSeq: "Próxima nota de crédito",
       maxLength: "Máximo de caracteres del número",
+      orderPrefix: "Prefijo de pedido",
+      nextOrderSeq: "Próximo pedido",
     },
     version: "Panetally {{version}}",
     taxes: {

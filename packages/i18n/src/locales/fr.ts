@@ -96,6 +96,9 @@ export const french = (): Catalogue<"fr"> => ({
       letterhead: "En-têtes",
       product: "Produits",
       opening: "Ouvertures",
+      supplier: "Fournisseurs",
+      order: "Commandes",
+      delivery: "Livraisons",
     },
     refusals: {
       unreadable:
@@ -1020,6 +1023,7 @@ export const french = (): Catalogue<"fr"> => ({
       markPaid: "Noter le paiement",
       reviewInvoice: "Vérifier la facture",
       recordRefund: "Noter un remboursement",
+      receiveOrder: "Réceptionner la commande",
     },
     finished: "Ce chantier est terminé et payé.",
     documents: "Devis et factures",
@@ -1075,6 +1079,7 @@ export const french = (): Catalogue<"fr"> => ({
       closed: "Clos sans paiement",
       declined: "Devis refusé",
       cancelled: "Annulé",
+      waitingForGlass: "Vitrage attendu",
     },
   },
   orders: orders(),
@@ -1322,6 +1327,8 @@ export const french = (): Catalogue<"fr"> => ({
       creditNotePrefix: "Préfixe avoirs",
       nextCreditNoteSeq: "Prochain avoir",
       maxLength: "Longueur maximale d’un numéro",
+      orderPrefix: "Préfixe commandes",
+      nextOrderSeq: "Prochaine commande",
     },
     version: "Panetally {{version}}",
     taxes: {

@@ -80,6 +80,9 @@ export const indonesian = (): Catalogue<"id"> => ({
       letterhead: "Kop surat",
       product: "Produk",
       opening: "Bukaan",
+      supplier: "Pemasok",
+      order: "Pesanan",
+      delivery: "Pengiriman",
     },
     refusals: {
       unreadable:
@@ -979,6 +982,7 @@ export const indonesian = (): Catalogue<"id"> => ({
       markPaid: "Tandai lunas",
       reviewInvoice: "Tinjau faktur",
       recordRefund: "Catat pengembalian dana",
+      receiveOrder: "Terima pesanan",
     },
     finished: "Pekerjaan ini sudah selesai dan lunas.",
     documents: "Penawaran dan faktur",
@@ -1034,6 +1038,7 @@ export const indonesian = (): Catalogue<"id"> => ({
       closed: "Ditutup tanpa bayaran",
       declined: "Penawaran ditolak",
       cancelled: "Dibatalkan",
+      waitingForGlass: "Menunggu kaca",
     },
   },
   orders: orders(),
@@ -1263,6 +1268,8 @@ export const indonesian = (): Catalogue<"id"> => ({
       creditNotePrefix: "Awalan nota kredit",
       nextCreditNoteSeq: "No. nota berikutnya",
       maxLength: "Panjang maksimum nomor",
+      orderPrefix: "Awalan pesanan",
+      nextOrderSeq: "No. pesanan berikutnya",
     },
     version: "Panetally {{version}}",
     taxes: {

@@ -82,6 +82,9 @@ export const malay = (): Catalogue<"ms"> => ({
       letterhead: "Kepala surat",
       product: "Produk",
       opening: "Bukaan",
+      supplier: "Pembekal",
+      order: "Pesanan",
+      delivery: "Penghantaran",
     },
     refusals: {
       unreadable:
@@ -987,6 +990,7 @@ export const malay = (): Catalogue<"ms"> => ({
       markPaid: "Tandakan sudah dibayar",
       reviewInvoice: "Semak invois",
       recordRefund: "Rekod bayaran balik",
+      receiveOrder: "Terima pesanan",
     },
     finished: "Kerja ini sudah siap dan dibayar.",
     documents: "Sebut harga dan invois",
@@ -1042,6 +1046,7 @@ export const malay = (): Catalogue<"ms"> => ({
       closed: "Ditutup tanpa bayaran",
       declined: "Sebut harga ditolak",
       cancelled: "Dibatalkan",
+      waitingForGlass: "Menunggu kaca",
     },
   },
   orders: orders(),
@@ -1271,6 +1276,8 @@ export const malay = (): Catalogue<"ms"> => ({
       creditNotePrefix: "Awalan nota kredit",
       nextCreditNoteSeq: "No. nota seterusnya",
       maxLength: "Panjang maksimum nombor",
+      orderPrefix: "Awalan pesanan",
+      nextOrderSeq: "No. pesanan seterusnya",
     },
     version: "Panetally {{version}}",
     taxes: {

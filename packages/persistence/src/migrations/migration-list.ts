@@ -71,9 +71,10 @@ const DATA_STEPS: Readonly<Record<number, Migration>> = {
     PREPEND_BALANCING_CORRECTIONS,
     ...LEGACY_COST_STEPS,
   ],
-  // The last two steps apply today's rules. When those need a later column, move the step to that version.
-  5: [ADD_MISSING_FITTINGS, refillSearchColumns, refreshAllJobSummaries],
+  // `refillSearchColumns` and `refreshAllJobSummaries` apply today's rules. When one needs a later column, move it to that version.
+  5: [ADD_MISSING_FITTINGS, refillSearchColumns],
   6: [upgradeRevisionContents],
+  8: [refreshAllJobSummaries],
 };
 
 export const MIGRATIONS: ReadonlyArray<Migration> = SQL_MIGRATIONS.map((sql, index) => [

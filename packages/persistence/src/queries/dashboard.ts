@@ -5,6 +5,7 @@ import { invoices, IS_OVERPAID } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
 import { expenses } from "@panetally/db/tables/expenses";
 import { jobs } from "@panetally/db/tables/jobs";
+import { orders, suppliers } from "@panetally/db/tables/orders";
 import { payments } from "@panetally/db/tables/payments";
 import { materials } from "@panetally/db/tables/stock";
 import { and, eq, lt, sql } from "drizzle-orm";
@@ -14,6 +15,7 @@ import { agenda, type Agenda } from "./agenda";
 import { IS_OWED, paidIn } from "./conditions";
 import { exactSumIn, onlyRow } from "./fragments";
 import { matchFollowUp } from "./job-conditions";
+import { matchOrderFilter } from "./order-conditions";
 
 export type DashboardFigures = {
   readonly jobCounts: Readonly<Record<JobStatus, number>>;
@@ -25,21 +27,33 @@ export type DashboardFigures = {
   readonly lowStockCount: number;
   readonly notInvoicedCount: number;
   readonly lateCount: number;
+  readonly lateOrderCount: number;
   readonly unansweredCount: number;
   readonly unscheduledCount: number;
   readonly hasData: boolean;
 };
 
-// Every other record that a user makes hangs on a client or a material.
+// Every other record that a user makes hangs on a client, a material or a supplier.
 const HAS_DATA = sql
   .join(
-    [clients, materials, expenses].map((table) => sql`exists (select 1 from ${table})`),
+    [clients, materials, expenses, suppliers].map((table) => sql`exists (select 1 from ${table})`),
     sql` or `,
   )
   .mapWith(Boolean);
 
 export const dashboardFigures: Query<{ readonly today: Day }, DashboardFigures> = {
-  reads: ["client", "job", "visit", "quote", "invoice", "payment", "material", "expense"],
+  reads: [
+    "client",
+    "job",
+    "visit",
+    "quote",
+    "invoice",
+    "payment",
+    "material",
+    "expense",
+    "supplier",
+    "order",
+  ],
   run: (db, { today }) => {
     const jobCount = (status: JobStatus) => db.$count(jobs, eq(jobs.status, status));
     const figures = db.select({
@@ -57,6 +71,7 @@ export const dashboardFigures: Query<{ readonly today: Day }, DashboardFigures> 
       lowStockCount: db.$count(materials, eq(materials.isLow, true)),
       notInvoicedCount: db.$count(jobs, matchFollowUp("notInvoiced", today)),
       lateCount: db.$count(jobs, matchFollowUp("late", today)),
+      lateOrderCount: db.$count(orders, matchOrderFilter("late", today)),
       unansweredCount: db.$count(jobs, eq(jobs.stage, "quoteSent")),
       unscheduledCount: db.$count(jobs, matchFollowUp("unscheduled", today)),
       refundCount: db.$count(invoices, IS_OVERPAID),

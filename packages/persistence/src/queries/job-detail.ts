@@ -1,5 +1,6 @@
 import type { Quote } from "@panetally/contracts/billing/records";
 import type { Client } from "@panetally/contracts/clients/records";
+import type { OrderId } from "@panetally/contracts/ids";
 import type { Job } from "@panetally/contracts/jobs/records";
 import type { JobStage } from "@panetally/contracts/jobs/summary";
 import type { Money } from "@panetally/contracts/numbers";
@@ -7,7 +8,8 @@ import { quoteLines, quotes } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
 import { expenses } from "@panetally/db/tables/expenses";
 import { jobs } from "@panetally/db/tables/jobs";
-import { eq } from "drizzle-orm";
+import { orders } from "@panetally/db/tables/orders";
+import { and, eq, sql } from "drizzle-orm";
 
 import type { Query } from "../query";
 import { linesOf } from "../sqlite/lines";
@@ -24,11 +26,19 @@ export type JobDetail = {
   readonly invoices: ReadonlyArray<JobInvoice>;
   readonly expensesTotal: Money;
   readonly expensesTax: Money;
+  /** Of the orders that are ordered and not fully received, the one that is expected first. */
+  readonly awaitedOrderId: OrderId | null;
 };
 
 export const jobDetail: Query<{ readonly id: string }, JobDetail | null> = {
-  reads: ["job", "client", "quote", "invoice", "expense"],
+  reads: ["job", "client", "quote", "invoice", "expense", "order"],
   run: async (db, { id }) => {
+    const awaitedOrder = db
+      .select({ id: orders.id })
+      .from(orders)
+      .where(and(hasId(orders.jobId, id), sql`+${orders.status} = 'ordered'`))
+      .orderBy(orders.expectedDay)
+      .limit(1);
     const [found] = await db
       .select({
         job: getRecordColumns("job"),
@@ -37,6 +47,7 @@ export const jobDetail: Query<{ readonly id: string }, JobDetail | null> = {
         quote: { ...getRecordColumns("quote"), total: quotes.total },
         expensesTotal: exactSumIn(expenses, expenses.amount, hasId(expenses.jobId, id)),
         expensesTax: exactSumIn(expenses, expenses.tax, hasId(expenses.jobId, id)),
+        awaitedOrderId: sql<OrderId | null>`${awaitedOrder}`,
       })
       .from(jobs)
       .innerJoin(clients, eq(clients.id, jobs.clientId))

@@ -73,7 +73,7 @@ function selectPage({ limit, offset, ...filter }: JobFilter & Page): SQL {
 
 /** Open jobs first, by their next visit. Otherwise newest first. */
 export const jobList: PagedQuery<JobFilter, JobRow> = {
-  reads: ["job", "client", "quote", "invoice", "visit"],
+  reads: ["job", "client", "quote", "invoice", "visit", "order"],
   run: (db, args) =>
     db
       .select({
@@ -106,7 +106,7 @@ export type StageTotal = {
 
 /** The stages that have jobs, in no particular order. */
 export const stageTotals: Query<null, ReadonlyArray<StageTotal>> = {
-  reads: ["job", "quote", "invoice"],
+  reads: ["job", "quote", "invoice", "order"],
   run: (db) =>
     db
       .select({ stage: jobs.stage, jobCount: count(), total: exactSum(jobs.price) })

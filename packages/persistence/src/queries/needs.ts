@@ -1,4 +1,6 @@
 import { calculateNeeds, type JobNeeds } from "@panetally/contracts/openings/needs";
+import { listOrderedPieces } from "@panetally/contracts/orders/progress";
+import { orders } from "@panetally/db/tables/orders";
 import { materials, materialUsages } from "@panetally/db/tables/stock";
 import { inArray } from "drizzle-orm";
 
@@ -9,7 +11,7 @@ import { jobSurvey } from "./openings";
 
 /** Null for a job without openings. */
 export const jobNeeds: Query<{ readonly jobId: string }, JobNeeds | null> = {
-  reads: [...jobSurvey.reads, "material", "materialUsage"],
+  reads: [...jobSurvey.reads, "material", "materialUsage", "order"],
   run: async (db, { jobId }) => {
     const survey = await jobSurvey.run(db, { jobId });
     if (survey.openings.length === 0) return null;
@@ -28,6 +30,15 @@ export const jobNeeds: Query<{ readonly jobId: string }, JobNeeds | null> = {
       .from(materials)
       .where(inArray(materials.id, [...new Set(materialIds)]))
       .orderBy(materials.sortText);
-    return calculateNeeds({ ...survey, materials: neededMaterials, usages, orderedPieces: [] });
+    const jobOrders = await db
+      .select({ status: orders.status, glass: orders.glass })
+      .from(orders)
+      .where(hasId(orders.jobId, jobId));
+    return calculateNeeds({
+      ...survey,
+      materials: neededMaterials,
+      usages,
+      orderedPieces: listOrderedPieces(jobOrders),
+    });
   },
 };

@@ -19,7 +19,8 @@ const SELECT_FACTS = `
     quote.status, quote.total,
     (SELECT json_group_array(json_array(
       status, is_deposit, is_final, is_cancelled, is_quote_share, paid_amount, total - credited_amount, iif(total = 0, "groups", NULL)
-    )) FROM invoices WHERE job_id = job.id)
+    )) FROM invoices WHERE job_id = job.id),
+    EXISTS (SELECT 1 FROM orders WHERE job_id = job.id AND status = 'ordered')
   FROM jobs AS job LEFT JOIN quotes AS quote ON quote.job_id = job.id`;
 
 type InvoiceValues = readonly [
@@ -47,8 +48,16 @@ const parseInvoiceSummaries = (json: string): ReadonlyArray<InvoiceSummary> =>
   );
 
 function parseJobFacts(values: ReadonlyArray<SqlValue>): JobFacts {
-  const [status, scheduledDate, needsInvoice, isNoCharge, quoteStatus, quoteTotal, invoicesJson] =
-    values;
+  const [
+    status,
+    scheduledDate,
+    needsInvoice,
+    isNoCharge,
+    quoteStatus,
+    quoteTotal,
+    invoicesJson,
+    isAwaitingOrder,
+  ] = values;
   return {
     job: {
       status: status as JobStatus,
@@ -61,6 +70,7 @@ function parseJobFacts(values: ReadonlyArray<SqlValue>): JobFacts {
         ? null
         : { status: quoteStatus as QuoteStatus, total: Number(quoteTotal) },
     invoices: parseInvoiceSummaries(String(invoicesJson)),
+    isAwaitingOrder: isAwaitingOrder === 1,
   };
 }
 

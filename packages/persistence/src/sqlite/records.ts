@@ -1,8 +1,10 @@
 import type { Entity, Records } from "@panetally/contracts/entities";
 import { attempt, ClientInUse } from "@panetally/contracts/errors";
+import type { Order } from "@panetally/contracts/orders/records";
 import { invoices } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
 import { jobs } from "@panetally/db/tables/jobs";
+import { orders } from "@panetally/db/tables/orders";
 import { and, eq, exists, gt, or, sql } from "drizzle-orm";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 import * as Effect from "effect/Effect";
@@ -76,6 +78,19 @@ const saveBatch = Effect.fnUntraced(function* <Kind extends Entity>(
 ) {
   yield* requireStorable(entity, records);
   if (entity === "job") summaries.markStale(records.map(({ id }) => id));
+  if (entity === "order") {
+    const ids = JSON.stringify(records.map(({ id }) => id));
+    const stored = yield* attempt(() =>
+      db
+        .select({ jobId: orders.jobId })
+        .from(orders)
+        .where(isInJsonArray(orders.id, "ids"))
+        .all({ ids }),
+    );
+    summaries.markStale(
+      [...stored, ...(records as ReadonlyArray<Order>)].map(({ jobId }) => jobId),
+    );
+  }
   const tables = DOCUMENT_TABLES[entity];
   if (tables !== undefined) {
     const documents = filterDocuments(records);
@@ -106,7 +121,7 @@ const requireUnusedClients = Effect.fnUntraced(function* (db: Sql, match: object
 });
 
 const UPDATE_SEQUENCES =
-  "UPDATE settings SET next_quote_seq = ?, next_invoice_seq = ?, next_credit_note_seq = ?, highest_seq = ?, skipped_seq = ?";
+  "UPDATE settings SET next_quote_seq = ?, next_invoice_seq = ?, next_credit_note_seq = ?, next_order_seq = ?, highest_seq = ?, skipped_seq = ?";
 
 export const createSqliteOperations = (
   db: Sql,
@@ -129,7 +144,7 @@ export const createSqliteOperations = (
       attempt(async () => {
         const table: RecordTable = getTable(entity);
         const { shape, createCondition, values } = parseMatch(match);
-        const documents = DOCUMENT_TABLES[entity]?.documents;
+        const documents = entity === "order" ? orders : DOCUMENT_TABLES[entity]?.documents;
         if (documents !== undefined) {
           const deleted = await db
             .select({ jobId: documents.jobId })
@@ -163,6 +178,7 @@ export const createSqliteOperations = (
           settings.nextQuoteSeq,
           settings.nextInvoiceSeq,
           settings.nextCreditNoteSeq,
+          settings.nextOrderSeq,
           JSON.stringify(settings.highestSeq),
           JSON.stringify(settings.skippedSeq),
         ]),

@@ -9,6 +9,7 @@ import {
   toSortText,
 } from "@panetally/contracts/search";
 import type { Material } from "@panetally/contracts/stock/records";
+import type { Supplier } from "@panetally/contracts/suppliers/records";
 
 /** What each list searches and sorts. Both a write and the migration to these columns use them. */
 export const SEARCH_COLUMNS = {
@@ -32,6 +33,10 @@ export const SEARCH_COLUMNS = {
     sortText: ({ name }: Pick<Product, "name">): string => toSortText(name),
     searchText: ({ name, code }: Pick<Product, "name" | "code">): string =>
       toSearchText(name, code),
+  },
+  supplier: {
+    sortText: ({ name }: Pick<Supplier, "name">): string => toSortText(name),
+    searchText: ({ name }: Pick<Supplier, "name">): string => toSearchText(name),
   },
   document: {
     searchText: ({ number }: Pick<PricedDocument, "number">): string => toNumberSearchText(number),

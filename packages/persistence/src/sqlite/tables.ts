@@ -3,6 +3,8 @@ import { calculateTotals } from "@panetally/contracts/billing/totals";
 import type { Entity, Records } from "@panetally/contracts/entities";
 import { getJobCost } from "@panetally/contracts/jobs/costs";
 import { getCompletedDay, getReportDay } from "@panetally/contracts/jobs/report-day";
+import { calculateOrderCost } from "@panetally/contracts/orders/costs";
+import { getOrderProgress } from "@panetally/contracts/orders/progress";
 import { calculateInvoiceFigures, getRevenue } from "@panetally/contracts/payments/ledger";
 import { calculateStockValue, isLow } from "@panetally/contracts/stock/value";
 import { sumTaxes } from "@panetally/contracts/tax/groups";
@@ -20,6 +22,7 @@ import { expenseCategories, expenses } from "@panetally/db/tables/expenses";
 import { jobs } from "@panetally/db/tables/jobs";
 import { images, letterheads } from "@panetally/db/tables/letterheads";
 import { openings } from "@panetally/db/tables/openings";
+import { deliveries, orders, suppliers } from "@panetally/db/tables/orders";
 import { creditNotes, payments } from "@panetally/db/tables/payments";
 import { jobPhotos } from "@panetally/db/tables/photos";
 import { products } from "@panetally/db/tables/products";
@@ -48,6 +51,9 @@ const TABLES = {
   opening: openings,
   expenseCategory: expenseCategories,
   expense: expenses,
+  supplier: suppliers,
+  order: orders,
+  delivery: deliveries,
   image: images,
   letterhead: letterheads,
   quote: quotes,
@@ -100,6 +106,8 @@ const DERIVED_COLUMNS: DerivedColumns = {
   },
   material: { ...SEARCH_COLUMNS.material, value: calculateStockValue, isLow },
   product: SEARCH_COLUMNS.product,
+  supplier: SEARCH_COLUMNS.supplier,
+  order: { ...SEARCH_COLUMNS.document, progress: getOrderProgress, cost: calculateOrderCost },
   quote: {
     taxable: (quote) => getQuoteTotals(quote).taxable,
     total: (quote) => getQuoteTotals(quote).total,

@@ -198,3 +198,22 @@ export const anExpense = builder<"expense", "categoryId">(() => ({
   receiptFileName: null,
   note: null,
 }));
+
+export const aSupplier = builder<"supplier">(() => ({
+  name: "Northern Glass",
+  phone: null,
+  email: null,
+  address: null,
+  notes: null,
+}));
+
+export const anOrder = builder<"order", "number">(() => ({
+  status: "draft",
+  supplierId: null,
+  jobId: null,
+  date: DAY,
+  expectedDay: null,
+  note: null,
+  glass: [],
+  stock: [],
+}));

@@ -47,7 +47,13 @@ test("a job's detail has what belongs to it and nothing of another's", async () 
     invoices: [{ id: invoice.id, isDeposit: false, taxable: 10_000, total: 10_500 }],
     expensesTotal: 2000,
   });
-  const nothing = { quote: null, invoices: [], expensesTotal: 0, expensesTax: 0 };
+  const nothing = {
+    awaitedOrderId: null,
+    quote: null,
+    invoices: [],
+    expensesTotal: 0,
+    expensesTax: 0,
+  };
   expect(await read(jobDetail, { id: bare.id })).toEqual({
     job: bare,
     client,

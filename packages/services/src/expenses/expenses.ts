@@ -7,6 +7,7 @@ import * as Effect from "effect/Effect";
 import { failValidation, getRecordOrFail, service, type Service } from "../action";
 import { newId } from "../environment";
 import { answerEstimateQuestion } from "../jobs/job-costs";
+import { findExpenseDelivery, unlinkExpenseFromDelivery } from "../orders/order-links";
 import { removePhotoFile, writePhotoFile } from "../photos/photo-files";
 
 /** Returns the name of the receipt's file. A new photo takes a new name, so that a rollback keeps the old one. */
@@ -30,6 +31,13 @@ export const saveExpense: Service<ExpenseInput, Expense> = service(
     const stored =
       input.id === null ? null : yield* getRecordOrFail(transaction, "expense", input.id);
     yield* getRecordOrFail(transaction, "expenseCategory", input.categoryId);
+    // A delivery decides the job of its expense: the order's for glass, and none for stock.
+    if (
+      stored !== null &&
+      stored.jobId !== input.jobId &&
+      (yield* findExpenseDelivery(transaction, stored.id)) !== null
+    )
+      return yield* failValidation({ path: "jobId", code: "invalid" });
     if (input.jobId !== null) {
       if (stored?.purchaseId) return yield* failValidation({ path: "jobId", code: "invalid" });
       const job = yield* getRecordOrFail(transaction, "job", input.jobId);
@@ -56,6 +64,7 @@ export const deleteExpense: Service<ExpenseRef> = service(
   ExpenseRef,
   function* ({ id }, transaction) {
     const { receiptFileName } = yield* getRecordOrFail(transaction, "expense", id);
+    yield* unlinkExpenseFromDelivery(transaction, id);
     yield* transaction.delete("expense", { id });
     if (receiptFileName !== null) yield* removePhotoFile(transaction, receiptFileName);
   },

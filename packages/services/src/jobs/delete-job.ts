@@ -37,7 +37,7 @@ export const deleteJob: Service<JobDeletionInput> = service(
         photos: isIssued(invoice) ? invoice.photos : [],
       })),
     );
-    for (const entity of ["expense", "stockAdjustment"] as const) {
+    for (const entity of ["expense", "stockAdjustment", "order"] as const) {
       const linked = yield* transaction.list(entity, { jobId: id });
       const unlinked = linked.map((record) => ({ ...record, jobId: null }));
       yield* transaction.save(entity, unlinked);

@@ -1,12 +1,16 @@
 import type { JobId } from "@panetally/contracts/ids";
-import { calculateNeeds, type JobNeeds } from "@panetally/contracts/openings/needs";
+import {
+  calculateNeeds,
+  type JobNeeds,
+  type NeedSources,
+} from "@panetally/contracts/openings/needs";
+import { listOrderedPieces } from "@panetally/contracts/orders/progress";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
 import { getRecordOrFail, type Action } from "../action";
 
-/** What the query `jobNeeds` shows, read inside `transaction`. */
-export const readJobNeeds = (transaction: Transaction, jobId: JobId): Action<JobNeeds> =>
+export const readNeedSources = (transaction: Transaction, jobId: JobId): Action<NeedSources> =>
   Effect.gen(function* () {
     const openings = yield* transaction.list("opening", { jobId });
     const productIds = new Set(openings.flatMap(({ productId }) => productId ?? []));
@@ -20,5 +24,10 @@ export const readJobNeeds = (transaction: Transaction, jobId: JobId): Action<Job
     const materials = yield* Effect.forEach(materialIds, (id) =>
       getRecordOrFail(transaction, "material", id),
     );
-    return calculateNeeds({ openings, products, materials, usages, orderedPieces: [] });
+    const orderedPieces = listOrderedPieces(yield* transaction.list("order", { jobId }));
+    return { openings, products, materials, usages, orderedPieces };
   });
+
+/** What the query `jobNeeds` shows, read inside `transaction`. */
+export const readJobNeeds = (transaction: Transaction, jobId: JobId): Action<JobNeeds> =>
+  Effect.map(readNeedSources(transaction, jobId), calculateNeeds);

@@ -1,6 +1,7 @@
 import { calculateNetTotals } from "@panetally/contracts/billing/totals";
 import { ENTITIES, type Entity, type Records } from "@panetally/contracts/entities";
 import { DecimalsChangeError } from "@panetally/contracts/errors";
+import type { Money } from "@panetally/contracts/numbers";
 import { assignPaymentGroups } from "@panetally/contracts/payments/ledger";
 import { getRecordLabel } from "@panetally/contracts/record-label";
 import { isStorable } from "@panetally/contracts/record-limits";
@@ -20,16 +21,32 @@ type Preparers = {
   readonly [Kind in Entity]?: (record: Records[Kind], change: DecimalsChange) => Records[Kind];
 };
 
+function roundAmount(amount: Money, { from, to }: DecimalsChange): Money {
+  const step = 10 ** Math.max(0, from - to);
+  return Math.round(amount / step) * step;
+}
+
+const roundUnitCost = <Costed extends { readonly unitCost: Money | null }>(
+  record: Costed,
+  change: DecimalsChange,
+): Costed => ({ ...record, unitCost: record.unitCost && roundAmount(record.unitCost, change) });
+
 /** The user cannot edit these amounts, so their decimals must not block the change. */
 const PREPARERS: Preparers = {
   payment: (payment) => ({ ...payment, groups: [] }),
-  stockAdjustment: (adjustment, { from, to }) => {
-    const step = 10 ** Math.max(0, from - to);
-    return {
-      ...adjustment,
-      unitCost: adjustment.unitCost && Math.round(adjustment.unitCost / step) * step,
-    };
-  },
+  stockAdjustment: roundUnitCost,
+  order: (order, change) => ({
+    ...order,
+    glass: order.glass.map((item) => roundUnitCost(item, change)),
+    stock: order.stock.map((item) => roundUnitCost(item, change)),
+  }),
+  delivery: (delivery, change) => ({
+    ...delivery,
+    stock: delivery.stock.map((item) => ({
+      ...item,
+      previousUnitCost: roundAmount(item.previousUnitCost, change),
+    })),
+  }),
 };
 
 function convertEntity<Kind extends Entity>(

@@ -20,6 +20,8 @@ import { getRegionCurrency } from "@panetally/i18n/currencies";
 import { getRegionPaper } from "@panetally/i18n/regions";
 import * as Equal from "effect/Equal";
 
+const ORDER_PREFIXES = { default: "PO-", es: "PED-", fr: "BC-" };
+
 export const toSuggestedTax = ({ parts }: TaxSuggestion): Tax =>
   parts.map(([name, percent]) => ({ name, percent: Math.round((percent ?? 0) * THOUSANDTHS) }));
 
@@ -71,6 +73,7 @@ export function createCountrySettings(
     quotePrefix,
     invoicePrefix,
     creditNotePrefix,
+    orderPrefix: localize(ORDER_PREFIXES),
     unitSystem: country.unitSystem ?? base.unitSystem,
     maxNumberLength: country.maxNumberLength ?? null,
     business: {
@@ -195,6 +198,7 @@ export function applyCountry(settings: Settings, input: CountryInput): Settings 
     "quotePrefix",
     "invoicePrefix",
     "creditNotePrefix",
+    "orderPrefix",
     "unitSystem",
     "maxNumberLength",
   ] as const;

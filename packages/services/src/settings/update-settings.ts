@@ -71,8 +71,9 @@ export const updateCurrency: Service<CurrencyInput, Settings> = service(
 
 export const updateNumbering: Service<NumberingInput, Settings> = service(
   NumberingInput,
-  function* (numbering, transaction) {
+  function* (input, transaction) {
     const settings = yield* getRecordOrFail(transaction, "settings", SINGLETON_ID);
+    const numbering = { ...settings, ...input };
     for (const { prefix, next } of Object.values(SERIES)) {
       const { maxNumberLength } = numbering;
       if (
@@ -90,7 +91,7 @@ export const updateNumbering: Service<NumberingInput, Settings> = service(
         return yield* failValidation({ path: next, code: "numberGiven", limit });
       }
     }
-    return yield* amendSettings(transaction, numbering);
+    return yield* amendSettings(transaction, input);
   },
 );
 

@@ -14,6 +14,7 @@ import * as Effect from "effect/Effect";
 
 import { failValidation, getRecordOrFail, service, type Action, type Service } from "../action";
 import { newId, now } from "../environment";
+import { unlinkMaterialFromOrders } from "../orders/order-links";
 import { insertMaterials, moveStock, type StockMoveResult } from "./move-stock";
 
 const addCorrection = (
@@ -80,6 +81,7 @@ export const updateMaterial: Service<MaterialEdit, StockMoveResult> = service(
     if (details.unit !== material.unit) {
       yield* requireUnused(transaction, id);
       yield* requireNoMovedStock(transaction, id);
+      yield* unlinkMaterialFromOrders(transaction, id);
     }
     const delta = quantity === null ? 0 : quantity - material.quantity;
     // Stock goes down before the cost changes and up after it, so that no step between two values
@@ -99,6 +101,7 @@ export const deleteMaterial: Service<MaterialRef> = service(
   MaterialRef,
   function* ({ id }, transaction) {
     yield* requireUnused(transaction, id);
+    yield* unlinkMaterialFromOrders(transaction, id);
     // Each purchase's expense is kept, with `purchaseId` cleared.
     for (const purchase of yield* transaction.list("stockAdjustment", {
       materialId: id,

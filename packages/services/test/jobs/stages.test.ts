@@ -10,6 +10,8 @@ import { deleteInvoice, saveInvoice } from "../../src/billing/invoices";
 import { setQuoteStatus } from "../../src/billing/quotes";
 import { saveJob } from "../../src/jobs/save-job";
 import { setJobNoCharge, setJobStatus } from "../../src/jobs/set-job-status";
+import { placeOrder } from "../../src/orders/order-status";
+import { saveOrder } from "../../src/orders/orders";
 import { updateCurrency } from "../../src/settings/update-settings";
 import { openJobBilling } from "../lib/job-billing";
 import { payAmount, payBalance } from "../lib/payments";
@@ -37,6 +39,31 @@ const payFinal =
   async ({ run, sendFinal }) =>
     run(payAmount(await sendFinal(), amount, DAY));
 const sendCallOut: BillingStep = ({ sendSeparate }) => sendSeparate(50_00);
+
+const orderSealant: BillingStep = async ({ run, job }) => {
+  const stock = [
+    {
+      materialId: null,
+      name: "Sealant",
+      unit: "tube",
+      quantity: 1000,
+      unitCost: null,
+      receivedQuantity: 0,
+    },
+  ];
+  const { id } = await run(
+    saveOrder({
+      id: null,
+      jobId: job.id,
+      supplierId: null,
+      newSupplierName: null,
+      note: null,
+      glass: [],
+      stock,
+    }),
+  );
+  return run(placeOrder({ id, supplierId: null, expectedDay: DAY }));
+};
 
 const CASES: ReadonlyArray<
   readonly [string, ReadonlyArray<BillingStep>, JobStage, price: number, unbilled: number]
@@ -76,6 +103,21 @@ const CASES: ReadonlyArray<
     "depositPaid",
     1000_00,
     700_00,
+  ],
+  ["an awaited order", [acceptQuote, payDeposit, orderSealant], "waitingForGlass", 1000_00, 700_00],
+  [
+    "an awaited order and a declined quote",
+    [answerQuote("declined"), orderSealant],
+    "declined",
+    1000_00,
+    0,
+  ],
+  [
+    "an awaited order and work done",
+    [acceptQuote, orderSealant, completeJob],
+    "toInvoice",
+    1000_00,
+    1000_00,
   ],
   ["work begun", [acceptQuote, payDeposit, setStatus("inProgress")], "inProgress", 1000_00, 700_00],
   ["work done", [acceptQuote, payDeposit, completeJob], "toInvoice", 1000_00, 700_00],

@@ -52,6 +52,13 @@ export function NextStepButton({ detail }: { readonly detail: JobDetail }): Reac
       return quote && <SharePdfButton document={quote} {...look} />;
     case "recordAnswer":
       return quote && <RecordAnswerButton job={job} quote={quote} {...look} />;
+    case "receiveOrder":
+      return (
+        <Button
+          onPress={() => router.navigate(`/more/orders/${detail.awaitedOrderId}`)}
+          {...look}
+        />
+      );
     case "startWork":
       return (
         <Button

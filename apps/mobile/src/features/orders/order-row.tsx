@@ -1,0 +1,41 @@
+import type { OrderRow as OrderRowData } from "@panetally/persistence/queries/orders";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { dotted, Row } from "@/components/ui/row";
+import { Amount } from "@/components/ui/text";
+import { useLocalizer } from "@/hooks/use-localizer";
+
+import { OrderBadge } from "./order-badge";
+
+type OrderRowProps = {
+  readonly order: OrderRowData;
+  /** What the screen around the row already names. */
+  readonly omitted?: "job" | "supplier";
+  readonly testID?: string;
+};
+
+export function OrderRow({ order, omitted, testID = "row" }: OrderRowProps): ReactNode {
+  const { t, format } = useLocalizer();
+  const { status, expectedDay } = order;
+  return (
+    <Row
+      details={[
+        dotted(omitted !== "supplier" && order.supplierName, omitted !== "job" && order.jobTitle),
+        status === "ordered" && expectedDay !== null
+          ? t("orders.expectedOn", { date: format.day(expectedDay) })
+          : format.day(order.date),
+      ]}
+      end={
+        <>
+          {order.cost > 0 ? <Amount value={order.cost} /> : null}
+          <OrderBadge order={order} />
+        </>
+      }
+      onPress={() => router.navigate(`/more/orders/${order.id}`)}
+      testID={testID}
+      title={order.number}
+      variant="record"
+    />
+  );
+}

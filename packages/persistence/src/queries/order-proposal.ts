@@ -1,0 +1,31 @@
+import type { Piece } from "@panetally/contracts/openings/pieces";
+import { proposeOrderItems } from "@panetally/contracts/orders/items";
+import type { OrderItems } from "@panetally/contracts/orders/progress";
+import { orders } from "@panetally/db/tables/orders";
+import { and, isNull, or } from "drizzle-orm";
+
+import type { Query } from "../query";
+import { hasId } from "./fragments";
+import { jobNeeds } from "./needs";
+import { IS_OPEN_ORDER } from "./order-conditions";
+
+export type OrderProposal = OrderItems & {
+  /** Pieces that cannot be ordered, because a recipe gives them a side of 0 or less. */
+  readonly invalidPieces: ReadonlyArray<Piece>;
+};
+
+/** What a job still has to order. Null for a job without openings. */
+export const orderProposal: Query<{ readonly jobId: string }, OrderProposal | null> = {
+  reads: jobNeeds.reads,
+  run: async (db, { jobId }) => {
+    const needs = await jobNeeds.run(db, { jobId });
+    if (needs === null) return null;
+    const openOrders = needs.materials.some(({ shortage }) => shortage > 0)
+      ? await db
+          .select({ stock: orders.stock })
+          .from(orders)
+          .where(and(IS_OPEN_ORDER, or(hasId(orders.jobId, jobId), isNull(orders.jobId))))
+      : [];
+    return { ...proposeOrderItems(needs, openOrders), invalidPieces: needs.invalidPieces };
+  },
+};

@@ -1,5 +1,5 @@
 import type { Timestamp } from "@panetally/contracts/days";
-import type { JobId, JobPhotoId } from "@panetally/contracts/ids";
+import type { JobId, JobPhotoId, OpeningId } from "@panetally/contracts/ids";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { listPickerCache } from "@/lib/picker-cache";
@@ -12,6 +12,7 @@ export type PickerRequest = {
   readonly jobId: JobId | null;
   /** Whether that form is Business details, and not an expense. */
   readonly isForBusiness?: boolean;
+  readonly openingId?: OpeningId;
   readonly source: PhotoSource;
 };
 
@@ -22,6 +23,7 @@ export type QueuedPhoto = {
   readonly jobId: JobId | null;
   /** Whether that form is Business details, and not an expense. */
   readonly isForBusiness?: boolean;
+  readonly openingId?: OpeningId;
   readonly uri: string;
   readonly takenAt: Timestamp | null;
   /** Whether a launch has already resumed this photo's import. */

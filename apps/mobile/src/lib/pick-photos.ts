@@ -53,10 +53,11 @@ async function runRequest(request: PickerRequest): Promise<ReadonlyArray<QueuedP
             allowsMultipleSelection: request.jobId !== null,
             exif: true,
           });
-    const { jobId, isForBusiness } = request;
+    const { jobId, isForBusiness, openingId } = request;
     photos = (await createQueuedPhotos(jobId, result)).map((photo) => ({
       ...photo,
       isForBusiness,
+      openingId,
     }));
     return photos;
   } finally {
@@ -74,7 +75,7 @@ async function runRequest(request: PickerRequest): Promise<ReadonlyArray<QueuedP
  */
 export async function pickPhotos(
   source: PhotoSource,
-  target: Pick<PickerRequest, "jobId" | "isForBusiness">,
+  target: Pick<PickerRequest, "jobId" | "isForBusiness" | "openingId">,
 ): Promise<ReadonlyArray<QueuedPhoto> | "denied" | "diskFull" | "failed"> {
   try {
     if (source === "camera" && !(await requestCameraPermissionsAsync()).granted) return "denied";

@@ -49,9 +49,12 @@ async function recoverRequest({ requests, knownFileNames }: PhotoJournal): Promi
   if (requests.length > 1) return "lost";
   // The form that asked for the image is gone.
   if (request.jobId === null) return "lost";
-  return request.source === "camera"
-    ? recoverCameraResult(request.jobId, knownFileNames)
-    : recoverGalleryResult(request.jobId);
+  const { jobId, openingId, source } = request;
+  const result =
+    source === "camera"
+      ? recoverCameraResult(jobId, knownFileNames)
+      : await recoverGalleryResult(jobId);
+  return result === "lost" ? result : result.map((photo) => ({ ...photo, openingId }));
 }
 
 // Android can recreate the activity in a live process, whose imports are still running.

@@ -47,7 +47,7 @@ export type JobNeeds = {
   readonly materials: ReadonlyArray<MaterialNeed>;
   /** What a supplier has to make and no order holds yet: openings without a recipe, and made-to-size panes. */
   readonly piecesToOrder: ReadonlyArray<Piece>;
-  readonly invalidPieces: ReadonlyArray<Piece>;
+  readonly invalidPieces: ReadonlyArray<Piece & { readonly materialName: string }>;
   /** Of the materials, and of the openings whose product has a cost. */
   readonly cost: Money;
   /** Whether `cost` leaves out an opening or a material that has no cost. */
@@ -117,7 +117,11 @@ export function calculateNeeds(sources: NeedSources): JobNeeds {
         .filter(({ isMadeToSize, remainingQuantity }) => isMadeToSize && remainingQuantity > 0)
         .flatMap(({ pieces }) => pieces),
     ],
-    invalidPieces: parts.invalidPieces,
+    invalidPieces: sources.materials.flatMap(({ id, name }) =>
+      parts.invalidPieces
+        .filter(({ part }) => part?.materialId === id)
+        .map((piece) => ({ ...piece, materialName: name })),
+    ),
     cost: sumOf([
       ...materials.map(({ cost }) => cost),
       ...sources.products.map((product) => calculateProductCost(product, wholePieces)),
@@ -127,3 +131,7 @@ export function calculateNeeds(sources: NeedSources): JobNeeds {
       materials.some(({ material }) => material.unitCost === 0),
   };
 }
+
+/** What is still to be taken from stock. */
+export const listStockNeeds = ({ materials }: JobNeeds): ReadonlyArray<MaterialNeed> =>
+  materials.filter(({ remainingQuantity, isMadeToSize }) => remainingQuantity > 0 && !isMadeToSize);

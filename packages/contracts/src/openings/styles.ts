@@ -37,6 +37,8 @@ export const OPENING_STYLES = [
 ] as const;
 export type OpeningStyle = (typeof OPENING_STYLES)[number];
 
+export const DEFAULT_STYLE: OpeningStyle = "pane";
+
 export const STYLE_GEOMETRIES: Readonly<Record<OpeningStyle, StyleGeometry>> = {
   pane: { kind: "pane", panelCount: 1, hinge: null },
   fixed: { kind: "fixed", panelCount: 1, hinge: null },

@@ -19,6 +19,12 @@ const getUnitGeometry = (unit: string | null): UnitGeometry =>
 export const getSideCount = (unit: string | null): 1 | 2 | null =>
   getUnitGeometry(unit).sideCount || null;
 
+/** The unit of length or area that goes with `measure`. */
+export function getMeasuredUnit(measure: Measure, sideCount: 1 | 2): string {
+  if (measure === "in") return sideCount === 2 ? "ft2" : "ft";
+  return sideCount === 2 ? "m2" : "m";
+}
+
 /** A row that carries its own measure. */
 export type MeasuredRow = Pick<SizeRow, "sides" | "pieces"> & { readonly measure: Measure };
 
@@ -59,7 +65,7 @@ export function sumRows(
 }
 
 /** An opening that is priced by length is charged by its width. */
-export function isRowInUnit({ sides, style }: SizeRow, unit: string | null): boolean {
+function isRowInUnit({ sides, style }: SizeRow, unit: string | null): boolean {
   const sideCount = getSideCount(unit);
   return (
     sideCount === null || sides.length === sideCount || (sideCount === 1 && style !== undefined)

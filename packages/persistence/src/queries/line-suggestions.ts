@@ -1,4 +1,6 @@
 import type { Line } from "@panetally/contracts/billing/records";
+import type { Product } from "@panetally/contracts/products/records";
+import { toSearchText } from "@panetally/contracts/search";
 import { convertPrice } from "@panetally/contracts/tax/groups";
 import { getTax } from "@panetally/contracts/tax/rates";
 import { invoiceLines, invoices, quotes } from "@panetally/db/tables/billing";
@@ -7,6 +9,7 @@ import { and, desc, eq, inArray, sql } from "drizzle-orm";
 import type { Query, Sql } from "../query";
 import { DOCUMENT_TABLES, type DocumentTables } from "../sqlite/tables";
 import { contains, everyWord } from "./fragments";
+import { productList } from "./products";
 
 const SUGGESTIONS = 3;
 
@@ -86,5 +89,28 @@ export const lineSuggestions: Query<SuggestionRequest, ReadonlyArray<LineSuggest
       );
     }
     return [...latest.values()];
+  },
+};
+
+type EntrySuggestions = {
+  readonly products: ReadonlyArray<Product>;
+  readonly lines: ReadonlyArray<LineSuggestion>;
+};
+
+/** The price list comes first, and an earlier line with a product's name gives way to today's price. */
+export const entrySuggestions: Query<SuggestionRequest, EntrySuggestions> = {
+  reads: [...lineSuggestions.reads, "product"],
+  run: async (db, request) => {
+    const products = await productList.run(db, {
+      search: request.search,
+      limit: SUGGESTIONS,
+      offset: 0,
+    });
+    if (products.length === SUGGESTIONS) return { products, lines: [] };
+    const names = new Set(products.map(({ name }) => toSearchText(name)));
+    const lines = (await lineSuggestions.run(db, request)).filter(
+      ({ description }) => !names.has(toSearchText(description)),
+    );
+    return { products, lines: lines.slice(0, SUGGESTIONS - products.length) };
   },
 };

@@ -1,19 +1,17 @@
-import type { Opening } from "@panetally/contracts/openings/records";
-import type { Product } from "@panetally/contracts/products/records";
+import type { JobId } from "@panetally/contracts/ids";
+import type { Survey } from "@panetally/contracts/openings/quote-lines";
+import type { Measure } from "@panetally/contracts/stock/records";
+import { quotes } from "@panetally/db/tables/billing";
+import { jobs } from "@panetally/db/tables/jobs";
 import { openings } from "@panetally/db/tables/openings";
 import { products } from "@panetally/db/tables/products";
-import { inArray } from "drizzle-orm";
+import { eq, inArray } from "drizzle-orm";
 
 import type { Query } from "../query";
 import { getRecordColumns } from "../sqlite/tables";
+import { quoteDetail, type QuoteDetail } from "./documents";
 import { hasId } from "./fragments";
-
-export type Survey = {
-  /** In the order in which they were measured. */
-  readonly openings: ReadonlyArray<Opening>;
-  /** Those that the openings have. */
-  readonly products: ReadonlyArray<Product>;
-};
+import { lastMeasure } from "./usages";
 
 export const jobSurvey: Query<{ readonly jobId: string }, Survey> = {
   reads: ["opening", "product"],
@@ -34,5 +32,40 @@ export const jobSurvey: Query<{ readonly jobId: string }, Survey> = {
         .from(products)
         .where(inArray(products.id, productIds)),
     };
+  },
+};
+
+export type SurveyDetail = Survey & {
+  readonly jobId: JobId;
+  readonly hasQuote: boolean;
+  readonly lastMeasure: Measure;
+};
+
+/** Null for an unknown job. It does not follow the device's state, which every write changes. */
+export const surveyDetail: Query<{ readonly jobId: string }, SurveyDetail | null> = {
+  reads: [...jobSurvey.reads, "job", "quote"],
+  run: async (db, { jobId }) => {
+    const [job] = await db
+      .select({ id: jobs.id, quoteId: quotes.id })
+      .from(jobs)
+      .leftJoin(quotes, eq(quotes.jobId, jobs.id))
+      .where(hasId(jobs.id, jobId));
+    if (job === undefined) return null;
+    return {
+      ...(await jobSurvey.run(db, { jobId })),
+      jobId: job.id,
+      hasQuote: job.quoteId !== null,
+      lastMeasure: await lastMeasure.run(db, null),
+    };
+  },
+};
+
+export type SurveyedQuoteDetail = QuoteDetail & { readonly survey: Survey };
+
+export const surveyedQuoteDetail: Query<{ readonly id: string }, SurveyedQuoteDetail | null> = {
+  reads: [...quoteDetail.reads, ...jobSurvey.reads],
+  run: async (db, { id }) => {
+    const detail = await quoteDetail.run(db, { id });
+    return detail && { ...detail, survey: await jobSurvey.run(db, { jobId: id }) };
   },
 };

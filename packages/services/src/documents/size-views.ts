@@ -15,7 +15,7 @@ export type SizeView = {
 function describeChargedSize(
   row: SizeRow,
   { measure, charging }: Sizes,
-  unit: string | null,
+  unit: string,
   { t, format }: Localizer,
 ): ReadonlyArray<string> {
   const charged = charging ? getChargedSize({ ...row, measure }, unit, charging) : null;
@@ -27,19 +27,26 @@ function describeChargedSize(
   return [t("document.chargedAs", { size })];
 }
 
+/** The line's unit, or null if a typed quantity has replaced the one that its sizes come to. */
+export const getChargedUnit = ({
+  sizes,
+  unit,
+  quantity,
+}: Pick<Line, "sizes" | "unit" | "quantity">): string | null =>
+  sizes?.charging !== undefined && calculateQuantity(sizes, unit) === quantity ? unit : null;
+
+/** With `chargedUnit`, a row whose charged size differs says so. */
 export function listSizeViews(
-  { sizes, unit, quantity }: Pick<Line, "sizes" | "unit"> & { readonly quantity: number | null },
+  sizes: Sizes | null,
+  chargedUnit: string | null,
   localizer: Localizer,
 ): ReadonlyArray<SizeView> {
   if (sizes === null) return [];
-  // After a typed quantity, the rounded sizes are not what is charged.
-  const isChargedBySize =
-    sizes.charging !== undefined && calculateQuantity(sizes, unit) === quantity;
   return sizes.rows.map((row) => ({
     label: row.label ?? null,
     details: [
       localizer.format.sizeRow(row, sizes.measure),
-      ...(isChargedBySize ? describeChargedSize(row, sizes, unit, localizer) : []),
+      ...(chargedUnit === null ? [] : describeChargedSize(row, sizes, chargedUnit, localizer)),
     ],
     drawing: toDrawnOpening(row, sizes.measure, localizer),
   }));

@@ -21,7 +21,7 @@ import {
   type Labelled,
   type PageView,
 } from "./page-view";
-import { listSizeViews, type SizeView } from "./size-views";
+import { getChargedUnit, listSizeViews, type SizeView } from "./size-views";
 import type { InvoiceSources, QuoteSources } from "./sources";
 
 export type LineView = {
@@ -60,7 +60,7 @@ function createLineViews(priced: PricedDocument, setup: PageSetup, localizer: Lo
       id,
       description,
       code,
-      sizes: listSizeViews(line, localizer),
+      sizes: listSizeViews(line.sizes, getChargedUnit(line), localizer),
       quantity: format.quantityOf(quantity, unit),
       unitPrice: format.money(unitPrice),
       amount: format.money(priceOf(quantity, unitPrice)),

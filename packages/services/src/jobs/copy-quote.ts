@@ -3,6 +3,7 @@ import { chooseOptions } from "@panetally/contracts/billing/quote-pricing";
 import { validUntilFor } from "@panetally/contracts/billing/quote-status";
 import { NO_EXTRAS } from "@panetally/contracts/documents/defaults";
 import type { Job } from "@panetally/contracts/jobs/records";
+import { detachOpenings } from "@panetally/contracts/openings/quote-lines";
 
 import { getRecordOrFail, service, type Service } from "../action";
 import { saveQuote } from "../billing/quotes";
@@ -23,7 +24,7 @@ export const copyQuoteToNewJob: Service<QuoteCopyInput, Job> = service(
       issueDate,
       isIssueDateFixed: false,
       validUntil: validUntilFor(issueDate),
-      lines: chooseOptions(source.lines, []),
+      lines: chooseOptions(source.lines, []).map(detachOpenings),
     });
     return job;
   },

@@ -7,7 +7,7 @@ import { calculateUsageCost } from "@panetally/contracts/stock/value";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
-import { failValidation, getRecordOrFail, service, type Service } from "../action";
+import { failValidation, getRecordOrFail, service, type Action, type Service } from "../action";
 import { newId, now } from "../environment";
 import { refreshJobCost } from "../jobs/job-costs";
 import { moveStock, type StockMoveResult } from "./move-stock";
@@ -40,23 +40,39 @@ const saveUsage = Effect.fnUntraced(function* (
   return result;
 });
 
+export const addUsage = (
+  transaction: Transaction,
+  input: NewUsage & Pick<MaterialUsage, "needChecksum">,
+): Action<StockMoveResult> =>
+  Effect.gen(function* () {
+    const material = yield* getRecordOrFail(transaction, "material", input.materialId);
+    if (material.archivedAt !== null) yield* new MaterialArchived();
+    const id = yield* newId<MaterialUsageId>();
+    const usage = { ...input, id, unitCostAtUse: material.unitCost, usedAt: yield* now };
+    return yield* saveUsage(transaction, usage, material, null);
+  });
+
 export const logUsage: Service<NewUsage, StockMoveResult> = service(
   NewUsage,
   function* (input, transaction) {
     yield* getRecordOrFail(transaction, "job", input.jobId);
-    const material = yield* getRecordOrFail(transaction, "material", input.materialId);
-    if (material.archivedAt !== null) yield* new MaterialArchived();
-    const id = yield* newId<MaterialUsageId>();
-    const usage = {
-      ...input,
-      id,
-      unitCostAtUse: material.unitCost,
-      needChecksum: null,
-      usedAt: yield* now,
-    };
-    return yield* saveUsage(transaction, usage, material, null);
+    return yield* addUsage(transaction, { ...input, needChecksum: null });
   },
 );
+
+/** Once the user has reviewed a material's usage, it no longer counts as logged for other sizes. */
+const clearNeedChecksums = Effect.fnUntraced(function* (
+  transaction: Transaction,
+  { jobId, materialId }: MaterialUsage,
+) {
+  const usages = yield* transaction.list("materialUsage", { jobId, materialId });
+  yield* transaction.save(
+    "materialUsage",
+    usages
+      .filter(({ needChecksum }) => needChecksum !== null)
+      .map((usage) => ({ ...usage, needChecksum: null })),
+  );
+});
 
 /** Stock moves by the difference. A corrected unit cost changes the job's cost, not the material's. */
 export const updateUsage: Service<UsageEdit, StockMoveResult> = service(
@@ -64,7 +80,13 @@ export const updateUsage: Service<UsageEdit, StockMoveResult> = service(
   function* (edit, transaction) {
     const usage = yield* getRecordOrFail(transaction, "materialUsage", edit.id);
     const material = yield* getRecordOrFail(transaction, "material", usage.materialId);
-    return yield* saveUsage(transaction, { ...usage, ...edit }, material, usage);
+    yield* clearNeedChecksums(transaction, usage);
+    return yield* saveUsage(
+      transaction,
+      { ...usage, ...edit, needChecksum: null },
+      material,
+      usage,
+    );
   },
 );
 

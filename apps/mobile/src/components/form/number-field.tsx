@@ -15,31 +15,30 @@ type NumberFieldProps = Omit<TextFieldProps, "content" | "below"> & {
 };
 
 /** Text that could be two numbers is not guessed at: each reading is offered for a tap. */
-export function NumberField({ kind, unit, ...props }: NumberFieldProps): ReactNode {
-  const { numbers, currency } = useLocalizer();
-  const readings = useProblem(props.field)?.readings ?? [];
+export function Readings({ field, kind }: Pick<NumberFieldProps, "field" | "kind">): ReactNode {
+  const { numbers } = useLocalizer();
+  const readings = useProblem(field)?.readings ?? [];
   const texts = readings.map((reading) =>
     typeof kind === "string"
       ? numbers.toField(reading, kind)
       : numbers.sideToField(reading, kind.side),
   );
+  if (texts.length === 0) return null;
+  return (
+    <Inline>
+      {texts.map((text) => (
+        <Chip key={text} label={text} onPress={() => field.set(text)} testID="reading" />
+      ))}
+    </Inline>
+  );
+}
+
+export function NumberField({ kind, unit, ...props }: NumberFieldProps): ReactNode {
+  const { numbers, currency } = useLocalizer();
   const sign = unit ?? (kind === "money" ? currency.symbol : kind === "percent" && "%");
   return (
     <TextField
-      below={
-        texts.length === 0 ? null : (
-          <Inline>
-            {texts.map((text) => (
-              <Chip
-                key={text}
-                label={text}
-                onPress={() => props.field.set(text)}
-                testID="reading"
-              />
-            ))}
-          </Inline>
-        )
-      }
+      below={<Readings field={props.field} kind={kind} />}
       end={
         sign ? (
           <Text aria-hidden tone="neutral" variant="small">

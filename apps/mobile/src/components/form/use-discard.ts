@@ -14,12 +14,15 @@ export const createDiscardQuestion = (t: Translate): Question => ({
 });
 
 /** Leaves a form, asking first if that would throw changes away. */
-export function useDiscard({ state }: FieldPlace): (leave: () => void) => void {
+export function useDiscard(
+  { state }: FieldPlace,
+  hasOtherChanges = false,
+): (leave: () => void) => void {
   const { t } = useLocalizer();
   return (leave) => {
     // A save that succeeds closes the form, and one that fails has to show its error there.
     if (state.get().isSaving) return;
-    if (!isChanged(state.get())) return leave();
+    if (!isChanged(state.get()) && !hasOtherChanges) return leave();
     confirm(createDiscardQuestion(t), () => {
       state.set({ ...state.get(), isDiscarded: true });
       leave();

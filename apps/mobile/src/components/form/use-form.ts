@@ -39,12 +39,14 @@ export type FormOptions<Values, Input, Saved> = {
   readonly onSaved: (saved: NoInfer<Saved>, values: NoInfer<Values>) => void;
 };
 
-export type Form<Values, Saved = unknown> = Field<Values> & {
+export type Form<Values, Saved = unknown, Input = unknown> = Field<Values> & {
   readonly pending: boolean;
   /** Why the last save failed, when no one field is at fault. */
   readonly failure: Failure | null;
   /** A form saves once. `instead` replaces `onSaved`, for a second button. */
   submit(instead?: (saved: Saved) => void): void;
+  /** The input if the values are valid. It marks no field. */
+  readInput(): Input | undefined;
   /** Starts again, for "Save and add another". */
   reset(values: Values): void;
 };
@@ -96,7 +98,7 @@ export function useForm<Values, Input, Saved = Input>({
   listQuestions,
   save,
   onSaved,
-}: FormOptions<Values, Input, Saved>): Form<Values, Saved> {
+}: FormOptions<Values, Input, Saved>): Form<Values, Saved, Input> {
   const { numbers } = useLocalizer();
   const write = useWrite();
   const [failure, setFailure] = useState<Failure | null>(null);
@@ -149,6 +151,7 @@ export function useForm<Values, Input, Saved = Input>({
         void questions.then((loaded) => askQuestions(loaded, input, saveInput));
       else askQuestions(questions, input, saveInput);
     },
+    readInput: () => review(root.get(), reviewer.get()).input,
     reset: (values) => {
       closed.set(false);
       setFailure(null);

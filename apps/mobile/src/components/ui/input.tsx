@@ -18,6 +18,8 @@ export type InputProps = Omit<
    */
   readonly valueStore: ReadableStore<string>;
   readonly invalid?: boolean;
+  /** For a cell of a table. */
+  readonly isNarrow?: boolean;
   readonly start?: ReactNode;
   readonly end?: ReactNode;
   readonly onFocus?: () => void;
@@ -27,6 +29,7 @@ export type InputProps = Omit<
 export function Input({
   valueStore,
   invalid,
+  isNarrow,
   start,
   end,
   onFocus,
@@ -40,7 +43,7 @@ export function Input({
   // A line height pushes single-line text off centre on iOS.
   const { lineHeight, ...type } = useTypeStyle("body");
   return (
-    <View style={frame}>
+    <View style={[frame, isNarrow && styles.narrow]}>
       {start}
       <TextEntry
         aria-invalid={invalid}
@@ -76,4 +79,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     paddingVertical: 11,
   },
+  narrow: { paddingHorizontal: 6 },
 });

@@ -1,4 +1,5 @@
 import type { Job } from "@panetally/contracts/jobs/records";
+import { jobSurvey } from "@panetally/persistence/queries/openings";
 import { jobUsages } from "@panetally/persistence/queries/usages";
 import { deleteJob } from "@panetally/services/jobs/delete-job";
 import { useState, type ReactNode } from "react";
@@ -25,6 +26,7 @@ export function DeleteJobDialog({
   const write = useWrite();
   const leaveDeleted = useLeaveDeleted();
   const { data: usages = [], current } = useQuery(jobUsages, { jobId: job.id });
+  const openingCount = useQuery(jobSurvey, { jobId: job.id }).data?.openings.length ?? 0;
   // The materials of a completed job have been fitted.
   const [returnMaterials, setReturnMaterials] = useState(job.status !== "completed");
   if (!current) return null;
@@ -36,7 +38,10 @@ export function DeleteJobDialog({
   return (
     <Dialog
       action={t("common.delete")}
-      message={t("jobs.deleteMessage")}
+      message={[
+        t("jobs.deleteMessage"),
+        ...(openingCount > 0 ? [t("survey.deletedWithJob", { count: openingCount })] : []),
+      ].join("\n")}
       onClose={onClose}
       onConfirm={() =>
         write.run(deleteJob({ id: job.id, returnMaterials }), {

@@ -14,6 +14,7 @@ import { JobMargin } from "@/features/jobs/job-margin";
 import { NextStepButton } from "@/features/jobs/next-step-button";
 import { StageStrip } from "@/features/jobs/stage-strip";
 import { JobPhotos } from "@/features/photos/job-photos";
+import { JobOpenings } from "@/features/survey/job-openings";
 import { JobMaterials } from "@/features/usage/job-materials";
 import { JobVisits } from "@/features/visits/job-visits";
 import { useLocalizer } from "@/hooks/use-localizer";
@@ -42,6 +43,7 @@ function JobPage({ detail }: { readonly detail: JobDetail }): ReactNode {
         <NextStepButton detail={detail} />
       </Column>
       <JobVisits detail={detail} />
+      <JobOpenings job={job} quote={detail.quote} />
       <JobDocuments detail={detail} />
       <JobMargin detail={detail} />
       <JobMaterials job={job} />

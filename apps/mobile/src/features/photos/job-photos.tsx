@@ -1,4 +1,3 @@
-import type { JobId } from "@panetally/contracts/ids";
 import { photosOfJob } from "@panetally/persistence/queries/photos";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -6,16 +5,16 @@ import { StyleSheet, View } from "react-native";
 import { Section } from "@/components/ui/card";
 import { PagedRows } from "@/components/ui/paged-rows";
 import { Press } from "@/components/ui/press";
-import { AddPhotoRow } from "@/features/photos/add-photo-row";
+import { AddPhotoRow, type PhotoOwner } from "@/features/photos/add-photo-row";
 import { PhotoImage } from "@/features/photos/photo-image";
 import { PhotoViewer } from "@/features/photos/photo-viewer";
 import type { ShownPhoto } from "@/features/photos/shown-photo";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedQuery } from "@/hooks/use-paged-query";
 
-export function JobPhotos({ jobId }: { readonly jobId: JobId }): ReactNode {
+export function JobPhotos({ jobId, openingId }: PhotoOwner): ReactNode {
   const { t } = useLocalizer();
-  const queryResult = usePagedQuery(photosOfJob, { jobId });
+  const queryResult = usePagedQuery(photosOfJob, { jobId, openingId });
   const [shownId, setShownId] = useState<string | null>(null);
   const photos = queryResult.data ?? [];
   const shown = photos.find(({ id }) => id === shownId);
@@ -43,7 +42,7 @@ export function JobPhotos({ jobId }: { readonly jobId: JobId }): ReactNode {
         queryResult={{ ...queryResult, data: rows }}
         renderRow={() => grid}
       >
-        <AddPhotoRow jobId={jobId} />
+        <AddPhotoRow jobId={jobId} openingId={openingId} />
       </PagedRows>
       {shown ? (
         <PhotoViewer onClose={() => setShownId(null)} onShow={show} photos={photos} shown={shown} />

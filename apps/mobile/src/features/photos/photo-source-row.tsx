@@ -1,4 +1,4 @@
-import type { JobId } from "@panetally/contracts/ids";
+import type { JobId, OpeningId } from "@panetally/contracts/ids";
 import { useState, type ReactNode } from "react";
 import { Linking } from "react-native";
 
@@ -19,6 +19,7 @@ type PhotoSourceRowProps = {
   readonly title: string;
   /** Null for a receipt or a logo, of which one is picked. */
   readonly jobId: JobId | null;
+  readonly openingId?: OpeningId;
   readonly isForBusiness?: boolean;
   readonly onPicked: (photos: ReadonlyArray<QueuedPhoto>) => Promise<void>;
 };

@@ -26,12 +26,12 @@ export function usePhotoIntake(): PhotoIntake {
     const reportNotAdded = (reason: string): void =>
       toast(t("photos.notAdded", { count: photos.length - addedCount, reason }), "danger");
     for (const [index, photo] of photos.entries()) {
-      const { id, jobId, uri, takenAt } = photo;
+      const { id, jobId, openingId = null, uri, takenAt } = photo;
       setPendingCount(photos.length - index);
       const jpeg = await tryEncodePhoto(uri);
       if (jpeg === "unreadable" || jobId === null) continue;
       if (jpeg === "diskFull") return reportNotAdded(t("errors.diskFull"));
-      const outcome = await runAction(addPhoto({ id, jobId, jpeg, takenAt }));
+      const outcome = await runAction(addPhoto({ id, jobId, openingId, jpeg, takenAt }));
       if (!outcome.ok) return reportNotAdded(describeFailure(outcome.failure, localizer));
       await dequeuePhotos([photo]);
       addedCount += 1;

@@ -10,11 +10,11 @@ export type MeasuredFields = {
   readonly unit: string | null;
 };
 
-/** Works the quantity out from the sizes, or clears them where they do not fit the unit. */
+/** Calculates the quantity from the sizes, or clears them where they do not fit the unit. */
 export function applySizes({ quantity, sizes, unit }: MeasuredFields, numbers: NumberFields): void {
   const entered = sizes.get();
   if (entered === null) return;
-  const worked = calculateQuantity(entered, unit);
-  if (worked === null) sizes.set(null);
-  else quantity.set(numbers.toField(worked, "quantity"));
+  const calculated = calculateQuantity(entered, unit);
+  if (calculated === null) sizes.set(null);
+  else quantity.set(numbers.toField(calculated, "quantity"));
 }

@@ -1,9 +1,7 @@
-import { MEASURES, SizeRow, type Measure, type Sizes } from "@panetally/contracts/stock/records";
+import { DEFAULT_STYLE } from "@panetally/contracts/openings/styles";
+import type { Charging, Measure, Sizes } from "@panetally/contracts/stock/records";
 import { SizesInput } from "@panetally/contracts/stock/size-inputs";
-import { calculateQuantity, getSideCount } from "@panetally/contracts/stock/sizes";
-import { check } from "@panetally/contracts/validation";
-import type { NumberFields } from "@panetally/i18n/number-fields";
-import type { TypedNumber } from "@panetally/i18n/typed-numbers";
+import { getSideCount, sumRows } from "@panetally/contracts/stock/sizes";
 import { lastMeasure } from "@panetally/persistence/queries/usages";
 import { rememberMeasure } from "@panetally/services/stock/remember-measure";
 import type { ReactNode } from "react";
@@ -11,112 +9,127 @@ import type { ReactNode } from "react";
 import { SegmentsField } from "@/components/form/choice-field";
 import { FormSheet } from "@/components/form/form-sheet";
 import type { Field } from "@/components/form/form-state";
-import { useValue } from "@/components/form/use-field";
+import { usePicked, useValue } from "@/components/form/use-field";
 import { useForm } from "@/components/form/use-form";
-import { Split } from "@/components/ui/layout";
-import { Figure, Text } from "@/components/ui/text";
-import type { TypedRow } from "@/features/sizes/size-row-fields";
 import { SizeRowList } from "@/features/sizes/size-row-list";
+import { MeasureBar } from "@/features/sizes/size-table";
+import {
+  BLANK_ROW,
+  DEFAULT_PIECES,
+  getBasisUnit,
+  getRowSideCount,
+  isBlankRow,
+  listCompleteRows,
+  PRICE_BASES,
+  toTypedRows,
+  type TypedSizes,
+} from "@/features/sizes/typed-sizes";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 import { useWrite } from "@/hooks/use-write";
 import { allowNextTap } from "@/lib/double-tap";
 
-type TypedSizes = { readonly measure: Measure; readonly rows: ReadonlyArray<TypedRow> };
-
 type SizesSheetProps = {
-  readonly field: Field<Sizes | null>;
+  readonly sizes: Sizes | null;
+  /** With null, the sheet asks for one. */
   readonly unit: string | null;
-  readonly onEntered: (sizes: Sizes) => void;
+  readonly charging?: Charging;
+  readonly onEntered: (sizes: Sizes, unit: string) => void;
   readonly onClose: () => void;
 };
 
-const typedFrom = ({ measure, rows }: Sizes, numbers: NumberFields): TypedSizes => ({
-  measure,
-  rows: rows.map(({ sides, pieces }) => ({
-    sides: sides.map((side) => numbers.sideToField(side, measure)),
-    pieces: numbers.toField(pieces, "whole"),
-  })),
-});
+type RunningTotalProps = Pick<SizesSheetProps, "charging"> & {
+  readonly form: Field<TypedSizes>;
+  readonly unit: string;
+  readonly sideCount: 1 | 2;
+};
 
-const numberIn = (typed: TypedNumber): number | null => (typed.ok ? typed.value : null);
-
-/** The running total leaves out a row that is still being typed. */
-const finishedRows = ({ measure, rows }: TypedSizes, numbers: NumberFields): Sizes => ({
-  measure,
-  rows: rows.flatMap(({ sides, pieces }) => {
-    const row = check(SizeRow, {
-      sides: sides.map((side) => numberIn(numbers.parseSide(side, measure))),
-      pieces: numberIn(numbers.parse(pieces, "whole")),
-    });
-    return row.ok ? [row.value] : [];
-  }),
-});
+function RunningTotal({ form, unit, sideCount, charging }: RunningTotalProps): ReactNode {
+  const { t, format, numbers } = useLocalizer();
+  const typed = useValue(form);
+  const total = sumRows(listCompleteRows(typed, sideCount, numbers), unit, charging);
+  return (
+    <MeasureBar
+      caption={t(charging === undefined ? "common.total" : "survey.sizes.charged")}
+      measure={typed.measure}
+      onChange={(measure) => form.at("measure").set(measure)}
+      total={format.quantityOf(total, unit)}
+    />
+  );
+}
 
 function SizesForm({
-  field,
-  unit,
-  usualMeasure,
+  sizes,
+  unit: givenUnit,
+  charging,
+  defaultMeasure,
   onEntered,
   onClose,
-}: SizesSheetProps & { readonly usualMeasure: Measure }): ReactNode {
-  const { t, format, numbers } = useLocalizer();
+}: SizesSheetProps & { readonly defaultMeasure: Measure }): ReactNode {
+  const { t, numbers } = useLocalizer();
   const write = useWrite();
-  const earlier = useValue(field);
-  const blankRow = { sides: getSideCount(unit) === 2 ? ["", ""] : [""], pieces: "1" };
+  const getUnit = ({ basis, measure }: TypedSizes): string =>
+    givenUnit ?? getBasisUnit(basis, measure);
   const form = useForm<TypedSizes, Pick<Sizes, "measure" | "rows">>({
-    initial: earlier ? typedFrom(earlier, numbers) : { measure: usualMeasure, rows: [blankRow] },
+    initial: {
+      measure: sizes?.measure ?? defaultMeasure,
+      basis: sizes === null ? "area" : "piece",
+      rows: sizes === null ? [BLANK_ROW] : toTypedRows(sizes, numbers),
+    },
     schema: SizesInput,
-    toInput: ({ measure, rows }, number) => {
+    toInput: (typed, readNumber) => {
+      const { measure } = typed;
       // A last row that was added and never used is no reason to refuse the rest.
-      const spare = rows.length > 1 && rows.at(-1)?.sides.every((side) => side === "");
+      const rows = typed.rows.filter(
+        (row, index) => index === 0 || index < typed.rows.length - 1 || !isBlankRow(row),
+      );
+      const sideIndexes = [0, 1].slice(0, getRowSideCount(getUnit(typed), sizes));
+      // A row with two sides counts towards a length only if it has a style.
+      const needsStyle = getSideCount(getUnit(typed)) === 1 && sideIndexes.length === 2;
       return {
         measure,
-        rows: (spare ? rows.slice(0, -1) : rows).map(({ sides }, row) => ({
-          sides: sides.map((_, side) => number(`rows.${row}.sides.${side}`, { side: measure })),
-          pieces: number(`rows.${row}.pieces`, "whole"),
+        rows: rows.map((row, index) => ({
+          ...(needsStyle && { style: DEFAULT_STYLE }),
+          ...row,
+          sides: sideIndexes.map((side) =>
+            readNumber(`rows.${index}.sides.${side}`, { side: measure }),
+          ),
+          pieces: readNumber(`rows.${index}.pieces`, "whole") ?? DEFAULT_PIECES,
         })),
       };
     },
     save: null,
-    onSaved: (sizes) => {
-      write.run(rememberMeasure(sizes.measure));
+    onSaved: (entered, typed) => {
+      write.run(rememberMeasure(entered.measure));
       allowNextTap();
-      onEntered(sizes);
+      onEntered({ ...sizes, ...entered, ...(charging && { charging }) }, getUnit(typed));
     },
   });
-  const typed = useValue(form);
-  const total = calculateQuantity(finishedRows(typed, numbers), unit) ?? 0;
+  const measure = useValue(form.at("measure"));
+  const unit = usePicked(form, getUnit);
+  const sideCount = getRowSideCount(unit, sizes);
 
   return (
     <FormSheet
-      footer={
-        <Split
-          end={
-            <Figure aria-live="polite" testID="figure-sizesTotal" variant="title">
-              {format.quantityOf(total, unit)}
-            </Figure>
-          }
-        >
-          <Text variant="strong">{t("common.total")}</Text>
-        </Split>
-      }
       form={form}
+      header={<RunningTotal charging={charging} form={form} sideCount={sideCount} unit={unit} />}
       onClose={onClose}
       saveLabel={t("inventory.sizes.use")}
       title={t("inventory.sizes.title")}
     >
-      <SegmentsField
-        choices={MEASURES.map((value) => ({ value, label: t(`units.measure.${value}`) }))}
-        field={form.at("measure")}
-        label={t("inventory.sizes.measure")}
-      />
-      <SizeRowList blankRow={blankRow} measure={typed.measure} rows={form.at("rows")} />
+      {givenUnit === null ? (
+        <SegmentsField
+          choices={PRICE_BASES.map((value) => ({ value, label: t(`survey.sizes.bases.${value}`) }))}
+          field={form.at("basis")}
+          label={t("survey.sizes.pricedBy")}
+        />
+      ) : null}
+      <SizeRowList measure={measure} rows={form.at("rows")} sideCount={sideCount} />
     </FormSheet>
   );
 }
 
 export function SizesSheet(props: SizesSheetProps): ReactNode {
   const { data, failed } = useQuery(lastMeasure, null);
-  return data || failed ? <SizesForm usualMeasure={data ?? "mm"} {...props} /> : null;
+  return data || failed ? <SizesForm defaultMeasure={data ?? "mm"} {...props} /> : null;
 }

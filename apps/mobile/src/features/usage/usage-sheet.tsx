@@ -20,6 +20,7 @@ import { StockForecast, withoutShortage } from "@/features/inventory/stock-forec
 import { applySizes } from "@/features/sizes/apply-sizes";
 import { QuantityField } from "@/features/sizes/quantity-field";
 import { SizeRows } from "@/features/sizes/size-rows";
+import { SizesSheet } from "@/features/sizes/sizes-sheet";
 import { MaterialField } from "@/features/usage/material-field";
 import { useUsageForm } from "@/features/usage/use-usage-form";
 import { useLocalizer } from "@/hooks/use-localizer";
@@ -65,6 +66,8 @@ export function UsageSheet({ jobId, edited, onClose }: UsageSheetProps): ReactNo
   const { t, format, numbers } = useLocalizer();
   const { form, saveAndAddAnother } = useUsageForm(jobId, edited, onClose);
   const [toBuy, setToBuy] = useState<Quantity | null>(null);
+
+  const [isMeasuring, setIsMeasuring] = useState(false);
 
   const materialId = useValue(form.at("materialId"));
   const { data } = useQuery(materialDetail, { id: materialId ?? "" });
@@ -115,6 +118,7 @@ export function UsageSheet({ jobId, edited, onClose }: UsageSheetProps): ReactNo
               form.at("materialId").set(picked.id);
               // A quantity is valid only in its unit. Sizes that fit the new unit fill the quantity in again.
               if (picked.unit !== unit) measured.quantity.set("");
+              if (getSideCount(picked.unit) === null) measured.sizes.set(null);
               applySizes({ ...measured, unit: picked.unit }, numbers);
             }}
           />
@@ -131,8 +135,11 @@ export function UsageSheet({ jobId, edited, onClose }: UsageSheetProps): ReactNo
                     ? t("inventory.quantity")
                     : t("inventory.quantityIn", { unit: format.unit(unit) })
                 }
-                unit={unit}
-                {...measured}
+                field={measured.quantity}
+                onChangeText={() => {
+                  if (measured.sizes.get() !== null) measured.sizes.set(null);
+                }}
+                onMeasure={getSideCount(unit) === null ? undefined : () => setIsMeasuring(true)}
               />
               <TextField content="lines" field={form.at("note")} label={t("common.note")} />
             </Shares>
@@ -165,6 +172,19 @@ export function UsageSheet({ jobId, edited, onClose }: UsageSheetProps): ReactNo
           />
         ) : null}
       </FormSheet>
+      {isMeasuring ? (
+        <SizesSheet
+          onClose={() => setIsMeasuring(false)}
+          onEntered={(entered) => {
+            setIsMeasuring(false);
+            measured.sizes.set(entered);
+            applySizes({ ...measured, unit }, numbers);
+            measured.quantity.validate();
+          }}
+          sizes={sizes}
+          unit={unit}
+        />
+      ) : null}
       {material && toBuy !== null ? (
         <AdjustStockSheet material={material} onClose={() => setToBuy(null)} toBuy={toBuy} />
       ) : null}

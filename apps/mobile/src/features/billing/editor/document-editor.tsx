@@ -34,6 +34,8 @@ type DocumentEditorProps = Omit<LinesEditorProps, "form"> & {
     readonly label: string;
     readonly after: (issueDate: Day) => Day;
   };
+  /** Shown under the totals. */
+  readonly afterTotals?: ReactNode;
   /** Shown above the lines. */
   readonly children: ReactNode;
 };
@@ -45,6 +47,7 @@ export function DocumentEditor({
   jobId,
   hasOutdatedDetails,
   lastDay,
+  afterTotals,
   children,
   ...lineOptions
 }: DocumentEditorProps): ReactNode {
@@ -81,6 +84,7 @@ export function DocumentEditor({
       <LinesEditor form={form} {...lineOptions} />
       <Section title={t("billing.editor.adjustments")}>
         <TotalsCard deductions={deductions} form={form} />
+        {afterTotals}
       </Section>
       <Section title={t("billing.editor.details")}>
         <Card>

@@ -5,6 +5,7 @@ import type { Day } from "@panetally/contracts/days";
 import type { DocumentExtras } from "@panetally/contracts/documents/extras";
 import { THOUSANDTHS } from "@panetally/contracts/numbers";
 import type { Settings } from "@panetally/contracts/settings/records";
+import type { Charging } from "@panetally/contracts/stock/records";
 import { getTax, getTaxFields } from "@panetally/contracts/tax/rates";
 import type { NumberFields } from "@panetally/i18n/number-fields";
 import type { NumberKind } from "@panetally/i18n/typed-numbers";
@@ -26,6 +27,8 @@ export type LineValues = Pick<
   /** While it is false, `lineTaxPercent` and `taxParts` are ignored. */
   readonly hasOwnTax: boolean;
   readonly lineTaxPercent: string;
+  /** From the line's product, for sizes that are entered later. */
+  readonly charging?: Charging;
 };
 
 type PricingValues = Pick<Pricing, "discountType" | "taxParts" | "pricesIncludeTax"> & {
@@ -74,6 +77,7 @@ export function createLineValues(
     unit: line.unit ?? null,
     unitPrice: numbers.toField(line.unitPrice ?? null, "money"),
     sizes: line.sizes ?? null,
+    charging: line.sizes?.charging,
     option: line.option ?? null,
     hasOwnTax: ownTax !== null,
     lineTaxPercent: numbers.toField(ownTax?.taxPercent ?? null, "percent"),

@@ -1,4 +1,4 @@
-import { BUILT_IN_UNITS } from "@panetally/contracts/stock/records";
+import type { Product } from "@panetally/contracts/products/records";
 import type { LineSuggestion } from "@panetally/persistence/queries/line-suggestions";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -9,17 +9,19 @@ import { TaxField } from "@/components/form/tax-field";
 import { TextField } from "@/components/form/text-field";
 import { usePicked, useValue } from "@/components/form/use-field";
 import { IconButton } from "@/components/ui/button";
-import { Column, Shares, Split } from "@/components/ui/layout";
+import { Column, Split } from "@/components/ui/layout";
 import { dotted } from "@/components/ui/row";
 import { FittedFigure, Text } from "@/components/ui/text";
 import type { DocumentValues } from "@/features/billing/editor/document-values";
 import { LineMenu } from "@/features/billing/editor/line-menu";
+import { LineQuantity } from "@/features/billing/editor/line-quantity";
 import { LineSuggestions } from "@/features/billing/editor/line-suggestions";
 import { hasTypedTax, liveLineAmount, shownAmount } from "@/features/billing/editor/live-totals";
-import { UnitField } from "@/features/inventory/unit-field";
-import { applySizes } from "@/features/sizes/apply-sizes";
-import { QuantityField } from "@/features/sizes/quantity-field";
-import { SizeRows } from "@/features/sizes/size-rows";
+import {
+  getPriceTerms,
+  setLineProduct,
+  setLineUnit,
+} from "@/features/billing/editor/product-lines";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSettings } from "@/hooks/use-settings";
 
@@ -62,7 +64,8 @@ export function LineCard({
   const { t, format, numbers } = localizer;
   const field = form.at("lines").at(index);
   const line = useValue(field);
-  const { lineCodeLabel } = useSettings().pageOptions;
+  const settings = useSettings();
+  const { lineCodeLabel } = settings.pageOptions;
   const isTaxIncluded = usePicked(
     form,
     (values) => values.pricesIncludeTax && hasTypedTax(values, numbers),
@@ -72,17 +75,19 @@ export function LineCard({
 
   // Not on blur, which would take a suggestion away from under the tap that picks it.
   const stopSuggesting = (): void => setIsSuggesting(false);
-  const measured = { quantity: field.at("quantity"), sizes: field.at("sizes") };
-  const applyUnit = (unit: string | null): void => applySizes({ ...measured, unit }, numbers);
   const applySuggestion = ({ description, code, unit, unitPrice }: LineSuggestion): void => {
     field.set({
-      ...field.get(),
+      ...setLineUnit(field.get(), unit, numbers),
       description,
       code: code ?? field.get().code,
-      unit,
       unitPrice: numbers.toField(unitPrice, "money"),
     });
-    applyUnit(unit);
+    stopSuggesting();
+  };
+  const applyProduct = (product: Product): void => {
+    field.set(
+      setLineProduct(field.get(), product, getPriceTerms(form.get(), settings, numbers), numbers),
+    );
     stopSuggesting();
   };
   const position = format.count(index + 1);
@@ -133,6 +138,7 @@ export function LineCard({
             <LineSuggestions
               description={field.at("description")}
               onPick={applySuggestion}
+              onPickProduct={applyProduct}
               pricesIncludeTax={isTaxIncluded}
             />
           ) : null
@@ -142,17 +148,7 @@ export function LineCard({
         label={t("document.description")}
         onChangeText={(text) => setIsSuggesting(text.trim() !== "" && field.get().unitPrice === "")}
       />
-      <Shares least={112}>
-        <QuantityField label={t("document.quantity")} unit={line.unit} {...measured} />
-        <UnitField
-          field={field.at("unit")}
-          label={t("billing.editor.unit")}
-          onChange={applyUnit}
-          optional
-          units={BUILT_IN_UNITS}
-        />
-      </Shares>
-      {line.sizes ? <SizeRows sizes={line.sizes} /> : null}
+      <LineQuantity field={field} />
       <NumberField
         field={field.at("unitPrice")}
         hint={priceHint}
@@ -186,6 +182,7 @@ export function LineCard({
           field={field}
           form={form}
           onClose={() => setIsMenuOpen(false)}
+          onPickProduct={applyProduct}
           onDuplicate={onDuplicate}
           title={name}
         />

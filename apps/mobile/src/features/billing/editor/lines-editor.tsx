@@ -42,7 +42,10 @@ export function LinesEditor({
   const keys = JSON.parse(
     usePicked(field, (lines) => JSON.stringify(lines.map(({ key }) => key))),
   ) as Array<number>;
-  const [openKey, setOpenKey] = useState(-1);
+  // A line that was written from openings may wait for its price.
+  const [openKey, setOpenKey] = useState(
+    () => field.get().find(({ sizes, unitPrice }) => sizes !== null && unitPrice === "")?.key ?? -1,
+  );
   const [addedKey, setAddedKey] = useState(-1);
   const [materialLines, setMaterialLines] = useState<ReadonlyArray<LineValues>>([]);
   const nextKey = Math.max(0, openKey, addedKey, ...keys) + 1;

@@ -30,6 +30,8 @@ type DocumentFormOptions<Values, Input, Saved> = Omit<
 > & {
   readonly save: (input: Input) => Action<Saved>;
   readonly listQuestions?: (input: NoInfer<Input>) => ReadonlyArray<InputQuestion>;
+  /** Changes the values that the form opens with, after any stored draft. The result counts as unsaved. */
+  readonly prefill?: (values: NoInfer<Values>) => NoInfer<Values>;
   readonly draftKey: DraftKey;
   /** The stored draft for `draftKey`, if the app was closed with this editor open. */
   readonly draftJson: string | null;
@@ -58,14 +60,18 @@ function listDiscountQuestions(
 export function useDocumentForm<Values extends DocumentValues, Input extends DocumentInput, Saved>({
   draftKey,
   draftJson,
+  prefill,
   ...options
 }: DocumentFormOptions<Values, Input, Saved>): DocumentForm<Values, Saved> {
   const localizer = useLocalizer();
   const today = useToday();
   const [restoredDraft] = useState(() => restoreDraft(draftJson, options.initial));
+  const [unsavedValues] = useState(
+    () => prefill?.(restoredDraft?.values ?? options.initial) ?? restoredDraft?.values,
+  );
   const form = useForm<Values, Input, Saved>({
     ...options,
-    restored: restoredDraft?.values,
+    restored: unsavedValues,
     getFieldPath: getDocumentFieldPath,
     listQuestions: (input) => [
       ...(options.listQuestions?.(input) ?? []),

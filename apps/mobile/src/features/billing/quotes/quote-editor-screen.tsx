@@ -2,10 +2,15 @@ import { QuoteInput } from "@panetally/contracts/billing/inputs";
 import { offeredQuoteDates, validUntilFor } from "@panetally/contracts/billing/quote-status";
 import type { Quote } from "@panetally/contracts/billing/records";
 import type { Day } from "@panetally/contracts/days";
-import { quoteDetail, type QuoteDetail } from "@panetally/persistence/queries/documents";
+import { isQuoteOutdated } from "@panetally/contracts/openings/quote-lines";
+import {
+  surveyedQuoteDetail,
+  type SurveyedQuoteDetail,
+} from "@panetally/persistence/queries/openings";
 import { saveQuote } from "@panetally/services/billing/quotes";
 import { hasOutdatedDetails } from "@panetally/services/documents/current-details";
-import type { ReactNode } from "react";
+import { useLocalSearchParams } from "expo-router";
+import { useState, type ReactNode } from "react";
 
 import { Found } from "@/components/ui/not-found";
 import { dotted } from "@/components/ui/row";
@@ -19,8 +24,11 @@ import {
 } from "@/features/billing/editor/document-values";
 import { DraftLoader } from "@/features/billing/editor/draft-loader";
 import { createBlankExtras } from "@/features/billing/editor/extras-values";
+import { applySurvey } from "@/features/billing/editor/product-lines";
 import { useDocumentForm } from "@/features/billing/editor/use-document-form";
 import { IssuedSymbol } from "@/features/billing/issued-currency";
+import { ExpectedProfit } from "@/features/billing/quotes/expected-profit";
+import { OutdatedQuoteBanner } from "@/features/billing/quotes/outdated-quote-banner";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
@@ -31,13 +39,13 @@ import { useToday } from "@/hooks/use-today";
 type QuoteValues = DocumentValues & { readonly validUntil: Day | null };
 
 type QuoteEditorProps = {
-  readonly detail: QuoteDetail;
+  readonly detail: SurveyedQuoteDetail;
   readonly route: string;
   readonly draftJson: string | null;
 };
 
 function QuoteEditor({
-  detail: { job, client, quote, letterhead },
+  detail: { job, client, quote, letterhead, survey },
   route,
   draftJson,
 }: QuoteEditorProps): ReactNode {
@@ -48,21 +56,28 @@ function QuoteEditor({
   // A date that was chosen for one revision does not bind the next.
   const isIssueDateFixed =
     quote?.status === "draft" && quote.issueDate === issueDate && quote.isIssueDateFixed;
+  const { source } = useLocalSearchParams<{ source?: string }>();
+  const quoteOpenings = (values: QuoteValues): QuoteValues => ({
+    ...values,
+    lines: applySurvey(values, survey, { settings, numbers, defaultDescription: job.title }),
+  });
+  const storedValues = {
+    ...createDocumentValues(
+      {
+        ...createBlankPricing(settings),
+        ...createBlankExtras(settings),
+        note: null,
+        ...quote,
+        issueDate,
+        isIssueDateFixed,
+      },
+      numbers,
+    ),
+    validUntil,
+  };
   const form = useDocumentForm<QuoteValues, QuoteInput, Quote>({
-    initial: {
-      ...createDocumentValues(
-        {
-          ...createBlankPricing(settings),
-          ...createBlankExtras(settings),
-          note: null,
-          ...quote,
-          issueDate,
-          isIssueDateFixed,
-        },
-        numbers,
-      ),
-      validUntil,
-    },
+    initial: quote === null ? quoteOpenings(storedValues) : storedValues,
+    prefill: source === "survey" ? quoteOpenings : undefined,
     schema: QuoteInput,
     toInput: (values, readNumber) => ({
       ...createDocumentInput(values, readNumber),
@@ -74,8 +89,16 @@ function QuoteEditor({
     draftKey: { id: route, kind: "quote", ownerId: job.id },
     draftJson,
   });
+  const [isOutdated, setIsOutdated] = useState(() => isQuoteOutdated(form.get().lines, survey));
+  const updateLines = (): void => {
+    form.set(quoteOpenings(form.get()));
+    setIsOutdated(false);
+  };
   return (
     <DocumentEditor
+      afterTotals={
+        survey.openings.length > 0 ? <ExpectedProfit form={form} jobId={job.id} /> : null
+      }
       allowsOptions
       form={form}
       hasOutdatedDetails={
@@ -90,13 +113,14 @@ function QuoteEditor({
       title={t(quote ? "jobs.steps.reviseQuote" : "billing.quotes.add")}
     >
       <Text tone="neutral">{dotted(job.title, client.name)}</Text>
+      {isOutdated ? <OutdatedQuoteBanner onUpdate={updateLines} /> : null}
     </DocumentEditor>
   );
 }
 
 export function QuoteEditorScreen(): ReactNode {
   const id = useRouteId();
-  const queryResult = useQuery(quoteDetail, { id });
+  const queryResult = useQuery(surveyedQuoteDetail, { id });
   const route = `/jobs/${id}/quote/edit`;
   return (
     <Found backTo="/jobs" queryResult={queryResult}>

@@ -1,6 +1,11 @@
 import { canTakeDeposit } from "@panetally/contracts/billing/deposits";
 import type { Quote } from "@panetally/contracts/billing/records";
-import { quoteDetail, type QuoteDetail } from "@panetally/persistence/queries/documents";
+import { OPEN_STATUSES } from "@panetally/contracts/jobs/status";
+import { isQuoteOutdated } from "@panetally/contracts/openings/quote-lines";
+import {
+  surveyedQuoteDetail,
+  type SurveyedQuoteDetail,
+} from "@panetally/persistence/queries/openings";
 import { deleteQuote, keepQuoteDate, setQuoteStatus } from "@panetally/services/billing/quotes";
 import { createQuoteReminder } from "@panetally/services/documents/client-messages";
 import { createQuoteView } from "@panetally/services/documents/view";
@@ -31,9 +36,11 @@ import { useWrite } from "@/hooks/use-write";
 import { matchQuoteRoutes } from "@/lib/obsolete-routes";
 
 import { listChosenLineIds } from "./option-switches";
+import { OutdatedQuoteBanner } from "./outdated-quote-banner";
 import { QuoteSigning } from "./quote-signing";
+import { getQuoteOpeningsRoute } from "./survey-route";
 
-type QuotePageProps = { readonly quote: Quote; readonly detail: QuoteDetail };
+type QuotePageProps = { readonly quote: Quote; readonly detail: SurveyedQuoteDetail };
 
 function QuotePage({ quote, detail }: QuotePageProps): ReactNode {
   const { t } = useLocalizer();
@@ -42,7 +49,7 @@ function QuotePage({ quote, detail }: QuotePageProps): ReactNode {
   const today = useToday();
   const write = useWrite();
   const shareText = useShareText();
-  const { job, client, invoices } = detail;
+  const { job, client, invoices, survey } = detail;
   const { id, status } = quote;
 
   const answers = useQuoteAnswers({ quote, job });
@@ -122,6 +129,9 @@ function QuotePage({ quote, detail }: QuotePageProps): ReactNode {
       status={<QuoteBadge quote={quote} />}
       view={createQuoteView(sources, localizer)}
     >
+      {OPEN_STATUSES.includes(job.status) && isQuoteOutdated(quote.lines, survey) ? (
+        <OutdatedQuoteBanner onUpdate={() => router.navigate(getQuoteOpeningsRoute(job.id))} />
+      ) : null}
       <StaleDateBanner document={quote} keepDate={keepQuoteDate({ id })} />
       {status === "sent" ? <Button variant="filled" {...accept} /> : shareButton}
       <Shares gap={8} least={160}>
@@ -166,7 +176,7 @@ function QuotePage({ quote, detail }: QuotePageProps): ReactNode {
 }
 
 export function QuoteScreen(): ReactNode {
-  const queryResult = useQuery(quoteDetail, { id: useRouteId() });
+  const queryResult = useQuery(surveyedQuoteDetail, { id: useRouteId() });
   return (
     <Found backTo="/jobs" queryResult={queryResult}>
       {(detail) =>

@@ -1,0 +1,1 @@
+export { SurveyScreen as default } from "@/features/survey/survey-screen";

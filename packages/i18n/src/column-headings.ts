@@ -71,3 +71,26 @@ export const MATERIAL_HEADINGS: HeadingsByRole = {
     "库存预警值|最低库存|安全库存|発注の目安|発注点|最低在庫|재고 부족 기준|안전 재고|최소 재고|कम स्टॉक की सीमा|न्यूनतम स्टॉक|stok minimum|tồn tối thiểu",
   ].join("|"),
 };
+
+export const PRODUCT_HEADINGS: HeadingsByRole = {
+  name: [
+    "产品名称|उत्पाद का नाम|nama produk|tên sản phẩm|nom du produit|nombre del producto",
+    MATERIAL_HEADINGS.name,
+    "service|particulars|glass type|prestation|servicio|产品|项目|商品|उत्पाद|विवरण|uraian|perkara|hạng mục",
+  ].join("|"),
+  code: [
+    "code|product code|item code|sku|part number|part no|item number|item no|reference|ref|référence|réf|code article|código|referencia|clave",
+    "编码|产品编码|货号|编号|品番|商品コード|コード|型番|코드|품목코드|품번|कोड|kode|kode barang|kod|mã|mã hàng|mã sản phẩm|hsn|hsn code|hsn/sac",
+  ].join("|"),
+  unit: `${MATERIAL_HEADINGS.unit}|priced by|per|unité de vente|计价单位`,
+  unitPrice: [
+    "selling price|sales price|sale price|sell price|retail price|prix de vente|prix de vente ht|precio de venta|pvp",
+    "售价|销售单价|销售价|販売単価|販売価格|売価|판매 단가|판매가|बिक्री रेट|harga jual|harga jualan|giá bán",
+    "unit price|price|rate|list price|price ex vat|price excl vat|prix unitaire|prix unitaire ht|pu ht|pu|prix ht|prix|tarif|precio unitario|precio|tarifa",
+    "单价|价格|単価|価格|단가|가격|रेट|कीमत|दर|harga satuan|harga seunit|harga|kadar|đơn giá|giá",
+  ].join("|"),
+  unitCost: [
+    "supplier’s price|unit cost|cost price|purchase price|purchase cost|cost|prix d’achat|prix d’achat ht|coût unitaire|coût|precio de compra|coste unitario|costo unitario|coste|costo",
+    "进货单价|进价|成本|仕入単価|原価|매입 단가|원가|खरीद रेट|लागत|harga beli|harga modal|harga kos|kos|đơn giá nhập|giá nhập|giá vốn",
+  ].join("|"),
+};

@@ -5,8 +5,14 @@ import {
 } from "@panetally/contracts/imports/columns";
 import { fold } from "@panetally/contracts/search";
 
-import { CLIENT_HEADINGS, MATERIAL_HEADINGS, type HeadingsByRole } from "./column-headings";
+import {
+  CLIENT_HEADINGS,
+  MATERIAL_HEADINGS,
+  PRODUCT_HEADINGS,
+  type HeadingsByRole,
+} from "./column-headings";
 import { once } from "./once";
+import { splitPerUnit } from "./unit-names";
 
 // The words that address books put around a heading: "Phone 1 - Value", "Home Street".
 const QUALIFIERS =
@@ -39,17 +45,26 @@ function indexHeadings(
 const INDEXES = {
   client: once(() => indexHeadings("client", CLIENT_HEADINGS)),
   material: once(() => indexHeadings("material", MATERIAL_HEADINGS)),
+  product: once(() => indexHeadings("product", PRODUCT_HEADINGS)),
 };
 
 const MAX_HEADING_LENGTH = 100;
+
+const NUMBERED_ROLES: ReadonlyArray<ColumnRole | undefined> = ["phone", "taxNumber", "code"];
+
+/** "Price per m²" */
+function matchPriceHeading(heading: string): HeadingMatch | undefined {
+  const match = INDEXES.product().get(toHeadingKey(splitPerUnit(heading).subject));
+  return match?.role === "unitPrice" || match?.role === "unitCost" ? match : undefined;
+}
 
 /** A lower `rank` is a better match for its role. */
 export function matchHeading(kind: ImportKind, heading: string): HeadingMatch | undefined {
   const [index, key] = [INDEXES[kind](), toHeadingKey(heading.slice(0, MAX_HEADING_LENGTH))];
   const match = index.get(key) ?? index.get(key.replace(QUALIFIERS, ""));
   // "Customer #" and "Stock #" hold ids.
-  if (/[#№]/.test(heading) && match?.role !== "phone" && match?.role !== "taxNumber")
-    return undefined;
+  if (/[#№]/.test(heading) && !NUMBERED_ROLES.includes(match?.role)) return undefined;
+  if (kind === "product") return match ?? matchPriceHeading(heading.slice(0, MAX_HEADING_LENGTH));
   const isPhone =
     kind === "client" &&
     (PHONE_WORDS.test(key) || MOBILE_WORDS.test(key)) &&

@@ -1,4 +1,4 @@
-export const IMPORT_KINDS = ["client", "material"] as const;
+export const IMPORT_KINDS = ["client", "material", "product"] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
 /** What a file's column can hold. */
@@ -15,6 +15,7 @@ export const COLUMN_ROLES = {
     "notes",
   ],
   material: ["name", "unit", "quantity", "unitCost", "lowStockThreshold"],
+  product: ["name", "code", "unit", "unitPrice", "unitCost"],
 } as const;
 export type ColumnRole = (typeof COLUMN_ROLES)[ImportKind][number];
 
@@ -36,7 +37,11 @@ export type ColumnRoles = ReadonlyArray<ColumnRole | null>;
 export const hasNameColumn = (roles: ColumnRoles): boolean =>
   roles.some((role) => NAME_ROLES.includes(role));
 
-/** Takes a role that is not repeatable away from the column that had it. A material's name may span columns: a type and a thickness. */
+/** A list of a supplier's costs alone can still update stored products. */
+export const hasPriceColumn = (roles: ColumnRoles): boolean =>
+  roles.includes("unitPrice") || roles.includes("unitCost");
+
+/** Takes a role that is not repeatable away from the column that had it. A material's or a product's name may span columns: a type and a thickness. */
 export function assignColumnRole(
   kind: ImportKind,
   roles: ColumnRoles,
@@ -44,7 +49,7 @@ export function assignColumnRole(
   role: ColumnRole | null,
 ): ColumnRoles {
   const isShared =
-    role === null || REPEATABLE_ROLES.includes(role) || (kind === "material" && role === "name");
+    role === null || REPEATABLE_ROLES.includes(role) || (kind !== "client" && role === "name");
   return roles.map((current, index) => {
     if (index === columnIndex) return role;
     return current === role && !isShared ? null : current;

@@ -5,11 +5,17 @@ import type { Product } from "./records";
 
 export const PRODUCT_UNITS = ["m2", "ft2", "m", "ft", "piece", "hour", "day"] as const;
 
+/** The usual unit for pieces with `lengthCount` lengths in `measure`. */
+export function getCutUnit(lengthCount: number, measure: Measure): string {
+  const units = measure === "in" ? ["piece", "ft", "ft2"] : ["piece", "m", "m2"];
+  return units[lengthCount] ?? "piece";
+}
+
 export const createBlankProduct = (measure: Measure): ProductInput => ({
   id: null,
   name: "",
   code: null,
-  unit: measure === "in" ? "ft2" : "m2",
+  unit: getCutUnit(2, measure),
   unitPrice: 0,
   taxParts: null,
   unitCost: null,
@@ -23,5 +29,9 @@ export const createBlankProduct = (measure: Measure): ProductInput => ({
 /** A step and a minimum apply only to an area or a length. */
 export const isChargedBySize = (unit: string): boolean => getSideCount(unit) !== null;
 
-export const clearUnusedCharging = (product: Product): Product =>
-  isChargedBySize(product.unit) ? product : { ...product, step: null, minimum: 0 };
+/** Clears what the form hides for the product's unit and recipe. */
+export const clearUnusedFields = (product: Product): Product => ({
+  ...product,
+  ...(isChargedBySize(product.unit) ? {} : { step: null, minimum: 0 }),
+  unitCost: product.recipe.length === 0 ? product.unitCost : null,
+});

@@ -1,7 +1,11 @@
+import type { MaterialId } from "@panetally/contracts/ids";
 import type { Product } from "@panetally/contracts/products/records";
 import { getNameKey } from "@panetally/contracts/search";
+import type { Material } from "@panetally/contracts/stock/records";
+import { openings } from "@panetally/db/tables/openings";
 import { products } from "@panetally/db/tables/products";
-import { and, eq, not, sql, type SQL } from "drizzle-orm";
+import { materials } from "@panetally/db/tables/stock";
+import { and, eq, inArray, not, sql, type SQL } from "drizzle-orm";
 
 import type { PagedQuery, Query } from "../query";
 import { getRecordColumns } from "../sqlite/tables";
@@ -42,4 +46,43 @@ export const productWithName: Query<
       .limit(1);
     return product ?? null;
   },
+};
+
+export type ProductDetail = { readonly product: Product; readonly openingCount: number };
+
+export const productDetail: Query<{ readonly id: string }, ProductDetail | null> = {
+  reads: ["product", "opening"],
+  run: async (db, { id }) => {
+    const [product] = await db
+      .select(getRecordColumns("product"))
+      .from(products)
+      .where(hasId(products.id, id));
+    if (product === undefined) return null;
+    return { product, openingCount: await db.$count(openings, hasId(openings.productId, id)) };
+  },
+};
+
+export type ProductPrice = Pick<Product, "id" | "name" | "unitPrice">;
+
+/** Every product that `productList` has for `search`. */
+export const productPrices: Query<{ readonly search: string }, ReadonlyArray<ProductPrice>> = {
+  reads: ["product"],
+  run: (db, { search }) =>
+    db
+      .select({ id: products.id, name: products.name, unitPrice: products.unitPrice })
+      .from(products)
+      .where(matchSearch(search))
+      .orderBy(products.sortText, products.seq),
+};
+
+export const recipeMaterials: Query<
+  { readonly ids: ReadonlyArray<MaterialId> },
+  ReadonlyArray<Material>
+> = {
+  reads: ["material"],
+  run: (db, { ids }) =>
+    db
+      .select(getRecordColumns("material"))
+      .from(materials)
+      .where(inArray(materials.id, [...ids])),
 };

@@ -1,12 +1,16 @@
-import type { ClientId, MaterialId } from "@panetally/contracts/ids";
+import type { ClientId, MaterialId, ProductId } from "@panetally/contracts/ids";
+import { createBlankProduct } from "@panetally/contracts/products/defaults";
+import { getDefaultMeasure } from "@panetally/contracts/settings/defaults";
+import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import * as Effect from "effect/Effect";
 
-import { changeRecords, type Action } from "../action";
+import { changeRecords, getRecordOrFail, type Action } from "../action";
 import { Environment, now } from "../environment";
 import { createProgressReporter, type ProgressOptions, type ProgressReporter } from "../progress";
 import { buildMaterial } from "../stock/materials";
 import { insertMaterials } from "../stock/move-stock";
-import type { ImportPlan, PlannedRow } from "./plan-import";
+import type { ImportPlan } from "./plan-import";
+import type { PlannedRow } from "./planned-rows";
 
 const ROWS_PER_BATCH = 250;
 
@@ -21,7 +25,7 @@ const saveInBatches = Effect.fnUntraced(function* <Input>(
   }
 });
 
-/** Adds the plan's new records in one transaction. `planImport` has validated them. */
+/** Writes the plan's new and updated records in one transaction. `planImport` has validated them. */
 export const commitImport = (plan: ImportPlan, options?: ProgressOptions): Action =>
   changeRecords(
     Effect.fnUntraced(function* (transaction) {
@@ -40,6 +44,17 @@ export const commitImport = (plan: ImportPlan, options?: ProgressOptions): Actio
             })),
           ),
         );
+      if (plan.kind === "product") {
+        const settings = yield* getRecordOrFail(transaction, "settings", SINGLETON_ID);
+        const blankProduct = createBlankProduct(getDefaultMeasure(settings));
+        const addedRows = plan.added.map(({ number, input }) => ({
+          number,
+          input: { ...blankProduct, ...input, id: uuid() as ProductId },
+        }));
+        return yield* saveInBatches([...addedRows, ...plan.updated], progress, (products) =>
+          transaction.save("product", products),
+        );
+      }
       return yield* saveInBatches(plan.added, progress, (inputs) =>
         insertMaterials(
           transaction,

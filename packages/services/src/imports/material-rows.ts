@@ -9,8 +9,8 @@ import { createUnitMatcher } from "@panetally/i18n/unit-names";
 import { findDecimalMark, parseCellNumber } from "./cell-numbers";
 import { findNameProblem, toRowResult, type RowReader } from "./row-problems";
 import {
-  collapseSpaces,
   getCellText,
+  joinNameCells,
   listDataRows,
   type ImportCell,
   type ImportRow,
@@ -34,7 +34,7 @@ export function createMaterialRowReader(
 ): RowReader<NewMaterial> {
   const validate = createValidator(NewMaterial);
   const matchUnit = createUnitMatcher(localizer.language);
-  const nameIndexes = table.roles.flatMap((role, index) => (role === "name" ? [index] : []));
+
   const getCell = ({ cells }: ImportRow, role: ColumnRole) =>
     cells[table.roles.indexOf(role)] ?? "";
 
@@ -60,9 +60,7 @@ export function createMaterialRowReader(
   );
 
   return (row) => {
-    const name = collapseSpaces(
-      nameIndexes.map((index) => getCellText(row.cells[index])).join(" "),
-    ).trim();
+    const name = joinNameCells(table, row);
     const nameProblem = findNameProblem(name);
     if (nameProblem !== null) return { ok: false, name, problem: nameProblem };
     const { quantity, unit } = readQuantityAndUnit(row);

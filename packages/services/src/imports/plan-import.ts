@@ -2,6 +2,7 @@ import { createClientIndex, type DuplicateIndex } from "@panetally/contracts/cli
 import type { ClientInput } from "@panetally/contracts/clients/inputs";
 import type { Records } from "@panetally/contracts/entities";
 import type { ImportKind } from "@panetally/contracts/imports/columns";
+import type { ProductRow } from "@panetally/contracts/products/inputs";
 import { getAccentedNameKey } from "@panetally/contracts/search";
 import type { NewMaterial } from "@panetally/contracts/stock/inputs";
 import type { Material } from "@panetally/contracts/stock/records";
@@ -13,27 +14,17 @@ import { forEachPage } from "../pages";
 import { createProgressReporter, type ProgressOptions, type ProgressReporter } from "../progress";
 import { createClientRowReader } from "./client-rows";
 import { createMaterialRowReader } from "./material-rows";
+import { sortProductRows, type SortedProductRows } from "./plan-products";
+import type { FailedRow, PlannedRow, SortedRows } from "./planned-rows";
+import { createProductRowReader } from "./product-rows";
 import type { RowProblem, RowReader } from "./row-problems";
 import { getCellText, listDataRows, type ImportRow, type ImportTable } from "./table";
-
-export type PlannedRow<Input> = { readonly number: number; readonly input: Input };
-export type FailedRow = {
-  readonly number: number;
-  readonly name: string;
-  readonly problem: RowProblem;
-};
-
-type SortedRows<Input> = {
-  readonly added: ReadonlyArray<PlannedRow<Input>>;
-  /** Stored already, or earlier in the file. */
-  readonly duplicates: ReadonlyArray<PlannedRow<Input>>;
-  readonly failed: ReadonlyArray<FailedRow>;
-};
 
 /** What an import would do with each row. */
 export type ImportPlan =
   | ({ readonly kind: "client" } & SortedRows<ClientInput>)
-  | ({ readonly kind: "material" } & SortedRows<NewMaterial>);
+  | ({ readonly kind: "material" } & SortedRows<NewMaterial>)
+  | ({ readonly kind: "product" } & SortedProductRows);
 
 const ROWS_PER_REPORT = 100;
 
@@ -56,15 +47,13 @@ function findShapeProblem(
   return hasExtraCells ? { code: "extraCells" } : null;
 }
 
-const sortRows = <Input>(
+const readRows = <Input>(
   table: ImportTable,
   readRow: RowReader<Input>,
-  duplicateIndex: DuplicateIndex<NoInfer<Input>>,
   progress: ProgressReporter,
-): Action<SortedRows<Input>> =>
+  onRow: (row: PlannedRow<Input>) => void,
+): Action<ReadonlyArray<FailedRow>> =>
   Effect.gen(function* () {
-    const added: Array<PlannedRow<Input>> = [];
-    const duplicates: Array<PlannedRow<Input>> = [];
     const failed: Array<FailedRow> = [];
     // A printed list repeats its headings on each page.
     const headings = table.hasHeadings ? table.rows[0]?.cells.join() : undefined;
@@ -77,19 +66,34 @@ const sortRows = <Input>(
         shapeProblem === null
           ? readRow(row)
           : ({ ok: false, name: "", problem: shapeProblem } as const);
-      if (!result.ok) failed.push({ number, name: result.name, problem: result.problem });
-      else if (duplicateIndex.has(result.value)) duplicates.push({ number, input: result.value });
-      else {
-        duplicateIndex.add(result.value);
-        added.push({ number, input: result.value });
-      }
+      if (result.ok) onRow({ number, input: result.value });
+      else failed.push({ number, name: result.name, problem: result.problem });
     }
+    return failed;
+  });
+
+const sortRows = <Input>(
+  table: ImportTable,
+  readRow: RowReader<Input>,
+  duplicateIndex: DuplicateIndex<NoInfer<Input>>,
+  progress: ProgressReporter,
+): Action<SortedRows<Input>> =>
+  Effect.gen(function* () {
+    const added: Array<PlannedRow<Input>> = [];
+    const duplicates: Array<PlannedRow<Input>> = [];
+    const failed = yield* readRows(table, readRow, progress, (row) => {
+      if (duplicateIndex.has(row.input)) duplicates.push(row);
+      else {
+        duplicateIndex.add(row.input);
+        added.push(row);
+      }
+    });
     return { added, duplicates, failed };
   });
 
 const indexStoredRecords = <Kind extends ImportKind>(
   entity: Kind,
-  index: DuplicateIndex<Records[Kind]>,
+  index: Pick<DuplicateIndex<Records[Kind]>, "add">,
   progress: ProgressReporter,
 ): Action =>
   transact((transaction) =>
@@ -98,6 +102,26 @@ const indexStoredRecords = <Kind extends ImportKind>(
       return progress.report(0);
     }),
   );
+
+const planProducts = (
+  table: ImportTable,
+  localizer: Localizer,
+  progress: ProgressReporter,
+): Action<SortedProductRows> =>
+  Effect.gen(function* () {
+    const storedProducts: Array<Records["product"]> = [];
+    yield* indexStoredRecords(
+      "product",
+      { add: (product) => storedProducts.push(product) },
+      progress,
+    );
+    const rows: Array<PlannedRow<ProductRow>> = [];
+    const readRow = createProductRowReader(table, localizer);
+    const unreadable = yield* readRows(table, readRow, progress, (row) => rows.push(row));
+    const sorted = sortProductRows(rows, storedProducts);
+    const failed = [...unreadable, ...sorted.failed];
+    return { ...sorted, failed: failed.sort((first, second) => first.number - second.number) };
+  });
 
 /** Writes nothing. */
 export const planImport = (
@@ -115,6 +139,8 @@ export const planImport = (
         ...(yield* sortRows(table, createClientRowReader(table, localizer), index, progress)),
       };
     }
+    if (table.kind === "product")
+      return { kind: "product", ...(yield* planProducts(table, localizer, progress)) };
     const index = createMaterialIndex();
     yield* indexStoredRecords("material", index, progress);
     return {

@@ -8,7 +8,9 @@ import { isFormulaError, type ImportRow } from "./table";
 
 /** Why a row is not imported. */
 export type RowProblem =
-  | { readonly code: "unreadable" | "noName" | "extraCells" | "total" }
+  | { readonly code: "unreadable" | "noName" | "extraCells" | "total" | "noPrice" }
+  | { readonly code: "otherUnit"; readonly unit: string }
+  | { readonly code: "otherPrice"; readonly rowNumber: number }
   | { readonly code: "roundedPhone"; readonly text: string }
   | {
       readonly code: "field";
@@ -46,17 +48,26 @@ const ROLE_LABELS = {
   quantity: "inventory.quantity",
   unitCost: "inventory.unitCost",
   lowStockThreshold: "inventory.threshold",
+  code: "document.code",
+  unitPrice: "products.sellingPrice",
 } as const;
 
-export const getRoleLabel = (kind: ImportKind, role: ColumnRole, { t }: Localizer): string =>
-  t(kind === "client" && role === "name" ? "clients.name" : ROLE_LABELS[role]);
+export function getRoleLabel(kind: ImportKind, role: ColumnRole, { t }: Localizer): string {
+  if (kind === "client" && role === "name") return t("clients.name");
+  return t(kind === "product" && role === "unitCost" ? "products.cost" : ROLE_LABELS[role]);
+}
 
 export function describeRowProblem(
   kind: ImportKind,
   problem: RowProblem,
   localizer: Localizer,
 ): string {
-  const { t } = localizer;
+  const { t, format } = localizer;
+  if (problem.code === "noPrice") return t("products.import.noPrice");
+  if (problem.code === "otherUnit")
+    return t("products.import.otherUnit", { unit: format.unit(problem.unit) });
+  if (problem.code === "otherPrice")
+    return t("products.import.otherPrice", { number: format.count(problem.rowNumber) });
   if (problem.code === "roundedPhone")
     return t("import.problems.roundedPhone", { value: problem.text });
   if (problem.code !== "field") return t(`import.problems.${problem.code}`);

@@ -38,6 +38,12 @@ export const splitValues = (text: string): ReadonlyArray<string> =>
 
 export const collapseSpaces = (text: string): string => text.replace(/\s+/g, " ");
 
+/** A material's or a product's name, which may span several columns. */
+export const joinNameCells = ({ roles }: ImportTable, { cells }: ImportRow): string =>
+  collapseSpaces(
+    roles.flatMap((role, index) => (role === "name" ? [getCellText(cells[index])] : [])).join(" "),
+  ).trim();
+
 export const countFilledCells = ({ cells }: ImportRow): number =>
   cells.filter((cell) => getCellText(cell) !== "").length;
 

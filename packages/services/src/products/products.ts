@@ -1,6 +1,6 @@
 import { InvalidInput } from "@panetally/contracts/errors";
 import type { ProductId } from "@panetally/contracts/ids";
-import { clearUnusedCharging } from "@panetally/contracts/products/defaults";
+import { clearUnusedFields } from "@panetally/contracts/products/defaults";
 import { ProductInput, ProductRef } from "@panetally/contracts/products/inputs";
 import { canCountCutsIn } from "@panetally/contracts/products/recipes";
 import type { Product } from "@panetally/contracts/products/records";
@@ -31,7 +31,7 @@ export const saveProduct: Service<ProductInput, Product> = service(
   function* (input, transaction) {
     if (input.id !== null) yield* getRecordOrFail(transaction, "product", input.id);
     yield* requireValidMaterials(transaction, input.recipe);
-    const product = clearUnusedCharging({ ...input, id: input.id ?? (yield* newId<ProductId>()) });
+    const product = clearUnusedFields({ ...input, id: input.id ?? (yield* newId<ProductId>()) });
     yield* transaction.save("product", [product]);
     return product;
   },

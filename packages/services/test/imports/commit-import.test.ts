@@ -10,6 +10,7 @@ import { expectAllOrNothing } from "../lib/suites";
 const FILES = {
   client: toCsv(createClientGrid(300)),
   material: "Name,Unit,Quantity,Cost\nFloat 6 mm,m2,84.5,16.06\nSilicone,tube,0,4",
+  product: "Name,Unit,Price\nMirror 4 mm,m2,84.50\nFitting,hour,45",
 };
 
 describe.each(IMPORT_KINDS)("an import of kind %s", (kind) => {

@@ -13,13 +13,15 @@ import { useSettings } from "@/hooks/use-settings";
 
 type TaxFieldProps = {
   readonly label: string;
+  /** Shown while no named tax is selected. */
+  readonly hint?: string;
   readonly percent: Field<string>;
   /** Null while the percent is a typed one. */
   readonly parts: Field<Tax | null>;
 };
 
 /** A percent to type, with each named tax one tap away. */
-export function TaxField({ label, percent, parts }: TaxFieldProps): ReactNode {
+export function TaxField({ label, hint, percent, parts }: TaxFieldProps): ReactNode {
   const localizer = useLocalizer();
   const { numbers } = localizer;
   const { taxes } = useSettings();
@@ -43,7 +45,7 @@ export function TaxField({ label, percent, parts }: TaxFieldProps): ReactNode {
     <Column>
       <NumberField
         field={percent}
-        hint={selectedTax === null ? undefined : describeTax(selectedTax, null, localizer)}
+        hint={selectedTax === null ? hint : describeTax(selectedTax, null, localizer)}
         kind="percent"
         label={label}
         onChangeText={matchNamedTax}

@@ -4,6 +4,8 @@ import type { ReactNode } from "react";
 import { IconButton } from "@/components/ui/button";
 import { useLocalizer } from "@/hooks/use-localizer";
 
+import { IMPORT_TITLE_KEYS } from "./import-kinds";
+
 type ImportButtonProps = { readonly kind: ImportKind; readonly onPress: () => void };
 
 /** For a list's header. */
@@ -12,7 +14,7 @@ export function ImportButton({ kind, onPress }: ImportButtonProps): ReactNode {
   return (
     <IconButton
       icon="import"
-      label={t(`import.titles.${kind}`)}
+      label={t(IMPORT_TITLE_KEYS[kind])}
       onPress={onPress}
       testID="action-import"
     />

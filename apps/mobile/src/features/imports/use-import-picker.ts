@@ -8,12 +8,12 @@ import { useLocalizer } from "@/hooks/use-localizer";
 import { pickFiles } from "@/lib/pick-files";
 import { createStore, type Store } from "@/lib/store";
 
+import { IMPORT_LIST_ROUTES } from "./import-kinds";
+
 /** The file that the preview screen shows. It is not kept across a restart. */
 export const importPreviewStore: Store<ImportPreview | null> = createStore<ImportPreview | null>(
   null,
 );
-
-export const IMPORT_LIST_ROUTES = { client: "/clients", material: "/inventory" } as const;
 
 /** Picks and reads a file, and opens its preview. */
 export function useImportPicker(kind: ImportKind): LongTask {

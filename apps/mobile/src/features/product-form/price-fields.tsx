@@ -10,6 +10,7 @@ import { usePicked, useValue } from "@/components/form/use-field";
 import { Shares } from "@/components/ui/layout";
 import { Segments } from "@/components/ui/segments";
 import { UnitField } from "@/features/inventory/unit-field";
+import { ChargingExamples } from "@/features/product-form/charging-examples";
 import type { PriceValues } from "@/features/product-form/price-values";
 import { SideField } from "@/features/product-form/side-field";
 import { useLocalizer } from "@/hooks/use-localizer";
@@ -76,6 +77,7 @@ export function ChargingFields({ form }: PriceFieldsProps): ReactNode {
         label={t("products.minimum")}
         unit={format.unit(unit)}
       />
+      <ChargingExamples form={form} />
     </>
   );
 }

@@ -1,9 +1,11 @@
 import { isChargedBySize } from "@panetally/contracts/products/defaults";
 import type { ProductInput } from "@panetally/contracts/products/inputs";
+import type { ProductPricing } from "@panetally/contracts/products/samples";
 import type { Measure } from "@panetally/contracts/stock/records";
 import type { NumberFields } from "@panetally/i18n/number-fields";
 
 import type { ReadNumber } from "@/components/form/use-form";
+import { createPreviewReader } from "@/features/product-form/preview-reader";
 
 /** The fields that the short form and the editor share. */
 export type PriceValues = {
@@ -27,10 +29,14 @@ export const toPriceValues = (product: ProductInput, numbers: NumberFields): Pri
   minimum: numbers.toField(product.minimum || null, "quantity"),
 });
 
+/** `unitPrice` is null while its field is blank, which the schema reports as required. */
 export function parsePriceValues(
   { name, unit, measure }: PriceValues,
   number: ReadNumber,
-): Record<keyof PriceValues, unknown> {
+): Omit<ProductPricing, "unitPrice"> & {
+  readonly name: string;
+  readonly unitPrice: number | null;
+} {
   const hasCharging = isChargedBySize(unit);
   return {
     name,
@@ -41,4 +47,10 @@ export function parsePriceValues(
     step: (hasCharging && number("step", { side: measure })) || null,
     minimum: (hasCharging && number("minimum", "quantity")) || 0,
   };
+}
+
+/** The pricing as it is typed. A field that cannot be read counts as blank. */
+export function previewPricing(values: PriceValues, numbers: NumberFields): ProductPricing {
+  const pricing = parsePriceValues(values, createPreviewReader(values, numbers));
+  return { ...pricing, unitPrice: pricing.unitPrice ?? 0 };
 }

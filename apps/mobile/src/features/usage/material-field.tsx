@@ -1,21 +1,24 @@
 import type { MaterialId } from "@panetally/contracts/ids";
+import { NewMaterial } from "@panetally/contracts/stock/inputs";
 import type { Material } from "@panetally/contracts/stock/records";
 import { materialChoices } from "@panetally/persistence/queries/stock";
-import { bringBackMaterial } from "@panetally/services/stock/materials";
+import { bringBackMaterial, createMaterial } from "@panetally/services/stock/materials";
 import { useState, type ReactNode } from "react";
 
 import { FormSheet } from "@/components/form/form-sheet";
 import type { Field } from "@/components/form/form-state";
 import { PickerField } from "@/components/form/picker-field";
 import { useValue } from "@/components/form/use-field";
+import { useForm } from "@/components/form/use-form";
 import { Rows } from "@/components/ui/card";
 import { confirm } from "@/components/ui/dialog";
 import { Column } from "@/components/ui/layout";
 import { RecordOptions, RecordSheet, type PickerOptionsProps } from "@/components/ui/record-sheet";
 import { Row } from "@/components/ui/row";
 import { Figure } from "@/components/ui/text";
-import { MaterialFields, useNewMaterialForm } from "@/features/inventory/material-fields";
+import { MaterialFields, parseMaterialFields } from "@/features/inventory/material-fields";
 import { StockBadge } from "@/features/inventory/stock-badge";
+import { useDuplicateQuestions } from "@/features/inventory/use-duplicate-questions";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedQuery } from "@/hooks/use-paged-query";
 import { useQuery } from "@/hooks/use-query";
@@ -23,7 +26,11 @@ import { useLocalStore } from "@/hooks/use-store";
 import { useWrite } from "@/hooks/use-write";
 
 type PickProps = { readonly onPick: (material: Material) => void };
-type PickSheetProps = PickProps & { readonly onClose: () => void };
+type PickSheetProps = PickProps & {
+  /** The unit that a new material starts with. */
+  readonly newUnit?: string;
+  readonly onClose: () => void;
+};
 
 const SHORTLIST = { limit: 4, offset: 0 };
 
@@ -41,11 +48,20 @@ function InStock({ material }: { readonly material: Material }): ReactNode {
 
 function NewMaterialSheet({
   name,
+  newUnit = "piece",
   onPick,
   onClose,
 }: PickSheetProps & { readonly name: string }): ReactNode {
   const { t } = useLocalizer();
-  const form = useNewMaterialForm(name, onPick);
+  const listDuplicateQuestions = useDuplicateQuestions();
+  const form = useForm({
+    initial: { name, unit: newUnit, quantity: "", unitCost: "", lowStockThreshold: "" },
+    schema: NewMaterial,
+    toInput: parseMaterialFields,
+    listQuestions: (material) => listDuplicateQuestions(material.name),
+    save: createMaterial,
+    onSaved: (material) => onPick(material),
+  });
   return (
     <FormSheet form={form} onClose={onClose} title={t("inventory.newMaterial")}>
       <MaterialFields form={form} />
@@ -81,6 +97,7 @@ function MaterialOptions({ onPick, ...props }: PickerOptionsProps<Material>): Re
 
 function MaterialPicker({
   chosenId,
+  newUnit,
   onPick,
   onClose,
 }: PickSheetProps & { readonly chosenId: MaterialId | null }): ReactNode {
@@ -89,7 +106,12 @@ function MaterialPicker({
   const [adding, setAdding] = useState(false);
   if (adding)
     return (
-      <NewMaterialSheet name={searchStore.get()} onClose={() => setAdding(false)} onPick={onPick} />
+      <NewMaterialSheet
+        name={searchStore.get()}
+        newUnit={newUnit}
+        onClose={() => setAdding(false)}
+        onPick={onPick}
+      />
     );
   return (
     <RecordSheet
@@ -127,29 +149,45 @@ type MaterialFieldProps = PickProps & {
   readonly name: string | undefined;
 };
 
-export function MaterialField({ field, name, onPick }: MaterialFieldProps): ReactNode {
+export function MaterialPickerField({
+  field,
+  name,
+  hint,
+  newUnit,
+  onPick,
+}: MaterialFieldProps & Pick<PickSheetProps, "newUnit"> & { readonly hint?: string }): ReactNode {
   const { t } = useLocalizer();
   const chosenId = useValue(field);
   return (
+    <PickerField
+      field={field}
+      hint={hint}
+      label={t("inventory.material")}
+      placeholder={t("inventory.search")}
+      shown={name}
+    >
+      {(close) => (
+        <MaterialPicker
+          chosenId={chosenId}
+          newUnit={newUnit}
+          onClose={close}
+          onPick={(material) => {
+            close();
+            onPick(material);
+          }}
+        />
+      )}
+    </PickerField>
+  );
+}
+
+/** The picker, with the recent materials below it until one is chosen. */
+export function MaterialField(props: MaterialFieldProps): ReactNode {
+  const chosenId = useValue(props.field);
+  return (
     <Column>
-      <PickerField
-        field={field}
-        label={t("inventory.material")}
-        placeholder={t("inventory.search")}
-        shown={name}
-      >
-        {(close) => (
-          <MaterialPicker
-            chosenId={chosenId}
-            onClose={close}
-            onPick={(material) => {
-              close();
-              onPick(material);
-            }}
-          />
-        )}
-      </PickerField>
-      {chosenId === null ? <Shortlist onPick={onPick} /> : null}
+      <MaterialPickerField {...props} />
+      {chosenId === null ? <Shortlist onPick={props.onPick} /> : null}
     </Column>
   );
 }

@@ -1,0 +1,1 @@
+export { ProductImportScreen as default } from "@/features/imports/import-screen";

@@ -1,0 +1,53 @@
+import type { ProductDetail } from "@panetally/persistence/queries/products";
+import { deleteProduct } from "@panetally/services/products/products";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { IconButton } from "@/components/ui/button";
+import { confirm } from "@/components/ui/dialog";
+import { useLeaveDeleted } from "@/hooks/use-deleted-routes";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { useWrite } from "@/hooks/use-write";
+import { matchRecordRoutes } from "@/lib/obsolete-routes";
+
+/** Duplicate and delete, for the editor's header. */
+export function ProductActions({ product: { id, name }, openingCount }: ProductDetail): ReactNode {
+  const { t } = useLocalizer();
+  const write = useWrite();
+  const leaveDeleted = useLeaveDeleted();
+
+  const askToDelete = (): void =>
+    confirm(
+      {
+        title: t("inventory.deleteTitle", { name }),
+        message:
+          openingCount === 0
+            ? t("products.deleteMessage")
+            : t("products.deleteInUse", { count: openingCount }),
+        action: t("common.delete"),
+        variant: "danger",
+      },
+      () =>
+        write.run(deleteProduct({ id }), {
+          done: t("products.deleted"),
+          onDone: () => leaveDeleted(matchRecordRoutes(id), "/more/products"),
+        }),
+    );
+
+  return (
+    <>
+      <IconButton
+        icon="copy"
+        label={t("billing.editor.duplicate")}
+        onPress={() => router.replace({ pathname: "/more/products/new", params: { sourceId: id } })}
+        testID="action-duplicate"
+      />
+      <IconButton
+        icon="delete"
+        label={t("common.delete")}
+        onPress={askToDelete}
+        testID="action-delete"
+      />
+    </>
+  );
+}

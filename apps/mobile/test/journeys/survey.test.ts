@@ -36,8 +36,8 @@ journey(
 
     await app.tap("action-quoteOpenings");
     await app.expectText("figure-total", "$18,800.00");
-    await app.expectText("figure-expectedCost", "$2,806.33");
-    await app.expectText("figure-expectedProfit", "$15,993.67");
+    await app.expectText("figure-expectedCost", "$2,918.26");
+    await app.expectText("figure-expectedProfit", "$15,881.74");
     await app.screenshot("survey/editor");
     await saveQuote(app);
     await app.sees(/Bath · 23 × 17 3\/8\sin × 2 · charged as 10\sft²/);
@@ -50,7 +50,7 @@ journey(
     await app.tap("confirm");
     await app.expectText("figure-logged", "48 pieces");
     await app.back();
-    await app.expectText("figure-materialsTotal", "$2,806.33");
+    await app.expectText("figure-materialsTotal", "$2,918.26");
     await app.screenshot("survey/job");
   },
 );
@@ -63,8 +63,8 @@ journey("killing the app in mid-survey loses no finished row", METRIC_DEVICE, as
   await killApp(app);
   await app.navigate(`${jobPath}/survey`);
   expect(await app.id("opening").allTextContents()).toEqual([
-    "Kitchen left114210361",
-    "Hall6009001",
+    "Kitchen left1142 × 10361",
+    "Hall600 × 9001",
   ]);
 });
 

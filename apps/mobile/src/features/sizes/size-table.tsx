@@ -15,7 +15,7 @@ import { DEFAULT_PIECES } from "@/features/sizes/typed-sizes";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { textRoom } from "@/theme/fonts";
 
-export type ColumnName = "label" | "width" | "height" | "length" | "pieces";
+type ColumnName = "label" | "width" | "height" | "length" | "pieces";
 
 const COLUMN_WIDTHS: Readonly<Record<ColumnName, { minimum: number; flexGrow: number }>> = {
   label: { minimum: 76, flexGrow: 4 },
@@ -25,8 +25,8 @@ const COLUMN_WIDTHS: Readonly<Record<ColumnName, { minimum: number; flexGrow: nu
   pieces: { minimum: 46, flexGrow: 0.2 },
 };
 
-/** Headings, inputs and text share it, so their columns line up and wrap together at a large text size. */
-export function getColumnStyle(name: ColumnName): ViewStyle {
+/** Headings and inputs share it, so their columns line up and wrap together at a large text size. */
+function getColumnStyle(name: ColumnName): ViewStyle {
   const { minimum, flexGrow } = COLUMN_WIDTHS[name];
   return { flexBasis: textRoom(minimum), flexGrow, minWidth: 0 };
 }

@@ -5,12 +5,13 @@ import { StyleSheet, View } from "react-native";
 
 import type { Field } from "@/components/form/form-state";
 import { usePicked } from "@/components/form/use-field";
+import { Split } from "@/components/ui/layout";
 import { Press } from "@/components/ui/press";
 import { dotted } from "@/components/ui/row";
 import { Figure, Text } from "@/components/ui/text";
 import { OpeningDrawing } from "@/features/drawings/opening-drawing";
-import { getColumnStyle, TableRow } from "@/features/sizes/size-table";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { textRoom } from "@/theme/fonts";
 import { usePalette } from "@/theme/palette";
 import { GUTTER, minimum } from "@/theme/tokens";
 
@@ -36,11 +37,7 @@ export function OpeningRow({
   const { id, label, width, height, pieces, measure, style, note } = opening;
   const isActive = usePicked(activeId, (value) => value === id);
   const detail = dotted(productName, note);
-  const figures = [
-    { name: "width", text: format.side(width, measure) },
-    { name: "height", text: format.side(height, measure) },
-    { name: "pieces", text: format.count(pieces) },
-  ] as const;
+  const sides = [width, height].map((side) => format.side(side, measure)).join(" × ");
   return (
     <Press
       aria-label={dotted(
@@ -53,40 +50,43 @@ export function OpeningRow({
       style={[styles.row, isActive && { backgroundColor: tint.info }]}
       testID="opening"
     >
-      <TableRow>
-        <View style={[getColumnStyle("label"), styles.name]}>
-          <OpeningDrawing opening={{ style, width, height }} />
-          <View style={styles.labels}>
-            <Text tone={label === null ? "neutral" : "default"} variant="label">
-              {label ?? format.count(position)}
-            </Text>
+      <OpeningDrawing opening={{ style, width, height }} />
+      <Split
+        end={
+          <View style={styles.figures}>
+            <Figure style={styles.sides}>{sides}</Figure>
+            <Figure style={[styles.pieces, { minWidth: textRoom(32) }]} tone="neutral">
+              {format.count(pieces)}
+            </Figure>
           </View>
-        </View>
-        {figures.map(({ name, text }) => (
-          <View key={name} style={getColumnStyle(name)}>
-            <Figure style={styles.figure}>{text}</Figure>
-          </View>
-        ))}
-      </TableRow>
-      {detail === "" ? null : (
-        <Text numberOfLines={1} style={styles.detail} tone="neutral" variant="caption">
-          {detail}
+        }
+        least={72}
+        style={styles.content}
+      >
+        <Text tone={label === null ? "neutral" : "default"} variant="label">
+          {label ?? format.count(position)}
         </Text>
-      )}
+        {detail === "" ? null : (
+          <Text tone="neutral" variant="caption">
+            {detail}
+          </Text>
+        )}
+      </Split>
     </Press>
   );
 }
 
 const styles = StyleSheet.create({
-  detail: { marginStart: 44, marginTop: -8 },
-  // The inset of the text in the inputs below.
-  figure: { paddingStart: 7 },
-  labels: { flex: 1, minWidth: 0 },
-  name: { alignItems: "center", flexDirection: "row", gap: 8 },
+  content: { flex: 1, minWidth: 0 },
+  figures: { flexDirection: "row", gap: 4, maxWidth: "100%" },
+  pieces: { textAlign: "right" },
   row: {
-    justifyContent: "center",
+    alignItems: "center",
+    flexDirection: "row",
+    gap: 12,
     minHeight: minimum.control,
     paddingHorizontal: GUTTER,
     paddingVertical: 4,
   },
+  sides: { flexShrink: 1 },
 });

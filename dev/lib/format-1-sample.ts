@@ -14,6 +14,10 @@ export async function createFormat1Zip({ settings, lists }: BusinessRecords): Pr
       image: [],
       letterhead: [],
       quoteRevision: [],
+      product: [],
+      opening: [],
+      supplier: [],
+      order: [],
       quote: lists.quote.map((quote) => ({ ...quote, ...NOT_FROZEN, signature: null })),
       invoice: lists.invoice.map((invoice) => ({
         ...invoice,

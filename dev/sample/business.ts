@@ -14,9 +14,12 @@ import { createSampleDocuments, SALES_TAX } from "./documents";
 import { sampleExpenses } from "./expenses";
 import { sampleWork } from "./jobs";
 import { SHELVES } from "./materials";
+import { createSampleOrders } from "./orders";
 import { samplePhotos } from "./photos";
+import { createSampleProducts } from "./products";
 import { stagesOf } from "./stages";
 import { sampleStock } from "./stock";
+import { addSurvey } from "./surveys";
 import { createSampleVisits } from "./visits";
 
 export type SampleSize = {
@@ -65,17 +68,20 @@ export const sampleBusiness = ({
     clients.push(client);
     return client;
   };
-  const works = stagesOf(jobs, years * 365).map((stage, index) => {
+  const plainWorks = stagesOf(jobs, years * 365).map((stage, index) => {
     const isNew = index % JOBS_PER_CLIENT === 0;
     const client = isNew ? newClient(addDays(today, -stage.age)) : chance.pick(clients);
     return sampleWork(chance, client, stage, today, priceFactor);
   });
 
-  const jobPhoto = samplePhotos(chance, works);
-  const stock = sampleStock(chance, works, {
+  const jobPhoto = samplePhotos(chance, plainWorks);
+  const stock = sampleStock(chance, plainWorks, {
     materials: Math.max(SHELVES.length, Math.round(jobs / JOBS_PER_MATERIAL)),
     usages: jobs * USAGES_PER_JOB,
   });
+  const products = createSampleProducts(chance, stock.material, priceFactor);
+  const product = Object.values(products);
+  const works = plainWorks.map((work) => addSurvey(chance, work, products));
   const lists = {
     client: clients,
     job: works.map(({ job }) => job),
@@ -85,15 +91,16 @@ export const sampleBusiness = ({
     ...stock,
     ...sampleExpenses(chance, works, stock.stockAdjustment),
     ...createSampleDocuments({ chance, settings, today, letterheadId: letterhead.id }, works),
-    product: [],
-    opening: [],
-    supplier: [],
-    order: [],
-    delivery: [],
+    product,
+    opening: works.flatMap(({ openings }) => openings),
+    ...createSampleOrders({ chance, products: product, orderPrefix: settings.orderPrefix }, works),
     visit: createSampleVisits(chance, works, today),
   };
-  const documentNumbers = [...lists.invoice, ...lists.quote, ...lists.creditNote].map(
-    ({ number }) => number,
-  );
+  const documentNumbers = [
+    ...lists.invoice,
+    ...lists.quote,
+    ...lists.creditNote,
+    ...lists.order,
+  ].map(({ number }) => number);
   return { settings: advanceSequences(settings, documentNumbers), lists };
 };

@@ -34,6 +34,8 @@ const subjectOf = (chance: Chance, isRepair: boolean): readonly [JobType, string
   return [type, chance.pick(TRADES[type].titles)];
 };
 
+export const estimateCost = (price: number): number => Math.round((price * 0.45) / 1000) * 1000;
+
 export const sampleWork = (
   chance: Chance,
   client: Client,
@@ -66,7 +68,7 @@ export const sampleWork = (
     siteAddress: client.address,
     scheduledDate: lead === undefined ? null : addDays(enteredOn, lead),
     completedAt: isDone ? updatedAt : null,
-    estimatedCost: Math.round((price * 0.45) / 1000) * 1000,
+    estimatedCost: estimateCost(price),
     actualCost:
       isDone && !chance.oneIn(4) ? Math.round((price * chance.between(40, 54)) / 100) : null,
     costSource: null,

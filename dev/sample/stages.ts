@@ -16,6 +16,8 @@ export type Stage = {
   /** The state of the quote's optional line, if it has one. */
   readonly option?: Line["option"];
   readonly isRevised?: boolean;
+  /** The product of the job's openings, if it has any. */
+  readonly surveyedProduct?: "sealedUnit" | "casement";
   /** Days since the job was entered. */
   readonly age: number;
   /** Days from then to the work. */
@@ -48,17 +50,24 @@ const RECENT: ReadonlyArray<Stage> = [
   { age: 36, status: "pending", quote: "sent", option: "offered", isRevised: true },
   { age: 27, ...QUOTED, invoice: "sent" },
   { age: 24, ...WITH_DEPOSIT, invoice: "sent" },
-  { age: 20, status: "pending", quote: "accepted", lead: 17 },
+  { age: 20, status: "pending", quote: "accepted", lead: 17, surveyedProduct: "sealedUnit" },
   { age: 17, ...QUOTED, invoice: "sent" },
   { age: 15, status: "inProgress", quote: "accepted", deposit: "paid", lead: 15 },
   { age: 13, ...QUOTED, invoice: "draft" },
   { age: 12, status: "completed", quote: "accepted", lead: 10 },
   { age: 11, status: "inProgress", quote: "accepted", lead: 10 },
-  { age: 9, status: "pending", quote: "accepted", deposit: "paid", lead: 10 },
-  { age: 8, status: "pending", quote: "accepted", deposit: "paid" },
+  {
+    age: 9,
+    status: "pending",
+    quote: "accepted",
+    deposit: "paid",
+    lead: 10,
+    surveyedProduct: "casement",
+  },
+  { age: 8, status: "pending", quote: "accepted", deposit: "paid", surveyedProduct: "sealedUnit" },
   { age: 6, status: "pending", quote: "accepted", deposit: "sent", lead: 14 },
   { age: 4, status: "pending", quote: "sent" },
-  { age: 2, status: "pending", quote: "draft" },
+  { age: 2, status: "pending", quote: "draft", surveyedProduct: "casement" },
   { age: 1, status: "pending", lead: 3 },
 ];
 

@@ -13,7 +13,7 @@ type StockSize = { readonly materials: number; readonly usages: number };
 const RUNNING_LOW = 3;
 
 /** One for each of `SHELVES`. */
-const SUPPLIERS = [
+export const SUPPLIERS: ReadonlyArray<string> = [
   "Sample Glassworks",
   "Example Extrusions",
   "Sample Sealants",

@@ -21,6 +21,8 @@ async function seedEveryRoute(seed: Seed) {
     [`/jobs/${job.id}/edit`]: "field-title",
     [`/jobs/${job.id}/quote`]: "action-acceptQuote",
     [`/jobs/${job.id}/quote/edit`]: "field-validUntil",
+    [`/jobs/${job.id}/survey`]: "field-width",
+    [`/jobs/${job.id}/needs`]: "action-addOpening",
     "/clients": "row",
     "/clients/new": "field-phone",
     "/clients/import": "action-import",

@@ -13,6 +13,7 @@ import { JobFacts } from "@/features/jobs/job-facts";
 import { JobMargin } from "@/features/jobs/job-margin";
 import { NextStepButton } from "@/features/jobs/next-step-button";
 import { StageStrip } from "@/features/jobs/stage-strip";
+import { JobOrders } from "@/features/orders/job-orders";
 import { JobPhotos } from "@/features/photos/job-photos";
 import { JobOpenings } from "@/features/survey/job-openings";
 import { JobMaterials } from "@/features/usage/job-materials";
@@ -45,6 +46,7 @@ function JobPage({ detail }: { readonly detail: JobDetail }): ReactNode {
       <JobVisits detail={detail} />
       <JobOpenings job={job} quote={detail.quote} />
       <JobDocuments detail={detail} />
+      <JobOrders jobId={job.id} />
       <JobMargin detail={detail} />
       <JobMaterials job={job} />
       <JobExpenses jobId={job.id} />

@@ -17,6 +17,7 @@ import { SumLine } from "@/components/ui/sum-line";
 import { Text } from "@/components/ui/text";
 import { LogNeedsButton } from "@/features/needs/log-needs-button";
 import { NeedCard } from "@/features/needs/need-card";
+import { OrderGlassButton } from "@/features/orders/order-glass-button";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
@@ -73,6 +74,9 @@ function NeedsList({ job, needs }: NeedsListProps): ReactNode {
       {stockNeeds.length > 0 ? (
         <LogNeedsButton isBlocked={isBlocked} jobId={job.id} stockNeeds={stockNeeds} />
       ) : null}
+      {OPEN_STATUSES.includes(job.status) ? (
+        <OrderGlassButton jobId={job.id} variant={isBlocked ? "filled" : "outline"} />
+      ) : null}
       {needs.materials.map((need) => (
         <NeedCard key={need.material.id} need={need} />
       ))}
@@ -94,6 +98,7 @@ function NeedsPage({ job }: { readonly job: Job }): ReactNode {
               action={{
                 label: t("survey.measure"),
                 onPress: () => router.navigate(`/jobs/${job.id}/survey`),
+                testID: "action-addOpening",
                 variant: "filled",
               }}
               icon="stock"

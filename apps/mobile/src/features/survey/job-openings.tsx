@@ -21,6 +21,7 @@ import { Text } from "@/components/ui/text";
 import { getQuoteOpeningsRoute } from "@/features/billing/quotes/survey-route";
 import { OpeningDrawing } from "@/features/drawings/opening-drawing";
 import { NeedsRow } from "@/features/needs/needs-row";
+import { OrderGlassButton } from "@/features/orders/order-glass-button";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 import { GUTTER } from "@/theme/tokens";
@@ -92,11 +93,15 @@ function SurveyRows({
 export function JobOpenings({ job, quote }: JobOpeningsProps): ReactNode {
   const { t } = useLocalizer();
   const queryResult = useQuery(jobSurvey, { jobId: job.id });
+  const hasOpenings = (queryResult.data?.openings.length ?? 0) > 0;
   return (
     <Section title={t("survey.openings")}>
       <Loaded queryResult={queryResult}>
         {(survey) => <SurveyRows job={job} quote={quote} survey={survey} />}
       </Loaded>
+      {hasOpenings && OPEN_STATUSES.includes(job.status) ? (
+        <OrderGlassButton jobId={job.id} />
+      ) : null}
     </Section>
   );
 }

@@ -6,6 +6,7 @@ import { chooseBackup, confirmRestore, sampleZip } from "../backup";
 import { getRoute, ROUTES } from "../routes";
 import { fillAll } from "../steps";
 import { largeBooks, TODAY } from "./large-books";
+import { inspectSurvey } from "./survey-screens";
 import { createTour, type Tour } from "./tour";
 
 export const SMALL_PHONE = {
@@ -276,6 +277,7 @@ export async function sweep(app: App, { language, screenshotDirectory, findFault
     stock,
     more,
     inspectImport,
+    inspectSurvey,
   ])
     await part(tour, books);
   expect(faults).toEqual([]);

@@ -26,6 +26,7 @@ import { AnswerSheet, useQuoteAnswers } from "@/features/billing/quotes/quote-an
 import { QuoteBadge } from "@/features/billing/quotes/quote-badge";
 import { SharePdfButton } from "@/features/billing/share-pdf-button";
 import { StaleDateBanner } from "@/features/billing/stale-date-banner";
+import { OrderGlassButton } from "@/features/orders/order-glass-button";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
@@ -51,6 +52,7 @@ function QuotePage({ quote, detail }: QuotePageProps): ReactNode {
   const shareText = useShareText();
   const { job, client, invoices, survey } = detail;
   const { id, status } = quote;
+  const isJobOpen = OPEN_STATUSES.includes(job.status);
 
   const answers = useQuoteAnswers({ quote, job });
   const [openSheet, setOpenSheet] = useState<"deposit" | "answer" | "signing" | null>(null);
@@ -129,7 +131,7 @@ function QuotePage({ quote, detail }: QuotePageProps): ReactNode {
       status={<QuoteBadge quote={quote} />}
       view={createQuoteView(sources, localizer)}
     >
-      {OPEN_STATUSES.includes(job.status) && isQuoteOutdated(quote.lines, survey) ? (
+      {isJobOpen && isQuoteOutdated(quote.lines, survey) ? (
         <OutdatedQuoteBanner onUpdate={() => router.navigate(getQuoteOpeningsRoute(job.id))} />
       ) : null}
       <StaleDateBanner document={quote} keepDate={keepQuoteDate({ id })} />
@@ -156,6 +158,9 @@ function QuotePage({ quote, detail }: QuotePageProps): ReactNode {
         {status === "accepted" && askDeposit ? <Button {...askDeposit} /> : null}
         {status === "draft" || status === "sent" ? <Button {...sign} /> : null}
       </Shares>
+      {isJobOpen && status !== "declined" && survey.openings.length > 0 ? (
+        <OrderGlassButton jobId={job.id} />
+      ) : null}
       {openSheet === "deposit" ? (
         <DepositSheet invoices={invoices} onClose={closeSheet} quote={quote} />
       ) : null}

@@ -1,0 +1,32 @@
+import { fillAll } from "../steps";
+import type { largeBooks } from "./large-books";
+import type { Tour } from "./tour";
+
+export async function inspectSurvey(
+  { app, see, visit, inspectOverlay, dismiss }: Tour,
+  { business: { lists } }: ReturnType<typeof largeBooks>,
+) {
+  const jobPath = `/jobs/${lists.opening.findLast(({ style }) => style === "casementLeft")!.jobId}`;
+  const unsurveyedJob = lists.job.at(-1)!;
+  await visit("empty-needs", `/jobs/${unsurveyedJob.id}/needs`);
+  await visit("empty-survey", `/jobs/${unsurveyedJob.id}/survey`);
+  await see("survey-in-inches", "option-in");
+  await app.tap("option-mm");
+
+  await visit("survey", `${jobPath}/survey`);
+  await inspectOverlay("styles", "field-style");
+  await inspectOverlay("survey-measure", "option-cm");
+  await see("opening", "opening", "action-more");
+  await dismiss();
+  await fillAll(app, { width: "1.2" });
+  await see("survey-error", "action-addOpening");
+  await fillAll(app, { width: "1200" });
+  await app.tap("action-addOpening");
+
+  await visit("surveyed-job", jobPath);
+  await see("needs", "open-needs");
+  await visit("outdated-quote", `${jobPath}/quote`);
+  await see("surveyed-quote-editor", "action-edit");
+  await app.tapElement(app.id("folded-line").first());
+  await inspectOverlay("opening-sizes", "action-sizes");
+}

@@ -7,15 +7,14 @@ import {
 } from "@panetally/contracts/backup/format";
 import type { FileReader } from "@panetally/persistence/file-store";
 import * as Effect from "effect/Effect";
-import type * as Stream from "effect/Stream";
 
+import type { ItemSource } from "../item-source";
 import { readZipDirectory } from "../zip/read-directory";
-import { streamZipEntry } from "../zip/stream-entry";
+import { createEntrySource } from "../zip/read-entry";
 
-/** `stream` can be run more than once. */
 export type ArchiveFile = {
   readonly size: number;
-  readonly stream: Stream.Stream<Uint8Array, BackupFileError>;
+  readonly forEachChunk: ItemSource<Uint8Array, BackupFileError>;
 };
 
 export type BackupArchive = {
@@ -61,10 +60,18 @@ export const openArchive = (file: FileReader): Effect.Effect<BackupArchive, Back
     const entriesByPath = new Map(entries.map((entry) => [entry.path, entry]));
     return {
       entryCount: entries.length,
-      data: { size: dataEntry.size, stream: streamZipEntry(file, dataEntry, "damagedData") },
+      data: {
+        size: dataEntry.size,
+        forEachChunk: createEntrySource(file, dataEntry, "damagedData"),
+      },
       findPhoto: (fileName) => {
         const entry = entriesByPath.get(normalizeEntryPath(rootPath + getPhotoEntryPath(fileName)));
-        return entry && { size: entry.size, stream: streamZipEntry(file, entry, "damagedPhoto") };
+        return (
+          entry && {
+            size: entry.size,
+            forEachChunk: createEntrySource(file, entry, "damagedPhoto"),
+          }
+        );
       },
     };
   });

@@ -14,12 +14,11 @@ import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import * as Effect from "effect/Effect";
 import { isObject } from "effect/Predicate";
 import * as Schema from "effect/Schema";
-import * as Stream from "effect/Stream";
 
 import type { ProgressReporter } from "../../progress";
 import type { ArchiveFile } from "./archive";
 import type { JsonSegment } from "./json-splitter";
-import { preferChecksumError, streamSegments, tryParseJson } from "./stream-segments";
+import { createSegmentSource, preferChecksumError, tryParseJson } from "./read-segments";
 
 export type DataHeader = BackupHeader & {
   readonly schemaVersion: number;
@@ -53,12 +52,13 @@ function isHeaderComplete(members: unknown): boolean {
 /** Stops at the first list, unless a tool has moved some of the header behind it. */
 const readMembers = Effect.fnUntraced(function* (data: ArchiveFile, progress: ProgressReporter) {
   let members: unknown;
-  const needsMoreSegments = Effect.fnUntraced(function* (segment: JsonSegment) {
+  const readSegment = Effect.fnUntraced(function* (segment: JsonSegment) {
     const isFirstList = segment.type === "listStart" && members === undefined;
     if (isFirstList || segment.type === "end") members = yield* tryParseJson(segment.parseMembers);
-    return !isHeaderComplete(members);
+    if (isHeaderComplete(members)) return "stop" as const;
   });
-  yield* Stream.runForEachWhile(streamSegments(data, progress), needsMoreSegments);
+  const forEachSegment = createSegmentSource(data, progress);
+  yield* forEachSegment(readSegment);
   return members;
 });
 

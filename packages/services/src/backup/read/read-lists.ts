@@ -12,13 +12,12 @@ import type { UnknownRecord } from "@panetally/contracts/field-types";
 import { chunksOf, groupBy } from "effect/Array";
 import * as Effect from "effect/Effect";
 import { isObject } from "effect/Predicate";
-import * as Stream from "effect/Stream";
 
 import type { ProgressReporter } from "../../progress";
 import type { ArchiveFile } from "./archive";
 import { createConstraintChecker, createItemError, type RecordChecker } from "./constraint-checker";
 import type { JsonSegment } from "./json-splitter";
-import { preferChecksumError, streamSegments, tryParseJson } from "./stream-segments";
+import { createSegmentSource, preferChecksumError, tryParseJson } from "./read-segments";
 
 const DOCUMENTS_PER_BATCH = 250;
 
@@ -156,7 +155,8 @@ export const readLists = <Failure extends { readonly _tag: string }, Needs>(
       if (isEntityFinished) yield* emitDocuments(format.entity);
     });
 
-    yield* Stream.runForEach(streamSegments(data, progress), readSegment);
+    const forEachSegment = createSegmentSource(data, progress);
+    yield* forEachSegment(readSegment);
 
     const brokenReference = constraints.findBrokenReference();
     const missingFormat = LIST_FORMATS.find(

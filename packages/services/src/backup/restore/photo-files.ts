@@ -2,7 +2,6 @@ import type { BackupFileError } from "@panetally/contracts/backup/errors";
 import { sumOf } from "@panetally/contracts/numbers";
 import { FileStore } from "@panetally/persistence/file-store";
 import * as Effect from "effect/Effect";
-import * as Stream from "effect/Stream";
 
 import type { DeviceAction } from "../../action";
 import type { DevicePhoto } from "../../databases/device-photos";
@@ -31,7 +30,7 @@ export const extractPhotos = (
         continue;
       }
       const location = { directory, name };
-      yield* writeFile(location, (append) => Stream.runForEach(photo.stream, append)).pipe(
+      yield* writeFile(location, (append) => photo.forEachChunk(append)).pipe(
         Effect.onError(() => discardFile(location)),
         Effect.catchTag("BackupFileError", (error) => Effect.sync(() => damageErrors.push(error))),
       );

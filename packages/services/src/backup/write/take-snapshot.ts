@@ -4,13 +4,13 @@ import { LIST_ENTITIES } from "@panetally/contracts/entities";
 import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import type { SqliteDatabase } from "@panetally/persistence/sqlite/database";
 import * as Effect from "effect/Effect";
-import * as Stream from "effect/Stream";
 
 import { getRecordOrFail, type DeviceAction } from "../../action";
 import { Environment, now } from "../../environment";
 import { forEachPage } from "../../pages";
 import type { ProgressReporter } from "../../progress";
 import { sumLengths } from "../bytes";
+import { createArraySource } from "../item-source";
 import { readHeader } from "../read/read-header";
 import { readLists } from "../read/read-lists";
 import {
@@ -49,7 +49,7 @@ const validateSnapshot = Effect.fnUntraced(function* (
   progress: ProgressReporter,
 ) {
   const chunks = serializeData({ exportedAt: yield* now, part: { number: 1, count: 1 } }, snapshot);
-  const data = { size: sumLengths(chunks), stream: Stream.fromArray(chunks) };
+  const data = { size: sumLengths(chunks), forEachChunk: createArraySource(chunks) };
   if (data.size + HEADER_MARGIN_BYTES > MAX_DATA_BYTES)
     return yield* new BackupFileError({ reason: "dataTooLarge" });
   const { schemaVersion } = yield* readHeader(data, progress);

@@ -3,11 +3,6 @@
 export const LOCAL_HEADER = {
   signature: 0x04034b50,
   length: 30,
-  flags: 6,
-  method: 8,
-  crc: 14,
-  compressedSize: 18,
-  size: 22,
   nameLength: 26,
   extraLength: 28,
 } as const;

@@ -91,6 +91,24 @@ journey("a half-typed row is not dropped without a question", METRIC_DEVICE, asy
 });
 
 journey(
+  "erasing a width and leaving keeps the width that was measured",
+  METRIC_DEVICE,
+  async ({ app }) => {
+    const jobPath = await startOnJob(app);
+    await app.tap("action-addOpening");
+    await typeOpenings(app, [["Hall", "1142", "1036", "1"]]);
+    await app.tap("opening");
+    await fillAll(app, { width: "114" });
+    await app.expectText("opening", /114 × 1036/);
+    await fillAll(app, { width: "" });
+    await app.tap("back");
+    await app.tap("confirm");
+    await app.navigate(`${jobPath}/survey`);
+    await app.expectText("opening", /1142 × 1036/);
+  },
+);
+
+journey(
   "a changed opening outdates the quote, which keeps its typed price",
   METRIC_DEVICE,
   async ({ app }) => {

@@ -9,8 +9,8 @@ const DISK_FULL = new StorageFailed({ diskFull: true, damaged: false, cause: nul
 const opening = anOpening({ jobId: anId() });
 
 function createQueue() {
-  const storage = { isFull: false, saved: [] as Opening[] };
-  const queue = createOpeningQueue(async (row) => {
+  const storage = { isFull: false, saved: [] as Array<Opening | null> };
+  const queue = createOpeningQueue(async (_id, row) => {
     if (storage.isFull) return DISK_FULL;
     storage.saved.push(row);
     return null;
@@ -20,8 +20,8 @@ function createQueue() {
 
 test("only the last version of a row is saved", async () => {
   const { queue, storage } = createQueue();
-  queue.enqueue(opening);
-  queue.enqueue({ ...opening, pieces: 2 });
+  queue.enqueue(opening.id, opening);
+  queue.enqueue(opening.id, { ...opening, pieces: 2 });
   await queue.flush();
   expect(storage.saved).toMatchObject([{ pieces: 2 }]);
 });
@@ -29,15 +29,18 @@ test("only the last version of a row is saved", async () => {
 test("a row that fails is reported with its failure", async () => {
   const { queue, storage } = createQueue();
   storage.isFull = true;
-  queue.enqueue(opening);
+  queue.enqueue(opening.id, opening);
   await queue.flush();
-  expect(queue.state.get()).toEqual({ failure: DISK_FULL, unsaved: [opening] });
+  expect(queue.state.get()).toEqual({
+    failure: DISK_FULL,
+    failedWrites: new Map([[opening.id, opening]]),
+  });
 });
 
 test("a row that failed is saved by the next flush", async () => {
   const { queue, storage } = createQueue();
   storage.isFull = true;
-  queue.enqueue(opening);
+  queue.enqueue(opening.id, opening);
   await queue.flush();
   storage.isFull = false;
   await queue.flush();

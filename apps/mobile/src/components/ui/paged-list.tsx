@@ -27,9 +27,9 @@ export type PagedListProps<Row> = {
 // Room for the floating button under the last row.
 const FOOT = 96;
 // A new first row has to show, not be scrolled past.
-const UNANCHORED = { disabled: true };
+export const UNANCHORED = { disabled: true };
 // A phone's keyboard lies over the last rows.
-const UNCOVER_ROWS = Platform.select({ native: "on-drag" as const });
+export const UNCOVER_ROWS: "on-drag" | undefined = Platform.select({ native: "on-drag" as const });
 // A browser gives a covered screen no size. A list that measured itself then would lose its place.
 const FREEZES_WHEN_COVERED = Platform.OS === "web";
 

@@ -59,7 +59,7 @@ export function ColumnHeadings({
   );
 }
 
-type CellInputProps = Pick<InputProps, "autoFocus" | "onFocus"> & {
+type CellInputProps = Pick<InputProps, "autoFocus" | "onFocus" | "onBlur"> & {
   readonly name: ColumnName;
   readonly field: Field<string>;
   readonly inputRef: RefObject<TextInput | null>;
@@ -76,7 +76,14 @@ const INPUT_MODES = {
 } as const;
 
 /** A cell is too narrow for its error, which `CellError` shows under the row. */
-export function CellInput({ name, field, inputRef, onNext, ...input }: CellInputProps): ReactNode {
+export function CellInput({
+  name,
+  field,
+  inputRef,
+  onNext,
+  onBlur,
+  ...input
+}: CellInputProps): ReactNode {
   const getLabel = useColumnLabel();
   const isInvalid = useProblem(field) !== undefined;
   const sought = useSought(field);
@@ -92,7 +99,10 @@ export function CellInput({ name, field, inputRef, onNext, ...input }: CellInput
         inputMode={INPUT_MODES[name]}
         invalid={isInvalid}
         isNarrow
-        onBlur={field.validate}
+        onBlur={() => {
+          field.validate();
+          onBlur?.();
+        }}
         onChangeText={(text) => field.set(text)}
         onSubmitEditing={onNext}
         placeholder={name === "pieces" ? String(DEFAULT_PIECES) : undefined}
@@ -125,7 +135,7 @@ export function CellError({ name, field, measure }: CellErrorProps): ReactNode {
     <Column gap={4}>
       <View style={styles.row}>
         <Text tone="danger" variant="label">
-          {getLabel(name)}
+          {localizer.t("common.labelled", { label: getLabel(name), value: "" }).trim()}
         </Text>
         <Text
           aria-live="polite"

@@ -17,11 +17,18 @@ type EntryCellsProps = {
   readonly form: Field<OpeningValues>;
   readonly autoFocus: boolean;
   readonly ref: Ref<EntryCellsHandle>;
+  readonly onCellBlur: () => void;
   readonly onNextRow: () => void;
 };
 
 /** The same four inputs serve every row, so the keyboard stays up from one row to the next. */
-export function EntryCells({ form, autoFocus, ref, onNextRow }: EntryCellsProps): ReactNode {
+export function EntryCells({
+  form,
+  autoFocus,
+  ref,
+  onCellBlur,
+  onNextRow,
+}: EntryCellsProps): ReactNode {
   const { t } = useLocalizer();
   const measure = useValue(form.at("measure"));
   const [activeSide, setActiveSide] = useState<"width" | "height">("width");
@@ -42,6 +49,7 @@ export function EntryCells({ form, autoFocus, ref, onNextRow }: EntryCellsProps)
           inputRef={labelRef}
           name="label"
           onFocus={() => setActiveSide("width")}
+          onBlur={onCellBlur}
           onNext={() => widthRef.current?.focus()}
         />
         <CellInput
@@ -49,6 +57,7 @@ export function EntryCells({ form, autoFocus, ref, onNextRow }: EntryCellsProps)
           inputRef={widthRef}
           name="width"
           onFocus={() => setActiveSide("width")}
+          onBlur={onCellBlur}
           onNext={() => heightRef.current?.focus()}
         />
         <CellInput
@@ -56,12 +65,14 @@ export function EntryCells({ form, autoFocus, ref, onNextRow }: EntryCellsProps)
           inputRef={heightRef}
           name="height"
           onFocus={() => setActiveSide("height")}
+          onBlur={onCellBlur}
           onNext={() => piecesRef.current?.focus()}
         />
         <CellInput
           field={form.at("pieces")}
           inputRef={piecesRef}
           name="pieces"
+          onBlur={onCellBlur}
           onNext={onNextRow}
         />
       </TableRow>

@@ -14,6 +14,7 @@ import { getTypicalSize, StylePicker } from "@/features/drawings/style-field";
 import { ProductPicker } from "@/features/product-form/product-picker";
 import type { OpeningValues } from "@/features/survey/opening-values";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { textRoom } from "@/theme/fonts";
 import { usePalette } from "@/theme/palette";
 import { minimum, radii } from "@/theme/tokens";
 
@@ -75,14 +76,13 @@ export function ProductButton({ form, products, onPicked }: ProductButtonProps):
       <Press
         aria-label={product === null ? label : t("common.labelled", { label, value: product.name })}
         onPress={() => setIsOpen(true)}
-        style={[styles.button, styles.product, { backgroundColor: quiet }]}
+        style={[styles.button, styles.product, { backgroundColor: quiet, flexBasis: textRoom(96) }]}
         testID="field-productId"
       >
         <Text
-          numberOfLines={2}
           style={styles.name}
           tone={product === null ? "neutral" : "default"}
-          variant="label"
+          variant="captionStrong"
         >
           {product?.name ?? label}
         </Text>
@@ -110,5 +110,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
   },
   name: { flex: 1 },
-  product: { flex: 1, minWidth: 0, paddingStart: 12 },
+  product: { flexGrow: 1, minWidth: 0, paddingStart: 12 },
 });

@@ -4,60 +4,60 @@ import type { Opening } from "@panetally/contracts/openings/records";
 
 import { createStore, type Store } from "@/lib/store";
 
+/** By id: the opening to save, or null to delete it. */
+type Writes = ReadonlyMap<OpeningId, Opening | null>;
+
 type QueueState = {
-  /** The rows that were handed to `save` and are not in the stored list yet. */
-  readonly unsaved: ReadonlyArray<Opening>;
-  /** Why the last attempt failed. */
+  /** What was still queued when the last flush failed. */
+  readonly failedWrites: Writes;
   readonly failure: Failure | null;
 };
 
 export type OpeningQueue = {
   readonly state: Store<QueueState>;
-  /** Replaces any queued row with the same id. It notifies nobody, so that a keystroke draws no list. */
-  readonly enqueue: (opening: Opening) => void;
-  readonly remove: (id: OpeningId) => void;
-  /** Saves the queued rows in order. Resolves to whether none is left. */
+  /** Replaces any queued write for `id`. It notifies nobody, so that a keystroke draws no list. */
+  readonly enqueue: (id: OpeningId, opening: Opening | null) => void;
+  /** Runs the queued writes in order. Resolves to whether all succeeded. */
   readonly flush: () => Promise<boolean>;
 };
 
-/** Lets the user type the next row while the last one is written. A row that fails stays queued. */
+const NO_FAILURE: QueueState = { failedWrites: new Map(), failure: null };
+
+/** Lets the user type the next row while the last one is written. A write that fails stays queued. */
 export function createOpeningQueue(
-  save: (opening: Opening) => Promise<Failure | null>,
+  write: (id: OpeningId, opening: Opening | null) => Promise<Failure | null>,
 ): OpeningQueue {
-  const queued = new Map<OpeningId, Opening>();
-  const state = createStore<QueueState>({ unsaved: [], failure: null });
+  const queued = new Map<OpeningId, Opening | null>();
+  const state = createStore(NO_FAILURE);
   let lastFlush = Promise.resolve(true);
 
-  function publish(failure: Failure | null): void {
-    if (failure !== null || state.get().failure !== null)
-      state.set({ failure, unsaved: failure === null ? [] : [...queued.values()] });
-  }
-
-  async function saveQueued(): Promise<boolean> {
+  async function writeQueued(): Promise<boolean> {
     let failure: Failure | null = null;
     for (const [id, opening] of Array.from(queued)) {
-      if (!queued.has(id)) continue;
-      const saveFailure = await save(opening);
-      if (saveFailure === null && queued.get(id) === opening) queued.delete(id);
-      failure ??= saveFailure;
+      const writeFailure = await write(id, opening);
+      if (writeFailure === null && queued.get(id) === opening) queued.delete(id);
+      failure ??= writeFailure;
     }
-    publish(failure);
+    state.set(failure === null ? NO_FAILURE : { failure, failedWrites: new Map(queued) });
     return failure === null;
   }
 
   return {
     state,
-    enqueue: (opening) => void queued.set(opening.id, opening),
-    remove: (id) => void queued.delete(id),
-    flush: () => (lastFlush = lastFlush.then(saveQueued)),
+    enqueue: (id, opening) => void queued.set(id, opening),
+    flush: () => (lastFlush = lastFlush.then(writeQueued)),
   };
 }
 
-/** `stored` with the rows that could not be saved in their positions. */
-export function mergeOpenings(
+/** `stored` as it will be once `writes` succeed. */
+export function applyWrites(
   stored: ReadonlyArray<Opening>,
-  unsaved: ReadonlyArray<Opening>,
+  writes: Writes,
 ): ReadonlyArray<Opening> {
-  if (unsaved.length === 0) return stored;
-  return [...new Map([...stored, ...unsaved].map((opening) => [opening.id, opening])).values()];
+  if (writes.size === 0) return stored;
+  const openingsById = new Map([
+    ...stored.map((opening) => [opening.id, opening] as const),
+    ...writes,
+  ]);
+  return [...openingsById.values()].filter((opening) => opening !== null);
 }

@@ -8,6 +8,7 @@ import type { Field } from "@/components/form/form-state";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Divider } from "@/components/ui/layout";
 import { ListCell } from "@/components/ui/list-cell";
+import { UNANCHORED, UNCOVER_ROWS } from "@/components/ui/paged-list";
 import { OpeningRow } from "@/features/survey/opening-row";
 import { useLocalizer } from "@/hooks/use-localizer";
 
@@ -15,8 +16,6 @@ type OpeningTableProps = Survey & {
   readonly activeId: Field<string>;
   readonly onPress: (opening: Opening) => void;
 };
-
-const UNANCHORED = { disabled: true };
 
 export function OpeningTable({
   openings,
@@ -44,6 +43,7 @@ export function OpeningTable({
         CellRendererComponent={ListCell}
         data={openings}
         ItemSeparatorComponent={Divider}
+        keyboardDismissMode={UNCOVER_ROWS}
         keyboardShouldPersistTaps="handled"
         keyExtractor={({ id }) => id}
         ListEmptyComponent={

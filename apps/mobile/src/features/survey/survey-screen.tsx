@@ -19,7 +19,7 @@ import { useSharePdf } from "@/features/billing/use-share-pdf";
 import { MeasureBar } from "@/features/sizes/size-table";
 import { EntryCells, type EntryCellsHandle } from "@/features/survey/entry-cells";
 import { ProductButton, StyleButton } from "@/features/survey/entry-choices";
-import { mergeOpenings } from "@/features/survey/opening-queue";
+import { applyWrites } from "@/features/survey/opening-queue";
 import { OpeningSheet } from "@/features/survey/opening-sheet";
 import { OpeningTable } from "@/features/survey/opening-table";
 import { createBlankValues, isBlankOpening } from "@/features/survey/opening-values";
@@ -54,8 +54,8 @@ function SurveyPage({
     createBlankValues(jobId, lastOpening?.measure ?? lastMeasure, lastOpening),
   );
   const { form, queue } = entry;
-  const { unsaved, failure } = useStoreValue(queue.state);
-  const openings = mergeOpenings(storedOpenings, unsaved);
+  const { failedWrites, failure } = useStoreValue(queue.state);
+  const openings = applyWrites(storedOpenings, failedWrites);
   const actions = useSurveyActions(jobId, { openings, products }, entry);
   const measure = useValue(form.at("measure"));
   const activeId = useValue(form.at("id"));
@@ -126,6 +126,7 @@ function SurveyPage({
             <EntryCells
               autoFocus={lastOpening === undefined}
               form={form}
+              onCellBlur={entry.finishCell}
               onNextRow={goToNewRow}
               ref={cells}
             />
@@ -188,5 +189,11 @@ const styles = StyleSheet.create({
   entry: { borderTopWidth: 1, flexGrow: 0, flexShrink: 1 },
   entryContent: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8 },
   screen: { flex: 1 },
-  tools: { alignItems: "center", flexDirection: "row", gap: 4 },
+  tools: {
+    alignItems: "center",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: 4,
+    justifyContent: "flex-end",
+  },
 });

@@ -3,11 +3,7 @@ import type { Survey } from "@panetally/contracts/openings/quote-lines";
 import type { Opening } from "@panetally/contracts/openings/records";
 import type { Product } from "@panetally/contracts/products/records";
 import type { Measure } from "@panetally/contracts/stock/records";
-import {
-  deleteOpening,
-  fillSurveyProduct,
-  setSurveyMeasure,
-} from "@panetally/services/openings/openings";
+import { fillSurveyProduct, setSurveyMeasure } from "@panetally/services/openings/openings";
 import { rememberMeasure } from "@panetally/services/stock/remember-measure";
 import * as Effect from "effect/Effect";
 
@@ -32,7 +28,7 @@ type SurveyActions = {
 export function useSurveyActions(
   jobId: JobId,
   { openings }: Survey,
-  { form, queue, finishRow }: OpeningEntry,
+  { form, queue, startRow, finishRow }: OpeningEntry,
 ): SurveyActions {
   const { t, format, numbers } = useLocalizer();
   const write = useWrite();
@@ -42,7 +38,7 @@ export function useSurveyActions(
     const { measure } = form.get();
     const isEarlierRow = openings.slice(0, -1).some(({ id }) => id === form.get().id);
     const previous = isEarlierRow ? openings.at(-1) : (finished ?? form.get());
-    form.reset(createBlankValues(jobId, measure, previous));
+    startRow(createBlankValues(jobId, measure, previous), null);
   }
 
   const runAfterQueue = (run: () => void): void =>
@@ -97,13 +93,12 @@ export function useSurveyActions(
       }),
     editOpening: (opening) => {
       if (opening.id !== form.get().id)
-        finishRow(() => form.reset(toOpeningValues(opening, numbers)));
+        finishRow(() => startRow(toOpeningValues(opening, numbers), opening));
     },
     removeOpening: ({ id }) => {
-      queue.remove(id);
+      queue.enqueue(id, null);
+      void queue.flush();
       resetToNewRow(null);
-      // A save of this row may be under way, and would bring it back.
-      void queue.flush().then(() => write.run(deleteOpening({ id })));
     },
     changeMeasure,
     offerProduct,

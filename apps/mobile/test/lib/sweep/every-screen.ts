@@ -173,7 +173,7 @@ async function stock(
   await app.id("action-recordPurchase").waitFor();
   await see("not-enough-stock");
   await inspectOverlay("purchase", "action-recordPurchase");
-  await see("sizes", "action-sizes", "option-in", "action-addSize");
+  await see("sizes", "action-sizes", "action-addSize", "option-in");
 }
 
 async function more({ app, see, visit, inspectOverlay }: Tour, books: Books) {

@@ -80,6 +80,8 @@ function QuotePage({ quote, detail }: QuotePageProps): ReactNode {
       variant={status === "sent" ? "outline" : "filled"}
     />
   );
+  const orderButton =
+    isJobOpen && survey.openings.length > 0 ? <OrderGlassButton jobId={job.id} /> : null;
   const renderActionRow = ({ label, onPress, testID }: ButtonProps, icon: IconName): ReactNode => (
     <Row icon={icon} onPress={onPress} testID={testID} title={label} variant="action" />
   );
@@ -97,6 +99,7 @@ function QuotePage({ quote, detail }: QuotePageProps): ReactNode {
       edit={{ label: t("jobs.steps.reviseQuote"), route: `/jobs/${job.id}/quote/edit` }}
       footer={
         <>
+          {status === "draft" || status === "sent" ? orderButton : null}
           {status === "declined" ? null : (
             <Rows>
               {status !== "accepted" && askDeposit ? renderActionRow(askDeposit, "percent") : null}
@@ -158,9 +161,7 @@ function QuotePage({ quote, detail }: QuotePageProps): ReactNode {
         {status === "accepted" && askDeposit ? <Button {...askDeposit} /> : null}
         {status === "draft" || status === "sent" ? <Button {...sign} /> : null}
       </Shares>
-      {isJobOpen && status !== "declined" && survey.openings.length > 0 ? (
-        <OrderGlassButton jobId={job.id} />
-      ) : null}
+      {status === "accepted" ? orderButton : null}
       {openSheet === "deposit" ? (
         <DepositSheet invoices={invoices} onClose={closeSheet} quote={quote} />
       ) : null}

@@ -79,7 +79,7 @@ journey("an imported list adds products and updates a stored price", async ({ ap
   await chooseBackup(app, file, "action-import");
   await app.expectText("import-updated", /\$100.00 → \$110.00/);
   await app.tap("confirm");
-  await app.expectText("row", /Fitting\$45.00 \/ hour/);
+  await app.expectText("row", /Fitting\$45.00per hour/);
   await app.expectText("row", /Mirror\$110.00/);
 });
 

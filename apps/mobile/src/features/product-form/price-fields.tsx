@@ -30,7 +30,7 @@ export function PriceFields({ form }: PriceFieldsProps): ReactNode {
         label={t("inventory.name")}
         placeholder={t("products.nameExample")}
       />
-      <Shares least={128}>
+      <Shares least={152}>
         <UnitField field={form.at("unit")} label={t("products.pricedBy")} units={PRODUCT_UNITS} />
         <NumberField
           field={form.at("unitPrice")}

@@ -52,6 +52,8 @@ export function LengthFields({ field, label, measure, sampleSize }: LengthFields
   const { t } = useLocalizer();
   const choiceStyle = [styles.choice, { flexBasis: textRoom(140) }];
   const numberStyle = [styles.number, { flexBasis: textRoom(96) }];
+  // Inches need room for a fraction and for the name of the measure.
+  const allowanceStyle = [styles.number, { flexBasis: textRoom(measure === "in" ? 148 : 96) }];
   return (
     <Column>
       <Divider />
@@ -85,7 +87,8 @@ export function LengthFields({ field, label, measure, sampleSize }: LengthFields
             label={t("products.recipe.sign")}
           />
         </View>
-        <View style={numberStyle}>
+        <View style={allowanceStyle}>
+          {" "}
           <NumberField
             field={field.at("allowance")}
             kind={{ side: measure }}
@@ -103,7 +106,7 @@ export function LengthFields({ field, label, measure, sampleSize }: LengthFields
 }
 
 const styles = StyleSheet.create({
-  choice: { flexGrow: 3, minWidth: 0 },
+  choice: { flexGrow: 3, flexShrink: 1, minWidth: 0 },
   line: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-  number: { flexGrow: 2, minWidth: 0 },
+  number: { flexGrow: 2, flexShrink: 1, minWidth: 0 },
 });

@@ -150,9 +150,9 @@ export function PartCard({
 
 const styles = StyleSheet.create({
   card: { gap: 12, padding: 16, paddingTop: 4 },
-  count: { flexGrow: 2, minWidth: 0 },
+  count: { flexGrow: 2, flexShrink: 1, minWidth: 0 },
   header: { alignItems: "center", flexDirection: "row", marginBottom: -12, marginEnd: -12 },
   line: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-  name: { flexGrow: 3, minWidth: 0 },
+  name: { flexGrow: 3, flexShrink: 1, minWidth: 0 },
   title: { flex: 1 },
 });

@@ -114,14 +114,14 @@ export function PriceChangeSheet({ search, onClose }: PriceChangeSheetProps): Re
           label: t(`products.prices.directions.${value}`),
         }))}
         field={form.at("direction")}
-        label={t("inventory.adjust.direction")}
+        label={t("products.prices.direction")}
       />
       <NumberField
         autoFocus
         field={form.at("percent")}
         hint={t("products.prices.hint")}
         kind="percent"
-        label={t("billing.editor.discountTypes.percent")}
+        label={t("products.prices.percent")}
       />
       <Loaded queryResult={queryResult}>
         {(loaded) => <PricePreview form={form} products={loaded} />}

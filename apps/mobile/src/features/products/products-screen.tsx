@@ -1,5 +1,4 @@
 import type { Product } from "@panetally/contracts/products/records";
-import { describePrice } from "@panetally/i18n/product-text";
 import { productList } from "@panetally/persistence/queries/products";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
@@ -8,7 +7,7 @@ import { IconButton } from "@/components/ui/button";
 import { ListScreen } from "@/components/ui/list-screen";
 import { dotted, Row } from "@/components/ui/row";
 import { SearchField } from "@/components/ui/search-field";
-import { Figure } from "@/components/ui/text";
+import { Amount, Text } from "@/components/ui/text";
 import { ImportButton } from "@/features/imports/import-button";
 import { useImportPicker } from "@/features/imports/use-import-picker";
 import { PriceChangeSheet } from "@/features/products/price-change-sheet";
@@ -17,8 +16,7 @@ import { usePagedQuery } from "@/hooks/use-paged-query";
 import { useLocalStore } from "@/hooks/use-store";
 
 function ProductRow({ product }: { readonly product: Product }): ReactNode {
-  const localizer = useLocalizer();
-  const { t, format } = localizer;
+  const { t, format } = useLocalizer();
   const { id, name, code, unit, measure, step, minimum, recipe } = product;
   return (
     <Row
@@ -31,7 +29,14 @@ function ProductRow({ product }: { readonly product: Product }): ReactNode {
           recipe.length > 0 && t("products.partCount", { count: recipe.length }),
         ),
       ]}
-      end={<Figure>{describePrice(product, localizer)}</Figure>}
+      end={
+        <>
+          <Amount value={product.unitPrice} variant="strong" />
+          <Text tone="neutral" variant="caption">
+            {t("products.perUnit", { unit: format.unit(unit) })}
+          </Text>
+        </>
+      }
       mark={null}
       onPress={() => router.push(`/more/products/${id}`)}
       testID="row"

@@ -82,7 +82,7 @@ export function SampleCard({
   return (
     <Section title={t("products.recipe.sample")}>
       <Card>
-        <Shares least={112}>
+        <Shares least={measure === "in" ? 148 : 112}>
           {(["width", "height"] as const).map((side) => (
             <NumberField
               field={sample.field.at(side)}

@@ -54,6 +54,8 @@ export const english = {
     hint: "Documents already written keep their prices.",
     action: "Change prices ({{total}})",
     changed: "Prices changed: {{total}}",
+    direction: "Change",
+    percent: "Percent",
   },
   import: {
     title: "Import prices",
@@ -115,4 +117,5 @@ export const english = {
     hinge: "Hinge",
     handle: "Handle",
   },
+  perUnit: "per {{unit}}",
 };

@@ -60,6 +60,8 @@ export const spanish = (): Catalogue<"es">["products"] => ({
     hint: "Los documentos ya hechos conservan sus precios.",
     action: "Cambiar precios ({{total}})",
     changed: "Precios cambiados: {{total}}",
+    direction: "Cambio",
+    percent: "Porcentaje",
   },
   import: {
     title: "Importar precios",
@@ -121,4 +123,5 @@ export const spanish = (): Catalogue<"es">["products"] => ({
     hinge: "Bisagra",
     handle: "Manija",
   },
+  perUnit: "por {{unit}}",
 });

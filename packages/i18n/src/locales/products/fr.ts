@@ -8,7 +8,7 @@ export const french = (): Catalogue<"fr">["products"] => ({
   nameExample: "Double vitrage 4/16/4",
   pricedBy: "Unité de vente",
   pricePerUnit: "{{price}} / {{unit}}",
-  step: "Arrondir chaque cote au multiple supérieur de",
+  step: "Cotes arrondies par excès au pas de",
   minimum: "Minimum facturé par pièce",
   addFraction: "Ajouter une fraction",
   duplicateName:
@@ -60,6 +60,8 @@ export const french = (): Catalogue<"fr">["products"] => ({
     hint: "Les documents déjà rédigés gardent leurs prix.",
     action: "Modifier les prix ({{total}})",
     changed: "Prix modifiés : {{total}}",
+    direction: "Variation",
+    percent: "Pourcentage",
   },
   import: {
     title: "Importer des tarifs",
@@ -123,4 +125,5 @@ export const french = (): Catalogue<"fr">["products"] => ({
     hinge: "Paumelle",
     handle: "Poignée",
   },
+  perUnit: "par {{unit}}",
 });

@@ -53,6 +53,8 @@ export const hindi = (): Catalogue<"hi">["products"] => ({
     hint: "बने हुए दस्तावेज़ों के रेट वही रहेंगे।",
     action: "रेट बदलें ({{total}})",
     changed: "रेट बदले गए: {{total}}",
+    direction: "बदलाव",
+    percent: "प्रतिशत",
   },
   import: {
     title: "रेट लिस्ट इंपोर्ट करें",
@@ -113,4 +115,5 @@ export const hindi = (): Catalogue<"hi">["products"] => ({
     hinge: "कब्ज़ा",
     handle: "हैंडल",
   },
+  perUnit: "प्रति {{unit}}",
 });

@@ -53,6 +53,8 @@ export const indonesian = (): Catalogue<"id">["products"] => ({
     hint: "Harga di dokumen yang sudah dibuat tidak berubah.",
     action: "Ubah harga ({{total}})",
     changed: "Harga diubah: {{total}}",
+    direction: "Perubahan",
+    percent: "Persen",
   },
   import: {
     title: "Impor daftar harga",
@@ -114,4 +116,5 @@ export const indonesian = (): Catalogue<"id">["products"] => ({
     hinge: "Engsel",
     handle: "Gagang",
   },
+  perUnit: "per {{unit}}",
 });

@@ -53,6 +53,8 @@ export const japanese = (): Catalogue<"ja">["products"] => ({
     hint: "作成済みの書類の単価は変わりません。",
     action: "単価を変更（{{total}}件）",
     changed: "単価を変更しました：{{total}}件",
+    direction: "変更",
+    percent: "変更率",
   },
   import: {
     title: "単価表の取り込み",
@@ -113,4 +115,5 @@ export const japanese = (): Catalogue<"ja">["products"] => ({
     hinge: "丁番",
     handle: "ハンドル",
   },
+  perUnit: "{{unit}}あたり",
 });

@@ -53,6 +53,8 @@ export const korean = (): Catalogue<"ko">["products"] => ({
     hint: "이미 작성한 문서의 단가는 바뀌지 않습니다.",
     action: "단가 변경({{total}})",
     changed: "단가 변경됨: {{total}}",
+    direction: "변경",
+    percent: "변경률",
   },
   import: {
     title: "단가표 가져오기",
@@ -113,4 +115,5 @@ export const korean = (): Catalogue<"ko">["products"] => ({
     hinge: "경첩",
     handle: "손잡이",
   },
+  perUnit: "{{unit}}당",
 });

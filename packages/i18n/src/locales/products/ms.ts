@@ -53,6 +53,8 @@ export const malay = (): Catalogue<"ms">["products"] => ({
     hint: "Harga dalam dokumen yang sudah dibuat tidak berubah.",
     action: "Ubah harga ({{total}})",
     changed: "Harga diubah: {{total}}",
+    direction: "Perubahan",
+    percent: "Peratus",
   },
   import: {
     title: "Import senarai harga",
@@ -114,4 +116,5 @@ export const malay = (): Catalogue<"ms">["products"] => ({
     hinge: "Engsel",
     handle: "Pemegang",
   },
+  perUnit: "per {{unit}}",
 });

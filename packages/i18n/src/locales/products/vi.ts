@@ -56,6 +56,8 @@ export const vietnamese = (): Catalogue<"vi">["products"] => ({
     hint: "Chứng từ đã lập vẫn giữ giá cũ.",
     action: "Điều chỉnh giá ({{total}})",
     changed: "Đã điều chỉnh giá: {{total}}",
+    direction: "Thay đổi",
+    percent: "Phần trăm",
   },
   import: {
     title: "Nhập bảng giá",
@@ -117,4 +119,5 @@ export const vietnamese = (): Catalogue<"vi">["products"] => ({
     hinge: "Bản lề",
     handle: "Tay nắm",
   },
+  perUnit: "mỗi {{unit}}",
 });

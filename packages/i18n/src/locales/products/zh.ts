@@ -50,6 +50,8 @@ export const chinese = (): Catalogue<"zh">["products"] => ({
     hint: "已开的单据保持原价。",
     action: "调整价格（{{total}}）",
     changed: "已调整价格：{{total}}",
+    direction: "调整方向",
+    percent: "百分比",
   },
   import: {
     title: "导入价目表",
@@ -109,4 +111,5 @@ export const chinese = (): Catalogue<"zh">["products"] => ({
     hinge: "合页",
     handle: "执手",
   },
+  perUnit: "每{{unit}}",
 });

@@ -1,5 +1,6 @@
 import { expect } from "vitest";
 
+import { addProduct } from "../../../../packages/services/test/lib/surveys";
 import { journey } from "../lib/journey";
 import { getRoute, ROUTES } from "../lib/routes";
 import { seedRecords, type Seed } from "../lib/seed";
@@ -12,6 +13,7 @@ async function seedEveryRoute(seed: Seed) {
   await seed.addPaidInvoice(client, 100_00);
   const invoice = await seed.addInvoice(client, { unitPrice: 100_00 });
   const material = await seed.addMaterial();
+  const product = await addProduct(seed.run);
   const expense = await seed.addExpense();
   return {
     "/dashboard": "figure-revenueThisMonth",
@@ -39,6 +41,10 @@ async function seedEveryRoute(seed: Seed) {
     "/more/invoices/new": "field-dueDate",
     [`/more/invoices/${invoice.id}`]: "action-markPaid",
     [`/more/invoices/${invoice.id}/edit`]: "field-dueDate",
+    "/more/products": "search",
+    "/more/products/new": "field-unitPrice",
+    "/more/products/import": "action-import",
+    [`/more/products/${product.id}`]: "field-unitPrice",
     "/more/expenses": "filter-month",
     "/more/expenses/new": "field-amount",
     "/more/expenses/categories": "row",

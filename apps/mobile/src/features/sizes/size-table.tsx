@@ -67,14 +67,6 @@ type CellInputProps = Pick<InputProps, "autoFocus" | "onFocus" | "onBlur"> & {
   readonly onNext: () => void;
 };
 
-const INPUT_MODES = {
-  label: "text",
-  width: "decimal",
-  height: "decimal",
-  length: "decimal",
-  pieces: "numeric",
-} as const;
-
 /** A cell is too narrow for its error, which `CellError` shows under the row. */
 export function CellInput({
   name,
@@ -87,6 +79,7 @@ export function CellInput({
   const getLabel = useColumnLabel();
   const isInvalid = useProblem(field) !== undefined;
   const sought = useSought(field);
+  const numberPad = name === "pieces" ? "numeric" : "decimal";
   useEffect(() => {
     if (sought) inputRef.current?.focus();
   }, [sought, inputRef]);
@@ -96,7 +89,7 @@ export function CellInput({
         aria-label={getLabel(name)}
         autoComplete="off"
         autoCorrect={false}
-        inputMode={INPUT_MODES[name]}
+        inputMode={name === "label" ? undefined : numberPad}
         invalid={isInvalid}
         isNarrow
         onBlur={() => {

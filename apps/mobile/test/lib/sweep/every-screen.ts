@@ -6,6 +6,7 @@ import { chooseBackup, confirmRestore, sampleZip } from "../backup";
 import { getRoute, ROUTES } from "../routes";
 import { fillAll } from "../steps";
 import { largeBooks, TODAY } from "./large-books";
+import { inspectProductScreens } from "./product-screens";
 import { inspectSurvey } from "./survey-screens";
 import { createTour, type Tour } from "./tour";
 
@@ -247,6 +248,8 @@ async function inspectImport({ app, see, visit }: Tour) {
   await see("import-preview");
 }
 
+const inspectPriceList = (tour: Tour, books: Books) => inspectProductScreens(tour, books.glass.id);
+
 type SweepOptions = {
   readonly language: Language;
   /** The subdirectory of `.cache/screenshots/sweep` that `SWEEP_SCREENSHOTS=1` fills. */
@@ -278,6 +281,7 @@ export async function sweep(app: App, { language, screenshotDirectory, findFault
     more,
     inspectImport,
     inspectSurvey,
+    inspectPriceList,
   ])
     await part(tour, books);
   expect(faults).toEqual([]);

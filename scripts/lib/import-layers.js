@@ -25,6 +25,7 @@ const LAYERS = [
   "features/orders",
   "features/needs",
   "features/billing",
+  "features/order-detail",
   "features/survey",
   "features/expenses",
   "features/jobs",

@@ -80,7 +80,7 @@ journey("the low list is shared as plain text", { clock: "2026-03-10T12:00Z" }, 
   await app.tap("action-shareReorderList");
   await app.expectText("toast", "Copied. Paste it into a message.");
   expect(await app.page.evaluate(() => navigator.clipboard.readText())).toMatch(
-    /^Materials to reorder, Mar 10, 2026\n\n• <b>Đức<\/b> & \$t\(x\) {{quantity}} \(in stock: 1\stube\)$/,
+    /^Materials to reorder, Mar 10, 2026\n\n• <b>Đức<\/b> & \$t\(x\) {{quantity}} \(in stock: 1\stube\): buy \d+\stubes$/,
   );
 });
 

@@ -1,4 +1,5 @@
 import { THOUSANDTHS, type Quantity } from "../numbers";
+import { toSortText } from "../search";
 import type { Material } from "../stock/records";
 import { roundUpToWhole } from "./items";
 
@@ -22,4 +23,22 @@ export function calculateQuantityToBuy(material: Material, outlook: StockOutlook
     return roundUpToWhole(Math.max(0, -projected));
   if (projected > material.lowStockThreshold) return 0;
   return roundUpToWhole(Math.max(2 * material.lowStockThreshold, THOUSANDTHS) - projected);
+}
+
+export type SupplierGroup<Item> = {
+  readonly supplierName: string | null;
+  readonly items: ReadonlyArray<Item>;
+};
+
+/** The items without a supplier come first, so that in plain text they stand under no supplier's name. */
+export function groupBySupplier<Item extends { readonly supplierName: string | null }>(
+  items: ReadonlyArray<Item>,
+): ReadonlyArray<SupplierGroup<Item>> {
+  const getSortText = (name: string | null) => toSortText(name ?? "");
+  return [...new Set(items.map(({ supplierName }) => supplierName))]
+    .sort((left, right) => (getSortText(left) < getSortText(right) ? -1 : 1))
+    .map((supplierName) => ({
+      supplierName,
+      items: items.filter((item) => item.supplierName === supplierName),
+    }));
 }

@@ -367,6 +367,8 @@ export const english = {
       quotesHint: "What you have offered, and who has answered",
       products: "Price list",
       productsHint: "What you sell, and what it is made of",
+      orders: "Orders",
+      ordersHint: "Glass and stock from your suppliers",
     },
     save: "Save",
     saved: "Saved",
@@ -909,7 +911,7 @@ export const english = {
         height: "Add a fraction to the height",
         length: "Add a fraction to the length",
       },
-      row: "Size {{position}}",
+      
       remove: "Remove size {{position}}",
       add: "Add another size",
       use: "Use these sizes",

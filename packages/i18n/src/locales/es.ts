@@ -381,6 +381,8 @@ export const spanish = (): Catalogue<"es"> => ({
       quotesHint: "Lo que has ofrecido y quién ha respondido",
       products: "Lista de precios",
       productsHint: "Lo que vendes y de qué está hecho",
+      orders: "Pedidos",
+      ordersHint: "Vidrio y material de tus proveedores",
     },
     save: "Guardar",
     saved: "Guardado",
@@ -929,7 +931,7 @@ export const spanish = (): Catalogue<"es"> => ({
         height: "Agregar una fracción al alto",
         length: "Agregar una fracción al largo",
       },
-      row: "Medida {{position}}",
+      
       remove: "Quitar la medida {{position}}",
       add: "Agregar otra medida",
       use: "Usar estas medidas",

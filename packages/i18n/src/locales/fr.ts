@@ -387,6 +387,8 @@ export const french = (): Catalogue<"fr"> => ({
       quotesHint: "Vos offres et leurs réponses",
       products: "Tarifs",
       productsHint: "Ce que vous vendez, et sa composition",
+      orders: "Commandes",
+      ordersHint: "Vitrage et fournitures de vos fournisseurs",
     },
     save: "Enregistrer",
     saved: "Enregistré",
@@ -943,7 +945,7 @@ export const french = (): Catalogue<"fr"> => ({
         height: "Ajouter une fraction à la hauteur",
         length: "Ajouter une fraction à la longueur",
       },
-      row: "Cote {{position}}",
+      
       remove: "Retirer la cote {{position}}",
       add: "Ajouter une cote",
       use: "Utiliser ces cotes",

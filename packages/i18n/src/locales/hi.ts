@@ -354,6 +354,8 @@ export const hindi = (): Catalogue<"hi"> => ({
       quotesHint: "आपने क्या भाव दिया और किसने जवाब दिया",
       products: "रेट लिस्ट",
       productsHint: "आप क्या बेचते हैं और वह किससे बनता है",
+      orders: "ऑर्डर",
+      ordersHint: "सप्लायर से काँच और सामान",
     },
     save: "सेव करें",
     saved: "सेव हो गया",
@@ -881,7 +883,7 @@ export const hindi = (): Catalogue<"hi"> => ({
         height: "ऊँचाई में इंच का हिस्सा जोड़ें",
         length: "लंबाई में इंच का हिस्सा जोड़ें",
       },
-      row: "नाप {{position}}",
+      
       remove: "नाप {{position}} हटाएँ",
       add: "एक और नाप जोड़ें",
       use: "यही नाप रखें",

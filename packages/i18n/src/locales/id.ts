@@ -363,6 +363,8 @@ export const indonesian = (): Catalogue<"id"> => ({
       quotesHint: "Yang Anda tawarkan dan jawabannya",
       products: "Daftar harga",
       productsHint: "Yang Anda jual, dan bahannya",
+      orders: "Pesanan",
+      ordersHint: "Kaca dan stok dari pemasok",
     },
     save: "Simpan",
     saved: "Tersimpan",
@@ -902,7 +904,7 @@ export const indonesian = (): Catalogue<"id"> => ({
         height: "Tambah pecahan pada tinggi",
         length: "Tambah pecahan pada panjang",
       },
-      row: "Ukuran {{position}}",
+      
       remove: "Hapus ukuran {{position}}",
       add: "Tambah ukuran",
       use: "Pakai ukuran ini",

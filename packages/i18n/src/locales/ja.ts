@@ -362,6 +362,8 @@ export const japanese = (): Catalogue<"ja"> => ({
       quotesHint: "提出した見積と返事の状況",
       products: "単価表",
       productsHint: "販売する商品とその部材",
+      orders: "発注",
+      ordersHint: "仕入先へのガラス・資材の注文",
     },
     save: "保存",
     saved: "保存しました",
@@ -896,7 +898,7 @@ export const japanese = (): Catalogue<"ja"> => ({
         height: "高さに分数を追加",
         length: "長さに分数を追加",
       },
-      row: "寸法{{position}}",
+      
       remove: "寸法{{position}}を削除",
       add: "寸法を追加",
       use: "この寸法で決定",

@@ -356,6 +356,8 @@ export const korean = (): Catalogue<"ko"> => ({
       quotesHint: "제안한 견적과 답변 현황",
       products: "단가표",
       productsHint: "판매 품목과 구성 자재",
+      orders: "발주",
+      ordersHint: "거래처에 주문한 유리와 자재",
     },
     save: "저장",
     saved: "저장했습니다",
@@ -886,7 +888,7 @@ export const korean = (): Catalogue<"ko"> => ({
         height: "세로에 분수 추가",
         length: "길이에 분수 추가",
       },
-      row: "치수 {{position}}",
+      
       remove: "치수 {{position}} 삭제",
       add: "치수 추가",
       use: "치수 적용",

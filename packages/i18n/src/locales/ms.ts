@@ -367,6 +367,8 @@ export const malay = (): Catalogue<"ms"> => ({
       quotesHint: "Tawaran anda dan jawapannya",
       products: "Senarai harga",
       productsHint: "Apa yang anda jual, dan bahannya",
+      orders: "Pesanan",
+      ordersHint: "Kaca dan stok daripada pembekal",
     },
     save: "Simpan",
     saved: "Disimpan",
@@ -910,7 +912,7 @@ export const malay = (): Catalogue<"ms"> => ({
         height: "Tambah pecahan pada tinggi",
         length: "Tambah pecahan pada panjang",
       },
-      row: "Ukuran {{position}}",
+      
       remove: "Buang ukuran {{position}}",
       add: "Tambah ukuran",
       use: "Guna ukuran ini",

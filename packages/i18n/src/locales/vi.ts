@@ -362,6 +362,8 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       quotesHint: "Giá đã chào và phản hồi của khách",
       products: "Bảng giá",
       productsHint: "Những gì bạn bán và vật tư cấu thành",
+      orders: "Đơn đặt hàng",
+      ordersHint: "Kính và vật tư từ nhà cung cấp",
     },
     save: "Lưu",
     saved: "Đã lưu",
@@ -898,7 +900,7 @@ export const vietnamese = (): Catalogue<"vi"> => ({
         height: "Thêm phần lẻ cho chiều cao",
         length: "Thêm phần lẻ cho chiều dài",
       },
-      row: "Kích thước {{position}}",
+      
       remove: "Xóa kích thước {{position}}",
       add: "Thêm kích thước",
       use: "Dùng các kích thước này",

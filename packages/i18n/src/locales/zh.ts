@@ -339,6 +339,8 @@ export const chinese = (): Catalogue<"zh"> => ({
       quotesHint: "已报的价和客户的答复",
       products: "价目表",
       productsHint: "您销售的产品及其用料",
+      orders: "采购单",
+      ordersHint: "向供应商订的玻璃和材料",
     },
     save: "保存",
     saved: "已保存",
@@ -860,7 +862,7 @@ export const chinese = (): Catalogue<"zh"> => ({
         height: "给高度加上分数",
         length: "给长度加上分数",
       },
-      row: "尺寸 {{position}}",
+      
       remove: "删除尺寸 {{position}}",
       add: "添加尺寸",
       use: "使用这些尺寸",

@@ -2,9 +2,11 @@ import type { Month } from "@panetally/contracts/days";
 import type { Expense, ExpenseCategory } from "@panetally/contracts/expenses/records";
 import type { Job } from "@panetally/contracts/jobs/records";
 import type { Money } from "@panetally/contracts/numbers";
+import type { Order } from "@panetally/contracts/orders/records";
 import { expenseCategories, expenses } from "@panetally/db/tables/expenses";
 import { jobs } from "@panetally/db/tables/jobs";
-import { and, desc, eq, exists, getColumns, type SQL } from "drizzle-orm";
+import { deliveries, orders } from "@panetally/db/tables/orders";
+import { and, desc, eq, exists, getColumns, or, type SQL } from "drizzle-orm";
 import * as Struct from "effect/Struct";
 
 import type { PagedQuery, Query, Sql } from "../query";
@@ -67,11 +69,22 @@ export const expenseTotal: Query<ExpenseFilter, Money> = {
   },
 };
 
-export const expenseDetail: Query<{ readonly id: string }, ExpenseRow | null> = {
-  reads: expenseList.reads,
+export type ExpenseDetail = ExpenseRow & {
+  /** The order whose delivery made the expense. */
+  readonly order: Pick<Order, "id" | "number"> | null;
+};
+
+export const expenseDetail: Query<{ readonly id: string }, ExpenseDetail | null> = {
+  reads: [...expenseList.reads, "delivery"],
   run: async (db, { id }) => {
     const [expense] = await selectExpenses(db).where(hasId(expenses.id, id));
-    return expense ?? null;
+    if (expense === undefined) return null;
+    const [order = null] = await db
+      .select({ id: orders.id, number: orders.number })
+      .from(deliveries)
+      .innerJoin(orders, eq(orders.id, deliveries.orderId))
+      .where(or(hasId(deliveries.glassExpenseId, id), hasId(deliveries.stockExpenseId, id)));
+    return { ...expense, order };
   },
 };
 

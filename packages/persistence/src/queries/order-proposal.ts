@@ -1,4 +1,4 @@
-import type { Piece } from "@panetally/contracts/openings/pieces";
+import type { JobNeeds } from "@panetally/contracts/openings/needs";
 import { proposeOrderItems } from "@panetally/contracts/orders/items";
 import type { OrderItems } from "@panetally/contracts/orders/progress";
 import { orders } from "@panetally/db/tables/orders";
@@ -11,7 +11,7 @@ import { IS_OPEN_ORDER } from "./order-conditions";
 
 export type OrderProposal = OrderItems & {
   /** Pieces that cannot be ordered, because a recipe gives them a side of 0 or less. */
-  readonly invalidPieces: ReadonlyArray<Piece>;
+  readonly invalidPieces: JobNeeds["invalidPieces"];
 };
 
 /** What a job still has to order. Null for a job without openings. */

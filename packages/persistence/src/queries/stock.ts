@@ -1,13 +1,17 @@
 import type { MaterialId } from "@panetally/contracts/ids";
-import type { Money } from "@panetally/contracts/numbers";
+import type { Money, Quantity } from "@panetally/contracts/numbers";
+import { calculateQuantityToBuy, type StockOutlook } from "@panetally/contracts/orders/reorder";
 import { getNameKey } from "@panetally/contracts/search";
 import type { Material } from "@panetally/contracts/stock/records";
+import { isLow } from "@panetally/contracts/stock/value";
 import { materials, materialUsages, stockAdjustments } from "@panetally/db/tables/stock";
-import { and, desc, eq, exists, isNotNull, isNull, max, ne, not, sql } from "drizzle-orm";
+import { and, desc, eq, exists, isNotNull, isNull, max, ne, not, or, sql } from "drizzle-orm";
 
 import type { PagedQuery, Query, Sql } from "../query";
 import { getRecordColumns } from "../sqlite/tables";
 import { contains, everyWord, exactSum, hasId, removeSpaces } from "./fragments";
+import { findMaterialSuppliers } from "./material-suppliers";
+import { isAmong, materialOutlook, readStockOutlooks } from "./stock-outlook";
 
 export const MATERIAL_FILTERS = ["low", "archived"] as const;
 export type MaterialFilter = (typeof MATERIAL_FILTERS)[number];
@@ -71,10 +75,39 @@ export const materialChoices: PagedQuery<{ readonly search?: string }, Material>
   },
 };
 
-/** Every low material, for the list that goes to a supplier. */
-export const reorderList: Query<null, ReadonlyArray<Material>> = {
-  reads: ["material"],
-  run: (db) => findMaterials(db, "low").orderBy(materials.sortText, materials.seq),
+export type ReorderItem = Material &
+  StockOutlook & {
+    /** 0 for a low material that its orders already cover. */
+    readonly quantityToBuy: Quantity;
+    readonly supplierName: string | null;
+  };
+
+/** By name: every low material, and each that the accepted jobs will leave low. */
+export const reorderList: Query<null, ReadonlyArray<ReorderItem>> = {
+  reads: [...materialOutlook.reads, "stockAdjustment", "supplier"],
+  run: async (db) => {
+    const { neededIds, getOutlook } = await readStockOutlooks(db);
+    const candidates = await db
+      .select(getRecordColumns("material"))
+      .from(materials)
+      .where(or(CONDITIONS.low, isAmong(materials.id, neededIds)))
+      .orderBy(materials.sortText, materials.seq);
+    const items = candidates
+      .map((material) => {
+        const outlook = getOutlook(material.id);
+        return {
+          ...material,
+          ...outlook,
+          quantityToBuy: calculateQuantityToBuy(material, outlook),
+        };
+      })
+      .filter((item) => item.quantityToBuy > 0 || isLow(item));
+    const supplierNames = await findMaterialSuppliers(
+      db,
+      items.map(({ id }) => id),
+    );
+    return items.map((item) => ({ ...item, supplierName: supplierNames.get(item.id) ?? null }));
+  },
 };
 
 export type MaterialDetail = Material & {

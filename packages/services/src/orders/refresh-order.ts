@@ -41,7 +41,7 @@ export const refreshOrderSizes: Service<OrderRef> = service(
     for (const piece of needs.invalidPieces) {
       const material = sources.materials.find((each) => each.id === piece.part?.materialId);
       if (material?.isBoughtToOrder && outdatedIds.has(piece.opening.id))
-        yield* new InvalidCutError({ piece, materialName: material.name });
+        yield* new InvalidCutError({ piece, materialName: piece.materialName });
     }
 
     const keptItems = order.glass.map((item) => ({

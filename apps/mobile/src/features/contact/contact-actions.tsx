@@ -31,14 +31,22 @@ function ContactAction({ icon, label, ...press }: ContactActionProps): ReactNode
   );
 }
 
-type ContactActionsProps = { readonly client: Client; readonly address: string | null };
+type ContactButtonsProps = {
+  readonly phone: string | null;
+  readonly address: string | null;
+  readonly renderMessageSheet: (onClose: () => void) => ReactNode;
+};
 
 /** Call, message and directions, as one row of a card. Each shows only if it has somewhere to go. */
-export function ContactActions({ client, address }: ContactActionsProps): ReactNode {
+export function ContactButtons({
+  phone,
+  address,
+  renderMessageSheet,
+}: ContactButtonsProps): ReactNode {
   const { t, region } = useLocalizer();
   const openLink = useOpenLink();
   const [isWriting, setIsWriting] = useState(false);
-  const number = extractPhoneNumber(client.phone ?? "", region);
+  const number = extractPhoneNumber(phone ?? "", region);
   return (
     <View style={styles.actions}>
       {number === null ? null : (
@@ -63,8 +71,20 @@ export function ContactActions({ client, address }: ContactActionsProps): ReactN
           testID="action-directions"
         />
       )}
-      {isWriting ? <MessageSheet client={client} onClose={() => setIsWriting(false)} /> : null}
+      {isWriting ? renderMessageSheet(() => setIsWriting(false)) : null}
     </View>
+  );
+}
+
+type ContactActionsProps = { readonly client: Client; readonly address: string | null };
+
+export function ContactActions({ client, address }: ContactActionsProps): ReactNode {
+  return (
+    <ContactButtons
+      address={address}
+      phone={client.phone}
+      renderMessageSheet={(onClose) => <MessageSheet client={client} onClose={onClose} />}
+    />
   );
 }
 

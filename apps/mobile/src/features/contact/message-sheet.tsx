@@ -11,21 +11,22 @@ import { useShareText, type Message } from "@/hooks/use-share-text";
 import { createSmsLink, createWhatsAppLink } from "@/lib/contact-links";
 import { toast } from "@/lib/toast-queue";
 
-type MessageSheetProps = {
-  readonly client: Client;
-  /** Without one, the message starts with a greeting in the client's language. */
-  readonly message?: Message;
+type RecipientSheetProps = {
+  readonly recipient: Pick<Client, "name" | "phone">;
+  readonly message: Message;
   readonly onClose: () => void;
 };
 
-/** Offers the apps that can take a message to the client. */
-export function MessageSheet({ client, message, onClose }: MessageSheetProps): ReactNode {
+/** Offers the apps that can take `message` to a client or a supplier. */
+export function RecipientSheet({
+  recipient,
+  message: { title, text },
+  onClose,
+}: RecipientSheetProps): ReactNode {
   const { t, region } = useLocalizer();
-  const settings = useSettings();
   const openLink = useOpenLink();
   const shareText = useShareText();
-  const { title, text } = message ?? createGreeting({ client, settings });
-  const number = extractPhoneNumber(client.phone ?? "", region);
+  const number = extractPhoneNumber(recipient.phone ?? "", region);
 
   const openWhatsApp = (dialled: string): void => {
     const internationalNumber = toInternationalNumber(dialled, region);
@@ -56,7 +57,25 @@ export function MessageSheet({ client, message, onClose }: MessageSheetProps): R
         },
       ]}
       onClose={onClose}
-      title={client.name}
+      title={recipient.name}
+    />
+  );
+}
+
+type MessageSheetProps = {
+  readonly client: Client;
+  /** Without one, the message starts with a greeting in the client's language. */
+  readonly message?: Message;
+  readonly onClose: () => void;
+};
+
+export function MessageSheet({ client, message, onClose }: MessageSheetProps): ReactNode {
+  const settings = useSettings();
+  return (
+    <RecipientSheet
+      message={message ?? createGreeting({ client, settings })}
+      onClose={onClose}
+      recipient={client}
     />
   );
 }

@@ -1,4 +1,5 @@
 import type { DashboardFigures } from "@panetally/persistence/queries/dashboard";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Rows, Section } from "@/components/ui/card";
@@ -30,6 +31,13 @@ const FOLLOW_UPS = [
     icon: "clock",
     tone: "danger",
     open: () => openJobs({ followUp: "late" }),
+  },
+  {
+    name: "lateOrderCount",
+    label: "orders.late",
+    icon: "order",
+    tone: "warning",
+    open: () => router.navigate("/more/orders?filter=late"),
   },
   {
     name: "unansweredCount",

@@ -1,16 +1,23 @@
-import { recentExpenseDetails, type ExpenseRow } from "@panetally/persistence/queries/expenses";
+import {
+  recentExpenseDetails,
+  type ExpenseDetail,
+  type ExpenseRow,
+} from "@panetally/persistence/queries/expenses";
 import { formatCategoryName } from "@panetally/services/expenses/category-names";
 import { deleteExpense } from "@panetally/services/expenses/expenses";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { DayField } from "@/components/form/day-field";
 import { FormScreen } from "@/components/form/form-screen";
+import type { Field } from "@/components/form/form-state";
 import { MoreFields } from "@/components/form/more-fields";
 import { NumberField } from "@/components/form/number-field";
 import { TextField } from "@/components/form/text-field";
 import { Banner } from "@/components/ui/banner";
 import { IconButton } from "@/components/ui/button";
 import { confirm } from "@/components/ui/dialog";
+import { dotted } from "@/components/ui/row";
 import { CategoryField } from "@/features/expenses/category-field";
 import { ExpenseTaxField } from "@/features/expenses/expense-tax-field";
 import { ReceiptField } from "@/features/expenses/receipt-field";
@@ -50,9 +57,40 @@ function DeleteExpense({
   );
 }
 
+type ExpenseSourceProps = {
+  readonly expense?: ExpenseDetail;
+  readonly jobField: Field<PickedJob | null>;
+};
+
+/** The job of an expense that a delivery or a purchase made cannot be changed. */
+function ExpenseSource({ expense, jobField }: ExpenseSourceProps): ReactNode {
+  const { t } = useLocalizer();
+  if (expense?.order) {
+    const { id, number } = expense.order;
+    return (
+      <Banner
+        detail={dotted(expense.job?.title, t("orders.expenseHint"))}
+        icon="order"
+        message={t("orders.expenseSource", { number })}
+        onPress={() => router.navigate(`/more/orders/${id}`)}
+        testID="open-order"
+      />
+    );
+  }
+  if (expense?.purchaseId)
+    return (
+      <Banner
+        detail={t("expenses.fromPurchaseHint")}
+        icon="stock"
+        message={t("expenses.fromPurchase")}
+      />
+    );
+  return <JobField field={jobField} />;
+}
+
 type ExpenseFormProps = {
   /** Left out for a new expense. */
-  readonly expense?: ExpenseRow;
+  readonly expense?: ExpenseDetail;
   readonly job: PickedJob | null;
 };
 
@@ -82,15 +120,7 @@ export function ExpenseForm({ expense, job }: ExpenseFormProps): ReactNode {
       />
       <CategoryField field={form.at("categoryId")} />
       <DayField field={form.at("date")} label={t("expenses.date")} />
-      {expense?.purchaseId ? (
-        <Banner
-          detail={t("expenses.fromPurchaseHint")}
-          icon="stock"
-          message={t("expenses.fromPurchase")}
-        />
-      ) : (
-        <JobField field={form.at("jobId")} />
-      )}
+      <ExpenseSource expense={expense} jobField={form.at("jobId")} />
       <TextField content="lines" field={form.at("note")} label={t("common.note")} />
       <MoreFields
         isExpanded={Boolean(

@@ -1,17 +1,15 @@
 import type { Day } from "@panetally/contracts/days";
 import { ExpenseInput } from "@panetally/contracts/expenses/inputs";
 import type { Expense, ExpenseCategory } from "@panetally/contracts/expenses/records";
-import { isEstimateUnconfirmed } from "@panetally/contracts/jobs/costs";
 import type { Translate } from "@panetally/i18n/translator";
 import type { ExpenseRow } from "@panetally/persistence/queries/expenses";
-import { jobDetail } from "@panetally/persistence/queries/job-detail";
 import { saveExpense } from "@panetally/services/expenses/expenses";
 
-import { listDayQuestions, type InputQuestion } from "@/components/form/questions";
+import { listDayQuestions } from "@/components/form/questions";
 import { useForm, type Form } from "@/components/form/use-form";
 import type { Receipt } from "@/features/expenses/receipt-field";
 import type { PickedJob } from "@/features/job-form/job-field";
-import { useDatabase } from "@/hooks/use-database";
+import { useEstimateQuestions } from "@/features/purchasing/use-estimate-questions";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useToday } from "@/hooks/use-today";
 import { goBack } from "@/lib/go-back";
@@ -47,29 +45,11 @@ export function useExpenseForm(
   job: PickedJob | null,
 ): Form<ExpenseValues, Expense> {
   const localizer = useLocalizer();
-  const { t, format, numbers } = localizer;
-  const { read } = useDatabase();
+  const { t, numbers } = localizer;
+
   const today = useToday();
 
-  const listEstimateQuestions = async ({
-    jobId,
-    categoryId,
-  }: ExpenseValues): Promise<ReadonlyArray<InputQuestion<ExpenseInput>>> => {
-    if (jobId === null || !categoryId?.isForMaterials) return [];
-    // If the database cannot be read, the save that follows reports it.
-    const detail = await read(jobDetail, { id: jobId.id }).catch(() => null);
-    if (detail === null || !isEstimateUnconfirmed(detail.job)) return [];
-    return [
-      {
-        title: t("expenses.estimate.title"),
-        message: t("expenses.estimate.message", { amount: format.money(detail.job.estimatedCost) }),
-        action: t("expenses.estimate.replace"),
-        dismiss: null,
-        changes: { replacesEstimate: true },
-        alternative: { label: t("expenses.estimate.keep"), changes: { replacesEstimate: false } },
-      },
-    ];
-  };
+  const listEstimateQuestions = useEstimateQuestions();
 
   return useForm<ExpenseValues, ExpenseInput, Expense>({
     initial: {
@@ -93,9 +73,9 @@ export function useExpenseForm(
       receiptJpeg: receipt && receipt.getJpeg?.(),
       replacesEstimate: undefined,
     }),
-    listQuestions: async ({ date }, values) => [
+    listQuestions: async ({ date, jobId }, { categoryId }) => [
       ...(date === expense?.date ? [] : listDayQuestions(date, today, localizer)),
-      ...(await listEstimateQuestions(values)),
+      ...(await listEstimateQuestions(categoryId?.isForMaterials ? jobId : null)),
     ],
     save: saveExpense,
     onSaved: () => {

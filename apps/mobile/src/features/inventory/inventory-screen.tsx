@@ -8,7 +8,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Chip } from "@/components/ui/chip";
-import { Inline } from "@/components/ui/layout";
+import { Inline, Shares } from "@/components/ui/layout";
 import { PricedRow } from "@/components/ui/ledger-row";
 import { ListScreen } from "@/components/ui/list-screen";
 import { Loaded } from "@/components/ui/loaded";
@@ -19,6 +19,7 @@ import { useImportPicker } from "@/features/imports/use-import-picker";
 import { LowStockBanner } from "@/features/inventory/low-stock-banner";
 import { ReorderButton } from "@/features/inventory/reorder-button";
 import { StockBadge } from "@/features/inventory/stock-badge";
+import { WhatToBuyButton } from "@/features/inventory/what-to-buy-button";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedQuery } from "@/hooks/use-paged-query";
 import { useQuery } from "@/hooks/use-query";
@@ -69,7 +70,12 @@ export function InventoryScreen(): ReactNode {
             )}
           </Loaded>
           {filter === "low" ? null : <LowStockBanner count={lowCount} />}
-          {filter === "low" && lowCount > 0 ? <ReorderButton /> : null}
+          {filter === "low" && lowCount > 0 ? (
+            <Shares gap={8}>
+              <WhatToBuyButton />
+              <ReorderButton />
+            </Shares>
+          ) : null}
           <SearchField label={t("inventory.search")} store={materialSearchStore} />
           <Inline>
             {MATERIAL_FILTERS.map((each) => (

@@ -1,5 +1,6 @@
 import { calculateStockValue, isLow } from "@panetally/contracts/stock/value";
 import { stockHistory } from "@panetally/persistence/queries/stock-history";
+import { materialOutlook } from "@panetally/persistence/queries/stock-outlook";
 import { bringBackMaterial, setBoughtToOrder } from "@panetally/services/stock/materials";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -21,6 +22,7 @@ import { RoutedMaterial, type MaterialProps } from "@/features/inventory/routed-
 import { StockBadge } from "@/features/inventory/stock-badge";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedQuery } from "@/hooks/use-paged-query";
+import { useQuery } from "@/hooks/use-query";
 import { useWrite } from "@/hooks/use-write";
 import { GUTTER } from "@/theme/tokens";
 
@@ -28,6 +30,7 @@ function MaterialFigures({ material }: MaterialProps): ReactNode {
   const { t, format } = useLocalizer();
   const write = useWrite();
   const { id, unit } = material;
+  const outlook = useQuery(materialOutlook, { id }).data;
   return (
     <Column gap={12}>
       <Inline>
@@ -53,6 +56,26 @@ function MaterialFigures({ material }: MaterialProps): ReactNode {
           ]}
         />
         <Rows>
+          {outlook?.neededQuantity ? (
+            <Row
+              end={
+                <Figure testID="figure-needed">
+                  {format.quantityOf(outlook.neededQuantity, unit)}
+                </Figure>
+              }
+              title={t("orders.stock.neededForJobs")}
+            />
+          ) : null}
+          {outlook?.orderedQuantity ? (
+            <Row
+              end={
+                <Figure testID="figure-onOrder">
+                  {format.quantityOf(outlook.orderedQuantity, unit)}
+                </Figure>
+              }
+              title={t("orders.stock.onOrder")}
+            />
+          ) : null}
           <Row
             end={<Amount testID="figure-unitCost" value={material.unitCost} />}
             title={t("inventory.unitCost")}

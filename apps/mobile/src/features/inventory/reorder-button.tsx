@@ -1,4 +1,5 @@
-import { reorderList } from "@panetally/persistence/queries/stock";
+import { groupBySupplier } from "@panetally/contracts/orders/reorder";
+import { reorderList, type ReorderItem } from "@panetally/persistence/queries/stock";
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/button";
@@ -8,7 +9,7 @@ import { useSettings } from "@/hooks/use-settings";
 import { useShareText, type Message } from "@/hooks/use-share-text";
 import { useToday } from "@/hooks/use-today";
 
-/** Shares every low material as plain text, for ordering from a supplier. */
+/** Shares the reorder list as plain text. */
 export function ReorderButton(): ReactNode {
   const { t, format } = useLocalizer();
   const { read } = useDatabase();
@@ -17,12 +18,20 @@ export function ReorderButton(): ReactNode {
 
   const shareText = useShareText();
 
+  const formatLine = ({ name, quantity, unit, quantityToBuy }: ReorderItem): string =>
+    t("common.labelled", {
+      label: t("inventory.reorder.line", { name, quantity: format.quantityOf(quantity, unit) }),
+      value:
+        quantityToBuy === 0
+          ? t("orders.reorder.covered")
+          : t("orders.reorder.buy", { quantity: format.quantityOf(quantityToBuy, unit) }),
+    });
+
   const compose = async (): Promise<Message> => {
-    const lines = (await read(reorderList, null)).map(({ name, quantity, unit }) =>
-      t("inventory.reorder.line", { name, quantity: format.quantityOf(quantity, unit) }),
+    const groups = groupBySupplier(await read(reorderList, null)).map(({ supplierName, items }) =>
+      [supplierName, ...items.map(formatLine)].filter(Boolean).join("\n"),
     );
-    const text = [title, lines.join("\n"), business.name].filter(Boolean).join("\n\n");
-    return { title, text };
+    return { title, text: [title, ...groups, business.name].filter(Boolean).join("\n\n") };
   };
 
   return (

@@ -10,6 +10,7 @@ const PLACES = [
   { name: "quotes", icon: "quote" },
   { name: "invoices", icon: "invoice" },
   { name: "products", icon: "tag" },
+  { name: "orders", icon: "order" },
   { name: "expenses", icon: "expense" },
   { name: "reports", icon: "report" },
   { name: "settings", icon: "settings" },

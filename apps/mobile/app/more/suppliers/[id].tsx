@@ -1,0 +1,1 @@
+export { SupplierScreen as default } from "@/features/orders/supplier-screen";

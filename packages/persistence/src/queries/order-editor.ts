@@ -1,0 +1,85 @@
+import type { Job } from "@panetally/contracts/jobs/records";
+import { createStockItem } from "@panetally/contracts/orders/items";
+import type { Order } from "@panetally/contracts/orders/records";
+import { getNameKey } from "@panetally/contracts/search";
+import type { Supplier } from "@panetally/contracts/suppliers/records";
+import { jobs } from "@panetally/db/tables/jobs";
+import { suppliers } from "@panetally/db/tables/orders";
+import { eq } from "drizzle-orm";
+
+import type { Query, Sql } from "../query";
+import { hasId, removeSpaces } from "./fragments";
+import { orderDetail } from "./order-detail";
+import { orderProposal, type OrderProposal } from "./order-proposal";
+import { reorderList } from "./stock";
+import { findLastSupplier, supplierDetail } from "./suppliers";
+
+/** Without an id, the supplier is so far only a name on purchases. */
+export type SupplierChoice = { readonly id: Supplier["id"] | null; readonly name: string };
+
+export type OrderEditorData = {
+  /** Null for a new order. */
+  readonly order: Order | null;
+  readonly supplier: SupplierChoice | null;
+  readonly job: Pick<Job, "id" | "title"> | null;
+  /** What no order holds yet. */
+  readonly proposal: OrderProposal;
+};
+
+const NO_PROPOSAL: OrderProposal = { glass: [], stock: [], invalidPieces: [] };
+
+async function loadForJob(db: Sql, jobId: string): Promise<OrderEditorData> {
+  const [job = null] = await db
+    .select({ id: jobs.id, title: jobs.title })
+    .from(jobs)
+    .where(hasId(jobs.id, jobId));
+  const proposal = (await orderProposal.run(db, { jobId })) ?? NO_PROPOSAL;
+  const supplier = await findLastSupplier(db, proposal.glass.length > 0);
+  return { order: null, supplier, job, proposal };
+}
+
+async function loadForReorder(db: Sql, name: string): Promise<OrderEditorData> {
+  const stock = (await reorderList.run(db, null))
+    .filter(({ supplierName, quantityToBuy }) => (supplierName ?? "") === name && quantityToBuy > 0)
+    .map((item) => createStockItem(item, item.quantityToBuy));
+  const [stored] = await db
+    .select({ id: suppliers.id, name: suppliers.name })
+    .from(suppliers)
+    .where(eq(removeSpaces(suppliers.searchText), getNameKey(name)))
+    .limit(1);
+  const supplier = name === "" ? null : (stored ?? { id: null, name });
+  return { order: null, supplier, job: null, proposal: { ...NO_PROPOSAL, stock } };
+}
+
+export type NewOrderSource = {
+  readonly jobId?: string;
+  /** The name of a supplier in the reorder list, or "" for the materials that have none. */
+  readonly reorderFrom?: string;
+  readonly supplierId?: string;
+};
+
+/** What a new order starts with. */
+export const newOrderData: Query<NewOrderSource, OrderEditorData> = {
+  // The editor copies the result once, so no commit needs to refresh it.
+  reads: [],
+  run: async (db, { jobId, reorderFrom, supplierId }) => {
+    if (jobId !== undefined) return loadForJob(db, jobId);
+    if (reorderFrom !== undefined) return loadForReorder(db, reorderFrom);
+    const supplier =
+      supplierId === undefined
+        ? await findLastSupplier(db, false)
+        : await supplierDetail.run(db, { id: supplierId });
+    return { order: null, supplier, job: null, proposal: NO_PROPOSAL };
+  },
+};
+
+export const storedOrderData: Query<{ readonly id: string }, OrderEditorData | null> = {
+  reads: [],
+  run: async (db, { id }) => {
+    const detail = await orderDetail.run(db, { id });
+    if (detail === null) return null;
+    const { order, supplier, job } = detail;
+    const proposal = job && (await orderProposal.run(db, { jobId: job.id }));
+    return { order, supplier, job, proposal: proposal ?? NO_PROPOSAL };
+  },
+};

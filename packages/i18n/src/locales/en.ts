@@ -911,7 +911,7 @@ export const english = {
         height: "Add a fraction to the height",
         length: "Add a fraction to the length",
       },
-      
+
       remove: "Remove size {{position}}",
       add: "Add another size",
       use: "Use these sizes",

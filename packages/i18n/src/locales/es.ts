@@ -931,7 +931,7 @@ export const spanish = (): Catalogue<"es"> => ({
         height: "Agregar una fracción al alto",
         length: "Agregar una fracción al largo",
       },
-      
+
       remove: "Quitar la medida {{position}}",
       add: "Agregar otra medida",
       use: "Usar estas medidas",

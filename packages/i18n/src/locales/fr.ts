@@ -945,7 +945,7 @@ export const french = (): Catalogue<"fr"> => ({
         height: "Ajouter une fraction à la hauteur",
         length: "Ajouter une fraction à la longueur",
       },
-      
+
       remove: "Retirer la cote {{position}}",
       add: "Ajouter une cote",
       use: "Utiliser ces cotes",

@@ -904,7 +904,7 @@ export const indonesian = (): Catalogue<"id"> => ({
         height: "Tambah pecahan pada tinggi",
         length: "Tambah pecahan pada panjang",
       },
-      
+
       remove: "Hapus ukuran {{position}}",
       add: "Tambah ukuran",
       use: "Pakai ukuran ini",

@@ -898,7 +898,7 @@ export const japanese = (): Catalogue<"ja"> => ({
         height: "高さに分数を追加",
         length: "長さに分数を追加",
       },
-      
+
       remove: "寸法{{position}}を削除",
       add: "寸法を追加",
       use: "この寸法で決定",

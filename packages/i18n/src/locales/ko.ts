@@ -888,7 +888,7 @@ export const korean = (): Catalogue<"ko"> => ({
         height: "세로에 분수 추가",
         length: "길이에 분수 추가",
       },
-      
+
       remove: "치수 {{position}} 삭제",
       add: "치수 추가",
       use: "치수 적용",

@@ -912,7 +912,7 @@ export const malay = (): Catalogue<"ms"> => ({
         height: "Tambah pecahan pada tinggi",
         length: "Tambah pecahan pada panjang",
       },
-      
+
       remove: "Buang ukuran {{position}}",
       add: "Tambah ukuran",
       use: "Guna ukuran ini",

@@ -900,7 +900,7 @@ export const vietnamese = (): Catalogue<"vi"> => ({
         height: "Thêm phần lẻ cho chiều cao",
         length: "Thêm phần lẻ cho chiều dài",
       },
-      
+
       remove: "Xóa kích thước {{position}}",
       add: "Thêm kích thước",
       use: "Dùng các kích thước này",

@@ -862,7 +862,7 @@ export const chinese = (): Catalogue<"zh"> => ({
         height: "给高度加上分数",
         length: "给长度加上分数",
       },
-      
+
       remove: "删除尺寸 {{position}}",
       add: "添加尺寸",
       use: "使用这些尺寸",

@@ -46,7 +46,8 @@ test("a later page goes on from the one before", async () => {
 test("an expense is read with its category and job, and an unknown one is null", async () => {
   const detail = await read(expenseDetail, { id: linked.id });
   expect(detail).toEqual({
-    ...linked, order: null,
+    ...linked,
+    order: null,
     category: fuel,
     job: { id: job.id, title: job.title },
     receiptDirectory: null,

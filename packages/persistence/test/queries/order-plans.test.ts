@@ -8,7 +8,16 @@ import { jobOrders, orderList } from "../../src/queries/orders";
 import { reorderList } from "../../src/queries/stock";
 import { materialOutlook } from "../../src/queries/stock-outlook";
 import type { Query } from "../../src/query";
-import { aCategory, aClient, aJob, aMaterial, anExpense, anOpening, anOrder, aProduct } from "../lib/builders";
+import {
+  aCategory,
+  aClient,
+  aJob,
+  aMaterial,
+  anExpense,
+  anOpening,
+  anOrder,
+  aProduct,
+} from "../lib/builders";
 import { queryable } from "../lib/queryable";
 
 const { put, read, connection } = await queryable();
@@ -18,12 +27,17 @@ const material = await put("material", aMaterial({ quantity: 0 }));
 const recipe = [{ name: null, materialId: material.id, count: 1000, lengths: [] }];
 const product = await put("product", aProduct({ recipe }));
 await put("opening", anOpening({ jobId, productId: product.id }));
-const order = await put("order", anOrder({ number: "PO-0001", jobId, stock: [createStockItem(material, 500)] }));
+const order = await put(
+  "order",
+  anOrder({ number: "PO-0001", jobId, stock: [createStockItem(material, 500)] }),
+);
 const category = await put("expenseCategory", aCategory());
 const expense = await put("expense", anExpense({ categoryId: category.id }));
 
 const getPlan = (query: Query<never, unknown>, args: object) =>
-  connection.planOf(() => read(query, { limit: 50, offset: 0, today: "2026-03-10", ...args } as never));
+  connection.planOf(() =>
+    read(query, { limit: 50, offset: 0, today: "2026-03-10", ...args } as never),
+  );
 
 test.each([
   ["an order", orderDetail, order],
@@ -32,7 +46,9 @@ test.each([
   ["the late orders", orderList, { filter: "late" }],
   ["an expense's order", expenseDetail, expense],
 ] as const)("reading %s only seeks", async (_name, query, args) => {
-  expect(await getPlan(query, args)).not.toMatch(/SCAN (?!settings|device_state|json_each)|AUTOMATIC/);
+  expect(await getPlan(query, args)).not.toMatch(
+    /SCAN (?!settings|device_state|json_each)|AUTOMATIC/,
+  );
 });
 
 test("the list of orders needs no sort", async () => {
@@ -46,5 +62,7 @@ test.each([
   const plan = await getPlan(query, material);
   expect(plan).toMatch(/SEARCH jobs USING .*\(status=\?\)/);
   expect(plan).toMatch(/SEARCH openings USING INDEX openings_by_job/);
-  expect(plan).not.toMatch(/SCAN (jobs|openings|material_usages|stock_adjustments|quotes)|SCAN orders$/m);
+  expect(plan).not.toMatch(
+    /SCAN (jobs|openings|material_usages|stock_adjustments|quotes)|SCAN orders$/m,
+  );
 });

@@ -6,7 +6,13 @@ import type { Order } from "@panetally/contracts/orders/records";
 import { SIDE_SCALE } from "@panetally/contracts/stock/records";
 import * as Effect from "effect/Effect";
 
-import { aClient, aJob, anOpening, aProduct, aSupplier } from "../../../persistence/test/lib/builders";
+import {
+  aClient,
+  aJob,
+  anOpening,
+  aProduct,
+  aSupplier,
+} from "../../../persistence/test/lib/builders";
 import { transact } from "../../src/action";
 import { readJobNeeds } from "../../src/openings/read-needs";
 import { placeOrder } from "../../src/orders/order-status";
@@ -36,7 +42,10 @@ export const draftGlassOrder = (jobId: JobId, fields?: Partial<OrderInput>) =>
   );
 
 /** All that `order` still awaits, at its expected prices. */
-export const createDeliveryInput = (order: Order, fields?: Partial<DeliveryInput>): DeliveryInput => ({
+export const createDeliveryInput = (
+  order: Order,
+  fields?: Partial<DeliveryInput>,
+): DeliveryInput => ({
   orderId: order.id,
   date: TODAY,
   glass: order.glass.flatMap(({ sizes }, itemIndex) =>
@@ -55,21 +64,44 @@ export const createDeliveryInput = (order: Order, fields?: Partial<DeliveryInput
 /** A job with sealed units that cost 40.00 a m², one of 1 m² and three of 0.5 m², and four bars at 10.00 in stock. */
 export async function seedOrderRecords<Opened extends Books>(books: Opened) {
   const { put, run, get } = books;
-  const client = await put("client", aClient({ name: "Mrs Okafor", address: "9 Harbour Lane", phone: "555 0142" }));
+  const client = await put(
+    "client",
+    aClient({ name: "Mrs Okafor", address: "9 Harbour Lane", phone: "555 0142" }),
+  );
   const job = await put(
     "job",
-    aJob({ clientId: client.id, title: "Okafor extension", siteAddress: "12 Mill Road", estimatedCost: 0 }),
+    aJob({
+      clientId: client.id,
+      title: "Okafor extension",
+      siteAddress: "12 Mill Road",
+      estimatedCost: 0,
+    }),
   );
   const supplier = await put("supplier", aSupplier());
   const product = await put("product", aProduct({ unitPrice: 137_00, unitCost: 40_00 }));
   const fields = { jobId: job.id, productId: product.id, width: 1000 * SIDE_SCALE };
-  const kitchen = await put("opening", anOpening({ ...fields, label: "Kitchen", height: 1000 * SIDE_SCALE }));
+  const kitchen = await put(
+    "opening",
+    anOpening({ ...fields, label: "Kitchen", height: 1000 * SIDE_SCALE }),
+  );
   const hall = await put(
     "opening",
-    anOpening({ ...fields, label: "Hall", height: 500 * SIDE_SCALE, pieces: 3, note: "Key at number 14" }),
+    anOpening({
+      ...fields,
+      label: "Hall",
+      height: 500 * SIDE_SCALE,
+      pieces: 3,
+      note: "Key at number 14",
+    }),
   );
   const bars = await run(
-    createMaterial({ name: "Frame profile", unit: "bar", quantity: 4000, unitCost: 10_00, lowStockThreshold: 0 }),
+    createMaterial({
+      name: "Frame profile",
+      unit: "bar",
+      quantity: 4000,
+      unitCost: 10_00,
+      lowStockThreshold: 0,
+    }),
   );
 
   const getOrder = async ({ id }: Pick<Order, "id">) => (await get("order", id))!;
@@ -77,9 +109,18 @@ export async function seedOrderRecords<Opened extends Books>(books: Opened) {
     await run(placeOrder({ ...order, expectedDay: "2026-03-17" }));
     return getOrder(order);
   }
-  const draftGlass = (more?: Partial<OrderInput>) => run(draftGlassOrder(job.id, { supplierId: supplier.id, ...more }));
+  const draftGlass = (more?: Partial<OrderInput>) =>
+    run(draftGlassOrder(job.id, { supplierId: supplier.id, ...more }));
   const draftBars = (quantity = 6000, unitCost = 20_00, more?: Partial<OrderInput>) =>
-    run(saveOrder(createOrderInput({ supplierId: supplier.id, stock: [{ ...createStockItem(bars, quantity), unitCost }], ...more })));
+    run(
+      saveOrder(
+        createOrderInput({
+          supplierId: supplier.id,
+          stock: [{ ...createStockItem(bars, quantity), unitCost }],
+          ...more,
+        }),
+      ),
+    );
 
   return {
     ...books,
@@ -96,7 +137,8 @@ export async function seedOrderRecords<Opened extends Books>(books: Opened) {
     draftBars,
     orderGlass: async (more?: Partial<OrderInput>) => place(await draftGlass(more)),
     orderBars: async (...args: Parameters<typeof draftBars>) => place(await draftBars(...args)),
-    receive: async (order: Order, more?: Partial<DeliveryInput>) => run(receiveOrder(createDeliveryInput(await getOrder(order), more))),
+    receive: async (order: Order, more?: Partial<DeliveryInput>) =>
+      run(receiveOrder(createDeliveryInput(await getOrder(order), more))),
     getBars: async () => (await get("material", bars.id))!,
     readNeeds: () => run(transact((transaction) => readJobNeeds(transaction, job.id))),
   };

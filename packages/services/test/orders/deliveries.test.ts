@@ -26,7 +26,14 @@ onEachRepository("a delivery of glass", (open) => {
     await receive(await orderGlass(), { taxPercent: 20_000 });
     const [category] = await list("expenseCategory", { isForMaterials: true });
     expect(await list("expense")).toMatchObject([
-      { amount: 120_00, tax: 20_00, jobId: job.id, categoryId: category!.id, supplier: "Northern Glass", note: "PO-0001" },
+      {
+        amount: 120_00,
+        tax: 20_00,
+        jobId: job.id,
+        categoryId: category!.id,
+        supplier: "Northern Glass",
+        note: "PO-0001",
+      },
     ]);
   });
 
@@ -67,26 +74,45 @@ onEachRepository("a delivery of glass", (open) => {
   test.each([
     [true, { actualCost: 0, costSource: "materials" }],
     [false, { actualCost: null, costSource: "estimate" }],
-  ])("stores the answer %s to whether real costs replace the estimate", async (replacesEstimate, expected) => {
-    const { orderGlass, receive, put, get, job } = await seedOrderRecords(await open());
-    await put("job", { ...job, estimatedCost: 150_00 });
-    await receive(await orderGlass(), { replacesEstimate });
-    expect(await get("job", job.id)).toMatchObject(expected);
-  });
+  ])(
+    "stores the answer %s to whether real costs replace the estimate",
+    async (replacesEstimate, expected) => {
+      const { orderGlass, receive, put, get, job } = await seedOrderRecords(await open());
+      await put("job", { ...job, estimatedCost: 150_00 });
+      await receive(await orderGlass(), { replacesEstimate });
+      expect(await get("job", job.id)).toMatchObject(expected);
+    },
+  );
 
   test.each([
-    ["more pieces than are outstanding", { glass: [{ itemIndex: 0, sizeIndex: 1, pieces: 4 }] }, { validationIssues: [{ path: "glass.0.pieces", code: "atMost", limit: 3 }] }],
-    ["a size twice", { glass: [PART_OF_THE_GLASS.glass[0]!, PART_OF_THE_GLASS.glass[0]!] }, { _tag: "InvalidInput" }],
-    ["a future day", { date: "2026-03-11" }, { validationIssues: [{ path: "date", code: "inTheFuture" }] }],
+    [
+      "more pieces than are outstanding",
+      { glass: [{ itemIndex: 0, sizeIndex: 1, pieces: 4 }] },
+      { validationIssues: [{ path: "glass.0.pieces", code: "atMost", limit: 3 }] },
+    ],
+    [
+      "a size twice",
+      { glass: [PART_OF_THE_GLASS.glass[0]!, PART_OF_THE_GLASS.glass[0]!] },
+      { _tag: "InvalidInput" },
+    ],
+    [
+      "a future day",
+      { date: "2026-03-11" },
+      { validationIssues: [{ path: "date", code: "inTheFuture" }] },
+    ],
     ["nothing", { glass: [] }, { _tag: "EmptyDeliveryError" }],
   ])("with %s is refused", async (_name, fields, failure) => {
     const { orderGlass, refusal } = await seedOrderRecords(await open());
-    expect(await refusal(receiveOrder(createDeliveryInput(await orderGlass(), fields)))).toMatchObject(failure);
+    expect(
+      await refusal(receiveOrder(createDeliveryInput(await orderGlass(), fields))),
+    ).toMatchObject(failure);
   });
 
   test("is refused for a draft", async () => {
     const { draftGlass, refusal } = await seedOrderRecords(await open());
-    expect(await refusal(receiveOrder(createDeliveryInput(await draftGlass())))).toMatchObject({ reason: "notOrdered" });
+    expect(await refusal(receiveOrder(createDeliveryInput(await draftGlass())))).toMatchObject({
+      reason: "notOrdered",
+    });
   });
 });
 
@@ -100,7 +126,9 @@ onEachRepository("a delivery of stock", (open) => {
   test("is a purchase from the supplier", async () => {
     const { orderBars, receive, list } = await seedOrderRecords(await open());
     await receive(await orderBars());
-    expect(await list("stockAdjustment", { reason: "purchase" })).toMatchObject([{ delta: 6000, unitCost: 20_00, supplier: "Northern Glass" }]);
+    expect(await list("stockAdjustment", { reason: "purchase" })).toMatchObject([
+      { delta: 6000, unitCost: 20_00, supplier: "Northern Glass" },
+    ]);
   });
 
   test("makes an expense without a job, even on a job's order", async () => {
@@ -119,7 +147,9 @@ onEachRepository("a delivery of stock", (open) => {
     const { orderBars, receive, list, job, refusal } = await seedOrderRecords(await open());
     await receive(await orderBars());
     const [expense] = await list("expense");
-    expect(await refusal(saveExpense({ ...expense!, jobId: job.id }))).toMatchObject({ validationIssues: [{ path: "jobId" }] });
+    expect(await refusal(saveExpense({ ...expense!, jobId: job.id }))).toMatchObject({
+      validationIssues: [{ path: "jobId" }],
+    });
   });
 
   test("stays when its expense is deleted", async () => {
@@ -133,7 +163,9 @@ onEachRepository("a delivery of stock", (open) => {
 onEachRepository("undoing a delivery", (open) => {
   test("leaves the order, the stock and the expenses as they were", async () => {
     const { orderGlass, bars, receive, run, snapshot } = await seedOrderRecords(await open());
-    const order = await orderGlass({ stock: [{ ...createStockItem(bars, 3000), unitCost: 17_33 }] });
+    const order = await orderGlass({
+      stock: [{ ...createStockItem(bars, 3000), unitCost: 17_33 }],
+    });
     const before = await snapshot();
     await run(undoDelivery(await receive(order, { taxPercent: 20_000 })));
     expect({ ...(await snapshot()), deviceState: null }).toEqual({ ...before, deviceState: null });
@@ -146,7 +178,10 @@ onEachRepository("undoing a delivery", (open) => {
     await receive(order);
     await run(undoDelivery(first));
     expect(await list("expense")).toMatchObject([{ amount: 40_00 }]);
-    expect((await getOrder(order)).glass[0]!.sizes).toMatchObject([{ receivedPieces: 0 }, { receivedPieces: 2 }]);
+    expect((await getOrder(order)).glass[0]!.sizes).toMatchObject([
+      { receivedPieces: 0 },
+      { receivedPieces: 2 },
+    ]);
   });
 
   test("deletes an expense that was edited since", async () => {
@@ -203,23 +238,35 @@ onEachRepository("undoing a delivery", (open) => {
   });
 
   test("in any order gives the average of the deliveries that remain", async () => {
-    const purchase = fc.record({ quantity: fc.integer({ min: 1, max: 9000 }), unitCost: fc.nat(500_00), undoRank: fc.option(fc.nat()) });
-    const property = fc.asyncProperty(fc.array(purchase, { minLength: 2, maxLength: 5 }), async (purchases) => {
-      const { orderBars, receive, run, bars, getBars } = await seedOrderRecords(await open());
-      const received = [];
-      for (const { quantity, unitCost, undoRank } of purchases)
-        received.push({ undoRank, delivery: await receive(await orderBars(quantity, unitCost)) });
-      const undone = received.filter(({ undoRank }) => undoRank !== null).sort((left, right) => left.undoRank! - right.undoRank!);
-      for (const { delivery } of undone) await run(undoDelivery(delivery));
-
-      const expected = purchases
-        .filter(({ undoRank }) => undoRank === null)
-        .reduce(
-          (stock, kept) => ({ quantity: stock.quantity + kept.quantity, unitCost: calculateAverageCost(stock, kept) }),
-          { quantity: bars.quantity, unitCost: bars.unitCost },
-        );
-      expect(await getBars()).toMatchObject(expected);
+    const purchase = fc.record({
+      quantity: fc.integer({ min: 1, max: 9000 }),
+      unitCost: fc.nat(500_00),
+      undoRank: fc.option(fc.nat()),
     });
+    const property = fc.asyncProperty(
+      fc.array(purchase, { minLength: 2, maxLength: 5 }),
+      async (purchases) => {
+        const { orderBars, receive, run, bars, getBars } = await seedOrderRecords(await open());
+        const received = [];
+        for (const { quantity, unitCost, undoRank } of purchases)
+          received.push({ undoRank, delivery: await receive(await orderBars(quantity, unitCost)) });
+        const undone = received
+          .filter(({ undoRank }) => undoRank !== null)
+          .sort((left, right) => left.undoRank! - right.undoRank!);
+        for (const { delivery } of undone) await run(undoDelivery(delivery));
+
+        const expected = purchases
+          .filter(({ undoRank }) => undoRank === null)
+          .reduce(
+            (stock, kept) => ({
+              quantity: stock.quantity + kept.quantity,
+              unitCost: calculateAverageCost(stock, kept),
+            }),
+            { quantity: bars.quantity, unitCost: bars.unitCost },
+          );
+        expect(await getBars()).toMatchObject(expected);
+      },
+    );
     await fc.assert(property, { seed: 17, numRuns: 15 });
   });
 });

@@ -40,9 +40,14 @@ test("the page has a drawing for each size", async () => {
   expect((await renderOrder()).html.match(/<figure><svg/g)).toHaveLength(2);
 });
 
-test.each(["html", "text"] as const)("the %s has nothing of the client, the job or the site", async (format) => {
-  expect((await renderOrder())[format]).not.toMatch(/Okafor|Harbour Lane|555 0142|Mill Road|Key at number/);
-});
+test.each(["html", "text"] as const)(
+  "the %s has nothing of the client, the job or the site",
+  async (format) => {
+    expect((await renderOrder())[format]).not.toMatch(
+      /Okafor|Harbour Lane|555 0142|Mill Road|Key at number/,
+    );
+  },
+);
 
 test.each(["html", "text"] as const)("the %s has no price", async (format) => {
   expect((await renderOrder())[format]).not.toMatch(/\$|137\.00|40\.00/);

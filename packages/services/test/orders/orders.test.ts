@@ -7,7 +7,12 @@ import { expect, test } from "vitest";
 import { aMaterial } from "../../../persistence/test/lib/builders";
 import { transact } from "../../src/action";
 import { deleteJob } from "../../src/jobs/delete-job";
-import { closeOrder, placeOrder, reopenOrder, revertOrderToDraft } from "../../src/orders/order-status";
+import {
+  closeOrder,
+  placeOrder,
+  reopenOrder,
+  revertOrderToDraft,
+} from "../../src/orders/order-status";
 import { deleteOrder, saveOrder } from "../../src/orders/orders";
 import { refreshOrderSizes } from "../../src/orders/refresh-order";
 import { updateCurrency, updateNumbering } from "../../src/settings/update-settings";
@@ -22,13 +27,25 @@ const toSides = (...millimetres: number[]) => millimetres.map((side) => side * S
 /** Two panes of half the width plus `allowance`, by the height, of glass that is bought to order. */
 async function seedPaneRecipe(books: Books, allowance = -60) {
   const records = await seedOrderRecords(books);
-  const glass = await books.put("material", aMaterial({ name: "Toughened 6 mm", unit: "m2", quantity: 0, unitCost: 55_00, isBoughtToOrder: true }));
+  const glass = await books.put(
+    "material",
+    aMaterial({
+      name: "Toughened 6 mm",
+      unit: "m2",
+      quantity: 0,
+      unitCost: 55_00,
+      isBoughtToOrder: true,
+    }),
+  );
   const setAllowance = (millimetres: number) => {
     const lengths: RecipePart["lengths"] = [
       { side: "width", divisor: 2, allowance: millimetres * SIDE_SCALE },
       { side: "height", divisor: 1, allowance: 0 },
     ];
-    return books.put("product", { ...records.product, recipe: [{ name: "Sash pane", materialId: glass.id, count: 2000, lengths }] });
+    return books.put("product", {
+      ...records.product,
+      recipe: [{ name: "Sash pane", materialId: glass.id, count: 2000, lengths }],
+    });
   };
   await setAllowance(allowance);
   return { ...records, setAllowance };
@@ -52,7 +69,11 @@ onEachRepository("a draft order", (open) => {
   test("holds a recipe's made-to-size panes, at the material's cost", async () => {
     const { draftGlass } = await seedPaneRecipe(await open());
     expect((await draftGlass()).glass).toMatchObject([
-      { name: "Toughened 6 mm", unitCost: 55_00, sizes: [{ partName: "Sash pane", sides: toSides(440, 1000), pieces: 2 }, { pieces: 6 }] },
+      {
+        name: "Toughened 6 mm",
+        unitCost: 55_00,
+        sizes: [{ partName: "Sash pane", sides: toSides(440, 1000), pieces: 2 }, { pieces: 6 }],
+      },
     ]);
   });
 
@@ -61,12 +82,16 @@ onEachRepository("a draft order", (open) => {
     const order = await draftGlass();
     const glass = order.glass.map((item) => ({ ...item, sizes: item.sizes.slice(0, 1) }));
     await run(saveOrder(createOrderInput({ ...order, glass })));
-    expect((await readNeeds()).piecesToOrder).toMatchObject([{ opening: { label: "Hall" }, pieces: 3 }]);
+    expect((await readNeeds()).piecesToOrder).toMatchObject([
+      { opening: { label: "Hall" }, pieces: 3 },
+    ]);
   });
 
   test("is refused without items, and takes no number", async () => {
     const { refusal, draftGlass } = await seedOrderRecords(await open());
-    expect(await refusal(saveOrder(createOrderInput({})))).toMatchObject({ _tag: "EmptyOrderError" });
+    expect(await refusal(saveOrder(createOrderInput({})))).toMatchObject({
+      _tag: "EmptyOrderError",
+    });
     expect((await draftGlass()).number).toBe("PO-0001");
   });
 
@@ -85,7 +110,10 @@ onEachRepository("a draft order", (open) => {
 
   test("creates a supplier that was only a name", async () => {
     const { draftBars, get } = await seedOrderRecords(await open());
-    const { supplierId } = await draftBars(1000, 0, { supplierId: null, newSupplierName: "Alu Ltd" });
+    const { supplierId } = await draftBars(1000, 0, {
+      supplierId: null,
+      newSupplierName: "Alu Ltd",
+    });
     expect(await get("supplier", supplierId!)).toMatchObject({ name: "Alu Ltd" });
   });
 });
@@ -114,7 +142,10 @@ onEachRepository("an order that is out of date", (open) => {
     const order = await draftGlass();
     await put("opening", { ...kitchen, width: 990 * SIDE_SCALE });
     await run(refreshOrderSizes(order));
-    expect(listGlassSizes(await getOrder(order))).toMatchObject([{ label: "Kitchen", sides: toSides(990, 1000) }, { label: "Hall" }]);
+    expect(listGlassSizes(await getOrder(order))).toMatchObject([
+      { label: "Kitchen", sides: toSides(990, 1000) },
+      { label: "Hall" },
+    ]);
   });
 
   test("drops a deleted opening when it is updated", async () => {
@@ -133,7 +164,9 @@ onEachRepository("an order that is out of date", (open) => {
     await run(saveOrder(createOrderInput({ ...order, glass: [{ ...order.glass[0]!, ...typed }] })));
     await put("opening", { ...kitchen, productId: null, pieces: 2 });
     await run(refreshOrderSizes(order));
-    expect((await getOrder(order)).glass).toMatchObject([{ ...typed, sizes: [{ pieces: 2 }, { pieces: 3 }] }]);
+    expect((await getOrder(order)).glass).toMatchObject([
+      { ...typed, sizes: [{ pieces: 2 }, { pieces: 3 }] },
+    ]);
   });
 
   test("is not updated to a side of 0 or less, and names the part", async () => {
@@ -152,7 +185,11 @@ onEachRepository("a placed order", (open) => {
     const { draftGlass, setClock, place } = await seedOrderRecords(await open());
     const order = await draftGlass();
     setClock("2026-03-12T09:00");
-    expect(await place(order)).toMatchObject({ status: "ordered", date: "2026-03-12", expectedDay: "2026-03-17" });
+    expect(await place(order)).toMatchObject({
+      status: "ordered",
+      date: "2026-03-12",
+      expectedDay: "2026-03-17",
+    });
   });
 
   test("keeps its date when its expected day changes", async () => {
@@ -164,7 +201,10 @@ onEachRepository("a placed order", (open) => {
   });
 
   test.each([
-    ["edited", (order: Parameters<typeof createOrderInput>[0]) => saveOrder(createOrderInput(order))],
+    [
+      "edited",
+      (order: Parameters<typeof createOrderInput>[0]) => saveOrder(createOrderInput(order)),
+    ],
     ["updated", refreshOrderSizes],
   ] as const)("cannot be %s", async (_name, createAction) => {
     const { orderGlass, refusal } = await seedOrderRecords(await open());
@@ -193,7 +233,9 @@ onEachRepository("a placed order", (open) => {
     const order = await orderGlass();
     await receive(order, PART_OF_THE_GLASS);
     await run(closeOrder(order));
-    expect((await readNeeds()).piecesToOrder).toMatchObject([{ opening: { label: "Hall" }, pieces: 2 }]);
+    expect((await readNeeds()).piecesToOrder).toMatchObject([
+      { opening: { label: "Hall" }, pieces: 2 },
+    ]);
   });
 
   test("that is closed can be reopened", async () => {
@@ -231,15 +273,23 @@ onEachRepository("an order's links", (open) => {
   test("a material on an open order cannot be deleted", async () => {
     const { draftBars, bars, refusal } = await seedOrderRecords(await open());
     await draftBars();
-    expect(await refusal(deleteMaterial(bars))).toMatchObject({ _tag: "MaterialOnOrderError", number: "PO-0001" });
+    expect(await refusal(deleteMaterial(bars))).toMatchObject({
+      _tag: "MaterialOnOrderError",
+      number: "PO-0001",
+    });
   });
 
   test("a material on an open order keeps its unit", async () => {
     const { draftBars, put, refusal } = await seedOrderRecords(await open());
-    const sealant = await put("material", aMaterial({ name: "Sealant", unit: "tube", quantity: 0 }));
+    const sealant = await put(
+      "material",
+      aMaterial({ name: "Sealant", unit: "tube", quantity: 0 }),
+    );
     const item = { ...sealant, materialId: sealant.id, quantity: 1000, receivedQuantity: 0 };
     await draftBars(1000, 0, { stock: [item] });
-    expect(await refusal(updateMaterial({ ...sealant, unit: "box" }))).toMatchObject({ _tag: "MaterialOnOrderError" });
+    expect(await refusal(updateMaterial({ ...sealant, unit: "box" }))).toMatchObject({
+      _tag: "MaterialOnOrderError",
+    });
   });
 
   test("a deleted material stays on a received order by its name", async () => {
@@ -247,7 +297,9 @@ onEachRepository("an order's links", (open) => {
     const order = await orderBars();
     await receive(order);
     await run(deleteMaterial(bars));
-    expect((await getOrder(order)).stock).toMatchObject([{ materialId: null, name: "Frame profile" }]);
+    expect((await getOrder(order)).stock).toMatchObject([
+      { materialId: null, name: "Frame profile" },
+    ]);
   });
 
   test("expected prices are rounded when the currency loses its decimals", async () => {

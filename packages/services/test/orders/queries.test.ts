@@ -75,7 +75,9 @@ describe("a job", () => {
   test("is offered its shortage, less what is already on an order", async () => {
     const { draftBars, read, job } = await seedShortage();
     await draftBars(2000);
-    expect((await read(orderProposal, { jobId: job.id }))!.stock).toMatchObject([{ name: "Frame profile", quantity: 4000 }]);
+    expect((await read(orderProposal, { jobId: job.id }))!.stock).toMatchObject([
+      { name: "Frame profile", quantity: 4000 },
+    ]);
   });
 
   test("is offered the supplier of the last order of glass", async () => {
@@ -83,7 +85,9 @@ describe("a job", () => {
     await draftGlass();
     await draftBars(1000, 0, { supplierId: null, newSupplierName: "Alu Ltd" });
     await put("opening", { ...kitchen, width: 800 * SIDE_SCALE });
-    expect((await read(newOrderData, { jobId: job.id })).supplier).toMatchObject({ name: "Northern Glass" });
+    expect((await read(newOrderData, { jobId: job.id })).supplier).toMatchObject({
+      name: "Northern Glass",
+    });
   });
 });
 
@@ -91,15 +95,18 @@ describe("an order", () => {
   test.each([
     ["2026-03-17", []],
     ["2026-03-18", ["PO-0001"]],
-  ])("that is expected on 17 March is counted and listed as late on %s: %j", async (today, numbers) => {
-    const { orderGlass, orderBars, draftBars, receive, read } = await seedAcceptedJob();
-    await orderGlass();
-    await receive(await orderBars());
-    await draftBars();
-    const rows = await read(orderList, { ...PAGE, today, filter: "late" });
-    expect(rows.map(({ number }) => number)).toEqual(numbers);
-    expect((await read(dashboardFigures, { today })).lateOrderCount).toBe(numbers.length);
-  });
+  ])(
+    "that is expected on 17 March is counted and listed as late on %s: %j",
+    async (today, numbers) => {
+      const { orderGlass, orderBars, draftBars, receive, read } = await seedAcceptedJob();
+      await orderGlass();
+      await receive(await orderBars());
+      await draftBars();
+      const rows = await read(orderList, { ...PAGE, today, filter: "late" });
+      expect(rows.map(({ number }) => number)).toEqual(numbers);
+      expect((await read(dashboardFigures, { today })).lateOrderCount).toBe(numbers.length);
+    },
+  );
 
   test.each(["po1", "northern", "okafor"])("is found by %s", async (search) => {
     const { draftGlass, draftBars, read } = await seedAcceptedJob();
@@ -118,14 +125,18 @@ describe("an order", () => {
   test("is named on the expense that it made", async () => {
     const { orderGlass, receive, read } = await seedAcceptedJob();
     const { glassExpenseId } = await receive(await orderGlass());
-    expect(await read(expenseDetail, { id: glassExpenseId! })).toMatchObject({ order: { number: "PO-0001" } });
+    expect(await read(expenseDetail, { id: glassExpenseId! })).toMatchObject({
+      order: { number: "PO-0001" },
+    });
   });
 });
 
 describe("a material", () => {
   test("is needed for an accepted job, less what is logged", async () => {
     const { read, run, bars, job } = await seedShortage();
-    await run(logUsage({ jobId: job.id, materialId: bars.id, quantity: 1000, sizes: null, note: null }));
+    await run(
+      logUsage({ jobId: job.id, materialId: bars.id, quantity: 1000, sizes: null, note: null }),
+    );
     expect((await read(materialOutlook, bars)).neededQuantity).toBe(9000);
   });
 
@@ -145,7 +156,10 @@ describe("a material", () => {
     const { read, orderBars, draftBars, receive, bars } = await seedShortage();
     await draftBars(1000);
     await receive(await orderBars(), { stock: [{ itemIndex: 0, quantity: 2000, unitCost: null }] });
-    expect(await read(materialOutlook, bars)).toMatchObject({ orderedQuantity: 4000, draftQuantity: 1000 });
+    expect(await read(materialOutlook, bars)).toMatchObject({
+      orderedQuantity: 4000,
+      draftQuantity: 1000,
+    });
   });
 });
 

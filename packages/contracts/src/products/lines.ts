@@ -3,7 +3,6 @@ import type { Pricing } from "../billing/quote-pricing";
 import { THOUSANDTHS, type Money } from "../numbers";
 import type { Settings } from "../settings/records";
 import type { Charging } from "../stock/records";
-import { getSideCount } from "../stock/sizes";
 import { convertPrice } from "../tax/groups";
 import { getTax } from "../tax/rates";
 import type { Product } from "./records";
@@ -34,11 +33,11 @@ export const toListPrice = (line: TaxedPrice, terms: PriceTerms): Money =>
 
 /** A line copies the product, so a later change of its price leaves the document alone. */
 export function createProductLine(product: Product, terms: PriceTerms): LineInput {
-  const { name, code, unit, taxParts, minimum } = product;
+  const { name, code, unit, taxParts } = product;
   return {
     description: name,
     code,
-    quantity: getSideCount(unit) === null ? Math.max(THOUSANDTHS, minimum) : THOUSANDTHS,
+    quantity: THOUSANDTHS,
     unit,
     unitPrice: convertBetweenTerms(product, terms, terms.settings.pricesIncludeTax),
     sizes: null,

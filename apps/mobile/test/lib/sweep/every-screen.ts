@@ -174,7 +174,8 @@ async function stock(
   await app.id("action-recordPurchase").waitFor();
   await see("not-enough-stock");
   await inspectOverlay("purchase", "action-recordPurchase");
-  await see("sizes", "action-sizes", "action-addSize", "option-in");
+  for (const testId of ["action-sizes", "action-addSize", "option-in"]) await app.tap(testId);
+  await see("sizes");
 }
 
 async function more({ app, see, visit, inspectOverlay }: Tour, books: Books) {

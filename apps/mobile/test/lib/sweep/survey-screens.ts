@@ -10,7 +10,8 @@ export async function inspectSurvey(
   const unsurveyedJob = lists.job.at(-1)!;
   await visit("empty-needs", `/jobs/${unsurveyedJob.id}/needs`);
   await visit("empty-survey", `/jobs/${unsurveyedJob.id}/survey`);
-  await see("survey-in-inches", "option-in");
+  await app.tap("option-in");
+  await see("survey-in-inches");
   await app.tap("option-mm");
 
   await visit("survey", `${jobPath}/survey`);

@@ -74,12 +74,8 @@ export function setLineProduct(
   numbers: NumberFields,
 ): LineValues {
   const values = createLineValues(createProductLine(product, terms), line.key, numbers);
-  const quantity = line.quantity === "1" ? values.quantity : line.quantity;
-  return setLineCharging(
-    { ...values, quantity, sizes: line.sizes, option: line.option },
-    getCharging(product),
-    numbers,
-  );
+  const { quantity, sizes, option } = line;
+  return setLineCharging({ ...values, quantity, sizes, option }, getCharging(product), numbers);
 }
 
 /** For the price list, whose prices include tax only if the settings say so. */

@@ -39,6 +39,10 @@ export const isOrderLate = (
   today: Day,
 ): boolean => status === "ordered" && expectedDay !== null && expectedDay < today;
 
+/** A draft goes out dated today. */
+export const redateOrder = (order: Order, today: Day): Order =>
+  order.status === "draft" ? { ...order, date: today } : order;
+
 type DeliveredItems = Pick<Delivery, "glass"> & {
   readonly stock: ReadonlyArray<{ readonly itemIndex: number; readonly quantity: Quantity }>;
 };

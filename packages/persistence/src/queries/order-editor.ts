@@ -38,23 +38,29 @@ async function loadForJob(db: Sql, jobId: string): Promise<OrderEditorData> {
   return { order: null, supplier, job, proposal };
 }
 
-async function loadForReorder(db: Sql, name: string): Promise<OrderEditorData> {
-  const stock = (await reorderList.run(db, null))
-    .filter(({ supplierName, quantityToBuy }) => (supplierName ?? "") === name && quantityToBuy > 0)
+async function loadForReorder(db: Sql, materialId: string): Promise<OrderEditorData> {
+  const items = await reorderList.run(db, null);
+  const name = items.find(({ id }) => id === materialId)?.supplierName ?? null;
+  const stock = items
+    .filter(({ supplierName, quantityToBuy }) => supplierName === name && quantityToBuy > 0)
     .map((item) => createStockItem(item, item.quantityToBuy));
+  const supplier = name === null ? null : await findSupplierByName(db, name);
+  return { order: null, supplier, job: null, proposal: { ...NO_PROPOSAL, stock } };
+}
+
+async function findSupplierByName(db: Sql, name: string): Promise<SupplierChoice> {
   const [stored] = await db
     .select({ id: suppliers.id, name: suppliers.name })
     .from(suppliers)
     .where(eq(removeSpaces(suppliers.searchText), getNameKey(name)))
     .limit(1);
-  const supplier = name === "" ? null : (stored ?? { id: null, name });
-  return { order: null, supplier, job: null, proposal: { ...NO_PROPOSAL, stock } };
+  return stored ?? { id: null, name };
 }
 
 export type NewOrderSource = {
   readonly jobId?: string;
-  /** The name of a supplier in the reorder list, or "" for the materials that have none. */
-  readonly reorderFrom?: string;
+  /** A material of the reorder list. The order starts with all that is to be bought from its supplier. */
+  readonly materialId?: string;
   readonly supplierId?: string;
 };
 
@@ -62,9 +68,9 @@ export type NewOrderSource = {
 export const newOrderData: Query<NewOrderSource, OrderEditorData> = {
   // The editor copies the result once, so no commit needs to refresh it.
   reads: [],
-  run: async (db, { jobId, reorderFrom, supplierId }) => {
+  run: async (db, { jobId, materialId, supplierId }) => {
     if (jobId !== undefined) return loadForJob(db, jobId);
-    if (reorderFrom !== undefined) return loadForReorder(db, reorderFrom);
+    if (materialId !== undefined) return loadForReorder(db, materialId);
     const supplier =
       supplierId === undefined
         ? await findLastSupplier(db, false)

@@ -1,5 +1,6 @@
 import type { OrderId } from "@panetally/contracts/ids";
 import { sumOf } from "@panetally/contracts/numbers";
+import { redateOrder } from "@panetally/contracts/orders/progress";
 import type { GlassItem, GlassSize, Order } from "@panetally/contracts/orders/records";
 import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import type { Supplier } from "@panetally/contracts/suppliers/records";
@@ -14,6 +15,7 @@ import { listRemarks, type Labelled } from "../documents/page-view";
 import type { Printable } from "../documents/printable";
 import { formatSizeView, type SizeView } from "../documents/size-views";
 import { renderWorksheet, type WorksheetView } from "../documents/worksheet";
+import { today } from "../environment";
 
 /** All that goes to a supplier. It has no job, so that no detail of the client can reach the page. */
 type OutgoingOrder = Pick<Order, "number" | "date" | "expectedDay" | "note" | "glass" | "stock">;
@@ -73,19 +75,14 @@ function createOrderView(
         })),
       ],
     },
-    remarks: [
-      ...(order.glass.length === 0
-        ? []
-        : [{ key: "sizes", label: t("orders.page.sizes"), value: t("orders.page.sizesHint") }]),
-      ...listRemarks({ note: order.note }, localizer),
-    ],
+    remarks: listRemarks({ note: order.note }, localizer),
   };
 }
 
 export const loadOrderPage = (id: OrderId, localizer: Localizer): Action<Printable> =>
   transact(
     Effect.fnUntraced(function* (transaction) {
-      const order = yield* getRecordOrFail(transaction, "order", id);
+      const order = redateOrder(yield* getRecordOrFail(transaction, "order", id), yield* today);
       const supplier =
         order.supplierId && (yield* getRecordOrFail(transaction, "supplier", order.supplierId));
       const settings = yield* getRecordOrFail(transaction, "settings", SINGLETON_ID);

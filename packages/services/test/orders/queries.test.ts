@@ -194,7 +194,7 @@ describe("the reorder list", () => {
   test("fills a new order from one supplier's group", async () => {
     const { read, run, bars, supplier } = await seedShortage();
     await run(adjustStock({ ...aPurchase(bars.id, 1000), supplier: "northern glass" }));
-    expect(await read(newOrderData, { reorderFrom: "northern glass" })).toMatchObject({
+    expect(await read(newOrderData, { materialId: bars.id })).toMatchObject({
       supplier: { id: supplier.id },
       proposal: { stock: [{ materialId: bars.id, quantity: 6000 }] },
     });

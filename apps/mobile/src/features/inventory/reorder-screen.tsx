@@ -50,7 +50,7 @@ function ReorderRow({ item }: { readonly item: ReorderItem }): ReactNode {
 
 function SupplierSection({ supplierName, items }: SupplierGroup<ReorderItem>): ReactNode {
   const { t } = useLocalizer();
-  const params = { reorderFrom: supplierName ?? "" };
+  const firstToBuy = items.find(({ quantityToBuy }) => quantityToBuy > 0);
   return (
     <Section title={supplierName ?? t("orders.noSupplier")}>
       <GrowingRows
@@ -58,11 +58,11 @@ function SupplierSection({ supplierName, items }: SupplierGroup<ReorderItem>): R
         items={items}
         renderRow={(item) => <ReorderRow item={item} key={item.id} />}
       />
-      {items.some(({ quantityToBuy }) => quantityToBuy > 0) ? (
+      {firstToBuy ? (
         <Button
           icon="order"
           label={t("orders.reorder.order")}
-          onPress={() => router.navigate({ pathname: "/more/orders/new", params })}
+          onPress={() => router.navigate(`/more/orders/new?materialId=${firstToBuy.id}`)}
           testID="action-orderGroup"
         />
       ) : null}

@@ -1,4 +1,4 @@
-import { getOrderProgress, hasItems } from "@panetally/contracts/orders/progress";
+import { getOrderProgress, hasItems, redateOrder } from "@panetally/contracts/orders/progress";
 import { orderDetail, type OrderDetail } from "@panetally/persistence/queries/order-detail";
 import { createOrderMessage, loadOrderPage } from "@panetally/services/orders/order-documents";
 import { refreshOrderSizes } from "@panetally/services/orders/refresh-order";
@@ -21,6 +21,7 @@ import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
 import { useSettings } from "@/hooks/use-settings";
+import { useToday } from "@/hooks/use-today";
 import { useWrite } from "@/hooks/use-write";
 
 import { DeliverySection } from "./delivery-section";
@@ -98,6 +99,7 @@ function OrderPage({ detail }: DetailProps): ReactNode {
   const localizer = useLocalizer();
   const { t } = localizer;
   const { business } = useSettings();
+  const today = useToday();
   const pdf = useSharePdf();
   const [sheet, setSheet] = useState<"menu" | "message" | "place" | "receive" | null>(null);
   const closeSheet = (): void => setSheet(null);
@@ -190,7 +192,7 @@ function OrderPage({ detail }: DetailProps): ReactNode {
       />
       {sheet === "message" ? (
         <RecipientSheet
-          message={createOrderMessage(order, business.name, localizer)}
+          message={createOrderMessage(redateOrder(order, today), business.name, localizer)}
           onClose={closeSheet}
           recipient={supplier ?? { name: order.number, phone: null }}
         />

@@ -57,10 +57,17 @@ function GlassCostField(props: PreviewProps): ReactNode {
   const { glass } = useTypedDelivery(props);
   const estimate = estimateGlassCost(props.order.glass, glass);
   const count = sumOf(glass.map(({ pieces }) => pieces));
+  const getHintKey = () => {
+    if (estimate === 0) return "noPriceHint";
+    const hasUnpricedPieces = glass.some(
+      ({ itemIndex, pieces }) => pieces > 0 && props.order.glass[itemIndex]?.unitCost === null,
+    );
+    return hasUnpricedPieces ? "partPricedHint" : "estimateHint";
+  };
   return (
     <NumberField
       field={props.form.at("glassCost")}
-      hint={t(estimate === 0 ? "orders.delivery.noPriceHint" : "orders.delivery.estimateHint")}
+      hint={t(`orders.delivery.${getHintKey()}`)}
       kind="money"
       label={t("orders.delivery.glassCost", { pieces: t("orders.pieceCount", { count }) })}
       placeholder={numbers.toField(estimate, "money")}

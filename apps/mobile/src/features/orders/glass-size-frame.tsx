@@ -1,5 +1,6 @@
 import type { GlassSize } from "@panetally/contracts/orders/records";
 import type { Localizer } from "@panetally/i18n/localizer";
+import { describeStyle } from "@panetally/i18n/opening-text";
 import { describeGlassSize, getGlassSizeLabel } from "@panetally/i18n/order-text";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -7,15 +8,17 @@ import { StyleSheet, View } from "react-native";
 import { OpeningDrawing } from "@/features/drawings/opening-drawing";
 import { GUTTER } from "@/theme/tokens";
 
-/** The texts of a size's row. A size without a label is its own title. */
+/** The texts of a size's row. A size without a label is titled by its style. */
 export function getSizeRowTexts(
   size: GlassSize,
   localizer: Localizer,
 ): { readonly title: string; readonly details: ReadonlyArray<string> } {
   const label = getGlassSizeLabel(size);
-  const texts = describeGlassSize(size, localizer);
-  const [title = "", ...details] = label === null ? texts : [label, ...texts];
-  return { title, details };
+  if (label !== null) return { title: label, details: describeGlassSize(size, localizer) };
+  return {
+    title: describeStyle(size.style, localizer),
+    details: [localizer.format.sizeRow(size, size.measure)],
+  };
 }
 
 type GlassSizeFrameProps = { readonly size: GlassSize; readonly children: ReactNode };

@@ -2,8 +2,9 @@ import type { OrderRow as OrderRowData } from "@panetally/persistence/queries/or
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { dotted, Row } from "@/components/ui/row";
-import { Amount } from "@/components/ui/text";
+import { LedgerRow } from "@/components/ui/ledger-row";
+import { dotted } from "@/components/ui/row";
+import { Amount, Text } from "@/components/ui/text";
 import { useLocalizer } from "@/hooks/use-localizer";
 
 import { OrderBadge } from "./order-badge";
@@ -18,24 +19,28 @@ type OrderRowProps = {
 export function OrderRow({ order, omitted, testID = "row" }: OrderRowProps): ReactNode {
   const { t, format } = useLocalizer();
   const { status, expectedDay } = order;
+  const parties = dotted(
+    omitted !== "supplier" && order.supplierName,
+    omitted !== "job" && order.jobTitle,
+  );
   return (
-    <Row
-      details={[
-        dotted(omitted !== "supplier" && order.supplierName, omitted !== "job" && order.jobTitle),
+    <LedgerRow
+      detail={
         status === "ordered" && expectedDay !== null
           ? t("orders.expectedOn", { date: format.day(expectedDay) })
-          : format.day(order.date),
-      ]}
-      end={
-        <>
-          {order.cost > 0 ? <Amount value={order.cost} /> : null}
-          <OrderBadge order={order} />
-        </>
+          : format.day(order.date)
       }
+      detailEnd={order.cost > 0 ? <Amount value={order.cost} /> : null}
       onPress={() => router.navigate(`/more/orders/${order.id}`)}
       testID={testID}
       title={order.number}
-      variant="record"
-    />
+      titleEnd={<OrderBadge order={order} />}
+    >
+      {parties === "" ? null : (
+        <Text tone="neutral" variant="small">
+          {parties}
+        </Text>
+      )}
+    </LedgerRow>
   );
 }

@@ -30,7 +30,7 @@ export function StockItemFields({
       <Split end={end}>
         <Text variant="strong">{name}</Text>
       </Split>
-      <Shares least={112}>
+      <Shares least={140}>
         <NumberField
           field={quantityField}
           kind="quantity"

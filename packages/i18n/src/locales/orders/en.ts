@@ -86,10 +86,11 @@ export const english = {
     undoMessage:
       "Its expenses and their receipts are deleted, its materials leave your stock, and the order waits for them again.",
     undone: "Delivery undone",
+    partPricedHint: "Some of this glass has no expected cost. Type the whole price.",
   },
   page: {
     title: "Purchase order",
-    sizes: "Sizes",
+
     sizesHint: "Sizes are width × height.",
   },
   stock: {

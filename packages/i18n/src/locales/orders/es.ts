@@ -90,10 +90,11 @@ export const spanish = (): Catalogue<"es">["orders"] => ({
     undoMessage:
       "Se eliminan sus gastos y recibos, sus materiales salen del stock y el pedido vuelve a esperarlos.",
     undone: "Entrega deshecha",
+    partPricedHint: "Parte de este vidrio no tiene coste previsto. Escribe el precio total.",
   },
   page: {
     title: "Pedido",
-    sizes: "Medidas",
+
     sizesHint: "Las medidas son ancho × alto.",
   },
   stock: {

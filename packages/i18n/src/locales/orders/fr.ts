@@ -90,10 +90,11 @@ export const french = (): Catalogue<"fr">["orders"] => ({
     undoMessage:
       "Ses dépenses et leurs justificatifs sont supprimés, ses fournitures sortent du stock, et la commande les attend à nouveau.",
     undone: "Livraison annulée",
+    partPricedHint: "Une partie de ce vitrage n’a pas de coût prévu. Saisissez le prix total.",
   },
   page: {
     title: "Bon de commande",
-    sizes: "Cotes",
+
     sizesHint: "Cotes en largeur × hauteur.",
   },
   stock: {

@@ -86,10 +86,11 @@ export const indonesian = (): Catalogue<"id">["orders"] => ({
     undoMessage:
       "Pengeluaran dan notanya dihapus, materialnya keluar dari stok, dan pesanan menunggu lagi.",
     undone: "Pengiriman dibatalkan",
+    partPricedHint: "Sebagian kaca belum punya perkiraan biaya. Isi harga totalnya.",
   },
   page: {
     title: "Pesanan pembelian",
-    sizes: "Ukuran",
+
     sizesHint: "Ukuran adalah lebar × tinggi.",
   },
   stock: {

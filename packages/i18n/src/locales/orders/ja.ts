@@ -84,10 +84,11 @@ export const japanese = (): Catalogue<"ja">["orders"] => ({
     undoTitle: "{{date}}の納品を取り消しますか？",
     undoMessage: "経費と領収書は削除され、資材は在庫から引かれ、発注は納品待ちに戻ります。",
     undone: "納品を取り消しました",
+    partPricedHint: "仕入予定額のないガラスがあります。合計金額を入力してください。",
   },
   page: {
     title: "発注書",
-    sizes: "寸法",
+
     sizesHint: "寸法は幅 × 高さです。",
   },
   stock: {

@@ -83,10 +83,11 @@ export const korean = (): Catalogue<"ko">["orders"] => ({
     undoTitle: "{{date}} 입고를 취소할까요?",
     undoMessage: "지출과 영수증이 삭제되고 자재가 재고에서 빠지며, 발주는 다시 입고 대기가 됩니다.",
     undone: "입고를 취소했습니다",
+    partPricedHint: "예상 매입액이 없는 유리가 있습니다. 전체 금액을 입력하세요.",
   },
   page: {
     title: "발주서",
-    sizes: "치수",
+
     sizesHint: "치수는 가로 × 세로입니다.",
   },
   stock: {

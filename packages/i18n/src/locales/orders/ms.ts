@@ -86,10 +86,11 @@ export const malay = (): Catalogue<"ms">["orders"] => ({
     undoMessage:
       "Perbelanjaan dan resitnya dipadam, bahannya dikeluarkan daripada stok, dan pesanan menunggu semula.",
     undone: "Penghantaran dibatalkan",
+    partPricedHint: "Sebahagian kaca tiada jangkaan kos. Taip harga penuhnya.",
   },
   page: {
     title: "Pesanan belian",
-    sizes: "Saiz",
+
     sizesHint: "Saiz ialah lebar × tinggi.",
   },
   stock: {

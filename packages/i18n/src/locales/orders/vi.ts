@@ -87,10 +87,11 @@ export const vietnamese = (): Catalogue<"vi">["orders"] => ({
     undoTitle: "Hoàn tác đợt giao ngày {{date}}?",
     undoMessage: "Khoản chi và biên lai bị xóa, vật tư bị trừ khỏi kho, và đơn quay lại chờ giao.",
     undone: "Đã hoàn tác đợt giao",
+    partPricedHint: "Một số kính chưa có chi phí dự kiến. Hãy nhập tổng tiền.",
   },
   page: {
     title: "Đơn đặt hàng",
-    sizes: "Kích thước",
+
     sizesHint: "Kích thước là rộng × cao.",
   },
   stock: {

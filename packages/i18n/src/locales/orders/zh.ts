@@ -82,10 +82,11 @@ export const chinese = (): Catalogue<"zh">["orders"] => ({
     undoTitle: "撤销 {{date}} 的到货？",
     undoMessage: "相关支出及其票据会被删除，材料从库存扣回，采购单恢复为等待到货。",
     undone: "到货已撤销",
+    partPricedHint: "部分玻璃没有预计成本，请填写总价。",
   },
   page: {
     title: "采购单",
-    sizes: "尺寸",
+
     sizesHint: "尺寸为宽 × 高。",
   },
   stock: {

@@ -14,8 +14,8 @@ import { useRouteId } from "@/hooks/use-route-id";
 import { OrderEditor } from "./order-editor";
 
 export function NewOrderScreen(): ReactNode {
-  const { jobId, reorderFrom, supplierId } = useLocalSearchParams<NewOrderSource>();
-  const queryResult = useQuery(newOrderData, { jobId, reorderFrom, supplierId });
+  const { jobId, materialId, supplierId } = useLocalSearchParams<NewOrderSource>();
+  const queryResult = useQuery(newOrderData, { jobId, materialId, supplierId });
   return <Loaded queryResult={queryResult}>{(data) => <OrderEditor data={data} />}</Loaded>;
 }
 

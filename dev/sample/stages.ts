@@ -66,7 +66,7 @@ const RECENT: ReadonlyArray<Stage> = [
   },
   { age: 8, status: "pending", quote: "accepted", deposit: "paid", surveyedProduct: "sealedUnit" },
   { age: 6, status: "pending", quote: "accepted", deposit: "sent", lead: 14 },
-  { age: 4, status: "pending", quote: "sent" },
+  { age: 4, status: "pending", quote: "sent", surveyedProduct: "sealedUnit" },
   { age: 2, status: "pending", quote: "draft", surveyedProduct: "casement" },
   { age: 1, status: "pending", lead: 3 },
 ];

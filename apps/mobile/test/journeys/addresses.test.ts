@@ -1,5 +1,10 @@
+import { createStockItem } from "@panetally/contracts/orders/items";
+import { saveOrder } from "@panetally/services/orders/orders";
+import { saveSupplier } from "@panetally/services/suppliers/suppliers";
 import { expect } from "vitest";
 
+import { aSupplier } from "../../../../packages/persistence/test/lib/builders";
+import { createOrderInput } from "../../../../packages/services/test/lib/orders";
 import { addProduct } from "../../../../packages/services/test/lib/surveys";
 import { journey } from "../lib/journey";
 import { getRoute, ROUTES } from "../lib/routes";
@@ -12,8 +17,12 @@ async function seedEveryRoute(seed: Seed) {
   await seed.addQuote(job, { unitPrice: 100_00 });
   await seed.addPaidInvoice(client, 100_00);
   const invoice = await seed.addInvoice(client, { unitPrice: 100_00 });
-  const material = await seed.addMaterial();
+  const material = await seed.addMaterial({ quantity: 1000 });
   const product = await addProduct(seed.run);
+  const supplier = await seed.run(saveSupplier({ ...aSupplier(), id: null }));
+  const order = await seed.run(
+    saveOrder(createOrderInput({ stock: [createStockItem(material, 1000)] })),
+  );
   const expense = await seed.addExpense();
   return {
     "/dashboard": "figure-revenueThisMonth",
@@ -45,6 +54,13 @@ async function seedEveryRoute(seed: Seed) {
     "/more/products/new": "field-unitPrice",
     "/more/products/import": "action-import",
     [`/more/products/${product.id}`]: "field-unitPrice",
+    "/more/orders": "filter-status",
+    "/more/orders/new": "field-supplierId",
+    [`/more/orders/${order.id}`]: "order-number",
+    [`/more/orders/${order.id}/edit`]: "field-supplierId",
+    "/more/suppliers": "row",
+    [`/more/suppliers/${supplier.id}`]: "action-edit",
+    "/inventory/reorder": "figure-toBuy",
     "/more/expenses": "filter-month",
     "/more/expenses/new": "field-amount",
     "/more/expenses/categories": "row",

@@ -1,6 +1,5 @@
 import type { App } from "./app";
-
-export type TypedOpening = readonly [label: string, width: string, height: string, pieces: string];
+import type { TypedOpening } from "./surveys";
 
 /** With the label focused. Uses only the keyboard, whose Next key ends each cell. */
 export async function typeOpenings(app: App, openings: ReadonlyArray<TypedOpening>) {

@@ -13,9 +13,13 @@ export function TextEntry({ style, ...props }: TextEntryProps): ReactNode {
   const id = useId();
   return (
     <TextInput
+      // react-native-web does not know `submitBehavior`.
+      blurOnSubmit={props.submitBehavior === "submit" ? false : undefined}
       id={props.autoFocus ? `autofocus${id}` : undefined}
       style={[style, BARE, props.multiline && GROWING]}
       {...props}
+      // It selects in a later task, which would catch the first typed characters of an empty field.
+      selectTextOnFocus={props.selectTextOnFocus && props.value !== ""}
     />
   );
 }

@@ -6,6 +6,7 @@ import { chooseBackup, confirmRestore, sampleZip } from "../backup";
 import { getRoute, ROUTES } from "../routes";
 import { fillAll } from "../steps";
 import { largeBooks, TODAY } from "./large-books";
+import { inspectOrders } from "./order-screens";
 import { inspectProductScreens } from "./product-screens";
 import { inspectSurvey } from "./survey-screens";
 import { createTour, type Tour } from "./tour";
@@ -251,6 +252,11 @@ async function inspectImport({ app, see, visit }: Tour) {
 
 const inspectPriceList = (tour: Tour, books: Books) => inspectProductScreens(tour, books.glass.id);
 
+function inspectGlassOrder(tour: Tour, { business: { lists } }: Books) {
+  const jobId = lists.opening.findLast(({ style }) => style === "pane")!.jobId;
+  return inspectOrders(tour, jobId);
+}
+
 type SweepOptions = {
   readonly language: Language;
   /** The subdirectory of `.cache/screenshots/sweep` that `SWEEP_SCREENSHOTS=1` fills. */
@@ -283,6 +289,7 @@ export async function sweep(app: App, { language, screenshotDirectory, findFault
     inspectImport,
     inspectSurvey,
     inspectPriceList,
+    inspectGlassOrder,
   ])
     await part(tour, books);
   expect(faults).toEqual([]);

@@ -121,6 +121,16 @@ export class App {
     this.tapElement(await this.id(testId, text));
   }
 
+  /** For a record's option, whose test id has the record's id. */
+  async tapOption(text: Text) {
+    this.tapElement(
+      await this.view(
+        `option "${text}"`,
+        (view) => view.props.role === "radio" && holds(view, text),
+      ),
+    );
+  }
+
   async tapText(text: Text) {
     this.tapElement(await this.sees(text));
   }
@@ -151,12 +161,16 @@ export class App {
     }
   }
 
+  /** Replaces the text of the input that `view` belongs to. */
+  replaceText(view: ReactTestInstance, text: string) {
+    const input: NativeTextInput = view.parent!.instance;
+    input.selectAll();
+    this.library!.act(() => input.insertText(text));
+  }
+
   async fill(fields: Record<string, string>) {
-    for (const [name, value] of Object.entries(fields)) {
-      const input = await this.findInput(`field-${name}`);
-      input.selectAll();
-      this.library!.act(() => input.insertText(value));
-    }
+    for (const [name, value] of Object.entries(fields))
+      this.replaceText(await this.id(`field-${name}`), value);
   }
 
   async openTab(title: string) {

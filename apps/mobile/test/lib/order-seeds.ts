@@ -1,11 +1,11 @@
 import type { Opening } from "@panetally/contracts/openings/records";
 import { SIDE_SCALE } from "@panetally/contracts/stock/records";
+import { anOpening, aProduct, aSupplier } from "@panetally/persistence/test/builders";
 import { transact } from "@panetally/services/action";
 import { setQuoteStatus } from "@panetally/services/billing/quotes";
 import { saveSupplier } from "@panetally/services/suppliers/suppliers";
 import * as Effect from "effect/Effect";
 
-import { anOpening, aProduct, aSupplier } from "../../../../packages/persistence/test/lib/builders";
 import type { Seed } from "./seed";
 
 export const saveOpenings = (openings: ReadonlyArray<Opening>) =>

@@ -135,4 +135,13 @@ export const spanishOfTheAmericas = (): Overlay<"es"> => ({
       },
     },
   },
+  orders: {
+    costPer: "Costo por {{unit}}",
+    expectedCost: "Costo previsto",
+    delivery: {
+      estimateHint: "Déjalo vacío para usar el costo previsto.",
+      partPricedHint: "Parte de este vidrio no tiene costo previsto. Escribe el precio total.",
+    },
+    page: { title: "Orden de compra" },
+  },
 });

@@ -4,15 +4,15 @@ import { createGlassItems, createStockItem } from "@panetally/contracts/orders/i
 import { getOutstandingPieces, getOutstandingQuantity } from "@panetally/contracts/orders/progress";
 import type { Order } from "@panetally/contracts/orders/records";
 import { SIDE_SCALE } from "@panetally/contracts/stock/records";
-import * as Effect from "effect/Effect";
-
 import {
   aClient,
   aJob,
   anOpening,
   aProduct,
   aSupplier,
-} from "../../../persistence/test/lib/builders";
+} from "@panetally/persistence/test/builders";
+import * as Effect from "effect/Effect";
+
 import { transact } from "../../src/action";
 import { readJobNeeds } from "../../src/openings/read-needs";
 import { placeOrder } from "../../src/orders/order-status";

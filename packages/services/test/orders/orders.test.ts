@@ -2,9 +2,9 @@ import { isOrderOutdated } from "@panetally/contracts/orders/outdated";
 import { listGlassSizes } from "@panetally/contracts/orders/progress";
 import type { RecipePart } from "@panetally/contracts/products/records";
 import { SIDE_SCALE } from "@panetally/contracts/stock/records";
+import { aMaterial } from "@panetally/persistence/test/builders";
 import { expect, test } from "vitest";
 
-import { aMaterial } from "../../../persistence/test/lib/builders";
 import { transact } from "../../src/action";
 import { deleteJob } from "../../src/jobs/delete-job";
 import {

@@ -10,9 +10,9 @@ import { orderProposal } from "@panetally/persistence/queries/order-proposal";
 import { orderList } from "@panetally/persistence/queries/orders";
 import { reorderList } from "@panetally/persistence/queries/stock";
 import { materialOutlook } from "@panetally/persistence/queries/stock-outlook";
+import { aQuote } from "@panetally/persistence/test/builders";
 import { describe, expect, test } from "vitest";
 
-import { aQuote } from "../../../persistence/test/lib/builders";
 import { deleteOrder } from "../../src/orders/orders";
 import { undoDelivery } from "../../src/orders/undo-delivery";
 import { adjustStock } from "../../src/stock/adjust-stock";

@@ -94,14 +94,14 @@ export function JobOpenings({ job, quote }: JobOpeningsProps): ReactNode {
   const { t } = useLocalizer();
   const queryResult = useQuery(jobSurvey, { jobId: job.id });
   const hasOpenings = (queryResult.data?.openings.length ?? 0) > 0;
+  const isJobOpen = OPEN_STATUSES.includes(job.status);
+  if (!isJobOpen && !hasOpenings && !queryResult.failed) return null;
   return (
     <Section title={t("survey.openings")}>
       <Loaded queryResult={queryResult}>
         {(survey) => <SurveyRows job={job} quote={quote} survey={survey} />}
       </Loaded>
-      {hasOpenings && OPEN_STATUSES.includes(job.status) ? (
-        <OrderGlassButton jobId={job.id} />
-      ) : null}
+      {hasOpenings && isJobOpen ? <OrderGlassButton jobId={job.id} /> : null}
     </Section>
   );
 }

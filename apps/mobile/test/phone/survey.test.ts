@@ -1,5 +1,5 @@
 import { SEALED_UNITS, SLIDING_WINDOWS, type TypedOpening } from "../lib/surveys";
-import type { App } from "./lib/app";
+import { eventually, type App } from "./lib/app";
 import { phoneTest } from "./lib/phone-test";
 import { addClientAndJob, noLayerIsOpen, saveSheet } from "./lib/steps";
 
@@ -93,6 +93,7 @@ phoneTest(
     await app.tap("action-sharePdf");
     await app.fill({ name: "Sample Glass" });
     await app.tap("save");
+    await eventually(() => expect(files.shared).toHaveLength(1));
     await app.tap("save", "Mark as ordered");
     await app.tap("action-receive");
     await app.tap("action-receivePart");

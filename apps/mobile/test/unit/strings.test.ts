@@ -34,6 +34,15 @@ test("no text is written directly in a screen", () => {
   ).toEqual([]);
 });
 
+// A browser draws it, but on a phone a string outside `Text` throws.
+test("no screen has a bare space as a child", () => {
+  expect(
+    sources
+      .filter(({ fileName, text }) => fileName.endsWith(".tsx") && text.includes('{" "}'))
+      .map(({ fileName }) => fileName),
+  ).toEqual([]);
+});
+
 test("text written directly is noticed, and names are not", () => {
   const screen = `
     toast("Saved", "danger");

@@ -144,4 +144,18 @@ export const spanishOfTheAmericas = (): Overlay<"es"> => ({
     },
     page: { title: "Orden de compra" },
   },
+  survey: {
+    add: "Agregar un hueco",
+    quote: "Cotizar estos huecos",
+    updateQuote: "Actualizar la cotización",
+    line: {
+      addToPriceList: "Agregar a la lista de precios",
+      added: "Agregado a la lista de precios",
+    },
+    needs: {
+      cost: "Costo de materiales",
+      incompleteCost: "Hay artículos sin costo",
+      profit: "Ganancia prevista",
+    },
+  },
 });

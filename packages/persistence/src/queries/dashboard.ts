@@ -7,6 +7,7 @@ import { expenses } from "@panetally/db/tables/expenses";
 import { jobs } from "@panetally/db/tables/jobs";
 import { orders, suppliers } from "@panetally/db/tables/orders";
 import { payments } from "@panetally/db/tables/payments";
+import { products } from "@panetally/db/tables/products";
 import { materials } from "@panetally/db/tables/stock";
 import { and, eq, lt, sql } from "drizzle-orm";
 
@@ -33,10 +34,12 @@ export type DashboardFigures = {
   readonly hasData: boolean;
 };
 
-// Every other record that a user makes hangs on a client, a material or a supplier.
+// Every other record that a user makes hangs on a client, a material, a supplier or a product.
 const HAS_DATA = sql
   .join(
-    [clients, materials, expenses, suppliers].map((table) => sql`exists (select 1 from ${table})`),
+    [clients, materials, expenses, suppliers, products].map(
+      (table) => sql`exists (select 1 from ${table})`,
+    ),
     sql` or `,
   )
   .mapWith(Boolean);
@@ -52,6 +55,7 @@ export const dashboardFigures: Query<{ readonly today: Day }, DashboardFigures> 
     "material",
     "expense",
     "supplier",
+    "product",
     "order",
   ],
   run: (db, { today }) => {

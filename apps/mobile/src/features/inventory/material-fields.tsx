@@ -29,10 +29,11 @@ export const parseMaterialFields = (
 export function useNewMaterialForm(
   name: string,
   onSaved: (material: Material) => void,
+  unit = "piece",
 ): Form<TypedMaterial, Material> {
   const listDuplicateQuestions = useDuplicateQuestions();
   return useForm({
-    initial: { name, unit: "piece", quantity: "", unitCost: "", lowStockThreshold: "" },
+    initial: { name, unit, quantity: "", unitCost: "", lowStockThreshold: "" },
     schema: NewMaterial,
     toInput: parseMaterialFields,
     listQuestions: (material) => listDuplicateQuestions(material.name),

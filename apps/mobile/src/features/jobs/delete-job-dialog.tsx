@@ -1,5 +1,6 @@
 import type { Job } from "@panetally/contracts/jobs/records";
 import { jobSurvey } from "@panetally/persistence/queries/openings";
+import { jobOrders } from "@panetally/persistence/queries/orders";
 import { jobUsages } from "@panetally/persistence/queries/usages";
 import { deleteJob } from "@panetally/services/jobs/delete-job";
 import { useState, type ReactNode } from "react";
@@ -27,10 +28,16 @@ export function DeleteJobDialog({
   const leaveDeleted = useLeaveDeleted();
   const { data: usages = [], current } = useQuery(jobUsages, { jobId: job.id });
   const openingCount = useQuery(jobSurvey, { jobId: job.id }).data?.openings.length ?? 0;
+  const hasOrders = (useQuery(jobOrders, { jobId: job.id }).data?.length ?? 0) > 0;
   // The materials of a completed job have been fitted.
   const [returnMaterials, setReturnMaterials] = useState(job.status !== "completed");
   if (!current) return null;
 
+  const messages = [
+    t("jobs.deleteMessage"),
+    openingCount > 0 && t("survey.deletedWithJob", { count: openingCount }),
+    hasOrders && t("orders.keptWithoutJob"),
+  ];
   const leave = (): void => {
     onClose();
     leaveDeleted(matchJobRoutes(job.id), "/jobs");
@@ -38,10 +45,7 @@ export function DeleteJobDialog({
   return (
     <Dialog
       action={t("common.delete")}
-      message={[
-        t("jobs.deleteMessage"),
-        ...(openingCount > 0 ? [t("survey.deletedWithJob", { count: openingCount })] : []),
-      ].join("\n")}
+      message={messages.filter(Boolean).join("\n")}
       onClose={onClose}
       onConfirm={() =>
         write.run(deleteJob({ id: job.id, returnMaterials }), {

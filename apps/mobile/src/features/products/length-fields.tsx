@@ -88,7 +88,6 @@ export function LengthFields({ field, label, measure, sampleSize }: LengthFields
           />
         </View>
         <View style={allowanceStyle}>
-          {" "}
           <NumberField
             field={field.at("allowance")}
             kind={{ side: measure }}

@@ -1,24 +1,21 @@
 import type { MaterialId } from "@panetally/contracts/ids";
-import { NewMaterial } from "@panetally/contracts/stock/inputs";
 import type { Material } from "@panetally/contracts/stock/records";
 import { materialChoices } from "@panetally/persistence/queries/stock";
-import { bringBackMaterial, createMaterial } from "@panetally/services/stock/materials";
+import { bringBackMaterial } from "@panetally/services/stock/materials";
 import { useState, type ReactNode } from "react";
 
 import { FormSheet } from "@/components/form/form-sheet";
 import type { Field } from "@/components/form/form-state";
 import { PickerField } from "@/components/form/picker-field";
 import { useValue } from "@/components/form/use-field";
-import { useForm } from "@/components/form/use-form";
 import { Rows } from "@/components/ui/card";
 import { confirm } from "@/components/ui/dialog";
 import { Column } from "@/components/ui/layout";
 import { RecordOptions, RecordSheet, type PickerOptionsProps } from "@/components/ui/record-sheet";
 import { Row } from "@/components/ui/row";
 import { Figure } from "@/components/ui/text";
-import { MaterialFields, parseMaterialFields } from "@/features/inventory/material-fields";
+import { MaterialFields, useNewMaterialForm } from "@/features/inventory/material-fields";
 import { StockBadge } from "@/features/inventory/stock-badge";
-import { useDuplicateQuestions } from "@/features/inventory/use-duplicate-questions";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { usePagedQuery } from "@/hooks/use-paged-query";
 import { useQuery } from "@/hooks/use-query";
@@ -48,20 +45,12 @@ function InStock({ material }: { readonly material: Material }): ReactNode {
 
 function NewMaterialSheet({
   name,
-  newUnit = "piece",
+  newUnit,
   onPick,
   onClose,
 }: PickSheetProps & { readonly name: string }): ReactNode {
   const { t } = useLocalizer();
-  const listDuplicateQuestions = useDuplicateQuestions();
-  const form = useForm({
-    initial: { name, unit: newUnit, quantity: "", unitCost: "", lowStockThreshold: "" },
-    schema: NewMaterial,
-    toInput: parseMaterialFields,
-    listQuestions: (material) => listDuplicateQuestions(material.name),
-    save: createMaterial,
-    onSaved: (material) => onPick(material),
-  });
+  const form = useNewMaterialForm(name, onPick, newUnit);
   return (
     <FormSheet form={form} onClose={onClose} title={t("inventory.newMaterial")}>
       <MaterialFields form={form} />

@@ -118,4 +118,5 @@ export const english = {
     deleted: "Supplier deleted",
     greeting: "Hello,",
   },
+  keptWithoutJob: "Its orders are kept.",
 };

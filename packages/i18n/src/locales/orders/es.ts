@@ -123,4 +123,5 @@ export const spanish = (): Catalogue<"es">["orders"] => ({
     deleted: "Proveedor eliminado",
     greeting: "Hola:",
   },
+  keptWithoutJob: "Sus pedidos se conservan.",
 });

@@ -123,4 +123,5 @@ export const french = (): Catalogue<"fr">["orders"] => ({
     deleted: "Fournisseur supprimé",
     greeting: "Bonjour,",
   },
+  keptWithoutJob: "Ses commandes sont conservées.",
 });

@@ -118,4 +118,5 @@ export const hindi = (): Catalogue<"hi">["orders"] => ({
     deleted: "सप्लायर डिलीट हुआ",
     greeting: "नमस्ते,",
   },
+  keptWithoutJob: "इसके ऑर्डर बने रहेंगे।",
 });

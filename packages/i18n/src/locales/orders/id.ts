@@ -119,4 +119,5 @@ export const indonesian = (): Catalogue<"id">["orders"] => ({
     deleted: "Pemasok dihapus",
     greeting: "Halo,",
   },
+  keptWithoutJob: "Pesanannya tetap ada.",
 });

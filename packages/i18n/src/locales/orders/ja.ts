@@ -116,4 +116,5 @@ export const japanese = (): Catalogue<"ja">["orders"] => ({
     deleted: "仕入先を削除しました",
     greeting: "お世話になっております。",
   },
+  keptWithoutJob: "発注は残ります。",
 });

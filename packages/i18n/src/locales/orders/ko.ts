@@ -115,4 +115,5 @@ export const korean = (): Catalogue<"ko">["orders"] => ({
     deleted: "거래처를 삭제했습니다",
     greeting: "안녕하세요.",
   },
+  keptWithoutJob: "발주는 남습니다.",
 });

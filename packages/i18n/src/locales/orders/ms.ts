@@ -118,4 +118,5 @@ export const malay = (): Catalogue<"ms">["orders"] => ({
     deleted: "Pembekal dipadam",
     greeting: "Salam sejahtera,",
   },
+  keptWithoutJob: "Pesanannya dikekalkan.",
 });

@@ -120,4 +120,5 @@ export const vietnamese = (): Catalogue<"vi">["orders"] => ({
     deleted: "Đã xóa nhà cung cấp",
     greeting: "Xin chào,",
   },
+  keptWithoutJob: "Các đơn đặt hàng vẫn được giữ lại.",
 });

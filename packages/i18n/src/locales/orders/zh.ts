@@ -114,4 +114,5 @@ export const chinese = (): Catalogue<"zh">["orders"] => ({
     deleted: "供应商已删除",
     greeting: "您好，",
   },
+  keptWithoutJob: "其订单会保留。",
 });

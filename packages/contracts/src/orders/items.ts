@@ -3,7 +3,7 @@ import type { JobNeeds } from "../openings/needs";
 import type { Piece } from "../openings/pieces";
 import { getOpeningVersion } from "../openings/versions";
 import type { Material } from "../stock/records";
-import { getSideCount } from "../stock/sizes";
+import { getMeasuredUnit, getSideCount } from "../stock/sizes";
 import { sumOutstandingStock, type OrderItems } from "./progress";
 import type { GlassItem, GlassSize, Order, StockItem } from "./records";
 
@@ -28,7 +28,7 @@ function describeGlass(
     return { name, materialId: id, unit, unitCost: unitCost || null };
   }
   if (product === null)
-    return { name: null, materialId: null, unit: measure === "in" ? "ft2" : "m2", unitCost: null };
+    return { name: null, materialId: null, unit: getMeasuredUnit(measure, 2), unitCost: null };
   const unit = getSideCount(product.unit) === null ? "piece" : product.unit;
   return { name: product.name, materialId: null, unit, unitCost: product.unitCost };
 }

@@ -25,7 +25,7 @@ onEachRepository("photos", (open) => {
 
     const takenAt = books.environment.clock().toISOString();
     expect(await books.list("jobPhoto")).toEqual([
-      { id: photo.id, jobId, fileName: `${photo.id}.jpg`, caption: null, takenAt },
+      { id: photo.id, jobId, openingId: null, fileName: `${photo.id}.jpg`, caption: null, takenAt },
     ]);
     expect([...books.files.contents]).toEqual([[`restored/${photo.id}.jpg`, jpeg]]);
   });

@@ -82,6 +82,7 @@ export function addSurvey(chance: Chance, work: Work, products: SampleProducts):
     style,
     productId: product.id,
     note: label === "Landing" ? "Needs the long ladder" : null,
+    isLeftOut: false,
   }));
   const { fitting } = products;
   const lines = [

@@ -102,6 +102,11 @@ export class MaterialInRecipeError extends Data.TaggedError("MaterialInRecipeErr
   readonly productName: string;
 }> {}
 
+/** An open job has the product on an opening, and would lose its price and recipe. */
+export class ProductInUseError extends Data.TaggedError("ProductInUseError")<{
+  readonly jobTitle: string;
+}> {}
+
 export class OpeningLimitError extends Data.TaggedError("OpeningLimitError")<{
   readonly limit: number;
 }> {}
@@ -170,6 +175,7 @@ export type Failure =
   | NotEnoughStock
   | MaterialInUse
   | MaterialInRecipeError
+  | ProductInUseError
   | OpeningLimitError
   | InvalidCutError
   | ShortageError

@@ -57,6 +57,8 @@ export function describeFailure(failure: Failure, localizer: Localizer): string 
       return t("errors.materialInUse");
     case "MaterialInRecipeError":
       return t("survey.errors.materialInRecipe", { product: failure.productName });
+    case "ProductInUseError":
+      return t("products.inUse", { job: failure.jobTitle });
     case "OpeningLimitError":
       return t("survey.errors.openingLimit", { limit: format.count(failure.limit) });
     case "InvalidCutError":

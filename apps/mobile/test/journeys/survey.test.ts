@@ -205,6 +205,31 @@ journey(
 );
 
 journey(
+  "the order follows a product and a size that were changed on the quote",
+  METRIC_DEVICE,
+  async ({ app }) => {
+    const { jobId, mirror } = await seedRecords(app, async ({ run, addJob, addClient }) => {
+      const { id } = await addJob(await addClient());
+      const { id: productId } = await addProduct(run, { unitCost: 40_00 });
+      for (const label of ["Kitchen", "Hall"]) await addOpening(run, id, { label, productId });
+      return { jobId: id, mirror: await addProduct(run, { name: "Mirror", unitCost: 70_00 }) };
+    });
+    await app.open(`/jobs/${jobId}/quote/edit`);
+    await app.tap("action-more");
+    await app.pick("action-pickProduct", mirror.id);
+    await app.tap("action-sizes");
+    await app.tap("action-removeSize");
+    await fillAll(app, { width: "1000" });
+    await saveSheet(app);
+    await app.expectText("figure-expectedProfit", "$27.00");
+    await saveQuote(app);
+    await app.doesNotSee("Out of date");
+    await app.tap("action-orderGlass");
+    await app.expectText("figure-total", "$63.00");
+  },
+);
+
+journey(
   "an opening's note and photo stay with it, and its sheet is shared",
   METRIC_DEVICE,
   async ({ app }) => {

@@ -36,6 +36,8 @@ export const QuoteInput = Schema.Struct({
   jobId: JobId,
   ...DocumentInput.fields,
   validUntil: Day,
+  /** The openings that the editor had on its lines and no longer has. */
+  removedOpeningIds: Schema.optionalKey(Schema.Array(Schema.String)),
 }).check(discountInRange, validAfterIssue);
 export type QuoteInput = typeof QuoteInput.Type;
 

@@ -1,9 +1,14 @@
+import * as Arrays from "effect/Array";
+import * as Equal from "effect/Equal";
+
 import type { MaterialId } from "../ids";
 import type { Quantity } from "../numbers";
 import { calculateCutLength, countCuts } from "../products/recipes";
 import type { Product, RecipePart } from "../products/records";
+import type { OpeningVersion } from "../stock/records";
 import type { MeasuredRow } from "../stock/sizes";
 import type { Opening } from "./records";
+import { getOpeningVersion, isSamePiece } from "./versions";
 
 /** Identical pieces for one opening, in its measure. */
 export type Piece = MeasuredRow & {
@@ -41,11 +46,12 @@ function listOpeningPieces(opening: Opening, product: Product | null): ReadonlyA
 
 const isValidPiece = ({ sides }: Piece): boolean => sides.every((side) => side > 0);
 
-/** Applies each opening's recipe. `products` has at least those of `openings`. */
+/** Applies the recipe of each opening that is not left out. `products` has at least those of `allOpenings`. */
 export function listSurveyParts(
-  openings: ReadonlyArray<Opening>,
+  allOpenings: ReadonlyArray<Opening>,
   products: ReadonlyArray<Product>,
 ): SurveyParts {
+  const openings = allOpenings.filter(({ isLeftOut }) => !isLeftOut);
   const productsById = new Map(products.map((product) => [product.id, product]));
   const findProduct = ({ productId }: Opening) =>
     (productId && productsById.get(productId)) ?? null;
@@ -63,29 +69,39 @@ export function listSurveyParts(
 
 /** Pieces that an order has made to size. `materialId` is null for a whole opening. */
 export type OrderedPiece = MeasuredRow & {
-  readonly openingId: string;
+  readonly opening: OpeningVersion;
   readonly materialId: string | null;
 };
 
-const getPieceKey = ({ openingId, materialId, measure, sides }: Omit<OrderedPiece, "pieces">) =>
-  `${openingId} ${materialId} ${measure} ${sides.join()}`;
+/** A recipe's pane depends only on its own size and material, and a whole opening also on its style and product. */
+function canServeAs(ordered: OrderedPiece, { opening, part, measure, sides }: Piece): boolean {
+  if (part === null)
+    return ordered.materialId === null && isSamePiece(ordered.opening, getOpeningVersion(opening));
+  return (
+    ordered.materialId === part.materialId &&
+    ordered.measure === measure &&
+    Equal.equals(ordered.sides, sides)
+  );
+}
 
 /** A piece that was ordered in another size does not fit, so the one in `pieces` is still needed. */
 export function subtractOrderedPieces(
   pieces: ReadonlyArray<Piece>,
   orderedPieces: ReadonlyArray<OrderedPiece>,
 ): ReadonlyArray<Piece> {
-  const orderedCounts = new Map<string, number>();
-  for (const ordered of orderedPieces) {
-    const key = getPieceKey(ordered);
-    orderedCounts.set(key, (orderedCounts.get(key) ?? 0) + ordered.pieces);
-  }
+  const unassignedByOpening = Arrays.groupBy(
+    orderedPieces.map((ordered) => ({ ordered, count: ordered.pieces })),
+    ({ ordered }) => ordered.opening.id,
+  );
   return pieces.flatMap((piece) => {
-    const { opening, part, measure, sides } = piece;
-    const materialId = part?.materialId ?? null;
-    const key = getPieceKey({ openingId: opening.id, materialId, measure, sides });
-    const orderedCount = orderedCounts.get(key) ?? 0;
-    orderedCounts.set(key, Math.max(0, orderedCount - piece.pieces));
-    return orderedCount >= piece.pieces ? [] : [{ ...piece, pieces: piece.pieces - orderedCount }];
+    let missingCount = piece.pieces;
+    for (const unassigned of unassignedByOpening[piece.opening.id] ?? []) {
+      const count = canServeAs(unassigned.ordered, piece)
+        ? Math.min(missingCount, unassigned.count)
+        : 0;
+      unassigned.count -= count;
+      missingCount -= count;
+    }
+    return missingCount === 0 ? [] : [{ ...piece, pieces: missingCount }];
   });
 }

@@ -42,6 +42,8 @@ const hasOpeningRows = (sizes: Sizes | null): sizes is Sizes =>
 export const hasQuotedOpenings = (lines: ReadonlyArray<SizedLine>): boolean =>
   lines.some(({ sizes }) => hasOpeningRows(sizes));
 
+const listRowIds = (rows: Sizes["rows"]) => rows.flatMap(({ opening }) => opening?.id ?? []);
+
 const belongsOnLine = (opening: Opening, sizes: Sizes): boolean =>
   opening.productId === (sizes.productId ?? null) && opening.measure === sizes.measure;
 
@@ -56,7 +58,11 @@ function refreshRows(sizes: Sizes, openingsById: ReadonlyMap<string, Opening>): 
   const rows = sizes.rows.flatMap((row) => {
     if (row.opening === undefined) return [row];
     const opening = findOpening(row);
-    return opening && belongsOnLine(opening, remeasured) ? [toSizeRow(opening)] : [];
+    if (opening === undefined || !belongsOnLine(opening, remeasured)) return [];
+    const copy = toSizeRow(opening);
+    // A row of a current opening may differ from it on purpose, as on a second line for its fitting.
+    const isCurrent = Equal.equals(row.opening, copy.opening) && sizes.measure === opening.measure;
+    return [isCurrent ? { ...copy, sides: row.sides, pieces: row.pieces } : copy];
   });
   return { ...remeasured, rows };
 }
@@ -74,29 +80,37 @@ function createGroup(openings: Arrays.NonEmptyReadonlyArray<Opening>, survey: Su
   return { product, sizes };
 }
 
-/** An opening stays on the lines that have it. A new one joins the first line of its product. */
+/** An opening stays on the lines that have it. A new one joins the fullest lines of its product: a duplicate too. */
 export function planSurveyChanges(lines: ReadonlyArray<SizedLine>, survey: Survey): SurveyChanges {
   const openingsById = new Map(survey.openings.map((opening) => [opening.id, opening]));
   const refreshed = lines.map(({ sizes }) =>
     hasOpeningRows(sizes) ? refreshRows(sizes, openingsById) : null,
   );
-  const quotedIds = new Set(
-    refreshed.flatMap((sizes) => sizes?.rows.map(({ opening }) => opening?.id) ?? []),
-  );
-  const unquoted = survey.openings.filter(({ id }) => !quotedIds.has(id));
-  const findLineSizes = (opening: Opening) =>
-    refreshed.find((sizes) => sizes !== null && belongsOnLine(opening, sizes));
+  const quotedIds = new Set(refreshed.flatMap((sizes) => listRowIds(sizes?.rows ?? [])));
+  const unquoted = survey.openings.filter(({ id, isLeftOut }) => !isLeftOut && !quotedIds.has(id));
+  function listTargets(opening: Opening): ReadonlyArray<Sizes> {
+    const candidates = refreshed
+      .filter((sizes) => sizes !== null)
+      .filter((sizes) => belongsOnLine(opening, sizes));
+    const [fullest] = [...candidates].sort((left, right) => right.rows.length - left.rows.length);
+    return candidates.filter(({ rows }) =>
+      Equal.equals(listRowIds(rows), listRowIds(fullest?.rows ?? [])),
+    );
+  }
+  const additions = unquoted.map((opening) => ({ opening, targets: listTargets(opening) }));
 
   const lineSizes = lines.map(({ sizes: storedSizes }, index) => {
     const sizes = refreshed[index] ?? null;
     if (sizes === null) return storedSizes;
-    const addedRows = unquoted.filter((opening) => findLineSizes(opening) === sizes).map(toSizeRow);
+    const addedRows = additions
+      .filter(({ targets }) => targets.includes(sizes))
+      .map(({ opening }) => toSizeRow(opening));
     const updated = { ...sizes, rows: [...sizes.rows, ...addedRows] };
     if (updated.rows.length === 0) return null;
     return Equal.equals(updated, storedSizes) ? storedSizes : updated;
   });
   const groups = Arrays.groupBy(
-    unquoted.filter((opening) => findLineSizes(opening) === undefined),
+    additions.filter(({ targets }) => targets.length === 0).map(({ opening }) => opening),
     ({ productId, measure }): string => `${productId} ${measure}`,
   );
   return { lineSizes, newGroups: Object.values(groups).map((group) => createGroup(group, survey)) };

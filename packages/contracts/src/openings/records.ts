@@ -19,5 +19,7 @@ export const Opening = Schema.Struct({
   style: Schema.Literals(OPENING_STYLES),
   productId: Schema.NullOr(ProductId),
   note: Note,
+  /** The user has taken it off the quote, or it is only on options that are not chosen. Nothing is made for it. */
+  isLeftOut: Schema.Boolean,
 });
 export type Opening = typeof Opening.Type;

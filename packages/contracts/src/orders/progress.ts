@@ -79,7 +79,7 @@ export const listOrderedPieces = (
   orders.flatMap(({ status, glass }) =>
     glass.flatMap(({ materialId, sizes }) =>
       sizes.map(({ opening, measure, sides, pieces, receivedPieces }) => ({
-        openingId: opening.id,
+        opening,
         materialId,
         measure,
         sides,

@@ -76,6 +76,7 @@ export function calculateSampleCost(
     style: "pane",
     productId: product.id,
     note: null,
+    isLeftOut: false,
   };
   const { cost, isCostIncomplete, invalidPieces } = calculateNeeds({
     openings: [opening],

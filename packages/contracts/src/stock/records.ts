@@ -45,16 +45,23 @@ export const Side = withKind(Schema.Number, { kind: "quantity", scale: SIDE_SCAL
   rule("atMost", (side) => side <= MAX_SIDE * SIDE_SCALE, { limit: MAX_SIDE }),
 );
 
+const Pieces = wholeNumber(1, 100_000);
 const Checksum = wholeNumber(0, 2 ** 32 - 1);
 
-/** An opening as it was when its size was copied. `id` is no reference, since the opening may be deleted. */
-export const OpeningVersion = Schema.Struct({ id: Text, checksum: Checksum });
+/** An opening as it was when its size was copied. The ids are no references, since either record may be deleted. */
+export const OpeningVersion = Schema.Struct({
+  id: Text,
+  /** Of its measure, sides and style. */
+  checksum: Checksum,
+  pieces: Pieces,
+  productId: Schema.NullOr(Text),
+});
 export type OpeningVersion = typeof OpeningVersion.Type;
 
 /** Width and height for an area, or one length. */
 export const SizeRow = Schema.Struct({
   sides: Schema.Array(Side).check(rule("invalid", ({ length }) => length === 1 || length === 2)),
-  pieces: wholeNumber(1, 100_000),
+  pieces: Pieces,
   label: Schema.optionalKey(requiredText(MAX_LABEL_LENGTH)),
   /** A row with a style is drawn. */
   style: Schema.optionalKey(Schema.Literals(OPENING_STYLES)),

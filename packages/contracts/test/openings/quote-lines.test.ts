@@ -84,6 +84,14 @@ test("a duplicated line, such as an option, follows the openings too", () => {
   ]);
 });
 
+test("a new opening joins a duplicated line too", () => {
+  const lines = quoteSurvey(createSurvey(kitchen));
+  expect(listLabels([...lines, ...lines], createSurvey(kitchen, hall))).toEqual([
+    ["Kitchen", "Hall"],
+    ["Kitchen", "Hall"],
+  ]);
+});
+
 test("a line follows its survey to another measure", () => {
   const changes = planSurveyChanges(
     quoteSurvey(createSurvey(hall)),

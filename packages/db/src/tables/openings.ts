@@ -4,7 +4,7 @@ import type { Measure } from "@panetally/contracts/stock/records";
 import { sql } from "drizzle-orm";
 import { check, index, integer, snakeCase, text } from "drizzle-orm/sqlite-core";
 
-import { identity } from "../columns";
+import { createFlagColumn, identity } from "../columns";
 import { jobs } from "./jobs";
 import { products } from "./products";
 
@@ -26,6 +26,7 @@ export const openings = snakeCase.table(
       .$type<ProductId>()
       .references(() => products.id),
     note: text(),
+    isLeftOut: createFlagColumn(),
   },
   (opening) => [
     index("openings_by_job").on(opening.jobId),

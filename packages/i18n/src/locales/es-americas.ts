@@ -157,5 +157,6 @@ export const spanishOfTheAmericas = (): Overlay<"es"> => ({
       incompleteCost: "Hay artículos sin costo",
       profit: "Ganancia prevista",
     },
+    leftOut: "Fuera de la cotización",
   },
 });

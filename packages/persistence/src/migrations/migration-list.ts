@@ -74,7 +74,7 @@ const DATA_STEPS: Readonly<Record<number, Migration>> = {
   // `refillSearchColumns` and `refreshAllJobSummaries` apply today's rules. When one needs a later column, move it to that version.
   5: [ADD_MISSING_FITTINGS, refillSearchColumns],
   6: [upgradeRevisionContents],
-  8: [refreshAllJobSummaries],
+  7: [refreshAllJobSummaries],
 };
 
 export const MIGRATIONS: ReadonlyArray<Migration> = SQL_MIGRATIONS.map((sql, index) => [

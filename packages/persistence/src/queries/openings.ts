@@ -1,13 +1,14 @@
 import type { JobId } from "@panetally/contracts/ids";
-import type { Survey } from "@panetally/contracts/openings/quote-lines";
+import { hasQuotedOpenings, type Survey } from "@panetally/contracts/openings/quote-lines";
 import type { Measure } from "@panetally/contracts/stock/records";
-import { quotes } from "@panetally/db/tables/billing";
+import { quoteLines, quotes } from "@panetally/db/tables/billing";
 import { jobs } from "@panetally/db/tables/jobs";
 import { openings } from "@panetally/db/tables/openings";
 import { products } from "@panetally/db/tables/products";
 import { eq, inArray } from "drizzle-orm";
 
 import type { Query } from "../query";
+import { linesOf } from "../sqlite/lines";
 import { getRecordColumns } from "../sqlite/tables";
 import { quoteDetail, type QuoteDetail } from "./documents";
 import { hasId } from "./fragments";
@@ -37,7 +38,8 @@ export const jobSurvey: Query<{ readonly jobId: string }, Survey> = {
 
 export type SurveyDetail = Survey & {
   readonly jobId: JobId;
-  readonly hasQuote: boolean;
+  /** Whether the job's quote was written from openings. */
+  readonly isQuoted: boolean;
   readonly lastMeasure: Measure;
 };
 
@@ -54,7 +56,8 @@ export const surveyDetail: Query<{ readonly jobId: string }, SurveyDetail | null
     return {
       ...(await jobSurvey.run(db, { jobId })),
       jobId: job.id,
-      hasQuote: job.quoteId !== null,
+      isQuoted:
+        job.quoteId !== null && hasQuotedOpenings(await linesOf(db, quoteLines, job.quoteId)),
       lastMeasure: await lastMeasure.run(db, null),
     };
   },

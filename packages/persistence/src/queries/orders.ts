@@ -1,6 +1,7 @@
 import type { Day } from "@panetally/contracts/days";
 import type { Job } from "@panetally/contracts/jobs/records";
 import type { Money } from "@panetally/contracts/numbers";
+import { isOrderOutdated } from "@panetally/contracts/orders/outdated";
 import type { OrderProgress } from "@panetally/contracts/orders/progress";
 import type { Order } from "@panetally/contracts/orders/records";
 import { jobs } from "@panetally/db/tables/jobs";
@@ -8,7 +9,9 @@ import { orders, suppliers } from "@panetally/db/tables/orders";
 import { and, desc, eq, or } from "drizzle-orm";
 
 import type { PagedQuery, Query, Sql } from "../query";
+import { getRecordColumns } from "../sqlite/tables";
 import { contains, everyWord, filterBy, hasId } from "./fragments";
+import { jobSurvey } from "./openings";
 import { matchOrderFilter, type OrderFilter } from "./order-conditions";
 
 export type OrderRow = Pick<Order, "id" | "number" | "status" | "date" | "expectedDay"> & {
@@ -61,8 +64,21 @@ export const orderList: PagedQuery<OrderListArgs, OrderRow> = {
       .offset(offset),
 };
 
+export type JobOrderRow = OrderRow & { readonly isOutdated: boolean };
+
 /** Oldest first. */
-export const jobOrders: Query<{ readonly jobId: string }, ReadonlyArray<OrderRow>> = {
-  reads: ["order", "supplier"],
-  run: (db, { jobId }) => selectOrderRows(db).where(hasId(orders.jobId, jobId)).orderBy(orders.seq),
+export const jobOrders: Query<{ readonly jobId: string }, ReadonlyArray<JobOrderRow>> = {
+  reads: ["order", "supplier", ...jobSurvey.reads],
+  run: async (db, { jobId }) => {
+    const isOnJob = hasId(orders.jobId, jobId);
+    const rows = await selectOrderRows(db).where(isOnJob).orderBy(orders.seq);
+    if (rows.length === 0) return [];
+
+    const { openings, products } = await jobSurvey.run(db, { jobId });
+    const records = await db.select(getRecordColumns("order")).from(orders).where(isOnJob);
+    const outdatedIds = records
+      .filter((order) => isOrderOutdated(order, openings, products))
+      .map(({ id }) => id);
+    return rows.map((row) => ({ ...row, isOutdated: outdatedIds.includes(row.id) }));
+  },
 };

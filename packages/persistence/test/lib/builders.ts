@@ -171,6 +171,7 @@ export const anOpening = builder<"opening", "jobId">(() => ({
   style: "pane",
   productId: null,
   note: null,
+  isLeftOut: false,
 }));
 
 export const anAdjustment = builder<"stockAdjustment", "materialId" | "delta">(() => ({

@@ -20,6 +20,7 @@ import * as Struct from "effect/Struct";
 
 import { getRecordOrFail, service, type Action, type Service } from "../action";
 import { newId, today } from "../environment";
+import { syncOpenings } from "../openings/sync-quote";
 import { listQuotePhotos, releasePhotoFiles, resolveChosenPhotos } from "../photos/document-photos";
 import { freezeQuoteDetails } from "./freeze-details";
 import { findQuote } from "./invoice-context";
@@ -62,10 +63,12 @@ const FIRST_REVISION = { ...NOT_FROZEN, status: "draft", revision: 1, signature:
 /** A quote that is not a draft is frozen, unless it already is. */
 const storeQuote = Effect.fnUntraced(function* (
   transaction: Transaction,
-  changed: Quote,
+  edited: Quote,
   stored: Quote | null,
+  removedOpeningIds?: ReadonlyArray<string>,
 ) {
-  yield* requireLines(changed);
+  yield* requireLines(edited);
+  const changed = { ...edited, lines: yield* syncOpenings(transaction, edited, removedOpeningIds) };
   const needsCopy = changed.status !== "draft" && changed.letterheadId === null;
   const quote = needsCopy
     ? { ...changed, ...(yield* freezeQuoteDetails(transaction, changed.jobId)) }
@@ -92,7 +95,7 @@ export const saveQuote: Service<QuoteInput, Quote> = service(
     const isForOtherClient = isRevised && stored.issuedJob?.clientId !== clientId;
     const changed: Quote = {
       ...(stored ?? FIRST_REVISION),
-      ...Struct.omit(edited, ["takesCurrentDetails"]),
+      ...Struct.omit(edited, ["takesCurrentDetails", "removedOpeningIds"]),
       ...(isRevised && {
         ...(yield* archiveRevision(transaction, stored)),
         status: getRevisionStatus(stored, edited),
@@ -102,7 +105,7 @@ export const saveQuote: Service<QuoteInput, Quote> = service(
       number: stored?.number ?? (yield* takeNumber(transaction, "quote")),
       lines: yield* withLineIds(input.lines),
     };
-    const quote = yield* storeQuote(transaction, changed, stored);
+    const quote = yield* storeQuote(transaction, changed, stored, input.removedOpeningIds);
     yield* releasePhotoFiles(transaction, { jobId }, storedPhotos);
     return quote;
   },
@@ -175,6 +178,7 @@ export const deleteQuote: Service<QuoteRef> = service(QuoteRef, function* ({ id 
   const quote = yield* getRecordOrFail(transaction, "quote", id);
   const photos = yield* listQuotePhotos(transaction, quote.jobId);
   yield* removeQuote(transaction, id);
+  yield* syncOpenings(transaction, { jobId: quote.jobId, lines: [] });
   yield* releasePhotoFiles(transaction, { jobId: quote.jobId }, photos);
   yield* propagateQuoteChange(transaction, quote.jobId, quote, null);
 });

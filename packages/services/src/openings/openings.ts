@@ -7,8 +7,9 @@ import {
 } from "@panetally/contracts/openings/inputs";
 import { applyProduct } from "@panetally/contracts/openings/product-choice";
 import { MAX_OPENINGS, type Opening } from "@panetally/contracts/openings/records";
+import * as Effect from "effect/Effect";
 
-import { failValidation, getRecordOrFail, service, type Service } from "../action";
+import { decode, failValidation, getRecordOrFail, service, type Service } from "../action";
 
 /** Adds the opening, or replaces the one with its id. */
 export const saveOpening: Service<Opening> = service(
@@ -41,15 +42,15 @@ export const deleteOpening: Service<OpeningRef> = service(
   },
 );
 
-/** Keeps the numbers: it mends a survey that was typed under the wrong measure. */
+/** Keeps the numbers: it mends a survey that was typed under the wrong measure. It fails if a size is impossible in `measure`. */
 export const setSurveyMeasure: Service<SurveyMeasureInput> = service(
   SurveyMeasureInput,
   function* ({ jobId, measure }, transaction) {
     const openings = yield* transaction.list("opening", { jobId });
-    yield* transaction.save(
-      "opening",
-      openings.map((opening) => ({ ...opening, measure })),
+    const remeasured = yield* Effect.forEach(openings, (opening) =>
+      decode(OpeningInput, { ...opening, measure }),
     );
+    yield* transaction.save("opening", remeasured);
   },
 );
 

@@ -1,5 +1,6 @@
-import { InvalidInput } from "@panetally/contracts/errors";
+import { InvalidInput, ProductInUseError } from "@panetally/contracts/errors";
 import type { ProductId } from "@panetally/contracts/ids";
+import { OPEN_STATUSES } from "@panetally/contracts/jobs/status";
 import { clearUnusedFields } from "@panetally/contracts/products/defaults";
 import { ProductInput, ProductRef } from "@panetally/contracts/products/inputs";
 import { canCountCutsIn } from "@panetally/contracts/products/recipes";
@@ -37,11 +38,15 @@ export const saveProduct: Service<ProductInput, Product> = service(
   },
 );
 
-/** The product's openings are kept, with `productId` cleared. */
+/** The openings of closed jobs are kept, with `productId` cleared. */
 export const deleteProduct: Service<ProductRef> = service(
   ProductRef,
   function* ({ id }, transaction) {
     const openings = yield* transaction.list("opening", { productId: id });
+    for (const jobId of new Set(openings.map((opening) => opening.jobId))) {
+      const { status, title } = yield* getRecordOrFail(transaction, "job", jobId);
+      if (OPEN_STATUSES.includes(status)) yield* new ProductInUseError({ jobTitle: title });
+    }
     yield* transaction.save(
       "opening",
       openings.map((opening) => ({ ...opening, productId: null })),

@@ -82,6 +82,14 @@ onEachRepository("openings", (open) => {
     expect(await list("opening")).toMatchObject([{ measure: "cm", ...toSides(120, 210) }]);
   });
 
+  test("a change of measure that makes a size impossible is refused", async () => {
+    const { run, refusal, job } = await openJob();
+    await addOpening(run, job.id);
+    expect(await refusal(setSurveyMeasure({ jobId: job.id, measure: "in" }))).toMatchObject({
+      _tag: "InvalidInput",
+    });
+  });
+
   test("a product goes only to the openings that have none", async () => {
     const { run, list, job } = await openJob();
     const [first, second] = [await addProduct(run), await addProduct(run, { name: "Mirror" })];

@@ -89,11 +89,22 @@ onEachRepository("products", (open) => {
     });
   });
 
+  test("a product that an open job has cannot be deleted", async () => {
+    const { put, run, refusal } = await open();
+    const job = await put("job", aJob({ clientId: (await put("client", aClient())).id }));
+    const product = await run(saveNewProduct());
+    await put("opening", anOpening({ jobId: job.id, productId: product.id }));
+    expect(await refusal(deleteProduct(product))).toMatchObject({
+      _tag: "ProductInUseError",
+      jobTitle: job.title,
+    });
+  });
+
   test("deleting a product clears it on its openings only", async () => {
     const books = await open();
     const job = await books.put(
       "job",
-      aJob({ clientId: (await books.put("client", aClient())).id }),
+      aJob({ status: "cancelled", clientId: (await books.put("client", aClient())).id }),
     );
     const [deleted, kept] = [await books.run(saveNewProduct()), await books.run(saveNewProduct())];
     for (const { id } of [deleted, kept])

@@ -106,6 +106,9 @@ function OrderPage({ detail }: DetailProps): ReactNode {
   const { order, supplier, outdatedOpeningIds } = detail;
   const isDraft = order.status === "draft";
 
+  // A draft with old sizes must not reach the supplier.
+  const needsUpdate = isDraft && outdatedOpeningIds.size > 0;
+
   const shareRequest: ShareRequest = {
     loadPage: () => loadOrderPage(order.id, localizer),
     // A share sheet does not report whether anything was sent.
@@ -151,7 +154,7 @@ function OrderPage({ detail }: DetailProps): ReactNode {
             variant="filled"
           />
         ) : null}
-        {hasItems(order) ? (
+        {hasItems(order) && !needsUpdate ? (
           <Column>
             <Shares gap={8}>
               <Button
@@ -159,7 +162,7 @@ function OrderPage({ detail }: DetailProps): ReactNode {
                 onPress={() => pdf.share(shareRequest)}
                 pending={pdf.isPending}
                 testID="action-sharePdf"
-                variant={isDraft && outdatedOpeningIds.size === 0 ? "filled" : "outline"}
+                variant={isDraft ? "filled" : "outline"}
               />
               <Button
                 label={t("orders.sendText")}
@@ -175,7 +178,8 @@ function OrderPage({ detail }: DetailProps): ReactNode {
               />
             ) : null}
           </Column>
-        ) : (
+        ) : null}
+        {hasItems(order) ? null : (
           <Banner message={t("orders.errors.noItems", { number: order.number })} />
         )}
       </Column>

@@ -1,8 +1,10 @@
 import { hasItems } from "@panetally/contracts/orders/progress";
 import { orderProposal } from "@panetally/persistence/queries/order-proposal";
+import { jobOrders } from "@panetally/persistence/queries/orders";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
+import { Banner } from "@/components/ui/banner";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
@@ -13,6 +15,21 @@ type OrderGlassButtonProps = Pick<ButtonProps, "variant"> & { readonly jobId: st
 export function OrderGlassButton({ jobId, variant }: OrderGlassButtonProps): ReactNode {
   const { t } = useLocalizer();
   const proposal = useQuery(orderProposal, { jobId }).data;
+  const outdatedDraft = useQuery(jobOrders, { jobId }).data?.find(
+    ({ status, isOutdated }) => status === "draft" && isOutdated,
+  );
+  // A second order for the new sizes would have the glass made twice.
+  if (outdatedDraft !== undefined) {
+    return (
+      <Banner
+        detail={outdatedDraft.number}
+        message={t("orders.outdated.title")}
+        onPress={() => router.navigate(`/more/orders/${outdatedDraft.id}`)}
+        testID="open-outdatedOrder"
+        tone="warning"
+      />
+    );
+  }
   if (!proposal || !hasItems(proposal)) return null;
   return (
     <Button

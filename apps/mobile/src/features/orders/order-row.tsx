@@ -10,7 +10,7 @@ import { useLocalizer } from "@/hooks/use-localizer";
 import { OrderBadge } from "./order-badge";
 
 type OrderRowProps = {
-  readonly order: OrderRowData;
+  readonly order: OrderRowData & { readonly isOutdated?: boolean };
   /** What the screen around the row already names. */
   readonly omitted?: "job" | "supplier";
   readonly testID?: string;
@@ -36,6 +36,11 @@ export function OrderRow({ order, omitted, testID = "row" }: OrderRowProps): Rea
       title={order.number}
       titleEnd={<OrderBadge order={order} />}
     >
+      {order.isOutdated ? (
+        <Text testID="order-outdated" tone="warning" variant="label">
+          {t("orders.outdated.title")}
+        </Text>
+      ) : null}
       {parties === "" ? null : (
         <Text tone="neutral" variant="small">
           {parties}

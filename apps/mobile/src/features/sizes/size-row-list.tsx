@@ -22,6 +22,8 @@ type SizeRowListProps = {
   readonly measure: Measure;
 };
 
+const ROWS_PER_PAGE = 25;
+
 const SIDE_NAMES: Readonly<Record<1 | 2, SideNames>> = { 1: ["length"], 2: ["width", "height"] };
 
 export function SizeRowList({ rows, sideCount, measure }: SizeRowListProps): ReactNode {
@@ -30,9 +32,14 @@ export function SizeRowList({ rows, sideCount, measure }: SizeRowListProps): Rea
   const rowCount = usePicked(rows, ({ length }) => length);
   const [activeRow, setActiveRow] = useState(0);
   const rowHandles = useRef<Array<RowHandle | null>>([]);
-  const canAddRow = rowCount < MAX_SIZE_ROWS;
+  const [rowLimit, setRowLimit] = useState(ROWS_PER_PAGE);
+  const shownCount = Math.min(rowCount, rowLimit);
+  const canAddRow = rowCount === shownCount && rowCount < MAX_SIZE_ROWS;
 
-  const addRow = (): void => rows.set([...rows.get(), BLANK_ROW]);
+  const addRow = (): void => {
+    setRowLimit(Math.max(rowLimit, rowCount + 1));
+    rows.set([...rows.get(), BLANK_ROW]);
+  };
   const removeRow = (index: number): void =>
     rows.set(rowCount === 1 ? [BLANK_ROW] : rows.get().filter((_, other) => other !== index));
   const goToNextRow = (index: number): void => {
@@ -45,7 +52,7 @@ export function SizeRowList({ rows, sideCount, measure }: SizeRowListProps): Rea
       <View style={{ marginEnd: REMOVE_BUTTON_WIDTH }}>
         <ColumnHeadings names={[...SIDE_NAMES[sideCount], "pieces"]} />
       </View>
-      {Array.from({ length: rowCount }, (_, index) => (
+      {Array.from({ length: shownCount }, (_, index) => (
         <SizeRowFields
           isActive={index === Math.min(activeRow, rowCount - 1)}
           key={index}
@@ -61,6 +68,15 @@ export function SizeRowList({ rows, sideCount, measure }: SizeRowListProps): Rea
           sideNames={SIDE_NAMES[sideCount]}
         />
       ))}
+      {shownCount < rowCount ? (
+        <Button
+          icon="down"
+          label={t("common.showMore")}
+          onPress={() => setRowLimit(rowLimit + ROWS_PER_PAGE)}
+          testID="action-showMore"
+          variant="plain"
+        />
+      ) : null}
       {canAddRow ? (
         <Button
           icon="add"

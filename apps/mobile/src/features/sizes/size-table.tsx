@@ -18,11 +18,11 @@ import { textRoom } from "@/theme/fonts";
 type ColumnName = "label" | "width" | "height" | "length" | "pieces";
 
 const COLUMN_WIDTHS: Readonly<Record<ColumnName, { minimum: number; flexGrow: number }>> = {
-  label: { minimum: 76, flexGrow: 4 },
+  label: { minimum: 70, flexGrow: 4 },
   width: { minimum: 74, flexGrow: 1 },
   height: { minimum: 74, flexGrow: 1 },
   length: { minimum: 74, flexGrow: 1 },
-  pieces: { minimum: 46, flexGrow: 0.2 },
+  pieces: { minimum: 54, flexGrow: 0.2 },
 };
 
 /** Headings and inputs share it, so their columns line up and wrap together at a large text size. */

@@ -11,6 +11,7 @@ import { FormSheet } from "@/components/form/form-sheet";
 import type { Field } from "@/components/form/form-state";
 import { usePicked, useValue } from "@/components/form/use-field";
 import { useForm } from "@/components/form/use-form";
+import { Text } from "@/components/ui/text";
 import { SizeRowList } from "@/features/sizes/size-row-list";
 import { MeasureBar } from "@/features/sizes/size-table";
 import {
@@ -34,6 +35,7 @@ type SizesSheetProps = {
   /** With null, the sheet asks for one. */
   readonly unit: string | null;
   readonly charging?: Charging;
+  readonly hint?: string;
   readonly onEntered: (sizes: Sizes, unit: string) => void;
   readonly onClose: () => void;
 };
@@ -62,6 +64,7 @@ function SizesForm({
   sizes,
   unit: givenUnit,
   charging,
+  hint,
   defaultMeasure,
   onEntered,
   onClose,
@@ -117,6 +120,11 @@ function SizesForm({
       saveLabel={t("inventory.sizes.use")}
       title={t("inventory.sizes.title")}
     >
+      {hint === undefined ? null : (
+        <Text tone="neutral" variant="caption">
+          {hint}
+        </Text>
+      )}
       {givenUnit === null ? (
         <SegmentsField
           choices={PRICE_BASES.map((value) => ({ value, label: t(`survey.sizes.bases.${value}`) }))}

@@ -32,20 +32,15 @@ export function OpeningRow({
   onPress,
 }: OpeningRowProps): ReactNode {
   const localizer = useLocalizer();
-  const { format } = localizer;
+  const { t, format } = localizer;
   const { tint } = usePalette();
   const { id, label, width, height, pieces, measure, style, note } = opening;
   const isActive = usePicked(activeId, (value) => value === id);
-  const detail = dotted(productName, note);
+  const detail = dotted(opening.isLeftOut && t("survey.leftOut"), productName, note);
   const sides = [width, height].map((side) => format.side(side, measure)).join(" × ");
   return (
     <Press
-      aria-label={dotted(
-        label,
-        format.sizeRow({ sides: [width, height], pieces }, measure),
-        describeStyle(style, localizer),
-        detail,
-      )}
+      accessibilityHint={describeStyle(style, localizer)}
       onPress={() => onPress(opening)}
       style={[styles.row, isActive && { backgroundColor: tint.info }]}
       testID="opening"

@@ -7,6 +7,8 @@ import { StyleSheet } from "react-native";
 
 import type { Field } from "@/components/form/form-state";
 import { TextField } from "@/components/form/text-field";
+import { useValue } from "@/components/form/use-field";
+import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { confirm } from "@/components/ui/dialog";
 import { Column } from "@/components/ui/layout";
@@ -22,15 +24,23 @@ type OpeningSheetProps = {
   readonly opening: Opening;
   /** It is saved as it is typed, like the rest of the row. */
   readonly note: Field<string>;
+  readonly isLeftOut: Field<boolean>;
   readonly onDelete: () => void;
   readonly onClose: () => void;
 };
 
-export function OpeningSheet({ opening, note, onDelete, onClose }: OpeningSheetProps): ReactNode {
+export function OpeningSheet({
+  opening,
+  note,
+  isLeftOut,
+  onDelete,
+  onClose,
+}: OpeningSheetProps): ReactNode {
   const localizer = useLocalizer();
   const { t } = localizer;
   const { id, jobId, width, height, measure, style } = opening;
   const drawing = toDrawnOpening({ sides: [width, height], style }, measure, localizer);
+  const isExcluded = useValue(isLeftOut);
   const name = getOpeningName(opening, localizer);
   const confirmDeletion = (): void =>
     confirm(
@@ -50,6 +60,14 @@ export function OpeningSheet({ opening, note, onDelete, onClose }: OpeningSheetP
           {describeStyle(style, localizer)}
         </Text>
       </Column>
+      {isExcluded ? (
+        <Banner
+          detail={t("survey.include")}
+          message={t("survey.leftOut")}
+          onPress={() => isLeftOut.set(false)}
+          testID="action-includeOpening"
+        />
+      ) : null}
       <TextField content="lines" field={note} label={t("common.note")} />
       <JobPhotos jobId={jobId} openingId={id} />
       <Button

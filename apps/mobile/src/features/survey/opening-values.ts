@@ -28,6 +28,7 @@ export const createBlankValues = (
   style: previous?.style ?? DEFAULT_STYLE,
   productId: previous?.productId ?? null,
   note: "",
+  isLeftOut: false,
 });
 
 export const toOpeningValues = (opening: Opening, numbers: NumberFields): OpeningValues => ({

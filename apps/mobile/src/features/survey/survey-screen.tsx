@@ -36,7 +36,7 @@ import { GUTTER } from "@/theme/tokens";
 function SurveyPage({
   jobId,
   lastMeasure,
-  hasQuote,
+  isQuoted,
   products,
   openings: storedOpenings,
 }: SurveyDetail): ReactNode {
@@ -152,7 +152,7 @@ function SurveyPage({
         )}
         {keyboardHeight === 0 && (openings.length > 0 || !isRowBlank) ? (
           <Button
-            label={t(hasQuote ? "survey.updateQuote" : "survey.quote")}
+            label={t(isQuoted ? "survey.updateQuote" : "survey.quote")}
             onPress={quoteOpenings}
             testID="action-quoteOpenings"
             variant="filled"
@@ -161,6 +161,7 @@ function SurveyPage({
       </ScrollView>
       {shownOpening === null ? null : (
         <OpeningSheet
+          isLeftOut={form.at("isLeftOut")}
           note={form.at("note")}
           onClose={() => setShownOpening(null)}
           onDelete={() => {

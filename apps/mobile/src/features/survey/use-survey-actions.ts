@@ -3,6 +3,7 @@ import type { Survey } from "@panetally/contracts/openings/quote-lines";
 import type { Opening } from "@panetally/contracts/openings/records";
 import type { Product } from "@panetally/contracts/products/records";
 import type { Measure } from "@panetally/contracts/stock/records";
+import { describeFailure } from "@panetally/i18n/failure-text";
 import { fillSurveyProduct, setSurveyMeasure } from "@panetally/services/openings/openings";
 import { rememberMeasure } from "@panetally/services/stock/remember-measure";
 import * as Effect from "effect/Effect";
@@ -12,6 +13,7 @@ import { createBlankValues, toOpeningValues } from "@/features/survey/opening-va
 import type { OpeningEntry } from "@/features/survey/use-opening-entry";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useWrite } from "@/hooks/use-write";
+import { toast } from "@/lib/toast-queue";
 
 type SurveyActions = {
   /** Finishes the current row first. `onStarted` gets that row, or null if it was blank. */
@@ -30,7 +32,8 @@ export function useSurveyActions(
   { openings }: Survey,
   { form, queue, startRow, finishRow }: OpeningEntry,
 ): SurveyActions {
-  const { t, format, numbers } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t, format, numbers } = localizer;
   const write = useWrite();
 
   /** After an earlier row was edited, the new row still follows the last one. */
@@ -64,6 +67,13 @@ export function useSurveyActions(
       runAfterQueue(() =>
         write.run(Effect.andThen(setSurveyMeasure({ jobId, measure }), rememberMeasure(measure)), {
           onDone: () => form.at("measure").set(measure),
+          onFailure: (failure) =>
+            toast(
+              failure._tag === "InvalidInput"
+                ? t("survey.impossibleMeasure")
+                : describeFailure(failure, localizer),
+              "danger",
+            ),
         }),
       ),
     );

@@ -118,4 +118,6 @@ export const english = {
     handle: "Handle",
   },
   perUnit: "per {{unit}}",
+  inUse:
+    "“{{job}}” has openings with this product. Finish that job, or give them another product first.",
 };

@@ -124,4 +124,6 @@ export const spanish = (): Catalogue<"es">["products"] => ({
     handle: "Manija",
   },
   perUnit: "por {{unit}}",
+  inUse:
+    "«{{job}}» tiene huecos con este producto. Termina ese trabajo o cámbiales antes el producto.",
 });

@@ -126,4 +126,6 @@ export const french = (): Catalogue<"fr">["products"] => ({
     handle: "Poignée",
   },
   perUnit: "par {{unit}}",
+  inUse:
+    "Des ouvertures de « {{job}} » ont ce produit. Terminez ce chantier, ou changez d’abord leur produit.",
 });

@@ -116,4 +116,5 @@ export const hindi = (): Catalogue<"hi">["products"] => ({
     handle: "हैंडल",
   },
   perUnit: "प्रति {{unit}}",
+  inUse: "“{{job}}” की ओपनिंग में यह उत्पाद है। पहले वह काम पूरा करें, या उनमें दूसरा उत्पाद चुनें।",
 });

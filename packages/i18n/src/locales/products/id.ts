@@ -117,4 +117,6 @@ export const indonesian = (): Catalogue<"id">["products"] => ({
     handle: "Gagang",
   },
   perUnit: "per {{unit}}",
+  inUse:
+    "Bukaan di “{{job}}” memakai produk ini. Selesaikan pekerjaan itu, atau ganti produknya dulu.",
 });

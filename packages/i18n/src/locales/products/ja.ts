@@ -116,4 +116,6 @@ export const japanese = (): Catalogue<"ja">["products"] => ({
     handle: "ハンドル",
   },
   perUnit: "{{unit}}あたり",
+  inUse:
+    "「{{job}}」の開口部でこの商品を使っています。案件を完了するか、先に別の商品に変えてください。",
 });

@@ -116,4 +116,5 @@ export const korean = (): Catalogue<"ko">["products"] => ({
     handle: "손잡이",
   },
   perUnit: "{{unit}}당",
+  inUse: "“{{job}}”의 개구부에 이 품목이 쓰입니다. 작업을 완료하거나 먼저 다른 품목으로 바꾸세요.",
 });

@@ -117,4 +117,6 @@ export const malay = (): Catalogue<"ms">["products"] => ({
     handle: "Pemegang",
   },
   perUnit: "per {{unit}}",
+  inUse:
+    "Bukaan dalam “{{job}}” menggunakan produk ini. Selesaikan kerja itu, atau tukar produknya dahulu.",
 });

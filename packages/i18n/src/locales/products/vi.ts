@@ -120,4 +120,6 @@ export const vietnamese = (): Catalogue<"vi">["products"] => ({
     handle: "Tay nắm",
   },
   perUnit: "mỗi {{unit}}",
+  inUse:
+    "“{{job}}” có ô cửa dùng sản phẩm này. Hãy hoàn thành công trình đó hoặc đổi sản phẩm trước.",
 });

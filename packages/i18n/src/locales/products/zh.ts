@@ -112,4 +112,5 @@ export const chinese = (): Catalogue<"zh">["products"] => ({
     handle: "执手",
   },
   perUnit: "每{{unit}}",
+  inUse: "“{{job}}”的洞口用到了此产品。请先完成该工程，或给它们换一个产品。",
 });

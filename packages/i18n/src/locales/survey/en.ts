@@ -58,6 +58,7 @@ export const english = {
       piece: "Piece",
     },
     useCalculated: "Use {{quantity}} from the sizes",
+    changesSurvey: "Once saved, a change here changes the survey too.",
   },
   line: {
     fromPriceList: "Choose from the price list",
@@ -96,4 +97,8 @@ export const english = {
   },
   deletedWithJob_one: "Its opening is deleted too.",
   deletedWithJob_other: "Its {{count}} openings are deleted too.",
+  leftOut: "Left out of the quote",
+  include: "Nothing is ordered or cut for it. Tap to include it again.",
+  appended: "The openings are added below your earlier lines. Remove any line that they replace.",
+  impossibleMeasure: "Some sizes are impossible in that measure, so nothing was changed.",
 };

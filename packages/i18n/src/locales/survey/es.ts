@@ -62,6 +62,7 @@ export const spanish = (): Catalogue<"es">["survey"] => ({
       piece: "Pieza",
     },
     useCalculated: "Usar {{quantity}} de las medidas",
+    changesSurvey: "Al guardar, lo que cambies aquí cambia también en la medición.",
   },
   line: {
     fromPriceList: "Elegir de la lista de precios",
@@ -101,4 +102,8 @@ export const spanish = (): Catalogue<"es">["survey"] => ({
   deletedWithJob_one: "También se eliminará su hueco.",
   deletedWithJob_many: "También se eliminarán sus {{count}} huecos.",
   deletedWithJob_other: "También se eliminarán sus {{count}} huecos.",
+  leftOut: "Fuera del presupuesto",
+  include: "No se pide ni se corta nada para él. Toca para incluirlo de nuevo.",
+  appended: "Los huecos van debajo de tus líneas anteriores. Quita las que sustituyan.",
+  impossibleMeasure: "Algunas medidas son imposibles en esa unidad, así que no se cambió nada.",
 });

@@ -65,6 +65,7 @@ export const french = (): Catalogue<"fr">["survey"] => ({
       piece: "Pièce",
     },
     useCalculated: "Reprendre {{quantity}} des cotes",
+    changesSurvey: "Une fois enregistrée, toute modification s’applique aussi au relevé.",
   },
   line: {
     fromPriceList: "Choisir dans les tarifs",
@@ -105,4 +106,8 @@ export const french = (): Catalogue<"fr">["survey"] => ({
   deletedWithJob_one: "Son ouverture sera aussi supprimée.",
   deletedWithJob_many: "Ses {{count}} ouvertures seront aussi supprimées.",
   deletedWithJob_other: "Ses {{count}} ouvertures seront aussi supprimées.",
+  leftOut: "Hors devis",
+  include: "Rien n’est commandé ni coupé pour elle. Touchez pour la réintégrer.",
+  appended: "Les ouvertures sont ajoutées sous vos lignes. Retirez celles qu’elles remplacent.",
+  impossibleMeasure: "Certaines cotes sont impossibles dans cette unité : rien n’a changé.",
 });

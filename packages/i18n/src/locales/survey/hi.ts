@@ -60,6 +60,7 @@ export const hindi = (): Catalogue<"hi">["survey"] => ({
       piece: "पीस",
     },
     useCalculated: "नाप के हिसाब से {{quantity}} लें",
+    changesSurvey: "सेव करने पर यहाँ का बदलाव नाप-जोख में भी हो जाएगा।",
   },
   line: {
     fromPriceList: "रेट लिस्ट से चुनें",
@@ -97,4 +98,8 @@ export const hindi = (): Catalogue<"hi">["survey"] => ({
   },
   deletedWithJob_one: "इसकी {{count}} ओपनिंग भी डिलीट हो जाएगी।",
   deletedWithJob_other: "इसकी {{count}} ओपनिंग भी डिलीट हो जाएँगी।",
+  leftOut: "कोटेशन में शामिल नहीं",
+  include: "इसके लिए कुछ ऑर्डर या कट नहीं होगा। फिर से शामिल करने के लिए टैप करें।",
+  appended: "ओपनिंग आपके पुराने आइटम के नीचे जोड़ी गई हैं। जिनकी जगह ये लेती हैं, उन्हें हटा दें।",
+  impossibleMeasure: "उस इकाई में कुछ नाप संभव नहीं हैं, इसलिए कुछ नहीं बदला।",
 });

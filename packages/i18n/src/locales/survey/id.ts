@@ -60,6 +60,7 @@ export const indonesian = (): Catalogue<"id">["survey"] => ({
       piece: "Pcs",
     },
     useCalculated: "Pakai {{quantity}} dari ukuran",
+    changesSurvey: "Setelah disimpan, perubahan di sini juga mengubah survei.",
   },
   line: {
     fromPriceList: "Pilih dari daftar harga",
@@ -97,4 +98,8 @@ export const indonesian = (): Catalogue<"id">["survey"] => ({
     },
   },
   deletedWithJob_other: "{{count}} bukaannya juga ikut terhapus.",
+  leftOut: "Tidak masuk penawaran",
+  include: "Tidak ada yang dipesan atau dipotong untuknya. Ketuk untuk memasukkannya lagi.",
+  appended: "Bukaan ditambahkan di bawah baris Anda. Hapus baris yang digantikannya.",
+  impossibleMeasure: "Sebagian ukuran mustahil dalam satuan itu, jadi tidak ada yang diubah.",
 });

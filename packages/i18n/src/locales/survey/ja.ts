@@ -59,6 +59,7 @@ export const japanese = (): Catalogue<"ja">["survey"] => ({
       piece: "個数",
     },
     useCalculated: "寸法どおり{{quantity}}にする",
+    changesSurvey: "保存すると、ここでの変更は採寸にも反映されます。",
   },
   line: {
     fromPriceList: "単価表から選ぶ",
@@ -96,4 +97,8 @@ export const japanese = (): Catalogue<"ja">["survey"] => ({
     },
   },
   deletedWithJob_other: "開口部{{count}}か所も削除されます。",
+  leftOut: "見積対象外",
+  include: "発注も切断もされません。タップすると対象に戻します。",
+  appended: "開口部は既存の明細の下に追加しました。置き換える明細は削除してください。",
+  impossibleMeasure: "その単位ではあり得ない寸法があるため、変更していません。",
 });

@@ -58,6 +58,7 @@ export const korean = (): Catalogue<"ko">["survey"] => ({
       piece: "개수",
     },
     useCalculated: "치수대로 {{quantity}} 적용",
+    changesSurvey: "저장하면 여기서 바꾼 내용이 실측에도 반영됩니다.",
   },
   line: {
     fromPriceList: "단가표에서 선택",
@@ -95,4 +96,8 @@ export const korean = (): Catalogue<"ko">["survey"] => ({
     },
   },
   deletedWithJob_other: "개구부 {{count}}개도 삭제됩니다.",
+  leftOut: "견적에서 제외됨",
+  include: "발주나 재단을 하지 않습니다. 누르면 다시 포함합니다.",
+  appended: "개구부를 기존 항목 아래에 추가했습니다. 대체되는 항목은 지우세요.",
+  impossibleMeasure: "그 단위로는 불가능한 치수가 있어 바꾸지 않았습니다.",
 });

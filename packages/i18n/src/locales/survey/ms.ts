@@ -61,6 +61,7 @@ export const malay = (): Catalogue<"ms">["survey"] => ({
       piece: "Unit",
     },
     useCalculated: "Guna {{quantity}} daripada ukuran",
+    changesSurvey: "Selepas disimpan, perubahan di sini turut mengubah ukuran tapak.",
   },
   line: {
     fromPriceList: "Pilih daripada senarai harga",
@@ -98,4 +99,8 @@ export const malay = (): Catalogue<"ms">["survey"] => ({
     },
   },
   deletedWithJob_other: "{{count}} bukaannya turut dipadam.",
+  leftOut: "Tidak termasuk dalam sebut harga",
+  include: "Tiada apa-apa dipesan atau dipotong untuknya. Ketik untuk memasukkannya semula.",
+  appended: "Bukaan ditambah di bawah baris anda. Buang baris yang digantikannya.",
+  impossibleMeasure: "Sebahagian ukuran mustahil dalam unit itu, jadi tiada apa-apa diubah.",
 });

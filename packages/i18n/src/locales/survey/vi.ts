@@ -61,6 +61,7 @@ export const vietnamese = (): Catalogue<"vi">["survey"] => ({
       piece: "Cái",
     },
     useCalculated: "Dùng {{quantity}} theo kích thước",
+    changesSurvey: "Sau khi lưu, thay đổi ở đây cũng áp dụng cho bảng đo.",
   },
   line: {
     fromPriceList: "Chọn từ bảng giá",
@@ -99,4 +100,8 @@ export const vietnamese = (): Catalogue<"vi">["survey"] => ({
   },
   deletedWithJob_one: "{{count}} ô cửa cũng sẽ bị xóa.",
   deletedWithJob_other: "{{count}} ô cửa cũng sẽ bị xóa.",
+  leftOut: "Không nằm trong báo giá",
+  include: "Sẽ không đặt hay cắt gì cho ô này. Chạm để đưa vào lại.",
+  appended: "Các ô cửa được thêm dưới các dòng cũ. Hãy bỏ dòng nào bị chúng thay thế.",
+  impossibleMeasure: "Có kích thước không thể đúng với đơn vị đó nên chưa đổi gì.",
 });

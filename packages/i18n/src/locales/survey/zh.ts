@@ -58,6 +58,7 @@ export const chinese = (): Catalogue<"zh">["survey"] => ({
       piece: "件",
     },
     useCalculated: "按尺寸用 {{quantity}}",
+    changesSurvey: "保存后，这里的改动也会更新测量单。",
   },
   line: {
     fromPriceList: "从价目表选择",
@@ -94,4 +95,8 @@ export const chinese = (): Catalogue<"zh">["survey"] => ({
     },
   },
   deletedWithJob_other: "其 {{count}} 个洞口也会被删除。",
+  leftOut: "未计入报价",
+  include: "不会为它订货或下料。点按可重新计入。",
+  appended: "洞口已添加在原有明细之后。被它们取代的明细请删除。",
+  impossibleMeasure: "有些尺寸在该单位下不可能成立，因此未作更改。",
 });

@@ -27,8 +27,8 @@ export type LineValues = Pick<
   /** While it is false, `lineTaxPercent` and `taxParts` are ignored. */
   readonly hasOwnTax: boolean;
   readonly lineTaxPercent: string;
-  /** From the line's product, for sizes that are entered later. */
-  readonly charging?: Charging;
+  /** From the line's product. It applies to the sizes only while the line has that `unit`. */
+  readonly productTerms?: { readonly unit: string | null; readonly charging?: Charging };
 };
 
 type PricingValues = Pick<Pricing, "discountType" | "taxParts" | "pricesIncludeTax"> & {
@@ -77,7 +77,7 @@ export function createLineValues(
     unit: line.unit ?? null,
     unitPrice: numbers.toField(line.unitPrice ?? null, "money"),
     sizes: line.sizes ?? null,
-    charging: line.sizes?.charging,
+    productTerms: { unit: line.unit ?? null, charging: line.sizes?.charging },
     option: line.option ?? null,
     hasOwnTax: ownTax !== null,
     lineTaxPercent: numbers.toField(ownTax?.taxPercent ?? null, "percent"),

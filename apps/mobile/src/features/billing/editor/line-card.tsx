@@ -85,9 +85,18 @@ export function LineCard({
     stopSuggesting();
   };
   const applyProduct = (product: Product): void => {
-    field.set(
-      setLineProduct(field.get(), product, getPriceTerms(form.get(), settings, numbers), numbers),
-    );
+    const values = form.get();
+    form
+      .at("lines")
+      .set(
+        setLineProduct(
+          values.lines,
+          index,
+          product,
+          getPriceTerms(values, settings, numbers),
+          numbers,
+        ),
+      );
     stopSuggesting();
   };
   const position = format.count(index + 1);
@@ -148,7 +157,7 @@ export function LineCard({
         label={t("document.description")}
         onChangeText={(text) => setIsSuggesting(text.trim() !== "" && field.get().unitPrice === "")}
       />
-      <LineQuantity field={field} />
+      <LineQuantity field={field} isQuote={allowsOptions} />
       <NumberField
         field={field.at("unitPrice")}
         hint={priceHint}

@@ -1,3 +1,4 @@
+import { hasQuotedOpenings } from "@panetally/contracts/openings/quote-lines";
 import { BUILT_IN_UNITS } from "@panetally/contracts/stock/records";
 import { calculateQuantity } from "@panetally/contracts/stock/sizes";
 import { useState, type ReactNode } from "react";
@@ -8,15 +9,21 @@ import { useTypedNumber } from "@/components/form/use-typed-number";
 import { Chip } from "@/components/ui/chip";
 import { Inline, Shares } from "@/components/ui/layout";
 import type { LineValues } from "@/features/billing/editor/document-values";
-import { setLineSizes, setLineUnit } from "@/features/billing/editor/product-lines";
+import {
+  getLineCharging,
+  setLineSizes,
+  setLineUnit,
+} from "@/features/billing/editor/product-lines";
 import { UnitField } from "@/features/inventory/unit-field";
 import { QuantityField } from "@/features/sizes/quantity-field";
 import { SizeRows } from "@/features/sizes/size-rows";
 import { SizesSheet } from "@/features/sizes/sizes-sheet";
 import { useLocalizer } from "@/hooks/use-localizer";
 
+type LineQuantityProps = { readonly field: Field<LineValues>; readonly isQuote: boolean };
+
 /** A line's quantity, unit and sizes. A typed quantity overrides the sizes, which stay on the line. */
-export function LineQuantity({ field }: { readonly field: Field<LineValues> }): ReactNode {
+export function LineQuantity({ field, isQuote }: LineQuantityProps): ReactNode {
   const { t, format, numbers } = useLocalizer();
   const sizes = useValue(field.at("sizes"));
   const unit = useValue(field.at("unit"));
@@ -57,7 +64,10 @@ export function LineQuantity({ field }: { readonly field: Field<LineValues> }): 
       ) : null}
       {isMeasuring ? (
         <SizesSheet
-          charging={field.get().charging}
+          charging={getLineCharging(field.get())}
+          hint={
+            isQuote && hasQuotedOpenings([{ sizes }]) ? t("survey.sizes.changesSurvey") : undefined
+          }
           onClose={() => setIsMeasuring(false)}
           onEntered={(entered, enteredUnit) => {
             setIsMeasuring(false);

@@ -1,3 +1,4 @@
+import { listQuotedOpeningIds } from "@panetally/contracts/openings/quote-choices";
 import {
   createSurveyLine,
   planSurveyChanges,
@@ -46,36 +47,40 @@ export function setLineSizes(
     : { ...line, sizes, quantity: numbers.toField(quantity, "quantity") };
 }
 
-function setLineCharging(
-  line: LineValues,
-  charging: Charging | undefined,
-  numbers: NumberFields,
-): LineValues {
-  const sizes = line.sizes && {
-    ...Struct.omit(line.sizes, ["charging"]),
-    ...(charging && { charging }),
-  };
-  return setLineSizes({ ...line, charging }, sizes, numbers);
+/** A minimum is in the unit of the price, so it does not apply under another unit. */
+export const getLineCharging = ({ unit, productTerms }: LineValues): Charging | undefined =>
+  productTerms?.unit === unit ? productTerms.charging : undefined;
+
+function applyCharging(line: LineValues, numbers: NumberFields): LineValues {
+  const charging = getLineCharging(line);
+  const sizes = line.sizes && { ...Struct.omit(line.sizes, ["charging"]), ...(charging && { charging }) };
+  return setLineSizes(line, sizes, numbers);
 }
 
-/** A minimum is in the unit of the price, so another unit ends the product's charging. */
-export const setLineUnit = (
-  line: LineValues,
-  unit: string | null,
-  numbers: NumberFields,
-): LineValues =>
-  unit === line.unit ? line : setLineCharging({ ...line, unit }, undefined, numbers);
+export const setLineUnit = (line: LineValues, unit: string | null, numbers: NumberFields): LineValues =>
+  unit === line.unit ? line : applyCharging({ ...line, unit }, numbers);
 
-/** The line keeps its sizes, and a quantity that was typed. */
+/**
+ * Returns `lines` with `product` on the one at `index`, which keeps its sizes or its typed quantity. If that is
+ * the first line with its openings, they take the product too once the quote is saved.
+ */
 export function setLineProduct(
-  line: LineValues,
+  lines: ReadonlyArray<LineValues>,
+  index: number,
   product: Product,
   terms: PriceTerms,
   numbers: NumberFields,
-): LineValues {
-  const values = createLineValues(createProductLine(product, terms), line.key, numbers);
-  const { quantity, sizes, option } = line;
-  return setLineCharging({ ...values, quantity, sizes, option }, getCharging(product), numbers);
+): ReadonlyArray<LineValues> {
+  const openingIds = new Set(listQuotedOpeningIds(lines.slice(index, index + 1)));
+  const sharesOpenings = (line: LineValues) => listQuotedOpeningIds([line]).some((id) => openingIds.has(id));
+  const isFirstLine = lines.findIndex(sharesOpenings) === index;
+  return lines.map((line, lineIndex) => {
+    const sizes = line.sizes && isFirstLine && sharesOpenings(line) ? { ...line.sizes, productId: product.id } : line.sizes;
+    if (lineIndex !== index) return { ...line, sizes };
+    const values = createLineValues(createProductLine(product, terms), line.key, numbers);
+    const productTerms = { unit: product.unit, charging: getCharging(product) };
+    return applyCharging({ ...values, quantity: line.quantity, option: line.option, sizes, productTerms }, numbers);
+  });
 }
 
 /** For the price list, whose prices include tax only if the settings say so. */
@@ -90,7 +95,7 @@ export function toProductFields(
     name: line.description.trim().replace(/\s+/g, " "),
     code: line.code?.trim() || null,
     taxParts,
-    ...line.charging,
+    ...getLineCharging(line),
     ...(line.unit !== null && { unit: line.unit }),
     ...(priced &&
       line.unitPrice !== "" && { unitPrice: toListPrice({ ...priced, taxParts }, terms) }),
@@ -104,7 +109,7 @@ type SurveyContext = {
   readonly defaultDescription: string;
 };
 
-/** Lines keep their descriptions and prices. One whose sizes change gets its quantity calculated again. */
+/** Lines keep their descriptions and prices. A typed quantity stays unless the sizes now come to another. */
 export function applySurvey(
   values: DocumentValues,
   survey: Survey,
@@ -114,7 +119,10 @@ export function applySurvey(
   const keptLines = values.lines.flatMap((line, index) => {
     const sizes = lineSizes[index] ?? null;
     if (sizes === line.sizes) return isUntouched(line) && newGroups.length > 0 ? [] : [line];
-    return sizes === null ? [] : [setLineSizes(line, sizes, numbers)];
+    if (sizes === null || line.sizes === null) return [];
+    const isSameQuantity =
+      calculateQuantity(sizes, line.unit) === calculateQuantity(line.sizes, line.unit);
+    return [isSameQuantity ? { ...line, sizes } : setLineSizes(line, sizes, numbers)];
   });
   const terms = getPriceTerms(values, settings, numbers);
   const firstKey = Math.max(0, ...values.lines.map(({ key }) => key)) + 1;

@@ -1,6 +1,8 @@
 import type { JobId } from "@panetally/contracts/ids";
+import type { JobNeeds } from "@panetally/contracts/openings/needs";
+import type { QuotedLine } from "@panetally/contracts/openings/quote-choices";
 import { describeInvalidCut } from "@panetally/i18n/opening-text";
-import { jobNeeds } from "@panetally/persistence/queries/needs";
+import { quotedNeeds } from "@panetally/persistence/queries/needs";
 import type { ReactNode } from "react";
 
 import type { Field } from "@/components/form/form-state";
@@ -17,13 +19,15 @@ import { useQuery } from "@/hooks/use-query";
 
 type ExpectedProfitProps = { readonly form: Field<DocumentValues>; readonly jobId: JobId };
 
-/** The quote's price without tax, less what its openings need. It is in the editor alone, and on no page. */
-export function ExpectedProfit({ form, jobId }: ExpectedProfitProps): ReactNode {
+function ProfitCard({
+  form,
+  needs,
+}: Pick<ExpectedProfitProps, "form"> & { readonly needs: JobNeeds }): ReactNode {
   const localizer = useLocalizer();
   const { t, format, numbers } = localizer;
-  const { data: needs } = useQuery(jobNeeds, { jobId });
+
   const taxable = usePicked(form, (values) => liveTotals(values, numbers)?.taxable);
-  if (!needs) return null;
+
   const [invalidPiece] = needs.invalidPieces;
   if (invalidPiece !== undefined)
     return (
@@ -57,4 +61,17 @@ export function ExpectedProfit({ form, jobId }: ExpectedProfitProps): ReactNode 
       </Column>
     </Card>
   );
+}
+
+/** The quote's price without tax, less what its openings need. It is in the editor alone, and on no page. */
+export function ExpectedProfit({ form, jobId }: ExpectedProfitProps): ReactNode {
+  // As a string, so that typing a price or a description reads nothing again.
+  const linesJson = usePicked(form.at("lines"), (lines) =>
+    JSON.stringify(
+      lines.filter(({ sizes }) => sizes !== null).map(({ sizes, option }) => ({ sizes, option })),
+    ),
+  );
+  const lines: ReadonlyArray<QuotedLine> = JSON.parse(linesJson);
+  const { data: needs } = useQuery(quotedNeeds, { jobId, lines });
+  return needs ? <ProfitCard form={form} needs={needs} /> : null;
 }

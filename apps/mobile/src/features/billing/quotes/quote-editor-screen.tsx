@@ -2,7 +2,8 @@ import { QuoteInput } from "@panetally/contracts/billing/inputs";
 import { offeredQuoteDates, validUntilFor } from "@panetally/contracts/billing/quote-status";
 import type { Quote } from "@panetally/contracts/billing/records";
 import type { Day } from "@panetally/contracts/days";
-import { isQuoteOutdated } from "@panetally/contracts/openings/quote-lines";
+import { listQuotedOpeningIds } from "@panetally/contracts/openings/quote-choices";
+import { hasQuotedOpenings, isQuoteOutdated } from "@panetally/contracts/openings/quote-lines";
 import {
   surveyedQuoteDetail,
   type SurveyedQuoteDetail,
@@ -12,6 +13,7 @@ import { hasOutdatedDetails } from "@panetally/services/documents/current-detail
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactNode } from "react";
 
+import { Banner } from "@/components/ui/banner";
 import { Found } from "@/components/ui/not-found";
 import { dotted } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
@@ -24,11 +26,11 @@ import {
 } from "@/features/billing/editor/document-values";
 import { DraftLoader } from "@/features/billing/editor/draft-loader";
 import { createBlankExtras } from "@/features/billing/editor/extras-values";
-import { applySurvey } from "@/features/billing/editor/product-lines";
 import { useDocumentForm } from "@/features/billing/editor/use-document-form";
 import { IssuedSymbol } from "@/features/billing/issued-currency";
 import { ExpectedProfit } from "@/features/billing/quotes/expected-profit";
 import { OutdatedQuoteBanner } from "@/features/billing/quotes/outdated-quote-banner";
+import { useSurveyLines } from "@/features/billing/quotes/use-survey-lines";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
@@ -57,10 +59,7 @@ function QuoteEditor({
   const isIssueDateFixed =
     quote?.status === "draft" && quote.issueDate === issueDate && quote.isIssueDateFixed;
   const { source } = useLocalSearchParams<{ source?: string }>();
-  const quoteOpenings = (values: QuoteValues): QuoteValues => ({
-    ...values,
-    lines: applySurvey(values, survey, { settings, numbers, defaultDescription: job.title }),
-  });
+  const quoteOpenings = useSurveyLines(job, survey);
   const storedValues = {
     ...createDocumentValues(
       {
@@ -75,6 +74,17 @@ function QuoteEditor({
     ),
     validUntil,
   };
+  const storedLines = quote?.lines ?? [];
+  const isPrefilled = quote === null || source === "survey";
+  const [isUpdated, setIsUpdated] = useState(isPrefilled);
+  /** An opening that the editor never had on a line is new, and not removed. */
+  const listRemovedOpeningIds = ({ lines }: QuoteValues): ReadonlyArray<string> => {
+    const keptIds = new Set(listQuotedOpeningIds(lines));
+    const offeredIds = isUpdated
+      ? survey.openings.map(({ id }) => id)
+      : listQuotedOpeningIds(storedLines);
+    return offeredIds.filter((id) => !keptIds.has(id));
+  };
   const form = useDocumentForm<QuoteValues, QuoteInput, Quote>({
     initial: quote === null ? quoteOpenings(storedValues) : storedValues,
     prefill: source === "survey" ? quoteOpenings : undefined,
@@ -83,16 +93,22 @@ function QuoteEditor({
       ...createDocumentInput(values, readNumber),
       jobId: job.id,
       validUntil: values.validUntil,
+      removedOpeningIds: listRemovedOpeningIds(values),
     }),
     save: saveQuote,
     onSaved: () => showSaved(`/jobs/${job.id}/quote`),
     draftKey: { id: route, kind: "quote", ownerId: job.id },
     draftJson,
   });
-  const [isOutdated, setIsOutdated] = useState(() => isQuoteOutdated(form.get().lines, survey));
+  const isOutdated = !isUpdated && isQuoteOutdated(storedLines, survey);
+  const isAppended =
+    isPrefilled &&
+    storedLines.length > 0 &&
+    !hasQuotedOpenings(storedLines) &&
+    survey.openings.length > 0;
   const updateLines = (): void => {
     form.set(quoteOpenings(form.get()));
-    setIsOutdated(false);
+    setIsUpdated(true);
   };
   return (
     <DocumentEditor
@@ -113,6 +129,9 @@ function QuoteEditor({
       title={t(quote ? "jobs.steps.reviseQuote" : "billing.quotes.add")}
     >
       <Text tone="neutral">{dotted(job.title, client.name)}</Text>
+      {isAppended ? (
+        <Banner message={t("survey.appended")} testID="openings-appended" tone="info" />
+      ) : null}
       {isOutdated ? <OutdatedQuoteBanner onUpdate={updateLines} /> : null}
     </DocumentEditor>
   );

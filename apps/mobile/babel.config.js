@@ -1,5 +1,4 @@
 // Everything here beyond `babel-preset-expo` makes the phone bundles smaller.
-const { readFileSync } = require("node:fs");
 
 const COMMONJS_PLUGIN = "@babel/plugin-transform-modules-commonjs";
 
@@ -10,33 +9,9 @@ const commonJsPreset = () => ({
   plugins: [COMMONJS_PLUGIN],
 });
 
-const isServiceWithGenerators = (path = "") =>
-  /packages[\\/]services[\\/]src[\\/]/.test(path) && readFileSync(path, "utf8").includes("yield*");
-
-/** Hermes expands each `yield*` to about 400 bytes of bytecode. Regenerator calls a shared helper. */
-const generatorsPreset = () => ({
-  overrides: [
-    {
-      test: isServiceWithGenerators,
-      plugins: [
-        // Regenerator rejects or miscompiles this syntax around a `yield`, so all of it is required.
-        "@babel/plugin-transform-logical-assignment-operators",
-        "@babel/plugin-transform-nullish-coalescing-operator",
-        "@babel/plugin-transform-optional-chaining",
-        "@babel/plugin-transform-object-rest-spread",
-        "@babel/plugin-transform-for-of",
-        "@babel/plugin-transform-spread",
-        "@babel/plugin-transform-destructuring",
-        "@babel/plugin-transform-block-scoping",
-        ["@babel/plugin-transform-regenerator", { async: false, asyncGenerators: false }],
-      ],
-    },
-  ],
-});
-
 module.exports = {
   // Presets run last to first. Expo's plugins, such as React Native's codegen, need the ES exports.
-  presets: [commonJsPreset, generatorsPreset, "babel-preset-expo"],
+  presets: [commonJsPreset, "babel-preset-expo"],
   overrides: [
     {
       // Both libraries import only ES modules. Without interop, `inlineRequires` defers `import * as`.

@@ -1,6 +1,6 @@
 import { createSurveyLine, planSurveyChanges } from "@panetally/contracts/openings/quote-lines";
 import { createBaseSettings } from "@panetally/contracts/settings/defaults";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 
 import {
   anId,
@@ -15,6 +15,9 @@ import {
   setLineProduct,
   setLineUnit,
 } from "../../src/features/billing/editor/product-lines";
+
+// That module renders fields, and so imports React Native.
+vi.mock("@/components/form/labelled-value-fields", () => ({ toLabelledValues: () => [] }));
 
 const { numbers } = getLocalizer();
 const settings = createBaseSettings("en");
@@ -51,7 +54,7 @@ test.each([
   ["the first line", 0, true],
   ["a later line", 1, false],
 ])(
-  "choosing a product on %s of an opening changes the opening's product: $2",
+  "a product that is chosen on %s of an opening (index %i) goes to the opening: %s",
   (_name, index, expected) => {
     const mirror = aProduct({ name: "Mirror" });
     const lines = setLineProduct([line, { ...line, key: 1 }], index, mirror, TERMS, numbers);

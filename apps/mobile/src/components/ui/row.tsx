@@ -5,6 +5,7 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { Split } from "@/components/ui/layout";
 import { Press, type PressProps } from "@/components/ui/press";
 import { Text } from "@/components/ui/text";
+import { textRoom } from "@/theme/fonts";
 import type { Ink } from "@/theme/palette";
 import { GUTTER, minimum } from "@/theme/tokens";
 
@@ -22,6 +23,8 @@ export type RowProps = Pick<
   readonly variant?: "plain" | "record" | "action";
   /** Takes the chevron's place. */
   readonly mark?: ReactNode;
+  /** The mark drops below the text sooner than leave it narrower than this, at the usual text size. */
+  readonly minTextWidth?: number;
   readonly tone?: Ink;
   readonly onPress?: () => void;
 };
@@ -33,6 +36,7 @@ export function Row({
   end,
   variant = "plain",
   mark,
+  minTextWidth,
   tone,
   onPress,
   ...props
@@ -62,17 +66,25 @@ export function Row({
           {labels}
         </Split>
       ) : (
-        <View style={styles.content}>{labels}</View>
+        <View
+          style={[
+            styles.content,
+            minTextWidth !== undefined && { flexBasis: textRoom(minTextWidth) },
+          ]}
+        >
+          {labels}
+        </View>
       )}
       {opens ? <Icon name="forward" size={16} tone="neutral" /> : mark}
     </>
   );
+  const style = [styles.row, minTextWidth !== undefined && styles.wrapping];
   return onPress ? (
-    <Press onPress={onPress} style={styles.row} {...props}>
+    <Press onPress={onPress} style={style} {...props}>
       {content}
     </Press>
   ) : (
-    <View style={styles.row} {...props}>
+    <View style={style} {...props}>
       {content}
     </View>
   );
@@ -83,7 +95,7 @@ export const dotted = (...facts: ReadonlyArray<string | null | undefined | false
   facts.filter(Boolean).join(" · ");
 
 const styles = StyleSheet.create({
-  content: { flex: 1, minWidth: 0 },
+  content: { flexBasis: 0, flexGrow: 1, flexShrink: 1, minWidth: 0 },
   row: {
     alignItems: "center",
     flexDirection: "row",
@@ -92,4 +104,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingVertical: 12,
   },
+  wrapping: { flexWrap: "wrap", justifyContent: "flex-end" },
 });

@@ -23,6 +23,7 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactNod
           <View style={[styles.knob, { backgroundColor: screen }]} />
         </View>
       }
+      minTextWidth={104}
       onPress={() => onChange(!value)}
       repeatable
       role="switch"

@@ -53,12 +53,18 @@ export const getLineCharging = ({ unit, productTerms }: LineValues): Charging | 
 
 function applyCharging(line: LineValues, numbers: NumberFields): LineValues {
   const charging = getLineCharging(line);
-  const sizes = line.sizes && { ...Struct.omit(line.sizes, ["charging"]), ...(charging && { charging }) };
+  const sizes = line.sizes && {
+    ...Struct.omit(line.sizes, ["charging"]),
+    ...(charging && { charging }),
+  };
   return setLineSizes(line, sizes, numbers);
 }
 
-export const setLineUnit = (line: LineValues, unit: string | null, numbers: NumberFields): LineValues =>
-  unit === line.unit ? line : applyCharging({ ...line, unit }, numbers);
+export const setLineUnit = (
+  line: LineValues,
+  unit: string | null,
+  numbers: NumberFields,
+): LineValues => (unit === line.unit ? line : applyCharging({ ...line, unit }, numbers));
 
 /**
  * Returns `lines` with `product` on the one at `index`, which keeps its sizes or its typed quantity. If that is
@@ -72,14 +78,21 @@ export function setLineProduct(
   numbers: NumberFields,
 ): ReadonlyArray<LineValues> {
   const openingIds = new Set(listQuotedOpeningIds(lines.slice(index, index + 1)));
-  const sharesOpenings = (line: LineValues) => listQuotedOpeningIds([line]).some((id) => openingIds.has(id));
+  const sharesOpenings = (line: LineValues) =>
+    listQuotedOpeningIds([line]).some((id) => openingIds.has(id));
   const isFirstLine = lines.findIndex(sharesOpenings) === index;
   return lines.map((line, lineIndex) => {
-    const sizes = line.sizes && isFirstLine && sharesOpenings(line) ? { ...line.sizes, productId: product.id } : line.sizes;
+    const sizes =
+      line.sizes && isFirstLine && sharesOpenings(line)
+        ? { ...line.sizes, productId: product.id }
+        : line.sizes;
     if (lineIndex !== index) return { ...line, sizes };
     const values = createLineValues(createProductLine(product, terms), line.key, numbers);
     const productTerms = { unit: product.unit, charging: getCharging(product) };
-    return applyCharging({ ...values, quantity: line.quantity, option: line.option, sizes, productTerms }, numbers);
+    return applyCharging(
+      { ...values, quantity: line.quantity, option: line.option, sizes, productTerms },
+      numbers,
+    );
   });
 }
 

@@ -87,7 +87,7 @@ function QuoteEditor({
   };
   const form = useDocumentForm<QuoteValues, QuoteInput, Quote>({
     initial: quote === null ? quoteOpenings(storedValues) : storedValues,
-    prefill: source === "survey" ? quoteOpenings : undefined,
+    prefill: isPrefilled ? quoteOpenings : undefined,
     schema: QuoteInput,
     toInput: (values, readNumber) => ({
       ...createDocumentInput(values, readNumber),

@@ -1,4 +1,5 @@
 import type { Measure } from "../stock/records";
+import { getMeasuredUnit } from "../stock/sizes";
 import { getSideCount } from "../stock/sizes";
 import type { ProductInput } from "./inputs";
 import type { Product } from "./records";
@@ -7,8 +8,7 @@ export const PRODUCT_UNITS = ["m2", "ft2", "m", "ft", "piece", "hour", "day"] as
 
 /** The usual unit for pieces with `lengthCount` lengths in `measure`. */
 export function getCutUnit(lengthCount: number, measure: Measure): string {
-  const units = measure === "in" ? ["piece", "ft", "ft2"] : ["piece", "m", "m2"];
-  return units[lengthCount] ?? "piece";
+  return lengthCount === 1 || lengthCount === 2 ? getMeasuredUnit(measure, lengthCount) : "piece";
 }
 
 export const createBlankProduct = (measure: Measure): ProductInput => ({

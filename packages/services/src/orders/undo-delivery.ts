@@ -26,8 +26,11 @@ const removePurchase = Effect.fnUntraced(function* (
   const quantity = material.quantity - delta;
   if (quantity < 0) return yield* new DeliveryUsedError({ material, delivered: delta });
 
-  const history = yield* transaction.list("stockAdjustment", { materialId });
-  const later = history.slice(history.findIndex((adjustment) => adjustment.id === id) + 1);
+  const later = yield* transaction.list(
+    "stockAdjustment",
+    { materialId },
+    { after: id, limit: Number.MAX_SAFE_INTEGER },
+  );
   const previousQuantity = quantity - sumOf(later.map((adjustment) => adjustment.delta));
   const { unitCost, previousUnitCosts } = replayUnitCost(
     { quantity: previousQuantity, unitCost: previousUnitCost },

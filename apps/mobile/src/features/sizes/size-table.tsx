@@ -40,19 +40,29 @@ function useColumnLabel(): (name: ColumnName) => string {
   return (name) => (name === "label" ? t("survey.label") : t(`inventory.sizes.${name}`));
 }
 
+/** At a large text size the cells wrap onto several lines, and one row of headings would not stand above them. */
+const areCellsLabelled = (): boolean => textRoom(1) > 1;
+
+function ColumnLabel({ name }: { readonly name: ColumnName }): ReactNode {
+  const getLabel = useColumnLabel();
+  return (
+    <Text aria-hidden tone="neutral" variant="caption">
+      {getLabel(name)}
+    </Text>
+  );
+}
+
 export function ColumnHeadings({
   names,
 }: {
   readonly names: ReadonlyArray<ColumnName>;
 }): ReactNode {
-  const getLabel = useColumnLabel();
+  if (areCellsLabelled()) return null;
   return (
-    <View aria-hidden style={styles.row}>
+    <View style={styles.row}>
       {names.map((name) => (
         <View key={name} style={getColumnStyle(name)}>
-          <Text tone="neutral" variant="caption">
-            {getLabel(name)}
-          </Text>
+          <ColumnLabel name={name} />
         </View>
       ))}
     </View>
@@ -85,6 +95,7 @@ export function CellInput({
   }, [sought, inputRef]);
   return (
     <View style={getColumnStyle(name)}>
+      {areCellsLabelled() ? <ColumnLabel name={name} /> : null}
       <Input
         aria-label={getLabel(name)}
         autoComplete="off"

@@ -2,7 +2,7 @@ import type { Survey } from "@panetally/contracts/openings/quote-lines";
 import type { Opening } from "@panetally/contracts/openings/records";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import type { Field } from "@/components/form/form-state";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -11,6 +11,7 @@ import { ListCell } from "@/components/ui/list-cell";
 import { UNANCHORED, UNCOVER_ROWS } from "@/components/ui/paged-list";
 import { OpeningRow } from "@/features/survey/opening-row";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { textRoom } from "@/theme/fonts";
 
 type OpeningTableProps = Survey & {
   readonly activeId: Field<string>;
@@ -38,7 +39,7 @@ export function OpeningTable({
   };
 
   return (
-    <View style={styles.table}>
+    <View style={{ flexBasis: textRoom(80), flexGrow: 1 }}>
       <FlashList
         CellRendererComponent={ListCell}
         data={openings}
@@ -64,5 +65,3 @@ export function OpeningTable({
     </View>
   );
 }
-
-const styles = StyleSheet.create({ table: { flexBasis: 56, flexGrow: 1 } });

@@ -16,6 +16,8 @@ export type Palette = {
   readonly backdrop: string;
   readonly ink: Readonly<Record<Tone, string>>;
   readonly tint: Readonly<Record<Tone, string>>;
+  /** For the drawing of an opening. */
+  readonly drawing: Readonly<Record<"frame" | "glass" | "dimension", string>>;
 };
 
 export const palettes: Readonly<Record<Scheme, Palette>> = {
@@ -43,6 +45,7 @@ export const palettes: Readonly<Record<Scheme, Palette>> = {
       success: "#e9faf2",
       info: "#eff6ff",
     },
+    drawing: { frame: "#3d4650", glass: "#dceefa", dimension: "#686868" },
   },
   dark: {
     scheme: "dark",
@@ -68,6 +71,7 @@ export const palettes: Readonly<Record<Scheme, Palette>> = {
       success: "#00d4921a",
       info: "#51a2ff1a",
     },
+    drawing: { frame: "#b9c4cf", glass: "#1f3a4f", dimension: "#a8a8a8" },
   },
 };
 

@@ -1,15 +1,6 @@
 export type Hinge = "left" | "right" | "top" | "bottom";
 
-export const STYLE_KINDS = [
-  "pane",
-  "fixed",
-  "casement",
-  "awning",
-  "sliding",
-  "door",
-  "run",
-] as const;
-export type StyleKind = (typeof STYLE_KINDS)[number];
+export type StyleKind = "pane" | "fixed" | "casement" | "awning" | "sliding" | "door" | "run";
 
 export type StyleGeometry = {
   readonly kind: StyleKind;

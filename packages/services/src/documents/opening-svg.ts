@@ -10,7 +10,7 @@ import type { Localizer } from "@panetally/i18n/localizer";
 
 import { markup, type Markup } from "./markup";
 
-export type DrawingColors = {
+type DrawingColors = {
   readonly frame: string;
   readonly glass: string;
   readonly dimension: string;

@@ -105,7 +105,7 @@ export async function seedOrderRecords<Opened extends Books>(books: Opened) {
   );
 
   const getOrder = async ({ id }: Pick<Order, "id">) => (await get("order", id))!;
-  async function place(order: Order) {
+  async function markOrdered(order: Order) {
     await run(placeOrder({ ...order, expectedDay: "2026-03-17" }));
     return getOrder(order);
   }
@@ -132,11 +132,12 @@ export async function seedOrderRecords<Opened extends Books>(books: Opened) {
     hall,
     bars,
     getOrder,
-    place,
+    markOrdered,
     draftGlass,
     draftBars,
-    orderGlass: async (more?: Partial<OrderInput>) => place(await draftGlass(more)),
-    orderBars: async (...args: Parameters<typeof draftBars>) => place(await draftBars(...args)),
+    orderGlass: async (more?: Partial<OrderInput>) => markOrdered(await draftGlass(more)),
+    orderBars: async (...args: Parameters<typeof draftBars>) =>
+      markOrdered(await draftBars(...args)),
     receive: async (order: Order, more?: Partial<DeliveryInput>) =>
       run(receiveOrder(createDeliveryInput(await getOrder(order), more))),
     getBars: async () => (await get("material", bars.id))!,

@@ -182,10 +182,10 @@ onEachRepository("an order that is out of date", (open) => {
 
 onEachRepository("a placed order", (open) => {
   test("is dated on the day that it was placed", async () => {
-    const { draftGlass, setClock, place } = await seedOrderRecords(await open());
+    const { draftGlass, setClock, markOrdered } = await seedOrderRecords(await open());
     const order = await draftGlass();
     setClock("2026-03-12T09:00");
-    expect(await place(order)).toMatchObject({
+    expect(await markOrdered(order)).toMatchObject({
       status: "ordered",
       date: "2026-03-12",
       expectedDay: "2026-03-17",

@@ -1,21 +1,10 @@
 import type { Size } from "@panetally/contracts/openings/drawing";
-import {
-  PRINT_COLORS,
-  renderOpeningSvg,
-  type DrawingColors,
-  type DrawnOpening,
-} from "@panetally/services/documents/opening-svg";
+import { renderOpeningSvg, type DrawnOpening } from "@panetally/services/documents/opening-svg";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { SvgXml } from "react-native-svg";
 
 import { usePalette } from "@/theme/palette";
-import type { Scheme } from "@/theme/tokens";
-
-const COLORS: Readonly<Record<Scheme, DrawingColors>> = {
-  light: PRINT_COLORS,
-  dark: { frame: "#b9c4cf", glass: "#1f3a4f", dimension: "#a8a8a8" },
-};
 
 const THUMBNAIL_BOX: Size = { width: 36, height: 36 };
 
@@ -33,13 +22,13 @@ export function OpeningDrawing({
   box = THUMBNAIL_BOX,
   scale = 1,
 }: OpeningDrawingProps): ReactNode {
-  const { scheme } = usePalette();
+  const { drawing: colors } = usePalette();
   return (
     <View aria-hidden testID="drawing">
       <SvgXml
         height={box.height * scale}
         width={box.width * scale}
-        xml={renderOpeningSvg(opening, box, COLORS[scheme]).html}
+        xml={renderOpeningSvg(opening, box, colors).html}
       />
     </View>
   );

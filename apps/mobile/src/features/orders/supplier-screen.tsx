@@ -7,7 +7,6 @@ import { useState, type ReactNode } from "react";
 
 import { Button, IconButton } from "@/components/ui/button";
 import { Rows, Section } from "@/components/ui/card";
-import { confirm } from "@/components/ui/dialog";
 import { Column } from "@/components/ui/layout";
 import { Found } from "@/components/ui/not-found";
 import { Notes } from "@/components/ui/notes";
@@ -15,18 +14,16 @@ import { PagedRows } from "@/components/ui/paged-rows";
 import { Row } from "@/components/ui/row";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
+import { useRecordDeletion } from "@/components/ui/use-record-deletion";
 import { ContactButtons } from "@/features/contact/contact-actions";
 import { RecipientSheet } from "@/features/contact/message-sheet";
-import { useLeaveDeleted } from "@/hooks/use-deleted-routes";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useOpenLink } from "@/hooks/use-open-link";
 import { usePagedQuery } from "@/hooks/use-paged-query";
 import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
 import { useToday } from "@/hooks/use-today";
-import { useWrite } from "@/hooks/use-write";
 import { createMailLink } from "@/lib/contact-links";
-import { matchRecordRoutes } from "@/lib/obsolete-routes";
 
 import { OrderRow } from "./order-row";
 import { SupplierSheet } from "./supplier-sheet";
@@ -78,25 +75,18 @@ function SupplierOrders({ supplier }: SupplierProps): ReactNode {
 
 function SupplierPage({ supplier }: SupplierProps): ReactNode {
   const { t } = useLocalizer();
-  const write = useWrite();
-  const leaveDeleted = useLeaveDeleted();
+
   const [isEditing, setIsEditing] = useState(false);
   const { id, name } = supplier;
 
-  const askToDelete = (): void =>
-    confirm(
-      {
-        title: t("clients.deleteTitle", { name }),
-        message: t("orders.suppliers.deleteMessage"),
-        action: t("common.delete"),
-        variant: "danger",
-      },
-      () =>
-        write.run(deleteSupplier({ id }), {
-          done: t("orders.suppliers.deleted"),
-          onDone: () => leaveDeleted(matchRecordRoutes(id), "/more/suppliers"),
-        }),
-    );
+  const askToDelete = useRecordDeletion({
+    id,
+    title: t("clients.deleteTitle", { name }),
+    message: t("orders.suppliers.deleteMessage"),
+    action: deleteSupplier({ id }),
+    done: t("orders.suppliers.deleted"),
+    listRoute: "/more/suppliers",
+  });
 
   return (
     <Screen

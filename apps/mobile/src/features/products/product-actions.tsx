@@ -4,35 +4,24 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { IconButton } from "@/components/ui/button";
-import { confirm } from "@/components/ui/dialog";
-import { useLeaveDeleted } from "@/hooks/use-deleted-routes";
+import { useRecordDeletion } from "@/components/ui/use-record-deletion";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { useWrite } from "@/hooks/use-write";
-import { matchRecordRoutes } from "@/lib/obsolete-routes";
 
 /** Duplicate and delete, for the editor's header. */
 export function ProductActions({ product: { id, name }, openingCount }: ProductDetail): ReactNode {
   const { t } = useLocalizer();
-  const write = useWrite();
-  const leaveDeleted = useLeaveDeleted();
 
-  const askToDelete = (): void =>
-    confirm(
-      {
-        title: t("inventory.deleteTitle", { name }),
-        message:
-          openingCount === 0
-            ? t("products.deleteMessage")
-            : t("products.deleteInUse", { count: openingCount }),
-        action: t("common.delete"),
-        variant: "danger",
-      },
-      () =>
-        write.run(deleteProduct({ id }), {
-          done: t("products.deleted"),
-          onDone: () => leaveDeleted(matchRecordRoutes(id), "/more/products"),
-        }),
-    );
+  const askToDelete = useRecordDeletion({
+    id,
+    title: t("inventory.deleteTitle", { name }),
+    message:
+      openingCount === 0
+        ? t("products.deleteMessage")
+        : t("products.deleteInUse", { count: openingCount }),
+    action: deleteProduct({ id }),
+    done: t("products.deleted"),
+    listRoute: "/more/products",
+  });
 
   return (
     <>

@@ -15,7 +15,8 @@ module.exports = {
   overrides: [
     {
       // Both libraries import only ES modules. Without interop, `inlineRequires` defers `import * as`.
-      test: (path = "") => /node_modules[\\/](effect|drizzle-orm)[\\/]/.test(path),
+      test: (path = "") =>
+        /node_modules[\\/](effect|drizzle-orm|\.cache[\\/]tree-shaken-effect)[\\/]/.test(path),
       plugins: [[COMMONJS_PLUGIN, { importInterop: "none" }]],
     },
   ],

@@ -32,6 +32,12 @@ describe.each(["android", "ios"])("the %s bundle", (platform) => {
     expect(bytecode.length).toBeLessThan(LIMIT_BYTES);
   });
 
+  test("holds the tree-shaken copy of Effect, and no file of the whole library", () => {
+    const sources: string[] = readJson(`${bundle()}.map`).sources;
+    expect(sources).toContainEqual(expect.stringContaining("tree-shaken-effect/"));
+    expect(sources.filter((path) => path.includes("node_modules/effect/"))).toEqual([]);
+  });
+
   test("holds the app, and no dev tool, test or browser twin", () => {
     const sources: string[] = readJson(`${bundle()}.map`).sources;
     const own = sources.filter((path) => !path.includes("node_modules"));

@@ -95,6 +95,9 @@ export const sampleBusiness = ({
     opening: works.flatMap(({ openings }) => openings),
     ...createSampleOrders({ chance, products: product, orderPrefix: settings.orderPrefix }, works),
     visit: createSampleVisits(chance, works, today),
+    offcut: [],
+    cutPlan: [],
+    cutList: [],
   };
   const documentNumbers = [
     ...lists.invoice,

@@ -75,6 +75,7 @@ export const sampleMaterial = (chance: Chance, index: number, updatedAt: Timesta
     unitCost: Math.round((cost * chance.between(80, 120)) / 500) * 5,
     lowStockThreshold: threshold * THOUSANDTHS,
     isBoughtToOrder: false,
+    stockSize: null,
     archivedAt: null,
     updatedAt,
   };

@@ -41,6 +41,7 @@ export function createSampleOrders(
         materials: [],
         usages: [],
         orderedPieces: [],
+        plannedPieces: [],
       };
       return { work, glass: createGlassItems(calculateNeeds(sources)) };
     })

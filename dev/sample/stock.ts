@@ -99,6 +99,7 @@ export const sampleStock = (
         note: null,
         usedAt,
         needChecksum: null,
+        cutPlanId: null,
       });
     }
   }

@@ -6,6 +6,7 @@ import { SERIES } from "./billing/numbering";
 import { Invoice, Quote, QuoteRevision, type PricedDocument } from "./billing/records";
 import { calculateTotals } from "./billing/totals";
 import { Client } from "./clients/records";
+import { CutList, CutPlan, Offcut } from "./cutting/records";
 import { Image } from "./documents/branding";
 import { Letterhead } from "./documents/letterhead";
 import { Expense, ExpenseCategory } from "./expenses/records";
@@ -76,10 +77,13 @@ const LIST_DEFINITIONS = {
     listKey: "materials",
     isWithinLimits: (material) => calculateStockValue(material) <= MAX_MONEY,
   }),
+  offcut: defineListEntity(Offcut, { listKey: "offcuts" }),
+  cutPlan: defineListEntity(CutPlan, { listKey: "cutPlans" }),
   materialUsage: defineListEntity(MaterialUsage, {
     listKey: "materialUsages",
     isWithinLimits: (usage) => calculateUsageCost(usage) <= MAX_MONEY,
   }),
+  cutList: defineListEntity(CutList, { listKey: "cutLists" }),
   stockAdjustment: defineListEntity(StockAdjustment, { listKey: "stockAdjustments" }),
   product: defineListEntity(Product, { listKey: "products" }),
   opening: defineListEntity(Opening, { listKey: "openings" }),

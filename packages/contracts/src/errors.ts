@@ -3,6 +3,8 @@ import * as Effect from "effect/Effect";
 
 import type { BackupError } from "./backup/errors";
 import type { LockReason } from "./billing/invoice-locks";
+import type { PlanDefect, PlanRefusal } from "./cutting/plans";
+import type { CutPiece, Offcut } from "./cutting/records";
 import type { Entity } from "./entities";
 import { isCorruptionError, isDiskFullError } from "./error-causes";
 import type { ImportFileError } from "./imports/errors";
@@ -10,6 +12,7 @@ import type { Money, Quantity } from "./numbers";
 import type { Piece } from "./openings/pieces";
 import type { OrderRefusal } from "./orders/status";
 import type { Material } from "./stock/records";
+import type { StockShape } from "./stock/whole-stock";
 import type { ValidationIssue } from "./validation";
 
 export class InvalidInput extends Data.TaggedError("InvalidInput")<{
@@ -144,6 +147,41 @@ export class MaterialOnOrderError extends Data.TaggedError("MaterialOnOrderError
   readonly number: string;
 }> {}
 
+/** A write would leave `material` with `quantity`, which is less than its `offcuts` come to. */
+export class OffcutsExceedStockError extends Data.TaggedError("OffcutsExceedStockError")<{
+  readonly material: Material;
+  readonly quantity: Quantity;
+  readonly offcuts: ReadonlyArray<Offcut>;
+}> {}
+
+export class CutPlanStateError extends Data.TaggedError("CutPlanStateError")<{
+  readonly reason: PlanRefusal;
+}> {}
+
+export class CutPlanDefectError extends Data.TaggedError("CutPlanDefectError")<{
+  readonly defect: PlanDefect;
+}> {}
+
+export class PieceLimitError extends Data.TaggedError("PieceLimitError")<{
+  readonly limit: number;
+}> {}
+
+/** Neither whole stock nor an offcut can yield `pieces`. */
+export class UncuttablePiecesError extends Data.TaggedError("UncuttablePiecesError")<{
+  readonly pieces: ReadonlyArray<CutPiece>;
+}> {}
+
+/** A plan opens `missingCount` more whole sheets or bars than the rack has. */
+export class WholeShortageError extends Data.TaggedError("WholeShortageError")<{
+  readonly shape: StockShape;
+  readonly missingCount: number;
+}> {}
+
+/** The offcuts with `codes`, which the plan made, are gone or have another size. */
+export class OffcutUsedError extends Data.TaggedError("OffcutUsedError")<{
+  readonly codes: ReadonlyArray<string>;
+}> {}
+
 export class MaterialArchived extends Data.TaggedError("MaterialArchived") {}
 
 export class CategoryInUse extends Data.TaggedError("CategoryInUse") {}
@@ -184,6 +222,13 @@ export type Failure =
   | EmptyDeliveryError
   | DeliveryUsedError
   | MaterialOnOrderError
+  | OffcutsExceedStockError
+  | CutPlanStateError
+  | CutPlanDefectError
+  | PieceLimitError
+  | UncuttablePiecesError
+  | WholeShortageError
+  | OffcutUsedError
   | MaterialArchived
   | CategoryInUse
   | ExportTooLargeError

@@ -79,3 +79,12 @@ export type OrderId = typeof OrderId.Type;
 
 export const DeliveryId = createIdSchema("delivery").pipe(Schema.brand("DeliveryId"));
 export type DeliveryId = typeof DeliveryId.Type;
+
+export const OffcutId = createIdSchema("offcut").pipe(Schema.brand("OffcutId"));
+export type OffcutId = typeof OffcutId.Type;
+
+export const CutPlanId = createIdSchema("cutPlan").pipe(Schema.brand("CutPlanId"));
+export type CutPlanId = typeof CutPlanId.Type;
+
+export const CutListId = createIdSchema("cutList").pipe(Schema.brand("CutListId"));
+export type CutListId = typeof CutListId.Type;

@@ -40,6 +40,7 @@ const ISSUE_CODES = [
   "numberTooLong",
   "notWhole",
   "notCuttable",
+  "overStockSize",
 ] as const;
 export type IssueCode = (typeof ISSUE_CODES)[number];
 

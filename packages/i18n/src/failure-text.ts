@@ -1,6 +1,7 @@
 import type { Failure } from "@panetally/contracts/errors";
 
 import { describeBackupFailure, formatRecordLabel } from "./backup-failure-text";
+import { describeDefect, describeUncuttable, formatWholeCount } from "./cutting-text";
 import type { Localizer } from "./localizer";
 import { describeInvalidCut } from "./opening-text";
 
@@ -82,6 +83,25 @@ export function describeFailure(failure: Failure, localizer: Localizer): string 
       });
     case "MaterialOnOrderError":
       return t("orders.errors.materialOnOrder", { number: failure.number });
+    case "OffcutsExceedStockError":
+      return t("cutting.gone.message", {
+        name: failure.material.name,
+        quantity: format.quantityOf(failure.quantity, failure.material.unit),
+      });
+    case "CutPlanStateError":
+      return t(`cutting.errors.${failure.reason}`);
+    case "CutPlanDefectError":
+      return describeDefect(failure.defect, localizer);
+    case "PieceLimitError":
+      return t("cutting.errors.pieceLimit", { limit: format.count(failure.limit) });
+    case "UncuttablePiecesError":
+      return describeUncuttable(failure.pieces, localizer);
+    case "WholeShortageError":
+      return t("cutting.errors.wholeShortage", {
+        stock: formatWholeCount(failure.missingCount, failure.shape, localizer),
+      });
+    case "OffcutUsedError":
+      return t("cutting.errors.offcutUsed", { codes: format.list(failure.codes) });
     case "MaterialArchived":
       return t("errors.materialArchived");
     case "CategoryInUse":

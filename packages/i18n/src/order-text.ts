@@ -1,4 +1,7 @@
-import type { GlassItem, GlassSize } from "@panetally/contracts/orders/records";
+import type { Quantity } from "@panetally/contracts/numbers";
+import { createStockItem } from "@panetally/contracts/orders/items";
+import type { GlassItem, GlassSize, StockItem } from "@panetally/contracts/orders/records";
+import type { Material } from "@panetally/contracts/stock/records";
 
 import type { Localizer } from "./localizer";
 import { describeStyle } from "./opening-text";
@@ -15,3 +18,22 @@ export const describeGlassSize = (size: GlassSize, localizer: Localizer): Readon
   localizer.format.sizeRow(size, size.measure),
   ...(size.style === "pane" ? [] : [describeStyle(size.style, localizer)]),
 ];
+
+/** With the size of the sheet or bar, which the supplier has to know. */
+export const getStockItemName = (
+  { name, wholeStock }: Pick<StockItem, "name" | "wholeStock">,
+  { format }: Localizer,
+): string =>
+  wholeStock === undefined
+    ? name
+    : `${name} · ${format.sides(wholeStock.sides, wholeStock.measure)}`;
+
+/** `quantity` is in the material's unit. One with a stock size is bought in whole sheets or bars. */
+export function formatPurchase(
+  material: Material,
+  quantity: Quantity,
+  { format }: Localizer,
+): string {
+  const item = createStockItem(material, quantity);
+  return format.quantityOf(item.quantity, item.unit);
+}

@@ -1,11 +1,14 @@
 import type { Failure } from "@panetally/contracts/errors";
 import { describeFailure } from "@panetally/i18n/failure-text";
 import type { Action } from "@panetally/services/action";
+import type { Outcome, RunAction } from "@panetally/services/run-action";
+import { runWithoutOffcuts } from "@panetally/services/stock/offcut-guard";
 import { useRef, useState } from "react";
 
 import { useDatabase } from "@/hooks/use-database";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { signalOutcome } from "@/lib/haptics";
+import { askWhichOffcutsAreGone } from "@/lib/offcut-question";
 import { toast } from "@/lib/toast-queue";
 
 export type WriteHandlers<Value> = {
@@ -22,6 +25,19 @@ export type Writer = {
   readonly run: <Value>(action: Action<Value>, handlers?: WriteHandlers<Value>) => void;
 };
 
+/** A write that would take a material below its offcuts asks which are gone, and then runs again without them. */
+const runAskingForOffcuts = <Value>(
+  runAction: RunAction,
+  action: Action<Value>,
+): Promise<Outcome<Value>> =>
+  runAction(action).then(async (outcome) => {
+    if (outcome.ok || outcome.failure._tag !== "OffcutsExceedStockError") return outcome;
+    const goneIds = await askWhichOffcutsAreGone(outcome.failure);
+    return goneIds === null
+      ? outcome
+      : runAskingForOffcuts(runAction, runWithoutOffcuts(goneIds, action));
+  });
+
 export function useWrite(): Writer {
   const { runAction } = useDatabase();
   const localizer = useLocalizer();
@@ -33,7 +49,7 @@ export function useWrite(): Writer {
     if (busy.current) return;
     busy.current = true;
     setPending(true);
-    void runAction(action).then((outcome) => {
+    void runAskingForOffcuts(runAction, action).then((outcome) => {
       busy.current = false;
       setPending(false);
       signalOutcome(outcome.ok);

@@ -18,6 +18,8 @@ export type Palette = {
   readonly tint: Readonly<Record<Tone, string>>;
   /** For the drawing of an opening. */
   readonly drawing: Readonly<Record<"frame" | "glass" | "dimension", string>>;
+  /** For the diagram of a sheet or a bar. */
+  readonly diagram: Readonly<Record<"line" | "piece" | "offcut" | "hatch" | "cut", string>>;
 };
 
 export const palettes: Readonly<Record<Scheme, Palette>> = {
@@ -46,6 +48,13 @@ export const palettes: Readonly<Record<Scheme, Palette>> = {
       info: "#eff6ff",
     },
     drawing: { frame: "#3d4650", glass: "#dceefa", dimension: "#686868" },
+    diagram: {
+      line: "#262626",
+      piece: "#dceefa",
+      offcut: "#e9faf2",
+      hatch: "#949494",
+      cut: "#c10007",
+    },
   },
   dark: {
     scheme: "dark",
@@ -72,6 +81,13 @@ export const palettes: Readonly<Record<Scheme, Palette>> = {
       info: "#51a2ff1a",
     },
     drawing: { frame: "#b9c4cf", glass: "#1f3a4f", dimension: "#a8a8a8" },
+    diagram: {
+      line: "#f5f5f5",
+      piece: "#1f3a4f",
+      offcut: "#12362a",
+      hatch: "#6b6b6b",
+      cut: "#ff6467",
+    },
   },
 };
 

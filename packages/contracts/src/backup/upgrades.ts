@@ -69,6 +69,8 @@ const REQUIRED_LISTS_IN_2 = [...REQUIRED_LISTS_IN_1, "expenseCategories", "quote
 
 const REQUIRED_LISTS_IN_3 = [...REQUIRED_LISTS_IN_2, "quoteRevisions", "payments", "creditNotes"];
 
+const REQUIRED_LISTS_IN_6 = [...REQUIRED_LISTS_IN_3, "visits", "images", "letterheads"];
+
 /** The item at index `n` upgrades format `n + 1`. */
 const UPGRADES: ReadonlyArray<FormatUpgrade> = [
   {
@@ -130,8 +132,20 @@ const UPGRADES: ReadonlyArray<FormatUpgrade> = [
     },
   },
   {
-    requiredLists: [...REQUIRED_LISTS_IN_3, "visits", "images", "letterheads"],
+    requiredLists: REQUIRED_LISTS_IN_6,
     mappers: { settings: addDefaults({ orderPrefix: "PO-", nextOrderSeq: 1 }) },
+  },
+  // Format 8 adds only lists, and fields that may be null.
+  {
+    requiredLists: [
+      ...REQUIRED_LISTS_IN_6,
+      "products",
+      "openings",
+      "suppliers",
+      "orders",
+      "deliveries",
+    ],
+    mappers: {},
   },
 ];
 

@@ -2,10 +2,11 @@ import { priceOf, sumOf, type Money, type Quantity } from "../numbers";
 import type { Product } from "../products/records";
 import type { Material, MaterialUsage } from "../stock/records";
 import { sumRows } from "../stock/sizes";
+import { sumMaterialRows } from "../stock/whole-stock";
 import {
   listSurveyParts,
-  subtractOrderedPieces,
-  type OrderedPiece,
+  subtractProvidedPieces,
+  type ProvidedPiece,
   type Piece,
   type SurveyParts,
 } from "./pieces";
@@ -18,20 +19,28 @@ export type NeedSources = {
   readonly products: ReadonlyArray<Product>;
   readonly materials: ReadonlyArray<Material>;
   /** In the order in which they were logged. */
-  readonly usages: ReadonlyArray<Pick<MaterialUsage, "materialId" | "quantity" | "needChecksum">>;
-  readonly orderedPieces: ReadonlyArray<OrderedPiece>;
+  readonly usages: ReadonlyArray<
+    Pick<MaterialUsage, "materialId" | "quantity" | "needChecksum" | "cutPlanId">
+  >;
+  readonly orderedPieces: ReadonlyArray<ProvidedPiece>;
+  /** In a cut plan, finished or not. */
+  readonly plannedPieces: ReadonlyArray<ProvidedPiece>;
 };
 
 export type MaterialNeed = {
   readonly material: Material;
-  /** Without those that are ordered to size. */
+  /** Without those that are ordered to size or planned. */
   readonly pieces: ReadonlyArray<Piece>;
   /** For all the openings, whatever is logged or ordered. */
   readonly totalQuantity: Quantity;
+  /** Without the usages of cut plans, whose pieces are in `plannedQuantity`. */
   readonly loggedQuantity: Quantity;
-  /** Neither logged nor ordered to size. */
+  readonly plannedQuantity: Quantity;
+  /** Neither ordered to size nor planned. */
+  readonly unplannedQuantity: Quantity;
+  /** The part of `unplannedQuantity` that is not logged. */
   readonly remainingQuantity: Quantity;
-  /** Panes of a material that is bought to order. They never come from stock. */
+  /** Panes of a material that is bought to order and has no stock size. They never come from stock. */
   readonly isMadeToSize: boolean;
   /** The part of `remainingQuantity` that should come from stock and is not there. */
   readonly shortage: Quantity;
@@ -45,7 +54,7 @@ export type MaterialNeed = {
 
 export type JobNeeds = {
   readonly materials: ReadonlyArray<MaterialNeed>;
-  /** What a supplier has to make and no order holds yet: openings without a recipe, and made-to-size panes. */
+  /** What a supplier has to make and no order or cut plan holds yet: openings without a recipe, and made-to-size panes. */
   readonly piecesToOrder: ReadonlyArray<Piece>;
   readonly invalidPieces: ReadonlyArray<Piece & { readonly materialName: string }>;
   /** Of the materials, and of the openings whose product has a cost. */
@@ -57,22 +66,23 @@ export type JobNeeds = {
 function calculateMaterialNeed(
   material: Material,
   { pieces: allPieces, countedParts }: SurveyParts,
-  { usages, orderedPieces }: NeedSources,
+  { usages, orderedPieces, plannedPieces }: NeedSources,
 ): MaterialNeed {
   const isOwn = (item: { readonly materialId: string } | null) => item?.materialId === material.id;
   const ownPieces = allPieces.filter(({ part }) => isOwn(part));
-  const pieces = subtractOrderedPieces(ownPieces, orderedPieces);
+  const unorderedPieces = subtractProvidedPieces(ownPieces, orderedPieces);
+  const pieces = subtractProvidedPieces(unorderedPieces, plannedPieces);
   const countedQuantity = sumOf(countedParts.filter(isOwn).map(({ quantity }) => quantity));
-  const totalQuantity = sumRows(ownPieces, material.unit) + countedQuantity;
+  const totalQuantity = sumMaterialRows(ownPieces, material) + countedQuantity;
+  const unplannedQuantity = sumMaterialRows(pieces, material) + countedQuantity;
 
-  const ownUsages = usages.filter(isOwn);
+  const ownUsages = usages.filter((usage) => isOwn(usage) && usage.cutPlanId === null);
   const loggedQuantity = sumOf(ownUsages.map(({ quantity }) => quantity));
-  const remainingQuantity = Math.max(
-    0,
-    sumRows(pieces, material.unit) + countedQuantity - loggedQuantity,
-  );
+  const remainingQuantity = Math.max(0, unplannedQuantity - loggedQuantity);
   const isMadeToSize =
-    material.isBoughtToOrder && ownPieces.some(({ sides }) => sides.length === 2);
+    material.isBoughtToOrder &&
+    material.stockSize === null &&
+    ownPieces.some(({ sides }) => sides.length === 2);
   const checksum = calculateChecksum([
     countedQuantity,
     ...ownPieces.map((piece) => [piece.measure, piece.sides, piece.pieces]),
@@ -83,6 +93,9 @@ function calculateMaterialNeed(
     pieces,
     totalQuantity,
     loggedQuantity,
+    plannedQuantity:
+      sumMaterialRows(unorderedPieces, material) + countedQuantity - unplannedQuantity,
+    unplannedQuantity,
     remainingQuantity,
     isMadeToSize,
     shortage: isMadeToSize ? 0 : Math.max(0, remainingQuantity - material.quantity),
@@ -112,7 +125,7 @@ export function calculateNeeds(sources: NeedSources): JobNeeds {
   return {
     materials,
     piecesToOrder: [
-      ...subtractOrderedPieces(wholePieces, sources.orderedPieces),
+      ...subtractProvidedPieces(wholePieces, [...sources.orderedPieces, ...sources.plannedPieces]),
       ...materials
         .filter(({ isMadeToSize, remainingQuantity }) => isMadeToSize && remainingQuantity > 0)
         .flatMap(({ pieces }) => pieces),
@@ -135,3 +148,13 @@ export function calculateNeeds(sources: NeedSources): JobNeeds {
 /** What is still to be taken from stock. */
 export const listStockNeeds = ({ materials }: JobNeeds): ReadonlyArray<MaterialNeed> =>
   materials.filter(({ remainingQuantity, isMadeToSize }) => remainingQuantity > 0 && !isMadeToSize);
+
+export const getUnplannedQuantity = (needs: JobNeeds | null, materialId: string): Quantity =>
+  needs?.materials.find(({ material }) => material.id === materialId)?.unplannedQuantity ?? 0;
+
+export const isCuttableNeed = ({ material, pieces }: MaterialNeed): boolean =>
+  material.stockSize !== null && pieces.length > 0;
+
+/** Those with pieces that could be cut, whether or not their material has a stock size yet. */
+export const listUnplannedNeeds = (needs: JobNeeds | null): ReadonlyArray<MaterialNeed> =>
+  needs?.materials.filter(({ pieces, isMadeToSize }) => pieces.length > 0 && !isMadeToSize) ?? [];

@@ -67,36 +67,38 @@ export function listSurveyParts(
   };
 }
 
-/** Pieces that an order has made to size. `materialId` is null for a whole opening. */
-export type OrderedPiece = MeasuredRow & {
+/** Pieces that an order has made to size, or that a plan cuts. `materialId` is null for a whole opening. */
+export type ProvidedPiece = MeasuredRow & {
   readonly opening: OpeningVersion;
   readonly materialId: string | null;
 };
 
 /** A recipe's pane depends only on its own size and material, and a whole opening also on its style and product. */
-function canServeAs(ordered: OrderedPiece, { opening, part, measure, sides }: Piece): boolean {
+function canServeAs(provided: ProvidedPiece, { opening, part, measure, sides }: Piece): boolean {
   if (part === null)
-    return ordered.materialId === null && isSamePiece(ordered.opening, getOpeningVersion(opening));
+    return (
+      provided.materialId === null && isSamePiece(provided.opening, getOpeningVersion(opening))
+    );
   return (
-    ordered.materialId === part.materialId &&
-    ordered.measure === measure &&
-    Equal.equals(ordered.sides, sides)
+    provided.materialId === part.materialId &&
+    provided.measure === measure &&
+    Equal.equals(provided.sides, sides)
   );
 }
 
-/** A piece that was ordered in another size does not fit, so the one in `pieces` is still needed. */
-export function subtractOrderedPieces(
+/** A piece that was provided in another size does not fit, so the one in `pieces` is still needed. */
+export function subtractProvidedPieces(
   pieces: ReadonlyArray<Piece>,
-  orderedPieces: ReadonlyArray<OrderedPiece>,
+  providedPieces: ReadonlyArray<ProvidedPiece>,
 ): ReadonlyArray<Piece> {
   const unassignedByOpening = Arrays.groupBy(
-    orderedPieces.map((ordered) => ({ ordered, count: ordered.pieces })),
-    ({ ordered }) => ordered.opening.id,
+    providedPieces.map((provided) => ({ provided, count: provided.pieces })),
+    ({ provided }) => provided.opening.id,
   );
   return pieces.flatMap((piece) => {
     let missingCount = piece.pieces;
     for (const unassigned of unassignedByOpening[piece.opening.id] ?? []) {
-      const count = canServeAs(unassigned.ordered, piece)
+      const count = canServeAs(unassigned.provided, piece)
         ? Math.min(missingCount, unassigned.count)
         : 0;
       unassigned.count -= count;

@@ -1,9 +1,20 @@
-import { THOUSANDTHS, type Quantity } from "../numbers";
+import * as Arrays from "effect/Array";
+
+import { sumOf, THOUSANDTHS, type Quantity } from "../numbers";
 import type { JobNeeds } from "../openings/needs";
 import type { Piece } from "../openings/pieces";
 import { getOpeningVersion } from "../openings/versions";
 import type { Material } from "../stock/records";
 import { getMeasuredUnit, getSideCount } from "../stock/sizes";
+import {
+  convertWholeCount,
+  countWholeToCover,
+  type CutMaterial,
+  getStockShape,
+  getWholeStock,
+  isCutMaterial,
+  toWholePrice,
+} from "../stock/whole-stock";
 import { sumOutstandingStock, type OrderItems } from "./progress";
 import type { GlassItem, GlassSize, Order, StockItem } from "./records";
 
@@ -54,20 +65,55 @@ export const createGlassItems = (needs: JobNeeds): ReadonlyArray<GlassItem> =>
     })),
   );
 
-export const createStockItem = (
-  { id, name, unit, unitCost }: Material,
-  quantity: Quantity,
-): StockItem => ({
-  materialId: id,
-  name,
-  unit,
-  quantity,
-  unitCost: unitCost || null,
-  receivedQuantity: 0,
-});
+/** `quantity` is in the material's unit. One with a stock size is ordered in the whole sheets or bars that cover it. */
+export function createStockItem(material: Material, quantity: Quantity): StockItem {
+  const { id: materialId, name, unit, unitCost } = material;
+  const item = {
+    materialId,
+    name,
+    unit,
+    quantity,
+    unitCost: unitCost || null,
+    receivedQuantity: 0,
+  };
+  if (!isCutMaterial(material)) return item;
+  const wholeStock = getWholeStock(material);
+  return {
+    ...item,
+    wholeStock,
+    unit: getStockShape(wholeStock),
+    quantity: countWholeToCover(wholeStock, quantity) * THOUSANDTHS,
+    unitCost: toWholePrice(wholeStock, unitCost) || null,
+  };
+}
 
-export const roundUpToWhole = (quantity: Quantity): Quantity =>
-  Math.ceil(quantity / THOUSANDTHS) * THOUSANDTHS;
+/** Up to whole sheets or bars, or else to whole units. */
+export function roundUpPurchase(material: Material, quantity: Quantity): Quantity {
+  if (!isCutMaterial(material)) return Math.ceil(quantity / THOUSANDTHS) * THOUSANDTHS;
+  const wholeStock = getWholeStock(material);
+  return convertWholeCount(wholeStock, countWholeToCover(wholeStock, quantity));
+}
+
+/** Whole sheets or bars that a cut plan lacks and no order holds. */
+export type PlanShortage = { readonly material: CutMaterial; readonly orderCount: number };
+
+export const getShortageQuantity = ({ material, orderCount }: PlanShortage): Quantity =>
+  convertWholeCount(getWholeStock(material), orderCount);
+
+/** One item for each material, in the order of `shortages`. */
+export const createPlanItems = (shortages: ReadonlyArray<PlanShortage>): ReadonlyArray<StockItem> =>
+  mergeStockItems(
+    shortages
+      .filter(({ orderCount }) => orderCount > 0)
+      .map((shortage) => createStockItem(shortage.material, getShortageQuantity(shortage))),
+  );
+
+/** Adds up the items of the same material. */
+export const mergeStockItems = (items: ReadonlyArray<StockItem>): ReadonlyArray<StockItem> =>
+  Object.values(Arrays.groupBy(items, ({ materialId }) => String(materialId))).map((group) => ({
+    ...group[0],
+    quantity: sumOf(group.map(({ quantity }) => quantity)),
+  }));
 
 /** What a job still has to order. `openOrders` are the unreceived ones of this job and of no job. */
 export function proposeOrderItems(
@@ -81,7 +127,9 @@ export function proposeOrderItems(
       const quantity = shortage - (outstanding.get(material.id) ?? 0);
       if (quantity <= 0) return [];
       const isMeasured = getSideCount(material.unit) !== null;
-      return [createStockItem(material, isMeasured ? quantity : roundUpToWhole(quantity))];
+      return [
+        createStockItem(material, isMeasured ? quantity : roundUpPurchase(material, quantity)),
+      ];
     }),
   };
 }

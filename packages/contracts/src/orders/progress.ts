@@ -1,6 +1,7 @@
 import type { Day } from "../days";
 import type { Quantity } from "../numbers";
-import type { OrderedPiece } from "../openings/pieces";
+import type { ProvidedPiece } from "../openings/pieces";
+import { convertWholeQuantity } from "../stock/whole-stock";
 import type { Delivery, GlassSize, Order, StockItem } from "./records";
 
 export type OrderItems = Pick<Order, "glass" | "stock">;
@@ -75,7 +76,7 @@ export function applyDelivery(order: Order, delivery: DeliveredItems, sign: 1 | 
 /** What `orders` hold for a job's openings. Pieces that a closed order never received are needed again. */
 export const listOrderedPieces = (
   orders: ReadonlyArray<Pick<Order, "status" | "glass">>,
-): ReadonlyArray<OrderedPiece> =>
+): ReadonlyArray<ProvidedPiece> =>
   orders.flatMap(({ status, glass }) =>
     glass.flatMap(({ materialId, sizes }) =>
       sizes.map(({ opening, measure, sides, pieces, receivedPieces }) => ({
@@ -88,13 +89,18 @@ export const listOrderedPieces = (
     ),
   );
 
-/** By material id. `orders` are drafts or ordered. */
+/** Converts a quantity of `item` to its material's unit. */
+export const toMaterialQuantity = ({ wholeStock }: StockItem, quantity: Quantity): Quantity =>
+  wholeStock === undefined ? quantity : convertWholeQuantity(wholeStock, quantity);
+
+/** By material id, in the material's unit. `orders` are drafts or ordered. */
 export function sumOutstandingStock(
   orders: ReadonlyArray<Pick<Order, "stock">>,
 ): ReadonlyMap<string | null, Quantity> {
   const quantities = new Map<string | null, Quantity>();
   for (const item of orders.flatMap(({ stock }) => stock)) {
-    const quantity = (quantities.get(item.materialId) ?? 0) + getOutstandingQuantity(item);
+    const outstanding = toMaterialQuantity(item, getOutstandingQuantity(item));
+    const quantity = (quantities.get(item.materialId) ?? 0) + outstanding;
     quantities.set(item.materialId, quantity);
   }
   return quantities;

@@ -12,7 +12,14 @@ import {
 } from "../ids";
 import { Money, PositiveQuantity, Quantity, wholeNumber } from "../number-schemas";
 import { OPENING_STYLES } from "../openings/styles";
-import { Material, MAX_LABEL_LENGTH, Measure, OpeningVersion, SizeRow } from "../stock/records";
+import {
+  Material,
+  MAX_LABEL_LENGTH,
+  Measure,
+  OpeningVersion,
+  SizeRow,
+  WholeStock,
+} from "../stock/records";
 import { Note, optionalText, requiredText } from "../text";
 import { ORDER_STATUSES } from "./status";
 
@@ -55,7 +62,9 @@ export const StockItem = Schema.Struct({
   /** Null once the material has been deleted or has got another unit. */
   materialId: Schema.NullOr(MaterialId),
   name: Material.fields.name,
+  /** Of the two quantities and the price. With `wholeStock` it is "sheet" or "bar", and otherwise the material's. */
   unit: Material.fields.unit,
+  wholeStock: Schema.optionalKey(WholeStock),
   quantity: PositiveQuantity,
   unitCost: GlassItem.fields.unitCost,
   /** The sum over the order's deliveries. It may exceed `quantity`. */

@@ -1,28 +1,33 @@
 import { THOUSANDTHS, type Quantity } from "../numbers";
 import { toSortText } from "../search";
 import type { Material } from "../stock/records";
-import { roundUpToWhole } from "./items";
+import { roundUpPurchase } from "./items";
 
 export type StockOutlook = {
-  /** Still to come from stock for the open jobs that are accepted. */
+  /** Still to come from stock for the open jobs that are accepted, and for unfinished cut plans. */
   readonly neededQuantity: Quantity;
   /** Ordered and not received. */
   readonly orderedQuantity: Quantity;
   /** In orders that are still drafts. */
   readonly draftQuantity: Quantity;
+  /** The whole stock that cut plans lack and no order holds. Offcuts do not make up for it. */
+  readonly planShortage: Quantity;
 };
 
+function calculateRestock(material: Material, projected: number): Quantity {
+  if (material.isBoughtToOrder || material.archivedAt !== null) return Math.max(0, -projected);
+  if (projected > material.lowStockThreshold) return 0;
+  return Math.max(2 * material.lowStockThreshold, THOUSANDTHS) - projected;
+}
+
 /**
- * Whole units, or 0 for a material that will not be low once its jobs and orders are done. It restocks to
+ * Whole units, sheets or bars, or 0 for a material that will not be low once its jobs and orders are done. It restocks to
  * twice the threshold, so that the next usage does not make it low again.
  */
 export function calculateQuantityToBuy(material: Material, outlook: StockOutlook): Quantity {
-  const { neededQuantity, orderedQuantity, draftQuantity } = outlook;
+  const { neededQuantity, orderedQuantity, draftQuantity, planShortage } = outlook;
   const projected = material.quantity + orderedQuantity + draftQuantity - neededQuantity;
-  if (material.isBoughtToOrder || material.archivedAt !== null)
-    return roundUpToWhole(Math.max(0, -projected));
-  if (projected > material.lowStockThreshold) return 0;
-  return roundUpToWhole(Math.max(2 * material.lowStockThreshold, THOUSANDTHS) - projected);
+  return roundUpPurchase(material, Math.max(planShortage, calculateRestock(material, projected)));
 }
 
 export type SupplierGroup<Item> = {

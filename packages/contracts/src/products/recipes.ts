@@ -1,16 +1,9 @@
 import { THOUSANDTHS } from "../numbers";
 import type { Opening } from "../openings/records";
-import { fromBaseLength, toBaseLength } from "../stock/lengths";
-import { SIDE_SCALE, type Measure } from "../stock/records";
+import { roundDownToCutStep, toBaseLength } from "../stock/lengths";
+import type { Material } from "../stock/records";
 import { getSideCount } from "../stock/sizes";
 import type { PartLength, Product, RecipePart } from "./records";
-
-/** By the opening's measure: 1 mm, or 1/16 in. */
-const CUT_STEPS: Readonly<Record<Measure, number>> = {
-  mm: SIDE_SCALE,
-  cm: SIDE_SCALE / 10,
-  in: SIDE_SCALE / 16,
-};
 
 export type OpeningSize = Pick<Opening, "measure" | "width" | "height">;
 
@@ -24,13 +17,19 @@ export function calculateCutLength(
   const length =
     toBaseLength(opening[side], measure) / BigInt(divisor) +
     toBaseLength(allowance, allowanceMeasure);
-  return fromBaseLength(length - (length % toBaseLength(CUT_STEPS[measure], measure)), measure);
+  return roundDownToCutStep(length, measure);
 }
 
 /** The number of cuts of a part that has lengths. */
 export const countCuts = ({ count }: Pick<RecipePart, "count">, openingPieces: number): number =>
   (count / THOUSANDTHS) * openingPieces;
 
-/** Whether a part with `lengthCount` lengths comes to a quantity in `unit`. A cut is no whole bar or sheet. */
-export const canCountCutsIn = (unit: string, lengthCount: number): boolean =>
-  lengthCount === 0 || unit === "piece" || getSideCount(unit) === lengthCount;
+/** Whether a part with `lengthCount` lengths comes to a quantity of `material`. A share of a bar or sheet takes a stock size. */
+export function canCountCuts(
+  { unit, stockSize }: Pick<Material, "unit" | "stockSize">,
+  lengthCount: number,
+): boolean {
+  if (lengthCount === 0) return true;
+  if (stockSize !== null) return stockSize.sides.length === lengthCount;
+  return unit === "piece" || getSideCount(unit) === lengthCount;
+}

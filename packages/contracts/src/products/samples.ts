@@ -84,6 +84,7 @@ export function calculateSampleCost(
     materials,
     usages: [],
     orderedPieces: [],
+    plannedPieces: [],
   });
   return { cost, isCostIncomplete: isCostIncomplete || invalidPieces.length > 0 };
 }

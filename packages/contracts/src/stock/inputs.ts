@@ -48,6 +48,8 @@ export const StockChange = Schema.Struct({
   taxPercent: Percent,
   supplier: Supplier,
   createsExpense: Schema.Boolean,
+  /** Whether `delta` and `unitCost` are by the sheet or bar. */
+  isByWhole: Schema.optional(Schema.Boolean),
   note: Note,
 }).check(
   rule("invalid", ({ reason, direction }) => (FIXED_DIRECTION[reason] ?? direction) === direction, {
@@ -64,7 +66,13 @@ export const getSignedDelta = ({
   delta,
 }: Pick<StockChange, "direction" | "delta">): number => (direction === "add" ? delta : -delta);
 
-export const Recount = Schema.Struct({ materialId: MaterialId, quantity: Quantity, note: Note });
+export const Recount = Schema.Struct({
+  materialId: MaterialId,
+  quantity: Quantity,
+  /** Whether `quantity` is of whole sheets or bars, without the offcuts. */
+  isByWhole: StockChange.fields.isByWhole,
+  note: Note,
+});
 export type Recount = typeof Recount.Type;
 
 export const StockChangeOrRecount = Schema.Union([

@@ -16,3 +16,14 @@ export const toMillimetres = (side: number, measure: Measure): number =>
 
 export const METRE: bigint = toBaseLength(1000 * SIDE_SCALE, "mm");
 export const FOOT: bigint = toBaseLength(12 * SIDE_SCALE, "in");
+
+/** What a tape shows: 1 mm, or 1/16 in. */
+const CUT_STEPS: Readonly<Record<Measure, number>> = {
+  mm: SIDE_SCALE,
+  cm: SIDE_SCALE / 10,
+  in: SIDE_SCALE / 16,
+};
+
+/** Converts a base length to a side in `measure`. */
+export const roundDownToCutStep = (length: bigint, measure: Measure): number =>
+  fromBaseLength(length - (length % toBaseLength(CUT_STEPS[measure], measure)), measure);

@@ -2,7 +2,7 @@ import * as Schema from "effect/Schema";
 
 import { Timestamp } from "../day-schemas";
 import { withKind } from "../field-kinds";
-import { JobId, MaterialId, MaterialUsageId, StockAdjustmentId } from "../ids";
+import { CutPlanId, JobId, MaterialId, MaterialUsageId, StockAdjustmentId } from "../ids";
 import { Money, PositiveQuantity, Quantity, SignedQuantity, wholeNumber } from "../number-schemas";
 import { OPENING_STYLES } from "../openings/styles";
 import { Note, requiredText, Supplier, Text } from "../text";
@@ -92,6 +92,41 @@ export const Sizes = Schema.Struct({
 });
 export type Sizes = typeof Sizes.Type;
 
+/** A length that may be 0, in millionths of its measure. */
+const Allowance = withKind(Schema.Number, { kind: "quantity", scale: SIDE_SCALE }).check(
+  rule("invalid", Number.isInteger),
+  rule("negative", (length) => length >= 0),
+  rule("atMost", (length) => length <= MAX_SIDE * SIDE_SCALE, { limit: MAX_SIDE }),
+);
+
+/** The sheet or the bar that a material is bought as, and how it is cut. */
+export const StockSize = Schema.Struct({
+  /** Of every length here. */
+  measure: Measure,
+  sides: SizeRow.fields.sides,
+  /** One sheet or bar in the material's unit. It is read only for a unit such as kg, which neither measures nor counts them. */
+  wholeQuantity: PositiveQuantity,
+  kerf: Allowance,
+  /** At each edge of a whole sheet, or each end of a whole bar. */
+  trim: Allowance,
+  /** The smallest remnant that is kept. */
+  minimumOffcut: SizeRow.fields.sides,
+  /** The narrowest strip that can be broken off. 0 for a bar. */
+  minimumStrip: Allowance,
+  /** False for a bar. */
+  canRotate: Schema.Boolean,
+});
+export type StockSize = typeof StockSize.Type;
+
+/** What it takes to convert between whole sheets or bars and `unit`. */
+export const WholeStock = Schema.Struct({
+  unit: requiredText(MAX_UNIT),
+  measure: Measure,
+  sides: StockSize.fields.sides,
+  wholeQuantity: StockSize.fields.wholeQuantity,
+});
+export type WholeStock = typeof WholeStock.Type;
+
 export const Material = Schema.Struct({
   id: MaterialId,
   name: requiredText(200),
@@ -101,6 +136,8 @@ export const Material = Schema.Struct({
   lowStockThreshold: Quantity,
   /** Such a material is never low. */
   isBoughtToOrder: Schema.Boolean,
+  /** Null for a material that is not cut from sheets or bars. */
+  stockSize: Schema.NullOr(StockSize),
   archivedAt: Schema.NullOr(Timestamp),
   updatedAt: Timestamp,
 });
@@ -116,6 +153,8 @@ export const MaterialUsage = Schema.Struct({
   sizes: Schema.NullOr(Sizes),
   /** Set if the usage was logged from the job's needs: that of the material's need at the time. */
   needChecksum: Schema.NullOr(Checksum),
+  /** Set if finishing that plan logged the usage. */
+  cutPlanId: Schema.NullOr(CutPlanId),
   usedAt: Timestamp,
 });
 export type MaterialUsage = typeof MaterialUsage.Type;

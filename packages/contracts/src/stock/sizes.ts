@@ -19,6 +19,9 @@ const getUnitGeometry = (unit: string | null): UnitGeometry =>
 export const getSideCount = (unit: string | null): 1 | 2 | null =>
   getUnitGeometry(unit).sideCount || null;
 
+/** One of a measured `unit` as a base length, or its square for an area. */
+export const getUnitExtent = (unit: string): bigint => getUnitGeometry(unit).extent;
+
 /** The unit of length or area that goes with `measure`. */
 export function getMeasuredUnit(measure: Measure, sideCount: 1 | 2): string {
   if (measure === "in") return sideCount === 2 ? "ft2" : "ft";

@@ -1,6 +1,6 @@
 import type {
   JobId,
-  MaterialId,
+  CutPlanId,
   MaterialUsageId,
   StockAdjustmentId,
 } from "@panetally/contracts/ids";
@@ -8,42 +8,10 @@ import type { AdjustmentReason, CorrectionKind, Sizes } from "@panetally/contrac
 import { sql } from "drizzle-orm";
 import { check, index, integer, snakeCase, text } from "drizzle-orm/sqlite-core";
 
-import { createFlagColumn, identity, notNegative } from "../columns";
+import { identity } from "../columns";
+import { cutPlans } from "./cutting";
 import { jobs } from "./jobs";
-
-export const materials = snakeCase.table(
-  "materials",
-  {
-    ...identity<MaterialId>(),
-    name: text().notNull(),
-
-    searchText: text().notNull(),
-    unit: text().notNull(),
-    quantity: integer().notNull(),
-    unitCost: integer().notNull(),
-    value: integer().notNull(),
-    lowStockThreshold: integer().notNull(),
-    isLow: integer({ mode: "boolean" }).notNull(),
-    archivedAt: text(),
-    updatedAt: text().notNull(),
-    isBoughtToOrder: createFlagColumn(),
-    sortText: text().notNull().default(""),
-  },
-  (material) => [
-    index("materials_by_name").on(
-      material.archivedAt,
-      material.sortText,
-      material.seq,
-      material.searchText,
-      material.value,
-    ),
-    index("materials_by_low").on(material.isLow, material.sortText),
-    check(
-      "material_figures",
-      notNegative(material.quantity, material.unitCost, material.lowStockThreshold),
-    ),
-  ],
-);
+import { createMaterialIdColumn } from "./materials";
 
 export const materialUsages = snakeCase.table(
   "material_usages",
@@ -53,20 +21,23 @@ export const materialUsages = snakeCase.table(
       .$type<JobId>()
       .notNull()
       .references(() => jobs.id),
-    materialId: text()
-      .$type<MaterialId>()
-      .notNull()
-      .references(() => materials.id),
+    materialId: createMaterialIdColumn(),
     quantity: integer().notNull(),
     unitCostAtUse: integer().notNull(),
     usedAt: text().notNull(),
     sizes: text({ mode: "json" }).$type<Sizes>(),
     note: text(),
     needChecksum: integer(),
+    cutPlanId: text()
+      .$type<CutPlanId>()
+      .references(() => cutPlans.id),
   },
   (usage) => [
     index("usages_by_job").on(usage.jobId),
     index("usages_by_material").on(usage.materialId),
+    index("usages_by_cut_plan")
+      .on(usage.cutPlanId)
+      .where(sql`cut_plan_id is not null`),
     index("usages_by_age").on(usage.usedAt, usage.seq, usage.materialId),
     check("usage_figures", sql`${usage.quantity} > 0 and ${usage.unitCostAtUse} >= 0`),
   ],
@@ -76,10 +47,7 @@ export const stockAdjustments = snakeCase.table(
   "stock_adjustments",
   {
     ...identity<StockAdjustmentId>(),
-    materialId: text()
-      .$type<MaterialId>()
-      .notNull()
-      .references(() => materials.id),
+    materialId: createMaterialIdColumn(),
     jobId: text()
       .$type<JobId>()
       .references(() => jobs.id),

@@ -1,3 +1,4 @@
+import { english as cutting } from "./cutting/en";
 import { english as orders } from "./orders/en";
 import { english as products } from "./products/en";
 import { english as survey } from "./survey/en";
@@ -88,6 +89,9 @@ export const english = {
       supplier: "Suppliers",
       order: "Orders",
       delivery: "Deliveries",
+      offcut: "Offcuts",
+      cutPlan: "Cut plans",
+      cutList: "Pieces in cut plans",
     },
     refusals: {
       unreadable: "This file could not be read. Save a copy on this device and choose that.",
@@ -612,7 +616,9 @@ export const english = {
       notACurrencyCode: "Enter three letters, like EUR.",
       notSigned: "Please sign in the box.",
       numberTooLong: "With its digits, a number can have at most {{limit}} characters.",
-      notCuttable: "A bar needs a material kept in m or ft, and a pane one kept in m² or ft².",
+      notCuttable:
+        "Give this material a sheet or bar size, or choose one kept in m or ft for a bar, or in m² or ft² for a pane.",
+      overStockSize: "That leaves nothing of the sheet or bar.",
     },
     invalidInput: "Something here is not valid, so nothing was saved.",
     recordMissing: "That record no longer exists. Nothing was changed.",
@@ -1398,6 +1404,7 @@ export const english = {
     removeMessage: "An invoice that has already gone out keeps it.",
   },
   survey,
+  cutting,
   units: {
     name: {
       m2: "m²",

@@ -144,6 +144,15 @@ export const spanishOfTheAmericas = (): Overlay<"es"> => ({
     },
     page: { title: "Orden de compra" },
   },
+  cutting: {
+    offcuts: {
+      open: "Buscar o agregar un retazo",
+      add: "Agregar un retazo",
+      added: "Agregado. Escríbele {{code}}.",
+      emptyHint:
+        "Un plan terminado agrega los suyos. Agrega los que ya tienes y los planes los usarán primero.",
+    },
+  },
   survey: {
     add: "Agregar un hueco",
     quote: "Cotizar estos huecos",

@@ -1,4 +1,5 @@
 import type { Catalogue } from "../catalogue";
+import { spanish as cutting } from "./cutting/es";
 import { spanish as orders } from "./orders/es";
 import { spanish as products } from "./products/es";
 import { spanish as survey } from "./survey/es";
@@ -94,6 +95,9 @@ export const spanish = (): Catalogue<"es"> => ({
       supplier: "Proveedores",
       order: "Pedidos",
       delivery: "Entregas",
+      offcut: "Retazos",
+      cutPlan: "Planes de corte",
+      cutList: "Piezas de los planes de corte",
     },
     refusals: {
       unreadable:
@@ -627,7 +631,9 @@ export const spanish = (): Catalogue<"es"> => ({
       notACurrencyCode: "Escribe tres letras, como EUR.",
       notSigned: "Firme en el recuadro.",
       numberTooLong: "Con sus cifras, un número admite como máximo {{limit}} caracteres.",
-      notCuttable: "Una barra necesita un material en m o ft, y un vidrio, uno en m² o ft².",
+      notCuttable:
+        "Indica el formato de hoja o barra, o elige un material en m o ft para una barra, o en m² o ft² para un vidrio.",
+      overStockSize: "Así no quedaría nada de la hoja o la barra.",
     },
     invalidInput: "Hay un dato que no es válido, así que no se guardó nada.",
     recordMissing: "Ese registro ya no existe. No se hizo ningún cambio.",
@@ -1432,6 +1438,7 @@ export const spanish = (): Catalogue<"es"> => ({
     removeMessage: "Una factura ya emitida la conserva.",
   },
   survey: survey(),
+  cutting: cutting(),
   units: {
     name: {
       m2: "m²",

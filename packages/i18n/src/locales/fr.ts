@@ -1,4 +1,5 @@
 import type { Catalogue } from "../catalogue";
+import { french as cutting } from "./cutting/fr";
 import { french as orders } from "./orders/fr";
 import { french as products } from "./products/fr";
 import { french as survey } from "./survey/fr";
@@ -99,6 +100,9 @@ export const french = (): Catalogue<"fr"> => ({
       supplier: "Fournisseurs",
       order: "Commandes",
       delivery: "Livraisons",
+      offcut: "Chutes",
+      cutPlan: "Plans de découpe",
+      cutList: "Pièces des plans de découpe",
     },
     refusals: {
       unreadable:
@@ -634,7 +638,8 @@ export const french = (): Catalogue<"fr"> => ({
       notSigned: "Veuillez signer dans le cadre.",
       numberTooLong: "Chiffres compris, un numéro compte au plus {{limit}} caractères.",
       notCuttable:
-        "Une barre demande un matériau géré en m ou en pi, et un vitrage en m² ou en pi².",
+        "Indiquez le format de plaque ou de barre, ou choisissez une fourniture en m ou ft pour une barre, en m² ou ft² pour un verre.",
+      overStockSize: "Il ne resterait rien de la plaque ou de la barre.",
     },
     invalidInput: "Une valeur n’est pas valide : rien n’a été enregistré.",
     recordMissing: "Cet élément n’existe plus. Rien n’a été modifié.",
@@ -1452,6 +1457,7 @@ export const french = (): Catalogue<"fr"> => ({
     removeMessage: "Une facture déjà émise la conserve.",
   },
   survey: survey(),
+  cutting: cutting(),
   units: {
     name: {
       m2: "m²",

@@ -1,4 +1,5 @@
 import type { Catalogue } from "../catalogue";
+import { hindi as cutting } from "./cutting/hi";
 import { hindi as orders } from "./orders/hi";
 import { hindi as products } from "./products/hi";
 import { hindi as survey } from "./survey/hi";
@@ -83,6 +84,9 @@ export const hindi = (): Catalogue<"hi"> => ({
       supplier: "सप्लायर",
       order: "ऑर्डर",
       delivery: "डिलीवरी",
+      offcut: "बचे टुकड़े",
+      cutPlan: "कटिंग प्लान",
+      cutList: "कटिंग प्लान के पीस",
     },
     refusals: {
       unreadable: "यह फ़ाइल खुल नहीं पाई। इसकी कॉपी इस फ़ोन में सेव करें, फिर उसे चुनें।",
@@ -593,7 +597,9 @@ export const hindi = (): Catalogue<"hi"> => ({
       notACurrencyCode: "INR जैसे तीन अक्षर लिखें।",
       notSigned: "कृपया खाने में साइन करें।",
       numberTooLong: "अंकों समेत नंबर में ज़्यादा से ज़्यादा {{limit}} अक्षर हो सकते हैं।",
-      notCuttable: "बार के लिए m या ft वाली, और काँच के लिए m² या ft² वाली सामग्री चुनें।",
+      notCuttable:
+        "इस सामान की शीट या लेंथ का साइज़ डालें, या बार के लिए m या ft वाला और काँच के लिए m² या ft² वाला सामान चुनें।",
+      overStockSize: "इससे शीट या लेंथ में कुछ नहीं बचेगा।",
     },
     invalidInput: "कोई जानकारी सही नहीं है, इसलिए कुछ सेव नहीं हुआ।",
     recordMissing: "यह एंट्री अब मौजूद नहीं है। कुछ नहीं बदला।",
@@ -1365,6 +1371,7 @@ export const hindi = (): Catalogue<"hi"> => ({
     removeMessage: "जो बिल जारी हो चुका है, उस पर यह रहेगा।",
   },
   survey: survey(),
+  cutting: cutting(),
   units: {
     name: {
       m2: "वर्ग मीटर",

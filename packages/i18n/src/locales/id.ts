@@ -1,4 +1,5 @@
 import type { Catalogue } from "../catalogue";
+import { indonesian as cutting } from "./cutting/id";
 import { indonesian as orders } from "./orders/id";
 import { indonesian as products } from "./products/id";
 import { indonesian as survey } from "./survey/id";
@@ -83,6 +84,9 @@ export const indonesian = (): Catalogue<"id"> => ({
       supplier: "Pemasok",
       order: "Pesanan",
       delivery: "Pengiriman",
+      offcut: "Sisa potongan",
+      cutPlan: "Rencana potong",
+      cutList: "Potongan dalam rencana potong",
     },
     refusals: {
       unreadable:
@@ -608,7 +612,9 @@ export const indonesian = (): Catalogue<"id"> => ({
       notACurrencyCode: "Masukkan tiga huruf, seperti IDR.",
       notSigned: "Silakan tanda tangan di kotak.",
       numberTooLong: "Nomor beserta angkanya paling banyak {{limit}} karakter.",
-      notCuttable: "Batang perlu bahan bersatuan m atau ft, dan kaca perlu m² atau ft².",
+      notCuttable:
+        "Isi ukuran lembar atau batang material ini, atau pilih yang bersatuan m atau ft untuk batang, m² atau ft² untuk kaca.",
+      overStockSize: "Lembar atau batangnya tidak akan bersisa.",
     },
     invalidInput: "Ada isian yang tidak valid, jadi belum tersimpan.",
     recordMissing: "Data itu sudah tidak ada. Tidak ada yang berubah.",
@@ -1393,6 +1399,7 @@ export const indonesian = (): Catalogue<"id"> => ({
     removeMessage: "Faktur yang sudah terbit tetap memuatnya.",
   },
   survey: survey(),
+  cutting: cutting(),
   units: {
     name: {
       m2: "m²",

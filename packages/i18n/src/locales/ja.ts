@@ -1,4 +1,5 @@
 import type { Catalogue } from "../catalogue";
+import { japanese as cutting } from "./cutting/ja";
 import { japanese as orders } from "./orders/ja";
 import { japanese as products } from "./products/ja";
 import { japanese as survey } from "./survey/ja";
@@ -83,6 +84,9 @@ export const japanese = (): Catalogue<"ja"> => ({
       supplier: "仕入先",
       order: "発注",
       delivery: "納品",
+      offcut: "端材",
+      cutPlan: "切断プラン",
+      cutList: "切断プランの部材",
     },
     refusals: {
       unreadable: "ファイルを読み込めませんでした。この端末に保存してから選び直してください。",
@@ -606,7 +610,9 @@ export const japanese = (): Catalogue<"ja"> => ({
       notACurrencyCode: "JPY のような英字3文字で入力してください。",
       notSigned: "枠内にご署名ください。",
       numberTooLong: "番号は数字を含めて{{limit}}文字までです。",
-      notCuttable: "形材はmかft、ガラスはm²かft²で管理する材料を選んでください。",
+      notCuttable:
+        "この資材に定尺サイズを設定するか、形材はmかft、ガラスはm²かft²で管理する資材を選んでください。",
+      overStockSize: "これでは使える部分が残りません。",
     },
     invalidInput: "入力内容に誤りがあるため、保存できませんでした。",
     recordMissing: "対象のデータはすでにありません。何も変更されていません。",
@@ -1371,6 +1377,7 @@ export const japanese = (): Catalogue<"ja"> => ({
     removeMessage: "発行済みの請求書には残ります。",
   },
   survey: survey(),
+  cutting: cutting(),
   units: {
     name: {
       m2: "m²",

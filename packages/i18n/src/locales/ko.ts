@@ -1,4 +1,5 @@
 import type { Catalogue } from "../catalogue";
+import { korean as cutting } from "./cutting/ko";
 import { korean as orders } from "./orders/ko";
 import { korean as products } from "./products/ko";
 import { korean as survey } from "./survey/ko";
@@ -82,6 +83,9 @@ export const korean = (): Catalogue<"ko"> => ({
       supplier: "거래처",
       order: "발주",
       delivery: "입고",
+      offcut: "자투리",
+      cutPlan: "재단 계획",
+      cutList: "재단 계획의 부재",
     },
     refusals: {
       unreadable: "파일을 읽을 수 없습니다. 이 기기에 저장한 뒤 다시 선택하세요.",
@@ -597,7 +601,9 @@ export const korean = (): Catalogue<"ko"> => ({
       notACurrencyCode: "KRW 같은 영문 세 글자를 입력하세요.",
       notSigned: "칸 안에 서명해 주세요.",
       numberTooLong: "번호는 숫자를 포함해 {{limit}}자까지입니다.",
-      notCuttable: "바는 m나 ft, 유리는 m²나 ft² 단위의 자재를 선택하세요.",
+      notCuttable:
+        "이 자재에 원판·바 규격을 넣거나, 바는 m나 ft, 유리는 m²나 ft² 단위의 자재를 선택하세요.",
+      overStockSize: "이러면 쓸 수 있는 부분이 남지 않습니다.",
     },
     invalidInput: "잘못 입력된 내용이 있어 저장하지 못했습니다.",
     recordMissing: "이미 삭제된 기록입니다. 바뀐 내용은 없습니다.",
@@ -1363,6 +1369,7 @@ export const korean = (): Catalogue<"ko"> => ({
     removeMessage: "이미 발행한 청구서에는 남습니다.",
   },
   survey: survey(),
+  cutting: cutting(),
   units: {
     name: {
       m2: "m²",

@@ -1,4 +1,5 @@
 import type { Catalogue } from "../catalogue";
+import { malay as cutting } from "./cutting/ms";
 import { malay as orders } from "./orders/ms";
 import { malay as products } from "./products/ms";
 import { malay as survey } from "./survey/ms";
@@ -85,6 +86,9 @@ export const malay = (): Catalogue<"ms"> => ({
       supplier: "Pembekal",
       order: "Pesanan",
       delivery: "Penghantaran",
+      offcut: "Baki potongan",
+      cutPlan: "Pelan potongan",
+      cutList: "Potongan dalam pelan potongan",
     },
     refusals: {
       unreadable:
@@ -611,7 +615,9 @@ export const malay = (): Catalogue<"ms"> => ({
       notACurrencyCode: "Masukkan tiga huruf, seperti MYR.",
       notSigned: "Sila tandatangan di dalam kotak.",
       numberTooLong: "Nombor bersama angkanya paling banyak {{limit}} aksara.",
-      notCuttable: "Batang perlukan bahan dalam m atau ft, dan kaca dalam m² atau ft².",
+      notCuttable:
+        "Isi saiz kepingan atau batang bahan ini, atau pilih yang dalam m atau ft untuk batang, m² atau ft² untuk kaca.",
+      overStockSize: "Kepingan atau batang itu tidak akan berbaki.",
     },
     invalidInput: "Ada maklumat yang tidak sah, jadi tiada apa-apa disimpan.",
     recordMissing: "Rekod itu tidak wujud lagi. Tiada perubahan dibuat.",
@@ -1401,6 +1407,7 @@ export const malay = (): Catalogue<"ms"> => ({
     removeMessage: "Invois yang sudah dikeluarkan mengekalkannya.",
   },
   survey: survey(),
+  cutting: cutting(),
   units: {
     name: {
       m2: "m²",

@@ -1,4 +1,5 @@
 import type { Catalogue } from "../catalogue";
+import { vietnamese as cutting } from "./cutting/vi";
 import { vietnamese as orders } from "./orders/vi";
 import { vietnamese as products } from "./products/vi";
 import { vietnamese as survey } from "./survey/vi";
@@ -85,6 +86,9 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       supplier: "Nhà cung cấp",
       order: "Đơn đặt hàng",
       delivery: "Đợt giao hàng",
+      offcut: "Mảnh thừa",
+      cutPlan: "Sơ đồ cắt",
+      cutList: "Chi tiết trong sơ đồ cắt",
     },
     refusals: {
       unreadable: "Không đọc được tệp này. Hãy lưu một bản vào máy rồi chọn bản đó.",
@@ -605,7 +609,9 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       notACurrencyCode: "Nhập ba chữ cái, như VND.",
       notSigned: "Vui lòng ký vào khung.",
       numberTooLong: "Số chứng từ, kể cả chữ số, có tối đa {{limit}} ký tự.",
-      notCuttable: "Thanh cần vật tư tính theo m hoặc ft, tấm kính cần m² hoặc ft².",
+      notCuttable:
+        "Hãy nhập khổ tấm hoặc thanh, hoặc chọn vật tư tính theo m hay ft cho thanh, m² hay ft² cho tấm kính.",
+      overStockSize: "Như vậy tấm hoặc thanh không còn gì để dùng.",
     },
     invalidInput: "Có thông tin không hợp lệ nên chưa lưu được.",
     recordMissing: "Mục này không còn nữa. Dữ liệu vẫn giữ nguyên.",
@@ -1391,6 +1397,7 @@ export const vietnamese = (): Catalogue<"vi"> => ({
     removeMessage: "Hóa đơn đã phát hành vẫn giữ chữ ký.",
   },
   survey: survey(),
+  cutting: cutting(),
   units: {
     name: {
       m2: "m²",

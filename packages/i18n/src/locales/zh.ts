@@ -1,4 +1,5 @@
 import type { Catalogue } from "../catalogue";
+import { chinese as cutting } from "./cutting/zh";
 import { chinese as orders } from "./orders/zh";
 import { chinese as products } from "./products/zh";
 import { chinese as survey } from "./survey/zh";
@@ -79,6 +80,9 @@ export const chinese = (): Catalogue<"zh"> => ({
       supplier: "供应商",
       order: "采购单",
       delivery: "到货记录",
+      offcut: "余料",
+      cutPlan: "下料方案",
+      cutList: "下料方案中的件",
     },
     refusals: {
       unreadable: "无法读取此文件。请先将它保存到本机，再重新选择。",
@@ -578,7 +582,9 @@ export const chinese = (): Catalogue<"zh"> => ({
       notACurrencyCode: "请输入三个字母，如 CNY。",
       notSigned: "请在框内签字。",
       numberTooLong: "编号连同数字最多 {{limit}} 个字符。",
-      notCuttable: "型材须选以米或英尺计的材料，玻璃须选以平方米或平方英尺计的材料。",
+      notCuttable:
+        "请为此材料填写原料规格；或者型材选以米或英尺计的材料，玻璃选以平方米或平方英尺计的材料。",
+      overStockSize: "这样原料就没有可用部分了。",
     },
     invalidInput: "填写的内容有误，未能保存。",
     recordMissing: "该记录已不存在，数据没有改动。",
@@ -1333,6 +1339,7 @@ export const chinese = (): Catalogue<"zh"> => ({
     removeMessage: "已开出的账单仍保留该签字。",
   },
   survey: survey(),
+  cutting: cutting(),
   units: {
     name: {
       m2: "m²",

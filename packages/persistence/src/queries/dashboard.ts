@@ -5,10 +5,10 @@ import { invoices, IS_OVERPAID } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
 import { expenses } from "@panetally/db/tables/expenses";
 import { jobs } from "@panetally/db/tables/jobs";
+import { materials } from "@panetally/db/tables/materials";
 import { orders, suppliers } from "@panetally/db/tables/orders";
 import { payments } from "@panetally/db/tables/payments";
 import { products } from "@panetally/db/tables/products";
-import { materials } from "@panetally/db/tables/stock";
 import { and, eq, lt, sql } from "drizzle-orm";
 
 import type { Query } from "../query";

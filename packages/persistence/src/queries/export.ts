@@ -7,8 +7,8 @@ import { invoiceLines, invoices } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
 import { expenses } from "@panetally/db/tables/expenses";
 import { jobs } from "@panetally/db/tables/jobs";
+import { materials } from "@panetally/db/tables/materials";
 import { creditNotes, payments } from "@panetally/db/tables/payments";
-import { materials } from "@panetally/db/tables/stock";
 import { and, eq, getColumnTable, isNotNull, isNull, sql, type SQL } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 

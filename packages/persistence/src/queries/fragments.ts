@@ -49,3 +49,7 @@ export const onlyRow = async <Row>(statement: PromiseLike<ReadonlyArray<Row>>): 
 
 /** Takes any text, since an id in a screen's address may be anything. */
 export const hasId = (column: SQLiteColumn, id: string): SQL => eq(column, id);
+
+/** One parameter, however many `values` there are. */
+export const isAmong = (column: SQLWrapper, values: ReadonlyArray<string>): SQL =>
+  sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;

@@ -1,10 +1,13 @@
+import { listPlannedPieces } from "@panetally/contracts/cutting/pieces";
 import { calculateNeeds, type JobNeeds } from "@panetally/contracts/openings/needs";
 import { applyQuoteChoices, type QuotedLine } from "@panetally/contracts/openings/quote-choices";
 import type { Survey } from "@panetally/contracts/openings/quote-lines";
 import { listOrderedPieces } from "@panetally/contracts/orders/progress";
+import { cutLists } from "@panetally/db/tables/cutting";
+import { materials } from "@panetally/db/tables/materials";
 import { orders } from "@panetally/db/tables/orders";
 import { products } from "@panetally/db/tables/products";
-import { materials, materialUsages } from "@panetally/db/tables/stock";
+import { materialUsages } from "@panetally/db/tables/stock";
 import { inArray } from "drizzle-orm";
 
 import type { Query, Sql } from "../query";
@@ -13,9 +16,9 @@ import { hasId } from "./fragments";
 import { jobSurvey } from "./openings";
 
 async function calculateSurveyNeeds(db: Sql, jobId: string, survey: Survey): Promise<JobNeeds> {
-  const { materialId, quantity, needChecksum } = materialUsages;
+  const { materialId, quantity, needChecksum, cutPlanId } = materialUsages;
   const usages = await db
-    .select({ materialId, quantity, needChecksum })
+    .select({ materialId, quantity, needChecksum, cutPlanId })
     .from(materialUsages)
     .where(hasId(materialUsages.jobId, jobId))
     .orderBy(materialUsages.seq);
@@ -31,17 +34,22 @@ async function calculateSurveyNeeds(db: Sql, jobId: string, survey: Survey): Pro
     .select({ status: orders.status, glass: orders.glass })
     .from(orders)
     .where(hasId(orders.jobId, jobId));
+  const jobLists = await db
+    .select({ materialId: cutLists.materialId, pieces: cutLists.pieces })
+    .from(cutLists)
+    .where(hasId(cutLists.jobId, jobId));
   return calculateNeeds({
     ...survey,
     materials: neededMaterials,
     usages,
     orderedPieces: listOrderedPieces(jobOrders),
+    plannedPieces: listPlannedPieces(jobLists),
   });
 }
 
 /** Null for a job without openings. */
 export const jobNeeds: Query<{ readonly jobId: string }, JobNeeds | null> = {
-  reads: [...jobSurvey.reads, "material", "materialUsage", "order"],
+  reads: [...jobSurvey.reads, "material", "materialUsage", "order", "cutList"],
   run: async (db, { jobId }) => {
     const survey = await jobSurvey.run(db, { jobId });
     return survey.openings.length === 0 ? null : calculateSurveyNeeds(db, jobId, survey);

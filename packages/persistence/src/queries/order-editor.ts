@@ -1,5 +1,5 @@
 import type { Job } from "@panetally/contracts/jobs/records";
-import { createStockItem } from "@panetally/contracts/orders/items";
+import { createPlanItems, createStockItem } from "@panetally/contracts/orders/items";
 import type { Order } from "@panetally/contracts/orders/records";
 import { getNameKey } from "@panetally/contracts/search";
 import type { Supplier } from "@panetally/contracts/suppliers/records";
@@ -9,8 +9,10 @@ import { eq } from "drizzle-orm";
 
 import type { Query, Sql } from "../query";
 import { hasId, removeSpaces } from "./fragments";
+import { findMaterialSuppliers } from "./material-suppliers";
 import { orderDetail } from "./order-detail";
 import { orderProposal, type OrderProposal } from "./order-proposal";
+import { planSupplies } from "./plan-supplies";
 import { reorderList } from "./stock";
 import { findLastSupplier, supplierDetail } from "./suppliers";
 
@@ -28,11 +30,16 @@ export type OrderEditorData = {
 
 const NO_PROPOSAL: OrderProposal = { glass: [], stock: [], invalidPieces: [] };
 
-async function loadForJob(db: Sql, jobId: string): Promise<OrderEditorData> {
-  const [job = null] = await db
+async function findJob(db: Sql, jobId: string): Promise<OrderEditorData["job"]> {
+  const [job] = await db
     .select({ id: jobs.id, title: jobs.title })
     .from(jobs)
     .where(hasId(jobs.id, jobId));
+  return job ?? null;
+}
+
+async function loadForJob(db: Sql, jobId: string): Promise<OrderEditorData> {
+  const job = await findJob(db, jobId);
   const proposal = (await orderProposal.run(db, { jobId })) ?? NO_PROPOSAL;
   const supplier = await findLastSupplier(db, proposal.glass.length > 0);
   return { order: null, supplier, job, proposal };
@@ -46,6 +53,25 @@ async function loadForReorder(db: Sql, materialId: string): Promise<OrderEditorD
     .map((item) => createStockItem(item, item.quantityToBuy));
   const supplier = name === null ? null : await findSupplierByName(db, name);
   return { order: null, supplier, job: null, proposal: { ...NO_PROPOSAL, stock } };
+}
+
+/** An order has one job, so a plan for several jobs gives it none. */
+async function loadForCutPlan(db: Sql, cutPlanId: string): Promise<OrderEditorData> {
+  const supplies = (await planSupplies.run(db, {})).filter(({ planId }) => planId === cutPlanId);
+  const [jobId, ...otherJobIds] = supplies.flatMap(({ jobIds }) => jobIds);
+  const stock = createPlanItems(supplies);
+  const [name] = (
+    await findMaterialSuppliers(
+      db,
+      supplies.map(({ material }) => material.id),
+    )
+  ).values();
+  return {
+    order: null,
+    supplier: name ? await findSupplierByName(db, name) : await findLastSupplier(db, false),
+    job: jobId === undefined || otherJobIds.length > 0 ? null : await findJob(db, jobId),
+    proposal: { ...NO_PROPOSAL, stock },
+  };
 }
 
 async function findSupplierByName(db: Sql, name: string): Promise<SupplierChoice> {
@@ -62,13 +88,16 @@ export type NewOrderSource = {
   /** A material of the reorder list. The order starts with all that is to be bought from its supplier. */
   readonly materialId?: string;
   readonly supplierId?: string;
+  /** The order starts with the sheets or bars that this plan lacks. */
+  readonly cutPlanId?: string;
 };
 
 /** What a new order starts with. */
 export const newOrderData: Query<NewOrderSource, OrderEditorData> = {
   // The editor copies the result once, so no commit needs to refresh it.
   reads: [],
-  run: async (db, { jobId, materialId, supplierId }) => {
+  run: async (db, { jobId, materialId, supplierId, cutPlanId }) => {
+    if (cutPlanId !== undefined) return loadForCutPlan(db, cutPlanId);
     if (jobId !== undefined) return loadForJob(db, jobId);
     if (materialId !== undefined) return loadForReorder(db, materialId);
     const supplier =

@@ -2,9 +2,9 @@ import type { MaterialId } from "@panetally/contracts/ids";
 import type { Product } from "@panetally/contracts/products/records";
 import { getNameKey } from "@panetally/contracts/search";
 import type { Material } from "@panetally/contracts/stock/records";
+import { materials } from "@panetally/db/tables/materials";
 import { openings } from "@panetally/db/tables/openings";
 import { products } from "@panetally/db/tables/products";
-import { materials } from "@panetally/db/tables/stock";
 import { and, eq, inArray, not, sql, type SQL } from "drizzle-orm";
 
 import type { PagedQuery, Query } from "../query";

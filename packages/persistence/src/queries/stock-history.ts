@@ -2,7 +2,8 @@ import type { MaterialId } from "@panetally/contracts/ids";
 import type { Quantity } from "@panetally/contracts/numbers";
 import type { StockAdjustment } from "@panetally/contracts/stock/records";
 import { jobs } from "@panetally/db/tables/jobs";
-import { materials, stockAdjustments } from "@panetally/db/tables/stock";
+import { materials } from "@panetally/db/tables/materials";
+import { stockAdjustments } from "@panetally/db/tables/stock";
 import { desc, eq, sql } from "drizzle-orm";
 
 import type { PagedQuery } from "../query";

@@ -2,16 +2,19 @@ import type { MaterialId } from "@panetally/contracts/ids";
 import type { Money, Quantity } from "@panetally/contracts/numbers";
 import { calculateQuantityToBuy, type StockOutlook } from "@panetally/contracts/orders/reorder";
 import { getNameKey } from "@panetally/contracts/search";
+import type { OffcutTotals } from "@panetally/contracts/stock/rack";
 import type { Material } from "@panetally/contracts/stock/records";
 import { isLow } from "@panetally/contracts/stock/value";
-import { materials, materialUsages, stockAdjustments } from "@panetally/db/tables/stock";
+import { materials } from "@panetally/db/tables/materials";
+import { materialUsages, stockAdjustments } from "@panetally/db/tables/stock";
 import { and, desc, eq, exists, isNotNull, isNull, max, ne, not, or, sql } from "drizzle-orm";
 
 import type { PagedQuery, Query, Sql } from "../query";
 import { getRecordColumns } from "../sqlite/tables";
-import { contains, everyWord, exactSum, hasId, removeSpaces } from "./fragments";
+import { contains, isAmong, everyWord, exactSum, hasId, removeSpaces } from "./fragments";
 import { findMaterialSuppliers } from "./material-suppliers";
-import { isAmong, materialOutlook, readStockOutlooks } from "./stock-outlook";
+import { OFFCUT_TOTAL_COLUMNS } from "./offcuts";
+import { materialOutlook, readStockOutlooks } from "./stock-outlook";
 
 export const MATERIAL_FILTERS = ["low", "archived"] as const;
 export type MaterialFilter = (typeof MATERIAL_FILTERS)[number];
@@ -25,7 +28,7 @@ const CONDITIONS = {
 
 const findMaterials = (db: Sql, among: keyof typeof CONDITIONS, search?: string) =>
   db
-    .select(getRecordColumns("material"))
+    .select({ ...getRecordColumns("material"), ...OFFCUT_TOTAL_COLUMNS })
     .from(materials)
     .where(
       and(
@@ -39,9 +42,9 @@ const ofThisMaterial = eq(materialUsages.materialId, materials.id);
 /** By name. Archived materials show only under their own filter. */
 export const materialList: PagedQuery<
   { readonly search?: string; readonly filter?: MaterialFilter | null },
-  Material
+  Material & OffcutTotals
 > = {
-  reads: ["material"],
+  reads: ["material", "offcut"],
   run: (db, { search, filter, limit, offset }) =>
     findMaterials(db, filter ?? "current", search)
       .orderBy(materials.sortText, materials.seq)
@@ -110,16 +113,17 @@ export const reorderList: Query<null, ReadonlyArray<ReorderItem>> = {
   },
 };
 
-export type MaterialDetail = Material & {
-  readonly hasUsages: boolean;
-  /** Whether any quantity has been recorded in its unit. */
-  readonly hasMovedStock: boolean;
-  /** The price of its latest purchase, if that had one. */
-  readonly lastPrice: Money | null;
-};
+export type MaterialDetail = Material &
+  OffcutTotals & {
+    readonly hasUsages: boolean;
+    /** Whether any quantity has been recorded in its unit. */
+    readonly hasMovedStock: boolean;
+    /** The price of its latest purchase, if that had one. */
+    readonly lastPrice: Money | null;
+  };
 
 export const materialDetail: Query<{ readonly id: string }, MaterialDetail | null> = {
-  reads: ["material", "materialUsage", "stockAdjustment"],
+  reads: ["material", "materialUsage", "stockAdjustment", "offcut"],
   run: async (db, { id }) => {
     const usages = db
       .select({ one: sql`1` })
@@ -140,6 +144,7 @@ export const materialDetail: Query<{ readonly id: string }, MaterialDetail | nul
     const [material] = await db
       .select({
         ...getRecordColumns("material"),
+        ...OFFCUT_TOTAL_COLUMNS,
         hasUsages: exists(usages).mapWith(Boolean),
         hasMovedStock: exists(moves).mapWith(Boolean),
         lastPrice: sql<Money | null>`${lastPurchase}`,

@@ -2,8 +2,9 @@ import type { JobId } from "@panetally/contracts/ids";
 import { FIRST_DEVICE_STATE } from "@panetally/contracts/settings/defaults";
 import type { Measure } from "@panetally/contracts/stock/records";
 import type { NamedUsage } from "@panetally/contracts/stock/usage";
+import { materials } from "@panetally/db/tables/materials";
 import { deviceState } from "@panetally/db/tables/settings";
-import { materials, materialUsages } from "@panetally/db/tables/stock";
+import { materialUsages } from "@panetally/db/tables/stock";
 import { eq } from "drizzle-orm";
 
 import type { Query } from "../query";

@@ -1,5 +1,6 @@
 import type { Invoice, Quote } from "@panetally/contracts/billing/records";
 import { calculateTotals } from "@panetally/contracts/billing/totals";
+import { countWholeStock } from "@panetally/contracts/cutting/plans";
 import type { Entity, Records } from "@panetally/contracts/entities";
 import { getJobCost } from "@panetally/contracts/jobs/costs";
 import { getCompletedDay, getReportDay } from "@panetally/contracts/jobs/report-day";
@@ -17,17 +18,19 @@ import {
   type LineTable,
 } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
+import { cutLists, cutPlans, offcuts } from "@panetally/db/tables/cutting";
 import { editorDrafts } from "@panetally/db/tables/editor-drafts";
 import { expenseCategories, expenses } from "@panetally/db/tables/expenses";
 import { jobs } from "@panetally/db/tables/jobs";
 import { images, letterheads } from "@panetally/db/tables/letterheads";
+import { materials } from "@panetally/db/tables/materials";
 import { openings } from "@panetally/db/tables/openings";
 import { deliveries, orders, suppliers } from "@panetally/db/tables/orders";
 import { creditNotes, payments } from "@panetally/db/tables/payments";
 import { jobPhotos } from "@panetally/db/tables/photos";
 import { products } from "@panetally/db/tables/products";
 import { deviceState, settings } from "@panetally/db/tables/settings";
-import { materials, materialUsages, stockAdjustments } from "@panetally/db/tables/stock";
+import { materialUsages, stockAdjustments } from "@panetally/db/tables/stock";
 import { visits } from "@panetally/db/tables/visits";
 import { getColumns } from "drizzle-orm";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
@@ -45,7 +48,10 @@ const TABLES = {
   visit: visits,
   jobPhoto: jobPhotos,
   material: materials,
+  offcut: offcuts,
+  cutPlan: cutPlans,
   materialUsage: materialUsages,
+  cutList: cutLists,
   stockAdjustment: stockAdjustments,
   product: products,
   opening: openings,
@@ -105,6 +111,7 @@ const DERIVED_COLUMNS: DerivedColumns = {
     cost: getJobCost,
   },
   material: { ...SEARCH_COLUMNS.material, value: calculateStockValue, isLow },
+  cutPlan: { wholeCount: countWholeStock },
   product: SEARCH_COLUMNS.product,
   supplier: SEARCH_COLUMNS.supplier,
   order: { ...SEARCH_COLUMNS.document, progress: getOrderProgress, cost: calculateOrderCost },

@@ -133,6 +133,7 @@ export const aMaterial = builder<"material">(() => ({
   unitCost: 1000,
   lowStockThreshold: 0,
   isBoughtToOrder: false,
+  stockSize: null,
   archivedAt: null,
   updatedAt: MOMENT,
 }));
@@ -142,6 +143,7 @@ export const aUsage = builder<"materialUsage", "jobId" | "materialId">(() => ({
   unitCostAtUse: 1000,
   note: null,
   needChecksum: null,
+  cutPlanId: null,
   sizes: null,
   usedAt: MOMENT,
 }));

@@ -77,7 +77,7 @@ export const loadSurveySheet = (jobId: JobId, localizer: Localizer): Action<Prin
           { heading: t("document.client"), name: client.name, details: [] },
         ],
         facts: [],
-        table: {
+        content: {
           headings: [t("document.description"), t("inventory.sizes.pieces"), t("survey.area")],
           rows,
         },

@@ -1,7 +1,7 @@
 import type { Settings } from "@panetally/contracts/settings/records";
 import type { Localizer } from "@panetally/i18n/localizer";
 
-import { markup } from "./markup";
+import { type Markup, markup } from "./markup";
 import type { PageImages } from "./page-graphics";
 import {
   renderDocument,
@@ -15,7 +15,7 @@ import { renderTable } from "./page-table";
 import { createPartyView, type Labelled, type PartyView, type TableView } from "./page-view";
 import { toFileName, type Printable } from "./printable";
 
-/** A page without money, such as a survey or an order, as finished text. */
+/** A page without money, such as a survey, an order or a cut plan, as finished text. */
 export type WorksheetView = {
   readonly title: string;
   /** Printed under the title. */
@@ -24,7 +24,7 @@ export type WorksheetView = {
   readonly name: string;
   readonly parties: ReadonlyArray<PartyView & { readonly heading: string }>;
   readonly facts: ReadonlyArray<Labelled>;
-  readonly table: TableView;
+  readonly content: TableView | Markup;
   readonly remarks: ReadonlyArray<Labelled>;
 };
 
@@ -42,7 +42,7 @@ export function renderWorksheet(view: WorksheetView, context: WorksheetContext):
   ${renderHeader({ ...view, from, setup: settings }, context)}
   <div class="columns">${view.parties.map((party) => renderSection(party.heading, renderParty(party)))}</div>
   <dl class="references">${view.facts.map(renderEntry)}</dl>
-  ${renderTable(view.table, null)}
+  ${"html" in view.content ? view.content : renderTable(view.content, null)}
   ${view.remarks.map((remark) => markup`<div class="remark">${renderRemark(remark)}</div>`)}`;
   return {
     html: renderDocument({ name: view.name, setup: settings }, localizer, body).html,

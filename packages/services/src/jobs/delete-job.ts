@@ -7,6 +7,8 @@ import * as Effect from "effect/Effect";
 import { getRecordOrFail, service, type Service } from "../action";
 import { findQuote } from "../billing/invoice-context";
 import { removeQuote } from "../billing/quotes";
+import { removeJobFromPlans } from "../cutting/plan-links";
+import { revertJobOffcuts } from "../cutting/undo-plan";
 import { listQuotePhotos, releasePhotoFiles } from "../photos/document-photos";
 import { moveStock } from "../stock/move-stock";
 
@@ -25,7 +27,10 @@ export const deleteJob: Service<JobDeletionInput> = service(
       ...(yield* transaction.list("jobPhoto", { jobId: id })),
       ...(yield* listQuotePhotos(transaction, id)),
     ];
-    if (returnMaterials) yield* returnToStock(transaction, id);
+    if (returnMaterials) {
+      yield* returnToStock(transaction, id);
+      yield* revertJobOffcuts(transaction, id);
+    }
 
     const invoices = yield* transaction.list("invoice", { jobId: id });
     yield* transaction.save(
@@ -48,6 +53,7 @@ export const deleteJob: Service<JobDeletionInput> = service(
     for (const entity of ["visit", "jobPhoto", "opening", "materialUsage"] as const) {
       yield* transaction.delete(entity, { jobId: id });
     }
+    yield* removeJobFromPlans(transaction, id);
     yield* transaction.delete("job", { id });
     yield* releasePhotoFiles(transaction, { jobId: null, clientId }, photos);
   },

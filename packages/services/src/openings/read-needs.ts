@@ -1,3 +1,4 @@
+import { listPlannedPieces } from "@panetally/contracts/cutting/pieces";
 import type { JobId } from "@panetally/contracts/ids";
 import {
   calculateNeeds,
@@ -25,7 +26,8 @@ export const readNeedSources = (transaction: Transaction, jobId: JobId): Action<
       getRecordOrFail(transaction, "material", id),
     );
     const orderedPieces = listOrderedPieces(yield* transaction.list("order", { jobId }));
-    return { openings, products, materials, usages, orderedPieces };
+    const plannedPieces = listPlannedPieces(yield* transaction.list("cutList", { jobId }));
+    return { openings, products, materials, usages, orderedPieces, plannedPieces };
   });
 
 /** What the query `jobNeeds` shows, read inside `transaction`. */

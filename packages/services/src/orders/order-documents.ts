@@ -5,7 +5,12 @@ import type { GlassItem, GlassSize, Order } from "@panetally/contracts/orders/re
 import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
 import type { Supplier } from "@panetally/contracts/suppliers/records";
 import type { Localizer } from "@panetally/i18n/localizer";
-import { describeGlassSize, getGlassName, getGlassSizeLabel } from "@panetally/i18n/order-text";
+import {
+  describeGlassSize,
+  getGlassName,
+  getGlassSizeLabel,
+  getStockItemName,
+} from "@panetally/i18n/order-text";
 import * as Effect from "effect/Effect";
 
 import { getRecordOrFail, transact, type Action } from "../action";
@@ -59,7 +64,7 @@ function createOrderView(
     name: getOrderName(order, localizer),
     parties: party === null ? [] : [party],
     facts: listFacts(order, localizer),
-    table: {
+    content: {
       headings: [t("document.description"), t("document.quantity")],
       rows: [
         ...order.glass.map((item) => ({
@@ -68,10 +73,10 @@ function createOrderView(
           figures: [formatPieceCount(item, localizer)],
           drawings: item.sizes.map((size) => createSizeView(size, localizer)),
         })),
-        ...order.stock.map(({ name, quantity, unit }) => ({
-          text: name,
+        ...order.stock.map((item) => ({
+          text: getStockItemName(item, localizer),
           details: [],
-          figures: [format.quantityOf(quantity, unit)],
+          figures: [format.quantityOf(item.quantity, item.unit)],
         })),
       ],
     },
@@ -112,7 +117,8 @@ export function createOrderMessage(
     ]),
     order.glass.length === 0 ? [] : [t("orders.page.sizesHint")],
     order.stock.map(
-      ({ name, quantity, unit }) => `• ${labelText(name, format.quantityOf(quantity, unit))}`,
+      (item) =>
+        `• ${labelText(getStockItemName(item, localizer), format.quantityOf(item.quantity, item.unit))}`,
     ),
     [order.note ?? ""],
     [businessName ?? ""],

@@ -12,13 +12,13 @@ import { newId, today } from "../environment";
 import { saveSupplier } from "../suppliers/suppliers";
 import { getOrderWithStatus, requireNoDeliveries } from "./order-status";
 
-/** Takes the material's current name and unit, since a delivery books the quantity in that unit. */
+/** Takes the material's current name and unit, since a delivery books the quantity in that unit. Sheets and bars keep theirs. */
 const resolveStockItem = Effect.fnUntraced(function* (transaction: Transaction, item: StockItem) {
   const { name, unit } =
     item.materialId === null
       ? item
       : yield* getRecordOrFail(transaction, "material", item.materialId);
-  return { ...item, name, unit, receivedQuantity: 0 };
+  return { ...item, name, unit: item.wholeStock ? item.unit : unit, receivedQuantity: 0 };
 });
 
 const resolveItems = Effect.fnUntraced(function* (transaction: Transaction, input: OrderItems) {

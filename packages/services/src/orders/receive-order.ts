@@ -3,8 +3,13 @@ import type { Expense } from "@panetally/contracts/expenses/records";
 import type { DeliveryId, ExpenseId, StockAdjustmentId } from "@panetally/contracts/ids";
 import { calculateDeliveryExpenses } from "@panetally/contracts/orders/costs";
 import { DeliveryInput } from "@panetally/contracts/orders/inputs";
-import { applyDelivery, getOutstandingPieces } from "@panetally/contracts/orders/progress";
+import {
+  applyDelivery,
+  getOutstandingPieces,
+  toMaterialQuantity,
+} from "@panetally/contracts/orders/progress";
 import type { DeliveredStock, Delivery, Order } from "@panetally/contracts/orders/records";
+import { toUnitCost } from "@panetally/contracts/stock/whole-stock";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
@@ -36,17 +41,18 @@ const addPurchase = (
   { itemIndex, quantity, unitCost }: DeliveryInput["stock"][number],
 ): Action<DeliveredStock> =>
   Effect.gen(function* () {
-    const materialId = order.stock[itemIndex]?.materialId ?? null;
-    if (materialId === null) return { itemIndex, quantity, purchaseId: null, previousUnitCost: 0 };
+    const item = order.stock[itemIndex];
+    if (!item?.materialId) return { itemIndex, quantity, purchaseId: null, previousUnitCost: 0 };
 
+    const { materialId, wholeStock } = item;
     const material = yield* getRecordOrFail(transaction, "material", materialId);
     const id = yield* newId<StockAdjustmentId>();
     yield* moveStock(transaction, {
       id,
       materialId,
-      delta: quantity,
+      delta: toMaterialQuantity(item, quantity),
       reason: "purchase",
-      unitCost,
+      unitCost: wholeStock && unitCost !== null ? toUnitCost(wholeStock, unitCost) : unitCost,
       supplier,
       note: order.number,
     });

@@ -12,6 +12,7 @@ import { getRecordOrFail, service, type Service } from "../action";
 import { now } from "../environment";
 import { deleteExpense } from "../expenses/expenses";
 import { forEachPage } from "../pages";
+import { requireOffcutsCovered } from "../stock/offcut-guard";
 
 type UnitCosts = ReadonlyMap<string | null, Money>;
 
@@ -25,6 +26,8 @@ const removePurchase = Effect.fnUntraced(function* (
   const material = yield* getRecordOrFail(transaction, "material", materialId);
   const quantity = material.quantity - delta;
   if (quantity < 0) return yield* new DeliveryUsedError({ material, delivered: delta });
+
+  yield* requireOffcutsCovered(transaction, material, quantity);
 
   const later = yield* transaction.list(
     "stockAdjustment",

@@ -3,7 +3,7 @@ import type { ProductId } from "@panetally/contracts/ids";
 import { OPEN_STATUSES } from "@panetally/contracts/jobs/status";
 import { clearUnusedFields } from "@panetally/contracts/products/defaults";
 import { ProductInput, ProductRef } from "@panetally/contracts/products/inputs";
-import { canCountCutsIn } from "@panetally/contracts/products/recipes";
+import { canCountCuts } from "@panetally/contracts/products/recipes";
 import type { Product } from "@panetally/contracts/products/records";
 import type { ValidationIssue } from "@panetally/contracts/validation";
 import type { Transaction } from "@panetally/persistence/repository";
@@ -21,7 +21,7 @@ const requireValidMaterials = Effect.fnUntraced(function* (
     const material = yield* transaction.get("material", materialId);
     const path = `recipe.${index}.materialId`;
     if (material === undefined) validationIssues.push({ path, code: "required" });
-    else if (!canCountCutsIn(material.unit, lengths.length))
+    else if (!canCountCuts(material, lengths.length))
       validationIssues.push({ path, code: "notCuttable" });
   }
   if (validationIssues.length > 0) yield* new InvalidInput({ validationIssues });

@@ -1,13 +1,15 @@
 import type { ExpenseId, StockAdjustmentId } from "@panetally/contracts/ids";
 import { getSignedDelta, Recount, StockChange } from "@panetally/contracts/stock/inputs";
 import { calculatePurchaseExpense } from "@panetally/contracts/stock/value";
+import { convertWholeChange, convertWholeRecount } from "@panetally/contracts/stock/whole-changes";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
-import { getRecordOrFail, service, type Service } from "../action";
+import { failValidation, getRecordOrFail, service, type Service } from "../action";
 import { newId, today } from "../environment";
 import { getOrCreateMaterialsCategory } from "../expenses/categories";
 import { moveStock, type StockMoveResult } from "./move-stock";
+import { readRack } from "./read-rack";
 
 const addPurchaseExpense = Effect.fnUntraced(function* (
   transaction: Transaction,
@@ -41,8 +43,13 @@ const addPurchaseExpense = Effect.fnUntraced(function* (
 export const adjustStock: Service<StockChange, StockMoveResult> = service(
   StockChange,
   function* (change, transaction) {
-    const { materialId, reason, note, unitCost, supplier } = change;
-    const move = { materialId, reason, note, delta: getSignedDelta(change) };
+    const { materialId, reason, note, supplier } = change;
+    const converted = change.isByWhole
+      ? convertWholeChange((yield* readRack(transaction, materialId)).rack, change)
+      : change;
+    if (converted.delta === 0) yield* failValidation({ path: "delta", code: "notPositive" });
+    const { unitCost } = converted;
+    const move = { materialId, reason, note, delta: getSignedDelta(converted) };
     if (reason !== "purchase") return yield* moveStock(transaction, move);
 
     const id = yield* newId<StockAdjustmentId>();
@@ -55,7 +62,10 @@ export const adjustStock: Service<StockChange, StockMoveResult> = service(
 /** Sets the quantity to the counted one. A count that finds no difference is recorded too. */
 export const recountStock: Service<Recount, StockMoveResult> = service(
   Recount,
-  function* ({ materialId, quantity, note }, transaction) {
+  function* ({ materialId, quantity: counted, isByWhole, note }, transaction) {
+    const quantity = isByWhole
+      ? convertWholeRecount((yield* readRack(transaction, materialId)).rack, counted)
+      : counted;
     const material = yield* getRecordOrFail(transaction, "material", materialId);
     return yield* moveStock(transaction, {
       materialId,

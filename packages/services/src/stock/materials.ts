@@ -9,10 +9,13 @@ import {
 } from "@panetally/contracts/stock/inputs";
 import type { CorrectionKind, Material } from "@panetally/contracts/stock/records";
 import { hasCrossedThreshold } from "@panetally/contracts/stock/value";
+import { canHaveStockSize, isCutMaterial } from "@panetally/contracts/stock/whole-stock";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
 import { failValidation, getRecordOrFail, service, type Action, type Service } from "../action";
+import { removeOffcutsAndPlans } from "../cutting/plan-links";
+import { removeStockSize } from "../cutting/stock-size";
 import { newId, now } from "../environment";
 import { unlinkMaterialFromOrders } from "../orders/order-links";
 import { insertMaterials, moveStock, type StockMoveResult } from "./move-stock";
@@ -61,6 +64,7 @@ export const buildMaterial = (
   ...input,
   id,
   isBoughtToOrder: false,
+  stockSize: null,
   archivedAt: null,
   updatedAt,
 });
@@ -82,6 +86,8 @@ export const updateMaterial: Service<MaterialEdit, StockMoveResult> = service(
       yield* requireUnused(transaction, id);
       yield* requireNoMovedStock(transaction, id);
       yield* unlinkMaterialFromOrders(transaction, id);
+      if (isCutMaterial(material) && !canHaveStockSize(details.unit, material.stockSize))
+        yield* removeStockSize({ id });
     }
     const delta = quantity === null ? 0 : quantity - material.quantity;
     // Stock goes down before the cost changes and up after it, so that no step between two values
@@ -113,16 +119,18 @@ export const deleteMaterial: Service<MaterialRef> = service(
         expenses.map((expense) => ({ ...expense, purchaseId: null })),
       );
     }
+    yield* removeOffcutsAndPlans(transaction, id, {});
     yield* transaction.delete("stockAdjustment", { materialId: id });
     yield* transaction.delete("material", { id });
   },
 );
 
-/** Writes off what is left. */
+/** Writes off what is left, with its offcuts, and deletes its unfinished plans. */
 export const archiveMaterial: Service<MaterialRef> = service(
   MaterialRef,
   function* ({ id }, transaction) {
     const { quantity, archivedAt } = yield* getRecordOrFail(transaction, "material", id);
+    yield* removeOffcutsAndPlans(transaction, id);
     if (quantity > 0) yield* addCorrection(transaction, id, "writeOff", -quantity);
     yield* amendMaterial(transaction, id, { archivedAt: archivedAt ?? (yield* now) });
   },

@@ -11,6 +11,7 @@ import * as Effect from "effect/Effect";
 
 import { getRecordOrFail, type Action } from "../action";
 import { Environment, newId, now } from "../environment";
+import { requireOffcutsCovered } from "./offcut-guard";
 
 /** Without `unitCost`, the stock moves at the material's own. */
 type StockMove = Pick<StockAdjustment, "materialId" | "delta" | "reason"> &
@@ -39,6 +40,8 @@ export const moveStock = (transaction: Transaction, move: StockMove): Action<Sto
       const { unit, quantity: available } = before;
       return yield* new NotEnoughStock({ unit, available, short: -after.quantity });
     }
+
+    yield* requireOffcutsCovered(transaction, before, after.quantity);
 
     const id = move.id ?? (yield* newId<StockAdjustmentId>());
     yield* transaction.save("material", [after]);

@@ -13,42 +13,50 @@ import { refreshJobCost } from "../jobs/job-costs";
 import { moveStock, type StockMoveResult } from "./move-stock";
 
 /** Saves the usage, and takes from stock whatever it holds beyond its `stored` version. */
-const saveUsage = Effect.fnUntraced(function* (
+export const saveUsage = (
   transaction: Transaction,
   usage: MaterialUsage,
   { unit }: Material,
   stored: MaterialUsage | null,
-) {
-  const { materialId, jobId, quantity, sizes, note } = usage;
-  if (
-    sizes !== null &&
-    (getSideCount(unit) === null || calculateQuantity(sizes, unit) !== quantity)
-  ) {
-    yield* failValidation({ path: "quantity", code: "invalid" });
-  }
-  const delta = (stored?.quantity ?? 0) - quantity;
-  const result =
-    delta === 0
-      ? { ranLow: null }
-      : yield* moveStock(transaction, { materialId, jobId, delta, reason: "usage", note });
-  yield* transaction.save("materialUsage", [usage]);
-  yield* refreshJobCost(
-    transaction,
-    jobId,
-    calculateUsageCost(usage) - (stored === null ? 0 : calculateUsageCost(stored)),
-  );
-  return result;
-});
+): Action<StockMoveResult> =>
+  Effect.gen(function* () {
+    const { materialId, jobId, quantity, sizes, note } = usage;
+    if (
+      sizes !== null &&
+      (getSideCount(unit) === null || calculateQuantity(sizes, unit) !== quantity)
+    ) {
+      yield* failValidation({ path: "quantity", code: "invalid" });
+    }
+    const delta = (stored?.quantity ?? 0) - quantity;
+    const result =
+      delta === 0
+        ? { ranLow: null }
+        : yield* moveStock(transaction, { materialId, jobId, delta, reason: "usage", note });
+    yield* transaction.save("materialUsage", [usage]);
+    yield* refreshJobCost(
+      transaction,
+      jobId,
+      calculateUsageCost(usage) - (stored === null ? 0 : calculateUsageCost(stored)),
+    );
+    return result;
+  });
 
 export const addUsage = (
   transaction: Transaction,
-  input: NewUsage & Pick<MaterialUsage, "needChecksum">,
+  input: NewUsage & Partial<Pick<MaterialUsage, "needChecksum" | "cutPlanId">>,
 ): Action<StockMoveResult> =>
   Effect.gen(function* () {
     const material = yield* getRecordOrFail(transaction, "material", input.materialId);
     if (material.archivedAt !== null) yield* new MaterialArchived();
     const id = yield* newId<MaterialUsageId>();
-    const usage = { ...input, id, unitCostAtUse: material.unitCost, usedAt: yield* now };
+    const usage = {
+      needChecksum: null,
+      cutPlanId: null,
+      ...input,
+      id,
+      unitCostAtUse: material.unitCost,
+      usedAt: yield* now,
+    };
     return yield* saveUsage(transaction, usage, material, null);
   });
 
@@ -56,7 +64,7 @@ export const logUsage: Service<NewUsage, StockMoveResult> = service(
   NewUsage,
   function* (input, transaction) {
     yield* getRecordOrFail(transaction, "job", input.jobId);
-    return yield* addUsage(transaction, { ...input, needChecksum: null });
+    return yield* addUsage(transaction, input);
   },
 );
 
@@ -90,10 +98,15 @@ export const updateUsage: Service<UsageEdit, StockMoveResult> = service(
   },
 );
 
+/** Deletes the usage, and returns its quantity to stock. */
+export const removeUsage = (transaction: Transaction, usage: MaterialUsage): Action =>
+  Effect.gen(function* () {
+    const { id, materialId, jobId } = usage;
+    yield* moveStock(transaction, { materialId, jobId, delta: usage.quantity, reason: "usage" });
+    yield* transaction.delete("materialUsage", { id });
+    yield* refreshJobCost(transaction, jobId, -calculateUsageCost(usage));
+  });
+
 export const deleteUsage: Service<UsageRef> = service(UsageRef, function* ({ id }, transaction) {
-  const usage = yield* getRecordOrFail(transaction, "materialUsage", id);
-  const { materialId, jobId } = usage;
-  yield* moveStock(transaction, { materialId, jobId, delta: usage.quantity, reason: "usage" });
-  yield* transaction.delete("materialUsage", { id });
-  yield* refreshJobCost(transaction, jobId, -calculateUsageCost(usage));
+  yield* removeUsage(transaction, yield* getRecordOrFail(transaction, "materialUsage", id));
 });

@@ -14,6 +14,7 @@ import Camera01Icon from "@hugeicons/core-free-icons/Camera01Icon";
 import Cancel01Icon from "@hugeicons/core-free-icons/Cancel01Icon";
 import ChartHistogramIcon from "@hugeicons/core-free-icons/ChartHistogramIcon";
 import CheckmarkCircle02Icon from "@hugeicons/core-free-icons/CheckmarkCircle02Icon";
+import CheckmarkSquare02Icon from "@hugeicons/core-free-icons/CheckmarkSquare02Icon";
 import Clock01Icon from "@hugeicons/core-free-icons/Clock01Icon";
 import Coins01Icon from "@hugeicons/core-free-icons/Coins01Icon";
 import ContactBookIcon from "@hugeicons/core-free-icons/ContactBookIcon";
@@ -42,11 +43,13 @@ import PackageIcon from "@hugeicons/core-free-icons/PackageIcon";
 import PencilEdit02Icon from "@hugeicons/core-free-icons/PencilEdit02Icon";
 import PercentIcon from "@hugeicons/core-free-icons/PercentIcon";
 import RulerIcon from "@hugeicons/core-free-icons/RulerIcon";
+import Scissor01Icon from "@hugeicons/core-free-icons/Scissor01Icon";
 import Search01Icon from "@hugeicons/core-free-icons/Search01Icon";
 import SentIcon from "@hugeicons/core-free-icons/SentIcon";
 import Settings01Icon from "@hugeicons/core-free-icons/Settings01Icon";
 import Share08Icon from "@hugeicons/core-free-icons/Share08Icon";
 import SignatureIcon from "@hugeicons/core-free-icons/SignatureIcon";
+import SquareIcon from "@hugeicons/core-free-icons/SquareIcon";
 import Store01Icon from "@hugeicons/core-free-icons/Store01Icon";
 import Tag01Icon from "@hugeicons/core-free-icons/Tag01Icon";
 import Tick02Icon from "@hugeicons/core-free-icons/Tick02Icon";
@@ -75,6 +78,7 @@ export const ICONS = {
   close: Cancel01Icon,
   contacts: ContactBookIcon,
   copy: Copy01Icon,
+  cut: Scissor01Icon,
   dashboard: DashboardSquare01Icon,
   delete: Delete02Icon,
   directions: Navigation03Icon,
@@ -117,6 +121,8 @@ export const ICONS = {
   tag: Tag01Icon,
   theme: Moon02Icon,
   tick: Tick02Icon,
+  ticked: CheckmarkSquare02Icon,
   undo: ArrowTurnBackwardIcon,
+  unticked: SquareIcon,
   whatsApp: WhatsappIcon,
 } as const;

@@ -1,6 +1,7 @@
 import type { Quantity } from "@panetally/contracts/numbers";
 import { DIRECTIONS } from "@panetally/contracts/stock/inputs";
 import { ADJUSTMENT_REASONS } from "@panetally/contracts/stock/records";
+import { getStockShape, isWholeUnit } from "@panetally/contracts/stock/whole-stock";
 import type { MaterialDetail } from "@panetally/persistence/queries/stock";
 import { useState, type ReactNode } from "react";
 
@@ -17,6 +18,7 @@ import { PurchaseFields } from "@/features/inventory/purchase-fields";
 import { withoutShortage } from "@/features/inventory/stock-forecast";
 import {
   getDirection,
+  getSuggestedPrice,
   useAdjustmentForm,
   type AdjustmentMode,
 } from "@/features/inventory/use-adjustment-form";
@@ -34,7 +36,7 @@ type AdjustStockSheetProps = {
 };
 
 export function AdjustStockSheet({ material, toBuy, onClose }: AdjustStockSheetProps): ReactNode {
-  const { t, format } = useLocalizer();
+  const { t, format, numbers } = useLocalizer();
   const alertIfLow = useLowStockAlert();
   const form = useAdjustmentForm(material, toBuy ?? null, (result) => {
     if (toBuy === undefined) toast(t("inventory.adjust.done"));
@@ -44,7 +46,9 @@ export function AdjustStockSheet({ material, toBuy, onClose }: AdjustStockSheetP
 
   const reason = useValue(form.at("reason"));
   const direction = usePicked(form, getDirection);
-  const unit = format.unit(material.unit);
+  const shape = material.stockSize && getStockShape(material.stockSize);
+  const isByWhole = useValue(form.at("basis")) === "whole";
+  const unit = format.unit(shape && isByWhole ? shape : material.unit);
 
   return (
     <FormSheet
@@ -70,11 +74,25 @@ export function AdjustStockSheet({ material, toBuy, onClose }: AdjustStockSheetP
           label={t("inventory.adjust.direction")}
         />
       ) : null}
+      {shape && !isWholeUnit(material.unit) ? (
+        <SegmentsField
+          choices={[
+            { value: "whole", label: format.unit(shape) },
+            { value: "unit", label: format.unit(material.unit) },
+          ]}
+          field={form.at("basis")}
+          label={t("inventory.unit")}
+          onChange={(basis) =>
+            form.at("unitCost").set(numbers.toField(getSuggestedPrice(material, basis), "money"))
+          }
+        />
+      ) : null}
       <Shares>
         {reason === "recount" ? (
           <NumberField
             autoFocus
             field={form.at("quantity")}
+            hint={isByWhole && material.offcutCount > 0 ? t("cutting.countHint") : undefined}
             key="quantity"
             kind="quantity"
             label={t("inventory.adjust.counted", { unit })}

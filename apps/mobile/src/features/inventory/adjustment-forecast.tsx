@@ -1,8 +1,11 @@
 import { getSignedDelta } from "@panetally/contracts/stock/inputs";
-import type { Material } from "@panetally/contracts/stock/records";
+import { calculateRack, type Rack } from "@panetally/contracts/stock/rack";
 import { calculateAverageCost, calculatePurchaseExpense } from "@panetally/contracts/stock/value";
+import { convertWholeChange, convertWholeRecount } from "@panetally/contracts/stock/whole-changes";
+import { isCutMaterial } from "@panetally/contracts/stock/whole-stock";
 import type { Localizer } from "@panetally/i18n/localizer";
 import type { NumberFields } from "@panetally/i18n/number-fields";
+import type { MaterialDetail } from "@panetally/persistence/queries/stock";
 import type { ReactNode } from "react";
 
 import type { Field } from "@/components/form/form-state";
@@ -14,13 +17,27 @@ import { useLocalizer } from "@/hooks/use-localizer";
 
 type AdjustmentForecastProps = {
   readonly form: Field<AdjustmentValues>;
-  readonly material: Material;
+  readonly material: MaterialDetail;
 };
+
+/** The rack by which typed sheets or bars are converted. Null if the figures are in the material's unit. */
+const getRack = ({ basis }: AdjustmentValues, material: MaterialDetail): Rack | null =>
+  basis === "whole" && isCutMaterial(material) ? calculateRack(material, material) : null;
+
+function readChange(values: AdjustmentValues, material: MaterialDetail, numbers: NumberFields) {
+  const change = {
+    direction: getDirection(values),
+    delta: parseOrZero(values.delta, "quantity", numbers),
+    unitCost: parseOrZero(values.unitCost, "money", numbers),
+  };
+  const rack = getRack(values, material);
+  return rack === null ? change : convertWholeChange(rack, change);
+}
 
 /** The expense and the average cost that a purchase would give. */
 function listPurchaseLines(
   values: AdjustmentValues,
-  material: Material,
+  material: MaterialDetail,
   { t, format, numbers }: Localizer,
 ): ReadonlyArray<ForecastLineProps> {
   const purchase = {
@@ -34,7 +51,11 @@ function listPurchaseLines(
     purchase,
     parseOrZero(values.taxPercent, "percent", numbers),
   );
-  const averageCost = calculateAverageCost(material, purchase);
+  const { delta, unitCost } = readChange(values, material, numbers);
+  const averageCost =
+    delta === 0
+      ? material.unitCost
+      : calculateAverageCost(material, { quantity: delta, unitCost: unitCost ?? 0 });
   return [
     values.createsExpense &&
       amount > 0 && {
@@ -50,15 +71,16 @@ function listPurchaseLines(
   ].filter((line) => line !== false);
 }
 
-function getDelta(values: AdjustmentValues, material: Material, numbers: NumberFields): number {
-  if (values.reason !== "recount")
-    return getSignedDelta({
-      direction: getDirection(values),
-      delta: parseOrZero(values.delta, "quantity", numbers),
-    });
-  return values.quantity.trim() === ""
-    ? 0
-    : parseOrZero(values.quantity, "quantity", numbers) - material.quantity;
+function getDelta(
+  values: AdjustmentValues,
+  material: MaterialDetail,
+  numbers: NumberFields,
+): number {
+  if (values.reason !== "recount") return getSignedDelta(readChange(values, material, numbers));
+  if (values.quantity.trim() === "") return 0;
+  const counted = parseOrZero(values.quantity, "quantity", numbers);
+  const rack = getRack(values, material);
+  return (rack === null ? counted : convertWholeRecount(rack, counted)) - material.quantity;
 }
 
 export function AdjustmentForecast({ form, material }: AdjustmentForecastProps): ReactNode {

@@ -1,3 +1,6 @@
+import { calculateRack } from "@panetally/contracts/stock/rack";
+import { isCutMaterial } from "@panetally/contracts/stock/whole-stock";
+import { describeStockCount } from "@panetally/i18n/cutting-text";
 import {
   MATERIAL_FILTERS,
   materialList,
@@ -13,6 +16,7 @@ import { PricedRow } from "@/components/ui/ledger-row";
 import { ListScreen } from "@/components/ui/list-screen";
 import { Loaded } from "@/components/ui/loaded";
 import { SearchField } from "@/components/ui/search-field";
+import { Text } from "@/components/ui/text";
 import { Tiles } from "@/components/ui/tile";
 import { ImportButton } from "@/features/imports/import-button";
 import { useImportPicker } from "@/features/imports/use-import-picker";
@@ -30,7 +34,8 @@ import { materialResetCountStore, materialSearchStore } from "./material-filter"
 const showOnly = (filter?: MaterialFilter): void => router.setParams({ filter });
 
 export function InventoryScreen(): ReactNode {
-  const { t, format } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t, format } = localizer;
   const params = useLocalSearchParams<{ filter?: string }>();
   const filter = MATERIAL_FILTERS.find((known) => known === params.filter);
   const resetCount = useStoreValue(materialResetCountStore);
@@ -100,7 +105,13 @@ export function InventoryScreen(): ReactNode {
           testID="row"
           title={material.name}
           titleEnd={<StockBadge material={material} />}
-        />
+        >
+          {isCutMaterial(material) ? (
+            <Text tone="neutral" variant="small">
+              {describeStockCount(calculateRack(material, material), localizer)}
+            </Text>
+          ) : null}
+        </PricedRow>
       )}
       title={t("common.tabs.inventory")}
     />

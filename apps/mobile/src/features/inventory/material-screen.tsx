@@ -26,6 +26,8 @@ import { useQuery } from "@/hooks/use-query";
 import { useWrite } from "@/hooks/use-write";
 import { GUTTER } from "@/theme/tokens";
 
+import { RackRows } from "./rack-rows";
+
 function MaterialFigures({ material }: MaterialProps): ReactNode {
   const { t, format } = useLocalizer();
   const write = useWrite();
@@ -55,6 +57,7 @@ function MaterialFigures({ material }: MaterialProps): ReactNode {
             },
           ]}
         />
+        {material.stockSize ? <RackRows material={material} /> : null}
         <Rows>
           {outlook?.neededQuantity ? (
             <Row
@@ -94,6 +97,9 @@ function MaterialFigures({ material }: MaterialProps): ReactNode {
             value={material.isBoughtToOrder}
           />
         </Rows>
+        {material.stockSize === null && material.archivedAt === null ? (
+          <RackRows material={material} />
+        ) : null}
       </Column>
       {material.archivedAt === null ? (
         <AdjustStockButton material={material} variant="filled" />

@@ -1,4 +1,5 @@
 import { groupBySupplier } from "@panetally/contracts/orders/reorder";
+import { formatPurchase } from "@panetally/i18n/order-text";
 import { reorderList, type ReorderItem } from "@panetally/persistence/queries/stock";
 import type { ReactNode } from "react";
 
@@ -11,20 +12,26 @@ import { useToday } from "@/hooks/use-today";
 
 /** Shares the reorder list as plain text. */
 export function ReorderButton(): ReactNode {
-  const { t, format } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t, format } = localizer;
   const { read } = useDatabase();
   const { business } = useSettings();
   const title = t("inventory.reorder.title", { date: format.day(useToday()) });
 
   const shareText = useShareText();
 
-  const formatLine = ({ name, quantity, unit, quantityToBuy }: ReorderItem): string =>
+  const formatLine = (item: ReorderItem): string =>
     t("common.labelled", {
-      label: t("inventory.reorder.line", { name, quantity: format.quantityOf(quantity, unit) }),
+      label: t("inventory.reorder.line", {
+        name: item.name,
+        quantity: format.quantityOf(item.quantity, item.unit),
+      }),
       value:
-        quantityToBuy === 0
+        item.quantityToBuy === 0
           ? t("orders.reorder.covered")
-          : t("orders.reorder.buy", { quantity: format.quantityOf(quantityToBuy, unit) }),
+          : t("orders.reorder.buy", {
+              quantity: formatPurchase(item, item.quantityToBuy, localizer),
+            }),
     });
 
   const compose = async (): Promise<Message> => {

@@ -1,4 +1,5 @@
 import { groupBySupplier, type SupplierGroup } from "@panetally/contracts/orders/reorder";
+import { formatPurchase } from "@panetally/i18n/order-text";
 import { reorderList, type ReorderItem } from "@panetally/persistence/queries/stock";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -17,7 +18,8 @@ import { useQuery } from "@/hooks/use-query";
 import { ReorderButton } from "./reorder-button";
 
 function ReorderRow({ item }: { readonly item: ReorderItem }): ReactNode {
-  const { t, format } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t, format } = localizer;
   const describeQuantity = (name: "onHand" | "needed" | "onOrder" | "inDrafts", quantity: number) =>
     (name === "onHand" || quantity > 0) &&
     t("common.labelled", { label: t(`orders.stock.${name}`), value: format.quantity(quantity) });
@@ -36,7 +38,7 @@ function ReorderRow({ item }: { readonly item: ReorderItem }): ReactNode {
       end={
         item.quantityToBuy > 0 ? (
           <Figure testID="figure-toBuy" variant="strong">
-            {format.quantityOf(item.quantityToBuy, item.unit)}
+            {formatPurchase(item, item.quantityToBuy, localizer)}
           </Figure>
         ) : null
       }

@@ -1,11 +1,13 @@
 import type { MaterialId } from "@panetally/contracts/ids";
-import type { Quantity } from "@panetally/contracts/numbers";
+import type { Money, Quantity } from "@panetally/contracts/numbers";
+import { createStockItem } from "@panetally/contracts/orders/items";
 import {
   FIXED_DIRECTION,
   StockChangeOrRecount,
   type Direction,
 } from "@panetally/contracts/stock/inputs";
 import type { AdjustmentReason } from "@panetally/contracts/stock/records";
+import { getWholeStock, isCutMaterial, toWholePrice } from "@panetally/contracts/stock/whole-stock";
 import type { MaterialDetail } from "@panetally/persistence/queries/stock";
 import { adjustStock, recountStock } from "@panetally/services/stock/adjust-stock";
 import type { StockMoveResult } from "@panetally/services/stock/move-stock";
@@ -18,6 +20,8 @@ export type AdjustmentMode = AdjustmentReason | "recount";
 export type AdjustmentValues = {
   readonly reason: AdjustmentMode;
   readonly direction: Direction;
+  /** "whole" counts sheets or bars, and "unit" the material's unit. */
+  readonly basis: "whole" | "unit";
   readonly delta: string;
   /** What a recount found. */
   readonly quantity: string;
@@ -34,8 +38,9 @@ export const getDirection = ({ reason, direction }: AdjustmentValues): Direction
 /** Reads only the fields that are on the screen, so that a hidden one cannot block the save. */
 function parseValues(materialId: MaterialId, values: AdjustmentValues, readNumber: ReadNumber) {
   const { reason, note } = values;
+  const isByWhole = values.basis === "whole";
   if (reason === "recount")
-    return { materialId, reason, note, quantity: readNumber("quantity", "quantity") };
+    return { materialId, reason, note, isByWhole, quantity: readNumber("quantity", "quantity") };
 
   const isPurchase = reason === "purchase";
   const createsExpense = isPurchase && values.createsExpense;
@@ -44,6 +49,7 @@ function parseValues(materialId: MaterialId, values: AdjustmentValues, readNumbe
     reason,
     note,
     createsExpense,
+    isByWhole,
     direction: getDirection(values),
     delta: readNumber("delta", "quantity"),
     unitCost: isPurchase ? readNumber("unitCost", "money") : null,
@@ -52,20 +58,38 @@ function parseValues(materialId: MaterialId, values: AdjustmentValues, readNumbe
   };
 }
 
+/** The latest price, by the sheet or bar or by the unit. */
+export function getSuggestedPrice(
+  material: MaterialDetail,
+  basis: AdjustmentValues["basis"],
+): Money | null {
+  const unitCost = material.lastPrice || material.unitCost;
+  const price =
+    basis === "whole" && isCutMaterial(material)
+      ? toWholePrice(getWholeStock(material), unitCost)
+      : unitCost;
+  // A price of 0 means free stock, which lowers the average, so it has to be typed.
+  return price || null;
+}
+
 export function useAdjustmentForm(
   material: MaterialDetail,
   initialDelta: Quantity | null,
   onSaved: (result: StockMoveResult) => void,
 ): Form<AdjustmentValues, StockMoveResult> {
   const { numbers } = useLocalizer();
+  const basis = material.stockSize === null ? "unit" : "whole";
   return useForm<AdjustmentValues, StockChangeOrRecount, StockMoveResult>({
     initial: {
       reason: "purchase",
       direction: "remove",
-      delta: numbers.toField(initialDelta, "quantity"),
+      basis,
+      delta: numbers.toField(
+        initialDelta && createStockItem(material, initialDelta).quantity,
+        "quantity",
+      ),
       quantity: "",
-      // A price of 0 means free stock, which lowers the average, so it has to be typed.
-      unitCost: numbers.toField(material.lastPrice || material.unitCost || null, "money"),
+      unitCost: numbers.toField(getSuggestedPrice(material, basis), "money"),
       note: "",
       supplier: "",
       createsExpense: true,

@@ -3,7 +3,7 @@ import type { MaterialNeed } from "@panetally/contracts/openings/needs";
 import { logNeeds } from "@panetally/services/openings/log-needs";
 import { useState, type ReactNode } from "react";
 
-import { Button } from "@/components/ui/button";
+import { Button, type ButtonProps } from "@/components/ui/button";
 import { Rows } from "@/components/ui/card";
 import { Dialog } from "@/components/ui/dialog";
 import { Row } from "@/components/ui/row";
@@ -12,14 +12,19 @@ import { useLowStockAlert } from "@/features/inventory/use-low-stock-alert";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useWrite } from "@/hooks/use-write";
 
-type LogNeedsButtonProps = {
+type LogNeedsButtonProps = Pick<ButtonProps, "variant"> & {
   readonly jobId: JobId;
   readonly stockNeeds: ReadonlyArray<MaterialNeed>;
   /** Whether a shortage or an invalid piece stands in the way. The service then says which. */
   readonly isBlocked: boolean;
 };
 
-export function LogNeedsButton({ jobId, stockNeeds, isBlocked }: LogNeedsButtonProps): ReactNode {
+export function LogNeedsButton({
+  jobId,
+  stockNeeds,
+  isBlocked,
+  variant,
+}: LogNeedsButtonProps): ReactNode {
   const { t, format } = useLocalizer();
   const write = useWrite();
   const alertLowStock = useLowStockAlert();
@@ -38,7 +43,7 @@ export function LogNeedsButton({ jobId, stockNeeds, isBlocked }: LogNeedsButtonP
         onPress={isBlocked ? logUsages : () => setIsConfirming(true)}
         pending={write.pending}
         testID="action-logNeeds"
-        variant={isBlocked ? "outline" : "filled"}
+        variant={variant}
       />
       {isConfirming ? (
         <Dialog

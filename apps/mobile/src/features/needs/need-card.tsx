@@ -39,11 +39,13 @@ export function NeedCard({ need }: { readonly need: MaterialNeed }): ReactNode {
   const { t, format } = useLocalizer();
   const { material, totalQuantity, loggedQuantity, remainingQuantity, shortage, isMadeToSize } =
     need;
-  const orderedQuantity = Math.max(0, totalQuantity - loggedQuantity - remainingQuantity);
+  const { plannedQuantity, unplannedQuantity } = need;
+  const orderedQuantity = totalQuantity - plannedQuantity - unplannedQuantity;
   const comesFromStock = remainingQuantity > 0 && !isMadeToSize;
   const figures = [
     { name: "needed", quantity: totalQuantity, isShown: true },
     { name: "logged", quantity: loggedQuantity, isShown: loggedQuantity > 0 },
+    { name: "planned", quantity: plannedQuantity, isShown: plannedQuantity > 0 },
     { name: "ordered", quantity: orderedQuantity, isShown: orderedQuantity > 0 },
     {
       name: "toOrder",

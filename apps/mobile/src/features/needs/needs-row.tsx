@@ -1,6 +1,6 @@
 import type { Job } from "@panetally/contracts/jobs/records";
 import { OPEN_STATUSES } from "@panetally/contracts/jobs/status";
-import { listStockNeeds, type JobNeeds } from "@panetally/contracts/openings/needs";
+import { isCuttableNeed, listStockNeeds, type JobNeeds } from "@panetally/contracts/openings/needs";
 import { jobNeeds } from "@panetally/persistence/queries/needs";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -14,6 +14,7 @@ const STATUS_TONES = {
   invalid: "danger",
   outdated: "warning",
   short: "warning",
+  toPlan: "neutral",
   inStock: "neutral",
   logged: "success",
 } as const;
@@ -24,8 +25,10 @@ function getNeedsStatus(needs: JobNeeds, job: Job): keyof typeof STATUS_TONES | 
   if (OPEN_STATUSES.includes(job.status)) {
     if (needs.invalidPieces.length > 0) return "invalid";
     if (needs.materials.some(({ isOutdated }) => isOutdated)) return "outdated";
-    if (stockNeeds.length > 0)
-      return stockNeeds.some(({ shortage }) => shortage > 0) ? "short" : "inStock";
+    if (stockNeeds.some(({ shortage }) => shortage > 0)) return "short";
+    // An area or a length in stock does not say that the pieces can be cut from it.
+    if (stockNeeds.some(isCuttableNeed)) return "toPlan";
+    if (stockNeeds.length > 0) return "inStock";
   }
   const isLogged =
     stockNeeds.length === 0 && needs.materials.some(({ loggedQuantity }) => loggedQuantity > 0);

@@ -1,6 +1,11 @@
 import type { Job } from "@panetally/contracts/jobs/records";
 import { OPEN_STATUSES } from "@panetally/contracts/jobs/status";
-import { listStockNeeds, type JobNeeds } from "@panetally/contracts/openings/needs";
+import {
+  isCuttableNeed,
+  listStockNeeds,
+  listUnplannedNeeds,
+  type JobNeeds,
+} from "@panetally/contracts/openings/needs";
 import { describeInvalidCut } from "@panetally/i18n/opening-text";
 import { jobDetail } from "@panetally/persistence/queries/job-detail";
 import { jobNeeds } from "@panetally/persistence/queries/needs";
@@ -8,6 +13,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Column } from "@/components/ui/layout";
 import { Loaded } from "@/components/ui/loaded";
@@ -60,6 +66,7 @@ function NeedsList({ job, needs }: NeedsListProps): ReactNode {
   const stockNeeds = listStockNeeds(needs);
   const isBlocked =
     needs.invalidPieces.length > 0 || stockNeeds.some(({ shortage }) => shortage > 0);
+  const isPlanningFirst = stockNeeds.some(isCuttableNeed);
   return (
     <Column gap={12}>
       <Text tone="neutral">{job.title}</Text>
@@ -71,11 +78,28 @@ function NeedsList({ job, needs }: NeedsListProps): ReactNode {
         value={format.money(needs.cost)}
         variant="result"
       />
+      {listUnplannedNeeds(needs).length > 0 ? (
+        <Button
+          icon="cut"
+          label={t("cutting.plan")}
+          onPress={() => router.navigate(`/jobs/${job.id}/cutting`)}
+          testID="action-planCutting"
+          variant={isPlanningFirst ? "filled" : "outline"}
+        />
+      ) : null}
       {stockNeeds.length > 0 ? (
-        <LogNeedsButton isBlocked={isBlocked} jobId={job.id} stockNeeds={stockNeeds} />
+        <LogNeedsButton
+          isBlocked={isBlocked}
+          variant={isBlocked || isPlanningFirst ? "outline" : "filled"}
+          jobId={job.id}
+          stockNeeds={stockNeeds}
+        />
       ) : null}
       {OPEN_STATUSES.includes(job.status) ? (
-        <OrderGlassButton jobId={job.id} variant={isBlocked ? "filled" : "outline"} />
+        <OrderGlassButton
+          jobId={job.id}
+          variant={isBlocked && !isPlanningFirst ? "filled" : "outline"}
+        />
       ) : null}
       {needs.materials.map((need) => (
         <NeedCard key={need.material.id} need={need} />

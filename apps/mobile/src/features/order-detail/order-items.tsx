@@ -6,7 +6,7 @@ import {
   getOutstandingQuantity,
 } from "@panetally/contracts/orders/progress";
 import type { GlassSize, StockItem } from "@panetally/contracts/orders/records";
-import { getGlassName } from "@panetally/i18n/order-text";
+import { getGlassName, getStockItemName } from "@panetally/i18n/order-text";
 import type { OrderDetail } from "@panetally/persistence/queries/order-detail";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -57,8 +57,9 @@ function SizeRow({ size, isOutdated, showsProgress }: SizeRowProps): ReactNode {
 type StockRowProps = { readonly item: StockItem; readonly showsProgress: boolean };
 
 function StockRow({ item, showsProgress }: StockRowProps): ReactNode {
-  const { t, format } = useLocalizer();
-  const { materialId, name, quantity, unit } = item;
+  const localizer = useLocalizer();
+  const { t, format } = localizer;
+  const { materialId, quantity, unit } = item;
   const outstanding = getOutstandingQuantity(item);
   return (
     <Row
@@ -75,7 +76,7 @@ function StockRow({ item, showsProgress }: StockRowProps): ReactNode {
       }
       onPress={materialId === null ? undefined : () => router.navigate(`/inventory/${materialId}`)}
       testID="order-stock"
-      title={name}
+      title={getStockItemName(item, localizer)}
     />
   );
 }

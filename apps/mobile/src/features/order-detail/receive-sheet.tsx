@@ -2,6 +2,7 @@ import { sumOf } from "@panetally/contracts/numbers";
 import { calculateDeliveryExpenses, estimateGlassCost } from "@panetally/contracts/orders/costs";
 import { DeliveryInput } from "@panetally/contracts/orders/inputs";
 import type { Order } from "@panetally/contracts/orders/records";
+import { getStockItemName } from "@panetally/i18n/order-text";
 import { receiveOrder } from "@panetally/services/orders/receive-order";
 import { useState, type ReactNode } from "react";
 
@@ -138,7 +139,7 @@ export function ReceiveSheet({ order, onClose }: ReceiveSheetProps): ReactNode {
           renderRow={([index, { item }]) => (
             <StockItemFields
               key={index}
-              name={item.name}
+              name={getStockItemName(item, localizer)}
               quantityField={form.at("stock").at(index).at("quantity")}
               unit={item.unit}
               unitCostField={form.at("stock").at(index).at("unitCost")}

@@ -1,5 +1,5 @@
 import { getCutUnit } from "@panetally/contracts/products/defaults";
-import { canCountCutsIn, type OpeningSize } from "@panetally/contracts/products/recipes";
+import { canCountCuts, type OpeningSize } from "@panetally/contracts/products/recipes";
 import type { Material, Measure } from "@panetally/contracts/stock/records";
 import type { Localizer } from "@panetally/i18n/localizer";
 import { use, useRef, type ReactNode } from "react";
@@ -40,7 +40,7 @@ function getMaterialHint(
   lengthCount: number,
   { t }: Localizer,
 ): string | undefined {
-  if (material !== undefined && !canCountCutsIn(material.unit, lengthCount))
+  if (material !== undefined && !canCountCuts(material, lengthCount))
     return t("errors.field.notCuttable");
   if (lengthCount < 2) return undefined;
   return material?.isBoughtToOrder

@@ -1,6 +1,6 @@
 import {
   calculateCutLength,
-  canCountCutsIn,
+  canCountCuts,
   type OpeningSize,
 } from "@panetally/contracts/products/recipes";
 import type { RecipePart } from "@panetally/contracts/products/records";
@@ -35,7 +35,7 @@ export function PartRow({
   const localizer = useLocalizer();
   const { t, format } = localizer;
   const row = { mark: null, onPress, testID: "part", variant: "record" } as const;
-  if (part === null || (material && !canCountCutsIn(material.unit, part.lengths.length)))
+  if (part === null || (material && !canCountCuts(material, part.lengths.length)))
     return (
       <Row
         end={<Badge label={t("products.recipe.unfinished")} tone="warning" />}

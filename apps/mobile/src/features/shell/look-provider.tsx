@@ -10,6 +10,7 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { ConfirmationHost } from "@/components/ui/dialog";
 import { OverlayHost } from "@/components/ui/overlay";
 import { ToastHost } from "@/components/ui/toast";
+import { GoneOffcutsHost } from "@/features/offcuts/gone-offcuts-dialog";
 import { LocalizerContext } from "@/hooks/use-localizer";
 import { rememberAppearance, type Appearance } from "@/lib/appearance";
 import { KeyboardProvider } from "@/lib/keyboard";
@@ -61,6 +62,7 @@ export function LookProvider({
                   {children}
                 </SafeAreaView>
               </OverlayHost>
+              <GoneOffcutsHost />
               <ConfirmationHost />
               <ToastHost />
             </KeyboardProvider>

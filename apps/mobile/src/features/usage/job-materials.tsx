@@ -1,22 +1,29 @@
+import type { Job } from "@panetally/contracts/jobs/records";
+import { OPEN_STATUSES } from "@panetally/contracts/jobs/status";
 import { sumUsageCosts, type NamedUsage } from "@panetally/contracts/stock/usage";
+import { cuttingSummary } from "@panetally/persistence/queries/job-cutting";
 import { jobUsages } from "@panetally/persistence/queries/usages";
 import { useState, type ReactNode } from "react";
 
 import { Rows, Section } from "@/components/ui/card";
 import { PricedRow } from "@/components/ui/ledger-row";
 import { Loaded } from "@/components/ui/loaded";
-import { Row } from "@/components/ui/row";
+import { dotted, Row } from "@/components/ui/row";
 import { Amount, Text } from "@/components/ui/text";
 import { SizeRows } from "@/features/sizes/size-rows";
-import { CostNotice, type CostedJob } from "@/features/usage/cost-notice";
+import { CostNotice } from "@/features/usage/cost-notice";
 import { NoCostBanner } from "@/features/usage/no-cost-banner";
 import { UsageSheet } from "@/features/usage/usage-sheet";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 
+import { CuttingRow } from "./cutting-row";
+
 type UsageRowProps = { readonly usage: NamedUsage; readonly onPress: () => void };
 
 function UsageRow({ usage, onPress }: UsageRowProps): ReactNode {
+  const { t } = useLocalizer();
+  const caption = dotted(usage.cutPlanId && t("cutting.title"), usage.note);
   return (
     <PricedRow
       amount={usage}
@@ -26,19 +33,21 @@ function UsageRow({ usage, onPress }: UsageRowProps): ReactNode {
       title={usage.name}
     >
       <SizeRows sizes={usage.sizes} />
-      {usage.note ? (
+      {caption ? (
         <Text tone="neutral" variant="caption">
-          {usage.note}
+          {caption}
         </Text>
       ) : null}
     </PricedRow>
   );
 }
 
-export function JobMaterials({ job }: { readonly job: CostedJob }): ReactNode {
+export function JobMaterials({ job }: { readonly job: Job }): ReactNode {
   const { t } = useLocalizer();
   const queryResult = useQuery(jobUsages, { jobId: job.id });
   const [sheet, setSheet] = useState<{ readonly edited: NamedUsage | null }>();
+  const cutting = useQuery(cuttingSummary, { jobId: job.id }).data;
+  const canCut = cutting?.hasCutMaterial && OPEN_STATUSES.includes(job.status);
   const total = sumUsageCosts(queryResult.data ?? []);
   return (
     <Section title={t("inventory.usage.section")}>
@@ -61,6 +70,9 @@ export function JobMaterials({ job }: { readonly job: CostedJob }): ReactNode {
               title={t("inventory.usage.add")}
               variant="action"
             />
+            {cutting && (canCut || cutting.planCount > 0) ? (
+              <CuttingRow jobId={job.id} summary={cutting} />
+            ) : null}
           </Rows>
         )}
       </Loaded>

@@ -2,8 +2,10 @@ import type { JobId } from "@panetally/contracts/ids";
 import type { Quantity } from "@panetally/contracts/numbers";
 import { getSideCount } from "@panetally/contracts/stock/sizes";
 import { forecastUsage, type NamedUsage } from "@panetally/contracts/stock/usage";
+import { isCutMaterial } from "@panetally/contracts/stock/whole-stock";
 import { materialDetail } from "@panetally/persistence/queries/stock";
 import { deleteUsage } from "@panetally/services/stock/usages";
+import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import { FormSheet } from "@/components/form/form-sheet";
@@ -11,6 +13,7 @@ import { NumberField } from "@/components/form/number-field";
 import { TextField } from "@/components/form/text-field";
 import { useValue } from "@/components/form/use-field";
 import { useTypedNumber } from "@/components/form/use-typed-number";
+import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { confirm } from "@/components/ui/dialog";
 import { Column, Shares } from "@/components/ui/layout";
@@ -26,6 +29,8 @@ import { useUsageForm } from "@/features/usage/use-usage-form";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 import { useWrite } from "@/hooks/use-write";
+
+import { OffcutOffer } from "./offcut-offer";
 
 type DeleteUsageButtonProps = { readonly usage: NamedUsage; readonly onDone: () => void };
 
@@ -151,6 +156,27 @@ export function UsageSheet({ jobId, edited, onClose }: UsageSheetProps): ReactNo
             ) : null}
           </Column>
         )}
+        {material && isCutMaterial(material) && !edited ? (
+          <OffcutOffer
+            jobId={jobId}
+            key={material.id}
+            material={material}
+            onMeasure={getSideCount(unit) === null ? undefined : () => setIsMeasuring(true)}
+            onPlanned={onClose}
+            sizes={sizes}
+          />
+        ) : null}
+        {edited?.cutPlanId ? (
+          <Banner
+            icon="cut"
+            message={t("cutting.fromPlan")}
+            onPress={() => {
+              onClose();
+              router.navigate(`/cut-plans/${edited.cutPlanId}`);
+            }}
+            testID="open-cutPlan"
+          />
+        ) : null}
         {edited ? (
           <NumberField
             field={form.at("unitCostAtUse")}

@@ -85,6 +85,7 @@ export const english = {
       short: "Short",
       inStock: "In stock",
       logged: "Logged",
+      toPlan: "To cut",
     },
     figures: {
       needed: "Needed",
@@ -93,6 +94,7 @@ export const english = {
       toOrder: "To order to size",
       stock: "In stock",
       shortage: "Short",
+      planned: "In a cut plan",
     },
   },
   deletedWithJob_one: "Its opening is deleted too.",

@@ -89,6 +89,7 @@ export const spanish = (): Catalogue<"es">["survey"] => ({
       short: "Falta",
       inStock: "Disponible",
       logged: "Registrado",
+      toPlan: "Por cortar",
     },
     figures: {
       needed: "Necesario",
@@ -97,6 +98,7 @@ export const spanish = (): Catalogue<"es">["survey"] => ({
       toOrder: "Por pedir a medida",
       stock: "En stock",
       shortage: "Faltan",
+      planned: "En un plan de corte",
     },
   },
   deletedWithJob_one: "También se eliminará su hueco.",

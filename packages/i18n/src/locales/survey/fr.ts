@@ -93,6 +93,7 @@ export const french = (): Catalogue<"fr">["survey"] => ({
       short: "Manque",
       inStock: "En stock",
       logged: "Enregistré",
+      toPlan: "À découper",
     },
     figures: {
       needed: "Besoin",
@@ -101,6 +102,7 @@ export const french = (): Catalogue<"fr">["survey"] => ({
       toOrder: "À commander sur mesure",
       stock: "En stock",
       shortage: "Manque",
+      planned: "Dans un plan de découpe",
     },
   },
   deletedWithJob_one: "Son ouverture sera aussi supprimée.",

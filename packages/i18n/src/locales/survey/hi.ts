@@ -86,6 +86,7 @@ export const hindi = (): Catalogue<"hi">["survey"] => ({
       short: "कमी",
       inStock: "स्टॉक में",
       logged: "दर्ज",
+      toPlan: "काटना है",
     },
     figures: {
       needed: "ज़रूरत",
@@ -94,6 +95,7 @@ export const hindi = (): Catalogue<"hi">["survey"] => ({
       toOrder: "नाप पर ऑर्डर करना है",
       stock: "स्टॉक में",
       shortage: "कमी",
+      planned: "कटिंग प्लान में",
     },
   },
   deletedWithJob_one: "इसकी {{count}} ओपनिंग भी डिलीट हो जाएगी।",

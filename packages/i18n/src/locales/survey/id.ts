@@ -87,6 +87,7 @@ export const indonesian = (): Catalogue<"id">["survey"] => ({
       short: "Kurang",
       inStock: "Ada stok",
       logged: "Tercatat",
+      toPlan: "Perlu dipotong",
     },
     figures: {
       needed: "Dibutuhkan",
@@ -95,6 +96,7 @@ export const indonesian = (): Catalogue<"id">["survey"] => ({
       toOrder: "Perlu dipesan sesuai ukuran",
       stock: "Stok",
       shortage: "Kurang",
+      planned: "Dalam rencana potong",
     },
   },
   deletedWithJob_other: "{{count}} bukaannya juga ikut terhapus.",

@@ -86,6 +86,7 @@ export const japanese = (): Catalogue<"ja">["survey"] => ({
       short: "不足",
       inStock: "在庫あり",
       logged: "記録済み",
+      toPlan: "要切断",
     },
     figures: {
       needed: "必要量",
@@ -94,6 +95,7 @@ export const japanese = (): Catalogue<"ja">["survey"] => ({
       toOrder: "寸法発注が必要",
       stock: "在庫",
       shortage: "不足",
+      planned: "切断プランにある分",
     },
   },
   deletedWithJob_other: "開口部{{count}}か所も削除されます。",

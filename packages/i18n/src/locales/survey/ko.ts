@@ -85,6 +85,7 @@ export const korean = (): Catalogue<"ko">["survey"] => ({
       short: "부족",
       inStock: "재고 있음",
       logged: "기록됨",
+      toPlan: "재단 필요",
     },
     figures: {
       needed: "필요량",
@@ -93,6 +94,7 @@ export const korean = (): Catalogue<"ko">["survey"] => ({
       toOrder: "치수 발주 필요",
       stock: "재고",
       shortage: "부족",
+      planned: "재단 계획에 포함",
     },
   },
   deletedWithJob_other: "개구부 {{count}}개도 삭제됩니다.",

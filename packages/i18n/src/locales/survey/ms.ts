@@ -88,6 +88,7 @@ export const malay = (): Catalogue<"ms">["survey"] => ({
       short: "Kurang",
       inStock: "Ada stok",
       logged: "Direkodkan",
+      toPlan: "Perlu dipotong",
     },
     figures: {
       needed: "Diperlukan",
@@ -96,6 +97,7 @@ export const malay = (): Catalogue<"ms">["survey"] => ({
       toOrder: "Perlu dipesan ikut ukuran",
       stock: "Stok",
       shortage: "Kurang",
+      planned: "Dalam pelan potongan",
     },
   },
   deletedWithJob_other: "{{count}} bukaannya turut dipadam.",

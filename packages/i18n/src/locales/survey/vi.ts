@@ -88,6 +88,7 @@ export const vietnamese = (): Catalogue<"vi">["survey"] => ({
       short: "Thiếu",
       inStock: "Có sẵn",
       logged: "Đã xuất",
+      toPlan: "Cần cắt",
     },
     figures: {
       needed: "Cần",
@@ -96,6 +97,7 @@ export const vietnamese = (): Catalogue<"vi">["survey"] => ({
       toOrder: "Cần đặt theo cỡ",
       stock: "Tồn kho",
       shortage: "Thiếu",
+      planned: "Trong sơ đồ cắt",
     },
   },
   deletedWithJob_one: "{{count}} ô cửa cũng sẽ bị xóa.",

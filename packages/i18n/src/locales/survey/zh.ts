@@ -84,6 +84,7 @@ export const chinese = (): Catalogue<"zh">["survey"] => ({
       short: "缺料",
       inStock: "有库存",
       logged: "已登记",
+      toPlan: "待下料",
     },
     figures: {
       needed: "需要",
@@ -92,6 +93,7 @@ export const chinese = (): Catalogue<"zh">["survey"] => ({
       toOrder: "待按尺寸订购",
       stock: "库存",
       shortage: "缺少",
+      planned: "已列入下料方案",
     },
   },
   deletedWithJob_other: "其 {{count}} 个洞口也会被删除。",

@@ -14,8 +14,8 @@ import { useRouteId } from "@/hooks/use-route-id";
 import { OrderEditor } from "./order-editor";
 
 export function NewOrderScreen(): ReactNode {
-  const { jobId, materialId, supplierId } = useLocalSearchParams<NewOrderSource>();
-  const queryResult = useQuery(newOrderData, { jobId, materialId, supplierId });
+  const { jobId, materialId, supplierId, cutPlanId } = useLocalSearchParams<NewOrderSource>();
+  const queryResult = useQuery(newOrderData, { jobId, materialId, supplierId, cutPlanId });
   return <Loaded queryResult={queryResult}>{(data) => <OrderEditor data={data} />}</Loaded>;
 }
 

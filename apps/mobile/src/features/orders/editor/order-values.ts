@@ -12,7 +12,7 @@ export type GlassValues = {
   readonly sizes: ReadonlyArray<{ readonly isIncluded: boolean }>;
 };
 
-export type StockValues = Pick<StockItem, "materialId" | "name" | "unit"> & {
+export type StockValues = Pick<StockItem, "materialId" | "name" | "unit" | "wholeStock"> & {
   readonly quantity: string;
   readonly unitCost: string;
 };
@@ -31,9 +31,7 @@ export const listOfferedGlass = ({ order, proposal }: OrderEditorData): Readonly
   mergeGlassItems([...(order?.glass ?? []), ...proposal.glass]);
 
 export const createStockValues = (item: StockItem, numbers: NumberFields): StockValues => ({
-  materialId: item.materialId,
-  name: item.name,
-  unit: item.unit,
+  ...item,
   quantity: numbers.toField(item.quantity, "quantity"),
   unitCost: numbers.toField(item.unitCost, "money"),
 });

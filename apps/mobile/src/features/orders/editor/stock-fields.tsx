@@ -1,6 +1,7 @@
 import { THOUSANDTHS } from "@panetally/contracts/numbers";
 import { createStockItem } from "@panetally/contracts/orders/items";
 import type { Material } from "@panetally/contracts/stock/records";
+import { getStockItemName } from "@panetally/i18n/order-text";
 import type { ReactNode } from "react";
 
 import type { Field } from "@/components/form/form-state";
@@ -18,8 +19,9 @@ import { createStockValues, type OrderValues, type StockValues } from "./order-v
 type StockRowProps = { readonly field: Field<StockValues>; readonly onRemove: () => void };
 
 function StockRow({ field, onRemove }: StockRowProps): ReactNode {
-  const { t } = useLocalizer();
-  const name = useValue(field.at("name"));
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const name = usePicked(field, (item) => getStockItemName(item, localizer));
   const unit = useValue(field.at("unit"));
   return (
     <StockItemFields

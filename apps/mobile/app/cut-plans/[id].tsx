@@ -1,0 +1,1 @@
+export { CutPlanScreen as default } from "@/features/cutting/cut-plan-screen";

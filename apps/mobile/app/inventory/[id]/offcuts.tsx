@@ -1,0 +1,1 @@
+export { OffcutsScreen as default } from "@/features/offcuts/offcuts-screen";

@@ -1,0 +1,1 @@
+export { JobCuttingScreen as default } from "@/features/cutting/job-cutting-screen";

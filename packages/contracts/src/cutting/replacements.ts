@@ -1,0 +1,70 @@
+import type { Quantity } from "../numbers";
+import type { MaterialUsage, Sizes } from "../stock/records";
+import { calculateQuantity } from "../stock/sizes";
+import type { CutMaterial } from "../stock/whole-stock";
+import { countPieces, getSizeKey, groupBySize, toBaseSize } from "./problem";
+import type { CutList } from "./records";
+
+/** What is left of `usage` once a plan has taken its pieces over. A `quantity` of 0 deletes it. */
+export type Replacement = {
+  readonly usage: MaterialUsage;
+  readonly quantity: Quantity;
+  readonly sizes: Sizes | null;
+};
+
+export type ReplacementSources = {
+  readonly material: CutMaterial;
+  readonly cutList: Pick<CutList, "pieces">;
+  /** Of the list's job, in the order in which they were logged. */
+  readonly usages: ReadonlyArray<MaterialUsage>;
+  /** What the job needs of the material outside any plan. */
+  readonly unplannedQuantity: Quantity;
+};
+
+/** Takes the rows of `sizes` that `counts` has out of both. Null if no row is left. */
+function subtractRows(
+  sizes: Sizes,
+  counts: Map<string, number>,
+  material: CutMaterial,
+): Sizes | null {
+  const rows = sizes.rows.flatMap((row) => {
+    const size = toBaseSize({ sides: row.sides, measure: sizes.measure });
+    const key = getSizeKey(size, material.stockSize);
+    const count = Math.min(row.pieces, counts.get(key) ?? 0);
+    counts.set(key, (counts.get(key) ?? 0) - count);
+    return count === row.pieces ? [] : [{ ...row, pieces: row.pieces - count }];
+  });
+  return rows.length === 0 ? null : { ...sizes, rows };
+}
+
+/**
+ * The usages that were logged for the pieces of a cut list. One with typed sizes loses the sizes that the list has.
+ * Any other counts towards the job's needs, so a list for openings replaces it, except for what is still unplanned.
+ */
+export function listReplacements(sources: ReplacementSources): ReadonlyArray<Replacement> {
+  const { material, cutList } = sources;
+  const counts = new Map(
+    Object.entries(groupBySize(cutList.pieces, material.stockSize)).map(([key, group]) => [
+      key,
+      countPieces(group),
+    ]),
+  );
+  const isForOpenings = cutList.pieces.some(({ opening }) => opening !== null);
+  let { unplannedQuantity } = sources;
+  return sources.usages
+    .filter(({ materialId, cutPlanId }) => materialId === material.id && cutPlanId === null)
+    .map((usage): Replacement => {
+      if (usage.sizes !== null && usage.needChecksum === null) {
+        const sizes = subtractRows(usage.sizes, counts, material);
+        return { usage, sizes, quantity: (sizes && calculateQuantity(sizes, material.unit)) ?? 0 };
+      }
+      const quantity = isForOpenings ? Math.min(usage.quantity, unplannedQuantity) : usage.quantity;
+      unplannedQuantity -= quantity;
+      return { usage, sizes: null, quantity };
+    })
+    .filter(({ usage, quantity }) => quantity < usage.quantity);
+}
+
+/** What goes back into stock. */
+export const getReturnedQuantity = ({ usage, quantity }: Replacement): Quantity =>
+  usage.quantity - quantity;

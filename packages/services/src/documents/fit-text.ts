@@ -1,0 +1,45 @@
+import type { Rectangle } from "@panetally/optimiser/plan";
+
+import { type Markup, markup } from "./markup";
+
+const MIN_FONT_SIZE = 9.5;
+const MAX_FONT_SIZE = 17;
+const LINE_HEIGHT = 1.2;
+const PADDING = 2;
+
+/** In ems. SVG cannot measure text, so it errs on the wide side. */
+const estimateWidth = (text: string): number =>
+  Array.from(text).reduce((width, character) => {
+    if (" ·.,/".includes(character)) return width + 0.32;
+    if (character >= "\u2E80") return width + 1;
+    return width + (/[A-Z]/.test(character) ? 0.74 : 0.6);
+  }, 0);
+
+const fitFontSize = (lines: ReadonlyArray<string>, width: number, height: number): number =>
+  Math.min(
+    MAX_FONT_SIZE,
+    (width - 2 * PADDING) / Math.max(...lines.map(estimateWidth)),
+    (height - 2 * PADDING) / (lines.length * LINE_HEIGHT),
+  );
+
+/** Centres the first of `candidates` whose lines can be read inside `box`, turned if need be. Null if none can. */
+export function renderFittedText(
+  candidates: ReadonlyArray<ReadonlyArray<string>>,
+  { x, y, width, height }: Rectangle,
+): Markup | null {
+  const fitted = candidates
+    .flatMap((lines) => [
+      { lines, angle: 0, fontSize: fitFontSize(lines, width, height) },
+      { lines, angle: -90, fontSize: fitFontSize(lines, height, width) },
+    ])
+    .find(({ fontSize }) => fontSize >= MIN_FONT_SIZE);
+  if (fitted === undefined) return null;
+
+  const { lines, angle, fontSize } = fitted;
+  const centre = `${(x + width / 2).toFixed(1)} ${(y + height / 2).toFixed(1)}`;
+  const texts = lines.map((line, index) => {
+    const baseline = fontSize * ((index - (lines.length - 1) / 2) * LINE_HEIGHT + 0.35);
+    return markup`<text y="${baseline.toFixed(1)}" font-weight="${index === 0 ? "700" : "400"}">${line}</text>`;
+  });
+  return markup`<g transform="${`translate(${centre}) rotate(${angle})`}" font-size="${fontSize.toFixed(1)}">${texts}</g>`;
+}

@@ -18,6 +18,11 @@ export async function createFormat1Zip({ settings, lists }: BusinessRecords): Pr
       opening: [],
       supplier: [],
       order: [],
+      offcut: [],
+      cutPlan: [],
+      cutList: [],
+      material: lists.material.map((material) => ({ ...material, stockSize: null })),
+      materialUsage: lists.materialUsage.map((usage) => ({ ...usage, cutPlanId: null })),
       quote: lists.quote.map((quote) => ({ ...quote, ...NOT_FROZEN, signature: null })),
       invoice: lists.invoice.map((invoice) => ({
         ...invoice,

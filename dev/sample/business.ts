@@ -10,6 +10,7 @@ import { createCountrySettings } from "@panetally/services/settings/country-defa
 import { addSampleBranding, createSampleLogo } from "./branding";
 import { chanceFrom } from "./chance";
 import { BUSINESS, sampleClient } from "./clients";
+import { addSampleCutting } from "./cutting";
 import { createSampleDocuments, SALES_TAX } from "./documents";
 import { sampleExpenses } from "./expenses";
 import { sampleWork } from "./jobs";
@@ -38,6 +39,7 @@ const LETTERHEAD_ID = LetterheadId.make("00000000-0000-4000-8000-000000000002");
 const JOBS_PER_CLIENT = 5;
 const JOBS_PER_MATERIAL = 20;
 const USAGES_PER_JOB = 4;
+const CUTTING_SEED_OFFSET = 1_000_000;
 
 /** A made-up glazier's books. At every size, a job brings one invoice and two expenses. */
 export const sampleBusiness = ({
@@ -88,16 +90,14 @@ export const sampleBusiness = ({
     jobPhoto,
     image: [logo],
     letterhead: [letterhead],
-    ...stock,
+    // A seed of its own keeps the other records independent of the optimiser's layouts.
+    ...addSampleCutting(chanceFrom(seed + CUTTING_SEED_OFFSET), stock, works, products),
     ...sampleExpenses(chance, works, stock.stockAdjustment),
     ...createSampleDocuments({ chance, settings, today, letterheadId: letterhead.id }, works),
     product,
     opening: works.flatMap(({ openings }) => openings),
     ...createSampleOrders({ chance, products: product, orderPrefix: settings.orderPrefix }, works),
     visit: createSampleVisits(chance, works, today),
-    offcut: [],
-    cutPlan: [],
-    cutList: [],
   };
   const documentNumbers = [
     ...lists.invoice,

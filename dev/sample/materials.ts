@@ -17,8 +17,8 @@ type Shelf = {
 export const SHELVES: ReadonlyArray<Shelf> = [
   {
     names: [
-      "Tempered glass 10 mm",
       "Float glass 6 mm",
+      "Tempered glass 10 mm",
       "Laminated glass 8.8 mm",
       "Low-E glass 4 mm",
     ],

@@ -6,6 +6,7 @@ import { expect } from "vitest";
 import { aSupplier } from "../../../../packages/persistence/test/lib/builders";
 import { createOrderInput } from "../../../../packages/services/test/lib/orders";
 import { addProduct } from "../../../../packages/services/test/lib/surveys";
+import { addPlan, addSheets } from "../lib/cutting-seeds";
 import { journey } from "../lib/journey";
 import { getRoute, ROUTES } from "../lib/routes";
 import { seedRecords, type Seed } from "../lib/seed";
@@ -24,6 +25,8 @@ async function seedEveryRoute(seed: Seed) {
     saveOrder(createOrderInput({ stock: [createStockItem(material, 1000)] })),
   );
   const expense = await seed.addExpense();
+  const sheets = await addSheets(seed);
+  const plan = await addPlan(seed, job.id, sheets.id, [[600, 400, 1]]);
   return {
     "/dashboard": "figure-revenueThisMonth",
     "/jobs": "filter-type",
@@ -34,6 +37,8 @@ async function seedEveryRoute(seed: Seed) {
     [`/jobs/${job.id}/quote/edit`]: "field-validUntil",
     [`/jobs/${job.id}/survey`]: "field-width",
     [`/jobs/${job.id}/needs`]: "action-addOpening",
+    [`/jobs/${job.id}/cutting`]: "cut-plan",
+    [`/cut-plans/${plan.id}`]: "cut-diagram",
     "/clients": "row",
     "/clients/new": "field-phone",
     "/clients/import": "action-import",
@@ -44,6 +49,7 @@ async function seedEveryRoute(seed: Seed) {
     "/inventory/import": "action-import",
     [`/inventory/${material.id}`]: "figure-quantity",
     [`/inventory/${material.id}/edit`]: "field-unitCost",
+    [`/inventory/${sheets.id}/offcuts`]: "add",
     "/more": "open-invoices",
     "/more/quotes": "figure-unanswered",
     "/more/invoices": "filter-status",

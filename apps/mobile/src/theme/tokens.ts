@@ -19,7 +19,9 @@ export type Palette = {
   /** For the drawing of an opening. */
   readonly drawing: Readonly<Record<"frame" | "glass" | "dimension", string>>;
   /** For the diagram of a sheet or a bar. */
-  readonly diagram: Readonly<Record<"line" | "piece" | "offcut" | "hatch" | "cut", string>>;
+  readonly diagram: Readonly<
+    Record<"line" | "piece" | "offcut" | "hatch" | "cut" | "background", string>
+  >;
 };
 
 export const palettes: Readonly<Record<Scheme, Palette>> = {
@@ -54,6 +56,7 @@ export const palettes: Readonly<Record<Scheme, Palette>> = {
       offcut: "#e9faf2",
       hatch: "#949494",
       cut: "#c10007",
+      background: "#ffffff",
     },
   },
   dark: {
@@ -87,6 +90,7 @@ export const palettes: Readonly<Record<Scheme, Palette>> = {
       offcut: "#12362a",
       hatch: "#6b6b6b",
       cut: "#ff6467",
+      background: "#161616",
     },
   },
 };

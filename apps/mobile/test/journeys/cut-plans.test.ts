@@ -58,6 +58,7 @@ journey(
     await typeOpenings(app, TWELVE_WINDOWS);
     await app.navigate(`/jobs/${job.id}/needs`);
     await app.tap("action-planCutting");
+    await app.expectText("unplanned-material", /Profile72 pieces/);
     await app.screenshot("cutting/job");
 
     await app.tap("unplanned-material", "Profile");
@@ -82,7 +83,8 @@ journey(
     await savePlan(app);
     await app.expectText("figure-fromRack", "2 sheets");
     await app.screenshot("cutting/plan");
-    await app.id("cut").first().scrollIntoViewIfNeeded();
+    for (const index of [0, 1]) await app.tapElement(app.id("cut").nth(index));
+    await app.waitForIdle();
     await app.screenshot("cutting/sheets");
     await finishCutting(app);
     await app.screenshot("cutting/finished");

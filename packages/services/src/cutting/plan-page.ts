@@ -43,6 +43,7 @@ const PRINT_DIAGRAM: DiagramOptions = {
     offcut: "#d3ecdc",
     hatch: "#8c8c8c",
     cut: "#000000",
+    background: "#ffffff",
   },
 };
 
@@ -54,6 +55,7 @@ const STYLES: Markup = {
 .cuts { columns: 2; column-gap: 20pt; margin-top: 6pt; list-style: none; }
 .cuts li { padding: 2pt 0 2pt 15pt; position: relative; break-inside: avoid; overflow-wrap: anywhere; }
 .cuts li::before { content: ""; position: absolute; left: 0; top: 4pt; width: 9pt; height: 9pt; border: 0.7pt solid; }
+.cuts span { padding: 0 4pt; border-radius: 6pt; background: #000000; color: #ffffff; font-size: 8pt; }
 .labels { break-before: page; }
 .labels div { display: grid; grid-template-columns: repeat(3, 1fr); }
 .labels figure { min-width: 0; min-height: 76pt; padding: 7pt 9pt; outline: 0.5pt dashed #8c8c8c; break-inside: avoid; }
@@ -64,7 +66,7 @@ function renderLayout(layout: LabelledLayout, context: PlanContext): Markup {
   const trim = describeTrim(layout, context);
   const cuts = layout.cuts.map((cut, index) => {
     const { instruction, region, result } = describeCut(cut, layout, null, context);
-    return markup`<li><b>${`${index + 1}. ${instruction}`}</b><p class="detail">${[region, result].filter(Boolean).join(" · ")}</p></li>`;
+    return markup`<li><span>${String(index + 1)}</span> <b>${instruction}</b><p class="detail">${[region, result].filter(Boolean).join(" · ")}</p></li>`;
   });
   return markup`<section class="layout"><figure><p class="name">${describeSource(layout, context)}</p>${renderCutSvg(layout, context, PRINT_DIAGRAM)}</figure>
 ${listLegendLines(layout, null, context).map((line) => markup`<p>${line}</p>`)}${trim === null ? null : markup`<p><b>${trim}</b></p>`}<ol class="cuts">${cuts}</ol></section>`;

@@ -12,14 +12,16 @@ import type { Size } from "@panetally/optimiser/problem";
 import { renderFittedText } from "./fit-text";
 import { type Markup, markup } from "./markup";
 
-export type DiagramColors = Readonly<Record<"line" | "piece" | "offcut" | "hatch" | "cut", string>>;
+export type DiagramColors = Readonly<
+  Record<"line" | "piece" | "offcut" | "hatch" | "cut" | "background", string>
+>;
 
 export type DiagramOptions = {
   /** The room that it may take, in the units of its view box. */
   readonly maxSize: Size;
   /** The sheet or bar whose labels it shows. Null shows those of all. */
   readonly copyIndex: number | null;
-  /** The cut that is drawn bold, with the part in hand. */
+  /** The cut that is drawn bold. Everything outside its part in hand is faded. */
   readonly nextCutIndex?: number;
   readonly numbersCuts?: boolean;
   readonly colors: DiagramColors;
@@ -50,25 +52,34 @@ function drawHatch({ width, height }: Size): string {
 
 /** From the fullest caption to the shortest. */
 function listCaptions(
-  title: string,
-  shortTitle: string,
+  titles: ReadonlyArray<string>,
   sides: ReadonlyArray<string>,
 ): ReadonlyArray<ReadonlyArray<string>> {
   const stacked = sides.map((side, index) => (index === 0 ? side : `× ${side}`));
   const sizes = [[sides.join(" × ")], stacked];
   return [
-    ...[title, shortTitle].flatMap((heading) => sizes.map((size) => [heading, ...size])),
-    [title],
-    [shortTitle],
+    ...titles.flatMap((title) => sizes.map((size) => [title, ...size])),
+    ...titles.map((title) => [title]),
   ];
+}
+
+const SHORT_LABEL_LENGTH = 7;
+
+function shortenLabel(label: string): string {
+  const characters = Array.from(label);
+  return characters.length > SHORT_LABEL_LENGTH
+    ? `${characters.slice(0, SHORT_LABEL_LENGTH - 1).join("")}…`
+    : label;
 }
 
 function listPieceCaptions(placement: PlacedPiece, copyIndex: number | null, context: PlanContext) {
   const { format } = context.localizer;
   const labels = new Set(selectPieces(placement, copyIndex).flatMap(({ label }) => label ?? []));
+  const label = format.list([...labels]);
+  const labelledTitles =
+    label === "" ? [] : [label, shortenLabel(label)].map((text) => `${placement.mark} · ${text}`);
   return listCaptions(
-    labels.size === 0 ? placement.mark : `${placement.mark} · ${format.list([...labels])}`,
-    placement.mark,
+    [...labelledTitles, placement.mark],
     toDisplaySides(placement, context).map((side) => format.side(side, context.measure)),
   );
 }
@@ -79,8 +90,7 @@ function listRemnantCaptions(remnant: KeptRemnant, copyIndex: number | null, con
   const codes = remnant.codes.filter((_, index) => (copyIndex ?? index) === index);
   const word = t("cutting.offcuts.one");
   return listCaptions(
-    codes.length === 0 ? word : format.list(codes),
-    word,
+    codes.length === 0 ? [word] : [format.list(codes), word],
     sides.map((side) =>
       measure === context.measure ? format.side(side, measure) : format.sides([side], measure),
     ),
@@ -124,7 +134,7 @@ export function renderCutSvg(
   const nextCut = nextCutIndex === undefined ? undefined : cuts[nextCutIndex];
   const highlight =
     nextCut &&
-    markup`<g fill="none" stroke="${colors.cut}"><path d="${drawAll([nextCut.region])}" stroke-width="1.5"/><path d="${drawRectangle(toLine(nextCut))}" stroke-width="4"/></g>`;
+    markup`<path d="${drawRectangle(stock) + drawAll([nextCut.region])}" fill="${colors.background}" fill-opacity="0.6" fill-rule="evenodd"/><path d="${drawRectangle(toLine(nextCut))}" stroke="${colors.cut}" stroke-width="4"/>`;
   // A number stands a little way in from the start of its cut, where no other cut of that part begins.
   const numbers = (numbersCuts && !isBar ? cuts : [])
     .map(toLine)
@@ -136,6 +146,6 @@ export function renderCutSvg(
   const width = stock.width + 2 * margin;
   const height = stock.height + 2 * margin;
   const { html } =
-    markup`<svg xmlns="http://www.w3.org/2000/svg" width="${formatNumbers(width)}" height="${formatNumbers(height)}" viewBox="${formatNumbers(-margin, -margin, width, height)}"><path d="${drawHatch(stock)}" stroke="${colors.hatch}" stroke-width="0.8"/><g stroke="${colors.line}" fill="none"><path d="${drawAll(keptRemnants)}" fill="${colors.offcut}" stroke-dasharray="5 3"/><path d="${cuts.map(toLine).map(drawRectangle).join("")}" stroke-width="0.5"/><path d="${drawAll(placements)}" fill="${colors.piece}" stroke-width="1.2"/><path d="${drawRectangle(stock)}" stroke-width="1.5"/></g>${highlight ?? null}<g fill="${colors.line}" font-family="sans-serif" text-anchor="middle">${captions}${numbers}</g></svg>`;
+    markup`<svg xmlns="http://www.w3.org/2000/svg" width="${formatNumbers(width)}" height="${formatNumbers(height)}" viewBox="${formatNumbers(-margin, -margin, width, height)}"><path d="${drawHatch(stock)}" stroke="${colors.hatch}" stroke-width="0.8"/><g stroke="${colors.line}" fill="none"><path d="${drawAll(keptRemnants)}" fill="${colors.offcut}" stroke-dasharray="5 3"/><path d="${cuts.map(toLine).map(drawRectangle).join("")}" stroke-width="0.5"/><path d="${drawAll(placements)}" fill="${colors.piece}" stroke-width="1.2"/><path d="${drawRectangle(stock)}" stroke-width="1.5"/></g><g fill="${colors.line}" font-family="sans-serif" text-anchor="middle">${captions}${numbers}</g>${highlight ?? null}</svg>`;
   return { html, width, height };
 }

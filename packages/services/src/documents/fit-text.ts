@@ -5,14 +5,14 @@ import { type Markup, markup } from "./markup";
 const MIN_FONT_SIZE = 9.5;
 const MAX_FONT_SIZE = 17;
 const LINE_HEIGHT = 1.2;
-const PADDING = 2;
+const PADDING = 2.5;
 
 /** In ems. SVG cannot measure text, so it errs on the wide side. */
 const estimateWidth = (text: string): number =>
   Array.from(text).reduce((width, character) => {
     if (" ·.,/".includes(character)) return width + 0.32;
     if (character >= "\u2E80") return width + 1;
-    return width + (/[A-Z]/.test(character) ? 0.74 : 0.6);
+    return width + (/[A-Zmw]/.test(character) ? 0.82 : 0.62);
   }, 0);
 
 const fitFontSize = (lines: ReadonlyArray<string>, width: number, height: number): number =>

@@ -43,7 +43,7 @@ import PackageIcon from "@hugeicons/core-free-icons/PackageIcon";
 import PencilEdit02Icon from "@hugeicons/core-free-icons/PencilEdit02Icon";
 import PercentIcon from "@hugeicons/core-free-icons/PercentIcon";
 import RulerIcon from "@hugeicons/core-free-icons/RulerIcon";
-import Scissor01Icon from "@hugeicons/core-free-icons/Scissor01Icon";
+import ScissorIcon from "@hugeicons/core-free-icons/ScissorIcon";
 import Search01Icon from "@hugeicons/core-free-icons/Search01Icon";
 import SentIcon from "@hugeicons/core-free-icons/SentIcon";
 import Settings01Icon from "@hugeicons/core-free-icons/Settings01Icon";
@@ -78,7 +78,7 @@ export const ICONS = {
   close: Cancel01Icon,
   contacts: ContactBookIcon,
   copy: Copy01Icon,
-  cut: Scissor01Icon,
+  cut: ScissorIcon,
   dashboard: DashboardSquare01Icon,
   delete: Delete02Icon,
   directions: Navigation03Icon,

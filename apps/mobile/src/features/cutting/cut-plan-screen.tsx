@@ -5,6 +5,7 @@ import { loadCutPlanPage } from "@panetally/services/cutting/plan-page";
 import { deleteCutPlan } from "@panetally/services/cutting/plans";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
 import { Banner } from "@/components/ui/banner";
@@ -45,7 +46,7 @@ function JobRows({ detail: { cutLists, usages, material } }: PlanProps): ReactNo
               ),
             ]}
             end={usage && <Amount value={calculateUsageCost(usage)} />}
-            icon="job"
+
             key={jobId}
             onPress={() => router.navigate(`/jobs/${jobId}`)}
             testID="plan-job"
@@ -99,7 +100,7 @@ function CutPlanPage({ detail }: PlanProps): ReactNode {
     >
       <Column gap={12}>
         <Inline>
-          <Text aria-level={2} role="heading" style={{ maxWidth: "100%" }} variant="title">
+          <Text aria-level={2} role="heading" style={styles.name} variant="title">
             {material.name}
           </Text>
           {isFinished ? (
@@ -137,3 +138,5 @@ export function CutPlanScreen(): ReactNode {
     </Found>
   );
 }
+
+const styles = StyleSheet.create({ name: { maxWidth: "100%" } });

@@ -1,6 +1,5 @@
 import type { LabelledLayout } from "@panetally/contracts/cutting/labelled-layouts";
 import {
-  describeCut,
   describeSource,
   describeTrim,
   listLegendLines,
@@ -10,19 +9,12 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/ui/button";
-import { GrowingRows } from "@/components/ui/growing-rows";
-import { Icon } from "@/components/ui/icon";
 import { Column, Split } from "@/components/ui/layout";
-import { dotted, Row } from "@/components/ui/row";
 import { Figure, Text } from "@/components/ui/text";
 import { useLocalizer } from "@/hooks/use-localizer";
 
 import { CutDiagram } from "./cut-diagram";
-
-export type Ticks = {
-  readonly tickedCuts: ReadonlySet<number>;
-  readonly onTick: (cutIndex: number, isTicked: boolean) => void;
-};
+import { CutRows, findNextCut, type Ticks } from "./cut-rows";
 
 type LayoutSectionProps = {
   readonly layout: LabelledLayout;
@@ -64,15 +56,11 @@ function CopyStepper({ copyIndex, count, onChange }: CopyStepperProps): ReactNod
 }
 
 export function LayoutSection({ layout, context, ticks }: LayoutSectionProps): ReactNode {
-  const { count, cuts, firstCutIndex } = layout;
-  const getPlanIndex = (copy: number, cutIndex: number) =>
-    firstCutIndex + copy * cuts.length + cutIndex;
-  const findNextCut = (copy: number) =>
-    cuts.findIndex((_, index) => !ticks?.tickedCuts.has(getPlanIndex(copy, index)));
+  const { count } = layout;
   const [chosenCopy, setChosenCopy] = useState<number | null>(null);
   // Until the user steps, it follows the first sheet or bar that has a cut left.
   const uncutCopy = Array.from({ length: count }, (_, copy) => copy).find(
-    (copy) => findNextCut(copy) >= 0,
+    (copy) => ticks === null || findNextCut(layout, copy, ticks) >= 0,
   );
   const copyIndex = Math.min(chosenCopy ?? uncutCopy ?? count, count - 1);
   const trim = describeTrim(layout, context);
@@ -93,43 +81,14 @@ export function LayoutSection({ layout, context, ticks }: LayoutSectionProps): R
         context={context}
         copyIndex={copyIndex}
         layout={layout}
-        nextCutIndex={ticks ? findNextCut(copyIndex) : undefined}
+        nextCutIndex={ticks ? findNextCut(layout, copyIndex, ticks) : undefined}
       />
       <Text testID="cut-legend" variant="small">
         {listLegendLines(layout, copyIndex, context).join("\n")}
       </Text>
       {ticks && trim ? <Text variant="label">{trim}</Text> : null}
-      {ticks && cuts.length > 0 ? (
-        <GrowingRows
-          initialCount={Math.max(8, findNextCut(copyIndex) + 4)}
-          items={[...cuts.entries()]}
-          renderRow={([index, cut]) => {
-            const { instruction, region, result } = describeCut(cut, layout, copyIndex, context);
-            const planIndex = getPlanIndex(copyIndex, index);
-            const isTicked = ticks.tickedCuts.has(planIndex);
-            return (
-              <Row
-                aria-checked={isTicked}
-                details={[dotted(region, result)]}
-                key={index}
-                mark={
-                  <Icon
-                    name={isTicked ? "ticked" : "unticked"}
-                    size={24}
-                    tone={isTicked ? "success" : "neutral"}
-                  />
-                }
-                onPress={() => ticks.onTick(planIndex, !isTicked)}
-                repeatable
-                role="checkbox"
-                testID="cut"
-                title={`${index + 1}. ${instruction}`}
-                tone={isTicked ? "neutral" : undefined}
-                variant="record"
-              />
-            );
-          }}
-        />
+      {ticks && layout.cuts.length > 0 ? (
+        <CutRows context={context} copyIndex={copyIndex} layout={layout} ticks={ticks} />
       ) : null}
     </Column>
   );

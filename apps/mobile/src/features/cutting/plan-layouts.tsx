@@ -11,7 +11,8 @@ import { useDatabase } from "@/hooks/use-database";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { toast } from "@/lib/toast-queue";
 
-import { LayoutSection, type Ticks } from "./layout-section";
+import type { Ticks } from "./cut-rows";
+import { LayoutSection } from "./layout-section";
 
 const LAYOUTS_PER_PAGE = 6;
 

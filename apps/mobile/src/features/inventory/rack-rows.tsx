@@ -6,7 +6,6 @@ import { type ReactNode, useState } from "react";
 
 import { Rows } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
-import { Figure } from "@/components/ui/text";
 import { useLocalizer } from "@/hooks/use-localizer";
 
 import type { MaterialProps } from "./routed-material";
@@ -37,7 +36,7 @@ export function RackRows({ material }: MaterialProps): ReactNode {
           />
         ) : null}
         <Row
-          end={rack && <Figure>{format.sides(rack.stock.sides, rack.stock.measure)}</Figure>}
+          details={[rack && format.sides(rack.stock.sides, rack.stock.measure)]}
           onPress={() => setIsEditing(true)}
           testID="action-stockSize"
           title={t("cutting.stockSize.title")}

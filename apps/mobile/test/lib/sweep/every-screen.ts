@@ -287,6 +287,7 @@ export async function sweep(app: App, { language, screenshotDirectory, findFault
     stock,
     more,
     inspectImport,
+    inspectCutting,
     inspectSurvey,
     inspectPriceList,
     inspectGlassOrder,

@@ -70,6 +70,7 @@ export const english = {
       sheet: "First trim {{length}} off each edge.",
       bar: "First trim {{length}} off each end.",
     },
+    all: "All the cuts",
   },
   stockSize: {
     title: "Sheet or bar size",

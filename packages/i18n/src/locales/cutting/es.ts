@@ -72,6 +72,7 @@ export const spanish = (): Catalogue<"es">["cutting"] => ({
       sheet: "Primero refila {{length}} de cada borde.",
       bar: "Primero corta {{length}} de cada extremo.",
     },
+    all: "Todos los cortes",
   },
   stockSize: {
     title: "Formato de hoja o barra",

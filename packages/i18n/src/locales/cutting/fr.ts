@@ -74,6 +74,7 @@ export const french = (): Catalogue<"fr">["cutting"] => ({
       sheet: "Retirez d’abord {{length}} sur chaque bord.",
       bar: "Retirez d’abord {{length}} à chaque bout.",
     },
+    all: "Toutes les coupes",
   },
   stockSize: {
     title: "Format de plaque ou de barre",

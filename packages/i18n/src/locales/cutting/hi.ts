@@ -69,6 +69,7 @@ export const hindi = (): Catalogue<"hi">["cutting"] => ({
       sheet: "पहले हर किनारे से {{length}} काटें।",
       bar: "पहले हर सिरे से {{length}} काटें।",
     },
+    all: "सारे कट",
   },
   stockSize: {
     title: "शीट या लेंथ का साइज़",

@@ -71,6 +71,7 @@ export const indonesian = (): Catalogue<"id">["cutting"] => ({
       sheet: "Pangkas dulu {{length}} dari tiap tepi.",
       bar: "Pangkas dulu {{length}} dari tiap ujung.",
     },
+    all: "Semua langkah potong",
   },
   stockSize: {
     title: "Ukuran lembar atau batang",

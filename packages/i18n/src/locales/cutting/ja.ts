@@ -68,6 +68,7 @@ export const japanese = (): Catalogue<"ja">["cutting"] => ({
       sheet: "最初に各辺を{{length}}落とします。",
       bar: "最初に両端を{{length}}落とします。",
     },
+    all: "すべての切断手順",
   },
   stockSize: {
     title: "定尺サイズ",

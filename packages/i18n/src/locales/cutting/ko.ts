@@ -69,6 +69,7 @@ export const korean = (): Catalogue<"ko">["cutting"] => ({
       sheet: "먼저 각 변을 {{length}} 잘라 내세요.",
       bar: "먼저 양 끝을 {{length}} 잘라 내세요.",
     },
+    all: "모든 재단 순서",
   },
   stockSize: {
     title: "원판·바 규격",

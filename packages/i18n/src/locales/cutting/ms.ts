@@ -71,6 +71,7 @@ export const malay = (): Catalogue<"ms">["cutting"] => ({
       sheet: "Pangkas dahulu {{length}} dari setiap tepi.",
       bar: "Pangkas dahulu {{length}} dari setiap hujung.",
     },
+    all: "Semua langkah potong",
   },
   stockSize: {
     title: "Saiz kepingan atau batang",

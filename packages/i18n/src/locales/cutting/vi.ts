@@ -71,6 +71,7 @@ export const vietnamese = (): Catalogue<"vi">["cutting"] => ({
       sheet: "Trước hết xén {{length}} ở mỗi mép.",
       bar: "Trước hết cắt {{length}} ở mỗi đầu.",
     },
+    all: "Tất cả nhát cắt",
   },
   stockSize: {
     title: "Khổ tấm hoặc thanh",

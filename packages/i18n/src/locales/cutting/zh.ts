@@ -68,6 +68,7 @@ export const chinese = (): Catalogue<"zh">["cutting"] => ({
       sheet: "先把每边修掉 {{length}}。",
       bar: "先把每端切掉 {{length}}。",
     },
+    all: "全部切割步骤",
   },
   stockSize: {
     title: "原料规格",

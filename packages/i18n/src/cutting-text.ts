@@ -149,8 +149,13 @@ export function describeCut(
   const isBar = getStockShape(stockSize) === "bar";
   const length = format.sides([toDisplaySide(cut.offset, measure)], measure);
   const kerf = Number(toBaseLength(stockSize.kerf, stockSize.measure));
+  // On a printed sheet the marks are enough, and keep its cuts on the page of its diagram.
+  const namesPieces = isBar || copyIndex !== null;
   const freed = listFreedPieces(cut, layout.placements, kerf).map((placement) =>
-    joinFacts(placement.mark, listNames(selectPieces(placement, copyIndex), localizer)),
+    joinFacts(
+      placement.mark,
+      namesPieces ? listNames(selectPieces(placement, copyIndex), localizer) : null,
+    ),
   );
   return {
     instruction: t(`cutting.cuts.${isBar ? "bar" : cut.axis}`, { length }),

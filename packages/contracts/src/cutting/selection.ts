@@ -8,14 +8,16 @@ import { listPlanPieces } from "./plans";
 import { countPieces, listUncuttablePieces } from "./problem";
 import type { CutList, CutPiece, Offcut } from "./records";
 
-export type JobCutList = CutList & { readonly jobTitle: string };
+export type JobCutList = CutList & { readonly jobTitle: string; readonly clientName: string };
+
+type JobPieces = Pick<JobCutList, "jobId" | "jobTitle" | "clientName" | "pieces">;
 
 /** What a new plan for one job and one material can take in. */
 export type PlanChoices = {
   readonly offcuts: ReadonlyArray<Offcut>;
   readonly needs: JobNeeds | null;
   /** Open jobs that need pieces of the material which no plan holds. */
-  readonly otherJobs: ReadonlyArray<Pick<JobCutList, "jobId" | "jobTitle" | "pieces">>;
+  readonly otherJobs: ReadonlyArray<JobPieces>;
   /** The material's plans of which nothing is cut yet. */
   readonly mergeablePlans: ReadonlyArray<{
     readonly id: CutPlanId;
@@ -28,7 +30,7 @@ export type PieceGroup = {
   /** The id of its job, opening or plan. */
   readonly id: string;
   readonly kind: "ownJob" | "opening" | "otherJob" | "plan";
-  readonly lists: ReadonlyArray<Pick<JobCutList, "jobId" | "jobTitle" | "pieces">>;
+  readonly lists: ReadonlyArray<JobPieces>;
   readonly isDefault: boolean;
 };
 
@@ -40,7 +42,7 @@ export function listPieceGroups(
   choices: PlanChoices,
 ): ReadonlyArray<PieceGroup> {
   const createLists = (pieces: ReadonlyArray<CutPiece>) => [
-    { jobId: job.id, jobTitle: job.title, pieces },
+    { jobId: job.id, jobTitle: job.title, clientName: "", pieces },
   ];
   const ownPieces = listCuttablePieces(choices.needs, material.id);
   const openings = material.stockSize.sides.length === 2 ? listCuttableOpenings(choices.needs) : [];

@@ -13,6 +13,7 @@ import { eq, type SQL } from "drizzle-orm";
 
 import type { Query, Sql } from "../query";
 import { getRecordColumns } from "../sqlite/tables";
+import { selectClientName } from "./conditions";
 import { hasId } from "./fragments";
 import { materialOffcuts } from "./offcuts";
 import { jobSurvey } from "./openings";
@@ -22,7 +23,12 @@ type ListWithStatus = JobCutList & { readonly jobStatus: Job["status"] };
 
 export const readCutLists = (db: Sql, condition: SQL): Promise<ReadonlyArray<ListWithStatus>> =>
   db
-    .select({ ...getRecordColumns("cutList"), jobTitle: jobs.title, jobStatus: jobs.status })
+    .select({
+      ...getRecordColumns("cutList"),
+      jobTitle: jobs.title,
+      clientName: selectClientName(jobs),
+      jobStatus: jobs.status,
+    })
     .from(cutLists)
     .innerJoin(jobs, eq(jobs.id, cutLists.jobId))
     .where(condition)

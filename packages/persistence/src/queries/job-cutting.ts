@@ -12,6 +12,7 @@ import { and, eq, inArray, isNotNull, isNull, ne, sql } from "drizzle-orm";
 import { groupBy } from "effect/Array";
 
 import type { Query } from "../query";
+import { selectClientName } from "./conditions";
 import { readCutLists } from "./cut-plans";
 import { hasId, isAmong, onlyRow } from "./fragments";
 import { readJobsNeeds } from "./jobs-needs";
@@ -101,7 +102,7 @@ export const planChoices: Query<
       ]),
     );
     const otherJobs = await db
-      .select({ jobId: jobs.id, jobTitle: jobs.title })
+      .select({ jobId: jobs.id, jobTitle: jobs.title, clientName: selectClientName(jobs) })
       .from(jobs)
       .where(isAmong(jobs.id, [...piecesByJob.keys()]))
       .orderBy(jobs.seq);

@@ -13,6 +13,7 @@ import { countPieces } from "@panetally/contracts/cutting/problem";
 import type { CutPlan } from "@panetally/contracts/cutting/records";
 import type { CutPlanId } from "@panetally/contracts/ids";
 import { SINGLETON_ID } from "@panetally/contracts/settings/singleton-id";
+import { getStockShape } from "@panetally/contracts/stock/whole-stock";
 import {
   describeCut,
   describeSource,
@@ -34,7 +35,7 @@ import { renderWorksheet } from "../documents/worksheet";
 
 /** In CSS pixels, which fit both A4 and Letter. The colours also tell apart in black and white. */
 const PRINT_DIAGRAM: DiagramOptions = {
-  maxSize: { width: 650, height: 440 },
+  maxSize: { width: 650, height: 400 },
   copyIndex: null,
   numbersCuts: true,
   colors: {
@@ -50,11 +51,12 @@ const PRINT_DIAGRAM: DiagramOptions = {
 const STYLES: Markup = {
   html: `<style>
 .layout { margin-top: 18pt; }
-.layout figure { break-inside: avoid; }
+.layout + .layout, .layout figure { break-inside: avoid; }
 .layout svg { display: block; margin: 4pt 0; }
-.cuts { columns: 2; column-gap: 20pt; margin-top: 6pt; list-style: none; }
+.cuts { columns: 3; column-gap: 12pt; font-size: 9pt; line-height: 1.3; margin-top: 6pt; list-style: none; }
 .cuts li { padding: 2pt 0 2pt 15pt; position: relative; break-inside: avoid; overflow-wrap: anywhere; }
-.cuts li::before { content: ""; position: absolute; left: 0; top: 4pt; width: 9pt; height: 9pt; border: 0.7pt solid; }
+.cuts li::before { content: ""; position: absolute; left: 0; top: 3pt; width: 9pt; height: 9pt; border: 0.7pt solid; }
+.cuts .detail { font-size: 8pt; }
 .cuts span { padding: 0 4pt; border-radius: 6pt; background: #000000; color: #ffffff; font-size: 8pt; }
 .labels { break-before: page; }
 .labels div { display: grid; grid-template-columns: repeat(3, 1fr); }
@@ -64,12 +66,15 @@ const STYLES: Markup = {
 
 function renderLayout(layout: LabelledLayout, context: PlanContext): Markup {
   const trim = describeTrim(layout, context);
+  // A bar's cuts already name every piece.
+  const needsLegend = getStockShape(context.stockSize) === "sheet" || layout.cuts.length === 0;
+  const legend = needsLegend ? listLegendLines(layout, null, context) : [];
   const cuts = layout.cuts.map((cut, index) => {
     const { instruction, region, result } = describeCut(cut, layout, null, context);
     return markup`<li><span>${String(index + 1)}</span> <b>${instruction}</b><p class="detail">${[region, result].filter(Boolean).join(" · ")}</p></li>`;
   });
   return markup`<section class="layout"><figure><p class="name">${describeSource(layout, context)}</p>${renderCutSvg(layout, context, PRINT_DIAGRAM)}</figure>
-${listLegendLines(layout, null, context).map((line) => markup`<p>${line}</p>`)}${trim === null ? null : markup`<p><b>${trim}</b></p>`}<ol class="cuts">${cuts}</ol></section>`;
+${legend.map((line) => markup`<p>${line}</p>`)}${trim === null ? null : markup`<p><b>${trim}</b></p>`}<ol class="cuts">${cuts}</ol></section>`;
 }
 
 const renderLabel = (title: string, size: string, ...details: ReadonlyArray<string>): Markup =>

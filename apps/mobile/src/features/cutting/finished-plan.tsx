@@ -1,5 +1,5 @@
 import { toRecutPiece } from "@panetally/contracts/cutting/pieces";
-import { describePiece } from "@panetally/i18n/cutting-text";
+import { describeOffcut, describePiece } from "@panetally/i18n/cutting-text";
 import type { CutPlanDetail } from "@panetally/persistence/queries/cut-plans";
 import { createCutPlan } from "@panetally/services/cutting/plans";
 import { undoCutPlan } from "@panetally/services/cutting/undo-plan";
@@ -13,7 +13,7 @@ import { GrowingRows } from "@/components/ui/growing-rows";
 import { Shares } from "@/components/ui/layout";
 import { Row } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
-import { Figure, Text } from "@/components/ui/text";
+import { Text } from "@/components/ui/text";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useWrite } from "@/hooks/use-write";
 
@@ -67,7 +67,8 @@ function RecutSheet({
 }
 
 export function FinishedPlan({ detail }: FinishedPlanProps): ReactNode {
-  const { t, format } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t } = localizer;
   const write = useWrite();
   const [isRecutting, setIsRecutting] = useState(false);
   const { plan } = detail;
@@ -88,12 +89,11 @@ export function FinishedPlan({ detail }: FinishedPlanProps): ReactNode {
           <GrowingRows
             initialCount={12}
             items={plan.newOffcuts}
-            renderRow={({ id, code, sides, measure }) => (
+            renderRow={(offcut) => (
               <Row
-                end={<Figure>{format.sides(sides, measure)}</Figure>}
-                key={id}
+                key={offcut.id}
                 testID="new-offcut"
-                title={code}
+                title={describeOffcut(offcut, localizer)}
                 variant="record"
               />
             )}

@@ -25,7 +25,7 @@ type PieceChoicesProps = {
 
 export function PieceChoices({ groups, includedGroups, onToggle }: PieceChoicesProps): ReactNode {
   const localizer = useLocalizer();
-  const { t } = localizer;
+  const { t, format } = localizer;
   if (groups.length === 0) return null;
   return (
     <GrowingRows
@@ -34,6 +34,7 @@ export function PieceChoices({ groups, includedGroups, onToggle }: PieceChoicesP
       renderRow={(group) => (
         <SwitchRow
           details={[
+            format.list(group.lists.map(({ clientName }) => clientName)),
             dotted(
               t("cutting.pieceCount", { count: countPieces(listPlanPieces(group.lists)) }),
               group.kind === "plan" && t("cutting.alreadyPlanned"),

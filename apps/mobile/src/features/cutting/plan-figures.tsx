@@ -33,7 +33,6 @@ export function PlanFigures({ plan, supply }: PlanFiguresProps): ReactNode {
     <Rows>
       <Row
         details={[
-          ...offcuts.map((offcut) => describeOffcut(offcut, localizer)),
           supply?.buyCount && supply.reservedCount
             ? t("cutting.reserved", { stock: formatCount(supply.reservedCount) })
             : null,
@@ -45,6 +44,13 @@ export function PlanFigures({ plan, supply }: PlanFiguresProps): ReactNode {
         }
         title={t(supply ? "cutting.fromRack" : "cutting.uses")}
       />
+      {offcuts.length > 0 ? (
+        <Row
+          details={offcuts.map((offcut) => describeOffcut(offcut, localizer))}
+          testID="used-offcuts"
+          title={t("backup.counted.offcut")}
+        />
+      ) : null}
       {supply?.buyCount ? (
         <Row
           details={[

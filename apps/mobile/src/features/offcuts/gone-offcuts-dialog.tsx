@@ -1,6 +1,5 @@
 import { sumOffcuts } from "@panetally/contracts/cutting/offcuts";
 import type { OffcutId } from "@panetally/contracts/ids";
-import { describeOffcut } from "@panetally/i18n/cutting-text";
 import { type ReactNode, useState } from "react";
 
 import { Banner } from "@/components/ui/banner";
@@ -13,8 +12,7 @@ import { useToggledIds } from "@/hooks/use-toggled-ids";
 import { type OffcutQuestion, offcutQuestionStore } from "@/lib/offcut-question";
 
 function GoneOffcutsDialog({ failure, answer }: OffcutQuestion): ReactNode {
-  const localizer = useLocalizer();
-  const { t, format } = localizer;
+  const { t, format } = useLocalizer();
   const { material, quantity, offcuts } = failure;
   // With nothing left in stock, there is only one answer.
   const [goneIds, toggleGone] = useToggledIds<OffcutId>(
@@ -46,11 +44,14 @@ function GoneOffcutsDialog({ failure, answer }: OffcutQuestion): ReactNode {
         items={offcuts}
         renderRow={(offcut) => (
           <SwitchRow
-            details={[format.quantityOf(offcut.quantity, material.unit)]}
+            details={[
+              format.sides(offcut.sides, offcut.measure),
+              format.quantityOf(offcut.quantity, material.unit),
+            ]}
             key={offcut.id}
             onChange={() => toggleGone(offcut.id)}
             testID="gone-offcut"
-            title={describeOffcut(offcut, localizer)}
+            title={offcut.code}
             value={goneIds.includes(offcut.id)}
           />
         )}

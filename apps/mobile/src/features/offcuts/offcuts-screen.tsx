@@ -2,6 +2,7 @@ import { listFittingOffcuts } from "@panetally/contracts/cutting/problem";
 import type { Offcut } from "@panetally/contracts/cutting/records";
 import type { Measure } from "@panetally/contracts/stock/records";
 import { type CutMaterial, isCutMaterial } from "@panetally/contracts/stock/whole-stock";
+import { describeOffcut } from "@panetally/i18n/cutting-text";
 import { materialOffcuts } from "@panetally/persistence/queries/offcuts";
 import { type ReactNode, useState } from "react";
 
@@ -17,7 +18,7 @@ import { Loaded } from "@/components/ui/loaded";
 import { NotFound } from "@/components/ui/not-found";
 import { Row } from "@/components/ui/row";
 import { Screen } from "@/components/ui/screen";
-import { Figure, Text } from "@/components/ui/text";
+import { Text } from "@/components/ui/text";
 import { type MaterialProps, RoutedMaterial } from "@/features/inventory/routed-material";
 import { MeasureField, SideFields, useSizeInputs } from "@/features/sizes/side-fields";
 import { useLocalizer } from "@/hooks/use-localizer";
@@ -35,7 +36,8 @@ type OffcutListProps = {
 
 /** All the offcuts, the largest first, or once a size is typed, those that it fits in. */
 function OffcutList({ material, offcuts, onOpen }: OffcutListProps): ReactNode {
-  const { t, format, numbers } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t, format, numbers } = localizer;
   const { stockSize } = material;
   const [form] = useState(() =>
     createFields<SoughtSize>(
@@ -79,11 +81,10 @@ function OffcutList({ material, offcuts, onOpen }: OffcutListProps): ReactNode {
           items={shown}
           renderRow={(offcut) => (
             <Row
-              end={<Figure>{format.sides(offcut.sides, offcut.measure)}</Figure>}
               key={offcut.id}
               onPress={() => onOpen(offcut)}
               testID="offcut"
-              title={offcut.code}
+              title={describeOffcut(offcut, localizer)}
               variant="record"
             />
           )}

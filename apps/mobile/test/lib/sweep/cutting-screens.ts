@@ -18,10 +18,9 @@ export async function inspectCutting(
   await visit("job-cutting", `/jobs/${jobId}/cutting`);
   await inspectOverlay("new-plan", "unplanned-material");
   await see("cut-plan", "cut-plan");
-  await see("finish-cutting", "action-finishCutting");
-  await app.tap("confirm");
-  await app.id("plan-finished").waitFor();
-  await see("finished-plan");
+  await inspectOverlay("finish-cutting", "action-finishCutting");
+  const finishedPlan = lists.cutPlan.findLast(({ newOffcuts }) => newOffcuts.length > 0)!;
+  await visit("finished-plan", `/cut-plans/${finishedPlan.id}`);
   await inspectOverlay("recut", "action-recut");
 
   await app.navigate(`/inventory/${plan.materialId}`);

@@ -5,6 +5,7 @@ import type { App } from "../app";
 import { chooseBackup, confirmRestore, sampleZip } from "../backup";
 import { getRoute, ROUTES } from "../routes";
 import { fillAll } from "../steps";
+import { inspectCutting } from "./cutting-screens";
 import { largeBooks, TODAY } from "./large-books";
 import { inspectOrders } from "./order-screens";
 import { inspectProductScreens } from "./product-screens";

@@ -13,7 +13,7 @@ import type { Chance } from "./chance";
 
 const toSides = (sidesMm: ReadonlyArray<number>) => sidesMm.map((side) => side * SIDE_SCALE);
 
-const SHEET: StockSize = {
+export const SHEET: StockSize = {
   measure: "mm",
   sides: toSides([3210, 2250]),
   wholeQuantity: THOUSANDTHS,

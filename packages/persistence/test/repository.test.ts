@@ -26,6 +26,11 @@ import {
   aSupplier,
   aQuote,
   aUsage,
+  createCutList,
+  createCutPiece,
+  createCutPlanRecord,
+  createOffcut,
+  createStockSize,
   createVisit,
 } from "./lib/builders";
 import { recordsIn, REPOSITORIES } from "./lib/repositories";
@@ -47,7 +52,11 @@ describe.each(REPOSITORIES)("the records in the %s repository", (_name, openRepo
     const settings = createBaseSettings("vi");
     const sizes = { measure: "mm", rows: [{ sides: [1_200_000_000, 5], pieces: 2 }] } as const;
     const job = aJob({ clientId, actualCost: MAX_MONEY, notes: AWKWARD });
-    const material = aMaterial({ name: "007", quantity: 2_550_000_000 });
+    const material = aMaterial({
+      name: "007",
+      quantity: 2_550_000_000,
+      stockSize: createStockSize(),
+    });
     const expenseCategory = aCategory();
     const links = { jobId: job.id, materialId: material.id };
     const lines = [aLine({ description: AWKWARD, sizes, unit: "m2" }), aLine(), aLine()];
@@ -65,6 +74,12 @@ describe.each(REPOSITORIES)("the records in the %s repository", (_name, openRepo
       jobId: job.id,
       stock: [createStockItem(material, 1500)],
     });
+    const offcut = createOffcut({ materialId: material.id });
+    const cutPlan = createCutPlanRecord({
+      materialId: material.id,
+      tickedCuts: [2],
+      newOffcuts: [offcut],
+    });
     const saved = {
       settings,
       deviceState: FIRST_DEVICE_STATE,
@@ -73,7 +88,15 @@ describe.each(REPOSITORIES)("the records in the %s repository", (_name, openRepo
       visit: createVisit({ jobId: job.id, startTime: "09:30", durationMinutes: 90 }),
       jobPhoto: aPhoto({ jobId: job.id }),
       material,
-      materialUsage: aUsage({ ...links, sizes }),
+      offcut,
+      cutPlan,
+      materialUsage: aUsage({ ...links, sizes, cutPlanId: cutPlan.id }),
+      cutList: createCutList({
+        ...links,
+        cutPlanId: cutPlan.id,
+        pieces: [createCutPiece({ label: AWKWARD })],
+        replacedUsages: [{ ...aUsage(links), keptQuantity: 1 }],
+      }),
       stockAdjustment: anAdjustment({ ...links, delta: -MAX_QUANTITY }),
       product: aProduct(),
       opening,

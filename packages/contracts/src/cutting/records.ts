@@ -81,6 +81,14 @@ export const CutPlan = Schema.Struct({
 });
 export type CutPlan = typeof CutPlan.Type;
 
+/** A usage as it was before a plan took its pieces over. */
+export const ReplacedUsage = Schema.Struct({
+  ...MaterialUsage.fields,
+  /** What the plan left of it. */
+  keptQuantity: Quantity,
+});
+export type ReplacedUsage = typeof ReplacedUsage.Type;
+
 /** One job's part of a plan. */
 export const CutList = Schema.Struct({
   id: CutListId,
@@ -89,7 +97,7 @@ export const CutList = Schema.Struct({
   /** The plan's, so that a job's needs are read without the plan. */
   materialId: MaterialId,
   pieces: Schema.Array(CutPiece),
-  /** The usages that finishing removed or reduced, as they were. An undo restores them. */
-  replacedUsages: Schema.Array(MaterialUsage),
+  /** Those that finishing removed or reduced. An undo restores them. */
+  replacedUsages: Schema.Array(ReplacedUsage),
 });
 export type CutList = typeof CutList.Type;

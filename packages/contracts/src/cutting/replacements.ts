@@ -1,9 +1,9 @@
-import type { Quantity } from "../numbers";
+import { type Quantity, sumOf } from "../numbers";
 import type { MaterialUsage, Sizes } from "../stock/records";
 import { calculateQuantity } from "../stock/sizes";
 import type { CutMaterial } from "../stock/whole-stock";
 import { countPieces, getSizeKey, groupBySize, toBaseSize } from "./problem";
-import type { CutList } from "./records";
+import type { CutList, ReplacedUsage } from "./records";
 
 /** What is left of `usage` once a plan has taken its pieces over. A `quantity` of 0 deletes it. */
 export type Replacement = {
@@ -49,20 +49,41 @@ export function listReplacements(sources: ReplacementSources): ReadonlyArray<Rep
       countPieces(group),
     ]),
   );
+  const usages = sources.usages.filter(
+    ({ materialId, cutPlanId }) => materialId === material.id && cutPlanId === null,
+  );
+  const sized = usages.flatMap((usage): ReadonlyArray<Replacement> => {
+    if (usage.sizes === null || usage.needChecksum !== null) return [];
+    const sizes = subtractRows(usage.sizes, counts, material);
+    return [{ usage, sizes, quantity: (sizes && calculateQuantity(sizes, material.unit)) ?? 0 }];
+  });
   const isForOpenings = cutList.pieces.some(({ opening }) => opening !== null);
-  let { unplannedQuantity } = sources;
-  return sources.usages
-    .filter(({ materialId, cutPlanId }) => materialId === material.id && cutPlanId === null)
+  // What stays of the typed sizes counts towards the needs too.
+  let unloggedQuantity = Math.max(
+    0,
+    sources.unplannedQuantity - sumOf(sized.map(({ quantity }) => quantity)),
+  );
+  const unsized = usages
+    .filter((usage) => isForOpenings && !sized.some((other) => other.usage === usage))
     .map((usage): Replacement => {
-      if (usage.sizes !== null && usage.needChecksum === null) {
-        const sizes = subtractRows(usage.sizes, counts, material);
-        return { usage, sizes, quantity: (sizes && calculateQuantity(sizes, material.unit)) ?? 0 };
-      }
-      const quantity = isForOpenings ? Math.min(usage.quantity, unplannedQuantity) : usage.quantity;
-      unplannedQuantity -= quantity;
+      const quantity = Math.min(usage.quantity, unloggedQuantity);
+      unloggedQuantity -= quantity;
       return { usage, sizes: null, quantity };
-    })
-    .filter(({ usage, quantity }) => quantity < usage.quantity);
+    });
+  return [...sized, ...unsized].filter(({ usage, quantity }) => quantity < usage.quantity);
+}
+
+/** Adds what a plan took back to `stored`, which the user or another plan may have changed or deleted since. */
+export function restoreUsage(
+  { keptQuantity, ...usage }: ReplacedUsage,
+  stored: MaterialUsage | null,
+): MaterialUsage {
+  const quantity = (stored?.quantity ?? 0) + usage.quantity - keptQuantity;
+  return {
+    ...(stored ?? usage),
+    quantity,
+    sizes: quantity === usage.quantity ? usage.sizes : null,
+  };
 }
 
 /** What goes back into stock. */

@@ -1,6 +1,8 @@
 import { THOUSANDTHS, type Quantity } from "../numbers";
 import { toSortText } from "../search";
+import { getTolerance } from "../stock/rack";
 import type { Material } from "../stock/records";
+import { countWholeToCover, getWholeStock, isCutMaterial } from "../stock/whole-stock";
 import { roundUpPurchase } from "./items";
 
 export type StockOutlook = {
@@ -20,6 +22,13 @@ function calculateRestock(material: Material, projected: number): Quantity {
   return Math.max(2 * material.lowStockThreshold, THOUSANDTHS) - projected;
 }
 
+/** Sheets and bars are converted to the material's unit in several lots. Their rounded thousandths are no reason to buy one. */
+function getRoundingTolerance(material: Material, quantity: Quantity): Quantity {
+  if (!isCutMaterial(material)) return 0;
+  const stock = getWholeStock(material);
+  return getTolerance(stock, countWholeToCover(stock, quantity));
+}
+
 /**
  * Whole units, sheets or bars, or 0 for a material that will not be low once its jobs and orders are done. It restocks to
  * twice the threshold, so that the next usage does not make it low again.
@@ -27,7 +36,8 @@ function calculateRestock(material: Material, projected: number): Quantity {
 export function calculateQuantityToBuy(material: Material, outlook: StockOutlook): Quantity {
   const { neededQuantity, orderedQuantity, draftQuantity, planShortage } = outlook;
   const projected = material.quantity + orderedQuantity + draftQuantity - neededQuantity;
-  return roundUpPurchase(material, Math.max(planShortage, calculateRestock(material, projected)));
+  const quantity = Math.max(planShortage, calculateRestock(material, projected));
+  return roundUpPurchase(material, quantity - getRoundingTolerance(material, neededQuantity));
 }
 
 export type SupplierGroup<Item> = {

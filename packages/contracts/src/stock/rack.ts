@@ -18,7 +18,7 @@ export type Rack = OffcutTotals & {
 const TYPED_ROUNDING = 5;
 
 /** Each sheet can add a rounded thousandth, unless its quantity is exact. It never passes 1% of a sheet. */
-function getTolerance(stock: WholeStock, wholeCount: number): Quantity {
+export function getTolerance(stock: WholeStock, wholeCount: number): Quantity {
   const { numerator, denominator } = toExactQuantity(stock);
   if (numerator % denominator === 0n) return 0;
   return Math.min(TYPED_ROUNDING + wholeCount, Math.ceil(convertWholeCount(stock, 1) / 100));

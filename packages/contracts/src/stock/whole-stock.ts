@@ -27,6 +27,10 @@ export function getUnitShape(unit: string): StockShape | null {
 export const canHaveStockSize = (unit: string, stockSize: Pick<StockSize, "sides">): boolean =>
   [null, getStockShape(stockSize)].includes(getUnitShape(unit));
 
+/** Whether `stockSize` still holds for a material that gets `unit`. For a unit such as kg, it lacks the quantity of one sheet or bar. */
+export const canKeepStockSize = (unit: string, stockSize: StockSize): boolean =>
+  (isWholeUnit(unit) || getSideCount(unit) !== null) && canHaveStockSize(unit, stockSize);
+
 export const getWholeStock = ({
   unit,
   stockSize: { measure, sides, wholeQuantity },

@@ -1,13 +1,12 @@
 import type { CutList } from "@panetally/contracts/cutting/records";
+import { listReplacements, type Replacement } from "@panetally/contracts/cutting/replacements";
 import {
-  getReturnedQuantity,
-  listReplacements,
-  type Replacement,
-} from "@panetally/contracts/cutting/replacements";
-import { calculateSupply, type PlanClaim, type Supply } from "@panetally/contracts/cutting/supply";
-import type { CutPlanId, JobId } from "@panetally/contracts/ids";
+  calculateSupplies,
+  type PlanClaim,
+  type Supply,
+} from "@panetally/contracts/cutting/supply";
+import type { CutPlanId } from "@panetally/contracts/ids";
 import { OPEN_STATUSES } from "@panetally/contracts/jobs/status";
-import { sumOf } from "@panetally/contracts/numbers";
 import { getUnplannedQuantity } from "@panetally/contracts/openings/needs";
 import { sumOutstandingStock } from "@panetally/contracts/orders/progress";
 import { type CutMaterial, isCutMaterial } from "@panetally/contracts/stock/whole-stock";
@@ -31,10 +30,6 @@ export type PlanSupply = Supply &
   PlanClaim & {
     readonly planId: CutPlanId;
     readonly material: CutMaterial;
-    readonly jobIds: ReadonlyArray<JobId>;
-    /** False once all its jobs are closed. It then holds no stock back from other plans. */
-    readonly isActive: boolean;
-    readonly replacements: ReadonlyArray<Replacement>;
   };
 
 async function readReplacements(
@@ -59,7 +54,7 @@ async function readReplacements(
 const HAS_OTHER_USAGES = sql`exists (select 1 from material_usages where job_id = cut_lists.job_id
   and +material_id = cut_lists.material_id and +cut_plan_id is null)`.mapWith(Boolean);
 
-/** The oldest first, for every material or for `materialId` alone. */
+/** For every material or for `materialId` alone. Each material's oldest comes first. */
 export const planSupplies: Query<{ readonly materialId?: string }, ReadonlyArray<PlanSupply>> = {
   reads: [...jobNeeds.reads, "cutPlan", "offcut", "job"],
   run: async (db, { materialId }) => {
@@ -95,34 +90,34 @@ export const planSupplies: Query<{ readonly materialId?: string }, ReadonlyArray
           rows.map((row) => row.materialId),
         ),
       );
-    const incoming = sumOutstandingStock(
-      await db.select({ stock: orders.stock }).from(orders).where(IS_OPEN_ORDER),
-    );
+    const openOrders = await db
+      .select({ jobId: orders.jobId, stock: orders.stock })
+      .from(orders)
+      .where(IS_OPEN_ORDER);
 
     const supplies: Array<PlanSupply> = [];
-    for (const lists of Object.values(groupBy(rows, ({ planId }): string => planId))) {
-      const [{ planId, wholeCount, materialId: id }] = lists;
-      const material = plannedMaterials.find((each) => each.id === id);
-      if (material === undefined || !isCutMaterial(material)) continue;
-      const replacements: Array<Replacement> = [];
-      for (const { cutListId, hasOtherUsages } of lists) {
-        if (hasOtherUsages) replacements.push(...(await readReplacements(db, material, cutListId)));
-      }
-      const claim = { wholeCount, returnedQuantity: sumOf(replacements.map(getReturnedQuantity)) };
-      supplies.push({
-        ...claim,
-        ...calculateSupply(claim, {
+    for (const material of plannedMaterials.filter(isCutMaterial)) {
+      const ownRows = rows.filter((row) => row.materialId === material.id);
+      const claims: Array<Omit<PlanSupply, keyof Supply>> = [];
+      for (const lists of Object.values(groupBy(ownRows, ({ planId }): string => planId))) {
+        const [{ planId, wholeCount }] = lists;
+        const replacements: Array<Replacement> = [];
+        for (const { cutListId } of lists.filter(({ hasOtherUsages }) => hasOtherUsages))
+          replacements.push(...(await readReplacements(db, material, cutListId)));
+        claims.push({
+          planId,
+          wholeCount,
           material,
-          offcutTotals: material,
-          incomingQuantity: incoming.get(id) ?? 0,
-          earlierClaims: supplies.filter((other) => other.isActive && other.material === material),
-        }),
-        planId,
-        material,
-        replacements,
-        jobIds: lists.map(({ jobId }) => jobId),
-        isActive: lists.some(({ status }) => OPEN_STATUSES.includes(status)),
-      });
+          replacements,
+          jobIds: lists.map(({ jobId }) => jobId),
+          isActive: lists.some(({ status }) => OPEN_STATUSES.includes(status)),
+        });
+      }
+      const incoming = openOrders.map((order) => ({
+        jobId: order.jobId,
+        quantity: sumOutstandingStock([order]).get(material.id) ?? 0,
+      }));
+      supplies.push(...calculateSupplies(claims, material, incoming));
     }
     return supplies;
   },

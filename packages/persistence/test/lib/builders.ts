@@ -1,9 +1,10 @@
 import { NOT_FROZEN } from "@panetally/contracts/billing/frozen-details";
 import type { Line } from "@panetally/contracts/billing/records";
+import type { CutPiece } from "@panetally/contracts/cutting/records";
 import { NO_EXTRAS } from "@panetally/contracts/documents/defaults";
 import type { Entity, Records } from "@panetally/contracts/entities";
 import { UNSETTLED } from "@panetally/contracts/payments/ledger";
-import { SIDE_SCALE } from "@panetally/contracts/stock/records";
+import { SIDE_SCALE, type StockSize } from "@panetally/contracts/stock/records";
 
 const MOMENT = "2026-03-10T12:00:00.000Z";
 const DAY = "2026-03-10";
@@ -146,6 +147,56 @@ export const aUsage = builder<"materialUsage", "jobId" | "materialId">(() => ({
   cutPlanId: null,
   sizes: null,
   usedAt: MOMENT,
+}));
+
+export const scaleSides = (...sides: number[]) =>
+  sides.map((side) => Math.round(side * SIDE_SCALE));
+
+/** A sheet of 3210 × 2250 mm, with no kerf and no trim. */
+export const createStockSize = (fields?: Partial<StockSize>): StockSize => ({
+  measure: "mm",
+  sides: scaleSides(3210, 2250),
+  wholeQuantity: 1000,
+  kerf: 0,
+  trim: 0,
+  minimumOffcut: scaleSides(300, 300),
+  minimumStrip: 0,
+  canRotate: true,
+  ...fields,
+});
+
+export const createOffcut = builder<"offcut", "materialId">(() => ({
+  code: "A10",
+  measure: "mm",
+  sides: scaleSides(1000, 500),
+  quantity: 500,
+}));
+
+/** One typed pane of 1200 × 900 mm. */
+export const createCutPiece = (fields?: Partial<CutPiece>): CutPiece => ({
+  opening: null,
+  isWholeOpening: false,
+  label: null,
+  partName: null,
+  measure: "mm",
+  sides: scaleSides(1200, 900),
+  pieces: 1,
+  ...fields,
+});
+
+export const createCutPlanRecord = builder<"cutPlan", "materialId">(() => ({
+  createdAt: MOMENT,
+  finishedAt: null,
+  isOptimised: true,
+  stockSize: createStockSize(),
+  tickedCuts: [],
+  newOffcuts: [],
+  layouts: [{ offcut: null, count: 1, placements: [], cuts: [], keptRemnants: [] }],
+}));
+
+export const createCutList = builder<"cutList", "cutPlanId" | "jobId" | "materialId">(() => ({
+  pieces: [createCutPiece()],
+  replacedUsages: [],
 }));
 
 /** Sold by the square metre at 100.00, with no step, minimum or recipe. */

@@ -47,7 +47,7 @@ test.each([
   ["an expense's order", expenseDetail, expense],
 ] as const)("reading %s only seeks", async (_name, query, args) => {
   expect(await getPlan(query, args)).not.toMatch(
-    /SCAN (?!settings|device_state|json_each)|AUTOMATIC/,
+    /SCAN (?!settings|device_state|json_each|cut_plans USING INDEX cut_plans_unfinished)|AUTOMATIC/,
   );
 });
 

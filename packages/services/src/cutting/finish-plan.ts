@@ -39,7 +39,10 @@ const replaceUsages = Effect.fnUntraced(function* (
       ? removeUsage(transaction, usage)
       : saveUsage(transaction, { ...usage, quantity, sizes }, material, usage),
   );
-  const replacedUsages = replacements.map(({ usage }) => usage);
+  const replacedUsages = replacements.map(({ usage, quantity }) => ({
+    ...usage,
+    keptQuantity: quantity,
+  }));
   yield* transaction.save("cutList", [{ ...cutList, replacedUsages }]);
 });
 

@@ -20,7 +20,7 @@ import {
   PieceLimitError,
   UncuttablePiecesError,
 } from "@panetally/contracts/errors";
-import type { CutListId, CutPlanId } from "@panetally/contracts/ids";
+import type { CutListId, CutPlanId, MaterialId } from "@panetally/contracts/ids";
 import { MAX_PIECE_COUNT } from "@panetally/optimiser/limits";
 import { searchPlans } from "@panetally/optimiser/search";
 import type { Transaction } from "@panetally/persistence/repository";
@@ -36,12 +36,29 @@ import { getUnfinishedPlan, requireSoundPlan } from "./plan-state";
 
 type JobPieces = Pick<CutList, "jobId" | "pieces">;
 
+/** One list for each job, with its changed openings copied again. No stored cut list may hold the pieces of `lists`. */
+const refreshLists = Effect.fnUntraced(function* (
+  transaction: Transaction,
+  materialId: MaterialId,
+  lists: ReadonlyArray<JobPieces>,
+) {
+  const refreshed: Array<JobPieces> = [];
+  for (const group of Object.values(Arrays.groupBy(lists, ({ jobId }): string => jobId))) {
+    const [{ jobId }] = group;
+    const sources = yield* readNeedSources(transaction, jobId);
+    const pieces = refreshPieces({ materialId, pieces: listPlanPieces(group) }, sources);
+    if (pieces.length > 0) refreshed.push({ jobId, pieces });
+  }
+  return refreshed;
+});
+
 /** Saves the plan with the optimiser's first layouts, and one cut list for each job. */
 const savePlan = Effect.fnUntraced(function* (
   transaction: Transaction,
   { id, materialId, createdAt }: Pick<CutPlan, "id" | "materialId" | "createdAt">,
-  lists: ReadonlyArray<JobPieces>,
+  copiedLists: ReadonlyArray<JobPieces>,
 ) {
+  const lists = yield* refreshLists(transaction, materialId, copiedLists);
   const pieces = listPlanPieces(lists);
   if (pieces.length === 0) yield* new CutPlanStateError({ reason: "noPieces" });
   if (countPieces(pieces) > MAX_PIECE_COUNT) yield* new PieceLimitError({ limit: MAX_PIECE_COUNT });
@@ -64,17 +81,9 @@ const savePlan = Effect.fnUntraced(function* (
     layouts: firstState ? toCutLayouts(firstState.plan, offcuts) : [],
   };
   yield* transaction.save("cutPlan", [plan]);
-  const filledLists = lists.filter((list) => list.pieces.length > 0);
-  for (const group of Object.values(Arrays.groupBy(filledLists, ({ jobId }): string => jobId))) {
+  for (const list of lists) {
     yield* transaction.save("cutList", [
-      {
-        id: yield* newId<CutListId>(),
-        cutPlanId: id,
-        jobId: group[0].jobId,
-        materialId,
-        pieces: listPlanPieces(group),
-        replacedUsages: [],
-      },
+      { ...list, id: yield* newId<CutListId>(), cutPlanId: id, materialId, replacedUsages: [] },
     ]);
   }
   return plan;
@@ -106,13 +115,7 @@ export const replanCutting: Service<CutPlanRef, CutPlan> = service(
     const plan = yield* getUnfinishedPlan(transaction, id);
     const cutLists = yield* transaction.list("cutList", { cutPlanId: id });
     yield* transaction.delete("cutList", { cutPlanId: id });
-    const lists = yield* Effect.forEach(cutLists, (cutList) =>
-      Effect.map(readNeedSources(transaction, cutList.jobId), (sources) => ({
-        jobId: cutList.jobId,
-        pieces: refreshPieces(cutList, sources),
-      })),
-    );
-    return yield* savePlan(transaction, plan, lists);
+    return yield* savePlan(transaction, plan, cutLists);
   },
 );
 

@@ -40,6 +40,8 @@ export const saveStockSize: Service<StockSizeInput> = service(
     const stockSize = shape === "bar" ? { ...input, minimumStrip: 0, canRotate: false } : input;
     yield* saveMaterial(transaction, { ...material, stockSize });
 
+    // Only a salvaged backup leaves offcuts on a material without a stock size, and its quantity lacks them.
+    if (material.stockSize === null) yield* transaction.delete("offcut", { materialId });
     // In a unit such as "sheet", an offcut is a share of the stock size.
     const stock = getWholeStock({ ...material, stockSize });
     const stored = yield* transaction.list("offcut", { materialId });

@@ -2,6 +2,7 @@ import { CutPlanRef } from "@panetally/contracts/cutting/inputs";
 import { calculateOffcutQuantity } from "@panetally/contracts/cutting/offcuts";
 import { listMissingOffcuts, listUsedOffcuts } from "@panetally/contracts/cutting/plans";
 import type { CutPlan } from "@panetally/contracts/cutting/records";
+import { restoreUsage } from "@panetally/contracts/cutting/replacements";
 import { CutPlanStateError, OffcutUsedError } from "@panetally/contracts/errors";
 import type { JobId } from "@panetally/contracts/ids";
 import type { Transaction } from "@panetally/persistence/repository";
@@ -11,7 +12,7 @@ import * as Order from "effect/Order";
 import { type Action, getRecordOrFail, service, type Service } from "../action";
 import { readRack } from "../stock/read-rack";
 import { removeUsage, saveUsage } from "../stock/usages";
-import { removeOffcuts } from "./offcuts";
+import { createOffcutFactory, removeOffcuts } from "./offcuts";
 
 /** Only as far as the quantity covers them: a deleted job may have taken its share along, or a replaced usage taken it again. */
 const restoreUsedOffcuts = Effect.fnUntraced(function* (transaction: Transaction, plan: CutPlan) {
@@ -21,7 +22,9 @@ const restoreUsedOffcuts = Effect.fnUntraced(function* (transaction: Transaction
     const quantity = calculateOffcutQuantity(rack.stock, offcut);
     if (quantity > availableQuantity || offcut.sides.length !== rack.stock.sides.length) continue;
     availableQuantity -= quantity;
-    yield* transaction.save("offcut", [{ ...offcut, quantity }]);
+    const isCodeTaken = (yield* transaction.list("offcut", { code: offcut.code })).length > 0;
+    const { code } = isCodeTaken ? (yield* createOffcutFactory(transaction))(offcut) : offcut;
+    yield* transaction.save("offcut", [{ ...offcut, code, quantity }]);
   }
 });
 
@@ -40,8 +43,8 @@ export const undoCutPlan: Service<CutPlanRef> = service(
     yield* Effect.forEach(usages, (usage) => removeUsage(transaction, usage));
     for (const cutList of yield* transaction.list("cutList", { cutPlanId: id })) {
       for (const usage of cutList.replacedUsages) {
-        const stored = yield* transaction.get("materialUsage", usage.id);
-        yield* saveUsage(transaction, usage, material, stored ?? null);
+        const stored = (yield* transaction.get("materialUsage", usage.id)) ?? null;
+        yield* saveUsage(transaction, restoreUsage(usage, stored), material, stored);
       }
       yield* transaction.save("cutList", [{ ...cutList, replacedUsages: [] }]);
     }

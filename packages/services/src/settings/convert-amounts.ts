@@ -35,6 +35,13 @@ const roundUnitCost = <Costed extends { readonly unitCost: Money | null }>(
 const PREPARERS: Preparers = {
   payment: (payment) => ({ ...payment, groups: [] }),
   stockAdjustment: roundUnitCost,
+  cutList: (cutList, change) => ({
+    ...cutList,
+    replacedUsages: cutList.replacedUsages.map((usage) => ({
+      ...usage,
+      unitCostAtUse: roundAmount(usage.unitCostAtUse, change),
+    })),
+  }),
   order: (order, change) => ({
     ...order,
     glass: order.glass.map((item) => roundUnitCost(item, change)),

@@ -9,7 +9,7 @@ import {
 } from "@panetally/contracts/stock/inputs";
 import type { CorrectionKind, Material } from "@panetally/contracts/stock/records";
 import { hasCrossedThreshold } from "@panetally/contracts/stock/value";
-import { canHaveStockSize, isCutMaterial } from "@panetally/contracts/stock/whole-stock";
+import { canKeepStockSize, isCutMaterial } from "@panetally/contracts/stock/whole-stock";
 import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
@@ -86,7 +86,7 @@ export const updateMaterial: Service<MaterialEdit, StockMoveResult> = service(
       yield* requireUnused(transaction, id);
       yield* requireNoMovedStock(transaction, id);
       yield* unlinkMaterialFromOrders(transaction, id);
-      if (isCutMaterial(material) && !canHaveStockSize(details.unit, material.stockSize))
+      if (isCutMaterial(material) && !canKeepStockSize(details.unit, material.stockSize))
         yield* removeStockSize({ id });
     }
     const delta = quantity === null ? 0 : quantity - material.quantity;

@@ -107,7 +107,8 @@ export function createRecordSalvager(
         : undefined,
     );
 
-  function addMissingParents({ references }: EntityState, record: UnknownRecord): void {
+  /** Returns false if a parent has no placeholder, as a cut plan has none. */
+  function addMissingParents({ references }: EntityState, record: UnknownRecord): boolean {
     for (const { path, entity } of references) {
       const parent = getState(entity);
       const missingIds = getLeafValues(record, path).filter((id) => !parent.ids.has(id));
@@ -116,7 +117,9 @@ export function createRecordSalvager(
           parent.entity,
           missingIds.map((id) => ({ id })),
         );
+      if (missingIds.some((id) => !parent.ids.has(id))) return false;
     }
+    return true;
   }
 
   /** Returns null for a row that cannot be kept. */
@@ -132,8 +135,8 @@ export function createRecordSalvager(
     )
       return null;
 
+    if (!addMissingParents(state, record)) return null;
     state.uniqueValues.forEach(({ field, values }) => values.add(record[field]));
-    addMissingParents(state, record);
     // The stored total shows whether lines were lost.
     const isTotalChanged =
       "lines" in result.record && calculateDocumentTotal(result.record) !== storedRow.total;

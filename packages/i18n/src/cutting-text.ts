@@ -116,18 +116,22 @@ export function listLegendLines(
   context: PlanContext,
 ): ReadonlyArray<string> {
   const { localizer } = context;
-  return placements
-    .filter(({ mark }, index) => placements.findIndex((other) => other.mark === mark) === index)
-    .map((placement) => {
-      const group = placements.filter(({ mark }) => mark === placement.mark);
-      const pieces = group.flatMap((each) => selectPieces(each, copyIndex));
-      const { sides, measure } = pieces[0] ?? {
-        ...context,
-        sides: toDisplaySides(placement, context),
-      };
-      const size = localizer.format.sizeRow({ sides, pieces: group.length }, measure);
-      return joinFacts(placement.mark, size, listNames(pieces, localizer));
-    });
+  const groupsByMark = new Map<string, [PlacedPiece, ...Array<PlacedPiece>]>();
+  for (const placement of placements) {
+    const group = groupsByMark.get(placement.mark);
+    if (group === undefined) groupsByMark.set(placement.mark, [placement]);
+    else group.push(placement);
+  }
+  return [...groupsByMark.values()].map((group) => {
+    const [placement] = group;
+    const pieces = group.flatMap((each) => selectPieces(each, copyIndex));
+    const { sides, measure } = pieces[0] ?? {
+      ...context,
+      sides: toDisplaySides(placement, context),
+    };
+    const size = localizer.format.sizeRow({ sides, pieces: group.length }, measure);
+    return joinFacts(placement.mark, size, listNames(pieces, localizer));
+  });
 }
 
 export type CutText = {

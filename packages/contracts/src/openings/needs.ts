@@ -120,7 +120,7 @@ export function calculateNeeds(sources: NeedSources): JobNeeds {
   const parts = listSurveyParts(sources.openings, sources.products);
   const materials = sources.materials
     .map((material) => calculateMaterialNeed(material, parts, sources))
-    .filter(({ totalQuantity, isOutdated }) => totalQuantity > 0 || isOutdated);
+    .filter((need) => need.totalQuantity > 0 || need.isOutdated || isCuttableNeed(need));
   const wholePieces = parts.pieces.filter(({ part }) => part === null);
   return {
     materials,

@@ -35,6 +35,12 @@ test("a piece that only an offcut can yield is planned from it", async () => {
   expect(plan.layouts).toMatchObject([{ offcut }]);
 });
 
+test("a pane of less than a thousandth of a sheet is offered for planning", async () => {
+  const { addWindow, selectPieces } = await openWorkshop({ unit: "sheet" });
+  await addWindow(50, 50);
+  expect((await selectPieces()).pieceCount).toBe(1);
+});
+
 test("a plan without pieces is refused", async () => {
   const { refusal, createTypedPlan } = await openWorkshop();
   expect(await refusal(createTypedPlan([]))).toMatchObject({ reason: "noPieces" });

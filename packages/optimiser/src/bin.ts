@@ -1,13 +1,6 @@
 import type { Gap } from "./gaps";
 import type { Pattern } from "./pattern";
-import type { Size } from "./problem";
-import type { Tree } from "./tree";
-
-/** Trimmed whole stock, or an offcut. */
-export interface Source extends Size {
-  readonly area: number;
-  readonly offcutIndex: number | null;
-}
+import type { Source, Tree } from "./tree";
 
 /** A source and its pieces. A change makes a new bin, so `gaps` and `pattern` are caches. */
 export interface Bin {

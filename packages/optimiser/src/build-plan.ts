@@ -3,6 +3,8 @@ import type { Model } from "./model";
 import { getPattern } from "./pattern";
 import type { Layout, Plan } from "./plan";
 
+const PIECE_WORK = 80;
+
 /**
  * Gives whole stock with the same pieces the best of their layouts, and drops empty whole stock.
  * The result has the offcuts first, and then whole stock from the fullest to the emptiest.
@@ -34,10 +36,10 @@ export function buildPlan(model: Model, bins: ReadonlyArray<Bin>): Plan {
       Array<number>(model.problem.demands[index]?.count ?? 0).fill(index),
     ),
   );
+  model.context.work += model.pieceCount * PIECE_WORK;
   const layouts: Array<Layout> = [];
   let previousBin: Bin | null = null;
   for (const bin of bins) {
-    if (bin.tree === null) continue;
     const { pieces, cuts, keptRemnants } = getPattern(model, bin);
     const placements = pieces.map(({ type, rectangle: { x, y, width, height } }) => ({
       x,

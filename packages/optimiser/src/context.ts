@@ -2,9 +2,9 @@
 export interface Context {
   /** The least that a cut can take off a part, with its kerf. 0 if there is no minimum strip. */
   readonly stripWidth: number;
-  /** No piece has a shorter side or a smaller area, so smaller gaps need no listing. */
-  readonly minimumSide: number;
-  readonly minimumArea: number;
+  /** The smallest of the pieces that are being placed. A smaller gap is waste. */
+  minimumSide: number;
+  minimumArea: number;
   /** The work done so far. Each operation adds a constant in proportion to its time without a JIT. */
   work: number;
   randomState: number;

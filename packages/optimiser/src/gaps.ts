@@ -1,5 +1,5 @@
 import type { Context } from "./context";
-import { type Axis, joinTrees, type Tree } from "./tree";
+import { type Axis, joinTrees, type Source, type Tree } from "./tree";
 
 /** The way from a subtree up to the root. */
 interface Path {
@@ -13,7 +13,7 @@ export interface Gap {
   readonly width: number;
   readonly height: number;
   readonly axis: Axis;
-  /** Null in an empty region. */
+  /** Null in an empty bin. */
   readonly neighbour: Tree | null;
   readonly path: Path | null;
 }
@@ -24,13 +24,12 @@ const VISIT_WORK = 10;
 export function listGaps(
   context: Context,
   root: Tree | null,
-  regionWidth: number,
-  regionHeight: number,
+  source: Source,
   minimumSide: number,
   minimumArea: number,
 ): Array<Gap> {
   if (root === null)
-    return [{ width: regionWidth, height: regionHeight, axis: "x", neighbour: null, path: null }];
+    return [{ width: source.width, height: source.height, axis: "x", neighbour: null, path: null }];
   const gaps: Array<Gap> = [];
 
   function visitTree(tree: Tree, width: number, height: number, path: Path | null): void {
@@ -43,7 +42,8 @@ export function listGaps(
       gaps.push({ width: spareWidth, height, axis: "x", neighbour: tree, path });
     if (parentAxis !== "y" && spareHeight >= minimumSide && spareHeight * width >= minimumArea)
       gaps.push({ width, height: spareHeight, axis: "y", neighbour: tree, path });
-    if (tree.axis === null) return;
+    // A nearly solid subtree holds no gap that is much larger than those around it.
+    if (tree.axis === null || (tree.width * tree.height - tree.area) * 4 < minimumArea) return;
 
     const { axis, first, second } = tree;
     const isRow = axis === "x";
@@ -57,7 +57,7 @@ export function listGaps(
       visitTree(second, secondWidth, secondHeight, { axis, sibling: first, parent: path });
   }
 
-  visitTree(root, regionWidth, regionHeight, null);
+  visitTree(root, source.width, source.height, null);
   return gaps;
 }
 

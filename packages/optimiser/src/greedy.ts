@@ -1,51 +1,61 @@
 import { type Bin, createBin } from "./bin";
-import { insertPiece } from "./insert";
+import { insertPiece, openBin, preparePieces } from "./insert";
+import { MAX_PIECE_COUNT } from "./limits";
 import type { Model } from "./model";
-import type { PieceType } from "./tree";
+import { findOffcut } from "./offcuts";
+import { canYield, type PieceType } from "./tree";
 
 /**
- * Places the pieces that only an offcut can yield, largest first. Returns a bin for each offcut,
- * and the indexes of the demands that do not fit.
+ * Adds `pieces`, which are sorted by falling area, to `bins`. Each goes into an open bin, or else
+ * the smallest free offcut, or else whole stock. Returns false at the first that fits none of these.
  */
-export function packOffcutOnlyPieces(model: Model): {
-  bins: Array<Bin>;
-  uncuttableIndexes: Array<number>;
-} {
-  let bins = model.offcuts.map((offcut) => createBin(offcut, null));
-  const binIndexes = [...bins.keys()];
-  const uncuttableIndexes: Array<number> = [];
-  for (const type of model.types) {
-    if (type.fitsStock) continue;
-    for (const demandIndex of type.demandIndexes) {
-      const trialBins = [...bins];
-      let unplacedCount = model.problem.demands[demandIndex]?.count ?? 0;
-      while (unplacedCount > 0 && insertPiece(model.context, trialBins, binIndexes, type, 0) >= 0)
-        unplacedCount--;
-      if (unplacedCount === 0) bins = trialBins;
-      else uncuttableIndexes.push(demandIndex);
-    }
-  }
-  return { bins, uncuttableIndexes: uncuttableIndexes.sort((left, right) => left - right) };
-}
-
-/** Adds `pieces` to `bins` in order, and opens whole stock for each that fits nowhere else. */
 export function packGreedily(
   model: Model,
   bins: Array<Bin>,
   pieces: ReadonlyArray<PieceType>,
-): void {
-  const { context } = model;
-  let binIndexes = [...bins.keys()];
+): boolean {
+  const { context, stock } = model;
+  const usedSources = new Set(bins.map(({ source }) => source));
+  context.minimumArea = Infinity;
   for (const type of pieces) {
-    let binIndex = insertPiece(context, bins, binIndexes, type, 0);
-    if (binIndex < 0) {
-      binIndex = bins.push(createBin(model.stock, null)) - 1;
-      binIndexes.push(binIndex);
-      insertPiece(context, bins, [binIndex], type, 0);
+    // Small gaps are listed only once the pieces have become small, which keeps the lists short.
+    if (type.leastGapArea < context.minimumArea) {
+      preparePieces(
+        context,
+        pieces.filter(({ area }) => area <= type.area && 2 * area >= type.area),
+      );
+      for (const [index, { source, tree }] of bins.entries()) bins[index] = createBin(source, tree);
     }
-    if ((bins[binIndex] as Bin).freeArea < context.minimumArea)
-      binIndexes = binIndexes.filter((index) => index !== binIndex);
+    if (insertPiece(context, bins, type, 0)) continue;
+    const source = findOffcut(model, type, (offcut) => !usedSources.has(offcut)) ?? stock;
+    if (!canYield(source, type)) return false;
+    usedSources.add(source);
+    openBin(context, bins, source, type, 0);
   }
+  return true;
+}
+
+/** Places the pieces that whole stock cannot yield, and lists the demands that do not fit. */
+export function packOffcutOnlyPieces(model: Model): {
+  bins: Array<Bin>;
+  uncuttableIndexes: Array<number>;
+} {
+  let bins: Array<Bin> = [];
+  const uncuttableIndexes: Array<number> = [];
+  for (const type of model.types) {
+    if (canYield(model.stock, type)) continue;
+    for (const demandIndex of type.demandIndexes) {
+      const count = model.problem.demands[demandIndex]?.count ?? 0;
+      const trialBins = [...bins];
+      if (
+        count <= MAX_PIECE_COUNT &&
+        packGreedily(model, trialBins, Array<PieceType>(count).fill(type))
+      )
+        bins = trialBins;
+      else uncuttableIndexes.push(demandIndex);
+    }
+  }
+  return { bins, uncuttableIndexes: uncuttableIndexes.sort((left, right) => left - right) };
 }
 
 /** Best fit decreasing. Throws a RangeError if a demand cannot be cut. */
@@ -54,7 +64,7 @@ export function packFirstBins(model: Model): Array<Bin> {
   if (uncuttableIndexes.length > 0)
     throw new RangeError(`demands[${uncuttableIndexes[0]}] cannot be cut from stock or offcuts`);
   const pieces = model.types.flatMap((type) =>
-    type.fitsStock ? Array<PieceType>(type.count).fill(type) : [],
+    canYield(model.stock, type) ? Array<PieceType>(type.count).fill(type) : [],
   );
   packGreedily(model, bins, pieces);
   return bins;

@@ -1,8 +1,6 @@
-import type { Source } from "./bin";
-import { canCutFrom } from "./can-cut";
 import type { Context } from "./context";
 import type { Problem, Size } from "./problem";
-import { createLeaf, type PieceType } from "./tree";
+import { createLeaf, type PieceType, type Source } from "./tree";
 
 /**
  * A problem in the search's units. Every size of a piece or a source is enlarged by one kerf, which
@@ -13,15 +11,12 @@ export interface Model {
   /** The greatest common divisor of the enlarged sizes. */
   readonly unit: number;
   readonly stock: Source;
+  /** From the smallest area to the largest. */
   readonly offcuts: ReadonlyArray<Source>;
   /** From the largest area to the smallest. */
   readonly types: ReadonlyArray<PieceType>;
+  readonly pieceCount: number;
   readonly context: Context;
-}
-
-/** Keeps a test by area from refusing an exact fit where areas pass 2^53 and are rounded. */
-export function lowerForRounding(area: number): number {
-  return area - Math.floor(area / 1024);
 }
 
 function findCommonDivisor(left: number, right: number): number {
@@ -90,29 +85,26 @@ export function createModel(problem: Problem): Model {
     return { width, height, area: width * height, offcutIndex };
   }
 
-  let minimumSide = Infinity;
-  let minimumArea = Infinity;
   const types = groups.map((group, index) => {
     const { width, height, area } = createSource(group, null);
     const type: PieceType = {
       index,
       area,
+      leastGapArea: area - Math.floor(area / 1024),
+      shortSide: Math.min(width, height),
       count: group.indexes.reduce(
         (sum, demandIndex) => sum + (demands[demandIndex]?.count ?? 0),
         0,
       ),
       leaves: [],
       demandIndexes: group.indexes,
-      fitsStock: canCutFrom(group, trimmedStock, problem),
-      weight: area,
+      offcuts: null,
     };
     // Nothing can be cut off a piece that is narrower than the minimum strip.
     const isNarrow = Math.min(group.width, group.height) < minimumStrip;
     const margin = isNarrow ? Infinity : stripWidth / unit;
     type.leaves.push(createLeaf(type, width, height, margin));
     if (canRotate && width !== height) type.leaves.push(createLeaf(type, height, width, margin));
-    minimumSide = Math.min(minimumSide, width, height);
-    minimumArea = Math.min(minimumArea, area);
     return type;
   });
 
@@ -120,12 +112,18 @@ export function createModel(problem: Problem): Model {
     problem,
     unit,
     stock: createSource(trimmedStock, null),
-    offcuts: problem.offcuts.map(createSource),
+    offcuts: problem.offcuts
+      .map(createSource)
+      .sort(
+        (left, right) =>
+          left.area - right.area || Number(left.offcutIndex) - Number(right.offcutIndex),
+      ),
     types,
+    pieceCount: types.reduce((sum, { count }) => sum + count, 0),
     context: {
       stripWidth: stripWidth / unit,
-      minimumSide: Math.max(minimumSide, stripWidth / unit),
-      minimumArea: lowerForRounding(minimumArea),
+      minimumSide: 1,
+      minimumArea: 1,
       work: 0,
       randomState: 1,
     },

@@ -2,7 +2,7 @@ import type { Bin } from "./bin";
 import { fillGap, listGaps } from "./gaps";
 import type { Model } from "./model";
 import type { Cut, Rectangle } from "./plan";
-import { type Axis, createLeaf, fitsRegion, type PieceType, type Tree } from "./tree";
+import { type Axis, createLeaf, fitsRegion, type PieceType, type Source, type Tree } from "./tree";
 
 /** A bin with its cuts fixed, in the problem's units. */
 export interface Pattern {
@@ -39,16 +39,16 @@ function getKeptArea({ problem }: Model, { width, height }: Rectangle): number {
 }
 
 /** Adds a leaf for the largest remnant that `tree` can leave, or returns null if none is kept. */
-function reserveRemnant(model: Model, tree: Tree, width: number, height: number): Tree | null {
+function reserveRemnant(model: Model, tree: Tree, source: Source): Tree | null {
   const { context } = model;
   let largestArea = 0;
   let bestTree: Tree | null = null;
-  for (const gap of listGaps(context, tree, width, height, context.stripWidth || 1, 1)) {
+  for (const gap of listGaps(context, tree, source, context.stripWidth || 1, 1)) {
     context.work += GAP_WORK;
     const area = getKeptArea(model, toRectangle(model, 0, 0, gap.width, gap.height));
     if (area <= largestArea) continue;
     const filledTree = fillGap(context, gap, createLeaf(null, gap.width, gap.height, 0));
-    if (!fitsRegion(filledTree, width, height)) continue;
+    if (!fitsRegion(filledTree, source.width, source.height)) continue;
     largestArea = area;
     bestTree = filledTree;
   }
@@ -56,9 +56,9 @@ function reserveRemnant(model: Model, tree: Tree, width: number, height: number)
 }
 
 /** The axis on which to cut the waste off `tree` before anything else, if that saves a cut. */
-function findTrimAxis(tree: Tree, width: number, height: number): Axis | null {
-  const isWider = width > tree.width;
-  const isHigher = height > tree.height;
+function findTrimAxis(tree: Tree, width: number, height: number, leastStrip: number): Axis | null {
+  const isWider = width >= tree.width + leastStrip;
+  const isHigher = height >= tree.height + leastStrip;
   if (tree.axis === null) {
     if (!isWider) return isHigher ? "y" : null;
     return (height - tree.height) * width > (width - tree.width) * height ? "y" : "x";
@@ -86,7 +86,7 @@ function createPattern(model: Model, { source, tree: pieceTree }: Bin): Pattern 
       if (area > largestRemnantArea) largestRemnantArea = area;
       return;
     }
-    let axis = findTrimAxis(tree, width, height);
+    let axis = findTrimAxis(tree, width, height, context.stripWidth || 1);
     let first = tree;
     let second: Tree | null = null;
     if (axis === null) {
@@ -116,7 +116,7 @@ function createPattern(model: Model, { source, tree: pieceTree }: Bin): Pattern 
 
   let tree = pieceTree;
   for (let count = 0; tree !== null && count < RESERVED_REMNANT_COUNT; count++) {
-    const reservedTree = reserveRemnant(model, tree, source.width, source.height);
+    const reservedTree = reserveRemnant(model, tree, source);
     if (reservedTree === null) break;
     tree = reservedTree;
   }

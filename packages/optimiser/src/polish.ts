@@ -1,82 +1,86 @@
-import { type Bin, isWholeStock } from "./bin";
+import type { Bin } from "./bin";
 import { drawInteger } from "./context";
 import { insertPiece } from "./insert";
 import type { Model } from "./model";
-import { compareRanks, type Rank, rankBins } from "./rank";
-import { ruinBin, sortByWeight } from "./ruin";
-import type { PieceType } from "./tree";
+import {
+  applyMove,
+  createMove,
+  createPacking,
+  drawBinIndex,
+  type Move,
+  openOffcut,
+  type Packing,
+  ruinBin,
+  sortPieces,
+} from "./move";
+import { compareRanks, type Rank, rankPacking } from "./rank";
 
-/** A search among complete packings for a better rank, by late acceptance hill climbing. */
+/** A search among complete packings for a better rank, by hill climbing. */
 export interface Polish {
-  bins: ReadonlyArray<Bin>;
+  packing: Packing;
   rank: Rank;
-  /** The ranks of the latest steps, oldest first. */
-  readonly history: Array<Rank>;
-  bestBins: ReadonlyArray<Bin>;
-  bestRank: Rank;
 }
 
-const HISTORY_LENGTH = 10;
-const STEP_WORK = 100;
-const BIN_WORK = 6;
+const MAX_TARGET_PIECE_COUNT = 14;
+const ORDER_NOISE = 32;
+const LOW_GAP_NOISE = 32;
+/** Enough to try any gap, since the tightest one does not always leave the largest remnant. */
+const HIGH_GAP_NOISE = 1024;
+const STEP_WORK = 150;
+const BIN_WORK = 3;
 
 export function startPolish(model: Model, bins: ReadonlyArray<Bin>): Polish {
-  for (const type of model.types) type.weight = type.area;
-  const rank = rankBins(model, bins);
-  const history = Array<Rank>(HISTORY_LENGTH).fill(rank);
-  return { bins, rank, history, bestBins: bins, bestRank: rank };
+  const packing = createPacking(bins);
+  return { packing, rank: rankPacking(model, packing) };
+}
+
+function findEmptiestIndex(bins: ReadonlyArray<Bin>): number {
+  let emptiestIndex = 0;
+  for (let index = 1; index < bins.length; index++)
+    if ((bins[index] as Bin).freeArea > (bins[emptiestIndex] as Bin).freeArea)
+      emptiestIndex = index;
+  return emptiestIndex;
+}
+
+/**
+ * Ruins a target bin, usually the emptiest, and up to two others. A piece returns to the target only
+ * if the others have no room. Returns null if a piece fits nowhere.
+ */
+function drawMove(model: Model, packing: Packing): Move | null {
+  const { context } = model;
+  const move = createMove(packing);
+  const targetIndex =
+    drawInteger(context, 4) > 0 ? findEmptiestIndex(packing.bins) : drawBinIndex(context, move, 1);
+  ruinBin(context, move, targetIndex, 1 + drawInteger(context, MAX_TARGET_PIECE_COUNT));
+  const targetBins = move.bins.splice(0);
+  for (let count = drawInteger(context, 3); count > 0; count--)
+    ruinBin(context, move, drawBinIndex(context, move, 3), 1 + drawInteger(context, 4));
+  sortPieces(context, move, ORDER_NOISE);
+
+  const noise = drawInteger(context, 2) === 0 ? LOW_GAP_NOISE : HIGH_GAP_NOISE;
+  const isOffcutPreferred = drawInteger(context, 2) === 0;
+  // A larger offcut than one piece needs may take all of them.
+  const totalArea = move.pieces.reduce((sum, { area }) => sum + area, 0);
+  const leastArea = (totalArea * drawInteger(context, 4)) / 2;
+  for (const type of move.pieces) {
+    const isPlaced =
+      insertPiece(context, move.bins, type, noise) ||
+      (isOffcutPreferred && openOffcut(model, move, type, leastArea, noise)) ||
+      insertPiece(context, targetBins, type, noise) ||
+      openOffcut(model, move, type, leastArea, noise);
+    if (!isPlaced) return null;
+  }
+  move.bins.unshift(...targetBins);
+  return move;
 }
 
 export function stepPolish(model: Model, polish: Polish): void {
-  const { context } = model;
-  const bins = polish.bins.slice();
-  context.work += STEP_WORK + bins.length * BIN_WORK;
-  const openIndexes: Array<number> = [];
-  const offcutIndexes: Array<number> = [];
-  let emptiestIndex = -1;
-  let largestFreeArea = -Infinity;
-  for (let index = 0; index < bins.length; index++) {
-    const bin = bins[index] as Bin;
-    if (bin.tree === null) {
-      if (!isWholeStock(bin)) offcutIndexes.push(index);
-      continue;
-    }
-    openIndexes.push(index);
-    if (bin.freeArea > largestFreeArea) {
-      largestFreeArea = bin.freeArea;
-      emptiestIndex = index;
-    }
-  }
-
-  const drawOpenIndex = (): number =>
-    openIndexes[drawInteger(context, openIndexes.length)] as number;
-  const targetIndex = drawInteger(context, 3) > 0 ? emptiestIndex : drawOpenIndex();
-  const pieces: Array<PieceType> = [];
-  ruinBin(context, bins, targetIndex, 1 + drawInteger(context, 6), pieces);
-  for (let count = drawInteger(context, 3); count > 0; count--)
-    ruinBin(context, bins, drawOpenIndex(), 1 + drawInteger(context, 4), pieces);
-  sortByWeight(context, pieces, 32);
-
-  // A piece goes to the target, or to an untouched offcut, only if it fits nowhere else.
-  const otherIndexes = openIndexes.filter((index) => index !== targetIndex);
-  const isOpeningOffcuts = drawInteger(context, 2) === 0;
-  const preferredIndexes = isOpeningOffcuts ? otherIndexes.concat(offcutIndexes) : otherIndexes;
-  for (const type of pieces) {
-    const isPlaced =
-      insertPiece(context, bins, preferredIndexes, type, 32) >= 0 ||
-      insertPiece(context, bins, [targetIndex], type, 64) >= 0;
-    if (!isPlaced) return;
-  }
-
-  const rank = rankBins(model, bins);
-  const pastRank = polish.history.shift() as Rank;
-  if (compareRanks(rank, polish.rank) <= 0 || compareRanks(rank, pastRank) <= 0) {
-    polish.bins = bins;
-    polish.rank = rank;
-  }
-  polish.history.push(polish.rank);
-  if (compareRanks(rank, polish.bestRank) < 0) {
-    polish.bestBins = bins;
-    polish.bestRank = rank;
-  }
+  model.context.work += STEP_WORK + polish.packing.bins.length * BIN_WORK;
+  const move = drawMove(model, polish.packing);
+  if (move === null) return;
+  const packing = applyMove(model.context, move);
+  const rank = rankPacking(model, packing);
+  if (compareRanks(rank, polish.rank) > 0) return;
+  polish.packing = packing;
+  polish.rank = rank;
 }

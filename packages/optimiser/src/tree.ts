@@ -1,18 +1,27 @@
 import type { Context } from "./context";
 
+/** Trimmed whole stock, or an offcut. */
+export interface Source {
+  readonly width: number;
+  readonly height: number;
+  readonly area: number;
+  readonly offcutIndex: number | null;
+}
+
 /** All pieces of one size. */
 export interface PieceType {
   readonly index: number;
   readonly area: number;
+  /** Just under `area`, so that rounding beyond 2^53 cannot hide an exact fit. */
+  readonly leastGapArea: number;
+  readonly shortSide: number;
   readonly count: number;
   /** One leaf for each direction in which the piece may lie. */
   readonly leaves: Array<Leaf>;
   /** The demands for this size. */
   readonly demandIndexes: ReadonlyArray<number>;
-  /** False if only an offcut can yield the piece. */
-  readonly fitsStock: boolean;
-  /** The cost of leaving one piece unplaced, which the search adjusts. */
-  weight: number;
+  /** A cache of the offcuts that can yield one piece, smallest first. */
+  offcuts: ReadonlyArray<Source> | null;
 }
 
 /**
@@ -131,6 +140,10 @@ export function fitsRegion(tree: Tree, width: number, height: number): boolean {
     (width === tree.width || width >= tree.width + tree.widthMargin) &&
     (height === tree.height || height >= tree.height + tree.heightMargin)
   );
+}
+
+export function canYield({ width, height }: Source, { leaves }: PieceType): boolean {
+  return leaves.some((leaf) => fitsRegion(leaf, width, height));
 }
 
 /** Appends the type of each piece in `tree` to `pieces`. */

@@ -261,7 +261,11 @@ journey(
 );
 
 journey("Stop keeps the best plan so far", METRIC_DEVICE, async ({ app }) => {
-  const rows = Array.from({ length: 40 }, (_, index) => [400 + 23 * index, 1500 - 19 * index, 3]);
+  const rows = Array.from({ length: 250 }, (_, index) => [
+    300 + ((index * 37) % 1200),
+    250 + ((index * 91) % 1400),
+    4,
+  ]);
   await openPlan(app, rows);
   const sheetsToBuy = await app.id("figure-toBuy").innerText();
   await app.tap("action-tryHarder");
@@ -279,4 +283,13 @@ journey("a plan prints with a label for each piece", METRIC_DEVICE, async ({ app
   await fillAll(app, { name: "Ana Glass" });
   await app.tap("save");
   await expect.poll(() => printedPage(app).locator(".labels figure").count()).toBe(5);
+});
+
+journey("a label stays text in the diagram", METRIC_DEVICE, async ({ app }) => {
+  const plan = await seedRecords(app, async (seed) => {
+    const job = await seed.addJob(await seed.addClient());
+    return addPlan(seed, job.id, (await addSheets(seed)).id, [[3000, 2000, 1]], '<b>24" & up');
+  });
+  await app.open(`/cut-plans/${plan.id}`);
+  await app.expectText("cut-diagram", /A · <b>24" & up/);
 });

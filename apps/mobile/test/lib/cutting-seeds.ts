@@ -45,11 +45,12 @@ export function addPlan(
   jobId: JobId,
   materialId: MaterialId,
   rows: ReadonlyArray<ReadonlyArray<number>>,
+  label: string | null = null,
 ) {
   const pieces = rows.map((row) => ({
     opening: null,
     isWholeOpening: false,
-    label: null,
+    label,
     partName: null,
     measure: "mm" as const,
     sides: toSides(row.slice(0, -1)),

@@ -102,7 +102,7 @@ export function renderCutSvg(
   layout: LabelledLayout,
   context: PlanContext,
   { maxSize, copyIndex, nextCutIndex, numbersCuts, colors }: DiagramOptions,
-): Markup & Size {
+): Markup {
   const { size, placements, keptRemnants, cuts } = layout;
   const isBar = getStockShape(context.stockSize) === "bar";
   const margin = numbersCuts ? NUMBER_RADIUS + 1 : MARGIN;
@@ -134,7 +134,7 @@ export function renderCutSvg(
   const nextCut = nextCutIndex === undefined ? undefined : cuts[nextCutIndex];
   const highlight =
     nextCut &&
-    markup`<path d="${drawRectangle(stock) + drawAll([nextCut.region])}" fill="${colors.background}" fill-opacity="0.6" fill-rule="evenodd"/><path d="${drawRectangle(toLine(nextCut))}" stroke="${colors.cut}" stroke-width="4"/>`;
+    markup`<path d="${drawRectangle(stock) + drawAll([nextCut.region])}" fill="${colors.background}" fill-opacity="0.7" fill-rule="evenodd"/><path d="${drawRectangle(toLine(nextCut))}" stroke="${colors.cut}" stroke-width="4"/>`;
   // A number stands a little way in from the start of its cut, where no other cut of that part begins.
   const numbers = (numbersCuts && !isBar ? cuts : [])
     .map(toLine)
@@ -145,7 +145,5 @@ export function renderCutSvg(
 
   const width = stock.width + 2 * margin;
   const height = stock.height + 2 * margin;
-  const { html } =
-    markup`<svg xmlns="http://www.w3.org/2000/svg" width="${formatNumbers(width)}" height="${formatNumbers(height)}" viewBox="${formatNumbers(-margin, -margin, width, height)}"><path d="${drawHatch(stock)}" stroke="${colors.hatch}" stroke-width="0.8"/><g stroke="${colors.line}" fill="none"><path d="${drawAll(keptRemnants)}" fill="${colors.offcut}" stroke-dasharray="5 3"/><path d="${cuts.map(toLine).map(drawRectangle).join("")}" stroke-width="0.5"/><path d="${drawAll(placements)}" fill="${colors.piece}" stroke-width="1.2"/><path d="${drawRectangle(stock)}" stroke-width="1.5"/></g><g fill="${colors.line}" font-family="sans-serif" text-anchor="middle">${captions}${numbers}</g>${highlight ?? null}</svg>`;
-  return { html, width, height };
+  return markup`<svg xmlns="http://www.w3.org/2000/svg" width="${formatNumbers(width)}" height="${formatNumbers(height)}" viewBox="${formatNumbers(-margin, -margin, width, height)}"><path d="${drawHatch(stock)}" stroke="${colors.hatch}" stroke-width="0.8"/><g stroke="${colors.line}" fill="none"><path d="${drawAll(keptRemnants)}" fill="${colors.offcut}" stroke-dasharray="5 3"/><path d="${cuts.map(toLine).map(drawRectangle).join("")}" stroke-width="0.5"/><path d="${drawAll(placements)}" fill="${colors.piece}" stroke-width="1.2"/><path d="${drawRectangle(stock)}" stroke-width="1.5"/></g>${highlight ?? null}<g fill="${colors.line}" font-family="sans-serif" text-anchor="middle">${captions}${numbers}</g></svg>`;
 }

@@ -14,6 +14,11 @@ const ENTITIES: Readonly<Record<string, string>> = {
 export const escapeMarkup = (text: string): string =>
   text.replace(/[&<>"]/g, (sign) => ENTITIES[sign] ?? sign);
 
+const SIGNS = new Map(Object.entries(ENTITIES).map(([sign, entity]) => [entity, sign]));
+
+export const unescapeMarkup = (text: string): string =>
+  text.replace(/&\w+;/g, (entity) => SIGNS.get(entity) ?? entity);
+
 const render = (content: Content): string => {
   if (content === null) return "";
   if (typeof content === "string") return escapeMarkup(content);

@@ -1,10 +1,14 @@
-/** What every step of one search shares. */
-export interface Context {
-  /** The least that a cut can take off a part, with its kerf. 0 if there is no minimum strip. */
-  readonly stripWidth: number;
-  /** The smallest of the pieces that are being placed. A smaller gap is waste. */
+/** Which gaps are worth listing. */
+export interface GapLimits {
   minimumSide: number;
   minimumArea: number;
+  readonly maxGapCount: number;
+}
+
+/** What every step of one search shares. Its limits suit the pieces that are being placed. */
+export interface Context extends GapLimits {
+  /** The least that a cut can take off a part, with its kerf. 0 if there is no minimum strip. */
+  readonly stripWidth: number;
   /** The work done so far. Each operation adds a constant in proportion to its time without a JIT. */
   work: number;
   randomState: number;

@@ -1,4 +1,4 @@
-import type { Context } from "./context";
+import type { Context, GapLimits } from "./context";
 import { type Axis, joinTrees, type Source, type Tree } from "./tree";
 
 /** The way from a subtree up to the root. */
@@ -20,13 +20,12 @@ export interface Gap {
 
 const VISIT_WORK = 10;
 
-/** Gaps overlap: each is one way to use the free space. Those under the minimums are left out. */
+/** Gaps overlap: each is one way to use the free space. */
 export function listGaps(
   context: Context,
   root: Tree | null,
   source: Source,
-  minimumSide: number,
-  minimumArea: number,
+  { minimumSide, minimumArea, maxGapCount }: GapLimits,
 ): Array<Gap> {
   if (root === null)
     return [{ width: source.width, height: source.height, axis: "x", neighbour: null, path: null }];
@@ -42,8 +41,9 @@ export function listGaps(
       gaps.push({ width: spareWidth, height, axis: "x", neighbour: tree, path });
     if (parentAxis !== "y" && spareHeight >= minimumSide && spareHeight * width >= minimumArea)
       gaps.push({ width, height: spareHeight, axis: "y", neighbour: tree, path });
+    if (tree.axis === null || gaps.length >= maxGapCount) return;
     // A nearly solid subtree holds no gap that is much larger than those around it.
-    if (tree.axis === null || (tree.width * tree.height - tree.area) * 4 < minimumArea) return;
+    if ((tree.width * tree.height - tree.area) * 4 < minimumArea) return;
 
     const { axis, first, second } = tree;
     const isRow = axis === "x";

@@ -37,7 +37,7 @@ export function insertPiece(
   type: PieceType,
   noise: number,
 ): boolean {
-  const { minimumSide, minimumArea } = context;
+  const { minimumSide } = context;
   const { leaves, leastGapArea } = type;
   let rejectedGaps: Array<Gap> | null = null;
   for (;;) {
@@ -50,7 +50,7 @@ export function insertPiece(
     for (let binIndex = 0; binIndex < bins.length; binIndex++) {
       const bin = bins[binIndex] as Bin;
       if (bin.freeArea < leastGapArea) continue;
-      const gaps = (bin.gaps ??= listGaps(context, bin.tree, bin.source, minimumSide, minimumArea));
+      const gaps = (bin.gaps ??= listGaps(context, bin.tree, bin.source, context));
       work += gaps.length * GAP_WORK;
       for (let gapIndex = 0; gapIndex < gaps.length; gapIndex++) {
         const gap = gaps[gapIndex] as Gap;

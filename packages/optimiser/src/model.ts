@@ -19,6 +19,9 @@ export interface Model {
   readonly context: Context;
 }
 
+/** Bounds the time that an insertion takes on a sheet with hundreds of pieces. */
+const MAX_GAP_COUNT = 100;
+
 function findCommonDivisor(left: number, right: number): number {
   return right === 0 ? left : findCommonDivisor(right, left % right);
 }
@@ -124,6 +127,7 @@ export function createModel(problem: Problem): Model {
       stripWidth: stripWidth / unit,
       minimumSide: 1,
       minimumArea: 1,
+      maxGapCount: MAX_GAP_COUNT,
       work: 0,
       randomState: 1,
     },

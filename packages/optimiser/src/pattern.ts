@@ -43,7 +43,8 @@ function reserveRemnant(model: Model, tree: Tree, source: Source): Tree | null {
   const { context } = model;
   let largestArea = 0;
   let bestTree: Tree | null = null;
-  for (const gap of listGaps(context, tree, source, context.stripWidth || 1, 1)) {
+  const limits = { minimumSide: context.stripWidth || 1, minimumArea: 1, maxGapCount: Infinity };
+  for (const gap of listGaps(context, tree, source, limits)) {
     context.work += GAP_WORK;
     const area = getKeptArea(model, toRectangle(model, 0, 0, gap.width, gap.height));
     if (area <= largestArea) continue;

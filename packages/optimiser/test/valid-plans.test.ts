@@ -27,7 +27,10 @@ function generateProblems(
       height: isBar ? fc.constant(1) : generateLengths(min, max, unit),
     });
   const demands = fc
-    .tuple(generateSizes(1, 36, pieceUnit), fc.integer({ min: 1, max: 5 }))
+    .tuple(
+      fc.oneof(generateSizes(3, 12, pieceUnit), generateSizes(1, 36, pieceUnit)),
+      fc.integer({ min: 1, max: 5 }),
+    )
     .map(([size, count]) => ({ ...size, count }));
   return fc.record<Problem>({
     shape: fc.constant(shape),
@@ -65,6 +68,6 @@ test.each([
       expect(plans.size).toBeGreaterThan(0);
       for (const plan of plans) checkPlan(problem, plan);
     }),
-    { seed: SEED, numRuns: 25 },
+    { seed: SEED, numRuns: 40 },
   );
 });

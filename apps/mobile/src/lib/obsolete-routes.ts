@@ -12,11 +12,11 @@ export const matchRecordRoutes =
   ({ params }) =>
     params?.id === id;
 
-/** Also matches the forms for a new invoice or expense of that job. */
+/** Also matches the forms for a new invoice or expense of that job, and any cut plan, since the job's plans go with it. */
 export const matchJobRoutes =
   (jobId: string): RouteMatcher =>
-  ({ params }) =>
-    params?.id === jobId || params?.jobId === jobId;
+  ({ name, params }) =>
+    params?.id === jobId || params?.jobId === jobId || name === "cut-plans/[id]";
 
 /** A quote's routes carry the id of its job. */
 export const matchQuoteRoutes =

@@ -293,3 +293,28 @@ journey("a label stays text in the diagram", METRIC_DEVICE, async ({ app }) => {
   await app.open(`/cut-plans/${plan.id}`);
   await app.expectText("cut-diagram", /A · <b>24" & up/);
 });
+
+journey(
+  "deleting a job from its plan does not go back to the deleted plan",
+  METRIC_DEVICE,
+  async ({ app }) => {
+    await openPlan(app, [[600, 400, 1]]);
+    await app.tap("plan-job");
+    await app.tap("action-delete");
+    await app.tap("confirm");
+    await app.id("filter-type").waitFor();
+    await app.doesNotSee("Not found");
+  },
+);
+
+journey(
+  "a tap enlarges a diagram until its small pieces show their size",
+  SMALL_PHONE,
+  async ({ app }) => {
+    await openPlan(app, [[240, 150, 3]]);
+    expect(await app.id("cut-diagram").textContent()).not.toMatch(/240/);
+    await app.tap("cut-diagram");
+    await app.expectText("cut-diagram", /240/);
+    await app.screenshot("cutting/zoom");
+  },
+);

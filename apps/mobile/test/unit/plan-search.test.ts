@@ -5,7 +5,7 @@ import { findBestPlan } from "@panetally/optimiser/search";
 import type { CutPlanDetail } from "@panetally/persistence/queries/cut-plans";
 import { afterEach, expect, test, vi } from "vitest";
 
-import { planSearchStore, runPlanSearch } from "@/features/cutting/plan-search";
+import { cancelPlanSearch, planSearchStore, runPlanSearch } from "@/features/cutting/plan-search";
 
 const MM = 1_000_000;
 
@@ -69,4 +69,22 @@ test("stopping Try harder early keeps the optimised plan", async () => {
 test("layouts that could not be saved are not shown", async () => {
   await runPlanSearch(createDetail(false, ONE_SHEET_EACH), "default", async () => false);
   expect(planSearchStore.get()).toBeNull();
+});
+
+test("a cancelled search saves nothing", async () => {
+  const save = vi.fn(async () => true);
+  const search = runPlanSearch(createDetail(false, ONE_SHEET_EACH), "default", save);
+  cancelPlanSearch();
+  await search;
+  expect(save).not.toHaveBeenCalled();
+});
+
+test("a new search leaves the earlier plan with its first layouts", async () => {
+  const save = vi.fn(async () => true);
+  const detail = createDetail(false, ONE_SHEET_EACH);
+  await Promise.all([
+    runPlanSearch(detail, "default", save),
+    runPlanSearch(detail, "default", async () => true),
+  ]);
+  expect(save).not.toHaveBeenCalled();
 });

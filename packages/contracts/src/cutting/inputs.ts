@@ -72,7 +72,19 @@ export const NewCutPlan = Schema.Struct({
 );
 export type NewCutPlan = typeof NewCutPlan.Type;
 
-export const LayoutsInput = Schema.Struct({ id: CutPlanId, layouts: Schema.Array(CutLayout) });
+export const ReplanInput = Schema.Struct({
+  id: CutPlanId,
+  /** Without it, a piece that can no longer be cut refuses the new plan. */
+  dropsUncuttable: Schema.optional(Schema.Boolean),
+});
+export type ReplanInput = typeof ReplanInput.Type;
+
+export const LayoutsInput = Schema.Struct({
+  id: CutPlanId,
+  /** The one that `layouts` were worked out for. */
+  stockSize: StockSize,
+  layouts: Schema.Array(CutLayout),
+});
 export type LayoutsInput = typeof LayoutsInput.Type;
 
 export const TickInput = Schema.Struct({

@@ -5,7 +5,7 @@ import { roundDownToCutStep } from "../stock/lengths";
 import type { OffcutTotals } from "../stock/rack";
 import type { StockSize, WholeStock } from "../stock/records";
 import { calculateExtent, toExactQuantity } from "../stock/whole-stock";
-import type { MeasuredSides } from "./problem";
+import { type MeasuredSides, toBaseSize } from "./problem";
 import type { Offcut } from "./records";
 
 export const sumOffcuts = (offcuts: ReadonlyArray<Pick<Offcut, "quantity">>): OffcutTotals => ({
@@ -16,6 +16,17 @@ export const sumOffcuts = (offcuts: ReadonlyArray<Pick<Offcut, "quantity">>): Of
 export function calculateOffcutQuantity(stock: WholeStock, size: MeasuredSides): Quantity {
   const { numerator, denominator } = toExactQuantity(stock, calculateExtent(size));
   return Number(numerator / denominator);
+}
+
+const listLengthsDescending = (size: MeasuredSides): ReadonlyArray<number> => {
+  const { width, height } = toBaseSize(size);
+  return [Math.max(width, height), Math.min(width, height)];
+};
+
+/** Such an offcut is possible, from other stock, but is more likely mistyped. */
+export function isLargerThanStock(size: MeasuredSides, stockSize: StockSize): boolean {
+  const stockLengths = listLengthsDescending(stockSize);
+  return listLengthsDescending(size).some((length, index) => length > (stockLengths[index] ?? 0));
 }
 
 /** The size of a remnant as a tape in the stock's measure reads it. */

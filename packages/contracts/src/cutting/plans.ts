@@ -29,6 +29,17 @@ export const listPlanPieces = (
   cutLists: ReadonlyArray<Pick<CutList, "pieces">>,
 ): ReadonlyArray<CutPiece> => cutLists.flatMap(({ pieces }) => pieces);
 
+/** A list that is left without pieces is dropped. */
+export function removePieces<List extends Pick<CutList, "pieces">>(
+  lists: ReadonlyArray<List>,
+  removed: ReadonlyArray<CutPiece>,
+): ReadonlyArray<List> {
+  const removedSet = new Set(removed);
+  return lists
+    .map((list) => ({ ...list, pieces: list.pieces.filter((piece) => !removedSet.has(piece)) }))
+    .filter(({ pieces }) => pieces.length > 0);
+}
+
 export const getSourceSize = ({ offcut }: CutLayout, stockSize: StockSize): Size =>
   toBaseSize(offcut ?? stockSize);
 
@@ -63,12 +74,18 @@ export type PlanDefect =
   | { readonly reason: "stockSizeChanged" | "piecesChanged" };
 
 export type PlanState = {
-  readonly plan: Pick<CutPlan, "layouts" | "stockSize">;
+  readonly plan: Pick<CutPlan, "layouts" | "stockSize" | "tickedCuts">;
   readonly cutLists: ReadonlyArray<CutList>;
   /** The material's current ones. */
   readonly stockSize: StockSize | null;
   readonly offcuts: ReadonlyArray<Offcut>;
 };
+
+/** Once cutting has begun, the plan goes on with its own kerf and limits, and only the stock's sides must still hold. */
+const isStockSizeCurrent = ({ plan, stockSize }: Pick<PlanState, "plan" | "stockSize">): boolean =>
+  plan.tickedCuts.length > 0 && stockSize !== null
+    ? Equal.equals(toBaseSize(plan.stockSize), toBaseSize(stockSize))
+    : Equal.equals(plan.stockSize, stockSize);
 
 export function findPlanDefect({
   plan,
@@ -76,7 +93,7 @@ export function findPlanDefect({
   stockSize,
   offcuts,
 }: PlanState): PlanDefect | null {
-  if (!Equal.equals(plan.stockSize, stockSize)) return { reason: "stockSizeChanged" };
+  if (!isStockSizeCurrent({ plan, stockSize })) return { reason: "stockSizeChanged" };
   const codes = listMissingOffcuts(listUsedOffcuts(plan), offcuts).map(({ code }) => code);
   if (codes.length > 0) return { reason: "offcutGone", codes };
 

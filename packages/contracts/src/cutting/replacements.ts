@@ -1,7 +1,9 @@
 import { type Quantity, sumOf } from "../numbers";
+import type { JobNeeds } from "../openings/needs";
 import type { MaterialUsage, Sizes } from "../stock/records";
 import { calculateQuantity } from "../stock/sizes";
-import type { CutMaterial } from "../stock/whole-stock";
+import { type CutMaterial, sumMaterialRows } from "../stock/whole-stock";
+import { listCuttableOpenings } from "./pieces";
 import { countPieces, getSizeKey, groupBySize, toBaseSize } from "./problem";
 import type { CutList, ReplacedUsage } from "./records";
 
@@ -17,9 +19,18 @@ export type ReplacementSources = {
   readonly cutList: Pick<CutList, "pieces">;
   /** Of the list's job, in the order in which they were logged. */
   readonly usages: ReadonlyArray<MaterialUsage>;
-  /** What the job needs of the material outside any plan. */
-  readonly unplannedQuantity: Quantity;
+  /** Of the list's job, with the list's pieces already left out. */
+  readonly needs: JobNeeds | null;
 };
+
+/** What the job needs of the material outside any plan. If the list cuts whole openings, the job's others count too. */
+function calculateUnplannedQuantity({ material, cutList, needs }: ReplacementSources): Quantity {
+  const need = needs?.materials.find((each) => each.material.id === material.id);
+  const openings = cutList.pieces.some(({ isWholeOpening }) => isWholeOpening)
+    ? listCuttableOpenings(needs)
+    : [];
+  return (need?.unplannedQuantity ?? 0) + sumMaterialRows(openings, material);
+}
 
 /** Takes the rows of `sizes` that `counts` has out of both. Null if no row is left. */
 function subtractRows(
@@ -61,7 +72,7 @@ export function listReplacements(sources: ReplacementSources): ReadonlyArray<Rep
   // What stays of the typed sizes counts towards the needs too.
   let unloggedQuantity = Math.max(
     0,
-    sources.unplannedQuantity - sumOf(sized.map(({ quantity }) => quantity)),
+    calculateUnplannedQuantity(sources) - sumOf(sized.map(({ quantity }) => quantity)),
   );
   const unsized = usages
     .filter((usage) => isForOpenings && !sized.some((other) => other.usage === usage))

@@ -4,7 +4,7 @@ import type { Sizes } from "../stock/records";
 import type { CutMaterial } from "../stock/whole-stock";
 import type { NewCutPlan } from "./inputs";
 import { createTypedPieces, listCuttableOpenings, listCuttablePieces } from "./pieces";
-import { listPlanPieces } from "./plans";
+import { listPlanPieces, removePieces } from "./plans";
 import { countPieces, listUncuttablePieces } from "./problem";
 import type { CutList, CutPiece, Offcut } from "./records";
 
@@ -18,6 +18,8 @@ export type PlanChoices = {
   readonly needs: JobNeeds | null;
   /** Open jobs that need pieces of the material which no plan holds. */
   readonly otherJobs: ReadonlyArray<JobPieces>;
+  /** The openings without a recipe of other open jobs, where no order or plan holds them. */
+  readonly otherOpenings: ReadonlyArray<JobPieces>;
   /** The material's plans of which nothing is cut yet. */
   readonly mergeablePlans: ReadonlyArray<{
     readonly id: CutPlanId;
@@ -27,32 +29,37 @@ export type PlanChoices = {
 
 /** Pieces that go into a new plan together, or not at all. */
 export type PieceGroup = {
-  /** The id of its job, opening or plan. */
+  /** From the id of its job, opening or plan. */
   readonly id: string;
-  readonly kind: "ownJob" | "opening" | "otherJob" | "plan";
+  readonly kind: "ownJob" | "opening" | "otherJob" | "otherOpenings" | "plan";
   readonly lists: ReadonlyArray<JobPieces>;
   readonly isDefault: boolean;
 };
 
 type Job = { readonly id: JobId; readonly title: string };
 
+/** What the user asked to plan: the recipes' pieces of a material, the openings without a recipe, or sizes to type. */
+export type PlanSubject = "recipes" | "openings" | "typed";
+
 export function listPieceGroups(
   job: Job,
   material: CutMaterial,
   choices: PlanChoices,
+  subject: PlanSubject,
 ): ReadonlyArray<PieceGroup> {
   const createLists = (pieces: ReadonlyArray<CutPiece>) => [
     { jobId: job.id, jobTitle: job.title, clientName: "", pieces },
   ];
   const ownPieces = listCuttablePieces(choices.needs, material.id);
-  const openings = material.stockSize.sides.length === 2 ? listCuttableOpenings(choices.needs) : [];
+  const isSheet = material.stockSize.sides.length === 2;
+  const openings = isSheet ? listCuttableOpenings(choices.needs) : [];
   const groups: ReadonlyArray<PieceGroup> = [
-    { id: job.id, kind: "ownJob", lists: createLists(ownPieces), isDefault: true },
+    { id: job.id, kind: "ownJob", lists: createLists(ownPieces), isDefault: subject === "recipes" },
     ...openings.map((piece): PieceGroup => ({
       id: piece.opening?.id ?? "",
       kind: "opening",
       lists: createLists([piece]),
-      isDefault: ownPieces.length === 0,
+      isDefault: subject === "openings",
     })),
     ...choices.mergeablePlans.map(({ id, cutLists }): PieceGroup => ({
       id,
@@ -63,6 +70,12 @@ export function listPieceGroups(
     ...choices.otherJobs.map((list): PieceGroup => ({
       id: list.jobId,
       kind: "otherJob",
+      lists: [list],
+      isDefault: false,
+    })),
+    ...(isSheet ? choices.otherOpenings : []).map((list): PieceGroup => ({
+      id: `${list.jobId} openings`,
+      kind: "otherOpenings",
       lists: [list],
       isDefault: false,
     })),
@@ -107,13 +120,11 @@ export function createSelection({
     { jobId, pieces: typedPieces },
   ];
   const uncuttablePieces = listUncuttablePieces(stockSize, offcuts, listPlanPieces(newLists));
-  const uncuttable = new Set(uncuttablePieces);
-  const lists = [...new Set(newLists.map((list) => list.jobId))].map((id) => ({
+  const jobLists = [...new Set(newLists.map((list) => list.jobId))].map((id) => ({
     jobId: id,
-    pieces: listPlanPieces(newLists.filter((list) => list.jobId === id)).filter(
-      (piece) => !uncuttable.has(piece),
-    ),
+    pieces: listPlanPieces(newLists.filter((list) => list.jobId === id)),
   }));
+  const lists = removePieces(jobLists, uncuttablePieces);
   return {
     input: { materialId, lists, mergedPlanIds: merged.map(({ id }) => id as CutPlanId) },
     pieceCount: countPieces(listPlanPieces([...lists, ...merged.flatMap((group) => group.lists)])),

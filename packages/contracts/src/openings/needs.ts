@@ -149,9 +149,6 @@ export function calculateNeeds(sources: NeedSources): JobNeeds {
 export const listStockNeeds = ({ materials }: JobNeeds): ReadonlyArray<MaterialNeed> =>
   materials.filter(({ remainingQuantity, isMadeToSize }) => remainingQuantity > 0 && !isMadeToSize);
 
-export const getUnplannedQuantity = (needs: JobNeeds | null, materialId: string): Quantity =>
-  needs?.materials.find(({ material }) => material.id === materialId)?.unplannedQuantity ?? 0;
-
 export const isCuttableNeed = ({ material, pieces }: MaterialNeed): boolean =>
   material.stockSize !== null && pieces.length > 0;
 

@@ -1,5 +1,9 @@
 import { findOutdatedOpeningIds } from "@panetally/contracts/cutting/pieces";
-import { findPlanDefect, type PlanDefect } from "@panetally/contracts/cutting/plans";
+import {
+  findPlanDefect,
+  listUsedOffcuts,
+  type PlanDefect,
+} from "@panetally/contracts/cutting/plans";
 import type { CutPlan, Offcut } from "@panetally/contracts/cutting/records";
 import type { JobCutList } from "@panetally/contracts/cutting/selection";
 import type { Job } from "@panetally/contracts/jobs/records";
@@ -9,7 +13,7 @@ import { cutLists, cutPlans } from "@panetally/db/tables/cutting";
 import { jobs } from "@panetally/db/tables/jobs";
 import { materials } from "@panetally/db/tables/materials";
 import { materialUsages } from "@panetally/db/tables/stock";
-import { eq, type SQL } from "drizzle-orm";
+import { and, eq, isNull, ne, type SQL } from "drizzle-orm";
 
 import type { Query, Sql } from "../query";
 import { getRecordColumns } from "../sqlite/tables";
@@ -34,6 +38,24 @@ export const readCutLists = (db: Sql, condition: SQL): Promise<ReadonlyArray<Lis
     .where(condition)
     .orderBy(cutLists.seq);
 
+/** The codes of the plan's offcuts that another unfinished plan uses too. */
+async function findSharedCodes(db: Sql, plan: CutPlan): Promise<ReadonlyArray<string>> {
+  const ownOffcuts = listUsedOffcuts(plan);
+  if (ownOffcuts.length === 0 || plan.finishedAt !== null) return [];
+  const otherPlans = await db
+    .select({ layouts: cutPlans.layouts })
+    .from(cutPlans)
+    .where(
+      and(
+        eq(cutPlans.materialId, plan.materialId),
+        isNull(cutPlans.finishedAt),
+        ne(cutPlans.id, plan.id),
+      ),
+    );
+  const otherIds = new Set(otherPlans.flatMap(listUsedOffcuts).map(({ id }) => id));
+  return ownOffcuts.filter(({ id }) => otherIds.has(id)).map(({ code }) => code);
+}
+
 export type CutPlanDetail = {
   readonly plan: CutPlan;
   readonly material: Material;
@@ -44,6 +66,7 @@ export type CutPlanDetail = {
   readonly usages: ReadonlyArray<MaterialUsage>;
   /** Whether an opening of an open job has changed since it was copied. */
   readonly isOutdated: boolean;
+  readonly sharedOffcutCodes: ReadonlyArray<string>;
   /** These two are null once it is finished. */
   readonly defect: PlanDefect | null;
   readonly supply: PlanSupply | null;
@@ -74,6 +97,7 @@ export const cutPlanDetail: Query<{ readonly id: string }, CutPlanDetail | null>
       cutLists: lists,
       offcuts,
       isOutdated,
+      sharedOffcutCodes: await findSharedCodes(db, plan),
       usages: await db
         .select(getRecordColumns("materialUsage"))
         .from(materialUsages)

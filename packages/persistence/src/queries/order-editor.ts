@@ -56,9 +56,11 @@ async function loadForReorder(db: Sql, materialId: string): Promise<OrderEditorD
 }
 
 /** An order has one job, so a plan for several jobs gives it none. */
-async function loadForCutPlan(db: Sql, cutPlanId: string): Promise<OrderEditorData> {
-  const supplies = (await planSupplies.run(db, {})).filter(({ planId }) => planId === cutPlanId);
-  const [jobId, ...otherJobIds] = supplies.flatMap(({ jobIds }) => jobIds);
+async function loadForCutPlans(db: Sql, planOrJobId: string): Promise<OrderEditorData> {
+  const supplies = (await planSupplies.run(db, {})).filter(({ planId, jobIds }) =>
+    [planId, ...jobIds].some((id) => id === planOrJobId),
+  );
+  const [jobId, ...otherJobIds] = new Set(supplies.flatMap(({ jobIds }) => jobIds));
   const stock = createPlanItems(supplies);
   const [name] = (
     await findMaterialSuppliers(
@@ -90,14 +92,17 @@ export type NewOrderSource = {
   readonly supplierId?: string;
   /** The order starts with the sheets or bars that this plan lacks. */
   readonly cutPlanId?: string;
+  /** The same for all the plans of this job. */
+  readonly cuttingJobId?: string;
 };
 
 /** What a new order starts with. */
 export const newOrderData: Query<NewOrderSource, OrderEditorData> = {
   // The editor copies the result once, so no commit needs to refresh it.
   reads: [],
-  run: async (db, { jobId, materialId, supplierId, cutPlanId }) => {
-    if (cutPlanId !== undefined) return loadForCutPlan(db, cutPlanId);
+  run: async (db, { jobId, materialId, supplierId, cutPlanId, cuttingJobId }) => {
+    const planOrJobId = cutPlanId ?? cuttingJobId;
+    if (planOrJobId !== undefined) return loadForCutPlans(db, planOrJobId);
     if (jobId !== undefined) return loadForJob(db, jobId);
     if (materialId !== undefined) return loadForReorder(db, materialId);
     const supplier =

@@ -7,7 +7,6 @@ import {
 } from "@panetally/contracts/cutting/supply";
 import type { CutPlanId } from "@panetally/contracts/ids";
 import { OPEN_STATUSES } from "@panetally/contracts/jobs/status";
-import { getUnplannedQuantity } from "@panetally/contracts/openings/needs";
 import { sumOutstandingStock } from "@panetally/contracts/orders/progress";
 import { type CutMaterial, isCutMaterial } from "@panetally/contracts/stock/whole-stock";
 import { cutLists, cutPlans } from "@panetally/db/tables/cutting";
@@ -47,8 +46,7 @@ async function readReplacements(
     .from(materialUsages)
     .where(eq(materialUsages.jobId, cutList.jobId))
     .orderBy(materialUsages.seq);
-  const unplannedQuantity = getUnplannedQuantity(await jobNeeds.run(db, cutList), material.id);
-  return listReplacements({ material, cutList, usages, unplannedQuantity });
+  return listReplacements({ material, cutList, usages, needs: await jobNeeds.run(db, cutList) });
 }
 
 const HAS_OTHER_USAGES = sql`exists (select 1 from material_usages where job_id = cut_lists.job_id

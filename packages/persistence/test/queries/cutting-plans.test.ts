@@ -1,8 +1,9 @@
 import { expect, test } from "vitest";
 
 import { cutPlanDetail } from "../../src/queries/cut-plans";
-import { cuttingSummary, jobCutting, planChoices } from "../../src/queries/job-cutting";
+import { cuttingSummary, jobCutting } from "../../src/queries/job-cutting";
 import { materialOffcuts } from "../../src/queries/offcuts";
+import { planChoices } from "../../src/queries/plan-choices";
 import { planSupplies } from "../../src/queries/plan-supplies";
 import { materialDetail, materialList } from "../../src/queries/stock";
 import type { Query } from "../../src/query";
@@ -44,7 +45,7 @@ test.each([
   ["a cut plan", cutPlanDetail, { id: cutPlanId }],
   ["a job's number of plans", cuttingSummary, { jobId }],
   ["a job's plans", jobCutting, { jobId }],
-  ["what a new plan can take in", planChoices, { jobId, materialId }],
+  ["what a new plan can take in", planChoices, { jobId, materialId, subject: "openings" }],
   ["the supplies of all plans", planSupplies, {}],
   ["a material's offcuts", materialOffcuts, { materialId }],
   ["a material", materialDetail, { id: materialId }],

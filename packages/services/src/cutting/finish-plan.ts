@@ -5,7 +5,6 @@ import type { CutList } from "@panetally/contracts/cutting/records";
 import { listReplacements } from "@panetally/contracts/cutting/replacements";
 import { WholeShortageError } from "@panetally/contracts/errors";
 import type { MaterialUsageId } from "@panetally/contracts/ids";
-import { getUnplannedQuantity } from "@panetally/contracts/openings/needs";
 import { hasCrossedThreshold } from "@panetally/contracts/stock/value";
 import { type CutMaterial, getStockShape } from "@panetally/contracts/stock/whole-stock";
 import type { Transaction } from "@panetally/persistence/repository";
@@ -32,7 +31,7 @@ const replaceUsages = Effect.fnUntraced(function* (
     material,
     cutList,
     usages: yield* transaction.list("materialUsage", { jobId }),
-    unplannedQuantity: getUnplannedQuantity(yield* readJobNeeds(transaction, jobId), material.id),
+    needs: yield* readJobNeeds(transaction, jobId),
   }).filter(({ usage }) => !keptUsageIds.includes(usage.id));
   yield* Effect.forEach(replacements, ({ usage, quantity, sizes }) =>
     quantity === 0

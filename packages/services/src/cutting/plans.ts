@@ -2,10 +2,11 @@ import {
   CutPlanRef,
   LayoutsInput,
   NewCutPlan,
+  ReplanInput,
   TickInput,
 } from "@panetally/contracts/cutting/inputs";
 import { areAllNeeded, refreshPieces } from "@panetally/contracts/cutting/pieces";
-import { listPlanPieces } from "@panetally/contracts/cutting/plans";
+import { listPlanPieces, removePieces } from "@panetally/contracts/cutting/plans";
 import {
   countPieces,
   createProblem,
@@ -47,7 +48,7 @@ const refreshLists = Effect.fnUntraced(function* (
     const [{ jobId }] = group;
     const sources = yield* readNeedSources(transaction, jobId);
     const pieces = refreshPieces({ materialId, pieces: listPlanPieces(group) }, sources);
-    if (pieces.length > 0) refreshed.push({ jobId, pieces });
+    refreshed.push({ jobId, pieces });
   }
   return refreshed;
 });
@@ -57,16 +58,21 @@ const savePlan = Effect.fnUntraced(function* (
   transaction: Transaction,
   { id, materialId, createdAt }: Pick<CutPlan, "id" | "materialId" | "createdAt">,
   copiedLists: ReadonlyArray<JobPieces>,
+  dropsUncuttable = false,
 ) {
-  const lists = yield* refreshLists(transaction, materialId, copiedLists);
-  const pieces = listPlanPieces(lists);
-  if (pieces.length === 0) yield* new CutPlanStateError({ reason: "noPieces" });
-  if (countPieces(pieces) > MAX_PIECE_COUNT) yield* new PieceLimitError({ limit: MAX_PIECE_COUNT });
+  const refreshedLists = yield* refreshLists(transaction, materialId, copiedLists);
+  const allPieces = listPlanPieces(refreshedLists);
+  if (countPieces(allPieces) > MAX_PIECE_COUNT)
+    yield* new PieceLimitError({ limit: MAX_PIECE_COUNT });
   const { material, offcuts } = yield* readRack(transaction, materialId);
   if (material.archivedAt !== null) yield* new MaterialArchived();
   const { stockSize } = material;
-  const uncuttable = listUncuttablePieces(stockSize, offcuts, pieces);
-  if (uncuttable.length > 0) yield* new UncuttablePiecesError({ pieces: uncuttable });
+  const uncuttable = listUncuttablePieces(stockSize, offcuts, allPieces);
+  if (uncuttable.length > 0 && !dropsUncuttable)
+    yield* new UncuttablePiecesError({ pieces: uncuttable });
+  const lists = removePieces(refreshedLists, uncuttable);
+  const pieces = listPlanPieces(lists);
+  if (pieces.length === 0) yield* new CutPlanStateError({ reason: "noPieces" });
 
   const [firstState] = searchPlans(createProblem(stockSize, offcuts, pieces), "default");
   const plan: CutPlan = {
@@ -109,22 +115,22 @@ export const createCutPlan: Service<NewCutPlan, CutPlan> = service(
 );
 
 /** Plans again, with today's offcuts, stock size and openings. The ticks are cleared. */
-export const replanCutting: Service<CutPlanRef, CutPlan> = service(
-  CutPlanRef,
-  function* ({ id }, transaction) {
+export const replanCutting: Service<ReplanInput, CutPlan> = service(
+  ReplanInput,
+  function* ({ id, dropsUncuttable }, transaction) {
     const plan = yield* getUnfinishedPlan(transaction, id);
     const cutLists = yield* transaction.list("cutList", { cutPlanId: id });
     yield* transaction.delete("cutList", { cutPlanId: id });
-    return yield* savePlan(transaction, plan, cutLists);
+    return yield* savePlan(transaction, plan, cutLists, dropsUncuttable);
   },
 );
 
 /** Stores what a search has found. The ticks are cleared. */
 export const saveLayouts: Service<LayoutsInput> = service(
   LayoutsInput,
-  function* ({ id, layouts }, transaction) {
+  function* ({ id, stockSize, layouts }, transaction) {
     const stored = yield* getUnfinishedPlan(transaction, id);
-    const plan = { ...stored, layouts, isOptimised: true, tickedCuts: [] };
+    const plan = { ...stored, stockSize, layouts, isOptimised: true, tickedCuts: [] };
     yield* requireSoundPlan(transaction, plan);
     yield* transaction.save("cutPlan", [plan]);
   },

@@ -5,7 +5,7 @@ import { type Markup, markup } from "./markup";
 const MIN_FONT_SIZE = 9.5;
 const MAX_FONT_SIZE = 17;
 const LINE_HEIGHT = 1.2;
-const PADDING = 2.5;
+const PADDING_SHARE = 0.06;
 
 /** In ems. SVG cannot measure text, so it errs on the wide side. */
 const estimateWidth = (text: string): number =>
@@ -18,8 +18,8 @@ const estimateWidth = (text: string): number =>
 const fitFontSize = (lines: ReadonlyArray<string>, width: number, height: number): number =>
   Math.min(
     MAX_FONT_SIZE,
-    (width - 2 * PADDING) / Math.max(...lines.map(estimateWidth)),
-    (height - 2 * PADDING) / (lines.length * LINE_HEIGHT),
+    (width * (1 - 2 * PADDING_SHARE)) / Math.max(...lines.map(estimateWidth)),
+    (height * (1 - 2 * PADDING_SHARE)) / (lines.length * LINE_HEIGHT),
   );
 
 /** Centres the first of `candidates` whose lines can be read inside `box`, turned if need be. Null if none can. */

@@ -125,8 +125,53 @@ test("a plan with a ticked cut is not offered for merging", async () => {
 test("layouts for other pieces are not saved", async () => {
   const { run, refusal, createTypedPlan } = await openWorkshop();
   const { id } = await run(createTypedPlan(createPieces([1000, 1000], 2)));
-  const { layouts } = await run(createTypedPlan(createPieces([1000, 1000])));
-  expect(await refusal(saveLayouts({ id, layouts }))).toMatchObject({
+  const { stockSize, layouts } = await run(createTypedPlan(createPieces([1000, 1000])));
+  expect(await refusal(saveLayouts({ id, stockSize, layouts }))).toMatchObject({
     defect: { reason: "piecesChanged" },
   });
+});
+
+test("layouts that a search found for an earlier stock size are not saved", async () => {
+  const { run, refusal, materialId, stockSize, createTypedPlan } = await openWorkshop();
+  const plan = await run(createTypedPlan(createPieces([1000, 1000], 2)));
+  await run(saveStockSize({ materialId, ...stockSize, sides: scaleSides(1500, 1200) }));
+  await run(replanCutting(plan));
+  expect(await refusal(saveLayouts(plan))).toMatchObject({
+    defect: { reason: "stockSizeChanged" },
+  });
+});
+
+test.each([
+  [{ minimumOffcut: scaleSides(250, 250) }, null],
+  [{ sides: scaleSides(3210, 2250) }, { reason: "stockSizeChanged" }],
+])("once a cut is ticked, changing %o gives the defect %o", async (changes, defect) => {
+  const { run, materialId, stockSize, createTypedPlan, readPlan } = await openWorkshop();
+  const plan = await run(createTypedPlan(createPieces([1000, 1000])));
+  await run(tickCut({ id: plan.id, cutIndex: 0, isTicked: true }));
+  await run(saveStockSize({ materialId, ...stockSize, ...changes }));
+  expect((await readPlan(plan)).defect).toEqual(defect);
+});
+
+test("planning again can leave out a piece that no longer fits", async () => {
+  const workshop = await openWorkshop();
+  await workshop.addWindow(600, 400);
+  const window = await workshop.addWindow(1000, 1000);
+  const plan = await workshop.planNeeds();
+  await workshop.run(saveOpening({ ...window, ...toSides(3600, 1000) }));
+  await workshop.run(replanCutting({ id: plan.id, dropsUncuttable: true }));
+  expect(await listSides(workshop, plan)).toEqual([scaleSides(600, 400)]);
+});
+
+test("a job lists its plan whose offcut was used elsewhere as out of date", async () => {
+  const { read, job } = await openWithUsedOffcut();
+  expect((await read(jobCutting, { jobId: job.id })).plans).toMatchObject([{ isOutdated: true }]);
+});
+
+test("two unfinished plans that use one offcut each name it", async () => {
+  const { run, addOffcut, addJob, createTypedPlan, readPlan } = await openWorkshop();
+  const { code } = await addOffcut(1000, 800);
+  const first = await run(createTypedPlan(createPieces([900, 700])));
+  const second = await run(createTypedPlan(createPieces([950, 750]), await addJob()));
+  for (const plan of [first, second])
+    expect((await readPlan(plan)).sharedOffcutCodes).toEqual([code]);
 });

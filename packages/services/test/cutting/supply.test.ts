@@ -64,7 +64,7 @@ test("the same pieces cannot go into a second plan", async () => {
 test("an opening without a recipe that is planned is not ordered to size", async () => {
   const { read, job, addWindow, planNeeds } = await openWorkshop();
   await addWindow(1000, 1000, { productId: null });
-  await planNeeds();
+  await planNeeds({ subject: "openings" });
   expect((await read(jobNeeds, { jobId: job.id }))!.piecesToOrder).toEqual([]);
 });
 

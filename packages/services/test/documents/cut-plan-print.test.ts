@@ -63,7 +63,7 @@ async function printPlan(part: "glass" | "profile", language: Language = "en") {
     }),
   );
   const layouts = toCutLayouts(findBestPlan(createProblem(stockSize, [], pieces), "default"), []);
-  await run(saveLayouts({ id, layouts }));
+  await run(saveLayouts({ id, stockSize, layouts }));
   const { pages } = await printer.print(
     await run(loadCutPlanPage(id, getLocalizer(language))),
     `cut-plan-${part}-${language}`,

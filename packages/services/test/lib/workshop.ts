@@ -3,6 +3,7 @@ import {
   createSelection,
   listPieceGroups,
   type PieceGroup,
+  type PlanSubject,
 } from "@panetally/contracts/cutting/selection";
 import type { MaterialUsageId } from "@panetally/contracts/ids";
 import type { Job } from "@panetally/contracts/jobs/records";
@@ -12,8 +13,8 @@ import type { StockChange } from "@panetally/contracts/stock/inputs";
 import type { Sizes, StockSize } from "@panetally/contracts/stock/records";
 import { calculateQuantity } from "@panetally/contracts/stock/sizes";
 import { cutPlanDetail } from "@panetally/persistence/queries/cut-plans";
-import { planChoices } from "@panetally/persistence/queries/job-cutting";
 import { jobNeeds } from "@panetally/persistence/queries/needs";
+import { planChoices } from "@panetally/persistence/queries/plan-choices";
 import {
   aClient,
   aJob,
@@ -111,15 +112,20 @@ export async function seedWorkshop<
 
   type Choices = {
     readonly job?: Job;
+    readonly subject?: PlanSubject;
     readonly isIncluded?: (group: PieceGroup) => boolean;
     readonly typedSizes?: Sizes;
   };
   /** What the sheet for a new plan makes of the user's choices. */
   async function selectPieces(options: Choices = {}) {
-    const { job: planJob = job, isIncluded = ({ isDefault }) => isDefault } = options;
+    const {
+      job: planJob = job,
+      subject = "recipes",
+      isIncluded = ({ isDefault }) => isDefault,
+    } = options;
     const { material, offcuts } = await readStock();
-    const choices = await read(planChoices, { jobId: planJob.id, materialId });
-    const groups = listPieceGroups(planJob, material, choices);
+    const choices = await read(planChoices, { jobId: planJob.id, materialId, subject });
+    const groups = listPieceGroups(planJob, material, choices, subject);
     return createSelection({
       jobId: planJob.id,
       material,

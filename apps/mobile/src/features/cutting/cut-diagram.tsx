@@ -2,13 +2,15 @@ import type { LabelledLayout } from "@panetally/contracts/cutting/labelled-layou
 import type { PlanContext } from "@panetally/i18n/cutting-text";
 import { type DiagramOptions, renderCutSvg } from "@panetally/services/documents/cut-svg";
 import { unescapeMarkup } from "@panetally/services/documents/markup";
-import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { type ReactNode, useState } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { parse, SvgAst, type XmlAST } from "react-native-svg";
 
+import { Press } from "@/components/ui/press";
+import { useLocalizer } from "@/hooks/use-localizer";
 import { usePalette } from "@/theme/palette";
-import { COLUMN_WIDTH, GUTTER } from "@/theme/tokens";
+import { COLUMN_WIDTH, GUTTER, minimum } from "@/theme/tokens";
 
 type CutDiagramProps = Pick<DiagramOptions, "copyIndex" | "nextCutIndex"> & {
   readonly layout: LabelledLayout;
@@ -16,6 +18,7 @@ type CutDiagramProps = Pick<DiagramOptions, "copyIndex" | "nextCutIndex"> & {
 };
 
 const MAX_ASPECT_RATIO = 1.3;
+const ZOOM = 3;
 
 /** The library's parser leaves entities in text, so a label with "&" would show as "&amp;". */
 const unescapeTexts = (node: XmlAST): XmlAST => ({
@@ -30,16 +33,33 @@ function ParsedSvg({ xml }: { readonly xml: string }): ReactNode {
   return <SvgAst ast={parse(xml, unescapeTexts)} />;
 }
 
-/** The legend and the cuts below it say all that it shows, so screen readers skip it. */
+/** The legend and the cuts below it say all that it shows, so screen readers skip its text. A tap enlarges it. */
 export function CutDiagram({ layout, context, ...options }: CutDiagramProps): ReactNode {
   const { diagram: colors } = usePalette();
   const { left, right } = useSafeAreaInsets();
-  const width = Math.min(useWindowDimensions().width - left - right, COLUMN_WIDTH) - 2 * GUTTER;
+  const { t } = useLocalizer();
+  const [isZoomed, setIsZoomed] = useState(false);
+  const screenWidth =
+    Math.min(useWindowDimensions().width - left - right, COLUMN_WIDTH) - 2 * GUTTER;
+  const width = screenWidth * (isZoomed ? ZOOM : 1);
   const maxSize = { width, height: width * MAX_ASPECT_RATIO };
   const { html } = renderCutSvg(layout, context, { ...options, maxSize, colors });
   return (
-    <View aria-hidden testID="cut-diagram">
-      <ParsedSvg xml={html} />
-    </View>
+    <ScrollView horizontal scrollEnabled={isZoomed}>
+      <Press
+        aria-label={t(isZoomed ? "cutting.zoomOut" : "cutting.zoomIn")}
+        onPress={() => setIsZoomed(!isZoomed)}
+        style={styles.diagram}
+        testID="cut-diagram"
+      >
+        <View aria-hidden>
+          <ParsedSvg xml={html} />
+        </View>
+      </Press>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  diagram: { justifyContent: "center", minHeight: minimum.touch, minWidth: minimum.touch },
+});

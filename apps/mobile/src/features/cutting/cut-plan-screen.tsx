@@ -11,9 +11,10 @@ import { Badge } from "@/components/ui/badge";
 import { Banner } from "@/components/ui/banner";
 import { IconButton } from "@/components/ui/button";
 import { Rows } from "@/components/ui/card";
+import { confirm } from "@/components/ui/dialog";
 import { Column, Inline } from "@/components/ui/layout";
 import { Found } from "@/components/ui/not-found";
-import { dotted, Row } from "@/components/ui/row";
+import { Row } from "@/components/ui/row";
 import { Screen } from "@/components/ui/screen";
 import { Amount, Text } from "@/components/ui/text";
 import { useRecordDeletion } from "@/components/ui/use-record-deletion";
@@ -40,10 +41,12 @@ function JobRows({ detail: { cutLists, usages, material } }: PlanProps): ReactNo
         return (
           <Row
             details={[
-              dotted(
-                t("cutting.pieceCount", { count: countPieces(pieces) }),
-                usage && format.quantityOf(usage.quantity, material.unit),
-              ),
+              t("cutting.pieceCount", { count: countPieces(pieces) }),
+              usage &&
+                t("common.labelled", {
+                  label: t("cutting.uses"),
+                  value: format.quantityOf(usage.quantity, material.unit),
+                }),
             ]}
             end={usage && <Amount value={calculateUsageCost(usage)} />}
 
@@ -67,6 +70,16 @@ function CutPlanPage({ detail }: PlanProps): ReactNode {
   const isFinished = plan.finishedAt !== null;
   const isSettled = controls.runningSearch === null && defect === null;
   const pdf = useSharePdf();
+  const sharePlan = (): void => pdf.share({ loadPage: () => loadCutPlanPage(plan.id, localizer) });
+  const askToShare = (): void =>
+    confirm(
+      {
+        title: t("survey.needs.statuses.outdated"),
+        message: t("cutting.outdatedHint"),
+        action: t("cutting.print"),
+      },
+      sharePlan,
+    );
   const askToDelete = useRecordDeletion({
     id: plan.id,
     title: t("cutting.deleteTitle"),
@@ -83,7 +96,7 @@ function CutPlanPage({ detail }: PlanProps): ReactNode {
             disabled={!isSettled}
             icon="share"
             label={t("cutting.print")}
-            onPress={() => pdf.share({ loadPage: () => loadCutPlanPage(plan.id, localizer) })}
+            onPress={isOutdated ? askToShare : sharePlan}
             testID="action-sharePdf"
           />
           {isFinished ? null : (
@@ -119,7 +132,7 @@ function CutPlanPage({ detail }: PlanProps): ReactNode {
         <PlanFigures plan={plan} supply={isSettled ? supply : null} />
         {isFinished ? null : <PlanActions controls={controls} detail={detail} />}
       </Column>
-      {isFinished ? <FinishedPlan detail={detail} /> : null}
+      {isFinished && material.stockSize ? <FinishedPlan detail={detail} /> : null}
       <PlanLayouts
         cutLists={cutLists}
         plan={plan}

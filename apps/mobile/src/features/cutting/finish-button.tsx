@@ -5,6 +5,7 @@ import type { CutPlanDetail } from "@panetally/persistence/queries/cut-plans";
 import { finishCutPlan } from "@panetally/services/cutting/finish-plan";
 import { type ReactNode, useState } from "react";
 
+import { Banner } from "@/components/ui/banner";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { Section } from "@/components/ui/card";
 import { Dialog } from "@/components/ui/dialog";
@@ -19,7 +20,7 @@ import { useWrite } from "@/hooks/use-write";
 type FinishButtonProps = Pick<ButtonProps, "variant"> & { readonly detail: CutPlanDetail };
 
 export function FinishButton({
-  detail: { plan, material, cutLists, supply },
+  detail: { plan, material, cutLists, supply, isOutdated },
   variant,
 }: FinishButtonProps): ReactNode {
   const { t, format } = useLocalizer();
@@ -53,6 +54,7 @@ export function FinishButton({
           onConfirm={finishPlan}
           title={t("cutting.finish.title")}
         >
+          {isOutdated ? <Banner message={t("cutting.outdatedHint")} tone="warning" /> : null}
           {replacements.length > 0 ? (
             <Section title={t("cutting.finish.replaces")}>
               <GrowingRows

@@ -1,7 +1,6 @@
 import { listCuttableOpenings } from "@panetally/contracts/cutting/pieces";
 import { countPieces } from "@panetally/contracts/cutting/problem";
 import { localDay } from "@panetally/contracts/days";
-import type { MaterialId } from "@panetally/contracts/ids";
 import type { Job } from "@panetally/contracts/jobs/records";
 import { listUnplannedNeeds } from "@panetally/contracts/openings/needs";
 import {
@@ -14,18 +13,18 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { Badge } from "@/components/ui/badge";
+import { Button } from "@/components/ui/button";
 import { Rows, Section } from "@/components/ui/card";
 import { Loaded } from "@/components/ui/loaded";
 import { Found } from "@/components/ui/not-found";
 import { dotted, Row } from "@/components/ui/row";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { OrderGlassButton } from "@/features/orders/order-glass-button";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 import { useRouteId } from "@/hooks/use-route-id";
 
-import { NewPlanSheet } from "./new-plan-sheet";
+import { NewPlanSheet, type PlanRequest } from "./new-plan-sheet";
 
 const STATUS_TONES = { outdated: "warning", unfinished: "info", finished: "success" } as const;
 
@@ -59,8 +58,7 @@ function PlanRow({ plan }: { readonly plan: JobPlan }): ReactNode {
 
 type CuttingListsProps = {
   readonly cutting: JobCutting;
-  /** With null, the user picks the material. */
-  readonly onPlan: (materialId: MaterialId | null) => void;
+  readonly onPlan: (request: PlanRequest) => void;
 };
 
 function CuttingLists({ cutting: { needs, plans }, onPlan }: CuttingListsProps): ReactNode {
@@ -75,7 +73,7 @@ function CuttingLists({ cutting: { needs, plans }, onPlan }: CuttingListsProps):
             <Row
               details={[t("cutting.pieceCount", { count: countPieces(pieces) })]}
               key={material.id}
-              onPress={() => onPlan(material.id)}
+              onPress={() => onPlan({ subject: "recipes", materialId: material.id })}
               testID="unplanned-material"
               title={material.name}
               variant="record"
@@ -84,7 +82,7 @@ function CuttingLists({ cutting: { needs, plans }, onPlan }: CuttingListsProps):
           {openingCount > 0 ? (
             <Row
               details={[t("cutting.pieceCount", { count: openingCount })]}
-              onPress={() => onPlan(null)}
+              onPress={() => onPlan({ subject: "openings", materialId: null })}
               testID="unplanned-openings"
               title={t("cutting.wholeOpenings")}
               variant="record"
@@ -92,7 +90,7 @@ function CuttingLists({ cutting: { needs, plans }, onPlan }: CuttingListsProps):
           ) : null}
           <Row
             icon="add"
-            onPress={() => onPlan(null)}
+            onPress={() => onPlan({ subject: "typed", materialId: null })}
             testID="action-typeSizes"
             title={t("cutting.typeSizes")}
             variant="action"
@@ -120,20 +118,23 @@ function CuttingLists({ cutting: { needs, plans }, onPlan }: CuttingListsProps):
 function JobCuttingPage({ job }: { readonly job: Job }): ReactNode {
   const { t } = useLocalizer();
   const queryResult = useQuery(jobCutting, { jobId: job.id });
-  const [sheet, setSheet] = useState<{ readonly materialId: MaterialId | null }>();
-  const hasUnfinishedPlan = queryResult.data?.plans.some(({ finishedAt }) => finishedAt === null);
+  const [request, setRequest] = useState<PlanRequest | null>(null);
+  const needsOrder = queryResult.data?.plans.some(({ orderCount }) => orderCount > 0);
   return (
     <Screen title={t("cutting.section")}>
       <Text tone="neutral">{job.title}</Text>
       <Loaded queryResult={queryResult}>
-        {(cutting) => (
-          <CuttingLists cutting={cutting} onPlan={(materialId) => setSheet({ materialId })} />
-        )}
+        {(cutting) => <CuttingLists cutting={cutting} onPlan={setRequest} />}
       </Loaded>
-      {hasUnfinishedPlan ? <OrderGlassButton jobId={job.id} /> : null}
-      {sheet ? (
-        <NewPlanSheet job={job} materialId={sheet.materialId} onClose={() => setSheet(undefined)} />
+      {needsOrder ? (
+        <Button
+          icon="order"
+          label={t("orders.orderMaterials")}
+          onPress={() => router.navigate(`/more/orders/new?cuttingJobId=${job.id}`)}
+          testID="action-orderStock"
+        />
       ) : null}
+      {request ? <NewPlanSheet job={job} onClose={() => setRequest(null)} {...request} /> : null}
     </Screen>
   );
 }

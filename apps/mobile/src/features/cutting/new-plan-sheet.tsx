@@ -1,11 +1,15 @@
 import { NewCutPlan } from "@panetally/contracts/cutting/inputs";
-import { createSelection, listPieceGroups } from "@panetally/contracts/cutting/selection";
+import {
+  createSelection,
+  listPieceGroups,
+  type PlanSubject,
+} from "@panetally/contracts/cutting/selection";
 import type { MaterialId } from "@panetally/contracts/ids";
 import type { Job } from "@panetally/contracts/jobs/records";
 import type { Sizes } from "@panetally/contracts/stock/records";
 import { getSizesUnit, isCutMaterial } from "@panetally/contracts/stock/whole-stock";
 import { describeUncuttable } from "@panetally/i18n/cutting-text";
-import { planChoices } from "@panetally/persistence/queries/job-cutting";
+import { planChoices } from "@panetally/persistence/queries/plan-choices";
 import { materialDetail } from "@panetally/persistence/queries/stock";
 import { createCutPlan } from "@panetally/services/cutting/plans";
 import { router } from "expo-router";
@@ -27,14 +31,20 @@ import { useToggledIds } from "@/hooks/use-toggled-ids";
 
 import { PieceChoices } from "./piece-choices";
 
-type NewPlanSheetProps = {
-  readonly job: Job;
+export type PlanRequest = {
+  readonly subject: PlanSubject;
   /** With null, the sheet asks for one. */
   readonly materialId: MaterialId | null;
-  readonly onClose: () => void;
 };
 
-export function NewPlanSheet({ job, materialId: givenId, onClose }: NewPlanSheetProps): ReactNode {
+type NewPlanSheetProps = PlanRequest & { readonly job: Job; readonly onClose: () => void };
+
+export function NewPlanSheet({
+  job,
+  subject,
+  materialId: givenId,
+  onClose,
+}: NewPlanSheetProps): ReactNode {
   const localizer = useLocalizer();
   const { t } = localizer;
   const [materialId, setMaterialId] = useState(givenId);
@@ -45,11 +55,13 @@ export function NewPlanSheet({ job, materialId: givenId, onClose }: NewPlanSheet
   const { data: choices, current } = useQuery(planChoices, {
     jobId: job.id,
     materialId: materialId ?? "",
+    subject,
   });
   const picked = detail?.id === materialId ? detail : null;
   const material = picked && isCutMaterial(picked) ? picked : null;
 
-  const groups = material && choices && current ? listPieceGroups(job, material, choices) : [];
+  const groups =
+    material && choices && current ? listPieceGroups(job, material, choices, subject) : [];
   const includedGroups = groups.filter(
     ({ id, isDefault }) => isDefault !== toggledIds.includes(id),
   );

@@ -37,6 +37,7 @@ export function PieceChoices({ groups, includedGroups, onToggle }: PieceChoicesP
             format.list(group.lists.map(({ clientName }) => clientName)),
             dotted(
               t("cutting.pieceCount", { count: countPieces(listPlanPieces(group.lists)) }),
+              group.kind === "otherOpenings" && t("cutting.wholeOpenings"),
               group.kind === "plan" && t("cutting.alreadyPlanned"),
             ),
           ]}

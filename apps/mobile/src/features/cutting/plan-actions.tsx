@@ -1,3 +1,4 @@
+import { listUsedOffcuts } from "@panetally/contracts/cutting/plans";
 import { describeDefect } from "@panetally/i18n/cutting-text";
 import type { CutPlanDetail } from "@panetally/persistence/queries/cut-plans";
 import { router } from "expo-router";
@@ -6,7 +7,7 @@ import type { ReactNode } from "react";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { confirm } from "@/components/ui/dialog";
-import { Column, Split } from "@/components/ui/layout";
+import { Column, Shares, Split } from "@/components/ui/layout";
 import { Figure, Text } from "@/components/ui/text";
 import { useLocalizer } from "@/hooks/use-localizer";
 
@@ -39,13 +40,15 @@ type PlanActionsProps = { readonly detail: CutPlanDetail; readonly controls: Pla
 /** For a plan that is not finished. */
 export function PlanActions({ detail, controls }: PlanActionsProps): ReactNode {
   const localizer = useLocalizer();
-  const { t } = localizer;
-  const { plan, defect, isOutdated, supply } = detail;
+  const { t, format } = localizer;
+  const { plan, defect, isOutdated, supply, offcuts, sharedOffcutCodes } = detail;
   const { runningSearch, repairedDefect, replan, tryHarder } = controls;
   if (runningSearch) return <SearchProgress search={runningSearch} />;
 
   const hasTicks = plan.tickedCuts.length > 0;
   const needsOrder = defect === null && (supply?.orderCount ?? 0) > 0;
+  const isShort = (supply?.buyCount ?? 0) > 0;
+  const hasUnusedOffcuts = offcuts.length > listUsedOffcuts(plan).length;
   const askToReplan = (): void =>
     confirm(
       {
@@ -68,6 +71,14 @@ export function PlanActions({ detail, controls }: PlanActionsProps): ReactNode {
           tone="info"
         />
       ) : null}
+      {sharedOffcutCodes.length > 0 && !defect ? (
+        <Banner
+          detail={t("cutting.sharedHint")}
+          message={t("cutting.shared", { codes: format.list(sharedOffcutCodes) })}
+          testID="shared-offcuts"
+          tone="warning"
+        />
+      ) : null}
       {defect || isOutdated ? (
         <Button
           label={t("cutting.replan")}
@@ -86,15 +97,25 @@ export function PlanActions({ detail, controls }: PlanActionsProps): ReactNode {
         />
       ) : null}
       {defect ? null : (
-        <FinishButton detail={detail} variant={needsOrder || isOutdated ? "outline" : "filled"} />
+        <FinishButton detail={detail} variant={isShort || isOutdated ? "outline" : "filled"} />
       )}
-      {defect || hasTicks ? null : (
-        <Button
-          label={t("cutting.search.tryHarder")}
-          onPress={tryHarder}
-          testID="action-tryHarder"
-          variant="plain"
-        />
+      {defect || isOutdated || hasTicks ? null : (
+        <Shares gap={8}>
+          <Button
+            label={t("cutting.search.tryHarder")}
+            onPress={tryHarder}
+            testID="action-tryHarder"
+            variant="plain"
+          />
+          {hasUnusedOffcuts ? (
+            <Button
+              label={t("cutting.replan")}
+              onPress={replan}
+              testID="action-replan"
+              variant="plain"
+            />
+          ) : null}
+        </Shares>
       )}
     </Column>
   );

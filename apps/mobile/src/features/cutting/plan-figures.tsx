@@ -56,7 +56,7 @@ export function PlanFigures({ plan, supply }: PlanFiguresProps): ReactNode {
           details={[
             supply.orderCount < supply.buyCount &&
               t("common.labelled", {
-                label: t("orders.stock.onOrder"),
+                label: t("cutting.ordered"),
                 value: formatCount(supply.buyCount - supply.orderCount),
               }),
           ]}

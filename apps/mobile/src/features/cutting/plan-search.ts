@@ -1,4 +1,8 @@
-import { countWholeStock, listPlanPieces } from "@panetally/contracts/cutting/plans";
+import {
+  countWholeStock,
+  listKeptRemnants,
+  listPlanPieces,
+} from "@panetally/contracts/cutting/plans";
 import { createProblem, toCutLayouts } from "@panetally/contracts/cutting/problem";
 import type { CutLayout, CutPlan } from "@panetally/contracts/cutting/records";
 import type { SearchState } from "@panetally/optimiser/plan";
@@ -19,7 +23,7 @@ export type PlanSearch = {
   readonly stop: () => void;
 };
 
-/** One search runs at a time. It goes on when its screen is left, so that an order is not made from the first layouts. */
+/** One search runs at a time, and a new one cancels it. It goes on when its screen is left, so that an order is not made from the first layouts. */
 export const planSearchStore: Store<PlanSearch | null> = createStore<PlanSearch | null>(null);
 
 // These set only how often the screen responds and redraws. The plan does not depend on them.
@@ -28,17 +32,27 @@ const REDRAW_MS = 200;
 
 const yieldToScreen = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
-/** A search starts from nothing, so until it ends, it has beaten an optimised plan only if it opens less stock. */
+const getLargestRemnantArea = (layouts: ReadonlyArray<CutLayout>): number =>
+  listKeptRemnants({ layouts }).reduce(
+    (area, { width, height }) => Math.max(area, width * height),
+    0,
+  );
+
+/** An optimised plan may have been printed, so only one with less stock, or in the end with a larger offcut, replaces it. */
 function selectLayouts(
   { plan, offcuts }: CutPlanDetail,
   state: SearchState,
 ): ReadonlyArray<CutLayout> {
   const layouts = toCutLayouts(state.plan, offcuts);
   const savedCount = countWholeStock(plan) - countWholeStock({ layouts });
-  const isBetter =
-    savedCount > 0 || (savedCount === 0 && (state.progress === 1 || !plan.isOptimised));
+  const leavesMore =
+    state.progress === 1 && getLargestRemnantArea(layouts) > getLargestRemnantArea(plan.layouts);
+  const isBetter = savedCount > 0 || (savedCount === 0 && (leavesMore || !plan.isOptimised));
   return isBetter ? layouts : plan.layouts;
 }
+
+/** Ends the search without saving. A plan that has only its first layouts is searched again when it is next shown. */
+export const cancelPlanSearch = (): void => planSearchStore.set(null);
 
 /** Passes the best layouts to `save` once the search has ended or is stopped. `save` resolves with whether it succeeded. */
 export async function runPlanSearch(
@@ -51,13 +65,12 @@ export async function runPlanSearch(
   const stop = (): void => {
     isStopped = true;
   };
-  const publish = (search: PlanSearch | null): void => {
-    if (planSearchStore.get()?.stop === stop) planSearchStore.set(search);
-  };
+  const isCurrent = (): boolean => planSearchStore.get()?.stop === stop;
   const initial = { plan, layouts: plan.layouts, progress: 0, isRunning: true, stop };
-  planSearchStore.get()?.stop();
+
   planSearchStore.set(initial);
   await yieldToScreen();
+  if (!isCurrent()) return;
 
   let { layouts } = plan;
   let previousPlan: SearchState["plan"] | undefined;
@@ -71,12 +84,14 @@ export async function runPlanSearch(
     previousPlan = state.plan;
     if (Date.now() - sliceStart < SLICE_MS) continue;
     if (Date.now() - lastRedraw >= REDRAW_MS) {
-      publish({ ...initial, layouts, progress: state.progress });
+      planSearchStore.set({ ...initial, layouts, progress: state.progress });
       lastRedraw = Date.now();
     }
     await yieldToScreen();
+    if (!isCurrent()) return;
     if (isStopped) break;
     sliceStart = Date.now();
   }
-  publish((await save(layouts)) ? { ...initial, layouts, isRunning: false } : null);
+  const isSaved = await save(layouts);
+  if (isCurrent()) planSearchStore.set(isSaved ? { ...initial, layouts, isRunning: false } : null);
 }

@@ -1,5 +1,6 @@
 import { countWholeStock, type PlanDefect } from "@panetally/contracts/cutting/plans";
 import type { CutLayout } from "@panetally/contracts/cutting/records";
+import type { Failure } from "@panetally/contracts/errors";
 import { getStockShape } from "@panetally/contracts/stock/whole-stock";
 import { formatWholeCount } from "@panetally/i18n/cutting-text";
 import { describeFailure } from "@panetally/i18n/failure-text";
@@ -8,13 +9,15 @@ import type { CutPlanDetail } from "@panetally/persistence/queries/cut-plans";
 import { replanCutting, saveLayouts } from "@panetally/services/cutting/plans";
 import { useEffect, useEffectEvent, useState } from "react";
 
+import { confirm } from "@/components/ui/dialog";
 import { useDatabase } from "@/hooks/use-database";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { useIsScreenFocused } from "@/hooks/use-screen-focus";
 import { useStoreValue } from "@/hooks/use-store";
 import { useWrite } from "@/hooks/use-write";
 import { toast } from "@/lib/toast-queue";
 
-import { type PlanSearch, planSearchStore, runPlanSearch } from "./plan-search";
+import { cancelPlanSearch, type PlanSearch, planSearchStore, runPlanSearch } from "./plan-search";
 
 export type PlanSearchControls = {
   /** The best known, stored or not. */
@@ -37,23 +40,43 @@ export function usePlanSearch(detail: CutPlanDetail): PlanSearchControls {
   const latestSearch = useStoreValue(planSearchStore);
   const search = latestSearch?.plan.id === plan.id ? latestSearch : null;
 
+  const announceResult = (layouts: ReadonlyArray<CutLayout>): void => {
+    const savedCount = countWholeStock(plan) - countWholeStock({ layouts });
+    const stock = formatWholeCount(savedCount, getStockShape(plan.stockSize), localizer);
+    if (savedCount > 0) toast(t("cutting.search.saved", { stock }));
+    else
+      toast(t(layouts === plan.layouts ? "cutting.search.noneSaved" : "cutting.search.improved"));
+  };
+
   const startSearch = (effort: Effort): void =>
     void runPlanSearch(detail, effort, async (layouts) => {
-      const outcome = await runAction(saveLayouts({ id: plan.id, layouts }));
-      const savedCount = countWholeStock(plan) - countWholeStock({ layouts });
-      if (!outcome.ok) {
-        if (outcome.failure._tag !== "RecordMissing")
-          toast(describeFailure(outcome.failure, localizer), "danger");
-      } else if (effort === "high") {
-        const stock = formatWholeCount(savedCount, getStockShape(plan.stockSize), localizer);
-        toast(
-          savedCount > 0 ? t("cutting.search.saved", { stock }) : t("cutting.search.noneSaved"),
-        );
-      }
+      const outcome = await runAction(
+        saveLayouts({ id: plan.id, stockSize: plan.stockSize, layouts }),
+      );
+      if (outcome.ok && effort === "high") announceResult(layouts);
+      // A plan that was deleted or overtaken during the search shows that by itself.
+      if (!outcome.ok && !["RecordMissing", "CutPlanDefectError"].includes(outcome.failure._tag))
+        toast(describeFailure(outcome.failure, localizer), "danger");
       return outcome.ok;
     });
 
-  const isProvisional = !plan.isOptimised && defect === null;
+  const runReplan = (dropsUncuttable: boolean, onFailure?: (failure: Failure) => void): void => {
+    if (search) cancelPlanSearch();
+    write.run(replanCutting({ id: plan.id, dropsUncuttable }), {
+      onDone: () => setRepairedDefect(defect),
+      onFailure,
+    });
+  };
+  const replan = (): void =>
+    runReplan(false, (failure) => {
+      const message = describeFailure(failure, localizer);
+      if (failure._tag !== "UncuttablePiecesError") return toast(message, "danger");
+      confirm({ title: t("cutting.replan"), message, action: t("cutting.replanWithout") }, () =>
+        runReplan(true),
+      );
+    });
+
+  const isProvisional = useIsScreenFocused() && !plan.isOptimised && defect === null;
   const improvePlan = useEffectEvent(() => {
     if (!search?.isRunning) startSearch("default");
   });
@@ -62,9 +85,7 @@ export function usePlanSearch(detail: CutPlanDetail): PlanSearchControls {
   }, [isProvisional]);
 
   const needsRepair = defect !== null && plan.tickedCuts.length === 0;
-  const repairPlan = useEffectEvent(() =>
-    write.run(replanCutting(plan), { onDone: () => setRepairedDefect(defect) }),
-  );
+  const repairPlan = useEffectEvent(replan);
   useEffect(() => {
     if (needsRepair) repairPlan();
   }, [needsRepair]);
@@ -75,6 +96,6 @@ export function usePlanSearch(detail: CutPlanDetail): PlanSearchControls {
     runningSearch: search?.isRunning ? search : null,
     repairedDefect,
     tryHarder: () => startSearch("high"),
-    replan: () => write.run(replanCutting(plan)),
+    replan,
   };
 }

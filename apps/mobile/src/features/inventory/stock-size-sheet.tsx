@@ -21,7 +21,7 @@ import { useQuery } from "@/hooks/use-query";
 import { useWrite } from "@/hooks/use-write";
 
 import {
-  createDefaultValues,
+  updateDefaults,
   createStockSizeValues,
   needsWholeQuantity,
   parseStockSizeValues,
@@ -72,9 +72,8 @@ function StockSizeForm({
     ...input,
     testID: "field-minimumOffcut",
   }));
-  // A kerf of 4 is no longer right in another measure.
   const applyDefaults = (): void =>
-    form.set({ ...form.get(), ...createDefaultValues(form.get(), numbers), trim: "" });
+    form.set(updateDefaults(form.get(), { shape, measure }, numbers));
   const createInput = (name: "kerf" | "trim" | "minimumStrip") => ({
     field: form.at(name),
     label: t(`cutting.stockSize.${name}`),

@@ -30,7 +30,7 @@ export type StockSizeValues = {
 export const needsWholeQuantity = (unit: string): boolean =>
   getSideCount(unit) === null && !isWholeUnit(unit);
 
-export function createDefaultValues(
+function createDefaultValues(
   { shape, measure }: Pick<StockSizeValues, "shape" | "measure">,
   numbers: NumberFields,
 ): Pick<StockSizeValues, "kerf" | "minimumOffcut" | "minimumStrip"> {
@@ -40,6 +40,24 @@ export function createDefaultValues(
     kerf: toText(kerf),
     minimumOffcut: [toText(minimumOffcut), toText(minimumOffcut)],
     minimumStrip: toText(minimumStrip),
+  };
+}
+
+/** After a change of shape or measure from `previous`. What the user has typed stays. */
+export function updateDefaults(
+  values: StockSizeValues,
+  previous: Pick<StockSizeValues, "shape" | "measure">,
+  numbers: NumberFields,
+): StockSizeValues {
+  const before = createDefaultValues(previous, numbers);
+  const after = createDefaultValues(values, numbers);
+  const update = <Name extends keyof typeof before>(name: Name) =>
+    String(values[name]) === String(before[name]) ? after[name] : values[name];
+  return {
+    ...values,
+    kerf: update("kerf"),
+    minimumOffcut: update("minimumOffcut"),
+    minimumStrip: update("minimumStrip"),
   };
 }
 

@@ -1,4 +1,5 @@
 import { OffcutInput } from "@panetally/contracts/cutting/inputs";
+import { isLargerThanStock } from "@panetally/contracts/cutting/offcuts";
 import type { Offcut } from "@panetally/contracts/cutting/records";
 import type { CutMaterial } from "@panetally/contracts/stock/whole-stock";
 import { describeOffcut } from "@panetally/i18n/cutting-text";
@@ -6,6 +7,7 @@ import { discardOffcut, saveOffcut } from "@panetally/services/cutting/offcuts";
 import type { ReactNode } from "react";
 
 import { FormSheet } from "@/components/form/form-sheet";
+import { createSaveQuestion } from "@/components/form/questions";
 import { useValue } from "@/components/form/use-field";
 import { useForm } from "@/components/form/use-form";
 import { Button } from "@/components/ui/button";
@@ -64,7 +66,8 @@ function DiscardButton({
 }
 
 export function OffcutSheet({ material, offcut, onClose }: OffcutSheetProps): ReactNode {
-  const { t, numbers } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t, format, numbers } = localizer;
   const alertIfLow = useLowStockAlert();
   const { stockSize } = material;
   const storedMeasure = (offcut ?? stockSize).measure;
@@ -82,6 +85,18 @@ export function OffcutSheet({ material, offcut, onClose }: OffcutSheetProps): Re
       measure,
       sides: sides.map((_, index) => readNumber(`sides.${index}`, { side: measure })),
     }),
+    listQuestions: (size) =>
+      isLargerThanStock(size, stockSize)
+        ? [
+            createSaveQuestion(
+              t("survey.checkSize"),
+              t("cutting.offcuts.tooLarge", {
+                size: format.sides(stockSize.sides, stockSize.measure),
+              }),
+              localizer,
+            ),
+          ]
+        : [],
     save: saveOffcut,
     onSaved: (saved) => {
       toast(offcut ? t("common.saved") : t("cutting.offcuts.added", { code: saved.offcut.code }));

@@ -70,6 +70,11 @@ function OffcutList({ material, offcuts, onOpen }: OffcutListProps): ReactNode {
                   })
                 : t("cutting.offcuts.noFit", { size: format.sides(sides, measure) })
             }
+            detail={
+              shown.length === 0 && stockSize.sides.length === 2
+                ? t("cutting.offcuts.noFitHint")
+                : undefined
+            }
             testID="offcut-answer"
             tone={shown.length > 0 ? "success" : "warning"}
           />

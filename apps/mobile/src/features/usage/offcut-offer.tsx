@@ -5,7 +5,7 @@ import {
 } from "@panetally/contracts/cutting/pieces";
 import { listFittingOffcuts } from "@panetally/contracts/cutting/problem";
 import type { JobId } from "@panetally/contracts/ids";
-import type { Sizes } from "@panetally/contracts/stock/records";
+import { MAX_LABEL_LENGTH, type Sizes } from "@panetally/contracts/stock/records";
 import { type CutMaterial, getSizesUnit } from "@panetally/contracts/stock/whole-stock";
 import { jobNeeds } from "@panetally/persistence/queries/needs";
 import { materialOffcuts } from "@panetally/persistence/queries/offcuts";
@@ -23,6 +23,8 @@ type OffcutOfferProps = {
   readonly jobId: JobId;
   readonly material: CutMaterial;
   readonly sizes: Sizes | null;
+  /** Read when the offer is taken. It becomes the label of the typed pieces. */
+  readonly getNote: () => string;
   /** Called instead of saving a usage. */
   readonly onPlanned: () => void;
   /** Without it, the usage takes no sizes, and the offer asks for its own. */
@@ -34,6 +36,7 @@ export function OffcutOffer({
   jobId,
   material,
   sizes: usageSizes,
+  getNote,
   onPlanned,
   onMeasure,
 }: OffcutOfferProps): ReactNode {
@@ -81,6 +84,7 @@ export function OffcutOffer({
     return (
       <Banner
         icon="cut"
+        detail={stockSize.sides.length === 2 ? t("cutting.offcuts.noFitHint") : undefined}
         message={t("cutting.offer.none")}
         onPress={startMeasuring}
         testID="offcut-answer"
@@ -88,7 +92,12 @@ export function OffcutOffer({
     );
   const planCutting = (): void => {
     const neededPieces = [...listCuttablePieces(needs, materialId), ...listCuttableOpenings(needs)];
-    const lists = [{ jobId, pieces: createTypedPieces(sizes, neededPieces, stockSize) }];
+    const label = getNote().trim().slice(0, MAX_LABEL_LENGTH) || null;
+    const pieces = createTypedPieces(sizes, neededPieces, stockSize).map((piece) => ({
+      ...piece,
+      label: piece.label ?? label,
+    }));
+    const lists = [{ jobId, pieces }];
     write.run(createCutPlan({ materialId, lists, mergedPlanIds: [] }), {
       onDone: ({ id }) => {
         onPlanned();

@@ -86,8 +86,9 @@ export function UsageSheet({ jobId, edited, onClose }: UsageSheetProps): ReactNo
   const forecast =
     material && forecastUsage(material, quantity, edited && { ...edited, unitCostAtUse });
 
+  // A plan's usage goes by undoing the plan, which also puts its sheets and offcuts back.
   const otherAction = edited ? (
-    <DeleteUsageButton onDone={onClose} usage={edited} />
+    edited.cutPlanId === null && <DeleteUsageButton onDone={onClose} usage={edited} />
   ) : (
     <Button
       label={t("inventory.usage.saveAndAdd")}
@@ -158,6 +159,7 @@ export function UsageSheet({ jobId, edited, onClose }: UsageSheetProps): ReactNo
         )}
         {material && isCutMaterial(material) && !edited ? (
           <OffcutOffer
+            getNote={form.at("note").get}
             jobId={jobId}
             key={material.id}
             material={material}

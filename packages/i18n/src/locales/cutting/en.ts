@@ -13,7 +13,7 @@ export const english = {
   togetherHint: "Each job bears its share of the stock, by area or length.",
   alreadyPlanned: "in a plan that is not cut yet",
   leftOut:
-    "The plan goes on without them. Tap to check the stock size, its trim and its narrowest strip.",
+    "The plan goes on without them. Tap to check the stock size, its trim, its narrowest strip and whether pieces may be turned.",
   wholeAndOffcuts: "{{whole}} and {{offcuts}}",
   loose: "And {{quantity}} not listed as offcuts",
   countHint: "Count the whole ones only. Offcuts stay as listed.",
@@ -23,7 +23,7 @@ export const english = {
   reserved: "Earlier plans take {{stock}}",
   waste: "Waste",
   keeps: "Keeps {{offcuts}}",
-  key: "Hatched is waste. An offcut to keep has a dashed edge.",
+  key: "Hatched is waste. An offcut to keep has a dashed edge. Tap a diagram to enlarge it.",
   previous: "Previous",
   next: "Next",
   print: "Print the plan and labels",
@@ -31,7 +31,7 @@ export const english = {
   replan: "Plan again",
   replanMessage: "The new plan has every piece again, and your ticks are cleared.",
   replanned: "So it has been planned again. Don’t cut from an earlier printout.",
-  outdatedHint: "An opening has changed since its sizes were copied here.",
+  outdatedHint: "An opening or its recipe has changed since the sizes were copied here.",
   writeCodes: "Write these codes on the offcuts",
   recut: "Cut a piece again",
   recutHint: "Which one broke? It gets a plan of its own, and the job bears it.",
@@ -52,6 +52,7 @@ export const english = {
     tryHarder: "Try harder",
     saved: "{{stock}} saved",
     noneSaved: "No plan was found that uses less",
+    improved: "The plan has changed, and leaves a larger offcut",
   },
   finish: {
     action: "Cutting done",
@@ -111,11 +112,14 @@ export const english = {
     find: "Have I a piece for…",
     fits: "{{size}} fits offcut {{code}}",
     noFit: "No offcut gives {{size}}",
+    tooLarge: "That is larger than the whole stock, which is {{size}}.",
+    noFitHint:
+      "What comes off must be at least the narrowest strip, and a piece is only turned if the material allows it.",
   },
   offer: {
     measure: "Enter the size to see whether one fits.",
-    none: "No offcut is large enough",
-    use: "Tap to cut it from there, and keep what is left.",
+    none: "No offcut gives this size",
+    use: "Tap for a cut plan. It uses offcuts first, and says what else is needed.",
   },
   gone: {
     title: "Which offcuts are gone?",
@@ -134,10 +138,18 @@ export const english = {
     noPieces: "There is no piece to cut. Choose some, or type their sizes.",
     pieceLimit: "A plan can have at most {{limit}} pieces. Split them over several plans.",
     uncuttable: "Cannot be cut from this stock: {{pieces}}",
-    wholeShortage: "You are {{stock}} short, so nothing was logged. Record the purchase first.",
+    wholeShortage:
+      "You are {{stock}} short, so nothing was logged. First receive its order, or if there is none, record a purchase.",
     offcutUsed:
       "This cannot be undone, since an offcut from it has been used or changed: {{codes}}",
   },
   pieceCount_one: "{{count}} piece",
   pieceCount_other: "{{count}} pieces",
+  shared: "Another plan uses this offcut too: {{codes}}",
+  sharedHint:
+    "Whichever is cut second is planned again, and may need more stock. You can also plan them together.",
+  ordered: "In an order",
+  replanWithout: "Plan the rest",
+  zoomIn: "Enlarge the diagram",
+  zoomOut: "Fit the diagram to the screen",
 };

@@ -15,7 +15,8 @@ export const spanish = (): Catalogue<"es">["cutting"] => ({
   together: "Cortar junto con",
   togetherHint: "Cada trabajo asume su parte, según la superficie o el largo.",
   alreadyPlanned: "en un plan aún sin cortar",
-  leftOut: "El plan se hace sin ellas. Toca para revisar el formato, el refilado y la tira mínima.",
+  leftOut:
+    "El plan se hace sin ellas. Toca para revisar el formato, el refilado, la tira mínima y si pueden girarse.",
   wholeAndOffcuts: "{{whole}} y {{offcuts}}",
   loose: "Y {{quantity}} sin anotar como retazos",
   countHint: "Cuenta solo las enteras. Los retazos quedan como están.",
@@ -25,7 +26,7 @@ export const spanish = (): Catalogue<"es">["cutting"] => ({
   reserved: "Otros planes anteriores usan {{stock}}",
   waste: "Desperdicio",
   keeps: "Guarda {{offcuts}}",
-  key: "Lo rayado es desperdicio. El retazo que se guarda tiene borde discontinuo.",
+  key: "Lo rayado es desperdicio. El retazo que se guarda tiene borde discontinuo. Toca un esquema para ampliarlo.",
   previous: "Anterior",
   next: "Siguiente",
   print: "Imprimir el plan y las etiquetas",
@@ -33,7 +34,7 @@ export const spanish = (): Catalogue<"es">["cutting"] => ({
   replan: "Volver a planificar",
   replanMessage: "El plan nuevo vuelve a incluir todas las piezas y se borran tus marcas.",
   replanned: "Por eso se volvió a planificar. No cortes con una impresión anterior.",
-  outdatedHint: "Un hueco cambió después de copiar aquí sus medidas.",
+  outdatedHint: "Un hueco o su despiece cambió después de copiar aquí las medidas.",
   writeCodes: "Escribe estos códigos en los retazos",
   recut: "Repetir una pieza",
   recutHint: "¿Cuál se rompió? Tendrá su propio plan, a cargo del trabajo.",
@@ -54,6 +55,7 @@ export const spanish = (): Catalogue<"es">["cutting"] => ({
     tryHarder: "Buscar más",
     saved: "{{stock}} menos",
     noneSaved: "No se encontró un plan que use menos",
+    improved: "El plan cambió y deja un retazo más grande",
   },
   finish: {
     action: "Corte terminado",
@@ -114,11 +116,14 @@ export const spanish = (): Catalogue<"es">["cutting"] => ({
     find: "¿Tengo un retazo para…?",
     fits: "{{size}} cabe en el retazo {{code}}",
     noFit: "Ningún retazo da {{size}}",
+    tooLarge: "Es más grande que el formato entero, de {{size}}.",
+    noFitHint:
+      "Lo que sobra debe alcanzar la tira mínima, y la pieza solo se gira si el material lo permite.",
   },
   offer: {
     measure: "Escribe la medida para ver si alguno sirve.",
-    none: "Ningún retazo alcanza",
-    use: "Toca para cortarla de ahí y guardar lo que sobre.",
+    none: "Ningún retazo da esta medida",
+    use: "Toca para un plan de corte. Usa primero los retazos e indica qué más hace falta.",
   },
   gone: {
     title: "¿Qué retazos ya no están?",
@@ -138,10 +143,17 @@ export const spanish = (): Catalogue<"es">["cutting"] => ({
     pieceLimit: "Un plan admite como máximo {{limit}} piezas. Repártelas en varios planes.",
     uncuttable: "No se puede cortar de este formato: {{pieces}}",
     wholeShortage:
-      "Te falta material ({{stock}}), así que no se registró nada. Registra primero la compra.",
+      "Te falta material ({{stock}}), así que no se registró nada. Recibe primero su pedido o, si no lo hay, registra la compra.",
     offcutUsed: "No se puede deshacer, porque uno de sus retazos se usó o cambió: {{codes}}",
   },
   pieceCount_one: "{{count}} pieza",
   pieceCount_many: "{{count}} piezas",
   pieceCount_other: "{{count}} piezas",
+  shared: "Otro plan también usa este retazo: {{codes}}",
+  sharedHint:
+    "El que se corte después se replanifica y puede necesitar más material. También puedes planificarlos juntos.",
+  ordered: "En un pedido",
+  replanWithout: "Planificar el resto",
+  zoomIn: "Ampliar el esquema",
+  zoomOut: "Reducir el esquema",
 });

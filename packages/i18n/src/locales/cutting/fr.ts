@@ -16,7 +16,7 @@ export const french = (): Catalogue<"fr">["cutting"] => ({
   togetherHint: "Chaque chantier supporte sa part, selon la surface ou la longueur.",
   alreadyPlanned: "dans un plan pas encore découpé",
   leftOut:
-    "Le plan se fait sans elles. Touchez pour vérifier le format, la rive et la bande minimale.",
+    "Le plan se fait sans elles. Touchez pour vérifier le format, la rive, la bande minimale et le pivotement.",
   wholeAndOffcuts: "{{whole}} et {{offcuts}}",
   loose: "Et {{quantity}} hors de la liste des chutes",
   countHint: "Ne comptez que l’entier. Les chutes restent telles quelles.",
@@ -26,7 +26,7 @@ export const french = (): Catalogue<"fr">["cutting"] => ({
   reserved: "Des plans antérieurs prennent {{stock}}",
   waste: "Perte",
   keeps: "Garde {{offcuts}}",
-  key: "Les hachures sont la perte. Une chute à garder est bordée de pointillés.",
+  key: "Les hachures sont la perte. Une chute à garder est bordée de pointillés. Touchez un schéma pour l’agrandir.",
   previous: "Précédente",
   next: "Suivante",
   print: "Imprimer le plan et les étiquettes",
@@ -34,7 +34,7 @@ export const french = (): Catalogue<"fr">["cutting"] => ({
   replan: "Refaire le plan",
   replanMessage: "Le nouveau plan reprend toutes les pièces, et vos coches sont effacées.",
   replanned: "Le plan a donc été refait. N’utilisez pas une ancienne impression.",
-  outdatedHint: "Une ouverture a changé depuis la copie de ses cotes.",
+  outdatedHint: "Une ouverture ou sa composition a changé depuis la copie des cotes.",
   writeCodes: "Écrivez ces codes sur les chutes",
   recut: "Recouper une pièce",
   recutHint: "Laquelle a cassé ? Elle aura son propre plan, à la charge du chantier.",
@@ -56,6 +56,7 @@ export const french = (): Catalogue<"fr">["cutting"] => ({
     tryHarder: "Chercher plus longtemps",
     saved: "{{stock}} en moins",
     noneSaved: "Aucun plan plus économe n’a été trouvé",
+    improved: "Le plan a changé et laisse une plus grande chute",
   },
   finish: {
     action: "Découpe terminée",
@@ -116,11 +117,14 @@ export const french = (): Catalogue<"fr">["cutting"] => ({
     find: "Ai-je une chute pour…",
     fits: "{{size}} tient dans la chute {{code}}",
     noFit: "Aucune chute ne donne {{size}}",
+    tooLarge: "C’est plus grand que le format entier, qui fait {{size}}.",
+    noFitHint:
+      "Ce qui tombe doit atteindre la bande minimale, et une pièce ne pivote que si la fourniture le permet.",
   },
   offer: {
     measure: "Saisissez les cotes pour voir si l’une convient.",
-    none: "Aucune chute n’est assez grande",
-    use: "Touchez pour l’y découper et garder le reste.",
+    none: "Aucune chute ne donne ces cotes",
+    use: "Touchez pour un plan de découpe. Il prend d’abord les chutes, et indique le reste.",
   },
   gone: {
     title: "Quelles chutes sont parties ?",
@@ -140,10 +144,17 @@ export const french = (): Catalogue<"fr">["cutting"] => ({
     pieceLimit: "Un plan compte au plus {{limit}} pièces. Répartissez-les sur plusieurs plans.",
     uncuttable: "Impossible à découper dans ce format : {{pieces}}",
     wholeShortage:
-      "Il manque {{stock}}, rien n’a donc été enregistré. Enregistrez d’abord l’achat.",
+      "Il manque {{stock}}, rien n’a donc été enregistré. Réceptionnez d’abord la commande ou, s’il n’y en a pas, notez un achat.",
     offcutUsed: "Annulation impossible, car une de ses chutes a servi ou a changé : {{codes}}",
   },
   pieceCount_one: "{{count}} pièce",
   pieceCount_many: "{{count}} pièces",
   pieceCount_other: "{{count}} pièces",
+  shared: "Un autre plan utilise aussi cette chute : {{codes}}",
+  sharedHint:
+    "Le second découpé sera refait, et pourra demander plus de stock. Vous pouvez aussi les réunir.",
+  ordered: "Dans une commande",
+  replanWithout: "Placer les autres",
+  zoomIn: "Agrandir le schéma",
+  zoomOut: "Réduire le schéma",
 });

@@ -14,7 +14,7 @@ export const indonesian = (): Catalogue<"id">["cutting"] => ({
   togetherHint: "Tiap pekerjaan menanggung bagiannya menurut luas atau panjang.",
   alreadyPlanned: "dalam rencana yang belum dipotong",
   leftOut:
-    "Rencana dibuat tanpa potongan itu. Ketuk untuk memeriksa ukuran utuh, pangkas tepi, dan lajur tersempit.",
+    "Rencana dibuat tanpa potongan itu. Ketuk untuk memeriksa ukuran utuh, pangkas tepi, lajur tersempit, dan boleh tidaknya diputar.",
   wholeAndOffcuts: "{{whole}} dan {{offcuts}}",
   loose: "Dan {{quantity}} yang belum dicatat sebagai sisa",
   countHint: "Hitung yang utuh saja. Sisa potongan tetap seperti tercatat.",
@@ -24,7 +24,7 @@ export const indonesian = (): Catalogue<"id">["cutting"] => ({
   reserved: "Rencana sebelumnya memakai {{stock}}",
   waste: "Terbuang",
   keeps: "Menyimpan {{offcuts}}",
-  key: "Bagian berarsir terbuang. Sisa yang disimpan bertepi putus-putus.",
+  key: "Bagian berarsir terbuang. Sisa yang disimpan bertepi putus-putus. Ketuk gambar untuk memperbesar.",
   previous: "Sebelumnya",
   next: "Berikutnya",
   print: "Cetak rencana dan label",
@@ -32,7 +32,7 @@ export const indonesian = (): Catalogue<"id">["cutting"] => ({
   replan: "Rencanakan ulang",
   replanMessage: "Rencana baru memuat semua potongan lagi, dan centang Anda dihapus.",
   replanned: "Jadi rencananya dibuat ulang. Jangan memotong dari cetakan lama.",
-  outdatedHint: "Ada bukaan yang berubah sejak ukurannya disalin ke sini.",
+  outdatedHint: "Ada bukaan atau komposisinya yang berubah sejak ukuran disalin ke sini.",
   writeCodes: "Tulis kode ini pada sisa potongan",
   recut: "Potong ulang",
   recutHint: "Mana yang rusak? Ia mendapat rencana sendiri, dan ditanggung pekerjaannya.",
@@ -53,6 +53,7 @@ export const indonesian = (): Catalogue<"id">["cutting"] => ({
     tryHarder: "Cari lebih lama",
     saved: "Hemat {{stock}}",
     noneSaved: "Tidak ditemukan rencana yang lebih hemat",
+    improved: "Rencana berubah dan menyisakan potongan lebih besar",
   },
   finish: {
     action: "Selesai dipotong",
@@ -110,11 +111,14 @@ export const indonesian = (): Catalogue<"id">["cutting"] => ({
     find: "Adakah sisa untuk…",
     fits: "{{size}} muat di sisa {{code}}",
     noFit: "Tidak ada sisa untuk {{size}}",
+    tooLarge: "Itu lebih besar daripada ukuran utuhnya, {{size}}.",
+    noFitHint:
+      "Bagian yang dibuang harus selebar lajur tersempit, dan potongan hanya diputar jika materialnya mengizinkan.",
   },
   offer: {
     measure: "Masukkan ukuran untuk melihat apakah ada yang muat.",
-    none: "Tidak ada sisa yang cukup besar",
-    use: "Ketuk untuk memotong dari situ dan menyimpan sisanya.",
+    none: "Tidak ada sisa potongan untuk ukuran ini",
+    use: "Ketuk untuk rencana potong. Sisa potongan dipakai dulu, dan kekurangannya ditunjukkan.",
   },
   gone: {
     title: "Sisa mana yang sudah tidak ada?",
@@ -133,8 +137,16 @@ export const indonesian = (): Catalogue<"id">["cutting"] => ({
     noPieces: "Tidak ada yang dipotong. Pilih potongan atau ketik ukurannya.",
     pieceLimit: "Satu rencana paling banyak {{limit}} potong. Bagi menjadi beberapa rencana.",
     uncuttable: "Tidak bisa dipotong dari stok ini: {{pieces}}",
-    wholeShortage: "Kurang {{stock}}, jadi tidak ada yang dicatat. Catat pembeliannya dulu.",
+    wholeShortage:
+      "Kurang {{stock}}, jadi tidak ada yang dicatat. Terima dulu pesanannya, atau jika tidak ada, catat pembelian.",
     offcutUsed: "Tidak bisa dibatalkan karena sisanya sudah terpakai atau berubah: {{codes}}",
   },
   pieceCount_other: "{{count}} potong",
+  shared: "Rencana lain juga memakai sisa potongan ini: {{codes}}",
+  sharedHint:
+    "Yang dipotong belakangan direncanakan ulang dan mungkin butuh stok lebih. Anda juga bisa menggabungkannya.",
+  ordered: "Dalam pesanan",
+  replanWithout: "Rencanakan yang lain",
+  zoomIn: "Perbesar gambar",
+  zoomOut: "Perkecil gambar",
 });

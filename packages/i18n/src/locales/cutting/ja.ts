@@ -13,7 +13,8 @@ export const japanese = (): Catalogue<"ja">["cutting"] => ({
   together: "まとめて切断",
   togetherHint: "各案件が面積または長さに応じて負担します。",
   alreadyPlanned: "未切断のプランにあります",
-  leftOut: "これらを除いてプランを作ります。タップして定尺、耳落とし、最小の折り幅を確認できます。",
+  leftOut:
+    "これらを除いてプランを作ります。タップして定尺、耳落とし、最小の折り幅、向きの設定を確認できます。",
   wholeAndOffcuts: "{{whole}}と{{offcuts}}",
   loose: "ほかに端材未登録の{{quantity}}",
   countHint: "未切断のものだけ数えます。端材はそのままです。",
@@ -23,7 +24,7 @@ export const japanese = (): Catalogue<"ja">["cutting"] => ({
   reserved: "先のプランで{{stock}}使います",
   waste: "ロス",
   keeps: "{{offcuts}}を残します",
-  key: "斜線はロス、破線の枠は残す端材です。",
+  key: "斜線はロス、破線の枠は残す端材です。図をタップすると拡大します。",
   previous: "前へ",
   next: "次へ",
   print: "プランとラベルを印刷",
@@ -31,7 +32,7 @@ export const japanese = (): Catalogue<"ja">["cutting"] => ({
   replan: "プランを作り直す",
   replanMessage: "すべての部材で作り直し、チェックは消えます。",
   replanned: "プランを作り直しました。以前の印刷物は使わないでください。",
-  outdatedHint: "寸法を取り込んだ後に開口部が変更されました。",
+  outdatedHint: "寸法を取り込んだ後に開口部または部材構成が変更されました。",
   writeCodes: "端材にこの記号を書いてください",
   recut: "部材を切り直す",
   recutHint: "どれが割れましたか？別のプランを作り、案件の原価に入れます。",
@@ -51,6 +52,7 @@ export const japanese = (): Catalogue<"ja">["cutting"] => ({
     tryHarder: "さらに探す",
     saved: "{{stock}}減りました",
     noneSaved: "これより少ない取り方は見つかりませんでした",
+    improved: "プランが変わり、より大きな端材が残ります",
   },
   finish: {
     action: "切断完了",
@@ -106,11 +108,14 @@ export const japanese = (): Catalogue<"ja">["cutting"] => ({
     find: "この寸法が取れる端材は？",
     fits: "{{size}}は端材{{code}}から取れます",
     noFit: "{{size}}が取れる端材はありません",
+    tooLarge: "定尺（{{size}}）より大きい寸法です。",
+    noFitHint:
+      "切り落とす幅は最小の折り幅以上が必要です。向きは資材の設定で許可した場合だけ変えます。",
   },
   offer: {
     measure: "寸法を入力すると、使えるか分かります。",
-    none: "足りる大きさの端材はありません",
-    use: "タップするとそこから切り、残りを保管します。",
+    none: "この寸法が取れる端材はありません",
+    use: "タップすると切断プランを作ります。端材を先に使い、足りない分を示します。",
   },
   gone: {
     title: "なくなった端材はどれですか？",
@@ -129,8 +134,16 @@ export const japanese = (): Catalogue<"ja">["cutting"] => ({
     noPieces: "切断する部材がありません。選ぶか、寸法を入力してください。",
     pieceLimit: "1つのプランは{{limit}}点までです。複数のプランに分けてください。",
     uncuttable: "この資材からは取れません：{{pieces}}",
-    wholeShortage: "{{stock}}足りないため、記録していません。先に仕入れを記録してください。",
+    wholeShortage:
+      "{{stock}}足りないため、記録していません。先に発注分を入荷するか、発注がなければ仕入を記録してください。",
     offcutUsed: "端材が使用または変更されたため、取り消せません：{{codes}}",
   },
   pieceCount_other: "{{count}}点",
+  shared: "この端材はほかのプランでも使います：{{codes}}",
+  sharedHint:
+    "後から切る方は作り直しになり、資材が増えることがあります。1つのプランにまとめることもできます。",
+  ordered: "発注書にある分",
+  replanWithout: "残りで作る",
+  zoomIn: "図を拡大",
+  zoomOut: "図を縮小",
 });

@@ -14,8 +14,15 @@ import { useRouteId } from "@/hooks/use-route-id";
 import { OrderEditor } from "./order-editor";
 
 export function NewOrderScreen(): ReactNode {
-  const { jobId, materialId, supplierId, cutPlanId } = useLocalSearchParams<NewOrderSource>();
-  const queryResult = useQuery(newOrderData, { jobId, materialId, supplierId, cutPlanId });
+  const { jobId, materialId, supplierId, cutPlanId, cuttingJobId } =
+    useLocalSearchParams<NewOrderSource>();
+  const queryResult = useQuery(newOrderData, {
+    jobId,
+    materialId,
+    supplierId,
+    cutPlanId,
+    cuttingJobId,
+  });
   return <Loaded queryResult={queryResult}>{(data) => <OrderEditor data={data} />}</Loaded>;
 }
 

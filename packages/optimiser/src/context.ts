@@ -14,8 +14,9 @@ export interface Context extends GapLimits {
   randomState: number;
 }
 
-/** Returns an integer from 0 to `limit` - 1, from a 32-bit linear congruential generator. */
+/** Returns an integer below `limit`, which is at most 2^16, from a linear congruential generator. */
 export function drawInteger(context: Context, limit: number): number {
-  context.randomState = (Math.imul(context.randomState, 1_664_525) + 1_013_904_223) | 0;
-  return (((context.randomState >>> 16) * limit) / 65_536) | 0;
+  const state = (Math.imul(context.randomState, 1_664_525) + 1_013_904_223) | 0;
+  context.randomState = state;
+  return ((state >>> 16) * limit) >>> 16;
 }

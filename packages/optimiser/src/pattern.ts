@@ -1,5 +1,5 @@
 import type { Bin } from "./bin";
-import { fillGap, listGaps } from "./gaps";
+import { fillGap, type Gap, listGaps } from "./gaps";
 import type { Model } from "./model";
 import type { Cut, Rectangle } from "./plan";
 import { type Axis, createLeaf, fitsRegion, type PieceType, type Source, type Tree } from "./tree";
@@ -41,19 +41,20 @@ function getKeptArea({ problem }: Model, { width, height }: Rectangle): number {
 /** Adds a leaf for the largest remnant that `tree` can leave, or returns null if none is kept. */
 function reserveRemnant(model: Model, tree: Tree, source: Source): Tree | null {
   const { context } = model;
-  let largestArea = 0;
-  let bestTree: Tree | null = null;
   const limits = { minimumSide: context.stripWidth || 1, minimumArea: 1, maxGapCount: Infinity };
-  for (const gap of listGaps(context, tree, source, limits)) {
-    context.work += GAP_WORK;
-    const area = getKeptArea(model, toRectangle(model, 0, 0, gap.width, gap.height));
-    if (area <= largestArea) continue;
+  const gaps = listGaps(context, tree, source, limits);
+  context.work += gaps.length * GAP_WORK;
+  const areas = gaps.map(({ width, height }) =>
+    getKeptArea(model, toRectangle(model, 0, 0, width, height)),
+  );
+  for (let area = Math.max(...areas); area > 0; area = Math.max(...areas)) {
+    const index = areas.indexOf(area);
+    const gap = gaps[index] as Gap;
     const filledTree = fillGap(context, gap, createLeaf(null, gap.width, gap.height, 0));
-    if (!fitsRegion(filledTree, source.width, source.height)) continue;
-    largestArea = area;
-    bestTree = filledTree;
+    if (fitsRegion(filledTree, source.width, source.height)) return filledTree;
+    areas[index] = 0;
   }
-  return bestTree;
+  return null;
 }
 
 /** The axis on which to cut the waste off `tree` before anything else, if that saves a cut. */

@@ -30,13 +30,13 @@ export interface Round {
 }
 
 /** The budget for up to 100 pieces: under a second without a JIT. */
-const BASE_WORK = 17_000_000;
+const BASE_WORK = 15_000_000;
 /** Times the square of the piece count, this caps the budget of a problem with few pieces. */
 const FEW_PIECES_WORK = 100_000;
 /** The end of the budget, which is kept for the polish. */
-const POLISH_SHARE = 0.12;
+const POLISH_SHARE = 0.1;
 /** What is left of the budget once the lower bound is met. */
-const BOUND_SHARE = 0.35;
+const BOUND_SHARE = 0.4;
 
 /** Returns the solution for `bins`, or `best` if that is at least as good. */
 export function chooseSolution(model: Model, bins: ReadonlyArray<Bin>, best?: Solution): Solution {

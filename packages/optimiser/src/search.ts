@@ -8,7 +8,7 @@ import { advanceRound, chooseSolution, isRoundDone, startRound } from "./round";
 
 const ROUND_COUNTS: Record<Effort, number> = { default: 1, high: 10 };
 /** About 10 ms without a JIT. */
-const SLICE_WORK = 220_000;
+const SLICE_WORK = 200_000;
 
 /**
  * Yields a first valid plan at once, and then the best so far after each slice of work. Throws a

@@ -71,6 +71,17 @@ function findTrimAxis(tree: Tree, width: number, height: number, leastStrip: num
   return isWider && first.width === tree.width && second.width === tree.width ? "x" : null;
 }
 
+/** A sawyer measures each piece in turn from the left, however the tree groups them. `end` is that of the trimmed bar. */
+function listBarCuts(pieces: Pattern["pieces"], end: number): Array<Cut> {
+  return pieces
+    .filter(({ rectangle: { x, width } }) => x + width < end)
+    .map(({ rectangle: { x, width } }) => ({
+      region: { x, y: 0, width: end - x, height: 1 },
+      axis: "x",
+      offset: width,
+    }));
+}
+
 function createPattern(model: Model, { source, tree: pieceTree }: Bin): Pattern {
   const { context, problem, unit } = model;
   const pieces: Array<Pattern["pieces"][number]> = [];
@@ -128,7 +139,9 @@ function createPattern(model: Model, { source, tree: pieceTree }: Bin): Pattern 
     .map(({ type }) => type.index)
     .sort((left, right) => left - right)
     .join();
-  return { pieces, cuts, keptRemnants, largestRemnantArea, key };
+  const end = trim + source.width * unit - problem.kerf;
+  const orderedCuts = problem.shape === "bar" ? listBarCuts(pieces, end) : cuts;
+  return { pieces, cuts: orderedCuts, keptRemnants, largestRemnantArea, key };
 }
 
 export function getPattern(model: Model, bin: Bin): Pattern {

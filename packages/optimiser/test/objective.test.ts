@@ -156,6 +156,14 @@ describe("the layouts", () => {
     ]);
   });
 
+  test("each cut of a bar measures one piece", () => {
+    const demands = [createDemand(1160, 1, 2), createDemand(865, 1, 3)];
+
+    const [layout] = findBestPlan(createBarProblem({ demands, kerf: 4 }), "default").layouts;
+
+    expect(layout!.cuts.map(({ offset }) => offset)).toEqual([1160, 1160, 865, 865, 865]);
+  });
+
   test("a bar lists its pieces longest first, and then its remnant", () => {
     const demands = [createDemand(500, 1), createDemand(2000, 1), createDemand(1200, 1)];
 

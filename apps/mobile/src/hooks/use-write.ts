@@ -29,13 +29,15 @@ export type Writer = {
 const runAskingForOffcuts = <Value>(
   runAction: RunAction,
   action: Action<Value>,
+  setPending: (isPending: boolean) => void,
 ): Promise<Outcome<Value>> =>
   runAction(action).then(async (outcome) => {
     if (outcome.ok || outcome.failure._tag !== "OffcutsExceedStockError") return outcome;
+    setPending(false);
     const goneIds = await askWhichOffcutsAreGone(outcome.failure);
-    return goneIds === null
-      ? outcome
-      : runAskingForOffcuts(runAction, runWithoutOffcuts(goneIds, action));
+    if (goneIds === null) return outcome;
+    setPending(true);
+    return runAskingForOffcuts(runAction, runWithoutOffcuts(goneIds, action), setPending);
   });
 
 export function useWrite(): Writer {
@@ -49,7 +51,7 @@ export function useWrite(): Writer {
     if (busy.current) return;
     busy.current = true;
     setPending(true);
-    void runAskingForOffcuts(runAction, action).then((outcome) => {
+    void runAskingForOffcuts(runAction, action, setPending).then((outcome) => {
       busy.current = false;
       setPending(false);
       signalOutcome(outcome.ok);

@@ -79,6 +79,7 @@ journey(
     await app.tap("save");
     await app.tap("confirm");
     await app.expectText("error", /at least 0\.8\sm more/);
+    expect(await app.page.getByTestId("save").getAttribute("aria-busy")).not.toBe("true");
     await app.screenshot("cutting/gone");
     await app.tap("gone-offcut", shortOffcut.code);
     await app.tap("confirm");

@@ -50,17 +50,16 @@ function drawHatch({ width, height }: Size): string {
   return path;
 }
 
+type Lines = ReadonlyArray<string>;
+
 /** From the fullest caption to the shortest. */
 function listCaptions(
-  titles: ReadonlyArray<string>,
+  titles: ReadonlyArray<Lines>,
   sides: ReadonlyArray<string>,
-): ReadonlyArray<ReadonlyArray<string>> {
+): ReadonlyArray<Lines> {
   const stacked = sides.map((side, index) => (index === 0 ? side : `× ${side}`));
   const sizes = [[sides.join(" × ")], stacked];
-  return [
-    ...titles.flatMap((title) => sizes.map((size) => [title, ...size])),
-    ...titles.map((title) => [title]),
-  ];
+  return [...titles.flatMap((title) => sizes.map((size) => [...title, ...size])), ...titles];
 }
 
 const SHORT_LABEL_LENGTH = 7;
@@ -76,10 +75,11 @@ function listPieceCaptions(placement: PlacedPiece, copyIndex: number | null, con
   const { format } = context.localizer;
   const labels = new Set(selectPieces(placement, copyIndex).flatMap(({ label }) => label ?? []));
   const label = format.list([...labels]);
-  const labelledTitles =
-    label === "" ? [] : [label, shortenLabel(label)].map((text) => `${placement.mark} · ${text}`);
+  const { mark } = placement;
+  const labelTexts = label === "" ? [] : [label, shortenLabel(label)];
+  const labelledTitles = labelTexts.flatMap((text) => [[`${mark} · ${text}`], [mark, text]]);
   return listCaptions(
-    [...labelledTitles, placement.mark],
+    [...labelledTitles, [mark]],
     toDisplaySides(placement, context).map((side) => format.side(side, context.measure)),
   );
 }
@@ -90,7 +90,7 @@ function listRemnantCaptions(remnant: KeptRemnant, copyIndex: number | null, con
   const codes = remnant.codes.filter((_, index) => (copyIndex ?? index) === index);
   const word = t("cutting.offcuts.one");
   return listCaptions(
-    codes.length === 0 ? [word] : [format.list(codes), word],
+    codes.length === 0 ? [[word]] : [[format.list(codes)], [word]],
     sides.map((side) =>
       measure === context.measure ? format.side(side, measure) : format.sides([side], measure),
     ),

@@ -46,16 +46,18 @@ export function CutDiagram({ layout, context, ...options }: CutDiagramProps): Re
   const { html } = renderCutSvg(layout, context, { ...options, maxSize, colors });
   return (
     <ScrollView horizontal scrollEnabled={isZoomed}>
-      <Press
-        aria-label={t(isZoomed ? "cutting.zoomOut" : "cutting.zoomIn")}
-        onPress={() => setIsZoomed(!isZoomed)}
-        style={styles.diagram}
-        testID="cut-diagram"
-      >
+      <View style={styles.diagram} testID="cut-diagram">
         <View aria-hidden>
           <ParsedSvg xml={html} />
         </View>
-      </Press>
+        <Press
+          aria-label={t(isZoomed ? "cutting.zoomOut" : "cutting.zoomIn")}
+          onPress={() => setIsZoomed(!isZoomed)}
+          style={StyleSheet.absoluteFill}
+        >
+          {null}
+        </Press>
+      </View>
     </ScrollView>
   );
 }

@@ -29,7 +29,7 @@ export interface Round {
   best: Solution;
 }
 
-/** The budget for up to 100 pieces: under a second without a JIT. */
+/** The budget for up to 100 pieces: about a second without a JIT. */
 const BASE_WORK = 15_000_000;
 /** Times the square of the piece count, this caps the budget of a problem with few pieces. */
 const FEW_PIECES_WORK = 100_000;

@@ -65,7 +65,7 @@ export const toExactQuantity = (
     ? { numerator: extent * BigInt(stock.wholeQuantity), denominator: calculateExtent(stock) }
     : { numerator: extent * BigInt(THOUSANDTHS), denominator: getUnitExtent(stock.unit) };
 
-export function convertExtent(stock: WholeStock, extent: bigint): Quantity {
+function convertExtent(stock: WholeStock, extent: bigint): Quantity {
   const { numerator, denominator } = toExactQuantity(stock, extent);
   return divideHalfUp(numerator, denominator);
 }

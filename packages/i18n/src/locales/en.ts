@@ -341,7 +341,7 @@ export const english = {
     deleted: "Client deleted",
     blocked: "This client cannot be deleted",
     blockedHint: "{{name}} has the jobs or invoices below. Delete those first, or keep the client.",
-    unbilled: "Accepted, not yet billed",
+    unbilled: "Accepted, not invoiced",
     duplicate: "A second client keeps its own jobs and invoices.",
     addressAs: "Address as",
     kinds: {
@@ -360,7 +360,7 @@ export const english = {
     },
     more: {
       invoices: "Invoices",
-      invoicesHint: "What you have billed and are owed",
+      invoicesHint: "What you have invoiced and are owed",
       expenses: "Expenses",
       expensesHint: "What the business spends",
       reports: "Reports",
@@ -949,7 +949,7 @@ export const english = {
     none: "No job",
     search: "Title, client or street",
     empty: "No jobs yet",
-    emptyHint: "Add a job to quote it, track it and bill it.",
+    emptyHint: "Add a job to quote it, track it and invoice it.",
     title: "Title",
     titleExample: "For example: kitchen window",
     type: "Type",
@@ -1320,7 +1320,7 @@ export const english = {
       },
     },
     paymentCode: {
-      title: "Code to pay by",
+      title: "Payment code",
       hint: "A QR code on each invoice that still has a balance.",
       otherCurrency: "Not printed: this code is for another currency.",
       schemes: {

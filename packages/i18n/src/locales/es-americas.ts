@@ -29,6 +29,8 @@ export const spanishOfTheAmericas = (): Overlay<"es"> => ({
       kindMessage:
         "No queda ninguna línea de la cotización. Una factura final la liquida. Con un trabajo aparte, sigue pendiente de facturar.",
       quoteChanged: "La cotización cambió después de preparar la factura.",
+      belowSettled:
+        "El nuevo precio queda {{amount}} por debajo de sus anticipos y pagos. Ese monto queda a favor del cliente.",
     },
   },
   clients: {
@@ -36,6 +38,7 @@ export const spanishOfTheAmericas = (): Overlay<"es"> => ({
     documentLanguage: "Idioma de cotizaciones y facturas",
   },
   common: {
+    checkAmount: "¿Es correcto el monto?",
     more: {
       reports: "Reportes",
       quotes: "Cotizaciones",
@@ -108,7 +111,7 @@ export const spanishOfTheAmericas = (): Overlay<"es"> => ({
       declined: "Cotización rechazada",
     },
   },
-  payments: { amount: "Monto" },
+  payments: { amount: "Monto", amountWithTax: "Monto, con impuestos" },
   reports: {
     figures: {
       profit: "Ganancia",
@@ -124,6 +127,10 @@ export const spanishOfTheAmericas = (): Overlay<"es"> => ({
     business: {
       paymentHint:
         "Tu cuenta bancaria u otras indicaciones. Se imprimen en cotizaciones y facturas.",
+    },
+    currency: {
+      notConverted:
+        "No se convierte ninguna cantidad: listas, reportes y borradores muestran las mismas cifras con {{currency}}. Para un cambio real de moneda, haz una copia y usa «{{startAgain}}» en Configuración.",
     },
     numbering: { quotePrefix: "Prefijo de cotización", nextQuoteSeq: "Próxima cotización" },
     pages: {
@@ -144,23 +151,17 @@ export const spanishOfTheAmericas = (): Overlay<"es"> => ({
     },
     page: { title: "Orden de compra" },
   },
-  cutting: {
-    offcuts: {
-      open: "Buscar o agregar un retazo",
-      add: "Agregar un retazo",
-      added: "Agregado. Escríbele {{code}}.",
-      emptyHint:
-        "Un plan terminado agrega los suyos. Agrega los que ya tienes y los planes los usarán primero.",
+  products: {
+    recipe: {
+      sampleHint: "Escribe un ancho y un alto para ver los cortes, el costo y el precio.",
+      materialCost: "Costo de materiales",
+      costIncomplete: "Sin las piezas incompletas o sin costo",
     },
   },
   survey: {
-    add: "Agregar un hueco",
+    styles: { sliding: "Corrediza, {{panels}} hojas" },
     quote: "Cotizar estos huecos",
     updateQuote: "Actualizar la cotización",
-    line: {
-      addToPriceList: "Agregar a la lista de precios",
-      added: "Agregado a la lista de precios",
-    },
     needs: {
       cost: "Costo de materiales",
       incompleteCost: "Hay artículos sin costo",

@@ -81,7 +81,7 @@ export const spanish = (): Catalogue<"es"> => ({
       expense: "Gastos",
       jobPhoto: "Fotos",
       materialUsage: "Materiales usados",
-      stockAdjustment: "Historial de existencias",
+      stockAdjustment: "Historial del stock",
       expenseCategory: "Categorías de gastos",
       settings: "Configuración",
       quoteRevision: "Revisiones de presupuestos",
@@ -219,11 +219,11 @@ export const spanish = (): Catalogue<"es"> => ({
       restoredOutdated:
         "Se recuperó lo que no habías guardado, pero es anterior a los datos guardados. Revísalo antes de guardar.",
       moreDetails: "Referencia, fotos y más",
-      addField: "Añadir un campo propio",
+      addField: "Agregar campo propio",
       reference: "Referencia del cliente",
-      addCode: "Añadir un código",
+      addCode: "Agregar código",
       photosHint: "Toca las fotos que irán en la última página.",
-      noPhotos: "Añade fotos al trabajo para imprimirlas en la última página.",
+      noPhotos: "Agrega fotos al trabajo para imprimirlas en la última página.",
       currentDetails: "Usar los datos actuales",
       currentDetailsHint:
         "Tu negocio, el cliente, el trabajo o un ajuste ha cambiado desde que se emitió.",
@@ -299,7 +299,7 @@ export const spanish = (): Catalogue<"es"> => ({
       kinds: { final: "Factura final", separate: "Trabajo aparte" },
       kindHints: {
         final: "El precio total del trabajo, menos sus anticipos.",
-        separate: "Un extra o una visita, además del precio del trabajo.",
+        separate: "Un extra o un desplazamiento, además del precio del trabajo.",
       },
       kindTitle: "¿Factura final o trabajo aparte?",
       kindMessage:
@@ -316,7 +316,7 @@ export const spanish = (): Catalogue<"es"> => ({
         "Se quita el pago de {{amount}} del {{date}}. Su fecha y forma de pago se propondrán la próxima vez.",
       revertCredit: "Se anula la nota de crédito {{number}}, de {{amount}}.",
       deleteIssued:
-        "Esta factura ya se emitió. Si la anulas, queda registrada. Si la eliminas, deja un hueco en la numeración y no se puede deshacer.",
+        "Esta factura ya se emitió. Si la anulas, queda registrada. Si la eliminas, deja un salto en la numeración y no se puede deshacer.",
       belowSettled:
         "El nuevo precio queda {{amount}} por debajo de sus anticipos y pagos. Ese importe queda a favor del cliente.",
     },
@@ -748,7 +748,7 @@ export const spanish = (): Catalogue<"es"> => ({
     taxPercent: "Tipo (%)",
     lines: "Líneas de factura",
     taxSummary: "Resumen de impuestos",
-    stock: "Existencias",
+    stock: "Stock",
     zeroInvoice: "Factura por 0",
     taxBase: "Base imponible",
     taxNumber: "Número fiscal",
@@ -845,7 +845,7 @@ export const spanish = (): Catalogue<"es"> => ({
       purchase: "Compra",
       usage: "Consumo",
       correction: "Corrección",
-      returned: "Devolución",
+      returned: "Devuelto",
       recount: "Recuento",
       opening: "Stock inicial",
       writeOff: "Baja",
@@ -888,7 +888,7 @@ export const spanish = (): Catalogue<"es"> => ({
       averageCost: "Nuevo coste medio",
     },
     reorder: {
-      share: "Compartir lista de pedido",
+      share: "Compartir lista de compra",
       title: "Materiales por pedir, {{date}}",
       line: "• {{name}} (en stock: {{quantity}})",
     },
@@ -899,8 +899,8 @@ export const spanish = (): Catalogue<"es"> => ({
       saveAndAdd: "Guardar y agregar otro",
       logged: "Material registrado",
       deleteTitle: "¿Eliminar “{{name}}” de este trabajo?",
-      deleteMessage: "Lo usado ({{quantity}}) volverá al inventario.",
-      returned: "Devuelto al inventario",
+      deleteMessage: "Lo usado ({{quantity}}) volverá al stock.",
+      returned: "Devuelto al stock",
       takeCost: "Usar {{cost}} por unidad",
       noCost: "«{{name}}» se registró sin precio.",
     },
@@ -1037,7 +1037,7 @@ export const spanish = (): Catalogue<"es"> => ({
     deleteTitle: "¿Eliminar “{{title}}”?",
     deleteMessage:
       "Se eliminarán su presupuesto, sus visitas, sus fotos y sus materiales usados. Sus facturas y gastos se conservan.",
-    returnMaterials: "Devolver materiales al inventario",
+    returnMaterials: "Devolver materiales al stock",
     deleted: "Trabajo eliminado",
     money: {
       price: "Precio",
@@ -1068,7 +1068,7 @@ export const spanish = (): Catalogue<"es"> => ({
       invoiceDraft: "Factura sin enviar",
       invoiced: "Por cobrar",
       partPaid: "Pago parcial",
-      toRefund: "Por reembolsar",
+      toRefund: "Por devolver",
       paid: "Pagado",
       closed: "Cerrado sin cobro",
       declined: "Presupuesto rechazado",
@@ -1277,7 +1277,7 @@ export const spanish = (): Catalogue<"es"> => ({
       paymentInstructions: "Datos de pago",
       paymentHint:
         "Tu cuenta bancaria u otras indicaciones. Se imprimen en presupuestos y facturas.",
-      addNumber: "Añadir un número de registro",
+      addNumber: "Agregar número de registro",
       more: "Color, sello y código de pago",
       taxNumberLabel: "Etiqueta del número fiscal",
     },
@@ -1294,7 +1294,7 @@ export const spanish = (): Catalogue<"es"> => ({
       issued_many: "{{count}} de documentos emitidos conservan su moneda anterior.",
       issued_other: "{{count}} documentos emitidos conservan su moneda anterior.",
       notConverted:
-        "No se convierte ninguna cantidad: listas, informes y borradores muestran las mismas cifras con {{currency}}. Para un cambio real de moneda, haz una copia y usa «{{startAgain}}» en Ajustes.",
+        "No se convierte ninguna cantidad: listas, informes y borradores muestran las mismas cifras con {{currency}}. Para un cambio real de moneda, haz una copia y usa «{{startAgain}}» en Configuración.",
       change: "Cambiar",
     },
     terms: {
@@ -1326,7 +1326,7 @@ export const spanish = (): Catalogue<"es"> => ({
       add: "Nuevo impuesto",
       addHint: "Por ejemplo, IVA 21 o IVA 10",
       edit: "Editar impuesto",
-      addPart: "Añadir una parte",
+      addPart: "Agregar parte",
       removePart: "Quitar la última",
       isDefault: "Impuesto habitual",
       deleteMessage: "Los documentos que ya lo usan lo conservan.",
@@ -1337,9 +1337,9 @@ export const spanish = (): Catalogue<"es"> => ({
       logo: "Logotipo",
       seal: "Sello o firma",
       paymentPicture: "Imagen de tu código",
-      add: "Añadir una imagen",
+      add: "Agregar imagen",
       unreadable: "No es una imagen. Usa PNG o JPEG.",
-      lost: "Panetally se cerró mientras añadías una imagen a los datos del negocio. Añádela de nuevo.",
+      lost: "Panetally se cerró mientras agregabas una imagen a los datos del negocio. Agrégala de nuevo.",
     },
     accent: {
       title: "Color de acento",

@@ -638,7 +638,7 @@ export const french = (): Catalogue<"fr"> => ({
       notSigned: "Veuillez signer dans le cadre.",
       numberTooLong: "Chiffres compris, un numéro compte au plus {{limit}} caractères.",
       notCuttable:
-        "Indiquez le format de plaque ou de barre, ou choisissez une fourniture en m ou ft pour une barre, en m² ou ft² pour un verre.",
+        "Indiquez le format de plaque ou de barre, ou choisissez une fourniture en m ou ft pour une barre, en m² ou ft² pour un vitrage.",
       overStockSize: "Il ne resterait rien de la plaque ou de la barre.",
     },
     invalidInput: "Une valeur n’est pas valide : rien n’a été enregistré.",
@@ -1312,7 +1312,7 @@ export const french = (): Catalogue<"fr"> => ({
       issued_many: "{{count}} de documents émis gardent leur ancienne devise.",
       issued_other: "{{count}} documents émis gardent leur ancienne devise.",
       notConverted:
-        "Aucune somme n’est convertie : listes, rapports et brouillons affichent les mêmes nombres en {{currency}}. Pour un vrai changement de devise, sauvegardez puis choisissez « {{startAgain}} » dans les réglages.",
+        "Aucune somme n’est convertie\u00a0: listes, statistiques et brouillons affichent les mêmes nombres en {{currency}}. Pour un vrai changement de devise, sauvegardez puis choisissez «\u00a0{{startAgain}}\u00a0» dans Réglages.",
       change: "Changer",
     },
     terms: {

@@ -205,12 +205,12 @@ export const malay = (): Catalogue<"ms"> => ({
       },
       restoredOutdated:
         "Isian anda telah dipulihkan, tetapi lebih lama daripada rekod tersimpan. Semak sebelum menyimpan.",
-      moreDetails: "Rujukan, foto dan lain-lain",
+      moreDetails: "Rujukan, gambar dan lain-lain",
       addField: "Tambah medan sendiri",
       reference: "Rujukan pelanggan",
       addCode: "Tambah kod",
-      photosHint: "Ketik foto untuk dicetak pada halaman akhir.",
-      noPhotos: "Tambah foto pada kerja untuk dicetak pada halaman akhir.",
+      photosHint: "Ketik gambar untuk dicetak pada halaman akhir.",
+      noPhotos: "Tambah gambar pada kerja untuk dicetak pada halaman akhir.",
       currentDetails: "Guna maklumat terkini",
       currentDetailsHint:
         "Perniagaan, pelanggan, kerja atau tetapan telah berubah sejak ini dikeluarkan.",
@@ -220,13 +220,13 @@ export const malay = (): Catalogue<"ms"> => ({
       statuses: {
         draft: "Draf",
         sent: "Dihantar",
-        accepted: "Dipersetujui",
+        accepted: "Diterima",
         declined: "Ditolak",
         expired: "Tamat tempoh",
       },
       answerTitle: "Apa jawapan pelanggan?",
       accept: "Pelanggan setuju",
-      accepted: "Sebut harga dipersetujui",
+      accepted: "Sebut harga diterima",
       decline: "Pelanggan menolak",
       cancelJobTitle: "Batalkan kerja ini juga?",
       cancelJobHint: "Sebut harga ditolak. Kekalkan kerja jika anda mahu meminda sebut harga.",
@@ -556,7 +556,7 @@ export const malay = (): Catalogue<"ms"> => ({
     reference: "Rujukan anda",
     terms: "Terma dan syarat",
     code: "Kod",
-    photos: "Foto",
+    photos: "Gambar",
     acceptance: "Diterima oleh pelanggan",
     completion: "Kerja telah siap",
     signHere: "Nama, tarikh dan tandatangan",
@@ -700,7 +700,7 @@ export const malay = (): Catalogue<"ms"> => ({
     taxHint: "Hanya cukai yang boleh dituntut.",
     fromPurchase: "Dibeli untuk stok",
     fromPurchaseHint:
-      "Kos ini masuk ke kerja apabila bahannya direkod. Perubahan di sini tidak mengubah stok.",
+      "Kos ini masuk ke kerja apabila bahannya dicatat. Perubahan di sini tidak mengubah stok.",
     receipt: {
       title: "Resit",
       add: "Tambah gambar resit",
@@ -711,7 +711,7 @@ export const malay = (): Catalogue<"ms"> => ({
     estimate: {
       title: "Ganti anggaran dengan kos sebenar?",
       message:
-        "Kerja ini masih mengira anggaran {{amount}}. Jika perbelanjaan ini termasuk di dalamnya, kos dikira dua kali. Kos sebenar ialah bahan dan perbelanjaan yang direkod.",
+        "Kerja ini masih mengira anggaran {{amount}}. Jika perbelanjaan ini termasuk di dalamnya, kos dikira dua kali. Kos sebenar ialah bahan dan perbelanjaan yang dicatat.",
       replace: "Guna kos sebenar",
       keep: "Kekalkan anggaran juga",
     },
@@ -823,7 +823,7 @@ export const malay = (): Catalogue<"ms"> => ({
     history: "Sejarah",
     noHistory: "Belum ada perubahan stok",
     noHistoryHint: "Belian, penggunaan dan pembetulan akan disenaraikan di sini.",
-    balance: "Baki: {{quantity}}",
+    balance: "Stok: {{quantity}}",
     reason: {
       purchase: "Belian",
       usage: "Penggunaan",
@@ -871,7 +871,7 @@ export const malay = (): Catalogue<"ms"> => ({
       averageCost: "Kos purata baharu",
     },
     reorder: {
-      share: "Kongsi senarai pesanan",
+      share: "Kongsi senarai belian",
       title: "Bahan yang perlu dipesan, {{date}}",
       line: "• {{name}} (baki stok: {{quantity}})",
     },
@@ -885,7 +885,7 @@ export const malay = (): Catalogue<"ms"> => ({
       deleteMessage: "{{quantity}} akan dipulangkan ke stok.",
       returned: "Dipulangkan ke stok",
       takeCost: "Guna kos seunit {{cost}}",
-      noCost: "“{{name}}” direkod tanpa kos.",
+      noCost: "“{{name}}” dicatat tanpa kos.",
     },
     jobCost: {
       noCost: "Kos kerja belum diisi, jadi margin belum mengambil kira bahan ini.",
@@ -896,7 +896,7 @@ export const malay = (): Catalogue<"ms"> => ({
       replaceTitle: "Gantikan kos sebenar?",
       replaceMessage: "Kos berubah daripada {{cost}} kepada {{total}}.",
       replace: "Gantikan",
-      follows: "Mengikut bahan yang direkod",
+      follows: "Mengikut bahan yang dicatat",
     },
     bill: {
       title: "Tambah bahan digunakan",
@@ -905,9 +905,9 @@ export const malay = (): Catalogue<"ms"> => ({
       addLines_other: "Tambah {{count}} item",
     },
     sizes: {
-      title: "Ukuran",
-      enter: "Masukkan ukuran",
-      hint: "Atau ketik pembaris untuk mengisi ukuran.",
+      title: "Saiz",
+      enter: "Masukkan saiz",
+      hint: "Atau ketik pembaris untuk mengisi saiz.",
       measure: "Unit ukuran",
       width: "Lebar",
       height: "Tinggi",
@@ -919,9 +919,9 @@ export const malay = (): Catalogue<"ms"> => ({
         length: "Tambah pecahan pada panjang",
       },
 
-      remove: "Buang ukuran {{position}}",
-      add: "Tambah ukuran",
-      use: "Guna ukuran ini",
+      remove: "Buang saiz {{position}}",
+      add: "Tambah saiz",
+      use: "Guna saiz ini",
     },
     notify: {
       section: "Pemberitahuan",
@@ -935,7 +935,7 @@ export const malay = (): Catalogue<"ms"> => ({
       title: "Stok rendah: {{name}}",
       body: "Baki stok: {{quantity}}. Masa untuk pesan lagi.",
     },
-    boughtToOrder: "Dibeli ikut tempahan sahaja",
+    boughtToOrder: "Dibeli ikut pesanan sahaja",
     boughtToOrderHint: "Tiada amaran stok rendah",
     duplicate: {
       title: "“{{name}}” sudah ada",
@@ -1213,7 +1213,7 @@ export const malay = (): Catalogue<"ms"> => ({
       taxCollected: "Cukai dikutip",
       taxPaid: "Cukai dibayar",
       taxDue: "Perbezaan",
-      owed: "Belum diterima",
+      owed: "Belum dibayar",
       quotes: "Sebut harga",
       jobs: "Kerja ikut jenis",
       jobProfit: "Untung ikut jenis",
@@ -1293,7 +1293,7 @@ export const malay = (): Catalogue<"ms"> => ({
       none: "Untuk beberapa kadar, atau cukai gabungan",
       add: "Cukai baharu",
       addHint: "Contohnya SST 8",
-      edit: "Sunting cukai",
+      edit: "Edit cukai",
       addPart: "Tambah bahagian",
       removePart: "Buang yang terakhir",
       isDefault: "Cukai biasa",
@@ -1363,8 +1363,8 @@ export const malay = (): Catalogue<"ms"> => ({
         isSignatureBoxShown: "Kotak tandatangan pada sebut harga",
         isSealBesideName: "Cop di sebelah nama perniagaan",
       },
-      lineCode: "Tajuk kod baris",
-      lineCodeHint: "Contohnya SKU. Setiap baris akan meminta kod.",
+      lineCode: "Tajuk kod item",
+      lineCodeHint: "Contohnya SKU. Setiap item akan meminta kod.",
       fieldLabels: "Medan pada setiap dokumen baharu",
       fieldLabelsHint: "Satu label setiap baris. Medan kosong tidak dicetak.",
       paper: "Kertas",
@@ -1450,7 +1450,7 @@ export const malay = (): Catalogue<"ms"> => ({
   visits: {
     title: "Lawatan",
     add: "Tetapkan lawatan",
-    edit: "Ubah lawatan",
+    edit: "Edit lawatan",
     kinds: {
       survey: "Ukur tapak",
       fitting: "Pemasangan",

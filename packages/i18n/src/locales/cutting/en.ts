@@ -13,7 +13,7 @@ export const english = {
   togetherHint: "Each job bears its share of the stock, by area or length.",
   alreadyPlanned: "in a plan that is not cut yet",
   leftOut:
-    "The plan goes on without them. Tap to check the stock size, its trim, its narrowest strip and whether pieces may be turned.",
+    "The plan goes on without them. Tap to check the sheet or bar size, its edge trim, its narrowest strip and whether pieces may be turned.",
   wholeAndOffcuts: "{{whole}} and {{offcuts}}",
   loose: "And {{quantity}} not listed as offcuts",
   countHint: "Count the whole ones only. Offcuts stay as listed.",
@@ -109,10 +109,10 @@ export const english = {
     empty: "No offcuts",
     emptyHint:
       "A finished cut plan adds its own. Add those already on your rack, and plans use them first.",
-    find: "Have I a piece for…",
+    find: "Find an offcut for…",
     fits: "{{size}} fits offcut {{code}}",
     noFit: "No offcut gives {{size}}",
-    tooLarge: "That is larger than the whole stock, which is {{size}}.",
+    tooLarge: "That is larger than the whole sheet or bar, which is {{size}}.",
     noFitHint:
       "What comes off must be at least the narrowest strip, and a piece is only turned if the material allows it.",
   },

@@ -40,7 +40,7 @@ export const french = (): Catalogue<"fr">["cutting"] => ({
   recutHint: "Laquelle a cassé ? Elle aura son propre plan, à la charge du chantier.",
   undo: "Annuler la découpe",
   undoMessage:
-    "Le stock et les anciennes chutes reviennent. Les nouvelles chutes et l’utilisation sont retirées.",
+    "Le stock et les anciennes chutes reviennent. Les nouvelles chutes et la sortie sont retirées.",
   fromPlan: "Enregistré par un plan de découpe, perte comprise",
   deleteTitle: "Supprimer ce plan ?",
   deleteMessage:
@@ -62,7 +62,7 @@ export const french = (): Catalogue<"fr">["cutting"] => ({
     action: "Découpe terminée",
     title: "Tout est découpé ?",
     message:
-      "L’utilisation est enregistrée avec sa perte, et les chutes entrent en stock. Une pièce cassée pourra ensuite être recoupée.",
+      "La sortie est enregistrée avec sa perte, et les chutes entrent en stock. Une pièce cassée pourra ensuite être recoupée.",
     replaces: "Remplace ce qui a été enregistré pour ces pièces",
   },
   cuts: {
@@ -110,7 +110,7 @@ export const french = (): Catalogue<"fr">["cutting"] => ({
     added: "Ajoutée. Écrivez {{code}} dessus.",
     hint: "La quantité en stock comprend les chutes. Le nombre de plaques ou de barres entières ne change pas.",
     discard: "Jeter",
-    discardMessage: "Sortie du stock en perte : {{quantity}}.",
+    discardMessage: "Mise en perte\u00a0: {{quantity}}.",
     empty: "Aucune chute",
     emptyHint:
       "Un plan terminé ajoute les siennes. Ajoutez celles de votre râtelier, les plans les utiliseront d’abord.",

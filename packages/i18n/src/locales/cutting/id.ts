@@ -16,7 +16,7 @@ export const indonesian = (): Catalogue<"id">["cutting"] => ({
   leftOut:
     "Rencana dibuat tanpa potongan itu. Ketuk untuk memeriksa ukuran utuh, pangkas tepi, lajur tersempit, dan boleh tidaknya diputar.",
   wholeAndOffcuts: "{{whole}} dan {{offcuts}}",
-  loose: "Dan {{quantity}} yang belum dicatat sebagai sisa",
+  loose: "Dan {{quantity}} yang belum dicatat sebagai sisa potongan",
   countHint: "Hitung yang utuh saja. Sisa potongan tetap seperti tercatat.",
   uses: "Memakai",
   fromRack: "Ambil dari rak",
@@ -24,7 +24,7 @@ export const indonesian = (): Catalogue<"id">["cutting"] => ({
   reserved: "Rencana sebelumnya memakai {{stock}}",
   waste: "Terbuang",
   keeps: "Menyimpan {{offcuts}}",
-  key: "Bagian berarsir terbuang. Sisa yang disimpan bertepi putus-putus. Ketuk gambar untuk memperbesar.",
+  key: "Bagian berarsir terbuang. Sisa potongan yang disimpan bertepi putus-putus. Ketuk gambar untuk memperbesar.",
   previous: "Sebelumnya",
   next: "Berikutnya",
   print: "Cetak rencana dan label",
@@ -36,8 +36,8 @@ export const indonesian = (): Catalogue<"id">["cutting"] => ({
   writeCodes: "Tulis kode ini pada sisa potongan",
   recut: "Potong ulang",
   recutHint: "Mana yang rusak? Ia mendapat rencana sendiri, dan ditanggung pekerjaannya.",
-  undo: "Batalkan pemotongan",
-  undoMessage: "Stok dan sisa lama kembali. Sisa baru dan pemakaiannya dihapus.",
+  undo: "Urungkan pemotongan",
+  undoMessage: "Stok dan sisa potongan lama kembali. Sisa potongan baru dan pemakaiannya dihapus.",
   fromPlan: "Dicatat oleh rencana potong, termasuk yang terbuang",
   deleteTitle: "Hapus rencana ini?",
   deleteMessage:
@@ -53,7 +53,7 @@ export const indonesian = (): Catalogue<"id">["cutting"] => ({
     tryHarder: "Cari lebih lama",
     saved: "Hemat {{stock}}",
     noneSaved: "Tidak ditemukan rencana yang lebih hemat",
-    improved: "Rencana berubah dan menyisakan potongan lebih besar",
+    improved: "Rencana berubah dan meninggalkan sisa potongan lebih besar",
   },
   finish: {
     action: "Selesai dipotong",
@@ -94,7 +94,7 @@ export const indonesian = (): Catalogue<"id">["cutting"] => ({
       canRotate: "Matikan jika bermotif atau berserat",
     },
     remove: "Hapus ukuran ini",
-    removeMessage: "Jumlahnya tetap. Daftar sisa dan rencana yang belum dipotong dihapus.",
+    removeMessage: "Jumlahnya tetap. Daftar sisa potongan dan rencana yang belum dipotong dihapus.",
   },
   offcuts: {
     one: "Sisa",
@@ -107,10 +107,10 @@ export const indonesian = (): Catalogue<"id">["cutting"] => ({
     discardMessage: "{{quantity}} dihapus dari stok.",
     empty: "Belum ada sisa potongan",
     emptyHint:
-      "Rencana yang selesai menambah sisanya sendiri. Tambahkan yang sudah ada di rak agar dipakai lebih dulu.",
+      "Rencana yang selesai menambah sisa potongannya sendiri. Tambahkan yang sudah ada di rak agar dipakai lebih dulu.",
     find: "Adakah sisa untuk…",
-    fits: "{{size}} muat di sisa {{code}}",
-    noFit: "Tidak ada sisa untuk {{size}}",
+    fits: "{{size}} muat di sisa potongan {{code}}",
+    noFit: "Tidak ada sisa potongan untuk {{size}}",
     tooLarge: "Itu lebih besar daripada ukuran utuhnya, {{size}}.",
     noFitHint:
       "Bagian yang dibuang harus selebar lajur tersempit, dan potongan hanya diputar jika materialnya mengizinkan.",
@@ -121,12 +121,12 @@ export const indonesian = (): Catalogue<"id">["cutting"] => ({
     use: "Ketuk untuk rencana potong. Sisa potongan dipakai dulu, dan kekurangannya ditunjukkan.",
   },
   gone: {
-    title: "Sisa mana yang sudah tidak ada?",
+    title: "Sisa potongan mana yang sudah tidak ada?",
     message: "{{name}} akan tersisa {{quantity}}, kurang dari jumlah sisa potongannya.",
     excess: "Pilih sedikitnya {{quantity}} lagi",
   },
   defects: {
-    offcutGone: "Sisa dalam rencana ini terpakai di tempat lain atau berubah: {{codes}}",
+    offcutGone: "Sisa potongan dalam rencana ini terpakai di tempat lain atau berubah: {{codes}}",
     stockSizeChanged: "Ukuran lembar atau batang telah berubah.",
     piecesChanged: "Potongan yang akan dibuat telah berubah.",
   },
@@ -139,7 +139,8 @@ export const indonesian = (): Catalogue<"id">["cutting"] => ({
     uncuttable: "Tidak bisa dipotong dari stok ini: {{pieces}}",
     wholeShortage:
       "Kurang {{stock}}, jadi tidak ada yang dicatat. Terima dulu pesanannya, atau jika tidak ada, catat pembelian.",
-    offcutUsed: "Tidak bisa dibatalkan karena sisanya sudah terpakai atau berubah: {{codes}}",
+    offcutUsed:
+      "Tidak bisa diurungkan karena sisa potongannya sudah terpakai atau berubah: {{codes}}",
   },
   pieceCount_other: "{{count}} potong",
   shared: "Rencana lain juga memakai sisa potongan ini: {{codes}}",

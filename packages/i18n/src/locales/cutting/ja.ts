@@ -14,7 +14,7 @@ export const japanese = (): Catalogue<"ja">["cutting"] => ({
   togetherHint: "各案件が面積または長さに応じて負担します。",
   alreadyPlanned: "未切断のプランにあります",
   leftOut:
-    "これらを除いてプランを作ります。タップして定尺、耳落とし、最小の折り幅、向きの設定を確認できます。",
+    "これらを除いてプランを作ります。タップして定尺サイズ、耳落とし、最小の折り幅、向きの設定を確認できます。",
   wholeAndOffcuts: "{{whole}}と{{offcuts}}",
   loose: "ほかに端材未登録の{{quantity}}",
   countHint: "未切断のものだけ数えます。端材はそのままです。",
@@ -102,7 +102,7 @@ export const japanese = (): Catalogue<"ja">["cutting"] => ({
     added: "追加しました。{{code}}と書いてください。",
     hint: "在庫数量には端材を含みます。未切断の枚数・本数は変わりません。",
     discard: "廃棄する",
-    discardMessage: "{{quantity}}を在庫から除きます。",
+    discardMessage: "{{quantity}}を廃棄します。",
     empty: "端材はありません",
     emptyHint: "切断を完了すると自動で追加されます。棚にある端材を追加すると、先に使われます。",
     find: "この寸法が取れる端材は？",
@@ -135,7 +135,7 @@ export const japanese = (): Catalogue<"ja">["cutting"] => ({
     pieceLimit: "1つのプランは{{limit}}点までです。複数のプランに分けてください。",
     uncuttable: "この資材からは取れません：{{pieces}}",
     wholeShortage:
-      "{{stock}}足りないため、記録していません。先に発注分を入荷するか、発注がなければ仕入を記録してください。",
+      "{{stock}}足りないため、記録していません。先に発注分の納品を記録するか、発注がなければ仕入を記録してください。",
     offcutUsed: "端材が使用または変更されたため、取り消せません：{{codes}}",
   },
   pieceCount_other: "{{count}}点",

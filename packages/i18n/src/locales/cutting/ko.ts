@@ -103,7 +103,7 @@ export const korean = (): Catalogue<"ko">["cutting"] => ({
     added: "추가했습니다. {{code}}(이)라고 적으세요.",
     hint: "재고 수량에는 자투리가 포함됩니다. 온전한 원판이나 바의 수는 그대로입니다.",
     discard: "버리기",
-    discardMessage: "재고에서 {{quantity}}만큼 폐기합니다.",
+    discardMessage: "재고에서 {{quantity}}만큼 손실 처리합니다.",
     empty: "자투리가 없습니다",
     emptyHint: "재단을 마치면 자동으로 추가됩니다. 선반에 있는 것을 추가하면 계획에서 먼저 씁니다.",
     find: "이 치수가 나오는 자투리는?",

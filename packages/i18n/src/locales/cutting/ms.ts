@@ -8,7 +8,7 @@ export const malay = (): Catalogue<"ms">["cutting"] => ({
   toPlan: "Belum dirancang",
   hint: "Pelan menggunakan baki potongan dahulu, kemudian sesedikit mungkin kepingan atau batang.",
   wholeOpenings: "Bukaan tanpa komposisi",
-  typeSizes: "Taip ukuran",
+  typeSizes: "Taip saiz",
   ownPieces: "Potongan kerja ini",
   together: "Potong bersama",
   togetherHint: "Setiap kerja menanggung bahagiannya mengikut luas atau panjang.",
@@ -32,17 +32,17 @@ export const malay = (): Catalogue<"ms">["cutting"] => ({
   replan: "Rancang semula",
   replanMessage: "Pelan baharu memuatkan semua potongan semula, dan tanda anda dipadam.",
   replanned: "Jadi pelan telah dibuat semula. Jangan potong mengikut cetakan lama.",
-  outdatedHint: "Ada bukaan atau komposisinya yang berubah sejak ukuran disalin ke sini.",
+  outdatedHint: "Ada bukaan atau komposisinya yang berubah sejak saiz disalin ke sini.",
   writeCodes: "Tulis kod ini pada baki potongan",
   recut: "Potong semula",
   recutHint: "Yang mana pecah? Ia mendapat pelan sendiri, dan ditanggung oleh kerjanya.",
   undo: "Buat asal pemotongan",
   undoMessage:
     "Stok dan baki potongan lama kembali. Baki potongan baharu dan penggunaannya dipadam.",
-  fromPlan: "Direkod oleh pelan potongan, termasuk yang terbuang",
+  fromPlan: "Dicatat oleh pelan potongan, termasuk yang terbuang",
   deleteTitle: "Padam pelan ini?",
   deleteMessage:
-    "Stok tidak berubah. Potongan untuk bukaan diperlukan semula, dan ukuran yang ditaip hilang.",
+    "Stok tidak berubah. Potongan untuk bukaan diperlukan semula, dan saiz yang ditaip hilang.",
   deleted: "Pelan dipadam",
   statuses: {
     unfinished: "Belum dipotong",
@@ -60,8 +60,8 @@ export const malay = (): Catalogue<"ms">["cutting"] => ({
     action: "Siap dipotong",
     title: "Semua sudah dipotong?",
     message:
-      "Penggunaan direkod bersama yang terbuang, dan baki potongan masuk stok. Potongan yang pecah boleh dipotong semula selepas itu.",
-    replaces: "Menggantikan yang sudah direkod untuk potongan ini",
+      "Penggunaan dicatat bersama yang terbuang, dan baki potongan masuk stok. Potongan yang pecah boleh dipotong semula selepas itu.",
+    replaces: "Menggantikan yang sudah dicatat untuk potongan ini",
   },
   cuts: {
     x: "{{length}} dari kiri",
@@ -77,7 +77,7 @@ export const malay = (): Catalogue<"ms">["cutting"] => ({
   },
   stockSize: {
     title: "Saiz kepingan atau batang",
-    hint: "Untuk yang anda potong sendiri. Kaca terbaja dan kaca berkembar dipesan mengikut ukuran.",
+    hint: "Untuk yang anda potong sendiri. Kaca terbaja dan kaca berkembar dipesan mengikut saiz.",
     boughtAs: "Dibeli mengikut",
     wholeQuantity: {
       sheet: "Satu keping bersamaan",
@@ -117,8 +117,8 @@ export const malay = (): Catalogue<"ms">["cutting"] => ({
       "Bahagian yang dibuang mesti selebar jalur tersempit, dan potongan hanya dipusing jika bahan membenarkannya.",
   },
   offer: {
-    measure: "Masukkan ukuran untuk melihat sama ada ada yang muat.",
-    none: "Tiada baki potongan untuk ukuran ini",
+    measure: "Masukkan saiz untuk melihat sama ada ada yang muat.",
+    none: "Tiada baki potongan untuk saiz ini",
     use: "Ketik untuk pelan potongan. Baki potongan digunakan dahulu, dan selebihnya ditunjukkan.",
   },
   gone: {
@@ -135,11 +135,11 @@ export const malay = (): Catalogue<"ms">["cutting"] => ({
     finished: "Pelan ini sudah dipotong.",
     notFinished: "Pelan ini belum dipotong.",
     noStockSize: "Isi dahulu saiz kepingan atau batang bahan ini.",
-    noPieces: "Tiada apa untuk dipotong. Pilih potongan atau taip ukurannya.",
+    noPieces: "Tiada apa untuk dipotong. Pilih potongan atau taip saiznya.",
     pieceLimit: "Satu pelan paling banyak {{limit}} potongan. Bahagikan kepada beberapa pelan.",
     uncuttable: "Tidak boleh dipotong daripada stok ini: {{pieces}}",
     wholeShortage:
-      "Kurang {{stock}}, jadi tiada yang direkod. Terima pesanannya dahulu, atau jika tiada, catat belian.",
+      "Kurang {{stock}}, jadi tiada yang dicatat. Terima pesanannya dahulu, atau jika tiada, catat belian.",
     offcutUsed:
       "Tidak boleh dibuat asal kerana baki potongannya sudah digunakan atau berubah: {{codes}}",
   },

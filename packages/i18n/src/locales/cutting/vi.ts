@@ -38,7 +38,7 @@ export const vietnamese = (): Catalogue<"vi">["cutting"] => ({
   recut: "Cắt lại một chi tiết",
   recutHint: "Chi tiết nào bị vỡ? Nó sẽ có sơ đồ riêng và tính vào công trình.",
   undo: "Hoàn tác việc cắt",
-  undoMessage: "Tồn kho và mảnh thừa cũ được trả lại. Mảnh thừa mới và lượng dùng bị xóa.",
+  undoMessage: "Tồn kho và mảnh thừa cũ được trả lại. Mảnh thừa mới và lượng xuất kho bị xóa.",
   fromPlan: "Ghi từ sơ đồ cắt, gồm cả hao hụt",
   deleteTitle: "Xóa sơ đồ này?",
   deleteMessage:
@@ -60,7 +60,7 @@ export const vietnamese = (): Catalogue<"vi">["cutting"] => ({
     action: "Đã cắt xong",
     title: "Đã cắt hết chưa?",
     message:
-      "Lượng dùng được ghi cùng hao hụt, mảnh thừa được nhập kho. Sau đó có thể cắt lại chi tiết bị vỡ.",
+      "Lượng xuất kho được ghi cùng hao hụt, mảnh thừa được nhập kho. Sau đó có thể cắt lại chi tiết bị vỡ.",
     replaces: "Thay cho lượng đã ghi của các chi tiết này",
   },
   cuts: {
@@ -106,7 +106,7 @@ export const vietnamese = (): Catalogue<"vi">["cutting"] => ({
     added: "Đã thêm. Hãy ghi {{code}} lên đó.",
     hint: "Số lượng tồn gồm cả mảnh thừa. Số tấm hoặc thanh nguyên không đổi.",
     discard: "Bỏ đi",
-    discardMessage: "{{quantity}} sẽ được trừ khỏi kho.",
+    discardMessage: "{{quantity}} sẽ bị xuất hủy.",
     empty: "Chưa có mảnh thừa",
     emptyHint:
       "Sơ đồ cắt xong sẽ tự thêm mảnh thừa. Hãy thêm những mảnh đang có để được dùng trước.",
@@ -140,7 +140,7 @@ export const vietnamese = (): Catalogue<"vi">["cutting"] => ({
     pieceLimit: "Mỗi sơ đồ có tối đa {{limit}} chi tiết. Hãy chia thành nhiều sơ đồ.",
     uncuttable: "Không cắt được từ khổ này: {{pieces}}",
     wholeShortage:
-      "Còn thiếu {{stock}} nên chưa ghi gì. Hãy nhận đơn hàng trước, hoặc nếu không có đơn thì nhập kho.",
+      "Còn thiếu {{stock}} nên chưa ghi gì. Hãy nhận hàng của đơn đặt hàng trước, hoặc nếu không có đơn thì nhập kho.",
     offcutUsed: "Không thể hoàn tác vì mảnh thừa của nó đã được dùng hoặc thay đổi: {{codes}}",
   },
   pieceCount_one: "{{count}} chi tiết",

@@ -102,7 +102,7 @@ export const english = {
   },
   reorder: {
     title: "What to buy",
-    hint: "Enough for your accepted jobs and twice the low-stock level, less what is in stock or on order.",
+    hint: "Enough for your accepted jobs and twice the low-stock threshold, less what is in stock or on order.",
     buy: "buy {{quantity}}",
     covered: "already on an order",
     order: "Order these",
@@ -113,7 +113,7 @@ export const english = {
     add: "New supplier",
     edit: "Edit supplier",
     empty: "No suppliers yet",
-    emptyHint: "Add the firms that you buy glass, profiles and fittings from.",
+    emptyHint: "Add the firms that you buy glass, profiles and hardware from.",
     deleteMessage: "Its orders stay, without a supplier. Expenses and purchases keep its name.",
     deleted: "Supplier deleted",
     greeting: "Hello,",

@@ -21,7 +21,7 @@ export const french = (): Catalogue<"fr">["orders"] => ({
     emptyOrder: "Mettez au moins un article dans la commande.",
     emptyDelivery: "Indiquez ce qui est arrivé.",
     deliveryUsed:
-      "Annulation impossible : cette livraison a apporté {{delivered}} de {{name}}, et il n’en reste que {{available}}. Supprimez d’abord ces utilisations.",
+      "Annulation impossible\u00a0: cette livraison a apporté {{delivered}} de {{name}}, et il n’en reste que {{available}}. Supprimez d’abord ces sorties.",
     materialOnOrder:
       "Cette fourniture figure sur la commande {{number}}. Réceptionnez-la, soldez-la ou supprimez-la d’abord.",
   },

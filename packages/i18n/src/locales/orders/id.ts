@@ -16,12 +16,12 @@ export const indonesian = (): Catalogue<"id">["orders"] => ({
   errors: {
     notDraft: "{{number}} sudah dipesan, jadi isinya tidak bisa diubah.",
     notOrdered: "{{number}} tidak sedang menunggu pengiriman.",
-    hasDeliveries: "{{number}} sudah punya pengiriman. Batalkan itu dulu.",
+    hasDeliveries: "{{number}} sudah punya pengiriman. Urungkan itu dulu.",
     noItems: "{{number}} sudah kosong. Ubah atau hapus.",
     emptyOrder: "Isi pesanan dengan sedikitnya satu barang.",
     emptyDelivery: "Isi barang yang datang.",
     deliveryUsed:
-      "Pengiriman ini tidak bisa dibatalkan: {{name}} datang {{delivered}}, dan stok tinggal {{available}}. Hapus dulu pemakaiannya.",
+      "Pengiriman ini tidak bisa diurungkan: {{name}} datang {{delivered}}, dan stok tinggal {{available}}. Hapus dulu pemakaiannya.",
     materialOnOrder:
       "Material ini ada di pesanan {{number}}. Terima, tutup, atau hapus pesanan itu dulu.",
   },
@@ -32,7 +32,7 @@ export const indonesian = (): Catalogue<"id">["orders"] => ({
   emptyHint: "Pesan kaca dari bukaan suatu pekerjaan, atau stok dari sini.",
   late: "Pesanan terlambat",
   glass: "Kaca",
-  pieceCount_other: "{{count}} buah",
+  pieceCount_other: "{{count}} pcs",
   noSupplier: "Belum ada pemasok",
   costPer: "Harga beli per {{unit}}",
   expectedCost: "Perkiraan biaya",
@@ -42,7 +42,7 @@ export const indonesian = (): Catalogue<"id">["orders"] => ({
   selectNone: "Kosongkan pilihan",
   addMaterial: "Pilih untuk menambahkannya ke pesanan, sebagai stok.",
   alreadyOnOrder: "Material itu sudah ada di pesanan ini.",
-  invalidPieces_other: "{{count}} bagian tidak bisa dipesan",
+  invalidPieces_other: "{{count}} komponen tidak bisa dipesan",
   sendText: "Kirim sebagai teks",
   markOrdered: "Tandai sudah dipesan",
   expectedDay: "Perkiraan tiba",
@@ -81,11 +81,11 @@ export const indonesian = (): Catalogue<"id">["orders"] => ({
     done: "Pengiriman diterima",
     glassExpense: "Pengeluaran untuk kaca",
     stockExpense: "Pengeluaran untuk stok",
-    undo: "Batalkan pengiriman",
-    undoTitle: "Batalkan pengiriman {{date}}?",
+    undo: "Urungkan pengiriman",
+    undoTitle: "Urungkan pengiriman {{date}}?",
     undoMessage:
-      "Pengeluaran dan notanya dihapus, materialnya keluar dari stok, dan pesanan menunggu lagi.",
-    undone: "Pengiriman dibatalkan",
+      "Pengeluaran dan struknya dihapus, materialnya keluar dari stok, dan pesanan menunggu lagi.",
+    undone: "Pengiriman diurungkan",
     partPricedHint: "Sebagian kaca belum punya perkiraan biaya. Isi harga totalnya.",
   },
   page: {
@@ -102,7 +102,7 @@ export const indonesian = (): Catalogue<"id">["orders"] => ({
   },
   reorder: {
     title: "Daftar belanja",
-    hint: "Cukup untuk pekerjaan yang disetujui dan dua kali batas stok menipis, dikurangi stok dan pesanan.",
+    hint: "Cukup untuk pekerjaan yang disetujui dan dua kali stok minimum, dikurangi stok dan pesanan.",
     buy: "beli {{quantity}}",
     covered: "sudah ada di pesanan",
     order: "Pesan ini",

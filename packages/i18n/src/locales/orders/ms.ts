@@ -17,7 +17,7 @@ export const malay = (): Catalogue<"ms">["orders"] => ({
     notDraft: "{{number}} sudah dipesan, jadi itemnya tidak boleh diubah.",
     notOrdered: "{{number}} tidak menunggu penghantaran.",
     hasDeliveries: "{{number}} sudah ada penghantaran. Batalkannya dahulu.",
-    noItems: "Tiada item lagi dalam {{number}}. Sunting atau padamkannya.",
+    noItems: "Tiada item lagi dalam {{number}}. Edit atau padamkannya.",
     emptyOrder: "Masukkan sekurang-kurangnya satu item.",
     emptyDelivery: "Masukkan apa yang tiba.",
     deliveryUsed:
@@ -42,7 +42,7 @@ export const malay = (): Catalogue<"ms">["orders"] => ({
   selectNone: "Nyahpilih semua",
   addMaterial: "Pilih untuk menambahnya ke pesanan, sebagai stok.",
   alreadyOnOrder: "Bahan itu sudah ada dalam pesanan ini.",
-  invalidPieces_other: "{{count}} bahagian tidak boleh dipesan",
+  invalidPieces_other: "{{count}} komponen tidak boleh dipesan",
   sendText: "Hantar sebagai teks",
   markOrdered: "Tandakan sudah dipesan",
   expectedDay: "Jangkaan tiba",
@@ -102,7 +102,7 @@ export const malay = (): Catalogue<"ms">["orders"] => ({
   },
   reorder: {
     title: "Perlu dibeli",
-    hint: "Cukup untuk kerja yang diterima dan dua kali paras stok rendah, ditolak stok dan pesanan.",
+    hint: "Cukup untuk kerja yang diterima dan dua kali stok minimum, ditolak stok dan pesanan.",
     buy: "beli {{quantity}}",
     covered: "sudah dalam pesanan",
     order: "Pesan semua ini",
@@ -111,7 +111,7 @@ export const malay = (): Catalogue<"ms">["orders"] => ({
   },
   suppliers: {
     add: "Pembekal baharu",
-    edit: "Sunting pembekal",
+    edit: "Edit pembekal",
     empty: "Belum ada pembekal",
     emptyHint: "Tambah firma tempat anda membeli kaca, profil dan aksesori.",
     deleteMessage: "Pesanannya kekal, tanpa pembekal. Perbelanjaan dan belian mengekalkan namanya.",

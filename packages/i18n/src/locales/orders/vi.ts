@@ -21,7 +21,7 @@ export const vietnamese = (): Catalogue<"vi">["orders"] => ({
     emptyOrder: "Đơn cần ít nhất một mặt hàng.",
     emptyDelivery: "Hãy nhập số hàng đã về.",
     deliveryUsed:
-      "Không thể hoàn tác: đợt này giao {{delivered}} {{name}}, mà kho chỉ còn {{available}}. Hãy xóa các lần dùng trước.",
+      "Không thể hoàn tác: đợt này giao {{delivered}} {{name}}, mà kho chỉ còn {{available}}. Hãy xóa các lần xuất kho trước.",
     materialOnOrder:
       "Vật tư này đang có trong đơn {{number}}. Hãy nhận, đóng hoặc xóa đơn đó trước.",
   },
@@ -30,7 +30,7 @@ export const vietnamese = (): Catalogue<"vi">["orders"] => ({
   search: "Số, nhà cung cấp, công trình",
   empty: "Chưa có đơn đặt hàng",
   emptyHint: "Đặt kính từ các ô cửa của công trình, hoặc đặt vật tư tại đây.",
-  late: "Đơn hàng trễ hẹn",
+  late: "Đơn đặt hàng trễ",
   glass: "Kính",
   pieceCount_one: "{{count}} tấm",
   pieceCount_other: "{{count}} tấm",

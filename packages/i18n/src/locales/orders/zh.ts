@@ -60,8 +60,8 @@ export const chinese = (): Catalogue<"zh">["orders"] => ({
   expenseHint: "在这里修改不影响到货记录和库存。",
   outdated: {
     title: "此采购单已过时",
-    draftHint: "复制尺寸后，洞口或其用料已有改动。",
-    orderedHint: "下单后，洞口或其用料已有改动。请与供应商核对标出的尺寸。",
+    draftHint: "复制尺寸后，洞口或其配料已有改动。",
+    orderedHint: "下单后，洞口或其配料已有改动。请与供应商核对标出的尺寸。",
     badge: "已改动",
     update: "更新尺寸",
     updated: "尺寸已更新",
@@ -98,7 +98,7 @@ export const chinese = (): Catalogue<"zh">["orders"] => ({
   },
   reorder: {
     title: "补货清单",
-    hint: "按已接工程的需用量加两倍预警量计算，已扣除库存和在途。",
+    hint: "按已接工程的需用量加两倍库存预警值计算，已扣除库存和在途。",
     buy: "需买 {{quantity}}",
     covered: "已在采购单中",
     order: "订这些材料",
@@ -109,10 +109,10 @@ export const chinese = (): Catalogue<"zh">["orders"] => ({
     add: "新建供应商",
     edit: "编辑供应商",
     empty: "还没有供应商",
-    emptyHint: "添加为你供应玻璃、型材和五金的商家。",
+    emptyHint: "添加为您供应玻璃、型材和五金的商家。",
     deleteMessage: "其采购单会保留，但不再有供应商。支出和进货记录仍保留其名称。",
     deleted: "供应商已删除",
     greeting: "您好，",
   },
-  keptWithoutJob: "其订单会保留。",
+  keptWithoutJob: "其采购单会保留。",
 });

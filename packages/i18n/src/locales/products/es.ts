@@ -39,11 +39,11 @@ export const spanish = (): Catalogue<"es">["products"] => ({
     "{{count}} huecos tienen este producto y se quedarán sin él. Los documentos ya hechos conservan sus líneas.",
   deleted: "Producto eliminado",
   convert: {
-    title: "¿Convertir los descuentos a {{measure}}?",
+    title: "¿Convertir las holguras a {{measure}}?",
     exact:
-      "Los descuentos y el múltiplo conservan su longitud real. Deja los números solo si los escribiste en la nueva unidad.",
+      "Las holguras y el múltiplo conservan su longitud real. Deja los números solo si los escribiste en la nueva unidad.",
     rounded:
-      "Los descuentos y el múltiplo se redondean a 1/64 de pulgada: revísalos. Deja los números solo si los escribiste en pulgadas.",
+      "Las holguras y el múltiplo se redondean a 1/64 de pulgada: revísalos. Deja los números solo si los escribiste en pulgadas.",
     action: "Convertir",
     keep: "Dejar los números",
   },
@@ -99,8 +99,8 @@ export const spanish = (): Catalogue<"es">["products"] => ({
       less: "Menos",
       plus: "Más",
     },
-    allowance: "Descuento",
-    allowanceHint: "Toma el descuento de tu serie de perfiles. Escribe 0 si no hay.",
+    allowance: "Holgura",
+    allowanceHint: "Toma la holgura de tu serie de perfiles. Escribe 0 si no hay.",
     cutResult: "Para {{size}}: {{length}}",
     noLength: "Para {{size}}, da 0 o menos.",
     invalidPart: "«{{name}}» da 0 o menos con esta medida.",
@@ -108,9 +108,9 @@ export const spanish = (): Catalogue<"es">["products"] => ({
       "Un vidrio se pide a medida si su material está en «{{setting}}». Si no, se corta del stock.",
     orderedToSize: "Este material se compra por encargo, así que el vidrio se pide a medida.",
     sample: "Prueba una medida",
-    sampleHint: "Escribe un ancho y un alto para ver los cortes, el costo y el precio.",
-    materialCost: "Costo de materiales",
-    costIncomplete: "Sin las piezas incompletas o sin costo",
+    sampleHint: "Escribe un ancho y un alto para ver los cortes, el coste y el precio.",
+    materialCost: "Coste de materiales",
+    costIncomplete: "Sin las piezas incompletas o sin coste",
   },
   partNames: {
     frameRail: "Horizontal de marco",

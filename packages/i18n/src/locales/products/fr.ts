@@ -20,7 +20,7 @@ export const french = (): Catalogue<"fr">["products"] => ({
   cost: "Prix d’achat",
   costHint: "Par unité, hors taxes. Les clients ne le voient jamais.",
   details: "Code, taxe et autres",
-  styleHint: "Une ouverture prend ce modèle avec le produit.",
+  styleHint: "Une ouverture prend ce type avec le produit.",
   taxHint: "Laissez vide pour la même taxe que les autres lignes.",
   stepSummary: "Pas de {{step}}",
   minimumSummary: "Min. {{minimum}}",
@@ -30,7 +30,7 @@ export const french = (): Catalogue<"fr">["products"] => ({
   forExample: "Par exemple",
   example: "{{size}} est facturé {{charged}} : {{price}}",
   chargedAsMeasured: "Si les deux sont vides, les cotes sont facturées telles quelles.",
-  deleteMessage: "Les documents déjà rédigés gardent leurs lignes. Cette action est irréversible.",
+  deleteMessage: "Les documents déjà rédigés gardent leurs lignes. Cette action est définitive.",
   deleteInUse_one:
     "{{count}} ouverture utilise ce produit et n’en aura plus. Les documents déjà rédigés gardent leurs lignes.",
   deleteInUse_many:
@@ -78,7 +78,8 @@ export const french = (): Catalogue<"fr">["products"] => ({
   recipe: {
     title: "Composition",
     useTemplate: "Partir d’un modèle",
-    templateHint: "Décrivez sa composition : chaque chantier listera ses débits et fournitures.",
+    templateHint:
+      "Décrivez sa composition\u00a0: chaque chantier listera ses découpes et fournitures.",
     addPart: "Ajouter un élément",
     removePart: "Retirer cet élément",
     nextPart: "Élément suivant",
@@ -106,11 +107,11 @@ export const french = (): Catalogue<"fr">["products"] => ({
     noLength: "Pour {{size}}, cela donne 0 ou moins.",
     invalidPart: "« {{name}} » donne 0 ou moins à ces cotes.",
     paneHint:
-      "Un vitrage est commandé sur mesure si sa fourniture est en « {{setting}} ». Sinon, il est débité du stock.",
+      "Un vitrage est commandé sur mesure si sa fourniture est en «\u00a0{{setting}}\u00a0». Sinon, il est découpé dans le stock.",
     orderedToSize:
       "Cette fourniture est achetée sur commande : le vitrage est commandé sur mesure.",
     sample: "Essayer des cotes",
-    sampleHint: "Saisissez une largeur et une hauteur pour voir les débits, le coût et le prix.",
+    sampleHint: "Saisissez une largeur et une hauteur pour voir les découpes, le coût et le prix.",
     materialCost: "Coût des fournitures",
     costIncomplete: "Hors éléments incomplets ou sans coût",
   },

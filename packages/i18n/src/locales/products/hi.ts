@@ -20,7 +20,7 @@ export const hindi = (): Catalogue<"hi">["products"] => ({
   costHint: "एक यूनिट का, टैक्स के बिना। ग्राहक को नहीं दिखता।",
   details: "कोड, टैक्स और बाकी",
   styleHint: "यह उत्पाद चुनने पर ओपनिंग को यही स्टाइल मिलेगा।",
-  taxHint: "बाकी लाइनों वाला टैक्स लगाना हो तो खाली छोड़ें।",
+  taxHint: "बाकी आइटम वाला टैक्स लगाना हो तो खाली छोड़ें।",
   stepSummary: "{{step}} के गुणज में",
   minimumSummary: "कम से कम {{minimum}}",
   partCount_one: "{{count}} पुर्ज़ा",
@@ -28,7 +28,7 @@ export const hindi = (): Catalogue<"hi">["products"] => ({
   forExample: "उदाहरण",
   example: "{{size}} को {{charged}} गिना जाएगा: {{price}}",
   chargedAsMeasured: "दोनों खाली हों तो असली नाप का ही पैसा लगता है।",
-  deleteMessage: "बने हुए दस्तावेज़ों की लाइनें वैसी ही रहेंगी। इसे वापस नहीं किया जा सकता।",
+  deleteMessage: "बने हुए दस्तावेज़ों के आइटम वैसे ही रहेंगे। इसे वापस नहीं किया जा सकता।",
   deleteInUse_one: "{{count}} ओपनिंग में यह उत्पाद है, वह बिना उत्पाद के रह जाएगी। बने हुए दस्तावेज़ नहीं बदलेंगे।",
   deleteInUse_other:
     "{{count}} ओपनिंग में यह उत्पाद है, वे बिना उत्पाद के रह जाएँगी। बने हुए दस्तावेज़ नहीं बदलेंगे।",
@@ -78,7 +78,7 @@ export const hindi = (): Catalogue<"hi">["products"] => ({
     unfinished: "भरना बाकी",
     shapes: {
       counted: "फ़िटिंग",
-      bar: "बार",
+      bar: "लेंथ",
       pane: "काँच",
     },
     sides: {

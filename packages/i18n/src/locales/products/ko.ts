@@ -1,26 +1,26 @@
 import type { Catalogue } from "../../catalogue";
 
 export const korean = (): Catalogue<"ko">["products"] => ({
-  one: "품목",
-  add: "품목 추가",
-  none: "품목 없음",
-  empty: "아직 품목이 없습니다",
+  one: "제품",
+  add: "제품 추가",
+  none: "제품 없음",
+  empty: "아직 제품이 없습니다",
   nameExample: "복층유리 22mm",
   pricedBy: "단가 기준",
   pricePerUnit: "{{price}}/{{unit}}",
   step: "각 변의 올림 단위",
   minimum: "개당 최소 수량",
   addFraction: "분수 추가",
-  duplicateName: "단가는 {{price}}입니다. 이름이 같은 품목은 구별하기 어렵습니다.",
+  duplicateName: "단가는 {{price}}입니다. 이름이 같은 제품은 구별하기 어렵습니다.",
   search: "이름 또는 코드",
-  emptyHint: "판매하는 품목을 추가하거나 위의 버튼으로 목록을 가져오세요.",
+  emptyHint: "판매하는 제품을 추가하거나 위의 버튼으로 목록을 가져오세요.",
   copyName: "{{name}} (사본)",
   sellingPrice: "판매가",
   cost: "매입 단가",
   costHint: "세금을 뺀 단위당 가격입니다. 고객에게는 보이지 않습니다.",
   details: "코드, 세금 등",
-  styleHint: "이 품목을 고른 개구부는 이 형태가 됩니다.",
-  taxHint: "비워 두면 다른 항목과 같은 세율을 씁니다.",
+  styleHint: "이 제품을 고른 개구부는 이 형태가 됩니다.",
+  taxHint: "비워 두면 다른 품목과 같은 세율을 씁니다.",
   stepSummary: "{{step}} 단위 올림",
   minimumSummary: "최소 {{minimum}}",
   partCount_other: "부재 {{count}}개",
@@ -29,8 +29,8 @@ export const korean = (): Catalogue<"ko">["products"] => ({
   chargedAsMeasured: "둘 다 비워 두면 실측 치수로 계산합니다.",
   deleteMessage: "이미 작성한 문서는 바뀌지 않습니다. 되돌릴 수 없습니다.",
   deleteInUse_other:
-    "이 품목을 쓰는 개구부 {{count}}개는 품목 없음이 됩니다. 이미 작성한 문서는 바뀌지 않습니다.",
-  deleted: "품목을 삭제했습니다",
+    "이 제품을 쓰는 개구부 {{count}}개는 제품 없음이 됩니다. 이미 작성한 문서는 바뀌지 않습니다.",
+  deleted: "제품을 삭제했습니다",
   convert: {
     title: "가감 치수를 {{measure}} 단위로 환산할까요?",
     exact:
@@ -44,7 +44,7 @@ export const korean = (): Catalogue<"ko">["products"] => ({
     title: "단가 일괄 변경",
     scopes: {
       found: "검색 결과",
-      all: "모든 품목",
+      all: "모든 제품",
     },
     directions: {
       raise: "인상",
@@ -61,8 +61,8 @@ export const korean = (): Catalogue<"ko">["products"] => ({
     hint: "행마다 이름과 단가가 있는 CSV 또는 Excel(.xlsx) 파일을 선택하세요.",
     updated: "단가 변경",
     choosePrice: "단가 열을 찾지 못했습니다. 단가가 있는 열을 누르세요.",
-    noPrice: "새 품목인데 판매가가 없습니다.",
-    otherUnit: "이름이 같은 품목의 단위가 다릅니다: {{unit}}.",
+    noPrice: "새 제품인데 판매가가 없습니다.",
+    otherUnit: "이름이 같은 제품의 단위가 다릅니다: {{unit}}.",
     otherPrice:
       "{{number}}행에 같은 이름이 다른 단가로 있습니다. 구분하는 열이 있으면 그 열도 이름으로 지정하세요.",
     supplierHint: "거래처에서 받은 가격이라면 아래에서 그 열을 “{{cost}}” 항목으로 바꾸세요.",
@@ -70,7 +70,7 @@ export const korean = (): Catalogue<"ko">["products"] => ({
   recipe: {
     title: "자재 구성",
     useTemplate: "템플릿으로 시작",
-    templateHint: "구성을 입력하면 작업마다 절단 치수와 자재가 나옵니다.",
+    templateHint: "구성을 입력하면 작업마다 재단 치수와 자재가 나옵니다.",
     addPart: "부재 추가",
     removePart: "이 부재 삭제",
     nextPart: "다음 부재",
@@ -100,7 +100,7 @@ export const korean = (): Catalogue<"ko">["products"] => ({
     paneHint: "자재가 “{{setting}}” 설정이면 치수대로 발주하고, 아니면 재고에서 재단합니다.",
     orderedToSize: "주문 시에만 매입하는 자재라서 치수대로 발주합니다.",
     sample: "치수로 계산해 보기",
-    sampleHint: "가로와 세로를 입력하면 절단 치수, 원가, 가격이 나옵니다.",
+    sampleHint: "가로와 세로를 입력하면 재단 치수, 원가, 가격이 나옵니다.",
     materialCost: "자재비",
     costIncomplete: "입력이 덜 됐거나 원가가 없는 부재 제외",
   },
@@ -116,5 +116,5 @@ export const korean = (): Catalogue<"ko">["products"] => ({
     handle: "손잡이",
   },
   perUnit: "{{unit}}당",
-  inUse: "“{{job}}”의 개구부에 이 품목이 쓰입니다. 작업을 완료하거나 먼저 다른 품목으로 바꾸세요.",
+  inUse: "“{{job}}”의 개구부에 이 제품이 쓰입니다. 작업을 완료하거나 먼저 다른 제품으로 바꾸세요.",
 });

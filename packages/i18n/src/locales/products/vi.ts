@@ -20,7 +20,7 @@ export const vietnamese = (): Catalogue<"vi">["products"] => ({
   costHint: "Cho một đơn vị, chưa thuế. Khách hàng không thấy giá này.",
   details: "Mã, thuế và mục khác",
   styleHint: "Ô cửa sẽ lấy kiểu này khi chọn sản phẩm.",
-  taxHint: "Để trống nếu cùng thuế với các dòng khác.",
+  taxHint: "Để trống nếu cùng thuế với các mục khác.",
   stepSummary: "Bội số {{step}}",
   minimumSummary: "Tối thiểu {{minimum}}",
   partCount_one: "{{count}} chi tiết",

@@ -30,7 +30,7 @@ export const spanish = (): Catalogue<"es">["survey"] => ({
   product: "Producto",
   noProduct: "Sin producto",
   measure: "Medir los huecos",
-  add: "Añadir un hueco",
+  add: "Agregar hueco",
   next: "Siguiente hueco",
   details: "Dibujo, nota y fotos",
   empty: "Aún no hay huecos",
@@ -58,7 +58,7 @@ export const spanish = (): Catalogue<"es">["survey"] => ({
     pricedBy: "Precio por",
     bases: {
       area: "Superficie",
-      length: "Longitud",
+      length: "Largo",
       piece: "Pieza",
     },
     useCalculated: "Usar {{quantity}} de las medidas",
@@ -66,8 +66,8 @@ export const spanish = (): Catalogue<"es">["survey"] => ({
   },
   line: {
     fromPriceList: "Elegir de la lista de precios",
-    addToPriceList: "Añadir a la lista de precios",
-    added: "Añadido a la lista de precios",
+    addToPriceList: "Agregar a lista de precios",
+    added: "Agregado a la lista de precios",
     removeSizes: "Quitar las medidas",
   },
   needs: {
@@ -87,7 +87,7 @@ export const spanish = (): Catalogue<"es">["survey"] => ({
       invalid: "Revisar medidas",
       outdated: "Sin actualizar",
       short: "Falta",
-      inStock: "Disponible",
+      inStock: "En stock",
       logged: "Registrado",
       toPlan: "Por cortar",
     },

@@ -78,7 +78,7 @@ export const indonesian = (): Catalogue<"id">["survey"] => ({
     private: "Hanya untuk Anda. Tanpa pajak dan upah.",
     log: "Catat pemakaian",
     logTitle: "Ambil ini dari stok?",
-    logged: "Pemakaian dicatat",
+    logged: "Material dicatat",
     outdatedHint:
       "Ukuran berubah sejak ini dicatat: {{names}}. Catat sisanya, atau koreksi di pekerjaan.",
     statuses: {
@@ -102,6 +102,6 @@ export const indonesian = (): Catalogue<"id">["survey"] => ({
   deletedWithJob_other: "{{count}} bukaannya juga ikut terhapus.",
   leftOut: "Tidak masuk penawaran",
   include: "Tidak ada yang dipesan atau dipotong untuknya. Ketuk untuk memasukkannya lagi.",
-  appended: "Bukaan ditambahkan di bawah baris Anda. Hapus baris yang digantikannya.",
+  appended: "Bukaan ditambahkan di bawah item Anda. Hapus item yang digantikannya.",
   impossibleMeasure: "Sebagian ukuran mustahil dalam satuan itu, jadi tidak ada yang diubah.",
 });

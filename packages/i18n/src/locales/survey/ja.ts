@@ -74,7 +74,7 @@ export const japanese = (): Catalogue<"ja">["survey"] => ({
     cost: "資材費",
     incompleteCost: "原価が未設定のものがあります",
     profit: "見込み利益",
-    private: "自分用です。税と工賃は含みません。",
+    private: "自分用です。税と人件費は含みません。",
     log: "使用として記録",
     logTitle: "これらを在庫から引きますか？",
     logged: "資材を記録しました",

@@ -61,7 +61,7 @@ export const vietnamese = (): Catalogue<"vi">["survey"] => ({
       piece: "Cái",
     },
     useCalculated: "Dùng {{quantity}} theo kích thước",
-    changesSurvey: "Sau khi lưu, thay đổi ở đây cũng áp dụng cho bảng đo.",
+    changesSurvey: "Sau khi lưu, thay đổi ở đây cũng áp dụng cho phần Đo đạc.",
   },
   line: {
     fromPriceList: "Chọn từ bảng giá",
@@ -93,8 +93,8 @@ export const vietnamese = (): Catalogue<"vi">["survey"] => ({
     figures: {
       needed: "Cần",
       logged: "Đã xuất",
-      ordered: "Đã đặt theo cỡ",
-      toOrder: "Cần đặt theo cỡ",
+      ordered: "Đã đặt theo kích thước",
+      toOrder: "Cần đặt theo kích thước",
       stock: "Tồn kho",
       shortage: "Thiếu",
       planned: "Trong sơ đồ cắt",
@@ -104,6 +104,6 @@ export const vietnamese = (): Catalogue<"vi">["survey"] => ({
   deletedWithJob_other: "{{count}} ô cửa cũng sẽ bị xóa.",
   leftOut: "Không nằm trong báo giá",
   include: "Sẽ không đặt hay cắt gì cho ô này. Chạm để đưa vào lại.",
-  appended: "Các ô cửa được thêm dưới các dòng cũ. Hãy bỏ dòng nào bị chúng thay thế.",
+  appended: "Các ô cửa được thêm dưới các mục cũ. Hãy bỏ mục nào bị chúng thay thế.",
   impossibleMeasure: "Có kích thước không thể đúng với đơn vị đó nên chưa đổi gì.",
 });

@@ -3,9 +3,9 @@ import type { Catalogue } from "../../catalogue";
 export const chinese = (): Catalogue<"zh">["survey"] => ({
   errors: {
     openingLimit: "一个工程最多 {{limit}} 个洞口，其余请放到另一个工程。",
-    invalidCut: "“{{opening}}”的“{{part}}”算出来不大于 0。请检查尺寸和用料。",
+    invalidCut: "“{{opening}}”的“{{part}}”算出来不大于 0。请检查尺寸和配料。",
     shortage: "{{name}}还差 {{short}}，因此未登记任何用料。",
-    materialInRecipe: "“{{product}}”用到了这种材料，请先从其用料中移除。",
+    materialInRecipe: "“{{product}}”用到了这种材料，请先从其配料中移除。",
   },
   styles: {
     pane: "单片玻璃",
@@ -20,7 +20,7 @@ export const chinese = (): Catalogue<"zh">["survey"] => ({
     run: "连排 {{panels}} 片",
   },
   style: "样式",
-  title: "测量单",
+  title: "量尺单",
   openings: "洞口",
   count_other: "{{count}} 个洞口",
   area: "面积",
@@ -33,7 +33,7 @@ export const chinese = (): Catalogue<"zh">["survey"] => ({
   details: "图示、备注和照片",
   empty: "还没有洞口",
   emptyHint: "在下方输入第一个。每一行都会边输边保存。",
-  share: "分享测量单",
+  share: "分享量尺单",
   retry: "已输入的行仍在。点按可重新保存。",
   checkSize: "请核对尺寸",
   unlikelySize: "{{size}} 不是常见的洞口尺寸。",
@@ -58,7 +58,7 @@ export const chinese = (): Catalogue<"zh">["survey"] => ({
       piece: "件",
     },
     useCalculated: "按尺寸用 {{quantity}}",
-    changesSurvey: "保存后，这里的改动也会更新测量单。",
+    changesSurvey: "保存后，这里的改动也会更新量尺单。",
   },
   line: {
     fromPriceList: "从价目表选择",
@@ -69,7 +69,7 @@ export const chinese = (): Catalogue<"zh">["survey"] => ({
   needs: {
     title: "所需材料",
     empty: "暂无内容",
-    emptyHint: "为洞口选择带用料的产品，所需材料就会列在这里。",
+    emptyHint: "为洞口选择带配料的产品，所需材料就会列在这里。",
     cost: "材料成本",
     incompleteCost: "部分项目尚无成本",
     profit: "预计利润",

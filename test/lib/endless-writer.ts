@@ -4,14 +4,22 @@ import { writeSync } from "node:fs";
 
 import { aLine, anInvoice } from "@panetally/persistence/test/builders";
 import { deleteInvoice, saveInvoice } from "@panetally/services/billing/invoices";
+import { finishCutPlan } from "@panetally/services/cutting/finish-plan";
+import { createCutPlan } from "@panetally/services/cutting/plans";
+import { placeOrder } from "@panetally/services/orders/order-status";
+import { saveOrder } from "@panetally/services/orders/orders";
+import { receiveOrder } from "@panetally/services/orders/receive-order";
 import { adjustStock } from "@panetally/services/stock/adjust-stock";
 import { logUsage } from "@panetally/services/stock/usages";
 
 import { openDiskDatabase } from "../../dev/lib/disk-database";
-import { payBalance } from "../../packages/services/test/lib/payments";
+import { createDeliveryInput, createOrderInput } from "../../packages/services/test/lib/orders";
+import { payAmount, payBalance } from "../../packages/services/test/lib/payments";
 
-const { folder, clientId, jobId, materialId, lineCount } = JSON.parse(process.argv[2]!);
-const { run } = await openDiskDatabase(folder);
+const { directory, clientId, jobId, materialId, lineCount, stockItem, planInput } = JSON.parse(
+  process.argv[2]!,
+);
+const { run } = await openDiskDatabase(directory);
 
 const confirm = (fact: string) => writeSync(1, `${fact}\n`);
 const lines = Array.from({ length: lineCount }, () => aLine());
@@ -35,6 +43,8 @@ for (;;) {
 
   const { id, number, issueDate } = await run(saveInvoice(invoice));
   confirm(`invoice ${number}`);
+  await run(payAmount({ id }, 1_00, issueDate));
+  confirm(`payment ${number}`);
   await run(payBalance({ id }, issueDate));
   confirm(`paid ${number}`);
 
@@ -43,4 +53,15 @@ for (;;) {
   confirm(`draft ${draft.number}`);
   await run(deleteInvoice(draft));
   confirm(`deleted ${draft.number}`);
+
+  const order = await run(saveOrder(createOrderInput({ stock: [stockItem] })));
+  await run(placeOrder({ ...order, expectedDay: order.date }));
+  confirm(`ordered ${order.number}`);
+  await run(receiveOrder(createDeliveryInput(order, { date: order.date })));
+  confirm(`received ${order.number}`);
+
+  const plan = await run(createCutPlan(planInput));
+  confirm(`planned ${plan.id}`);
+  await run(finishCutPlan({ id: plan.id, keptUsageIds: [] }));
+  confirm(`cut ${plan.id}`);
 }

@@ -1,8 +1,9 @@
-// Migrates a database, and kills its own process just before the given statement.
+import { MIGRATIONS } from "@panetally/persistence/migrations/migration-list";
+// Migrates a database to the current version, and kills its own process just before the given statement.
 import { faults } from "@panetally/persistence/test/faults";
 import { sqliteConnection } from "@panetally/persistence/test/sqlite-connection";
 
-import { migrateDatabase, REBUILD_INVOICES } from "./rebuild-migration";
+import { migrateDatabase } from "./rebuild-migration";
 
 const [databasePath, fatalStatement] = process.argv.slice(2);
 
@@ -15,6 +16,6 @@ const connection = sqliteConnection(databasePath, {
 });
 // A tiny cache makes SQLite write uncommitted pages to disk, as it does for a large database.
 await migrateDatabase(connection, `${databasePath}.copy`, [
-  "PRAGMA cache_size = 1",
-  ...REBUILD_INVOICES,
+  ["PRAGMA cache_size = 1", ...MIGRATIONS[1]!],
+  ...MIGRATIONS.slice(2),
 ]);

@@ -9,7 +9,7 @@ import { openDatabase } from "@panetally/persistence/open-database";
 const FIRST_MIGRATION_SQL = String(MIGRATIONS[0]![0]);
 
 /** The statements with which Drizzle changes a CHECK of `invoices`, one to a step. */
-export const REBUILD_INVOICES: Migration = [
+const REBUILD_INVOICES: Migration = [
   "PRAGMA foreign_keys=OFF",
   /CREATE TABLE `invoices`[^;]+;/
     .exec(FIRST_MIGRATION_SQL)![0]
@@ -22,14 +22,14 @@ export const REBUILD_INVOICES: Migration = [
   FIRST_MIGRATION_SQL.match(/CREATE INDEX \S+ ON `invoices`[^;]+;/g)!.join("\n"),
 ];
 
-/** Opens a version 1 database with `migration` as version 2, and closes it. */
+/** Opens a version 1 database with `laterMigrations` as the versions from 2, and closes it. */
 export async function migrateDatabase(
   connection: Connection,
   copyPath: string,
-  migration = REBUILD_INVOICES,
+  laterMigrations: ReadonlyArray<Migration> = [REBUILD_INVOICES],
 ) {
   const result = await openDatabase(async () => connection, {
-    migrations: [MIGRATIONS[0]!, migration],
+    migrations: [MIGRATIONS[0]!, ...laterMigrations],
     saveCopy: (copyTo) => {
       rmSync(copyPath, { force: true });
       return copyTo(basename(copyPath));

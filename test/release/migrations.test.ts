@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
+import { MIGRATIONS } from "@panetally/persistence/migrations/migration-list";
 import { sqliteConnection } from "@panetally/persistence/test/sqlite-connection";
 import { expect, test } from "vitest";
 
@@ -36,7 +37,7 @@ test("the database is copied before the migration", () => {
 test("a migration that breaks a reference is rolled back", async () => {
   const path = createDatabaseFile();
   const result = await migrateDatabase(sqliteConnection(path), `${path}.copy`, [
-    "DELETE FROM clients",
+    ["DELETE FROM clients"],
   ]);
   expect(result).toMatchObject({
     error: { cause: { message: expect.stringContaining("has no parent in clients") } },
@@ -74,7 +75,12 @@ test("a failure at any statement leaves every byte, and the next start migrates"
   }
 });
 
-test("a kill at any statement leaves all the old data, and the next start migrates", async () => {
+test("a kill at any statement of the upgrade from 1.0.0 leaves all the old data, and the next start migrates", async () => {
+  const upgradeFile = (path: string) =>
+    migrateDatabase(sqliteConnection(path), `${path}.copy`, MIGRATIONS.slice(1));
+  const upgradedPath = createDatabaseFile();
+  await upgradeFile(upgradedPath);
+  const upgradedDump = dumpDatabase(upgradedPath);
   const scriptPath = await bundleScript("killed-migration");
   for (let statement = 1; ; statement++) {
     const path = createDatabaseFile();
@@ -82,10 +88,10 @@ test("a kill at any statement leaves all the old data, and the next start migrat
       stdio: "inherit",
     });
     if (signal === null)
-      return expect([statement > 15, dumpDatabase(path)]).toEqual([true, newDump]);
+      return expect([statement > 40, dumpDatabase(path)]).toEqual([true, upgradedDump]);
 
     expect(dumpDatabase(path), `statement ${statement}`).toEqual(oldDump);
-    await migrateFile(path);
-    expect(dumpDatabase(path), `statement ${statement}`).toEqual(newDump);
+    await upgradeFile(path);
+    expect(dumpDatabase(path), `statement ${statement}`).toEqual(upgradedDump);
   }
 });

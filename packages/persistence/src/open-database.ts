@@ -14,6 +14,8 @@ export type OpenResult =
 type OpenOptions = {
   /** Called before a migration of stored data, which starts only if the promise resolves. */
   readonly saveCopy: (copyTo: (name: string) => Promise<void>) => Promise<void>;
+  /** Reports a migration of stored data, from 0 when it starts. A new database reports nothing. */
+  readonly onProgress?: (percent: number) => void;
   readonly migrations?: ReadonlyArray<Migration>;
 };
 
@@ -42,21 +44,39 @@ async function readVersion(connection: Connection, latestVersion: number): Promi
   return version;
 }
 
+// The shares of the time that ten years of records take, from version 1.
+const PERCENT_AFTER_CHECK = 10;
+const PERCENT_AFTER_COPY = 15;
+const PERCENT_AFTER_STEPS = 95;
+
+const ignoreProgress = (): void => {};
+
 async function upgradeDatabase(
   connection: Connection,
   fromVersion: number,
-  { saveCopy, migrations }: Required<OpenOptions>,
+  { saveCopy, migrations, onProgress }: Required<OpenOptions>,
 ): Promise<void> {
+  onProgress(0);
   // A damaged file can be neither copied nor checked. It is migrated so that it can be salvaged.
   const isIntact = await checkIntegrity(connection);
+  onProgress(PERCENT_AFTER_CHECK);
   if (fromVersion > 0 && isIntact) await saveCopy((name) => copyDatabase(connection, name));
-  await runMigrations(connection, { migrations, fromVersion, isIntact });
+  onProgress(PERCENT_AFTER_COPY);
+  await runMigrations(connection, {
+    migrations,
+    fromVersion,
+    isIntact,
+    onProgress: (fraction) =>
+      onProgress(
+        Math.round(PERCENT_AFTER_COPY + fraction * (PERCENT_AFTER_STEPS - PERCENT_AFTER_COPY)),
+      ),
+  });
 }
 
 /** Never wipes or replaces a file. `connect` opens a new connection to the same file at each call. */
 export async function openDatabase(
   connect: () => Promise<Connection>,
-  { saveCopy, migrations = MIGRATIONS }: OpenOptions,
+  { saveCopy, migrations = MIGRATIONS, onProgress = ignoreProgress }: OpenOptions,
 ): Promise<OpenResult> {
   let connection: Connection | undefined;
   try {
@@ -68,7 +88,11 @@ export async function openDatabase(
     }
     await connection.exec(PRAGMAS);
     if (version < migrations.length)
-      await upgradeDatabase(connection, version, { saveCopy, migrations });
+      await upgradeDatabase(connection, version, {
+        saveCopy,
+        migrations,
+        onProgress: version === 0 ? ignoreProgress : onProgress,
+      });
     return { status: "open", database: createSqliteDatabase(connection, connect) };
   } catch (cause) {
     await connection?.close().catch(() => {});

@@ -48,8 +48,11 @@ function createDatabase(file: SqliteDatabase, initialSettings: Settings): Databa
   return { ...file, read, runAction, settings, commits, isDamaged };
 }
 
-export async function openAppDatabase(number: number): Promise<OpenResult> {
-  const file = await runDeviceAction(openDatabaseFile(number));
+export async function openAppDatabase(
+  number: number,
+  onUpgradeProgress: (percent: number) => void,
+): Promise<OpenResult> {
+  const file = await runDeviceAction(openDatabaseFile(number, onUpgradeProgress));
   if (!file.ok) return { ...file, file: null };
   const settings = await runDeviceAction(loadSettings(file.value, getLocalDefaults));
   if (!settings.ok) return { ...settings, file: file.value };

@@ -15,6 +15,14 @@ type MigrationRun = {
   readonly fromVersion: number;
   /** False for a damaged file, in which a scan of any table may fail. */
   readonly isIntact: boolean;
+  /** Called after each step, with the fraction of the steps that has run. */
+  readonly onProgress: (fraction: number) => void;
+};
+
+type MigrationPlan = Pick<MigrationRun, "onProgress"> & {
+  readonly steps: Migration;
+  /** The `user_version` after the last step. */
+  readonly version: number;
 };
 
 const listForeignKeyViolations = (connection: Connection) =>
@@ -39,23 +47,23 @@ const runStep = (connection: Connection, step: MigrationStep, isIntact: boolean)
  */
 async function migrateDamagedFile(
   connection: Connection,
-  steps: Migration,
-  version: number,
+  { steps, version, onProgress }: MigrationPlan,
 ): Promise<void> {
-  for (const step of steps.flatMap((each): Migration =>
-    typeof each === "string" ? each.split(";\n") : [each],
-  )) {
+  const statements = steps.flatMap((step): Migration =>
+    typeof step === "string" ? step.split(";\n") : [step],
+  );
+  for (const [index, step] of statements.entries()) {
     await runStep(connection, step, false).catch((error: unknown) => {
       if (isDiskFullError(error)) throw error;
     });
+    onProgress((index + 1) / statements.length);
   }
   await connection.exec(`PRAGMA user_version = ${version}`);
 }
 
 async function migrateIntactFile(
   connection: Connection,
-  steps: Migration,
-  version: number,
+  { steps, version, onProgress }: MigrationPlan,
 ): Promise<void> {
   // This pragma does nothing inside a transaction. With foreign keys on, the DROP TABLE of a table
   // rebuild would cascade to the child rows.
@@ -63,7 +71,10 @@ async function migrateIntactFile(
   try {
     await connection.exec("BEGIN IMMEDIATE");
     const earlierViolations = await listForeignKeyViolations(connection);
-    for (const step of steps) await runStep(connection, step, true);
+    for (const [index, step] of steps.entries()) {
+      await runStep(connection, step, true);
+      onProgress((index + 1) / steps.length);
+    }
     await checkForeignKeys(connection, earlierViolations.length);
     await connection.exec(`PRAGMA user_version = ${version}; COMMIT; PRAGMA foreign_keys = ON`);
   } catch (error) {
@@ -76,8 +87,9 @@ async function migrateIntactFile(
 /** Applies the migrations after `fromVersion`, to an intact file in one transaction. After a failure, close `connection`. */
 export function runMigrations(
   connection: Connection,
-  { migrations, fromVersion, isIntact }: MigrationRun,
+  { migrations, fromVersion, isIntact, onProgress }: MigrationRun,
 ): Promise<void> {
   const migrate = isIntact ? migrateIntactFile : migrateDamagedFile;
-  return migrate(connection, migrations.slice(fromVersion).flat(), migrations.length);
+  const steps = migrations.slice(fromVersion).flat();
+  return migrate(connection, { steps, version: migrations.length, onProgress });
 }

@@ -28,12 +28,16 @@ export const saveDatabaseCopy = (sourceNumber: number, copyTo: CopyTo): DeviceAc
   });
 
 /** Opens database `number`, and migrates it if an earlier version wrote it. */
-export const openDatabaseFile = (number: number): DeviceAction<SqliteDatabase> =>
+export const openDatabaseFile = (
+  number: number,
+  onProgress?: (percent: number) => void,
+): DeviceAction<SqliteDatabase> =>
   Effect.gen(function* () {
     const { connect } = yield* DatabaseFiles;
     const runPromise = Effect.runPromiseWith(yield* Effect.context<DeviceDependencies>());
     const result = yield* Effect.promise(() =>
       openDatabase(() => connect(getDatabaseName(number)), {
+        onProgress,
         saveCopy: (copyTo) =>
           runPromise(saveDatabaseCopy(number, (name) => attempt(() => copyTo(name)))),
       }),

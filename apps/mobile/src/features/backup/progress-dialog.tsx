@@ -24,7 +24,8 @@ export type Progress = {
     | "exporting"
     | "addingPhoto"
     | "reading"
-    | "importing";
+    | "importing"
+    | "upgrading";
   readonly percent?: number;
   readonly onCancel?: () => void;
 };

@@ -1,6 +1,7 @@
 import { hide as hideSplash, preventAutoHideAsync } from "expo-splash-screen";
 import { useDeferredValue, useEffect, type ReactNode } from "react";
 
+import { ProgressDialog } from "@/features/backup/progress-dialog";
 import { useRestartNotice } from "@/features/backup/restart-notice";
 import { useDailyMaintenance } from "@/features/backup/use-daily-maintenance";
 import { useDamagePrompt } from "@/features/backup/use-damage-prompt";
@@ -33,6 +34,8 @@ function Screens(): ReactNode {
 /** The splash screen stays up until this mounts, in the right language and theme. */
 function AppContent({ state }: { readonly state: StartupState }): ReactNode {
   useEffect(() => hideSplash(), []);
+  if (state.status === "upgrading")
+    return <ProgressDialog percent={state.percent} work="upgrading" />;
   return state.status === "open" ? <Screens /> : <StartupFailureScreen {...state} />;
 }
 

@@ -25,6 +25,7 @@ export type StartupFailure = {
 };
 
 export type StartupState =
+  | { readonly status: "upgrading"; readonly percent: number }
   | { readonly status: "open"; readonly database: Database }
   | StartupFailure;
 
@@ -67,10 +68,14 @@ function startApp(): StartupStores {
     if (stateStore.get()?.status !== "open") stateStore.set(failure);
   }
 
+  function showUpgradeProgress(percent: number): void {
+    stateStore.set({ status: "upgrading", percent });
+  }
+
   async function openApp(): Promise<void> {
     await claimSoleUse(() => void showFailure({ status: "elsewhere", file: null }));
     const manifest = getValueOrThrow(await runDeviceAction(readManifest));
-    const opening = openAppDatabase(manifest.current.number);
+    const opening = openAppDatabase(manifest.current.number, showUpgradeProgress);
     // SQLite starts on another thread. Meanwhile, load the tables and mount the providers.
     void preloadModule(() => dashboard)
       .then(applySavedAppearance)

@@ -18,6 +18,7 @@ export async function createFormat1Zip({ settings, lists }: BusinessRecords): Pr
       opening: [],
       supplier: [],
       order: [],
+      delivery: [],
       offcut: [],
       cutPlan: [],
       cutList: [],

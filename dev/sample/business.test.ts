@@ -14,9 +14,9 @@ const today = "2026-03-01";
 const year = sampleBusiness({ jobs: 300, years: 1, today });
 
 test("the sample restores as it is, with work at every stage", async () => {
-  const folder = mkdtempSync(join(tmpdir(), "panetally-"));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
-  const path = join(folder, "sample.zip");
+  const directory = mkdtempSync(join(tmpdir(), "panetally-"));
+  onTestFinished(() => rmSync(directory, { recursive: true }));
+  const path = join(directory, "sample.zip");
   await writeSampleBackup(year, path);
 
   const device = await restoreOnNewDevice(readFileSync(path));
@@ -56,11 +56,16 @@ test("nothing has happened after today, and stock was never below zero", () => {
 });
 
 test.each([100, 10_000])("%i jobs keep the proportions", (jobs) => {
-  const { lists } = sampleBusiness({ jobs, years: 10, today });
-  const { client, job, invoice, material, materialUsage, expense } = lists;
-  expect(
-    [client, job, invoice, material, materialUsage, expense].map(({ length }) => length / jobs),
-  ).toEqual([0.2, 1, 1, 0.05, 4, 2]);
+  const { lists } = sampleBusiness({ jobs, years: jobs === 100 ? 1 : 10, today });
+  const getRatio = ({ length }: ReadonlyArray<unknown>) => length / jobs;
+  const { client, job, invoice, material, materialUsage, expense, opening, order, cutPlan } = lists;
+  expect([client, job, invoice, material, materialUsage, expense].map(getRatio)).toEqual([
+    0.2, 1, 1, 0.05, 4, 2,
+  ]);
+  expect(getRatio([...new Set(opening.map(({ jobId }) => jobId))])).toBeCloseTo(0.35, 1);
+  expect(getRatio(opening)).toBeCloseTo(1.4, 0);
+  expect(getRatio(order.filter(({ jobId }) => jobId !== null))).toBeCloseTo(0.2, 1);
+  expect(getRatio(cutPlan)).toBeCloseTo(0.05, 1);
 });
 
 test("a seed decides the whole business", () => {

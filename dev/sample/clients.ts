@@ -21,17 +21,22 @@ const PLACES =
     " ",
   );
 const PREMISES =
-  "Café,House,Dental Clinic,Cottage,Builders,Apartments,Bakery,Farmhouse,Hotel,Bungalow,Pharmacy,Lodge,Fitness,Villa,Primary School,Townhouse,Bookshop".split(
+  "House,Café,Cottage,Dental,Apartments,Builders,Farmhouse,Bakery,Bungalow,Hotel,Lodge,Pharmacy,Villa,Fitness,Townhouse,School,Cabin".split(
     ",",
   );
 const DISTRICTS = ["", " East", " West", " Central", " Old Town", " Uptown"];
-const STREETS = ["Sample Street", "Mill Road", "Station Avenue", "Hill Lane", "Market Square"];
+const STREETS = ["Oak Street", "Mill Road", "Park Way", "Hill Lane", "Bay Road"];
 const NOTES = [
   "Call before coming. Park at the back.",
   "Prefers mornings.",
   "Wants a purchase order number on each invoice.",
   "Dog in the yard: use the side gate.",
 ];
+
+/** `PREMISES` alternates between homes and businesses. */
+const HOMES = PREMISES.filter((_, index) => index % 2 === 0);
+
+export const isHome = ({ name }: Client): boolean => HOMES.some((home) => name.includes(home));
 
 export const sampleClient = (chance: Chance, index: number, createdAt: Timestamp): Client => {
   const district = nth(DISTRICTS, Math.floor(index / (PLACES.length * PREMISES.length)));

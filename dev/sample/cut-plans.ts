@@ -1,22 +1,19 @@
 import { calculateConsumption } from "@panetally/contracts/cutting/consumption";
 import { createCodeSequence } from "@panetally/contracts/cutting/offcuts";
-import { createTypedPieces } from "@panetally/contracts/cutting/pieces";
 import { countWholeStock } from "@panetally/contracts/cutting/plans";
 import { createProblem, toCutLayouts } from "@panetally/contracts/cutting/problem";
 import type { CutList, CutPiece, CutPlan, Offcut } from "@panetally/contracts/cutting/records";
 import type { Timestamp } from "@panetally/contracts/days";
 import type { JobId } from "@panetally/contracts/ids";
-import type { MaterialUsage, Sizes, StockAdjustment } from "@panetally/contracts/stock/records";
+import type { Quantity } from "@panetally/contracts/numbers";
 import {
   convertWholeCount,
   type CutMaterial,
-  getStockShape,
   getWholeStock,
 } from "@panetally/contracts/stock/whole-stock";
 import { searchPlans } from "@panetally/optimiser/search";
 
-import { nth, type Chance } from "./chance";
-import { SUPPLIERS } from "./stock";
+import type { Chance } from "./chance";
 
 export type SamplePlan = { readonly plan: CutPlan; readonly cutList: CutList };
 
@@ -52,48 +49,26 @@ export function createUnfinishedPlan(
   };
 }
 
-export type SizedUsage = MaterialUsage & { readonly sizes: Sizes };
-
 export type FinishedPlan = SamplePlan & {
-  readonly usage: MaterialUsage;
-  /** Of the sheets or bars that the plan opens. */
-  readonly purchase: StockAdjustment;
+  /** The stock opened less the offcuts kept. */
+  readonly usedQuantity: Quantity;
 };
 
-/** Cuts the sizes of `usage` from stock that is bought for them. The usage keeps its id, and now includes the waste. */
+/** Cuts `pieces` from whole sheets or bars. */
 export function createFinishedPlan(
   chance: Chance,
-  material: CutMaterial,
-  usage: SizedUsage,
+  sources: Omit<PlanSources, "offcuts">,
 ): FinishedPlan {
-  const { jobId, materialId, usedAt } = usage;
-  const pieces = createTypedPieces(usage.sizes, [], material.stockSize);
-  const sources = { material, offcuts: [], jobId, pieces, createdAt: usedAt };
-  const { plan, cutList } = createUnfinishedPlan(chance, sources);
+  const { material, createdAt } = sources;
+  const { plan, cutList } = createUnfinishedPlan(chance, { ...sources, offcuts: [] });
   const quantity = convertWholeCount(getWholeStock(material), countWholeStock(plan));
   const { usedQuantity, remnants } = calculateConsumption(plan, { ...material, quantity }, []);
   const takeCode = createCodeSequence([], chance.between(0, 1000));
   const newOffcuts = remnants.map((remnant): Offcut => ({
     id: chance.id(),
-    materialId,
+    materialId: material.id,
     code: takeCode(),
     ...remnant,
   }));
-  return {
-    plan: { ...plan, finishedAt: usedAt, newOffcuts },
-    cutList,
-    usage: { ...usage, quantity: usedQuantity, sizes: null, cutPlanId: plan.id },
-    purchase: {
-      id: chance.id(),
-      materialId,
-      jobId: null,
-      delta: quantity,
-      reason: "purchase",
-      kind: null,
-      unitCost: usage.unitCostAtUse,
-      supplier: nth(SUPPLIERS, getStockShape(material.stockSize) === "sheet" ? 0 : 1),
-      note: null,
-      createdAt: usedAt,
-    },
-  };
+  return { plan: { ...plan, finishedAt: createdAt, newOffcuts }, cutList, usedQuantity };
 }

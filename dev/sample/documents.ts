@@ -50,7 +50,8 @@ const freezeDetails = (
 
 const SIGNED_QUOTE_INTERVAL = 7;
 
-export const SALES_TAX: Tax = [{ name: "Sales tax", percent: 8000 }];
+export const TAX_PERCENT = 8000;
+export const SALES_TAX: Tax = [{ name: "Sales tax", percent: TAX_PERCENT }];
 
 const NO_DISCOUNT = { discountType: "none", discountValue: 0 } as const;
 const DISCOUNTS = [

@@ -1,124 +1,149 @@
 import { prorateAmount } from "@panetally/contracts/allocation";
-import type { Lists } from "@panetally/contracts/backup/format";
-import { monthOf } from "@panetally/contracts/days";
+import { addDays, type Day } from "@panetally/contracts/days";
 import {
   SEEDED_CATEGORIES,
   type Expense,
+  type ExpenseCategory,
   type SeededCategory,
 } from "@panetally/contracts/expenses/records";
-import type { ExpenseCategoryId, ExpenseId } from "@panetally/contracts/ids";
+import type { ExpenseId } from "@panetally/contracts/ids";
 import { HUNDRED_PERCENT, type Money } from "@panetally/contracts/numbers";
-import type { StockAdjustment } from "@panetally/contracts/stock/records";
+import { splitByMonth } from "@panetally/contracts/reports/periods";
 import { calculatePurchaseExpense } from "@panetally/contracts/stock/value";
 
 import { nth, type Chance } from "./chance";
+import { TAX_PERCENT } from "./documents";
 import type { Work } from "./jobs";
+import type { Purchase } from "./stock";
 
-type Outlay = readonly [category: SeededCategory, note: string, usual: Money];
+type Outlay = readonly [category: SeededCategory, note: string, usualAmount: Money];
 
-const RENT: Outlay = ["rent", "Workshop rent", 145_000];
+const MONTHLY_COSTS: ReadonlyArray<readonly [dayOfMonth: number, Outlay]> = [
+  [12, ["other", "Van lease", 54_000]],
+  [18, ["other", "Insurance and phone", 41_000]],
+  [25, ["rent", "Workshop rent", 125_000]],
+];
 const RUNNING_COSTS: ReadonlyArray<Outlay> = [
-  ["fuel", "Diesel for the van", 7500],
-  ["fuel", "Fuel for the generator", 3000],
-  ["tools", "Cutting wheels and drill bits", 4200],
+  ["fuel", "Diesel for the van", 9500],
+  ["tools", "Cutting wheels and drill bits", 6200],
+  ["fuel", "Diesel for the van", 9500],
   ["materials", "Screws, shims and setting blocks", 3600],
-  ["other", "Glass recycling", 2800],
+  ["other", "Glass recycling", 4800],
 ];
 const JOB_COSTS: ReadonlyArray<Outlay> = [
-  ["labour", "Second fitter", 9000],
-  ["fuel", "Trip to measure", 1800],
-  ["tools", "Vacuum lifter hire", 5500],
-  ["other", "Parking at the site", 1200],
+  ["labour", "Second fitter", 18_000],
+  ["tools", "Vacuum lifter hire", 8500],
+  ["labour", "Second fitter", 18_000],
+  ["other", "Parking at the site", 1800],
 ];
 
-const TAX_PERCENT = 8000;
 const TAXED_CATEGORIES: ReadonlyArray<SeededCategory> = ["materials", "tools"];
-const JOBS_PER_PURCHASE_EXPENSE = 10;
+const EXPENSES_PER_JOB = 2;
 const RECEIPT_COUNT = 3;
 
-/** Every few purchases, up to `count` of them. The latest have a receipt. */
-function createPurchaseExpenses(
-  chance: Chance,
-  adjustments: ReadonlyArray<StockAdjustment>,
-  categoryId: ExpenseCategoryId,
-  count: number,
-): ReadonlyArray<Expense> {
-  const purchases = adjustments.filter(({ reason }) => reason === "purchase");
-  const interval = Math.ceil(purchases.length / count);
-  return purchases
-    .filter((_, index) => index % interval === 0)
-    .map((purchase, index, { length }) => {
-      const id = chance.id<ExpenseId>();
-      return {
-        id,
-        categoryId,
-        date: purchase.createdAt.slice(0, 10),
-        ...calculatePurchaseExpense(
-          { quantity: purchase.delta, unitCost: purchase.unitCost ?? 0 },
-          TAX_PERCENT,
-        ),
-        jobId: null,
-        purchaseId: purchase.id,
-        supplier: purchase.supplier,
-        note: "Stock order",
-        receiptFileName: index >= length - RECEIPT_COUNT ? `${id}.png` : null,
-      };
-    });
-}
+type ExpenseContext = {
+  readonly chance: Chance;
+  /** In the order of `SEEDED_CATEGORIES`. */
+  readonly categories: ReadonlyArray<ExpenseCategory>;
+  readonly today: Day;
+};
 
-/** Two for each job: one of its own, and one for stock or for running the business. */
-export const sampleExpenses = (
-  chance: Chance,
-  works: ReadonlyArray<Work>,
-  adjustments: ReadonlyArray<StockAdjustment>,
-): Pick<Lists, "expenseCategory" | "expense"> => {
-  const expenseCategory = SEEDED_CATEGORIES.map((name) => ({
-    id: chance.id<ExpenseCategoryId>(),
+export const createExpenseCategories = (chance: Chance): ReadonlyArray<ExpenseCategory> =>
+  SEEDED_CATEGORIES.map((name) => ({
+    id: chance.id(),
     name,
     isForMaterials: name === "materials",
   }));
-  const spend = (outlay: Outlay, on: Pick<Expense, "date" | "jobId">): Expense => {
-    const [category, note, usual] = outlay;
-    const categoryId = nth(expenseCategory, SEEDED_CATEGORIES.indexOf(category)).id;
-    const amount = outlay === RENT ? usual : chance.between(usual / 2, usual * 1.5);
-    const tax = TAXED_CATEGORIES.includes(category)
-      ? prorateAmount(amount, TAX_PERCENT, HUNDRED_PERCENT + TAX_PERCENT)
-      : 0;
-    return {
-      id: chance.id(),
-      categoryId,
-      note,
-      amount,
-      tax,
-      purchaseId: null,
-      supplier: null,
-      receiptFileName: null,
-      ...on,
-    };
-  };
 
-  const purchaseExpenses = createPurchaseExpenses(
-    chance,
-    adjustments,
-    nth(expenseCategory, 0).id,
-    Math.floor(works.length / JOBS_PER_PURCHASE_EXPENSE),
-  );
-  const expense = works.flatMap(({ job, enteredOn, workedOn }, index) => {
-    const opensMonth = monthOf(works[index - 1]?.enteredOn ?? "") !== monthOf(enteredOn);
-    const purchaseExpense =
-      index % JOBS_PER_PURCHASE_EXPENSE === 1
-        ? purchaseExpenses[Math.floor(index / JOBS_PER_PURCHASE_EXPENSE)]
-        : undefined;
-    return [
-      purchaseExpense ??
-        spend(opensMonth ? RENT : chance.pick(RUNNING_COSTS), { date: enteredOn, jobId: null }),
-      workedOn === null
-        ? spend(chance.pick(RUNNING_COSTS), { date: enteredOn, jobId: null })
-        : spend(chance.pick(JOB_COSTS), { date: workedOn, jobId: job.id }),
-    ];
-  });
+function createExpense(
+  { chance, categories }: ExpenseContext,
+  [category, note, amount]: Outlay,
+  { date, jobId }: Pick<Expense, "date" | "jobId">,
+): Expense {
   return {
-    expenseCategory,
-    expense: expense.sort((left, right) => left.date.localeCompare(right.date)),
+    id: chance.id(),
+    categoryId: nth(categories, SEEDED_CATEGORIES.indexOf(category)).id,
+    date,
+    amount,
+    tax: TAXED_CATEGORIES.includes(category)
+      ? prorateAmount(amount, TAX_PERCENT, HUNDRED_PERCENT + TAX_PERCENT)
+      : 0,
+    jobId,
+    purchaseId: null,
+    supplier: null,
+    note,
+    receiptFileName: null,
   };
-};
+}
+
+/** One for each purchase over the counter. The latest have a receipt. */
+const createCounterExpenses = (
+  { chance, categories }: ExpenseContext,
+  purchases: ReadonlyArray<Purchase>,
+): ReadonlyArray<Expense> =>
+  purchases
+    .filter(({ item }) => item === null)
+    .map(({ adjustment }, index, { length }) => {
+      const id = chance.id<ExpenseId>();
+      const { delta: quantity, unitCost } = adjustment;
+      return {
+        id,
+        categoryId: nth(categories, 0).id,
+        date: adjustment.createdAt.slice(0, 10),
+        ...calculatePurchaseExpense({ quantity, unitCost: unitCost ?? 0 }, TAX_PERCENT),
+        jobId: null,
+        purchaseId: adjustment.id,
+        supplier: adjustment.supplier,
+        note: "Trade counter",
+        receiptFileName: index >= length - RECEIPT_COUNT ? `${id}.png` : null,
+      };
+    });
+
+const createMonthlyExpenses = (context: ExpenseContext, firstDay: Day): ReadonlyArray<Expense> =>
+  splitByMonth({ from: firstDay, to: context.today })
+    .flatMap(({ from }) =>
+      MONTHLY_COSTS.map(([dayOfMonth, outlay]) =>
+        createExpense(context, outlay, { date: addDays(from, dayOfMonth - 1), jobId: null }),
+      ),
+    )
+    .filter(({ date }) => date <= context.today);
+
+/** Spreads `expenseCount` small costs over the days of work. Every other one is a quoted job's own. */
+function createSmallExpenses(
+  context: ExpenseContext,
+  works: ReadonlyArray<Work>,
+  expenseCount: number,
+): ReadonlyArray<Expense> {
+  const { chance } = context;
+  return Array.from({ length: expenseCount }, (_, index) => {
+    const { job, stage, enteredOn, workedOn } = nth(
+      works,
+      Math.floor((index * works.length) / expenseCount),
+    );
+    const isOnJob = index % 2 === 0 && workedOn !== null && stage.quote !== undefined;
+    const [category, note, usualAmount] = chance.pick(isOnJob ? JOB_COSTS : RUNNING_COSTS);
+    const amount = chance.between(usualAmount * 0.75, usualAmount * 1.25);
+    return createExpense(context, [category, note, amount], {
+      date: workedOn ?? enteredOn,
+      jobId: isOnJob ? job.id : null,
+    });
+  });
+}
+
+/** Every purchase and monthly bill, and enough small costs to make two expenses for each job. Oldest first. */
+export function createSampleExpenses(
+  context: ExpenseContext,
+  works: ReadonlyArray<Work>,
+  purchases: ReadonlyArray<Purchase>,
+  deliveryExpenses: ReadonlyArray<Expense>,
+): ReadonlyArray<Expense> {
+  const expenses = [
+    ...deliveryExpenses,
+    ...createCounterExpenses(context, purchases),
+    ...createMonthlyExpenses(context, addDays(context.today, -nth(works, 0).stage.age)),
+  ];
+  const smallCount = Math.max(0, works.length * EXPENSES_PER_JOB - expenses.length);
+  return [...expenses, ...createSmallExpenses(context, works, smallCount)].sort((left, right) =>
+    left.date.localeCompare(right.date),
+  );
+}

@@ -1,10 +1,16 @@
 import type { Line } from "@panetally/contracts/billing/records";
 import type { Client } from "@panetally/contracts/clients/records";
-import { addDays, type Day } from "@panetally/contracts/days";
-import { JOB_TYPES, type Job, type JobType } from "@panetally/contracts/jobs/records";
+import type { Day } from "@panetally/contracts/days";
+import { applyMaterialsCost, followMaterials } from "@panetally/contracts/jobs/costs";
+import type { Job, JobType } from "@panetally/contracts/jobs/records";
 import { priceOf, sumOf } from "@panetally/contracts/numbers";
+import type { MaterialUsage } from "@panetally/contracts/stock/records";
+import { sumUsageCosts } from "@panetally/contracts/stock/usage";
+import * as Arrays from "effect/Array";
 
+import { getWorkingDay } from "./calendar";
 import type { Chance } from "./chance";
+import { isHome } from "./clients";
 import type { Stage } from "./stages";
 import { linesFor, REPAIRS, surveyOf, TRADES, type Survey } from "./trades";
 
@@ -20,7 +26,20 @@ export type Work = {
   readonly workedOn: Day | null;
 };
 
-const MOST_ASKED: ReadonlyArray<JobType> = ["window", "window", "showerEnclosure", "slidingDoor"];
+const HOME_TYPES: ReadonlyArray<JobType> = [
+  "window",
+  "window",
+  "door",
+  "mirror",
+  "railing",
+  "slidingDoor",
+  "skylight",
+  "showerEnclosure",
+  "showerEnclosure",
+];
+const BUSINESS_TYPES: ReadonlyArray<JobType> = ["door", "facade", "glassPartition", "awning"];
+/** These jobs have one pane, and the others two. */
+const LARGE_PANE_TYPES: ReadonlyArray<JobType> = ["facade", "door", "slidingDoor"];
 const NOTES = [
   "Opening is out of square: measure again before ordering.",
   "Second floor, no lift. Bring suction cups and a second pair of hands.",
@@ -28,13 +47,17 @@ const NOTES = [
   "Access only before 10:00.",
 ];
 
-const subjectOf = (chance: Chance, isRepair: boolean): readonly [JobType, string] => {
+const pickSubject = (
+  chance: Chance,
+  client: Client,
+  isRepair: boolean,
+): readonly [JobType, string] => {
   if (isRepair) return chance.pick(REPAIRS);
-  const type = chance.pick([...JOB_TYPES, ...MOST_ASKED]);
+  const type = chance.pick(isHome(client) ? HOME_TYPES : BUSINESS_TYPES);
   return [type, chance.pick(TRADES[type].titles)];
 };
 
-export const estimateCost = (price: number): number => Math.round((price * 0.45) / 1000) * 1000;
+export const estimateCost = (price: number): number => Math.round((price * 0.35) / 1000) * 1000;
 
 export const sampleWork = (
   chance: Chance,
@@ -45,17 +68,18 @@ export const sampleWork = (
 ): Work => {
   const { status, age, lead } = stage;
   const isRepair = stage.quote === undefined;
-  const [type, title] = subjectOf(chance, isRepair);
-  const survey = surveyOf(chance, type, isRepair ? 1 : chance.between(1, 3));
+  const [type, title] = pickSubject(chance, client, isRepair);
+  const paneCount = isRepair || LARGE_PANE_TYPES.includes(type) ? 1 : 2;
+  const survey = surveyOf(chance, type, paneCount);
   const lines = linesFor(chance, type, survey).map((line) => ({
     ...line,
     unitPrice: line.unitPrice * priceFactor,
   }));
   const price = sumOf(lines.map(({ quantity, unitPrice }) => priceOf(quantity, unitPrice)));
 
-  const enteredOn = addDays(today, -age);
+  const enteredOn = getWorkingDay(today, -age);
   const hasBegun = status === "inProgress" || status === "completed";
-  const workedOn = hasBegun ? addDays(enteredOn, Math.min(lead ?? 0, age - 1)) : null;
+  const workedOn = hasBegun ? getWorkingDay(today, Math.min((lead ?? 0) - age, -1)) : null;
   const createdAt = `${enteredOn}T10:${chance.between(10, 59)}:00.000Z`;
   const updatedAt = chance.momentOn(workedOn ?? enteredOn);
   const isDone = status === "completed";
@@ -66,11 +90,10 @@ export const sampleWork = (
     type,
     status,
     siteAddress: client.address,
-    scheduledDate: lead === undefined ? null : addDays(enteredOn, lead),
+    scheduledDate: lead === undefined ? null : getWorkingDay(today, lead - age),
     completedAt: isDone ? updatedAt : null,
     estimatedCost: estimateCost(price),
-    actualCost:
-      isDone && !chance.oneIn(4) ? Math.round((price * chance.between(40, 54)) / 100) : null,
+    actualCost: null,
     costSource: null,
     notes: chance.oneIn(4) ? chance.pick(NOTES) : null,
     isNoCharge: false,
@@ -81,3 +104,17 @@ export const sampleWork = (
   };
   return { job, client, stage, survey, lines, enteredOn, workedOn };
 };
+
+/** A completed job takes its usages as its actual cost. An open one does once they reach its estimate. */
+export function applyUsageCosts(
+  jobs: ReadonlyArray<Job>,
+  usages: ReadonlyArray<MaterialUsage>,
+): ReadonlyArray<Job> {
+  const usagesByJobId = Arrays.groupBy(usages, ({ jobId }): string => jobId);
+  return jobs.map((job) => {
+    const materialsCost = sumUsageCosts(usagesByJobId[job.id] ?? []);
+    return job.status === "completed"
+      ? followMaterials(job, materialsCost)
+      : applyMaterialsCost({ job, materialsCost: 0 }, { job, materialsCost });
+  });
+}

@@ -5,12 +5,19 @@ import type { Material } from "@panetally/contracts/stock/records";
 import { nth, type Chance } from "./chance";
 import { counted, type Measured, type Survey } from "./trades";
 
-type Shelf = {
+export const GLASS_SUPPLIER = "Sample Glassworks";
+
+export type Shelf = {
   readonly names: ReadonlyArray<string>;
   readonly finishes: ReadonlyArray<string>;
   readonly unit: string;
   readonly cost: Money;
   readonly threshold: number;
+  /** The usual size of a purchase, in `unit`. */
+  readonly lotSize: number;
+  readonly supplier: string;
+  /** Bought over the counter, without an order. */
+  readonly isCollected?: boolean;
   readonly needed: (survey: Survey, chance: Chance) => Measured;
 };
 
@@ -24,16 +31,20 @@ export const SHELVES: ReadonlyArray<Shelf> = [
     ],
     finishes: ["clear", "frosted", "gray"],
     unit: "m2",
-    cost: 5200,
+    cost: 6800,
     threshold: 10,
+    lotSize: 14,
+    supplier: GLASS_SUPPLIER,
     needed: ({ area }) => area,
   },
   {
     names: ["Casement profile", "U-channel 20 mm", "Sliding track", "Glazing bead"],
     finishes: ["white", "black", "anodized"],
     unit: "m",
-    cost: 900,
+    cost: 1300,
     threshold: 24,
+    lotSize: 36,
+    supplier: "Example Extrusions",
     needed: ({ edge }) => edge,
   },
   {
@@ -42,6 +53,9 @@ export const SHELVES: ReadonlyArray<Shelf> = [
     unit: "tube",
     cost: 750,
     threshold: 6,
+    lotSize: 24,
+    supplier: "Sample Sealants",
+    isCollected: true,
     needed: (_, chance) => counted(chance.between(1, 3)),
   },
   {
@@ -50,14 +64,19 @@ export const SHELVES: ReadonlyArray<Shelf> = [
     unit: "m",
     cost: 110,
     threshold: 40,
+    lotSize: 100,
+    supplier: "Sample Sealants",
+    isCollected: true,
     needed: ({ edge }) => counted(Math.ceil(edge.quantity / THOUSANDTHS) + 2),
   },
   {
     names: ["Hinge pair", "Handle and lock", "Glass clamps", "Roller pair"],
     finishes: ["chrome", "black", "brushed"],
     unit: "set",
-    cost: 2400,
+    cost: 2800,
     threshold: 4,
+    lotSize: 12,
+    supplier: "Example Hardware",
     needed: (_, chance) => counted(chance.between(1, 2)),
   },
 ];

@@ -8,7 +8,14 @@ import { calculatePortion, subtractGroups, sumGroups } from "@panetally/contract
 
 import type { SampleContext } from "./documents";
 
-export type Settlement = "none" | "inFull" | "instalments" | "partPaid" | "refund" | "writeOff";
+export type Settlement =
+  | "none"
+  | "inFull"
+  | "paidToday"
+  | "instalments"
+  | "partPaid"
+  | "refund"
+  | "writeOff";
 
 const CREDIT_AMOUNT = 2500;
 
@@ -29,10 +36,8 @@ function createEntries(
   const netTotals = calculateNetTotals(invoice);
   const { total } = netTotals;
   const isRepair = !invoice.isDeposit && !invoice.isFinal;
-  const lastDay = addDays(
-    issueDate,
-    Math.min(isRepair ? 0 : chance.between(1, 15), daysBetween(issueDate, today)),
-  );
+  const delayDays = isRepair ? 0 : chance.between(1, invoice.isDeposit ? 2 : 10);
+  const lastDay = addDays(issueDate, Math.min(delayDays, daysBetween(issueDate, today)));
   const firstAmount = Math.round(total / 200) * 100;
 
   const createPayment = (
@@ -74,6 +79,8 @@ function createEntries(
       return { payments: [], creditNotes: [] };
     case "inFull":
       return { payments: [createPayment(total, lastDay)], creditNotes: [] };
+    case "paidToday":
+      return { payments: [createPayment(total, today)], creditNotes: [] };
     case "partPaid":
       return { payments: [createPayment(firstAmount, lastDay)], creditNotes: [] };
     case "instalments":

@@ -66,7 +66,7 @@ export function createSampleProducts(
     sealedUnit: createProduct("Sealed unit 4-16-4, low-E", "m2", 16_500, {
       step,
       minimum: 300,
-      unitCost: 6200 * priceFactor,
+      unitCost: 7400,
     }),
     casement: createProduct("Aluminum casement, white", "m2", 39_000, {
       step,
@@ -76,7 +76,7 @@ export function createSampleProducts(
     }),
     mirror: createProduct("Silver mirror, polished edges", "m2", 12_500, {
       minimum: 250,
-      unitCost: 4800 * priceFactor,
+      unitCost: 5600,
     }),
     railing: createProduct("Frameless glass railing", "m", 38_000, {
       step: 2 * step,

@@ -1,5 +1,11 @@
 import type { Line } from "@panetally/contracts/billing/records";
+import type { JobType } from "@panetally/contracts/jobs/records";
 import { priceOf, sumOf } from "@panetally/contracts/numbers";
+import {
+  calculateNeeds,
+  type JobNeeds,
+  type NeedSources,
+} from "@panetally/contracts/openings/needs";
 import { planSurveyChanges } from "@panetally/contracts/openings/quote-lines";
 import type { Opening } from "@panetally/contracts/openings/records";
 import type { OpeningStyle } from "@panetally/contracts/openings/styles";
@@ -10,6 +16,7 @@ import { calculateQuantity } from "@panetally/contracts/stock/sizes";
 import type { Chance } from "./chance";
 import { estimateCost, type Work } from "./jobs";
 import type { SampleProducts } from "./products";
+import type { SurveyedProduct } from "./stages";
 import { counted, lineOf } from "./trades";
 
 type Row = readonly [
@@ -20,32 +27,64 @@ type Row = readonly [
   style: OpeningStyle,
 ];
 
-const SURVEYS: Readonly<
-  Record<"sealedUnit" | "casement", { title: string; rows: ReadonlyArray<Row> }>
-> = {
+type SurveyTemplate = {
+  readonly type: JobType;
+  readonly titles: ReadonlyArray<string>;
+  /** A survey of fewer openings takes the last rows. */
+  readonly rows: ReadonlyArray<Row>;
+};
+
+const SURVEYS: Readonly<Record<SurveyedProduct, SurveyTemplate>> = {
   sealedUnit: {
-    title: "Replace fogged units",
+    type: "window",
+    titles: ["Replace fogged units", "Upgrade to low-E units", "New sealed units"],
     rows: [
+      ["Porch", 610, 1180, 1, "pane"],
+      ["Laundry", 585, 890, 1, "pane"],
+      ["Hall", 430, 1475, 1, "pane"],
+      ["Bathroom", 860, 575, 1, "pane"],
+      ["Study", 905, 1140, 1, "pane"],
+      ["Garage", 1160, 560, 1, "pane"],
       ["Kitchen left", 1142, 1036, 1, "pane"],
       ["Kitchen right", 1138, 1036, 1, "pane"],
       ["Fanlights", 412, 286, 2, "pane"],
-      ["Dining room", 1764, 1212, 1, "pane"],
       ["Landing", 548, 1630, 1, "pane"],
       ["Back bedroom", 1085, 1140, 2, "pane"],
+      ["Dining room", 1764, 1212, 1, "pane"],
     ],
   },
   casement: {
-    title: "New windows, upper floor",
+    type: "window",
+    titles: ["New windows, upper floor", "New aluminum windows"],
     rows: [
       ["Front bedroom", 900, 1350, 2, "casementLeft"],
-      ["Study", 750, 1200, 1, "casementRight"],
       ["Bathroom", 900, 550, 1, "awningTop"],
       ["Landing", 600, 1500, 1, "casementRight"],
+      ["Stairwell", 1200, 900, 1, "awningBottom"],
+      ["Study", 750, 1200, 1, "casementRight"],
+    ],
+  },
+  mirror: {
+    type: "mirror",
+    titles: ["Mirrors made to measure"],
+    rows: [
+      ["Hall", 600, 1800, 1, "pane"],
+      ["Closet doors", 580, 1950, 2, "pane"],
+      ["Bathroom", 1500, 900, 1, "pane"],
     ],
   },
 };
 
+const EDGE_METRES_PER_OPENING = 2;
+
 export type SurveyedWork = Work & { readonly openings: ReadonlyArray<Opening> };
+
+/** What the job needs before anything is logged or ordered. */
+export const calculateWorkNeeds = (
+  { openings }: SurveyedWork,
+  sources: Pick<NeedSources, "products" | "materials"> & Partial<NeedSources>,
+): JobNeeds =>
+  calculateNeeds({ openings, usages: [], orderedPieces: [], plannedPieces: [], ...sources });
 
 function createSurveyLines(
   chance: Chance,
@@ -63,33 +102,36 @@ function createSurveyLines(
   );
 }
 
-/** A job whose stage names a surveyed product gets openings, and the lines that follow from them. */
+/** A job whose stage has a survey gets openings, and the lines that follow from them. */
 export function addSurvey(chance: Chance, work: Work, products: SampleProducts): SurveyedWork {
-  const productKey = work.stage.surveyedProduct;
-  if (productKey === undefined) return { ...work, openings: [] };
+  if (work.stage.survey === undefined) return { ...work, openings: [] };
 
-  const { title, rows } = SURVEYS[productKey];
+  const { product: productKey, openingCount } = work.stage.survey;
+  const { type, titles, rows } = SURVEYS[productKey];
   const product = products[productKey];
   const toSide = (sideMm: number) => (sideMm + chance.between(-8, 8)) * SIDE_SCALE;
-  const openings = rows.map(([label, width, height, pieces, style]): Opening => ({
-    id: chance.id(),
-    jobId: work.job.id,
-    label,
-    measure: "mm",
-    width: toSide(width),
-    height: toSide(height),
-    pieces,
-    style,
-    productId: product.id,
-    note: label === "Landing" ? "Needs the long ladder" : null,
-    isLeftOut: false,
-  }));
+  const openings = rows
+    .slice(-openingCount)
+    .map(([label, width, height, pieces, style]): Opening => ({
+      id: chance.id(),
+      jobId: work.job.id,
+      label,
+      measure: "mm",
+      width: toSide(width),
+      height: toSide(height),
+      pieces,
+      style,
+      productId: product.id,
+      note: label === "Landing" ? "Needs the long ladder" : null,
+      isLeftOut: false,
+    }));
   const { fitting } = products;
   const lines = [
     ...createSurveyLines(chance, openings, product),
-    lineOf(chance, [fitting.name, fitting.unitPrice], counted(rows.length), fitting.unit),
+    lineOf(chance, [fitting.name, fitting.unitPrice], counted(openingCount + 1), fitting.unit),
   ];
   const price = sumOf(lines.map(({ quantity, unitPrice }) => priceOf(quantity, unitPrice)));
-  const job = { ...work.job, title, type: "window", estimatedCost: estimateCost(price) } as const;
-  return { ...work, job, lines, openings };
+  const job = { ...work.job, title: chance.pick(titles), type, estimatedCost: estimateCost(price) };
+  const survey = { ...work.survey, edge: counted(openingCount * EDGE_METRES_PER_OPENING) };
+  return { ...work, job, survey, lines, openings };
 }

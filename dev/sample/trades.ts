@@ -18,13 +18,13 @@ type Trade = {
 
 export const TRADES: Readonly<Record<JobType, Trade>> = {
   window: {
-    titles: ["Kitchen window", "Replace fogged bedroom units", "Bay window", "Stairwell window"],
+    titles: ["Kitchen window", "Bedroom windows", "Bay window", "Stairwell window"],
     pane: [900, 1200],
     glass: ["Double-glazed unit, low-E", 16_500],
     frame: ["Casement frame, powder coated", 4200],
   },
   door: {
-    titles: ["Front entrance door", "Reglaze the back door", "Side door with vision panel"],
+    titles: ["Front entrance door", "Reglaze the back door", "Glazed side door"],
     pane: [800, 1900],
     glass: ["Laminated safety glass", 17_500],
     frame: ["Door frame and threshold", 5800],
@@ -54,25 +54,25 @@ export const TRADES: Readonly<Record<JobType, Trade>> = {
     frame: ["Base shoe and handrail", 9500],
   },
   slidingDoor: {
-    titles: ["Patio sliding door", "Three-track slider to the deck", "Balcony sliding door"],
+    titles: ["Patio sliding door", "Slider to the deck", "Balcony sliding door"],
     pane: [1100, 2100],
     glass: ["Tempered double-glazed unit", 21_000],
     frame: ["Sliding track and sashes", 6600],
   },
   awning: {
-    titles: ["Canopy over the entrance", "Porch awning", "Side walkway canopy"],
+    titles: ["Entrance canopy", "Terrace awning", "Walkway canopy"],
     pane: [1400, 1000],
     glass: ["Laminated canopy glass", 24_000],
     frame: ["Wall profile and gutter", 5200],
   },
   skylight: {
-    titles: ["Attic skylight", "Replace leaking roof light", "Kitchen roof lantern"],
+    titles: ["Attic skylight", "New roof light", "Kitchen roof lantern"],
     pane: [900, 1100],
     glass: ["Laminated roof unit", 29_000],
     frame: ["Curb frame and flashing", 6900],
   },
   showerEnclosure: {
-    titles: ["Frameless shower, main bathroom", "Corner shower enclosure", "Bath screen"],
+    titles: ["Frameless shower", "Corner shower enclosure", "Bath screen"],
     pane: [850, 1950],
     glass: ["Tempered shower glass, coated", 22_000],
     frame: ["Wall channel and seals", 2800],
@@ -83,7 +83,7 @@ export const REPAIRS: ReadonlyArray<readonly [JobType, string]> = [
   ["window", "Replace a cracked pane"],
   ["window", "Reseal a leaking window"],
   ["door", "Replace broken door glass"],
-  ["slidingDoor", "New rollers and one pane"],
+  ["window", "Storm damage, one pane"],
 ];
 
 export type Measured = { readonly quantity: Quantity; readonly sizes: Sizes | null };
@@ -124,6 +124,6 @@ export const lineOf = (
 export const linesFor = (chance: Chance, type: JobType, survey: Survey): ReadonlyArray<Line> => [
   lineOf(chance, TRADES[type].glass, survey.area, "m2"),
   lineOf(chance, TRADES[type].frame, survey.edge, "m"),
-  lineOf(chance, ["Fitting and sealing", 6500], counted(chance.between(2, 8)), "hour"),
+  lineOf(chance, ["Fitting and sealing", 6500], counted(chance.between(3, 6)), "hour"),
   ...(chance.oneIn(3) ? [lineOf(chance, ["Remove and recycle the old glass", 6000])] : []),
 ];

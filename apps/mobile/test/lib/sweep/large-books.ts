@@ -1,4 +1,5 @@
 import type { Language } from "@panetally/contracts/languages";
+import * as Struct from "effect/Struct";
 
 import { sampleBusiness } from "../../../../../dev/sample/business";
 import { LOCALES } from "../locales";
@@ -7,7 +8,16 @@ export const TODAY = "2027-09-28";
 
 // Cents become rupiah, so that a month's revenue runs to billions.
 const INFLATION = 1000;
-const MONEY_FIELDS = new Set(["unitCost", "unitCostAtUse", "amount", "tax"]);
+const COST_LISTS = [
+  "job",
+  "material",
+  "materialUsage",
+  "stockAdjustment",
+  "expense",
+  "product",
+  "order",
+] as const;
+const MONEY_FIELDS = new Set(["unitCost", "unitCostAtUse", "amount", "tax", "actualCost"]);
 
 /** A sample business with long amounts, and the records that show each state of a screen. */
 export function largeBooks(language: Language) {
@@ -26,10 +36,9 @@ export function largeBooks(language: Language) {
     priceFactor: INFLATION,
     overrides,
   });
-  const { material, materialUsage, stockAdjustment, expense } = sample.lists;
   const costLists = JSON.parse(
-    JSON.stringify({ material, materialUsage, stockAdjustment, expense }),
-    (key, value) => (MONEY_FIELDS.has(key) ? value * INFLATION : value),
+    JSON.stringify(Struct.pick(sample.lists, COST_LISTS)),
+    (key, value) => (MONEY_FIELDS.has(key) && value !== null ? value * INFLATION : value),
   );
   const lists: typeof sample.lists = { ...sample.lists, ...costLists };
   const { settings } = sample;

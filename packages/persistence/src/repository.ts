@@ -6,7 +6,7 @@ import type {
   OverLimit,
   StorageFailed,
 } from "@panetally/contracts/errors";
-import type { JobId } from "@panetally/contracts/ids";
+import type { JobId, MaterialId } from "@panetally/contracts/ids";
 import type { BillingState } from "@panetally/contracts/jobs/billing-state";
 import type { Settings } from "@panetally/contracts/settings/records";
 import * as Context from "effect/Context";
@@ -41,6 +41,10 @@ export type RecordOperations = {
     entity: Kind,
     id: Records[Kind]["id"],
   ) => Effect.Effect<Records[Kind] | undefined, StorageFailed>;
+  /** The orders with an item of that material, in the order of `list`. */
+  readonly listOrdersOfMaterial: (
+    materialId: MaterialId,
+  ) => Effect.Effect<ReadonlyArray<Records["order"]>, StorageFailed>;
   /** Inserts or replaces, by id. */
   readonly save: <Kind extends Entity>(
     entity: Kind,

@@ -1,5 +1,6 @@
 import * as Arrays from "effect/Array";
 
+import type { MaterialId } from "../ids";
 import { sumOf, THOUSANDTHS, type Quantity } from "../numbers";
 import type { JobNeeds } from "../openings/needs";
 import type { Piece } from "../openings/pieces";
@@ -133,3 +134,7 @@ export function proposeOrderItems(
     }),
   };
 }
+
+export const listMaterialIds = ({ glass, stock }: OrderItems): ReadonlyArray<MaterialId> => [
+  ...new Set([...glass, ...stock].flatMap(({ materialId }) => materialId ?? [])),
+];

@@ -40,6 +40,8 @@ export const jobs = snakeCase.table(
     price: integer().notNull().default(0),
     unbilled: integer().notNull().default(0),
     signature: text({ mode: "json" }).$type<Job["signature"]>(),
+    /** What has been paid, less the cost and the expenses, all without tax. */
+    profit: integer().notNull().default(0),
   },
   (job) => [
     // These two hold what a search looks at, so that it reads no row that it does not find.
@@ -57,7 +59,7 @@ export const jobs = snakeCase.table(
     index("jobs_by_client").on(job.clientId, job.createdAt),
     index("jobs_by_schedule").on(job.status, job.scheduledDate),
     index("jobs_by_report_day").on(job.reportDay, job.status, job.type),
-    index("jobs_by_completed_day").on(job.completedDay, job.type, job.cost, job.id),
+    index("jobs_by_completed_day").on(job.completedDay, job.type, job.profit),
     index("jobs_by_stage").on(job.stage, job.createdAt, job.seq, job.price),
     check("job_costs", notNegative(job.estimatedCost, job.actualCost)),
   ],

@@ -1,4 +1,11 @@
-import type { DeliveryId, ExpenseId, JobId, OrderId, SupplierId } from "@panetally/contracts/ids";
+import type {
+  DeliveryId,
+  ExpenseId,
+  JobId,
+  MaterialId,
+  OrderId,
+  SupplierId,
+} from "@panetally/contracts/ids";
 import type { OrderProgress } from "@panetally/contracts/orders/progress";
 import type { Delivery, Order } from "@panetally/contracts/orders/records";
 import type { OrderStatus } from "@panetally/contracts/orders/status";
@@ -46,11 +53,14 @@ export const orders = snakeCase.table(
     // The long values come last, so that reading the other columns touches no overflow page.
     stock: text({ mode: "json" }).$type<Order["stock"]>().notNull(),
     glass: text({ mode: "json" }).$type<Order["glass"]>().notNull(),
+    /** The materials in `stock` and `glass`. Read it through its index. */
+    materialIds: text({ mode: "json" }).$type<ReadonlyArray<MaterialId>>().notNull().default([]),
   },
   (order) => [
     index("orders_by_status").on(order.status, order.expectedDay),
     index("orders_by_job").on(order.jobId, order.status),
     index("orders_by_supplier").on(order.supplierId),
+    index("orders_by_materials").on(order.materialIds),
     index("orders_with_stock")
       .on(order.seq)
       .where(sql`stock <> '[]'`),

@@ -2,7 +2,7 @@ import { isTimestamp, localDay } from "@panetally/contracts/days";
 import { MIGRATIONS as SQL_MIGRATIONS } from "@panetally/db/migrations";
 
 import type { Connection } from "../connection";
-import { refreshAllJobSummaries } from "../sqlite/job-summaries";
+import { refreshAllJobSummaries, UPDATE_JOB_PROFITS } from "../sqlite/job-summaries";
 import { fillPaymentGroups } from "../sqlite/payment-groups";
 import { reconcileBilling } from "../sqlite/reconcile-billing";
 import { ADD_MISSING_FITTINGS } from "../sqlite/reconcile-fittings";
@@ -51,6 +51,11 @@ async function fillCompletedDays(connection: Connection): Promise<void> {
   );
 }
 
+const FILL_ORDER_MATERIAL_IDS = `UPDATE orders SET material_ids = (
+  SELECT json_group_array(DISTINCT value ->> 'materialId')
+  FROM (SELECT value FROM json_each(glass) UNION ALL SELECT value FROM json_each(stock))
+  WHERE value ->> 'materialId' IS NOT NULL)`;
+
 /**
  * By version: the steps that follow its generated SQL. They use plain SQL, because the Drizzle
  * tables describe the latest version.
@@ -75,6 +80,7 @@ const DATA_STEPS: Readonly<Record<number, Migration>> = {
   5: [ADD_MISSING_FITTINGS, refillSearchColumns],
   6: [upgradeRevisionContents],
   7: [refreshAllJobSummaries],
+  9: [UPDATE_JOB_PROFITS, FILL_ORDER_MATERIAL_IDS],
 };
 
 export const MIGRATIONS: ReadonlyArray<Migration> = SQL_MIGRATIONS.map((sql, index) => [

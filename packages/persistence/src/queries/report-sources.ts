@@ -1,7 +1,6 @@
 import { QUOTE_STATUSES } from "@panetally/contracts/billing/records";
 import type { Period, ReportScope } from "@panetally/contracts/reports/periods";
 import { invoices, IS_ISSUED_FOR_ZERO, quotes } from "@panetally/db/tables/billing";
-import { expenses } from "@panetally/db/tables/expenses";
 import { jobs } from "@panetally/db/tables/jobs";
 import { creditNotes, payments } from "@panetally/db/tables/payments";
 import { and, inArray, ne, sql, type SQL } from "drizzle-orm";
@@ -29,11 +28,8 @@ export const selectSales = (scope: ReportScope): SQL =>
     ? sql`(${selectPayments(scope)} union all ${selectInvoices(scope, IS_ISSUED_FOR_ZERO)})`
     : sql`(${selectInvoices(scope, IS_ISSUED)} union all ${selectCreditNotes(scope)})`;
 
-/** `profit` is that of `calculateMargin`, from the stored figures. */
 export const selectJobProfits = (period: Period): SQL => sql`(
-  select id, seq, type, completed_day as day,
-    (select coalesce(sum(paid_amount - tax_received), 0) from ${invoices} where job_id = jobs.id) - cost
-      - (select coalesce(sum(amount - tax), 0) from ${expenses} where job_id = jobs.id) as profit
+  select id, seq, type, completed_day as day, profit
   from ${jobs} where ${inPeriod(jobs.completedDay, period)})`;
 
 export const IS_COUNTED_JOB: SQL = ne(jobs.status, "cancelled");

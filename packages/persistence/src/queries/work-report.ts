@@ -45,9 +45,10 @@ async function readProfitByType(db: Sql, period: Period): Promise<WorkReport["pr
 }
 
 async function readQuotesByStatus(db: Sql, period: Period): Promise<WorkReport["quotesByStatus"]> {
-  const rows = await db.values<[QuoteResult, number, Money]>(
-    sql`select result, count(*), sum(total) from ${selectQuoteResults(period)} where result <> 'draft' group by 1 order by 1`,
-  );
+  // Unless it is materialized, SQLite reads each quote's row to sort its `job_id` along.
+  const rows = await db.values<[QuoteResult, number, Money]>(sql`
+    with results as materialized (select result, total from ${selectQuoteResults(period)})
+    select result, count(*), sum(total) from results where result <> 'draft' group by 1 order by 1`);
   return rows.map(([status, quoteCount, total]) => ({
     status,
     count: quoteCount,
@@ -55,7 +56,7 @@ async function readQuotesByStatus(db: Sql, period: Period): Promise<WorkReport["
   }));
 }
 
-/** Apart from `periodReport`, so that the top of the screen does not wait for each job's profit. */
+/** Apart from `periodReport`, so that the top of the screen does not wait for the jobs and the quotes. */
 export const workReport: Query<ReportScope, WorkReport> = {
   reads: ["job", "quote", "invoice", "expense"],
   run: async (db, scope) => ({

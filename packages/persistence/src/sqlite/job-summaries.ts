@@ -23,6 +23,15 @@ const SELECT_FACTS = `
     EXISTS (SELECT 1 FROM orders WHERE job_id = job.id AND status = 'ordered')
   FROM jobs AS job LEFT JOIN quotes AS quote ON quote.job_id = job.id`;
 
+// The `profit` of `calculateMargin`, from the stored figures.
+const PROFIT = `(SELECT coalesce(sum(paid_amount - tax_received), 0) FROM invoices WHERE job_id = job.id) - cost
+  - (SELECT coalesce(sum(amount - tax), 0) FROM expenses WHERE job_id = job.id)`;
+
+/** Apart from the summary, so that a change to one does not rewrite the other's index. */
+export const UPDATE_JOB_PROFITS: string = `UPDATE jobs AS job SET profit = ${PROFIT} WHERE profit <> ${PROFIT}`;
+
+const IS_AMONG_IDS = "job.id IN (SELECT value FROM json_each(?))";
+
 type InvoiceValues = readonly [
   InvoiceStatus,
   number,
@@ -107,11 +116,10 @@ export function createSummaryTracker(connection: Connection): SummaryTracker {
       const ids = [...staleIds];
       staleIds.clear();
       for (const batch of batchesOf(ids)) {
-        const statement = `${SELECT_FACTS} WHERE job.id IN (SELECT value FROM json_each(?))`;
-        await storeChangedSummaries(
-          connection,
-          await connection.rows(statement, [JSON.stringify(batch)]),
-        );
+        const values = [JSON.stringify(batch)];
+        const rows = await connection.rows(`${SELECT_FACTS} WHERE ${IS_AMONG_IDS}`, values);
+        await storeChangedSummaries(connection, rows);
+        await connection.run(`${UPDATE_JOB_PROFITS} AND ${IS_AMONG_IDS}`, values);
       }
     },
   };

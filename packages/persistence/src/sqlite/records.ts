@@ -1,16 +1,17 @@
 import type { Entity, Records } from "@panetally/contracts/entities";
 import { attempt, ClientInUse } from "@panetally/contracts/errors";
-import type { Order } from "@panetally/contracts/orders/records";
 import { invoices } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
+import { expenses } from "@panetally/db/tables/expenses";
 import { jobs } from "@panetally/db/tables/jobs";
 import { orders } from "@panetally/db/tables/orders";
-import { and, eq, exists, gt, or, sql } from "drizzle-orm";
+import { and, eq, exists, gt, inArray, or, sql } from "drizzle-orm";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 import * as Effect from "effect/Effect";
 
 import type { Connection } from "../connection";
 import { filterDocuments, requireStorable, requireUniqueNumbers } from "../constraints";
+import { contains } from "../queries/fragments";
 import type { Sql } from "../query";
 import type { RecordOperations, Slice } from "../repository";
 import { batchesOf } from "./batches";
@@ -22,6 +23,12 @@ import { isInJsonArray, prepareOnce } from "./prepared";
 import { DOCUMENT_TABLES, getRecordColumns, getTable, type DocumentTables } from "./tables";
 
 type RecordTable = SQLiteTable & { readonly seq: SQLiteColumn; readonly id: SQLiteColumn };
+
+/** Besides its documents, a job's summary columns follow from these. */
+const JOB_RECORD_TABLES: Partial<Record<Entity, typeof orders | typeof expenses>> = {
+  order: orders,
+  expense: expenses,
+};
 
 const select = async <Kind extends Entity>(
   db: Sql,
@@ -78,18 +85,15 @@ const saveBatch = Effect.fnUntraced(function* <Kind extends Entity>(
 ) {
   yield* requireStorable(entity, records);
   if (entity === "job") summaries.markStale(records.map(({ id }) => id));
-  if (entity === "order") {
-    const ids = JSON.stringify(records.map(({ id }) => id));
-    const stored = yield* attempt(() =>
-      db
-        .select({ jobId: orders.jobId })
-        .from(orders)
-        .where(isInJsonArray(orders.id, "ids"))
-        .all({ ids }),
+  const table = JOB_RECORD_TABLES[entity];
+  if (table !== undefined) {
+    const saved = records as ReadonlyArray<Records["order" | "expense"]>;
+    const selectJobIds = prepareOnce(db, `save ${entity}`, () =>
+      db.select({ jobId: table.jobId }).from(table).where(isInJsonArray(table.id, "ids")).prepare(),
     );
-    summaries.markStale(
-      [...stored, ...(records as ReadonlyArray<Order>)].map(({ jobId }) => jobId),
-    );
+    const ids = JSON.stringify(saved.map(({ id }) => id));
+    const stored = yield* attempt(() => selectJobIds.all({ ids }));
+    summaries.markStale([...stored, ...saved].map(({ jobId }) => jobId));
   }
   const tables = DOCUMENT_TABLES[entity];
   if (tables !== undefined) {
@@ -130,6 +134,19 @@ export const createSqliteOperations = (
 ): RecordOperations => ({
   list: (entity, match, slice) => attempt(() => select(db, entity, match, slice)),
   get: (entity, id) => attempt(async () => (await select(db, entity, { id }))[0]),
+  listOrdersOfMaterial: (materialId) =>
+    attempt(() => {
+      // The subquery scans only the index.
+      const matched = db
+        .select({ seq: orders.seq })
+        .from(orders)
+        .where(contains(orders.materialIds, JSON.stringify(materialId)));
+      return db
+        .select(getRecordColumns("order"))
+        .from(orders)
+        .where(inArray(orders.seq, matched))
+        .orderBy(orders.seq);
+    }),
   save: (entity, records) =>
     Effect.forEach(
       batchesOf(records),
@@ -144,12 +161,12 @@ export const createSqliteOperations = (
       attempt(async () => {
         const table: RecordTable = getTable(entity);
         const { shape, createCondition, values } = parseMatch(match);
-        const documents = entity === "order" ? orders : DOCUMENT_TABLES[entity]?.documents;
-        if (documents !== undefined) {
+        const jobRecords = JOB_RECORD_TABLES[entity] ?? DOCUMENT_TABLES[entity]?.documents;
+        if (jobRecords !== undefined) {
           const deleted = await db
-            .select({ jobId: documents.jobId })
-            .from(documents)
-            .where(createCondition(documents))
+            .select({ jobId: jobRecords.jobId })
+            .from(jobRecords)
+            .where(createCondition(jobRecords))
             .all(values);
           summaries.markStale(deleted.map(({ jobId }) => jobId));
         }

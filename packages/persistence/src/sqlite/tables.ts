@@ -5,6 +5,7 @@ import type { Entity, Records } from "@panetally/contracts/entities";
 import { getJobCost } from "@panetally/contracts/jobs/costs";
 import { getCompletedDay, getReportDay } from "@panetally/contracts/jobs/report-day";
 import { calculateOrderCost } from "@panetally/contracts/orders/costs";
+import { listMaterialIds } from "@panetally/contracts/orders/items";
 import { getOrderProgress } from "@panetally/contracts/orders/progress";
 import { calculateInvoiceFigures, getRevenue } from "@panetally/contracts/payments/ledger";
 import { calculateStockValue, isLow } from "@panetally/contracts/stock/value";
@@ -74,7 +75,7 @@ type Tables = typeof TABLES;
 type Row<Kind extends Entity> = Tables[Kind]["$inferSelect"];
 
 /** Columns that follow from a record together with others, and are written just before the commit. */
-const SUMMARY_COLUMNS = { job: ["stage", "price", "unbilled"] } as const;
+const SUMMARY_COLUMNS = { job: ["stage", "price", "unbilled", "profit"] } as const;
 
 type SummaryColumn<Kind extends Entity> = Kind extends keyof typeof SUMMARY_COLUMNS
   ? (typeof SUMMARY_COLUMNS)[Kind][number]
@@ -114,7 +115,12 @@ const DERIVED_COLUMNS: DerivedColumns = {
   cutPlan: { wholeCount: countWholeStock },
   product: SEARCH_COLUMNS.product,
   supplier: SEARCH_COLUMNS.supplier,
-  order: { ...SEARCH_COLUMNS.document, progress: getOrderProgress, cost: calculateOrderCost },
+  order: {
+    ...SEARCH_COLUMNS.document,
+    progress: getOrderProgress,
+    cost: calculateOrderCost,
+    materialIds: listMaterialIds,
+  },
   quote: {
     taxable: (quote) => getQuoteTotals(quote).taxable,
     total: (quote) => getQuoteTotals(quote).total,

@@ -6,6 +6,7 @@ import {
 } from "@panetally/contracts/entities";
 import { ClientInUse, storageFailed } from "@panetally/contracts/errors";
 import { getLeafValues, listReferences } from "@panetally/contracts/field-types";
+import { listMaterialIds } from "@panetally/contracts/orders/items";
 import * as Effect from "effect/Effect";
 import * as Semaphore from "effect/Semaphore";
 
@@ -52,6 +53,12 @@ export const memoryRepository = () => {
         return structuredClone(found.slice(0, slice?.limit));
       }),
     get: (entity, id) => Effect.sync(() => structuredClone(table(entity).get(id))),
+    listOrdersOfMaterial: (materialId) =>
+      Effect.sync(() =>
+        structuredClone(
+          all("order").filter((order) => listMaterialIds(order).includes(materialId)),
+        ),
+      ),
     save: (entity, saved) =>
       Effect.gen(function* () {
         yield* requireStorable(entity, saved);

@@ -44,5 +44,5 @@ export const queryable = async () => {
       });
     }
   }
-  return { put, putInvoices, list, read, column, connection, settings };
+  return { put, putInvoices, list, read, column, connection, repository, settings };
 };

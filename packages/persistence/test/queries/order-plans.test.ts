@@ -1,4 +1,5 @@
 import { createStockItem } from "@panetally/contracts/orders/items";
+import * as Effect from "effect/Effect";
 import { expect, test } from "vitest";
 
 import { expenseDetail } from "../../src/queries/expenses";
@@ -20,7 +21,7 @@ import {
 } from "../lib/builders";
 import { queryable } from "../lib/queryable";
 
-const { put, read, connection } = await queryable();
+const { put, read, connection, repository } = await queryable();
 const client = await put("client", aClient());
 const { id: jobId } = await put("job", aJob({ clientId: client.id, status: "inProgress" }));
 const material = await put("material", aMaterial({ quantity: 0 }));
@@ -49,6 +50,13 @@ test.each([
   expect(await getPlan(query, args)).not.toMatch(
     /SCAN (?!settings|device_state|json_each|cut_plans USING INDEX cut_plans_unfinished)|AUTOMATIC/,
   );
+});
+
+test("finding a material's orders scans only their index", async () => {
+  const plan = await connection.planOf(() =>
+    Effect.runPromise(repository.transact((records) => records.listOrdersOfMaterial(material.id))),
+  );
+  expect(plan.match(/SCAN .*/g)).toEqual(["SCAN orders USING COVERING INDEX orders_by_materials"]);
 });
 
 test("the list of orders needs no sort", async () => {

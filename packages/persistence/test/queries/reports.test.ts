@@ -1,11 +1,12 @@
 import type { ClientId } from "@panetally/contracts/ids";
 import { MAX_MONEY } from "@panetally/contracts/numbers";
 import { getYearPeriod, REPORT_BASES } from "@panetally/contracts/reports/periods";
-import { expect, test } from "vitest";
+import * as Effect from "effect/Effect";
+import { describe, expect, test } from "vitest";
 
 import { periodReport, reportYears } from "../../src/queries/reports";
 import { workReport } from "../../src/queries/work-report";
-import { aClient, aJob, aLine, anInvoice } from "../lib/builders";
+import { aCategory, aClient, aJob, aLine, anExpense, anInvoice } from "../lib/builders";
 import { queryable } from "../lib/queryable";
 
 const YEAR_2026 = { ...getYearPeriod(2026), basis: "payment" } as const;
@@ -65,6 +66,38 @@ test("jobs count by their scheduled day, else the day they were made, unless can
     { type: "mirror", count: 2 },
     { type: "door", count: 1 },
   ]);
+});
+
+describe("profit by type", () => {
+  async function seedJobExpense() {
+    const { put, read, repository } = await queryable();
+    const { id: clientId } = await put("client", aClient());
+    const completed = { status: "completed", completedAt: "2026-03-01T12:00:00.000Z" } as const;
+    const job = await put("job", aJob({ clientId, ...completed, estimatedCost: 1000 }));
+    const { id: categoryId } = await put("expenseCategory", aCategory());
+    const expense = await put("expense", anExpense({ categoryId, jobId: job.id, amount: 300 }));
+    const readProfit = async () => (await read(workReport, YEAR_2026)).profitByType[0]?.profit;
+    return { put, repository, expense, readProfit };
+  }
+
+  test("subtracts an expense that is saved after its job", async () => {
+    const { readProfit } = await seedJobExpense();
+    expect(await readProfit()).toBe(-1300);
+  });
+
+  test("drops an expense that leaves its job", async () => {
+    const { put, expense, readProfit } = await seedJobExpense();
+    await put("expense", { ...expense, jobId: null });
+    expect(await readProfit()).toBe(-1000);
+  });
+
+  test("drops a deleted expense", async () => {
+    const { repository, expense, readProfit } = await seedJobExpense();
+    await Effect.runPromise(
+      repository.transact((records) => records.delete("expense", { id: expense.id })),
+    );
+    expect(await readProfit()).toBe(-1000);
+  });
 });
 
 test("the years on offer are this one and those with payments or jobs", async () => {

@@ -5,7 +5,6 @@ import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
 import type { Action } from "../action";
-import { forEachPage } from "../pages";
 
 const unlinkOrder = Effect.fnUntraced(function* (
   transaction: Transaction,
@@ -13,7 +12,6 @@ const unlinkOrder = Effect.fnUntraced(function* (
   id: MaterialId,
 ) {
   const isLinked = (item?: { readonly materialId: MaterialId | null }) => item?.materialId === id;
-  if (![...order.glass, ...order.stock].some(isLinked)) return;
   if (order.status !== "received") yield* new MaterialOnOrderError({ number: order.number });
 
   const unlink = <Item extends { readonly materialId: MaterialId | null }>(item: Item): Item =>
@@ -35,7 +33,7 @@ const unlinkOrder = Effect.fnUntraced(function* (
 
 /** Call before a material is deleted or gets another unit. It fails while an order that is not received holds it. */
 export const unlinkMaterialFromOrders = (transaction: Transaction, id: MaterialId): Action =>
-  forEachPage(transaction, "order", (orders) =>
+  Effect.flatMap(transaction.listOrdersOfMaterial(id), (orders) =>
     Effect.forEach(orders, (order) => unlinkOrder(transaction, order, id), { discard: true }),
   );
 

@@ -7,9 +7,11 @@ import { placeOrder } from "../../src/orders/order-status";
 import { saveOrder } from "../../src/orders/orders";
 import { receiveOrder } from "../../src/orders/receive-order";
 import { undoDelivery } from "../../src/orders/undo-delivery";
+import { deleteMaterial } from "../../src/stock/materials";
 import { backUp, restoreOnNewDevice, restoreZips } from "../lib/backups";
 import { damagePage } from "../lib/damage";
 import { startDevice } from "../lib/device";
+import { copyToVersionDevice } from "../lib/legacy";
 import { createDeliveryInput, createOrderInput, TODAY } from "../lib/orders";
 
 /** A job's order for six units, of which two have come. */
@@ -27,13 +29,21 @@ async function startDeviceWithOrder() {
   await device.run(placeOrder({ ...order, expectedDay: TODAY }));
   const stock = [{ itemIndex: 0, quantity: 2000, unitCost: 10_00 }];
   const delivery = await device.run(receiveOrder(createDeliveryInput(order, { stock })));
-  return { device, job, input, delivery };
+  return { device, job, material, input, delivery };
 }
 
 test("a restored job still waits for its order", async () => {
   const { device, job } = await startDeviceWithOrder();
   const { database } = await restoreOnNewDevice((await backUp(device)).zip);
   expect(await database.read(jobDetail, job)).toMatchObject({ stage: "waitingForGlass" });
+});
+
+test("an open order of database version 8 still prevents the deletion of its material", async () => {
+  const { device, material } = await startDeviceWithOrder();
+  const upgraded = await copyToVersionDevice(8, device).restart();
+  await expect(upgraded.run(deleteMaterial(material))).rejects.toMatchObject({
+    _tag: "MaterialOnOrderError",
+  });
 });
 
 test("restoring an older backup does not give an order's number again", async () => {

@@ -71,6 +71,15 @@ const REQUIRED_LISTS_IN_3 = [...REQUIRED_LISTS_IN_2, "quoteRevisions", "payments
 
 const REQUIRED_LISTS_IN_6 = [...REQUIRED_LISTS_IN_3, "visits", "images", "letterheads"];
 
+const REQUIRED_LISTS_IN_7 = [
+  ...REQUIRED_LISTS_IN_6,
+  "products",
+  "openings",
+  "suppliers",
+  "orders",
+  "deliveries",
+];
+
 /** The item at index `n` upgrades format `n + 1`. */
 const UPGRADES: ReadonlyArray<FormatUpgrade> = [
   {
@@ -136,16 +145,10 @@ const UPGRADES: ReadonlyArray<FormatUpgrade> = [
     mappers: { settings: addDefaults({ orderPrefix: "PO-", nextOrderSeq: 1 }) },
   },
   // Format 8 adds only lists, and fields that may be null.
+  { requiredLists: REQUIRED_LISTS_IN_7, mappers: {} },
   {
-    requiredLists: [
-      ...REQUIRED_LISTS_IN_6,
-      "products",
-      "openings",
-      "suppliers",
-      "orders",
-      "deliveries",
-    ],
-    mappers: {},
+    requiredLists: [...REQUIRED_LISTS_IN_7, "offcuts", "cutPlans", "cutLists"],
+    mappers: { settings: addDefaults({ reportBasis: "payment" }) },
   },
 ];
 

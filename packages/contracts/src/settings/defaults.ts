@@ -23,6 +23,7 @@ export const createBaseSettings = (language: Language): Settings => ({
   taxes: [],
   pricesIncludeTax: false,
   taxYearStart: null,
+  reportBasis: "payment",
   paymentTermsDays: 14,
   invoicePrefix: "INV-",
   nextInvoiceSeq: 1,

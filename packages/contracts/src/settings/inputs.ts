@@ -15,6 +15,7 @@ export const PreferencesInput = Schema.Struct({
   language: Schema.optionalKey(fields.language),
   theme: Schema.optionalKey(fields.theme),
   notifyLowStock: Schema.optionalKey(fields.notifyLowStock),
+  reportBasis: Schema.optionalKey(fields.reportBasis),
 });
 export type PreferencesInput = typeof PreferencesInput.Type;
 

@@ -8,6 +8,7 @@ import { Language } from "../languages";
 import { Percent, wholeNumber } from "../number-schemas";
 import { PAYMENT_METHODS } from "../payments/methods";
 import { FileName } from "../photos/records";
+import { REPORT_BASES } from "../reports/periods";
 import { Measure } from "../stock/records";
 import { MAX_NAMED_TAXES } from "../tax/rates";
 import { Tax } from "../tax/records";
@@ -35,7 +36,6 @@ export type Currency = { readonly symbol: string; readonly decimals: CurrencyDec
 export type CodedCurrency = Currency & { readonly code: string | null };
 
 export const UNIT_SYSTEMS = ["metric", "imperial"] as const;
-export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 
 /** An ISO 3166 or UN M49 code. `Intl` throws on any other shape. */
 export const Region = Text.check(rule("invalid", (text) => /^([A-Z]{2}|\d{3})$/.test(text)));
@@ -84,6 +84,7 @@ export const Settings = Schema.Struct({
   pricesIncludeTax: Schema.Boolean,
   /** The first day of any one tax year. Null until the user sets it. */
   taxYearStart: Schema.NullOr(Day),
+  reportBasis: Schema.Literals(REPORT_BASES),
   paymentTermsDays: wholeNumber(0, 3650),
   invoicePrefix: Prefix,
   nextInvoiceSeq: Sequence,

@@ -50,6 +50,7 @@ export const settings = snakeCase.table("settings", {
     .default(DEFAULT_PAGE_OPTIONS),
   orderPrefix: text().notNull().default("PO-"),
   nextOrderSeq: integer().notNull().default(1),
+  reportBasis: text().$type<Settings["reportBasis"]>().notNull().default("payment"),
 });
 
 export const deviceState = snakeCase.table("device_state", {

@@ -34,6 +34,7 @@ export const english = {
       addingPhoto: "Adding the photo",
       reading: "Reading the file",
       importing: "Importing",
+      upgrading: "Updating your records",
     },
     keepOpen: "Keep Panetally open until this is done.",
     cancelled: "Cancelled. Nothing was changed.",
@@ -934,7 +935,7 @@ export const english = {
       body: "In stock: {{quantity}}. Time to reorder.",
     },
     boughtToOrder: "Only bought to order",
-    boughtToOrderHint: "Never warns of low stock",
+    boughtToOrderHint: "Panes are ordered to size. Never warns of low stock.",
     duplicate: {
       title: "You already have “{{name}}”",
       inUse: "In stock: {{quantity}}. A second one keeps its own stock and cost.",
@@ -1230,6 +1231,7 @@ export const english = {
     overdueBetween: "{{min}}–{{max}} days overdue",
     overdueBeyond: "Over {{days}} days overdue",
     noRows: "Nothing counts towards this figure",
+    sales: "Sales",
   },
   settings: {
     app: "App",
@@ -1271,6 +1273,7 @@ export const english = {
       daysHint: "New invoices are due this many days after their issue date.",
       summary_one: "{{tax}} tax, due in {{count}} day",
       summary_other: "{{tax}} tax, due in {{count}} days",
+      priceListHint: "{{list}}: its prices are not converted, so check them.",
     },
     numbering: {
       title: "Numbering",

@@ -37,6 +37,7 @@ export const spanish = (): Catalogue<"es"> => ({
       addingPhoto: "Agregando la foto",
       reading: "Leyendo el archivo",
       importing: "Importando",
+      upgrading: "Actualizando tus datos",
     },
     keepOpen: "No cierres Panetally hasta que termine.",
     cancelled: "Cancelado. Todo sigue como estaba.",
@@ -955,7 +956,7 @@ export const spanish = (): Catalogue<"es"> => ({
       body: "En stock: {{quantity}}. Es hora de pedir más.",
     },
     boughtToOrder: "Solo se compra por encargo",
-    boughtToOrderHint: "Nunca avisa de stock bajo",
+    boughtToOrderHint: "El vidrio se pide a medida. Nunca avisa de stock bajo.",
     duplicate: {
       title: "Ya tienes «{{name}}»",
       inUse: "En stock: {{quantity}}. Otro material igual tendrá su propio stock y precio.",
@@ -1261,6 +1262,7 @@ export const spanish = (): Catalogue<"es"> => ({
     overdueBetween: "{{min}}–{{max}} días de retraso",
     overdueBeyond: "Más de {{days}} días de retraso",
     noRows: "Nada suma en esta cifra",
+    sales: "Ventas",
   },
   settings: {
     app: "Aplicación",
@@ -1305,6 +1307,7 @@ export const spanish = (): Catalogue<"es"> => ({
       summary_one: "Impuesto {{tax}}, a {{count}} día",
       summary_many: "Impuesto {{tax}}, a {{count}} de días",
       summary_other: "Impuesto {{tax}}, a {{count}} días",
+      priceListHint: "{{list}}: los precios no se convierten, revísalos.",
     },
     numbering: {
       title: "Numeración",

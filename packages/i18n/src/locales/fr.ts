@@ -39,6 +39,7 @@ export const french = (): Catalogue<"fr"> => ({
       addingPhoto: "Ajout de la photo",
       reading: "Lecture du fichier",
       importing: "Importation",
+      upgrading: "Mise à jour de vos données",
     },
     keepOpen: "Ne fermez pas Panetally avant la fin.",
     cancelled: "Opération annulée. Rien n’a été modifié.",
@@ -967,7 +968,7 @@ export const french = (): Catalogue<"fr"> => ({
       body: "Il reste {{quantity}}. Pensez à commander.",
     },
     boughtToOrder: "Achat sur commande",
-    boughtToOrderHint: "Aucune alerte de stock bas",
+    boughtToOrderHint: "Vitres commandées sur mesure. Aucune alerte de stock bas.",
     duplicate: {
       title: "« {{name}} » existe déjà",
       inUse: "En stock : {{quantity}}. Une seconde fiche aura son propre stock et son propre coût.",
@@ -1279,6 +1280,7 @@ export const french = (): Catalogue<"fr"> => ({
     overdueBetween: "{{min}} à {{max}} jours de retard",
     overdueBeyond: "Plus de {{days}} jours de retard",
     noRows: "Aucune ligne pour ce chiffre",
+    sales: "Ventes",
   },
   settings: {
     app: "Application",
@@ -1323,6 +1325,7 @@ export const french = (): Catalogue<"fr"> => ({
       summary_one: "Taxe {{tax}}, délai {{count}} jour",
       summary_many: "Taxe {{tax}}, délai {{count}} de jours",
       summary_other: "Taxe {{tax}}, délai {{count}} jours",
+      priceListHint: "{{list}} : les prix ne sont pas convertis, vérifiez-les.",
     },
     numbering: {
       title: "Numérotation",

@@ -33,6 +33,7 @@ export const hindi = (): Catalogue<"hi"> => ({
       addingPhoto: "फ़ोटो जुड़ रही है",
       reading: "फ़ाइल पढ़ी जा रही है",
       importing: "इंपोर्ट हो रहा है",
+      upgrading: "आपका डेटा अपडेट हो रहा है",
     },
     keepOpen: "पूरा होने तक Panetally खुला रखें।",
     cancelled: "रद्द कर दिया। कुछ नहीं बदला।",
@@ -905,7 +906,7 @@ export const hindi = (): Catalogue<"hi"> => ({
       body: "बचा स्टॉक: {{quantity}}। और मँगा लें।",
     },
     boughtToOrder: "सिर्फ़ ऑर्डर पर खरीद",
-    boughtToOrderHint: "कम स्टॉक की चेतावनी नहीं आएगी",
+    boughtToOrderHint: "काँच नाप से ऑर्डर होगा। कम स्टॉक की चेतावनी नहीं आएगी।",
     duplicate: {
       title: "“{{name}}” पहले से मौजूद है",
       inUse: "स्टॉक: {{quantity}}। दूसरा जोड़ने पर उसका स्टॉक और रेट अलग रहेगा।",
@@ -1198,6 +1199,7 @@ export const hindi = (): Catalogue<"hi"> => ({
     overdueBetween: "{{min}}–{{max}} दिन की देरी",
     overdueBeyond: "{{days}} दिन से ज़्यादा की देरी",
     noRows: "इसमें कोई एंट्री नहीं है",
+    sales: "बिक्री",
   },
   settings: {
     app: "ऐप",
@@ -1239,6 +1241,7 @@ export const hindi = (): Catalogue<"hi"> => ({
       daysHint: "नए बिलों में, बिल की तारीख से इतने दिन का समय मिलेगा।",
       summary_one: "{{tax}} टैक्स, {{count}} दिन में भुगतान",
       summary_other: "{{tax}} टैक्स, {{count}} दिन में भुगतान",
+      priceListHint: "{{list}} के रेट नहीं बदलेंगे, उन्हें जाँच लें।",
     },
     numbering: {
       title: "नंबरिंग",

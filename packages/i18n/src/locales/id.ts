@@ -33,6 +33,7 @@ export const indonesian = (): Catalogue<"id"> => ({
       addingPhoto: "Menambahkan foto",
       reading: "Membaca file",
       importing: "Mengimpor",
+      upgrading: "Memperbarui data Anda",
     },
     keepOpen: "Jangan tutup Panetally sampai selesai.",
     cancelled: "Dibatalkan. Tidak ada yang berubah.",
@@ -928,7 +929,7 @@ export const indonesian = (): Catalogue<"id"> => ({
       body: "Sisa stok {{quantity}}. Saatnya pesan lagi.",
     },
     boughtToOrder: "Hanya dibeli sesuai pesanan",
-    boughtToOrderHint: "Tanpa peringatan stok menipis",
+    boughtToOrderHint: "Kaca dipesan sesuai ukuran. Tanpa peringatan stok menipis.",
     duplicate: {
       title: "“{{name}}” sudah ada",
       inUse: "Stok: {{quantity}}. Material kedua punya stok dan harga sendiri.",
@@ -1226,6 +1227,7 @@ export const indonesian = (): Catalogue<"id"> => ({
     overdueBetween: "Lewat {{min}}–{{max}} hari",
     overdueBeyond: "Lewat lebih dari {{days}} hari",
     noRows: "Tidak ada catatan untuk angka ini",
+    sales: "Penjualan",
   },
   settings: {
     app: "Aplikasi",
@@ -1265,6 +1267,7 @@ export const indonesian = (): Catalogue<"id"> => ({
       days: "Tempo bayar (hari)",
       daysHint: "Jarak dari tanggal terbit ke jatuh tempo untuk faktur baru.",
       summary_other: "Pajak {{tax}}, tempo {{count}} hari",
+      priceListHint: "{{list}}: harganya tidak dikonversi, jadi periksa lagi.",
     },
     numbering: {
       title: "Penomoran",

@@ -33,6 +33,7 @@ export const japanese = (): Catalogue<"ja"> => ({
       addingPhoto: "写真を追加中",
       reading: "ファイルを読み込み中",
       importing: "取り込み中",
+      upgrading: "データを更新中",
     },
     keepOpen: "完了するまでPanetallyを閉じないでください。",
     cancelled: "キャンセルしました。データは変更されていません。",
@@ -920,7 +921,7 @@ export const japanese = (): Catalogue<"ja"> => ({
       body: "残り{{quantity}}です。そろそろ発注しましょう。",
     },
     boughtToOrder: "受注時のみ仕入れ",
-    boughtToOrderHint: "在庫わずかでも知らせません",
+    boughtToOrderHint: "ガラスは寸法指定で発注します。在庫わずかでも知らせません。",
     duplicate: {
       title: "「{{name}}」は登録済みです",
       inUse: "在庫：{{quantity}}。もう1つ登録すると、在庫と単価は別々になります。",
@@ -1206,6 +1207,7 @@ export const japanese = (): Catalogue<"ja"> => ({
     overdueBetween: "{{min}}～{{max}}日超過",
     overdueBeyond: "{{days}}日を超えて未入金",
     noRows: "該当する記録はありません",
+    sales: "売上",
   },
   settings: {
     app: "アプリ",
@@ -1245,6 +1247,7 @@ export const japanese = (): Catalogue<"ja"> => ({
       days: "支払期限までの日数",
       daysHint: "新しい請求書は、発行日からこの日数後が支払期限になります。",
       summary_other: "税率{{tax}}・期限{{count}}日後",
+      priceListHint: "{{list}}の単価は換算されません。確認してください。",
     },
     numbering: {
       title: "書類番号",

@@ -32,6 +32,7 @@ export const korean = (): Catalogue<"ko"> => ({
       addingPhoto: "사진 추가 중",
       reading: "파일 읽는 중",
       importing: "가져오는 중",
+      upgrading: "데이터를 업데이트하는 중",
     },
     keepOpen: "끝날 때까지 Panetally를 닫지 마세요.",
     cancelled: "취소했습니다. 바뀐 내용은 없습니다.",
@@ -910,7 +911,7 @@ export const korean = (): Catalogue<"ko"> => ({
       body: "남은 재고는 {{quantity}}입니다. 발주가 필요합니다.",
     },
     boughtToOrder: "주문 시에만 매입",
-    boughtToOrderHint: "재고 부족을 알리지 않습니다",
+    boughtToOrderHint: "유리는 치수대로 발주합니다. 재고 부족을 알리지 않습니다.",
     duplicate: {
       title: "이미 있는 자재: {{name}}",
       inUse: "재고: {{quantity}}. 하나 더 만들면 재고와 단가가 따로 관리됩니다.",
@@ -1198,6 +1199,7 @@ export const korean = (): Catalogue<"ko"> => ({
     overdueBetween: "{{min}}~{{max}}일 연체",
     overdueBeyond: "{{days}}일 넘게 연체",
     noRows: "해당하는 내역이 없습니다",
+    sales: "매출",
   },
   settings: {
     app: "일반",
@@ -1237,6 +1239,7 @@ export const korean = (): Catalogue<"ko"> => ({
       days: "입금 기한(일)",
       daysHint: "새 청구서의 기한은 발행일에 이 일수를 더한 날입니다.",
       summary_other: "세율 {{tax}}, {{count}}일 이내 입금",
+      priceListHint: "{{list}}의 단가는 환산되지 않으니 확인하세요.",
     },
     numbering: {
       title: "문서 번호",

@@ -33,6 +33,7 @@ export const malay = (): Catalogue<"ms"> => ({
       addingPhoto: "Sedang menambah gambar",
       reading: "Membaca fail",
       importing: "Mengimport",
+      upgrading: "Mengemas kini rekod anda",
     },
     keepOpen: "Jangan tutup Panetally sehingga selesai.",
     cancelled: "Dibatalkan. Tiada perubahan dibuat.",
@@ -936,7 +937,7 @@ export const malay = (): Catalogue<"ms"> => ({
       body: "Baki stok: {{quantity}}. Masa untuk pesan lagi.",
     },
     boughtToOrder: "Dibeli ikut pesanan sahaja",
-    boughtToOrderHint: "Tiada amaran stok rendah",
+    boughtToOrderHint: "Kaca dipesan ikut saiz. Tiada amaran stok rendah.",
     duplicate: {
       title: "“{{name}}” sudah ada",
       inUse: "Stok: {{quantity}}. Bahan kedua ada stok dan kosnya sendiri.",
@@ -1234,6 +1235,7 @@ export const malay = (): Catalogue<"ms"> => ({
     overdueBetween: "Lewat {{min}}–{{max}} hari",
     overdueBeyond: "Lewat melebihi {{days}} hari",
     noRows: "Tiada rekod untuk angka ini",
+    sales: "Jualan",
   },
   settings: {
     app: "Aplikasi",
@@ -1273,6 +1275,7 @@ export const malay = (): Catalogue<"ms"> => ({
       days: "Tempoh bayar (hari)",
       daysHint: "Untuk invois baharu, dikira dari tarikh dikeluarkan.",
       summary_other: "Cukai {{tax}}, tempoh {{count}} hari",
+      priceListHint: "{{list}}: harganya tidak ditukar, jadi semak semula.",
     },
     numbering: {
       title: "Penomboran",

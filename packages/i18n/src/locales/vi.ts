@@ -33,6 +33,7 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       addingPhoto: "Đang thêm ảnh",
       reading: "Đang đọc tệp",
       importing: "Đang nhập",
+      upgrading: "Đang cập nhật dữ liệu",
     },
     keepOpen: "Đừng đóng Panetally cho đến khi xong.",
     cancelled: "Đã hủy. Dữ liệu vẫn giữ nguyên.",
@@ -922,7 +923,7 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       body: "Kho còn {{quantity}}. Đã đến lúc mua thêm.",
     },
     boughtToOrder: "Chỉ mua theo đơn",
-    boughtToOrderHint: "Không cảnh báo sắp hết",
+    boughtToOrderHint: "Kính được đặt theo kích thước. Không cảnh báo sắp hết.",
     duplicate: {
       title: "Đã có “{{name}}”",
       inUse: "Tồn: {{quantity}}. Vật tư thứ hai sẽ có tồn kho và đơn giá riêng.",
@@ -1223,6 +1224,7 @@ export const vietnamese = (): Catalogue<"vi"> => ({
     overdueBetween: "Quá hạn {{min}}–{{max}} ngày",
     overdueBeyond: "Quá hạn trên {{days}} ngày",
     noRows: "Không có mục nào trong số liệu này",
+    sales: "Doanh thu",
   },
   settings: {
     app: "Ứng dụng",
@@ -1264,6 +1266,7 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       daysHint: "Áp dụng cho hóa đơn mới, tính từ ngày lập.",
       summary_one: "Thuế {{tax}}, hạn {{count}} ngày",
       summary_other: "Thuế {{tax}}, hạn {{count}} ngày",
+      priceListHint: "{{list}}: giá không được quy đổi, hãy kiểm tra lại.",
     },
     numbering: {
       title: "Đánh số chứng từ",

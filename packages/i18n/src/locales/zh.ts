@@ -32,6 +32,7 @@ export const chinese = (): Catalogue<"zh"> => ({
       addingPhoto: "正在添加照片",
       reading: "正在读取文件",
       importing: "正在导入",
+      upgrading: "正在更新您的数据",
     },
     keepOpen: "完成前请不要退出 Panetally。",
     cancelled: "已取消，数据没有改动。",
@@ -884,7 +885,7 @@ export const chinese = (): Catalogue<"zh"> => ({
       body: "当前库存 {{quantity}}，该补货了。",
     },
     boughtToOrder: "仅按订单采购",
-    boughtToOrderHint: "不做库存预警",
+    boughtToOrderHint: "玻璃按尺寸订购，不做库存预警",
     duplicate: {
       title: "已有“{{name}}”",
       inUse: "现有库存 {{quantity}}。再建一个会分开计算库存和成本。",
@@ -1168,6 +1169,7 @@ export const chinese = (): Catalogue<"zh"> => ({
     overdueBetween: "逾期 {{min}}–{{max}} 天",
     overdueBeyond: "逾期超过 {{days}} 天",
     noRows: "此项没有记录",
+    sales: "销售额",
   },
   settings: {
     app: "通用",
@@ -1207,6 +1209,7 @@ export const chinese = (): Catalogue<"zh"> => ({
       days: "账期（天）",
       daysHint: "新账单的付款期限为开单日期加上此天数。",
       summary_other: "税率 {{tax}}，账期 {{count}} 天",
+      priceListHint: "{{list}}中的价格不会换算，请核对。",
     },
     numbering: {
       title: "单据编号",

@@ -17,14 +17,15 @@ import { useQuery } from "@/hooks/use-query";
 import { shareFile } from "@/lib/share-file";
 
 type ExportSheetProps = {
-  readonly period: Period;
+  readonly scope: ReportScope;
   readonly onPick: (options: ExportOptions) => void;
   readonly onClose: () => void;
 };
 
-function ExportSheet({ period, onPick, onClose }: ExportSheetProps): ReactNode {
+function ExportSheet({ scope, onPick, onClose }: ExportSheetProps): ReactNode {
   const localizer = useLocalizer();
   const { t } = localizer;
+  const period: Period = { from: scope.from, to: scope.to };
   const { data: receipts = [], current: isLoaded } = useQuery(periodReceipts, period);
   const [includesReceipts, setIncludesReceipts] = useState(false);
   if (!isLoaded) return null;
@@ -54,6 +55,12 @@ function ExportSheet({ period, onPick, onClose }: ExportSheetProps): ReactNode {
           }}
           testID={`option-${format}`}
           title={t(`export.formats.${format}`)}
+          details={[
+            t("common.labelled", {
+              label: t("reports.basis"),
+              value: t(`reports.bases.${scope.basis}`),
+            }),
+          ]}
           variant="action"
         />
       ))}
@@ -98,7 +105,7 @@ export function ExportButton({ scope }: { readonly scope: ReportScope }): ReactN
       />
       {status}
       {isChoosing ? (
-        <ExportSheet onClose={() => setIsChoosing(false)} onPick={start} period={scope} />
+        <ExportSheet onClose={() => setIsChoosing(false)} onPick={start} scope={scope} />
       ) : null}
     </>
   );

@@ -1,4 +1,5 @@
 import { REPORT_BASES, shiftPeriod, type ReportBasis } from "@panetally/contracts/reports/periods";
+import { isTaxCharged } from "@panetally/contracts/settings/tax-settings";
 import { describePeriod } from "@panetally/i18n/period-text";
 import type { ComparedAmount } from "@panetally/persistence/queries/profit-report";
 import type { PeriodReport } from "@panetally/persistence/queries/reports";
@@ -12,6 +13,7 @@ import { Text } from "@/components/ui/text";
 import { AmountRow } from "@/features/reports/amount-row";
 import { openFigure } from "@/features/reports/open-figure";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { useSettings } from "@/hooks/use-settings";
 
 type BasisChipProps = {
   readonly basis: ReportBasis;
@@ -53,6 +55,13 @@ export function ProfitSection({ report, onBasisChange }: ProfitSectionProps): Re
   const { scope, sales, categories } = report;
   const hasPrevious = [sales, ...categories].some(({ previous }) => previous !== 0);
 
+  const hasTax = isTaxCharged(useSettings()) || report.taxCollected !== 0 || report.taxPaid !== 0;
+  const untaxedTitles = {
+    sales: t("reports.sales"),
+    expenses: t("common.more.expenses"),
+    profit: t("reports.figures.profit"),
+  };
+
   const getAmountProps = ({ current, previous }: ComparedAmount) => ({
     amount: current,
     detail: hasPrevious && t("reports.before", { amount: format.money(previous) }),
@@ -62,7 +71,7 @@ export function ProfitSection({ report, onBasisChange }: ProfitSectionProps): Re
       isTotal
       name={figure}
       onPress={() => openFigure(scope, { figure })}
-      title={t(`reports.figures.${figure}`)}
+      title={hasTax ? t(`reports.figures.${figure}`) : untaxedTitles[figure]}
       tone={report[figure].current < 0 ? "danger" : undefined}
       {...getAmountProps(report[figure])}
     />

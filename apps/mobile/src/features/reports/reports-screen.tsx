@@ -1,10 +1,7 @@
-import {
-  getLastTwelveMonths,
-  type Period,
-  type ReportBasis,
-} from "@panetally/contracts/reports/periods";
+import { getLastTwelveMonths, type Period } from "@panetally/contracts/reports/periods";
 import { debtReport } from "@panetally/persistence/queries/debts";
 import { periodReport, type PeriodReport } from "@panetally/persistence/queries/reports";
+import { updatePreferences } from "@panetally/services/settings/update-settings";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 
@@ -24,7 +21,9 @@ import { TopClientsSection } from "@/features/reports/top-clients-section";
 import { WorkSections } from "@/features/reports/work-sections";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
+import { useSettings } from "@/hooks/use-settings";
 import { useToday } from "@/hooks/use-today";
+import { useWrite } from "@/hooks/use-write";
 
 const DEBTOR_PAGE_SIZE = 20;
 
@@ -66,7 +65,8 @@ export function ReportsScreen(): ReactNode {
   const { t } = useLocalizer();
   const today = useToday();
   const [pickedPeriod, setPickedPeriod] = useState<Period | null>(null);
-  const [basis, setBasis] = useState<ReportBasis>("payment");
+  const write = useWrite();
+  const { reportBasis: basis } = useSettings();
   const [debtorLimit, setDebtorLimit] = useState<number>();
   const period = pickedPeriod ?? getLastTwelveMonths(today);
   const scope = { ...period, basis };
@@ -85,7 +85,10 @@ export function ReportsScreen(): ReactNode {
         {(report) => (
           <>
             <CashFlowSection report={report} />
-            <ProfitSection onBasisChange={setBasis} report={report} />
+            <ProfitSection
+              onBasisChange={(reportBasis) => write.run(updatePreferences({ reportBasis }))}
+              report={report}
+            />
             <TaxSection report={report} />
             <Loaded queryResult={debtsResult}>
               {(debts) => (

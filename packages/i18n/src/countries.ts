@@ -34,6 +34,11 @@ export type Country = Partial<
   >;
   readonly prefixes?: Localized<Prefixes>;
   readonly paymentScheme?: PaymentScheme;
+  /** Whether some of the tax is a sales tax, which a business does not get back on its purchases. */
+  readonly hasSalesTax?: boolean;
+  /** The month and the day on which a sole trader's tax year starts, if not on 1 January. */
+  readonly taxYearStart?: string;
+  readonly receiptTerms?: Localized<string | null>;
 };
 
 const createSingleTax = (
@@ -51,8 +56,14 @@ const TAX_INVOICE = { en: { taxInvoice: "Tax invoice" } };
 // Model-made from public guides, and checked by no lawyer. Where a tax invoice has to come from a state
 // system (CN, ES, ID, KR, MX, MY, VN), the title avoids that document's name.
 export const COUNTRIES: Readonly<Record<string, Country>> = {
-  AU: { ...createSingleTax("GST", 10, "ABN"), titles: TAX_INVOICE, pricesIncludeTax: true },
+  AU: {
+    ...createSingleTax("GST", 10, "ABN"),
+    titles: TAX_INVOICE,
+    pricesIncludeTax: true,
+    taxYearStart: "07-01",
+  },
   CA: {
+    hasSalesTax: true,
     taxName: { default: "GST/HST", fr: "TPS/TVH" },
     numberLabels: { default: ["GST/HST no."], fr: ["N° TPS/TVH"] },
     taxes: [
@@ -96,7 +107,11 @@ export const COUNTRIES: Readonly<Record<string, Country>> = {
     prefixes: { default: ["DEV-", "FAC-", "AV-"] },
     pageOptions: { isWorkDateShown: true },
   },
-  GB: { ...createSingleTax("VAT", 20, "VAT no."), pageOptions: { isWorkDateShown: true } },
+  GB: {
+    ...createSingleTax("VAT", 20, "VAT no."),
+    taxYearStart: "04-06",
+    pageOptions: { isWorkDateShown: true },
+  },
   ID: { ...createSingleTax("PPN", 11, "NPWP"), pageOptions: { isAmountInWordsShown: true } },
   IE: { ...createSingleTax("VAT", null, "VAT no."), pageOptions: { isWorkDateShown: true } },
   IN: {
@@ -113,6 +128,7 @@ export const COUNTRIES: Readonly<Record<string, Country>> = {
     usesEveryTax: true,
     titles: { ...TAX_INVOICE, hi: { taxInvoice: "टैक्स इनवॉइस" } },
     paymentScheme: "upi",
+    taxYearStart: "04-01",
     unitSystem: "imperial",
     maxNumberLength: 16,
     pageOptions: {
@@ -123,6 +139,7 @@ export const COUNTRIES: Readonly<Record<string, Country>> = {
   },
   JP: {
     ...createSingleTax("消費税", 10, "登録番号"),
+    receiptTerms: { default: null, ja: "上記の金額を正に領収いたしました。" },
     pageOptions: { isWorkDateShown: true, isTaxBaseShown: true, isSealBesideName: true },
   },
   KR: {
@@ -137,13 +154,23 @@ export const COUNTRIES: Readonly<Record<string, Country>> = {
   },
   MY: {
     ...createSingleTax("SST", null),
+    hasSalesTax: true,
     numberLabels: { default: ["SST no.", "Company no."], ms: ["No. SST", "No. syarikat"] },
     pageOptions: { isAmountInWordsShown: true },
   },
   NG: { ...createSingleTax("VAT", 7.5, "VAT no."), pageOptions: { isWorkDateShown: true } },
-  NZ: { ...createSingleTax("GST", 15, "GST no."), titles: TAX_INVOICE, pricesIncludeTax: true },
+  NZ: {
+    ...createSingleTax("GST", 15, "GST no."),
+    taxYearStart: "04-01",
+    titles: TAX_INVOICE,
+    pricesIncludeTax: true,
+  },
   SG: { ...createSingleTax("GST", 9, "GST no."), titles: TAX_INVOICE },
-  US: { ...createSingleTax("Sales tax", null, null, "License no."), unitSystem: "imperial" },
+  US: {
+    ...createSingleTax("Sales tax", null, null, "License no."),
+    hasSalesTax: true,
+    unitSystem: "imperial",
+  },
   VN: {
     ...createSingleTax("Thuế GTGT", 10, "MST"),
     titles: { vi: { invoice: "Đề nghị thanh toán", depositInvoice: "Đề nghị tạm ứng" } },
@@ -153,6 +180,7 @@ export const COUNTRIES: Readonly<Record<string, Country>> = {
   },
   ZA: {
     ...createSingleTax("VAT", 15, "VAT no."),
+    taxYearStart: "03-01",
     titles: TAX_INVOICE,
     pageOptions: { isWorkDateShown: true },
   },

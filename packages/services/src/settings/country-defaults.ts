@@ -29,10 +29,7 @@ export const listSuggestedTaxes = (region: string | null): ReadonlyArray<Tax> =>
   (getCountry(region).taxes ?? []).map(toSuggestedTax);
 
 /** The suggestion that `tax` was made from: the same tax, or else the first with the same names. */
-export function findTaxSuggestion(
-  { taxes = [] }: Country,
-  tax: Tax | null,
-): TaxSuggestion | undefined {
+function findTaxSuggestion({ taxes = [] }: Country, tax: Tax | null): TaxSuggestion | undefined {
   const joinNames = (parts: Tax) => parts.map(({ name }) => name).join();
   return (
     taxes.find((suggestion) => isSameTax(toSuggestedTax(suggestion), tax)) ??
@@ -93,6 +90,10 @@ export function createCountrySettings(
       ...country.pageOptions,
       paper: getRegionPaper(region),
       titles: listTitles(country),
+      terms: {
+        ...base.pageOptions.terms,
+        receipt: localize(country.receiptTerms ?? { default: null }),
+      },
     },
   };
 }
@@ -233,6 +234,7 @@ export function applyCountry(settings: Settings, input: CountryInput): Settings 
           ...replaceDefaults(
             [
               "paper",
+              "terms",
               "fieldLabels",
               "lineCodeLabel",
               "isWorkDateShown",

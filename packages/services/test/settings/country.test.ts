@@ -6,6 +6,7 @@ import { expect, test } from "vitest";
 
 import { loadInvoicePage } from "../../src/documents/load-printable";
 import { applyCountry, createCountrySettings } from "../../src/settings/country-defaults";
+import { getDefaultPurchaseTax } from "../../src/settings/purchase-tax";
 import { confirmCountry, updateUnitSystem } from "../../src/settings/update-country";
 import { updateNumbering } from "../../src/settings/update-settings";
 import { readDeviceState } from "../lib/backups";
@@ -153,4 +154,33 @@ test("correcting the country replaces its taxes and its way of pricing", () => {
     taxes: [gst],
     pricesIncludeTax: true,
   });
+});
+
+test.each([
+  ["GB", "confirmed", 20_000],
+  ["DE", "confirmed", 20_000],
+  ["US", "confirmed", 0],
+  ["GB", "kept", 0],
+] as const)(
+  "with a tax of 20%% in %s, %s, a purchase starts at %i",
+  (region, countryStatus, expected) => {
+    const settings = {
+      ...createBaseSettings("en"),
+      region,
+      countryStatus,
+      defaultTaxPercent: 20_000,
+    };
+    expect(getDefaultPurchaseTax(settings)).toBe(expected);
+  },
+);
+
+test.each([
+  ["ja", "上記の金額を正に領収いたしました。"],
+  ["en", null],
+] as const)("in Japan and %s, a receipt's terms start as %s", (language, expected) => {
+  const settings = applyCountry(createCountrySettings({ language, region: "US" }), {
+    region: "JP",
+    tax: null,
+  });
+  expect(settings.pageOptions.terms.receipt).toBe(expected);
 });

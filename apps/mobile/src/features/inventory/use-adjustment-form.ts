@@ -13,6 +13,7 @@ import { adjustStock, recountStock } from "@panetally/services/stock/adjust-stoc
 import type { StockMoveResult } from "@panetally/services/stock/move-stock";
 
 import { useForm, type Form, type ReadNumber } from "@/components/form/use-form";
+import { useInitialPurchaseTax } from "@/features/purchasing/use-tax-percents";
 import { useLocalizer } from "@/hooks/use-localizer";
 
 export type AdjustmentMode = AdjustmentReason | "recount";
@@ -78,6 +79,7 @@ export function useAdjustmentForm(
   onSaved: (result: StockMoveResult) => void,
 ): Form<AdjustmentValues, StockMoveResult> {
   const { numbers } = useLocalizer();
+  const taxPercent = useInitialPurchaseTax();
   const basis = material.stockSize === null ? "unit" : "whole";
   return useForm<AdjustmentValues, StockChangeOrRecount, StockMoveResult>({
     initial: {
@@ -93,7 +95,7 @@ export function useAdjustmentForm(
       note: "",
       supplier: "",
       createsExpense: true,
-      taxPercent: "",
+      taxPercent,
     },
     schema: StockChangeOrRecount,
     toInput: (values, readNumber) => parseValues(material.id, values, readNumber),

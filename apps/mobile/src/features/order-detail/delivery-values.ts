@@ -41,7 +41,7 @@ export const listOutstandingItems = ({ glass, stock }: Order): OutstandingItems 
 /** Everything has arrived, at the expected prices. */
 export const createDeliveryValues = (
   { glass, stock }: OutstandingItems,
-  today: Day,
+  defaults: Pick<DeliveryValues, "date" | "taxPercent">,
   numbers: NumberFields,
 ): DeliveryValues => ({
   glass: glass.map(({ size }) => ({
@@ -53,8 +53,7 @@ export const createDeliveryValues = (
     quantity: numbers.toField(getOutstandingQuantity(item), "quantity"),
     unitCost: numbers.toField(item.unitCost, "money"),
   })),
-  taxPercent: "",
-  date: today,
+  ...defaults,
 });
 
 /** Reads the number at a dotted path of the values. */

@@ -20,7 +20,7 @@ import { SumLine } from "@/components/ui/sum-line";
 import { StockItemFields } from "@/features/orders/stock-item-fields";
 import { TaxPercentField } from "@/features/purchasing/tax-percent-field";
 import { useEstimateQuestions } from "@/features/purchasing/use-estimate-questions";
-import { useTaxPercents } from "@/features/purchasing/use-tax-percents";
+import { useInitialPurchaseTax, useTaxPercents } from "@/features/purchasing/use-tax-percents";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useToday } from "@/hooks/use-today";
 import { toast } from "@/lib/toast-queue";
@@ -95,11 +95,12 @@ export function ReceiveSheet({ order, onClose }: ReceiveSheetProps): ReactNode {
   const { t, numbers } = localizer;
   const today = useToday();
   const listEstimateQuestions = useEstimateQuestions();
+  const taxPercent = useInitialPurchaseTax();
   const hasTaxRates = useTaxPercents().length > 0;
   // The form's values refer to these items by index.
   const [outstanding] = useState(() => listOutstandingItems(order));
   const form = useForm({
-    initial: createDeliveryValues(outstanding, today, numbers),
+    initial: createDeliveryValues(outstanding, { date: today, taxPercent }, numbers),
     schema: DeliveryInput,
     toInput: (values, readNumber) => ({
       ...toDeliveredItems(values, outstanding, readNumber),

@@ -19,17 +19,19 @@ type OrderRowProps = {
 export function OrderRow({ order, omitted, testID = "row" }: OrderRowProps): ReactNode {
   const { t, format } = useLocalizer();
   const { status, expectedDay } = order;
+  function describeDate(): string {
+    if (status === "draft") return format.day(order.date);
+    return status === "ordered" && expectedDay !== null
+      ? t("orders.expectedOn", { date: format.day(expectedDay) })
+      : t("orders.orderedOn", { date: format.day(order.date) });
+  }
   const parties = dotted(
     omitted !== "supplier" && order.supplierName,
     omitted !== "job" && order.jobTitle,
   );
   return (
     <LedgerRow
-      detail={
-        status === "ordered" && expectedDay !== null
-          ? t("orders.expectedOn", { date: format.day(expectedDay) })
-          : format.day(order.date)
-      }
+      detail={describeDate()}
       detailEnd={order.cost > 0 ? <Amount value={order.cost} /> : null}
       onPress={() => router.navigate(`/more/orders/${order.id}`)}
       testID={testID}

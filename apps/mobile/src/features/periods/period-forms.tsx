@@ -3,6 +3,7 @@ import { PeriodInput } from "@panetally/contracts/reports/inputs";
 import { getTaxYearPeriod, type Period } from "@panetally/contracts/reports/periods";
 import { TaxYearInput } from "@panetally/contracts/settings/inputs";
 import type { Settings } from "@panetally/contracts/settings/records";
+import { getCountry } from "@panetally/i18n/countries";
 import { updateTaxYear } from "@panetally/services/settings/update-settings";
 import type { ReactNode } from "react";
 
@@ -47,9 +48,10 @@ export function TaxYearSheet({
   onClose,
 }: PeriodFormProps & { readonly anchorDay: Day }): ReactNode {
   const { t } = useLocalizer();
-  const { taxYearStart } = useSettings();
+  const { taxYearStart, region } = useSettings();
+  const usualStart = `${anchorDay.slice(0, 4)}-${getCountry(region).taxYearStart ?? "01-01"}`;
   const form = useForm<Pick<Settings, "taxYearStart">, TaxYearInput, Settings>({
-    initial: { taxYearStart: taxYearStart ?? `${anchorDay.slice(0, 4)}-01-01` },
+    initial: { taxYearStart: taxYearStart ?? usualStart },
     schema: TaxYearInput,
     toInput: (values) => values,
     save: updateTaxYear,

@@ -1,4 +1,5 @@
 import { TermsInput } from "@panetally/contracts/settings/inputs";
+import { productList } from "@panetally/persistence/queries/products";
 import { updateTerms } from "@panetally/services/settings/update-settings";
 import type { ReactNode } from "react";
 
@@ -6,9 +7,11 @@ import { FormSheet } from "@/components/form/form-sheet";
 import { NumberField } from "@/components/form/number-field";
 import { SwitchField } from "@/components/form/switch-field";
 import { TaxField } from "@/components/form/tax-field";
+import { useValue } from "@/components/form/use-field";
 import { useForm } from "@/components/form/use-form";
 import { SettingRow, type SettingSheetProps } from "@/features/settings/setting-row";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { useQuery } from "@/hooks/use-query";
 import { useSettings } from "@/hooks/use-settings";
 
 function TermsSheet(sheet: SettingSheetProps): ReactNode {
@@ -30,6 +33,8 @@ function TermsSheet(sheet: SettingSheetProps): ReactNode {
     save: updateTerms,
     onSaved: sheet.onClose,
   });
+  const hasProducts = Boolean(useQuery(productList, { limit: 1, offset: 0 }).data?.length);
+  const isPricingChanged = useValue(form.at("pricesIncludeTax")) !== pricesIncludeTax;
   return (
     <FormSheet form={form} {...sheet}>
       <TaxField
@@ -39,6 +44,11 @@ function TermsSheet(sheet: SettingSheetProps): ReactNode {
       />
       <SwitchField
         field={form.at("pricesIncludeTax")}
+        hint={
+          hasProducts && isPricingChanged
+            ? t("settings.terms.priceListHint", { list: t("common.more.products") })
+            : undefined
+        }
         label={t("billing.editor.pricesIncludeTax")}
       />
       <NumberField

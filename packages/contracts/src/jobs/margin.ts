@@ -27,9 +27,12 @@ export type Margin = {
   readonly isFinal: boolean;
   /** The profit once the job's price is paid. Null if the job is paid, is cancelled or has no price. */
   readonly expectedProfit: Money | null;
+  /** Whether `expectedProfit` counts the openings' cost, because the recorded costs are lower. */
+  readonly isOpeningsCostUsed: boolean;
 };
 
-export function calculateMargin(facts: MarginFacts): Margin {
+/** `openingsCost` is what the glass and the materials of the job's openings are expected to cost, without tax. */
+export function calculateMargin(facts: MarginFacts, openingsCost: Money = 0): Margin {
   const { job, invoices, expensesTotal: expenses, expensesTax: taxPaid } = facts;
   const revenue = exactly(sumOf(invoices.map(({ paidAmount }) => paidAmount)));
   const taxReceived = sumOf(
@@ -41,6 +44,9 @@ export function calculateMargin(facts: MarginFacts): Margin {
   // The estimate of a cancelled job was probably never spent.
   const isFinal = isPaidUp(facts) || (isCancelled && job.actualCost !== null);
   const price = calculateJobPrice(facts);
+  const netCost = totalCost - taxPaid;
+  const isOpeningsCostUsed = job.status !== "completed" && openingsCost > netCost;
+  const expectedCost = isOpeningsCostUsed ? openingsCost : netCost;
 
   return {
     revenue,
@@ -52,6 +58,7 @@ export function calculateMargin(facts: MarginFacts): Margin {
     profit: revenue - totalCost - taxReceived + taxPaid,
     isFinal,
     expectedProfit:
-      isFinal || isCancelled || price.total === 0 ? null : price.taxable - totalCost + taxPaid,
+      isFinal || isCancelled || price.total === 0 ? null : price.taxable - expectedCost,
+    isOpeningsCostUsed,
   };
 }

@@ -38,6 +38,20 @@ test("the expected profit is without tax, whatever has been paid so far", async 
   expect((await readMargin()).expectedProfit).toBe(600_00);
 });
 
+test.each([
+  ["pending", 100_00, 700_00],
+  ["pending", 400_00, 600_00],
+  ["completed", 100_00, 900_00],
+] as const)(
+  "with openings that cost 300, a %s job that has cost %i expects %i",
+  async (status, cost, expected) => {
+    const { run, job, writeQuote, readJob } = await openCostedJob(cost);
+    await writeQuote(1000_00);
+    await run(setJobStatus({ id: job.id, status }));
+    expect(calculateMargin(await readJob(), 300_00).expectedProfit).toBe(expected);
+  },
+);
+
 test("a declined quote gives no forecast", async () => {
   const { run, writeQuote, readMargin } = await openCostedJob(100_00);
   await run(setQuoteStatus({ id: (await writeQuote(1000_00)).id, status: "declined" }));

@@ -2,6 +2,7 @@ import type { JobCosts } from "@panetally/contracts/jobs/costs";
 import { calculateMargin } from "@panetally/contracts/jobs/margin";
 import type { Localizer } from "@panetally/i18n/localizer";
 import type { JobDetail } from "@panetally/persistence/queries/job-detail";
+import { jobNeeds } from "@panetally/persistence/queries/needs";
 import type { ReactNode } from "react";
 
 import { Card, Section } from "@/components/ui/card";
@@ -9,6 +10,7 @@ import { Divider } from "@/components/ui/layout";
 import { dotted } from "@/components/ui/row";
 import { SumLine } from "@/components/ui/sum-line";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { useQuery } from "@/hooks/use-query";
 
 function describeCost(
   { estimatedCost, actualCost, costSource }: JobCosts,
@@ -26,8 +28,11 @@ function describeCost(
 export function JobMargin({ detail }: { readonly detail: JobDetail }): ReactNode {
   const localizer = useLocalizer();
   const { t, format } = localizer;
+  const needs = useQuery(jobNeeds, { jobId: detail.job.id });
+  const openingsCost = needs.data?.cost ?? 0;
+  const figures = calculateMargin(detail, openingsCost);
   const { revenue, cost, expenses, margin, taxReceived, taxPaid, profit, isFinal, expectedProfit } =
-    calculateMargin(detail);
+    figures;
   const finalTone = profit < 0 ? "danger" : "success";
   const headlineProps =
     expectedProfit === null
@@ -77,9 +82,16 @@ export function JobMargin({ detail }: { readonly detail: JobDetail }): ReactNode
           <SumLine
             label={t("jobs.margin.expected")}
             name="expectedProfit"
-            note={t("jobs.margin.expectedHint")}
+            note={dotted(
+              t("jobs.margin.expectedHint"),
+              figures.isOpeningsCostUsed &&
+                t("common.labelled", {
+                  label: t("orders.expectedCost"),
+                  value: format.money(openingsCost),
+                }),
+            )}
             tone={expectedProfit < 0 ? "warning" : "default"}
-            value={format.money(expectedProfit)}
+            value={needs.data === undefined ? "" : format.money(expectedProfit)}
             variant="result"
           />
         )}

@@ -76,7 +76,7 @@ export const PRODUCT_HEADINGS: HeadingsByRole = {
   name: [
     "产品名称|उत्पाद का नाम|nama produk|tên sản phẩm|nom du produit|nombre del producto",
     MATERIAL_HEADINGS.name,
-    "service|particulars|glass type|prestation|servicio|产品|项目|商品|उत्पाद|विवरण|uraian|perkara|hạng mục",
+    "service|particulars|glass type|prestation|servicio|产品|项目|商品|제품|제품명|उत्पाद|विवरण|uraian|perkara|hạng mục",
   ].join("|"),
   code: [
     "code|product code|item code|sku|part number|part no|item number|item no|reference|ref|référence|réf|code article|código|referencia|clave",

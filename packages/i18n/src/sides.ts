@@ -2,6 +2,7 @@ import { SIDE_SCALE, type Measure } from "@panetally/contracts/stock/records";
 
 import { digitsOf, joinDigits, withoutTrailingZeros } from "./scaled-digits";
 import {
+  normalizeText,
   readDecimal,
   readTyped,
   refused,
@@ -13,6 +14,9 @@ import {
 const SIDE_DECIMALS = String(SIDE_SCALE).length - 1;
 const TAPE_DENOMINATORS = [2, 4, 8, 16, 32, 64];
 const INCH_MARKS = ['"', "”", "″"];
+const INCHES_PER_FOOT = 12;
+// Two apostrophes are an inch mark.
+const FEET_AND_INCHES = /^(\d{1,4}) ?(?:['’′](?!['’′])|ft\.?)[ -]*(.*)$/;
 const MIXED_FRACTION = /^(?:(\d+)[ -]+)?(\d+) ?[/⁄] ?(\d+)$/;
 
 // Nobody cuts glass to a thousandth of a millimetre, so 1.200 mm is 1200 with either mark.
@@ -28,7 +32,7 @@ const readFraction = (whole: number, numerator: number, denominator: number): Ty
     : refused("tooPrecise");
 };
 
-export const parseSide = (text: string, measure: Measure, decimalMark: string): TypedNumber =>
+const parseInMeasure = (text: string, measure: Measure, decimalMark: string): TypedNumber =>
   readTyped(text, measure === "in" ? [measure, ...INCH_MARKS] : [measure], (bare) => {
     const fraction = measure === "in" ? MIXED_FRACTION.exec(bare) : null;
     return fraction === null
@@ -40,6 +44,16 @@ export const parseSide = (text: string, measure: Measure, decimalMark: string): 
         })
       : readFraction(Number(fraction[1] ?? 0), Number(fraction[2]), Number(fraction[3]));
   });
+
+/** Inches may follow whole feet, as in 4' 6 1/2". */
+export function parseSide(text: string, measure: Measure, decimalMark: string): TypedNumber {
+  const [, feet, inchText = ""] =
+    (measure === "in" && FEET_AND_INCHES.exec(normalizeText(text))) || [];
+  if (feet === undefined) return parseInMeasure(text, measure, decimalMark);
+  const inches = parseInMeasure(inchText, measure, decimalMark);
+  if (!inches.ok) return inches.problem === "ambiguous" ? refused("notANumber") : inches;
+  return { ok: true, value: Number(feet) * INCHES_PER_FOOT * SIDE_SCALE + (inches.value ?? 0) };
+}
 
 const tapeFraction = (part: number): string | undefined => {
   const denominator = TAPE_DENOMINATORS.find((each) => (part * each) % SIDE_SCALE === 0);

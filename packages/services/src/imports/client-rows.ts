@@ -76,7 +76,8 @@ export function createClientRowReader(
   function listPhones({ cells }: ImportRow): ReadonlyArray<string> {
     const phones = phoneColumns.flatMap(({ index }) => {
       const text = readCellText(cells[index]);
-      return typeof cells[index] === "number"
+      // A spreadsheet drops the leading 0 or + of a number, and so does the CSV file that it saves.
+      return typeof cells[index] === "number" || /^[1-9]\d+$/.test(text)
         ? [restorePhonePrefix(text, region)]
         : splitValues(text);
     });

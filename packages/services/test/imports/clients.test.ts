@@ -26,6 +26,7 @@ test.each(
     semicolons: "Name;Phone;Address\nAna Test;07700 900123;1 Sample Street, Leeds\nBo Sample;;",
     "repeated headings": `${CLEAN}Name,Phone,Address\n`,
     "a no-break space": CLEAN.replace("Ana Test", "Ana\u00a0Test"),
+    "a number that lost its leading 0": CLEAN.replace("07700 900123", "7700900123"),
     "a dash for no phone": CLEAN.replace("Bo Sample,", "Bo Sample,-"),
   }),
 )("a file with %s reads as a clean one", async (_name, content) => {

@@ -15,7 +15,7 @@ import { isActiveFinal, isAdvance } from "./invoice-status";
 import type { Pricing } from "./quote-pricing";
 import { isActiveQuote } from "./quote-status";
 import type { Invoice, Quote } from "./records";
-import { calculateTotals } from "./totals";
+import { isCountedLine, calculateTotals } from "./totals";
 
 /** The quote's total less `invoices`' deposits, net of their credit notes. It is negative if they exceed it. */
 export const calculateQuoteRemainder = (quote: Quote, invoices: ReadonlyArray<Invoice>): Money =>
@@ -47,9 +47,12 @@ export const suggestDepositPercent = (quote: Quote, remainder: Money): Percent =
   Math.max(1, Math.round(calculateDepositPercent(quote, remainder) / 2 / THOUSANDTHS)) *
   THOUSANDTHS;
 
-/** One tax-inclusive line for each tax of the quote. */
+/** One tax-inclusive line for each tax of the quote. A code that all the quote's lines share is kept. */
 export function createDepositPricing(quote: Quote, amount: Money, description: string): Pricing {
   const { groups } = calculateTotals(quote);
+  const [firstCode = null, ...otherCodes] = new Set(
+    quote.lines.filter(isCountedLine).map(({ code }) => code),
+  );
   const amounts = allocateAmount(amount, groups.map(getGrossAmount));
   const shares = groups
     .map(({ parts }, index) => ({ parts, unitPrice: amounts[index] ?? 0 }))
@@ -61,7 +64,7 @@ export function createDepositPricing(quote: Quote, amount: Money, description: s
     discountValue: 0,
     lines: shares.map(({ parts, unitPrice }, index) => ({
       description,
-      code: null,
+      code: otherCodes.length === 0 ? firstCode : null,
       quantity: THOUSANDTHS,
       unit: null,
       unitPrice,

@@ -12,7 +12,7 @@ import type { Size } from "@panetally/optimiser/problem";
 import { renderFittedText } from "./fit-text";
 import { type Markup, markup } from "./markup";
 
-export type DiagramColors = Readonly<
+type DiagramColors = Readonly<
   Record<"line" | "piece" | "offcut" | "hatch" | "cut" | "background", string>
 >;
 

@@ -26,6 +26,8 @@ export function createReceiptView(sources: ReceiptSources, localizer: Localizer)
 
   const entries = listEntries(ledger);
   const entriesSoFar = entries.slice(0, entries.findIndex(({ id }) => id === payment.id) + 1);
+  const position = entriesSoFar.filter((entry) => !isCreditNote(entry)).length;
+  const number = position === 1 ? invoice.number : `${invoice.number}/${position}`;
   const balance = calculateDocumentTotal(invoice) - sumOf(entriesSoFar.map(getSettledAmount));
   const summary = summarizeGroups(isRefund ? payment.groups.map(negateGroup) : payment.groups);
   const taxRows = listInclusiveRows(summary, {
@@ -46,8 +48,8 @@ export function createReceiptView(sources: ReceiptSources, localizer: Localizer)
   return {
     ...createPartiesView(setup, localizer),
     title,
-    number: invoice.number,
-    name: [title, invoice.number, payment.paidAt].join(" "),
+    number,
+    name: [title, number, payment.paidAt].join(" "),
     toLabel: t("document.client"),
     facts: [
       { key: "date", label: t("document.date"), value: format.day(payment.paidAt) },

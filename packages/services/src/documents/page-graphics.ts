@@ -68,7 +68,7 @@ export function renderPaymentCode(
   const payload = createPaymentPayload(paymentCode, request);
   if (payload === null) return null;
 
-  return markup`<figure class="payment-code">${renderQrCode(payload)}<figcaption>${caption}<p class="detail">${SCHEME_NAMES[scheme]}</p></figcaption></figure>`;
+  return markup`<figure class="payment-code">${renderQrCode(payload)}<figcaption>${caption}<p class="detail">${SCHEME_NAMES[scheme]}</p><p class="detail">${paymentCode.account}</p></figcaption></figure>`;
 }
 
 function renderClientSignature(

@@ -39,7 +39,7 @@ export function getPageSetup(
 type TitleSource = Pick<PageSetup, "pageOptions">;
 
 /** The business's own title in the localizer's language. */
-export const findTitle = (
+const findTitle = (
   { pageOptions }: TitleSource,
   kind: TitleKind,
   { language }: Localizer,

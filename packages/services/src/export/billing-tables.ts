@@ -67,9 +67,16 @@ export function createLineTable(
       [t("document.invoice"), "text", ({ invoice }) => invoice.number],
       [t("document.issueDate"), "day", ({ invoice }) => invoice.issueDate],
       [t("document.description"), "text", (item) => describeItem(item, localizer)],
+      [t("document.code"), "text", (item) => getLine(item)?.code ?? null],
       [t("document.quantity"), "decimal", (item) => getLine(item)?.quantity ?? null],
       [t("inventory.unit"), "text", (item) => getUnitName(getLine(item)?.unit ?? null)],
       [t("export.unitPrice"), "money", (item) => getLine(item)?.unitPrice ?? null],
+
+      [
+        t("settings.business.taxName"),
+        "text",
+        ({ parts }) => parts.flatMap(({ name }) => name ?? []).join(" + ") || null,
+      ],
       [t("export.taxPercent"), "decimal", ({ parts }) => sumTaxPercents(parts)],
       ...createAmountColumns(localizer),
     ],

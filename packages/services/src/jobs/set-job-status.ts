@@ -1,6 +1,10 @@
+import { isActiveQuote } from "@panetally/contracts/billing/quote-status";
+import type { JobId } from "@panetally/contracts/ids";
 import { JobSignatureInput, JobStatusInput, NoChargeInput } from "@panetally/contracts/jobs/inputs";
 import type { Job } from "@panetally/contracts/jobs/records";
 import { statusFields } from "@panetally/contracts/jobs/status";
+import type { Transaction } from "@panetally/persistence/repository";
+import * as Effect from "effect/Effect";
 
 import { getRecordOrFail, service, type Service } from "../action";
 import { applyBillingState } from "../billing/job-billing";
@@ -28,6 +32,15 @@ export const setJobNoCharge: Service<NoChargeInput> = service(
   },
 );
 
+/** A signature prints on the final invoice, which a job without a quote does not otherwise have. */
+const markOnlyDraftFinal = Effect.fnUntraced(function* (transaction: Transaction, jobId: JobId) {
+  const [quote = null] = yield* transaction.list("quote", { jobId });
+  const [invoice, ...others] = yield* transaction.list("invoice", { jobId });
+  if (isActiveQuote(quote) || others.length > 0 || invoice?.status !== "draft" || invoice.isDeposit)
+    return;
+  yield* transaction.save("invoice", [{ ...invoice, isFinal: true }]);
+});
+
 export const setJobSignature: Service<JobSignatureInput> = service(
   JobSignatureInput,
   function* ({ id, signature }, transaction) {
@@ -38,5 +51,6 @@ export const setJobSignature: Service<JobSignatureInput> = service(
     yield* transaction.save("job", [
       { ...job, signature: signature && { ...signature, day: yield* today } },
     ]);
+    if (signature !== null) yield* markOnlyDraftFinal(transaction, id);
   },
 );

@@ -1,3 +1,4 @@
+import { anId } from "@panetally/persistence/test/builders";
 import { expect, test } from "vitest";
 
 import { createInvoiceReminder, createQuoteReminder } from "../../src/documents/client-messages";
@@ -66,6 +67,13 @@ test("a receipt has the tax in its payment, and the balance just after it", () =
     "Amount received | £405.00",
     "Balance | £405.00",
   ]);
+});
+
+test("the receipt for an invoice's second payment has a number of its own", () => {
+  const { ledger, payment: first } = ledgerSources;
+  const payment = { ...first, id: anId(), paidAt: "2030-01-01" };
+  const sources = { ...ledgerSources, payment, ledger: { ...ledger, payments: [first, payment] } };
+  expect(createReceiptView(sources, localizer).number).toBe("INV-0007/2");
 });
 
 test("a credit note has its share of the tax", () => {

@@ -112,6 +112,13 @@ test("the first invoice of a signed job without a quote starts as its final one"
   expect(isFinalInvoiceDue((await device.database.read(jobDetail, job))!)).toBe(true);
 });
 
+test("a signature prints on the draft that a job without a quote already has", async () => {
+  const { device, job, writeInvoice } = await startIssuing();
+  const { id } = await writeInvoice();
+  await device.run(setJobSignature({ id: job.id, signature: SIGNATURE }));
+  expect((await device.run(loadInvoicePage(id))).html).toContain(SIGNED_BY);
+});
+
 test("a job that moves to another client loses the first one's signature", async () => {
   const { device, job } = await startIssuing();
   await device.run(setJobSignature({ id: job.id, signature: SIGNATURE }));

@@ -10,7 +10,7 @@ import { and, inArray, sql, type SQLWrapper } from "drizzle-orm";
 import type { Query, Sql } from "../query";
 import { getRecordColumns } from "../sqlite/tables";
 import { IS_ISSUED, IS_OWED } from "./conditions";
-import { hasId, onlyRow } from "./fragments";
+import { hasId } from "./fragments";
 import type { InvoiceRow } from "./invoices";
 
 /** `invoiceIds` is a list or a subquery. */
@@ -66,10 +66,16 @@ export const openInvoicesOfClient: Query<
   },
 };
 
-export const lastPaymentMethod: Query<null, PaymentMethod> = {
-  reads: ["deviceState"],
-  run: async (db) =>
-    (await onlyRow(db.select({ method: deviceState.lastPaymentMethod }).from(deviceState))).method,
+/** Null until there is a payment. */
+export const lastPaymentMethod: Query<null, PaymentMethod | null> = {
+  reads: ["deviceState", "payment"],
+  run: async (db) => {
+    const [row] = await db
+      .select({ method: deviceState.lastPaymentMethod })
+      .from(deviceState)
+      .where(sql`exists (select 1 from ${payments})`);
+    return row?.method ?? null;
+  },
 };
 
 /** The invoices whose status or stored amounts do not follow from their payments and credit notes. */

@@ -1,9 +1,11 @@
 import { NamedBusiness } from "@panetally/contracts/documents/inputs";
+import { isTaxCharged } from "@panetally/contracts/settings/tax-settings";
 import { updateBusiness } from "@panetally/services/settings/update-business";
 import type { ReactNode } from "react";
 
 import { FormSheet } from "@/components/form/form-sheet";
 import { LabelledValueFields } from "@/components/form/labelled-value-fields";
+import { MoreFields } from "@/components/form/more-fields";
 import { TextField } from "@/components/form/text-field";
 import { useForm } from "@/components/form/use-form";
 import {
@@ -19,7 +21,8 @@ type BusinessSheetProps = { readonly onSaved: () => void; readonly onClose: () =
 /** Asked before the first PDF, since a sent document keeps the details that it went out with. */
 export function BusinessSheet({ onSaved, onClose }: BusinessSheetProps): ReactNode {
   const { t } = useLocalizer();
-  const { business, branding } = useSettings();
+  const settings = useSettings();
+  const { business, branding } = settings;
   const form = useForm({
     initial: {
       name: "",
@@ -47,10 +50,18 @@ export function BusinessSheet({ onSaved, onClose }: BusinessSheetProps): ReactNo
         label={t("settings.business.name")}
       />
       <TextField content="lines" field={form.at("address")} label={t("clients.address")} />
-      {branding.taxNumberLabel === null ? null : (
-        <TextField content="code" field={form.at("taxNumber")} label={branding.taxNumberLabel} />
+      {branding.taxNumberLabel === null && branding.registrations.length === 0 ? null : (
+        <MoreFields isExpanded={isTaxCharged(settings)} label={t("settings.business.addNumber")}>
+          {branding.taxNumberLabel === null ? null : (
+            <TextField
+              content="code"
+              field={form.at("taxNumber")}
+              label={branding.taxNumberLabel}
+            />
+          )}
+          <LabelledValueFields field={form.at("branding").at("registrations")} />
+        </MoreFields>
       )}
-      <LabelledValueFields field={form.at("branding").at("registrations")} />
       <TextField
         content="lines"
         field={form.at("paymentInstructions")}

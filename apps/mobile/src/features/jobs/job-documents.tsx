@@ -4,6 +4,7 @@ import {
   isIssued,
   isFullPriceIssued,
 } from "@panetally/contracts/billing/invoice-status";
+import { isWorkInvoiced } from "@panetally/contracts/jobs/billing-state";
 import { getNextStep } from "@panetally/contracts/jobs/next-step";
 import type { JobDetail } from "@panetally/persistence/queries/job-detail";
 import { formatQuoteNumber } from "@panetally/services/documents/view";
@@ -30,12 +31,14 @@ export function JobDocuments({ detail }: { readonly detail: JobDetail }): ReactN
   const write = useWrite();
   const [asking, setAsking] = useState(false);
   const { job, quote, invoices } = detail;
-  // Once the final invoice has gone out, a signature would print on nothing.
+  // Once the invoice for the work has gone out, a signature would print on nothing.
   const final = invoices.find(isActiveFinal);
   const canSign =
     final === undefined
-      ? job.status === "inProgress" || job.needsInvoice
+      ? (job.status === "inProgress" || job.needsInvoice) &&
+        !isWorkInvoiced({ quote, invoices: invoices.filter(isIssued) })
       : !isIssued(final) && job.status !== "cancelled";
+  const isFinished = job.status === "completed" && isWorkInvoiced(detail);
   return (
     <Section title={t("jobs.documents")}>
       {invoices.some(isFullPriceIssued) ? <DraftDepositBanners invoices={invoices} /> : null}
@@ -59,7 +62,7 @@ export function JobDocuments({ detail }: { readonly detail: JobDetail }): ReactN
         {invoices.map((invoice) => (
           <InvoiceListRow invoice={invoice} key={invoice.id} withClient={false} />
         ))}
-        {quote === null && getNextStep(detail)?.step !== "writeQuote" ? (
+        {quote === null && !isFinished && getNextStep(detail)?.step !== "writeQuote" ? (
           <Row
             icon="quote"
             onPress={() => router.navigate(`/jobs/${job.id}/quote/edit`)}

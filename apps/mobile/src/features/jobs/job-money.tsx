@@ -15,6 +15,8 @@ export function JobMoneyCard({ detail }: { readonly detail: JobDetail }): ReactN
   if (!detail.invoices.some(isIssued)) return null;
   const { price, invoiced, received, toCome, toRefund, isRefundPending } =
     calculateJobMoney(detail);
+  // The invoice's own row says all of this.
+  if (detail.quote === null && detail.invoices.length === 1 && received === price) return null;
   const owed = sumOf(detail.invoices.filter(isUnpaid).map(({ balance }) => balance));
   return (
     <Card>

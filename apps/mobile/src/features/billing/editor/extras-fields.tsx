@@ -1,4 +1,5 @@
 import { MAX_EXTRA_FIELDS } from "@panetally/contracts/documents/constants";
+import { isTaxCharged } from "@panetally/contracts/settings/tax-settings";
 import { useState, type ReactNode } from "react";
 
 import { DayField } from "@/components/form/day-field";
@@ -21,7 +22,10 @@ type ExtrasFieldsProps = {
 /** The fields that the settings ask for are visible, and the others are collapsed into one row. */
 export function ExtrasFields({ form, jobId }: ExtrasFieldsProps): ReactNode {
   const { t } = useLocalizer();
-  const { isWorkDateShown } = useSettings().pageOptions;
+  const settings = useSettings();
+  const { isWorkDateShown } = settings.pageOptions;
+  // It is filled in already, and only a tax invoice depends on it.
+  const isWorkDateVisible = isWorkDateShown && isTaxCharged(settings);
   const isInUse = usePicked(
     form,
     ({ reference, photos, workDate }) =>
@@ -35,7 +39,7 @@ export function ExtrasFields({ form, jobId }: ExtrasFieldsProps): ReactNode {
   );
   return (
     <>
-      {isWorkDateShown ? workDateField : null}
+      {isWorkDateVisible ? workDateField : null}
       <LabelledValueFields field={form.at("extraFields")} />
       <MoreFields
         isExpanded={wasInUse}
@@ -47,7 +51,7 @@ export function ExtrasFields({ form, jobId }: ExtrasFieldsProps): ReactNode {
           label={t("billing.editor.addField")}
           limit={MAX_EXTRA_FIELDS}
         />
-        {isWorkDateShown ? null : workDateField}
+        {isWorkDateVisible ? null : workDateField}
         <TextField field={form.at("reference")} label={t("billing.editor.reference")} />
         <PhotosField field={form.at("photos")} jobId={jobId} />
       </MoreFields>

@@ -53,7 +53,7 @@ function LiveParts({ form, deductions }: TotalsProps): ReactNode {
             : []),
           ...(taxRows.length > 0
             ? taxRows
-            : [createRow("tax", taxName ?? t("billing.editor.tax"), totals?.tax)]),
+            : [createRow("tax", t("billing.editor.tax"), totals?.tax)]),
           ...(isShown ? listDeductionRows(totals.total, deductions, localizer) : []),
         ]}
       />

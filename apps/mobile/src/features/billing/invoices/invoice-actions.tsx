@@ -7,6 +7,7 @@ import {
   isCreditNote,
   type LedgerEntry,
 } from "@panetally/contracts/payments/ledger";
+import type { Payment } from "@panetally/contracts/payments/records";
 import type { Localizer } from "@panetally/i18n/localizer";
 import type { InvoiceDetail } from "@panetally/persistence/queries/documents";
 import { jobDetail } from "@panetally/persistence/queries/job-detail";
@@ -17,6 +18,7 @@ import {
 } from "@panetally/services/billing/draft-invoices";
 import { markInvoiceSent, revertInvoice } from "@panetally/services/billing/invoice-transitions";
 import { createInvoiceReminder } from "@panetally/services/documents/client-messages";
+import { loadReceiptPage } from "@panetally/services/documents/load-printable";
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui/banner";
@@ -28,6 +30,7 @@ import { MarkPaidButton } from "@/features/billing/payments/mark-paid-button";
 import { RefundButton } from "@/features/billing/payments/refund-sheet";
 import { SharePdfButton } from "@/features/billing/share-pdf-button";
 import { StaleDateBanner } from "@/features/billing/stale-date-banner";
+import { useSharePdf } from "@/features/billing/use-share-pdf";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useQuery } from "@/hooks/use-query";
 import { useSettings } from "@/hooks/use-settings";
@@ -109,6 +112,21 @@ function describeRevert(entry: LedgerEntry | undefined, { t, format }: Localizer
     : t("billing.invoices.revertPayment", { amount, date: format.day(entry.paidAt) });
 }
 
+function ShareReceiptButton({ payment }: { readonly payment: Payment }): ReactNode {
+  const { t } = useLocalizer();
+  const { share, overlays } = useSharePdf();
+  return (
+    <>
+      <Button
+        label={t("payments.shareReceipt")}
+        onPress={() => share({ loadPage: () => loadReceiptPage(payment.id) })}
+        testID="action-shareLastReceipt"
+      />
+      {overlays}
+    </>
+  );
+}
+
 function PaidActions({ detail }: InvoiceActionsProps): ReactNode {
   const localizer = useLocalizer();
   const { t } = localizer;
@@ -148,6 +166,9 @@ function PaidActions({ detail }: InvoiceActionsProps): ReactNode {
           testID="action-sharePdf"
           variant={isOverpaid ? "outline" : "filled"}
         />
+        {entry === undefined || isCreditNote(entry) || isOverpaid ? null : (
+          <ShareReceiptButton payment={entry} />
+        )}
         <Button label={revertLabel} onPress={offerRevert} testID="action-revert" />
       </Shares>
     </>

@@ -31,6 +31,8 @@ type PaymentSheetProps<Saved> = {
   readonly title: string;
   /** By default the day is today, and the method is the one that was used last. */
   readonly initial: { readonly [Name in keyof PaymentDetails]?: PaymentDetails[Name] | null };
+  /** The method that a business's first payment starts with. */
+  readonly firstMethod?: PaymentMethod;
   readonly amountHint?: string;
   /** A larger amount is queried as an overpayment. */
   readonly maxExpectedAmount?: Money;
@@ -122,5 +124,6 @@ function PaymentForm<Saved>({
 /** The form of any payment or refund, new or stored. */
 export function PaymentSheet<Saved>(props: PaymentSheetProps<Saved>): ReactNode {
   const { data, failed } = useQuery(lastPaymentMethod, null);
-  return data || failed ? <PaymentForm defaultMethod={data ?? "other"} {...props} /> : null;
+  if (data === undefined && !failed) return null;
+  return <PaymentForm defaultMethod={data ?? props.firstMethod ?? "transfer"} {...props} />;
 }

@@ -7,7 +7,7 @@ export interface Rectangle extends Size {
 }
 
 /** The size is as placed, so a rotated piece has its demand's sides swapped. */
-export interface Placement extends Rectangle {
+interface Placement extends Rectangle {
   readonly demandIndex: number;
 }
 

@@ -14,7 +14,7 @@ import * as Effect from "effect/Effect";
 
 import { now, type Environment } from "./environment";
 
-export type Needs = Repository | FileStore | Environment;
+type Needs = Repository | FileStore | Environment;
 
 /** One thing that the installer does. */
 export type Action<Value = void> = Effect.Effect<Value, Failure, Needs>;

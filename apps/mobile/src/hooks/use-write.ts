@@ -11,7 +11,7 @@ import { signalOutcome } from "@/lib/haptics";
 import { askWhichOffcutsAreGone } from "@/lib/offcut-question";
 import { toast } from "@/lib/toast-queue";
 
-export type WriteHandlers<Value> = {
+type WriteHandlers<Value> = {
   /** Shown as a toast when the write succeeds. */
   readonly done?: string;
   readonly onDone?: (value: Value) => void;

@@ -9,7 +9,7 @@ import { getSourceSize } from "./plans";
 import { getSizeKey, groupBySize } from "./problem";
 import type { CutLayout, CutList, CutPiece, CutPlan } from "./records";
 
-export type ListedPiece = CutPiece & Pick<CutList, "jobId">;
+type ListedPiece = CutPiece & Pick<CutList, "jobId">;
 
 export type PlacedPiece = Rectangle & {
   /** The letters that stand for its size throughout the plan. */

@@ -23,4 +23,3 @@ export const TITLE_KINDS = [
 export type TitleKind = (typeof TITLE_KINDS)[number];
 
 export const TERMS_KINDS = ["quote", "invoice", "receipt", "creditNote"] as const;
-export type TermsKind = (typeof TERMS_KINDS)[number];

@@ -19,7 +19,7 @@ export type Piece = MeasuredRow & {
 };
 
 /** A part without lengths, for all the pieces of one opening. */
-export type CountedPart = { readonly materialId: MaterialId; readonly quantity: Quantity };
+type CountedPart = { readonly materialId: MaterialId; readonly quantity: Quantity };
 
 export type SurveyParts = {
   readonly pieces: ReadonlyArray<Piece>;

@@ -1,6 +1,6 @@
 export type Hinge = "left" | "right" | "top" | "bottom";
 
-export type StyleKind = "pane" | "fixed" | "casement" | "awning" | "sliding" | "door" | "run";
+type StyleKind = "pane" | "fixed" | "casement" | "awning" | "sliding" | "door" | "run";
 
 export type StyleGeometry = {
   readonly kind: StyleKind;

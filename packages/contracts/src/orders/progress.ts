@@ -22,7 +22,7 @@ export const hasOutstandingItems = (order: OrderItems): boolean =>
   listGlassSizes(order).some((size) => getOutstandingPieces(size) > 0) ||
   order.stock.some((item) => getOutstandingQuantity(item) > 0);
 
-export const hasReceivedItems = (order: OrderItems): boolean =>
+const hasReceivedItems = (order: OrderItems): boolean =>
   listGlassSizes(order).some(({ receivedPieces }) => receivedPieces > 0) ||
   order.stock.some(({ receivedQuantity }) => receivedQuantity > 0);
 

@@ -26,7 +26,7 @@ import { ORDER_STATUSES } from "./status";
 /** An opening's pieces times a recipe part's count. */
 const MAX_PIECES = 10 ** 8;
 
-export const PieceCount: Schema.Number = wholeNumber(0, MAX_PIECES);
+const PieceCount: Schema.Number = wholeNumber(0, MAX_PIECES);
 const Index = wholeNumber(0, 10 ** 6);
 
 /** Identical pieces for one opening, as they were when they were copied. */

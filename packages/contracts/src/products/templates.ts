@@ -1,7 +1,7 @@
 import { STYLE_GEOMETRIES, type OpeningStyle } from "../openings/styles";
 import type { PartLength } from "./records";
 
-export type TemplatePartName =
+type TemplatePartName =
   | "frameRail"
   | "frameJamb"
   | "sashRail"

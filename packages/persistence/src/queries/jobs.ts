@@ -14,7 +14,7 @@ import { matchJobWord } from "./conditions";
 import { everyWord, exactSum, filterBy } from "./fragments";
 import { JOB_STREET, matchFollowUp, matchVisitsFrom, type JobFollowUp } from "./job-conditions";
 
-export type NextVisit = Pick<Visit, "kind" | "firstDay" | "startTime">;
+type NextVisit = Pick<Visit, "kind" | "firstDay" | "startTime">;
 
 export type JobRow = Pick<Job, "id" | "clientId" | "title" | "type" | "status" | "scheduledDate"> &
   Pick<JobSummary, "stage" | "price"> & {

@@ -10,7 +10,7 @@ import * as Effect from "effect/Effect";
 import { getRecordOrFail, service, type Action, type Service } from "../action";
 import { today } from "../environment";
 
-export const refuseOrderAction = ({ number }: Order, reason: OrderRefusal): Action<never> =>
+const refuseOrderAction = ({ number }: Order, reason: OrderRefusal): Action<never> =>
   Effect.fail(new OrderStateError({ reason, number }));
 
 export const getOrderWithStatus = (

@@ -19,7 +19,7 @@ import type { Sample } from "@/features/products/use-sample-size";
 import { useLocalizer } from "@/hooks/use-localizer";
 
 /** `part` is null while it is unfinished. */
-export type NamedPart = { readonly name: string; readonly part: RecipePart | null };
+type NamedPart = { readonly name: string; readonly part: RecipePart | null };
 
 type ResultProps = {
   readonly pricing: ProductPricing;

@@ -10,7 +10,7 @@ import { confirm } from "@/components/ui/dialog";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useWrite } from "@/hooks/use-write";
 
-export type CostedJob = Pick<Job, "id"> & JobCosts;
+type CostedJob = Pick<Job, "id"> & JobCosts;
 
 type CostNoticeProps = { readonly job: CostedJob; readonly materialsTotal: Money };
 

@@ -1,3 +1,4 @@
+import type { JobType } from "@panetally/contracts/jobs/records";
 import type { Material, MaterialUsage } from "@panetally/contracts/stock/records";
 
 import { nth, type Chance } from "./chance";
@@ -13,17 +14,45 @@ const [GLASS, PROFILE, SEALANT, GASKET, HARDWARE] = [0, 1, 2, 3, 4];
 const UNSURVEYED_SHELVES = [SEALANT, GLASS, PROFILE, GASKET, HARDWARE];
 const SURVEYED_SHELVES = [SEALANT, GASKET, PROFILE];
 
+/** Indexes of the glass shelf's names, which repeat down its rows. */
+const [FLOAT, TEMPERED, LAMINATED, LOW_E] = [0, 1, 2, 3];
+const GLASS_KIND_COUNT = 4;
+const GLASS_KINDS: Readonly<Record<JobType, number>> = {
+  window: LOW_E,
+  mirror: FLOAT,
+  facade: TEMPERED,
+  glassPartition: TEMPERED,
+  slidingDoor: TEMPERED,
+  showerEnclosure: TEMPERED,
+  door: LAMINATED,
+  railing: LAMINATED,
+  awning: LAMINATED,
+  skylight: LAMINATED,
+};
+
+/** Any material of the shelf, but glass is of the job's kind if the business has it. */
+function pickMaterial(
+  chance: Chance,
+  materials: ReadonlyArray<Material>,
+  shelfIndex: number,
+  jobType: JobType,
+): Material {
+  const lastRow = Math.floor((materials.length - 1 - shelfIndex) / SHELVES.length);
+  const anyRow = chance.between(0, lastRow);
+  const kindRow = anyRow - (anyRow % GLASS_KIND_COUNT) + GLASS_KINDS[jobType];
+  const row = shelfIndex === GLASS && kindRow <= lastRow ? kindRow : anyRow;
+  return nth(materials, shelfIndex + row * SHELVES.length);
+}
+
 function createDemand(
   chance: Chance,
   { job, survey }: Work,
   materials: ReadonlyArray<Material>,
   shelfIndex: number,
 ): Demand {
-  const lastRow = Math.floor((materials.length - 1 - shelfIndex) / SHELVES.length);
-  const material = nth(materials, shelfIndex + chance.between(0, lastRow) * SHELVES.length);
   return {
     jobId: job.id,
-    materialId: material.id,
+    materialId: pickMaterial(chance, materials, shelfIndex, job.type).id,
     ...nth(SHELVES, shelfIndex).needed(survey, chance),
     usedAt: job.updatedAt,
     needChecksum: null,

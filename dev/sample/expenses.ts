@@ -11,6 +11,7 @@ import { HUNDRED_PERCENT, type Money } from "@panetally/contracts/numbers";
 import { splitByMonth } from "@panetally/contracts/reports/periods";
 import { calculatePurchaseExpense } from "@panetally/contracts/stock/value";
 
+import { getWorkingDay } from "./calendar";
 import { nth, type Chance } from "./chance";
 import { TAX_PERCENT } from "./documents";
 import type { Work } from "./jobs";
@@ -108,25 +109,29 @@ const createMonthlyExpenses = (context: ExpenseContext, firstDay: Day): Readonly
     )
     .filter(({ date }) => date <= context.today);
 
-/** Spreads `expenseCount` small costs over the days of work. Every other one is a quoted job's own. */
+/** Spreads `expenseCount` small costs evenly over the books. Every other one is a quoted job's own. */
 function createSmallExpenses(
   context: ExpenseContext,
   works: ReadonlyArray<Work>,
   expenseCount: number,
 ): ReadonlyArray<Expense> {
-  const { chance } = context;
+  const { chance, today } = context;
+  const dayCount = nth(works, 0).stage.age;
   return Array.from({ length: expenseCount }, (_, index) => {
-    const { job, stage, enteredOn, workedOn } = nth(
-      works,
-      Math.floor((index * works.length) / expenseCount),
-    );
+    const progress = (index + 1) / (expenseCount + 1);
+    const { job, stage, workedOn } = nth(works, Math.floor(progress * works.length));
     const isOnJob = index % 2 === 0 && workedOn !== null && stage.quote !== undefined;
-    const [category, note, usualAmount] = chance.pick(isOnJob ? JOB_COSTS : RUNNING_COSTS);
+    const [category, note, usualAmount] = isOnJob
+      ? chance.pick(JOB_COSTS)
+      : nth(RUNNING_COSTS, index);
     const amount = chance.between(usualAmount * 0.75, usualAmount * 1.25);
-    return createExpense(context, [category, note, amount], {
-      date: workedOn ?? enteredOn,
-      jobId: isOnJob ? job.id : null,
-    });
+    return createExpense(
+      context,
+      [category, note, amount],
+      isOnJob
+        ? { date: workedOn, jobId: job.id }
+        : { date: getWorkingDay(today, -Math.floor(dayCount * (1 - progress))), jobId: null },
+    );
   });
 }
 

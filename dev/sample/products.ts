@@ -82,6 +82,6 @@ export function createSampleProducts(
       step: 2 * step,
       style: "run3",
     }),
-    fitting: createProduct("Fitting and sealing", "hour", 6500),
+    fitting: createProduct("Fitting and sealing", "hour", 8500),
   };
 }

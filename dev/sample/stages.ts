@@ -70,7 +70,7 @@ const OPENING_COUNTS: Readonly<Record<SurveyedProduct, ReadonlyArray<number>>> =
 };
 
 const SEALED_UNITS = { product: "sealedUnit", openingCount: 6 } as const;
-const CASEMENTS = { product: "casement", openingCount: 5 } as const;
+const CASEMENTS = { product: "casement", openingCount: 6 } as const;
 
 /** However long the books are, the latest work is this. */
 const RECENT: ReadonlyArray<Stage> = [
@@ -93,7 +93,7 @@ const RECENT: ReadonlyArray<Stage> = [
   { age: 6, ...ACCEPTED, deposit: "paid", survey: { ...SEALED_UNITS, openingCount: 4 } },
   { age: 5, ...REPAIR },
   { age: 4, status: "pending", quote: "sent", survey: SEALED_UNITS },
-  { age: 2, status: "pending", quote: "draft", survey: CASEMENTS },
+  { age: 2, status: "pending", quote: "draft", survey: { ...CASEMENTS, openingCount: 10 } },
   { age: 1, status: "pending" },
 ];
 

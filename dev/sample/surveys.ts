@@ -55,8 +55,13 @@ const SURVEYS: Readonly<Record<SurveyedProduct, SurveyTemplate>> = {
   },
   casement: {
     type: "window",
-    titles: ["New windows, upper floor", "New aluminum windows"],
+    titles: ["Replacement windows", "New aluminum windows"],
     rows: [
+      ["Kitchen", 1100, 1000, 1, "awningTop"],
+      ["Dining room", 800, 1400, 2, "casementRight"],
+      ["Pantry", 500, 700, 1, "casementLeft"],
+      ["Cellar", 1000, 450, 2, "awningBottom"],
+      ["Back bedroom", 700, 1100, 1, "casementLeft"],
       ["Front bedroom", 900, 1350, 2, "casementLeft"],
       ["Bathroom", 900, 550, 1, "awningTop"],
       ["Landing", 600, 1500, 1, "casementRight"],

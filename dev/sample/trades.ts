@@ -124,6 +124,6 @@ export const lineOf = (
 export const linesFor = (chance: Chance, type: JobType, survey: Survey): ReadonlyArray<Line> => [
   lineOf(chance, TRADES[type].glass, survey.area, "m2"),
   lineOf(chance, TRADES[type].frame, survey.edge, "m"),
-  lineOf(chance, ["Fitting and sealing", 6500], counted(chance.between(3, 6)), "hour"),
+  lineOf(chance, ["Fitting and sealing", 8500], counted(chance.between(3, 6)), "hour"),
   ...(chance.oneIn(3) ? [lineOf(chance, ["Remove and recycle the old glass", 6000])] : []),
 ];

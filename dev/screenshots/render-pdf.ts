@@ -1,3 +1,4 @@
+/// <reference lib="es2024.arraybuffer" />
 import type { Page } from "playwright-core";
 import { renderPageAsImage } from "unpdf";
 

@@ -51,7 +51,7 @@ test("every commit is synced, and foreign keys are on", async () => {
 });
 
 test("foreign keys are on again after a migration", async () => {
-  const { connection } = await openSqlite();
+  const { connection } = await openSqlite(":memory:");
   expect(connection.database.pragma("foreign_keys", { simple: true })).toBe(1);
 });
 

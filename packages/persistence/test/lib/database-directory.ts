@@ -4,8 +4,14 @@ import { join } from "node:path";
 import { faults } from "./faults";
 import { sqliteConnection } from "./sqlite-connection";
 
-/** `DatabaseFiles` in `directory`. All its connections share one injected fault. */
-export function createDatabaseDirectory(directory: string) {
+const disableFsync = (sql: string) =>
+  sql.replace("PRAGMA synchronous = FULL", "PRAGMA synchronous = OFF");
+
+/**
+ * `DatabaseFiles` in `directory`. All its connections share one injected fault. Without `isDurable`
+ * a commit does not wait for the disk, which only a power loss could reveal.
+ */
+export function createDatabaseDirectory(directory: string, { isDurable = true } = {}) {
   const sharedFaults = faults();
   const connections: Array<ReturnType<typeof sqliteConnection>> = [];
   const getPath = (name: string) => join(directory, name);
@@ -20,7 +26,8 @@ export function createDatabaseDirectory(directory: string) {
     async connect(name: string) {
       const connection = sqliteConnection(getPath(name), sharedFaults);
       connections.push(connection);
-      return connection;
+      if (isDurable) return connection;
+      return { ...connection, exec: (sql: string) => connection.exec(disableFsync(sql)) };
     },
     /** Like expo-sqlite, it rejects an open database and leaves a journal. */
     async remove(name: string) {

@@ -6,8 +6,11 @@ import { faults } from "./faults";
 
 type Statement = { sql: string; values: ReadonlyArray<SqlValue> };
 
-/** A connection to a file, or to memory, whose statements can be watched and made to fail. */
-export const sqliteConnection = (file = ":memory:", { pass, failAt, mend } = faults()) => {
+/** A connection whose statements can be watched and made to fail. A Buffer is opened in memory. */
+export const sqliteConnection = (
+  file: string | Buffer = ":memory:",
+  { pass, failAt, mend } = faults(),
+) => {
   const database = new Database(file);
   let log: Array<Statement> | undefined;
 
@@ -58,9 +61,21 @@ export const sqliteConnection = (file = ":memory:", { pass, failAt, mend } = fau
   };
 };
 
-export const openSqlite = async (file?: string) => {
+const openAndMigrate = async (file: string | Buffer) => {
   const connection = sqliteConnection(file);
   const result = await openDatabase(async () => connection, { saveCopy: async () => {} });
   if (result.status !== "open") throw new Error("The database did not open", { cause: result });
   return { connection, repository: result.database.repository, read: result.database.read };
 };
+
+let emptyDatabase: Promise<Buffer> | undefined;
+
+/** The bytes of a migrated database with no records. Migrating costs more than most tests do. */
+export const getEmptyDatabase = () =>
+  (emptyDatabase ??= openAndMigrate(":memory:").then(({ connection }) =>
+    connection.database.serialize(),
+  ));
+
+/** Without `file`, opens an in-memory copy of the empty database, and runs no migration. */
+export const openSqlite = async (file?: string) =>
+  openAndMigrate(file ?? (await getEmptyDatabase()));

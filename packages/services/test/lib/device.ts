@@ -1,4 +1,4 @@
-import { mkdtempSync, readdirSync, rmSync } from "node:fs";
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
@@ -10,6 +10,7 @@ import { seededIds } from "../../../persistence/test/lib/builders";
 import { createDatabaseDirectory } from "../../../persistence/test/lib/database-directory";
 import { fakeFileStore } from "../../../persistence/test/lib/fake-file-store";
 import { recordsIn } from "../../../persistence/test/lib/repositories";
+import { getEmptyDatabase } from "../../../persistence/test/lib/sqlite-connection";
 import type { Action, DeviceAction } from "../../src/action";
 import { runDailyMaintenance } from "../../src/daily-maintenance";
 import { loadSettings } from "../../src/databases/load-settings";
@@ -34,7 +35,7 @@ afterAll(() => {
 /** A phone with real SQLite files and an in-memory file store, at local noon on 10 March 2026. */
 export class TestDevice {
   readonly directory = mkdtempSync(join(tmpdir(), "panetally-device-"));
-  readonly databaseFiles = createDatabaseDirectory(this.directory);
+  readonly databaseFiles = createDatabaseDirectory(this.directory, { isDurable: false });
   readonly files = fakeFileStore();
   readonly loggedErrors: unknown[] = [];
   private time = new Date("2026-03-10T12:00");
@@ -108,4 +109,10 @@ export class TestDevice {
   }
 }
 
-export const startDevice = () => new TestDevice().restart();
+/** Starts on a copy of the empty database. `new TestDevice().restart()` runs the migrations instead. */
+export async function startDevice() {
+  const device = new TestDevice();
+  const { number } = (await device.readManifest()).current;
+  writeFileSync(device.databaseFiles.getPath(getDatabaseName(number)), await getEmptyDatabase());
+  return device.restart();
+}

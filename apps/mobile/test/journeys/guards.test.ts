@@ -21,3 +21,16 @@ journey("a journey notices errors, and requests to another server", async ({ app
     "Page error: Error: uncaught",
   ]);
 });
+
+journey("waiting for a page that never goes idle fails at the timeout", async ({ app }) => {
+  await app.open();
+
+  const result = app.page.evaluate(() => {
+    const requestFrame = () => requestAnimationFrame(requestFrame);
+    requestFrame();
+    // Long enough for `deferLongTimers` to defer it, if it could.
+    return window.waitForIdle(2000);
+  });
+
+  await expect(result).rejects.toThrow("The page is not idle after 2000 ms");
+});

@@ -50,8 +50,9 @@ export function journey(name: string, ...rest: [Steps] | [Options, Steps]) {
         }
         await app.context.close();
       });
-      await app.context.addInitScript(deferLongTimers);
+      // In this order, so that the tracker's own timeout is not deferred.
       await app.enableIdleTracking();
+      await app.context.addInitScript(deferLongTimers);
       await steps({ app });
       expect(app.problems).toEqual([]);
     },

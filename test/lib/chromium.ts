@@ -25,6 +25,8 @@ export const CHROMIUM_ARGUMENTS = [
 const SHORT_LIVED_PAGE_FLAGS = [
   "--no-opt",
   "--no-maglev",
+  "--no-wasm-dynamic-tiering",
+  "--no-wasm-tier-up",
   "--single-threaded-gc",
   "--min-semi-space-size=32",
 ];

@@ -1,4 +1,6 @@
 /** What happens to the app's files while it is closed. */
+import { gzipSync } from "node:zlib";
+
 import { vi } from "vitest";
 
 import type { App } from "./app";
@@ -44,24 +46,32 @@ export async function writeDatabase(app: App, database: Buffer) {
     files[`expo-sqlite/spare-${index}`] = SPARE_FILE_HEADER;
   }
   await closeApp(app);
-  // Playwright would serialize a Buffer one byte at a time.
+  // Playwright would serialize a Buffer one byte at a time. A database is megabytes of mostly zeros.
   await app.page.evaluate(
     writeFiles,
-    Object.entries(files).map(([path, bytes]) => ({ path, base64: bytes.toString("base64") })),
+    Object.entries(files).map(([path, bytes]) => ({
+      path,
+      gzipBase64: gzipSync(bytes, { level: 1 }).toString("base64"),
+    })),
   );
 }
 
 /** Runs in the page. */
-async function writeFiles(files: ReadonlyArray<{ path: string; base64: string }>) {
-  for (const { path, base64 } of files) {
+async function writeFiles(files: ReadonlyArray<{ path: string; gzipBase64: string }>) {
+  for (const { path, gzipBase64 } of files) {
     const segments = path.split("/");
     let directory = await navigator.storage.getDirectory();
     for (const name of segments.slice(0, -1)) {
       directory = await directory.getDirectoryHandle(name, { create: true });
     }
     const file = await directory.getFileHandle(segments.at(-1)!, { create: true });
-    const { body } = await fetch(`data:;base64,${base64}`);
-    await body!.pipeTo(await file.createWritable());
+    const { body } = await fetch(`data:;base64,${gzipBase64}`);
+    const bytes = await new Response(
+      body!.pipeThrough(new DecompressionStream("gzip")),
+    ).arrayBuffer();
+    const writable = await file.createWritable();
+    await writable.write(bytes);
+    await writable.close();
   }
 }
 

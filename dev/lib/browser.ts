@@ -1,7 +1,8 @@
 import { execFileSync } from "node:child_process";
+import { randomUUID } from "node:crypto";
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
-import { dirname, join } from "node:path";
+import { join } from "node:path";
 
 import type { BusinessRecords } from "@panetally/contracts/backup/format";
 
@@ -15,6 +16,8 @@ import { createFormat1Zip } from "./format-1-sample";
 type InstallOptions = Device & {
   /** Defaults to this checkout's build. */
   readonly buildDirectory?: string;
+  /** Runs before the app in every page, from the restore on. */
+  readonly initScript?: string;
 };
 
 /** A fresh install with the business restored into it, at its Dashboard. */
@@ -24,17 +27,22 @@ export function buildCheckout(checkoutDirectory: string): void {
   execFileSync(process.execPath, [join(checkoutDirectory, "scripts/build.js")], { stdio: "pipe" });
 }
 
-/** Makes the browser build, and serves it to Chromium for as long as the work takes. */
+let isBuilt = false;
+
+/** Makes the browser build once in a process, and serves it to Chromium for as long as the work takes. */
 export const inBrowser = async (work: (install: Install) => Promise<void>): Promise<void> => {
-  buildCheckout(join(import.meta.dirname, "../.."));
+  if (!isBuilt) buildCheckout(join(import.meta.dirname, "../.."));
+  isBuilt = true;
   const servers: Array<Awaited<ReturnType<typeof serveBuild>>> = [];
-  const backupPath = join(mkdtempSync(join(tmpdir(), "panetally-")), "sample.zip");
+  const backupDirectory = mkdtempSync(join(tmpdir(), "panetally-"));
   const browser = await launchChromium();
   try {
-    await work(async (business, { buildDirectory, ...device } = {}) => {
+    await work(async (business, { buildDirectory, initScript, ...device } = {}) => {
       const server = await serveBuild(0, buildDirectory);
       servers.push(server);
       const app = await App.install(browser, server.address, device);
+      if (initScript !== undefined) await app.context.addInitScript(initScript);
+      const backupPath = join(backupDirectory, `${randomUUID()}.zip`);
       // Another build may be of release 1, which reads only format 1.
       if (buildDirectory === undefined) await writeSampleBackup(business, backupPath);
       else writeFileSync(backupPath, await createFormat1Zip(business));
@@ -43,7 +51,7 @@ export const inBrowser = async (work: (install: Install) => Promise<void>): Prom
     });
   } finally {
     await browser.close();
-    rmSync(dirname(backupPath), { recursive: true });
+    rmSync(backupDirectory, { recursive: true });
     for (const server of servers) server.close();
   }
 };

@@ -3,7 +3,8 @@ import * as Schema from "effect/Schema";
 import { withKind } from "./field-kinds";
 import { rule } from "./validation";
 
-const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+// Without a JIT, counted repetitions such as `{8}` make the test nearly three times as slow.
+const UUID = new RegExp("^xxxxxxxx-xxxx-xxxx-xxxx-xxxxxxxxxxxx$".replaceAll("x", "[\\da-f]"), "i");
 
 export const createIdSchema = (entity: string): Schema.String =>
   withKind(Schema.String.check(rule("invalid", (text) => UUID.test(text))), { kind: "id", entity });

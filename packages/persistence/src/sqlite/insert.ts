@@ -61,6 +61,7 @@ function addDerivedColumns<Kind extends Entity>(
   records: ReadonlyArray<Records[Kind]>,
 ): ReadonlyArray<UnknownRecord> {
   const derivedColumns = Object.entries(getDerivedColumns(entity));
+  if (derivedColumns.length === 0) return records;
   return records.map((record) => {
     // Lines have their own table, and `JSON.stringify` omits a field that is undefined.
     const row: Record<string, unknown> = { ...record, lines: undefined };

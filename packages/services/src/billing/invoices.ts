@@ -63,10 +63,11 @@ const requireJobOfClient = Effect.fnUntraced(function* (
   transaction: Transaction,
   { clientId, jobId }: InvoiceInput,
 ) {
+  const job = jobId === null ? null : yield* getRecordOrFail(transaction, "job", jobId);
+  // A job's client always exists.
+  if (job?.clientId === clientId) return;
   yield* getRecordOrFail(transaction, "client", clientId);
-  if (jobId === null) return;
-  const job = yield* getRecordOrFail(transaction, "job", jobId);
-  if (job.clientId !== clientId) yield* new JobOfAnotherClient();
+  if (job !== null) yield* new JobOfAnotherClient();
 });
 
 /** Checks only what the edit from `stored` to `edited` changes, so that a later quote blocks no correction. */

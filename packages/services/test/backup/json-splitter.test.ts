@@ -20,14 +20,18 @@ const value = fc.oneof(
   fc.jsonValue({ maxDepth: 2 }),
   fc.string({ unit: fc.constantFrom(...'"\\[]{},:') }),
 );
+const record = fc.record(
+  { id: fc.oneof(value, fc.array(fc.record({ id: value }), { maxLength: 3 })) },
+  { noNullPrototype: true },
+);
 const document = fc.dictionary(
   fc.constantFrom("a", "b", "c", "d"),
-  fc.oneof(value, fc.array(value)),
+  fc.oneof(value, fc.array(value), fc.array(record)),
 );
 const json = fc
   .tuple(document, fc.nat(2))
   .map(([members, indent]) => JSON.stringify(members, null, indent));
-const chunkLength = fc.integer({ min: 1, max: 40 });
+const chunkLength = fc.integer({ min: 1, max: 80 });
 
 test("any chunking gives the same document as JSON.parse", () => {
   const property = fc.property(json, chunkLength, (text, length) => {

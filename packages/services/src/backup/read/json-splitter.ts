@@ -20,11 +20,26 @@ type JsonSplitter = {
 export const MAX_BUFFERED_LENGTH: number = 8 * 2 ** 20;
 
 const LIST_DEPTH = 2;
+const RECORD_START = ',{"id":';
 const TRAILING_KEY = /[{,]\s*"(\w+)"\s*:\s*\[$/;
 
 /** Items after the first batch start with a comma, so a dummy item precedes them. */
 const parseItems = (json: string, isFirstBatch: boolean): ReadonlyArray<unknown> =>
   isFirstBatch ? JSON.parse(`[${json}]`) : JSON.parse(`[0 ${json}]`).slice(1);
+
+/**
+ * Parses the items that continue a list in `json`, up to the last text that looks like the start of a
+ * record. Returns null if that text is in a string, in an item or in a later list, since none of those cuts parses.
+ */
+function tryParseLeadingItems(json: string) {
+  const length = json.lastIndexOf(RECORD_START);
+  if (length <= 0) return null;
+  try {
+    return { items: parseItems(json.slice(0, length), false), length };
+  } catch {
+    return null;
+  }
+}
 
 /**
  * Cuts a large JSON object into batches of list items. It only matches brackets. Every character goes
@@ -45,6 +60,14 @@ export function createJsonSplitter(): JsonSplitter {
     buffer += text;
     let consumedLength = 0;
     let lastItemEnd = 0;
+
+    // Most chunks lie within one list, and parsing them takes less time than matching their brackets.
+    const leading = list?.hasItems ? tryParseLeadingItems(buffer) : null;
+    if (list !== null && leading !== null) {
+      segments.push({ type: "items", key: list.key, parseItems: () => leading.items });
+      consumedLength = scannedLength = leading.length;
+      depth = LIST_DEPTH;
+    }
 
     function consumeUntil(endIndex: number): string {
       const json = buffer.slice(consumedLength, endIndex);

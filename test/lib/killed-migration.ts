@@ -1,5 +1,5 @@
-import { MIGRATIONS } from "@panetally/persistence/migrations/migration-list";
 // Migrates a database to the current version, and kills its own process just before the given statement.
+import { MIGRATIONS } from "@panetally/persistence/migrations/migration-list";
 import { faults } from "@panetally/persistence/test/faults";
 import { sqliteConnection } from "@panetally/persistence/test/sqlite-connection";
 

@@ -87,5 +87,7 @@ export function getNationalDigits(number: string, region: string | null): string
 export function restorePhonePrefix(digits: string, region: string | null): string {
   const parsed = parseNumber(digits, region);
   if (!parsed?.isPossible()) return digits;
-  return parsed.nationalNumber === digits ? parsed.formatNational() : parsed.formatInternational();
+  return parsed.nationalNumber === digits
+    ? parsed.formatNational({ nationalPrefix: false })
+    : parsed.formatInternational();
 }

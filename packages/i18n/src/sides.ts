@@ -47,9 +47,9 @@ const parseInMeasure = (text: string, measure: Measure, decimalMark: string): Ty
 
 /** Inches may follow whole feet, as in 4' 6 1/2". */
 export function parseSide(text: string, measure: Measure, decimalMark: string): TypedNumber {
-  const [, feet, inchText = ""] =
-    (measure === "in" && FEET_AND_INCHES.exec(normalizeText(text))) || [];
-  if (feet === undefined) return parseInMeasure(text, measure, decimalMark);
+  const match = measure === "in" ? FEET_AND_INCHES.exec(normalizeText(text)) : null;
+  if (match === null) return parseInMeasure(text, measure, decimalMark);
+  const [, feet, inchText = ""] = match;
   const inches = parseInMeasure(inchText, measure, decimalMark);
   if (!inches.ok) return inches.problem === "ambiguous" ? refused("notANumber") : inches;
   return { ok: true, value: Number(feet) * INCHES_PER_FOOT * SIDE_SCALE + (inches.value ?? 0) };

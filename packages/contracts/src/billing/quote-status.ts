@@ -7,11 +7,15 @@ export const validUntilFor = (issueDate: Day): Day => addDays(issueDate, VALID_D
 
 export type ShownQuoteStatus = QuoteStatus | "expired";
 
+export const isPastValidity = ({ validUntil }: Pick<Quote, "validUntil">, today: Day): boolean =>
+  validUntil < today;
+
 /** Expiry is only shown: the quote stays sent, and can still be accepted. */
 export const shownQuoteStatus = (
-  { status, validUntil }: Pick<Quote, "status" | "validUntil">,
+  quote: Pick<Quote, "status" | "validUntil">,
   today: Day,
-): ShownQuoteStatus => (status === "sent" && validUntil < today ? "expired" : status);
+): ShownQuoteStatus =>
+  quote.status === "sent" && isPastValidity(quote, today) ? "expired" : quote.status;
 
 /** A declined quote fills no invoice and awaits none. */
 export const isActiveQuote = <Value extends Pick<Quote, "status">>(
@@ -23,7 +27,7 @@ export const offeredQuoteDates = (
   quote: Quote | null,
   today: Day,
 ): Pick<Quote, "issueDate" | "validUntil"> =>
-  quote === null || (quote.status !== "accepted" && quote.validUntil < today)
+  quote === null || (quote.status !== "accepted" && isPastValidity(quote, today))
     ? { issueDate: today, validUntil: validUntilFor(today) }
     : quote;
 

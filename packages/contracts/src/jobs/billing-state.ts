@@ -1,4 +1,4 @@
-import { isActiveFinal } from "../billing/invoice-status";
+import { isIssued, type InvoiceRole, isActiveFinal } from "../billing/invoice-status";
 import { isActiveQuote } from "../billing/quote-status";
 import type { Invoice, Quote } from "../billing/records";
 import type { Job } from "./records";
@@ -46,3 +46,28 @@ export const canHaveFinalInvoice = ({ job, quote, invoices }: FinalInvoiceFacts)
 /** Whether the job's next invoice starts as its final one. */
 export const isFinalInvoiceDue = (documents: FinalInvoiceFacts): boolean =>
   canHaveFinalInvoice(documents) && !isWorkInvoiced(documents);
+
+type SigningFacts<Value extends InvoiceRole> = {
+  readonly job: Pick<Job, "status" | "needsInvoice">;
+  readonly quote: JobDocuments["quote"];
+  readonly invoices: ReadonlyArray<Value>;
+};
+
+/** The draft that would print a signature for the work: the final invoice or, without a quote, the job's only one. */
+export function findSignableDraft<Value extends InvoiceRole>({
+  quote,
+  invoices,
+}: SigningFacts<Value>): Value | undefined {
+  const active = invoices.filter(({ isCancelled }) => !isCancelled);
+  const onlyInvoice = !isActiveQuote(quote) && active.length === 1 ? active[0] : undefined;
+  const invoice = invoices.find(isActiveFinal) ?? onlyInvoice;
+  return invoice && !isIssued(invoice) && !invoice.isDeposit ? invoice : undefined;
+}
+
+/** Whether a signature would print on a draft, or on an invoice that is still to be written. */
+export function canSignWork(facts: SigningFacts<InvoiceRole>): boolean {
+  const { status, needsInvoice } = facts.job;
+  if (status === "cancelled") return false;
+  if (findSignableDraft(facts) !== undefined) return true;
+  return (status === "inProgress" || needsInvoice) && !isWorkInvoiced(facts);
+}

@@ -2,6 +2,7 @@ import { THOUSANDTHS, type Quantity } from "../numbers";
 import { toSortText } from "../search";
 import { getTolerance } from "../stock/rack";
 import type { Material } from "../stock/records";
+import { isLow, isRestocked } from "../stock/value";
 import { countWholeToCover, getWholeStock, isCutMaterial } from "../stock/whole-stock";
 import { roundUpPurchase } from "./items";
 
@@ -17,8 +18,8 @@ export type StockOutlook = {
 };
 
 function calculateRestock(material: Material, projected: number): Quantity {
-  if (material.isBoughtToOrder || material.archivedAt !== null) return Math.max(0, -projected);
-  if (projected > material.lowStockThreshold) return 0;
+  if (!isRestocked(material)) return Math.max(0, -projected);
+  if (!isLow({ ...material, quantity: projected })) return 0;
   return Math.max(2 * material.lowStockThreshold, THOUSANDTHS) - projected;
 }
 

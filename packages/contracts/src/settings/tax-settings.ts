@@ -1,7 +1,4 @@
 import type { Settings } from "./records";
 
-export const isTaxCharged = ({
-  defaultTaxPercent,
-  taxes,
-}: Pick<Settings, "defaultTaxPercent" | "taxes">): boolean =>
-  defaultTaxPercent > 0 || taxes.length > 0;
+export const isTaxCharged = ({ defaultTaxPercent }: Pick<Settings, "defaultTaxPercent">): boolean =>
+  defaultTaxPercent > 0;

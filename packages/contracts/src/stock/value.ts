@@ -9,13 +9,11 @@ export const calculateUsageCost = (
   usage: Pick<MaterialUsage, "quantity" | "unitCostAtUse">,
 ): Money => priceOf(usage.quantity, usage.unitCostAtUse);
 
-/** A material that is archived or bought to order is never low, because it is not restocked. */
-export const isLow = ({
-  archivedAt,
-  isBoughtToOrder,
-  quantity,
-  lowStockThreshold,
-}: Material): boolean => archivedAt === null && !isBoughtToOrder && quantity <= lowStockThreshold;
+export const isRestocked = ({ archivedAt, isBoughtToOrder }: Material): boolean =>
+  archivedAt === null && !isBoughtToOrder;
+
+export const isLow = (material: Material): boolean =>
+  isRestocked(material) && material.quantity <= material.lowStockThreshold;
 
 type CostedQuantity = Pick<Material, "quantity" | "unitCost">;
 

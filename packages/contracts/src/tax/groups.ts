@@ -1,6 +1,6 @@
 import { allocateAmount, prorateAmount } from "../allocation";
-import { HUNDRED_PERCENT, sumOf, type Money } from "../numbers";
-import { getTaxKey, sumTaxPercents } from "./rates";
+import { HUNDRED_PERCENT, sumOf, type Money, type Percent } from "../numbers";
+import { createUnnamedTax, getTaxKey, sumTaxPercents } from "./rates";
 import type { Tax, TaxGroup } from "./records";
 
 /** An amount with its summary by tax. */
@@ -77,3 +77,6 @@ export function convertPrice(price: Money, tax: Tax, isTaxIncluded: boolean): Mo
   const group = applyTax(tax, price, isTaxIncluded);
   return isTaxIncluded ? group.base : getGrossAmount(group);
 }
+
+export const calculateIncludedTax = (amount: Money, percent: Percent): Money =>
+  sumOf(applyTax(createUnnamedTax(percent), amount, true).taxes);

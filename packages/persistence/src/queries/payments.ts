@@ -86,7 +86,7 @@ export const inconsistentInvoiceIds: Query<null, ReadonlyArray<InvoiceId>> = {
       select id from invoices
       where paid_amount <> (select total(revenue) from payments where invoice_id = invoices.id)
         or credited_amount <> (select total(amount) from credit_notes where invoice_id = invoices.id and not is_void)
-        or (status in ('sent', 'overdue') and balance <= 0)`);
+        or (${IS_OWED} and balance <= 0)`);
     return rows.flat();
   },
 };

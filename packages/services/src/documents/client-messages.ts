@@ -1,6 +1,8 @@
+import { isPastValidity } from "@panetally/contracts/billing/quote-status";
 import { calculateTotals } from "@panetally/contracts/billing/totals";
 import { isCompanyClient } from "@panetally/contracts/clients/company";
 import type { Day } from "@panetally/contracts/days";
+import { getSiteAddress } from "@panetally/contracts/jobs/site";
 import { calculateInvoiceFigures } from "@panetally/contracts/payments/ledger";
 import type { Localizer } from "@panetally/i18n/localizer";
 import { formatVisitTiming, formatVisitTitle } from "@panetally/i18n/visit-text";
@@ -76,7 +78,7 @@ export function createQuoteReminder(storedSources: QuoteSources, today: Day): Re
       amount: format.money(calculateTotals(quote).total),
       date: format.day(quote.issueDate),
     }),
-    ...(quote.validUntil < today
+    ...(isPastValidity(quote, today)
       ? []
       : [t("document.reminder.quoteValid", { date: format.day(quote.validUntil) })]),
   ];
@@ -92,7 +94,7 @@ export function createVisitConfirmation(sources: VisitSources & MessageSources):
   const localizer = createClientLocalizer(sources);
   const { t } = localizer;
   const title = formatVisitTitle(visit, job, localizer);
-  const details = [title, formatVisitTiming(visit, localizer), job.siteAddress ?? client.address];
+  const details = [title, formatVisitTiming(visit, localizer), getSiteAddress(job, client)];
   const paragraphs = [
     t("document.visit.confirmation"),
     details.filter(Boolean).join("\n"),

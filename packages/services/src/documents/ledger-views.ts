@@ -26,7 +26,8 @@ export function createReceiptView(sources: ReceiptSources, localizer: Localizer)
 
   const entries = listEntries(ledger);
   const entriesSoFar = entries.slice(0, entries.findIndex(({ id }) => id === payment.id) + 1);
-  const position = entriesSoFar.filter((entry) => !isCreditNote(entry)).length;
+  // In the order of recording, so that a back-dated payment renumbers no receipt.
+  const position = ledger.payments.findIndex(({ id }) => id === payment.id) + 1;
   const number = position === 1 ? invoice.number : `${invoice.number}/${position}`;
   const balance = calculateDocumentTotal(invoice) - sumOf(entriesSoFar.map(getSettledAmount));
   const summary = summarizeGroups(isRefund ? payment.groups.map(negateGroup) : payment.groups);

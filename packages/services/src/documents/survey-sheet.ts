@@ -1,4 +1,5 @@
 import type { JobId } from "@panetally/contracts/ids";
+import { getSiteAddress } from "@panetally/contracts/jobs/site";
 import { sumOf } from "@panetally/contracts/numbers";
 import { sumOpeningAreas } from "@panetally/contracts/openings/area";
 import type { Opening } from "@panetally/contracts/openings/records";
@@ -67,7 +68,7 @@ export const loadSurveySheet = (jobId: JobId, localizer: Localizer): Action<Prin
         const product = productId && (yield* getRecordOrFail(transaction, "product", productId));
         rows.push(createProductRow(product?.name ?? t("survey.openings"), group, localizer));
       }
-      const site = job.siteAddress ?? client.address;
+      const site = getSiteAddress(job, client);
       const view = {
         title: t("survey.title"),
         number: format.day(yield* today),

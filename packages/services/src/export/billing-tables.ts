@@ -75,7 +75,8 @@ export function createLineTable(
       [
         t("settings.business.taxName"),
         "text",
-        ({ parts }) => parts.flatMap(({ name }) => name ?? []).join(" + ") || null,
+        ({ parts, invoice }) =>
+          parts.flatMap(({ name }) => name ?? invoice.issuedBy?.taxName ?? []).join(" + ") || null,
       ],
       [t("export.taxPercent"), "decimal", ({ parts }) => sumTaxPercents(parts)],
       ...createAmountColumns(localizer),

@@ -76,10 +76,10 @@ export function createClientRowReader(
   function listPhones({ cells }: ImportRow): ReadonlyArray<string> {
     const phones = phoneColumns.flatMap(({ index }) => {
       const text = readCellText(cells[index]);
+      if (!/^[1-9]\d+$/.test(text)) return splitValues(text);
       // A spreadsheet drops the leading 0 or + of a number, and so does the CSV file that it saves.
-      return typeof cells[index] === "number" || /^[1-9]\d+$/.test(text)
-        ? [restorePhonePrefix(text, region)]
-        : splitValues(text);
+      const restored = restorePhonePrefix(text, region);
+      return [typeof cells[index] === "number" || /^[(]?[0+]/.test(restored) ? restored : text];
     });
     return omitPlaceholders(phones);
   }

@@ -1,5 +1,4 @@
-import { isActiveQuote } from "@panetally/contracts/billing/quote-status";
-import type { JobId } from "@panetally/contracts/ids";
+import { findSignableDraft } from "@panetally/contracts/jobs/billing-state";
 import { JobSignatureInput, JobStatusInput, NoChargeInput } from "@panetally/contracts/jobs/inputs";
 import type { Job } from "@panetally/contracts/jobs/records";
 import { statusFields } from "@panetally/contracts/jobs/status";
@@ -33,12 +32,11 @@ export const setJobNoCharge: Service<NoChargeInput> = service(
 );
 
 /** A signature prints on the final invoice, which a job without a quote does not otherwise have. */
-const markOnlyDraftFinal = Effect.fnUntraced(function* (transaction: Transaction, jobId: JobId) {
-  const [quote = null] = yield* transaction.list("quote", { jobId });
-  const [invoice, ...others] = yield* transaction.list("invoice", { jobId });
-  if (isActiveQuote(quote) || others.length > 0 || invoice?.status !== "draft" || invoice.isDeposit)
-    return;
-  yield* transaction.save("invoice", [{ ...invoice, isFinal: true }]);
+const markSignedDraftFinal = Effect.fnUntraced(function* (transaction: Transaction, job: Job) {
+  const [quote = null] = yield* transaction.list("quote", { jobId: job.id });
+  const invoices = yield* transaction.list("invoice", { jobId: job.id });
+  const draft = findSignableDraft({ job, quote, invoices });
+  if (draft?.isFinal === false) yield* transaction.save("invoice", [{ ...draft, isFinal: true }]);
 });
 
 export const setJobSignature: Service<JobSignatureInput> = service(
@@ -51,6 +49,6 @@ export const setJobSignature: Service<JobSignatureInput> = service(
     yield* transaction.save("job", [
       { ...job, signature: signature && { ...signature, day: yield* today } },
     ]);
-    if (signature !== null) yield* markOnlyDraftFinal(transaction, id);
+    if (signature !== null) yield* markSignedDraftFinal(transaction, job);
   },
 );

@@ -7,6 +7,7 @@ import { toCurrencyFields } from "@panetally/contracts/settings/currency";
 import { createBaseSettings, type LocalDefaults } from "@panetally/contracts/settings/defaults";
 import type { CountryInput } from "@panetally/contracts/settings/inputs";
 import type { Settings } from "@panetally/contracts/settings/records";
+import { isTaxCharged } from "@panetally/contracts/settings/tax-settings";
 import { getTaxFields, isSameTax, MAX_NAMED_TAXES } from "@panetally/contracts/tax/rates";
 import type { Tax } from "@panetally/contracts/tax/records";
 import {
@@ -142,7 +143,7 @@ function applyTax(settings: Settings, { region, tax }: CountryInput): Partial<Se
   const { taxPercent, taxParts } = getTaxFields(tax);
   const chosen = findTaxSuggestion(country, tax);
   const isFirstTax =
-    isOtherCountry || settings.countryStatus !== "confirmed" || settings.defaultTaxPercent === 0;
+    isOtherCountry || settings.countryStatus !== "confirmed" || !isTaxCharged(settings);
   const otherTaxes =
     country.usesEveryTax && isFirstTax
       ? (country.taxes ?? []).filter((suggestion) => suggestion !== chosen).map(toSuggestedTax)
@@ -151,7 +152,7 @@ function applyTax(settings: Settings, { region, tax }: CountryInput): Partial<Se
     (added) => !keptTaxes.some((stored) => isSameTax(stored, added)),
   );
   // A business that already quotes with this country's tax keeps its way of pricing.
-  const keepsPricing = !isOtherCountry && settings.defaultTaxPercent > 0;
+  const keepsPricing = !isOtherCountry && isTaxCharged(settings);
   return {
     defaultTaxPercent: taxPercent,
     defaultTaxParts: taxParts,

@@ -1,6 +1,7 @@
 import type { Client } from "@panetally/contracts/clients/records";
 import { addDays, daysBetween, type Timestamp } from "@panetally/contracts/days";
 import type { Job } from "@panetally/contracts/jobs/records";
+import { getSiteAddress } from "@panetally/contracts/jobs/site";
 import { createTime, getMinuteOfDay, MINUTES_PER_DAY } from "@panetally/contracts/times";
 import type { Visit } from "@panetally/contracts/visits/records";
 import { DEFAULT_DURATION_MINUTES } from "@panetally/contracts/visits/schedule";
@@ -68,7 +69,7 @@ export function renderCalendarFile(
   localizer: Localizer,
   createdAt: Timestamp,
 ): string {
-  const address = job.siteAddress ?? client.address;
+  const address = getSiteAddress(job, client);
   const description = [client.name, client.phone, visit.note].filter(Boolean).join("\n");
   const lines = [
     "BEGIN:VCALENDAR",

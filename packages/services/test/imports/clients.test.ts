@@ -33,6 +33,10 @@ test.each(
   expect(await readInputs("client", content)).toEqual(await readInputs("client", CLEAN));
 });
 
+test("a phone number that has lost no prefix stays as it was written", async () => {
+  expect(await readInputs("client", "Name,Phone\nAna Test,123")).toMatchObject([{ phone: "123" }]);
+});
+
 test.each([
   ["Prénom,Nom\nJean,Exemple", "Jean Exemple"],
   ["Apellidos,Nombre\nEjemplo Prueba,Juan", "Juan Ejemplo Prueba"],

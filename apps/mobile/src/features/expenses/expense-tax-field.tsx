@@ -1,10 +1,11 @@
+import { calculateIncludedTax } from "@panetally/contracts/tax/groups";
 import { useEffect, type ReactNode } from "react";
 
 import type { Field } from "@/components/form/form-state";
 import { NumberField } from "@/components/form/number-field";
 import { useTypedNumber } from "@/components/form/use-typed-number";
 import { Column } from "@/components/ui/layout";
-import { calculateIncludedTax, followAmount } from "@/features/expenses/follow-amount";
+import { followAmount } from "@/features/expenses/follow-amount";
 import { Suggestions } from "@/features/purchasing/suggestions";
 import { useTaxPercents } from "@/features/purchasing/use-tax-percents";
 import { useLocalizer } from "@/hooks/use-localizer";

@@ -1,7 +1,5 @@
-import { sumOf } from "@panetally/contracts/numbers";
-import type { Money, Percent } from "@panetally/contracts/numbers";
-import { applyTax } from "@panetally/contracts/tax/groups";
-import { createUnnamedTax } from "@panetally/contracts/tax/rates";
+import type { Percent } from "@panetally/contracts/numbers";
+import { calculateIncludedTax } from "@panetally/contracts/tax/groups";
 import type { NumberFields } from "@panetally/i18n/number-fields";
 
 import type { Field } from "@/components/form/form-state";
@@ -13,9 +11,6 @@ type TaxFields = {
   readonly percents: ReadonlyArray<Percent>;
   readonly numbers: NumberFields;
 };
-
-export const calculateIncludedTax = (amount: Money, percent: Percent): Money =>
-  sumOf(applyTax(createUnnamedTax(percent), amount, true).taxes);
 
 /** Recalculates a tax that is one of `percents` whenever the amount changes, and leaves any other. Returns the unsubscribe function. */
 export function followAmount({ field, amountField, percents, numbers }: TaxFields): () => void {
@@ -31,13 +26,15 @@ export function followAmount({ field, amountField, percents, numbers }: TaxField
   let lastTax = field.get();
   let followedPercent = findPercent();
   return field.state.subscribe(() => {
-    if (field.get() !== lastTax) followedPercent = findPercent();
-    else if (readAmount() !== lastAmount && followedPercent !== undefined) {
-      lastAmount = readAmount();
-      lastTax = numbers.toField(calculateIncludedTax(lastAmount, followedPercent), "money");
-      field.set(lastTax);
-    }
+    const isTaxTyped = field.get() !== lastTax;
+    const isAmountChanged = readAmount() !== lastAmount;
     lastAmount = readAmount();
     lastTax = field.get();
+    if (isTaxTyped) followedPercent = findPercent();
+    if (!isAmountChanged || followedPercent === undefined) return;
+
+    // Stored first, because `set` calls this listener again.
+    lastTax = numbers.toField(calculateIncludedTax(lastAmount, followedPercent), "money");
+    field.set(lastTax);
   });
 }

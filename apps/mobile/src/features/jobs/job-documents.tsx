@@ -1,10 +1,6 @@
 import { canTakeDeposit } from "@panetally/contracts/billing/deposits";
-import {
-  isActiveFinal,
-  isIssued,
-  isFullPriceIssued,
-} from "@panetally/contracts/billing/invoice-status";
-import { isWorkInvoiced } from "@panetally/contracts/jobs/billing-state";
+import { isIssued, isFullPriceIssued } from "@panetally/contracts/billing/invoice-status";
+import { canSignWork, isWorkInvoiced } from "@panetally/contracts/jobs/billing-state";
 import { getNextStep } from "@panetally/contracts/jobs/next-step";
 import type { JobDetail } from "@panetally/persistence/queries/job-detail";
 import { formatQuoteNumber } from "@panetally/services/documents/view";
@@ -31,14 +27,9 @@ export function JobDocuments({ detail }: { readonly detail: JobDetail }): ReactN
   const write = useWrite();
   const [asking, setAsking] = useState(false);
   const { job, quote, invoices } = detail;
-  // Once the invoice for the work has gone out, a signature would print on nothing.
-  const final = invoices.find(isActiveFinal);
-  const canSign =
-    final === undefined
-      ? (job.status === "inProgress" || job.needsInvoice) &&
-        !isWorkInvoiced({ quote, invoices: invoices.filter(isIssued) })
-      : !isIssued(final) && job.status !== "cancelled";
-  const isFinished = job.status === "completed" && isWorkInvoiced(detail);
+
+  const isFinished =
+    job.status === "completed" && isWorkInvoiced({ quote, invoices: invoices.filter(isIssued) });
   return (
     <Section title={t("jobs.documents")}>
       {invoices.some(isFullPriceIssued) ? <DraftDepositBanners invoices={invoices} /> : null}
@@ -87,7 +78,7 @@ export function JobDocuments({ detail }: { readonly detail: JobDetail }): ReactN
           title={t("jobs.steps.createInvoice")}
           variant="action"
         />
-        {job.signature !== null || canSign ? (
+        {job.signature !== null || canSignWork(detail) ? (
           <JobSignatureRow client={detail.client} job={job} />
         ) : null}
         {job.needsInvoice ? (

@@ -1,3 +1,4 @@
+import { getSiteAddress } from "@panetally/contracts/jobs/site";
 import type { JobDetail } from "@panetally/persistence/queries/job-detail";
 import { setJobStatus } from "@panetally/services/jobs/set-job-status";
 import { router } from "expo-router";
@@ -18,7 +19,7 @@ import { useWrite } from "@/hooks/use-write";
 export function JobFacts({ job, client }: Pick<JobDetail, "job" | "client">): ReactNode {
   const { t, format } = useLocalizer();
   const write = useWrite();
-  const address = job.siteAddress ?? client.address;
+  const address = getSiteAddress(job, client);
   const [choosing, setChoosing] = useState(false);
   return (
     <Column gap={12}>

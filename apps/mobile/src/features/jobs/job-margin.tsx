@@ -91,7 +91,7 @@ export function JobMargin({ detail }: { readonly detail: JobDetail }): ReactNode
                 }),
             )}
             tone={expectedProfit < 0 ? "warning" : "default"}
-            value={needs.data === undefined ? "" : format.money(expectedProfit)}
+            value={needs.data === undefined && !needs.failed ? "" : format.money(expectedProfit)}
             variant="result"
           />
         )}

@@ -15,7 +15,7 @@ export function JobMoneyCard({ detail }: { readonly detail: JobDetail }): ReactN
   if (!detail.invoices.some(isIssued)) return null;
   const { price, invoiced, received, toCome, toRefund, isRefundPending } =
     calculateJobMoney(detail);
-  // The invoice's own row says all of this.
+  // `price`, `invoiced` and `received` would each repeat the total in the invoice's row.
   if (detail.quote === null && detail.invoices.length === 1 && received === price) return null;
   const owed = sumOf(detail.invoices.filter(isUnpaid).map(({ balance }) => balance));
   return (

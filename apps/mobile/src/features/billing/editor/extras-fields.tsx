@@ -24,7 +24,7 @@ export function ExtrasFields({ form, jobId }: ExtrasFieldsProps): ReactNode {
   const { t } = useLocalizer();
   const settings = useSettings();
   const { isWorkDateShown } = settings.pageOptions;
-  // It is filled in already, and only a tax invoice depends on it.
+  // `workDate` is prefilled, and only a tax invoice needs it checked.
   const isWorkDateVisible = isWorkDateShown && isTaxCharged(settings);
   const isInUse = usePicked(
     form,

@@ -30,7 +30,7 @@ function MarkPaidSheet({
       describeResult={({ status }: Invoice) =>
         t(status === "paid" ? "billing.invoices.markedPaid" : "payments.recorded")
       }
-      firstMethod={invoice.status === "draft" ? "cash" : "transfer"}
+      fallbackMethod={invoice.status === "draft" ? "cash" : "transfer"}
       initial={{
         amount: balance,
         paidAt: offeredPaidDay(invoice, today),

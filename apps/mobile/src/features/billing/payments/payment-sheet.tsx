@@ -32,7 +32,7 @@ type PaymentSheetProps<Saved> = {
   /** By default the day is today, and the method is the one that was used last. */
   readonly initial: { readonly [Name in keyof PaymentDetails]?: PaymentDetails[Name] | null };
   /** The method that a business's first payment starts with. */
-  readonly firstMethod?: PaymentMethod;
+  readonly fallbackMethod?: PaymentMethod;
   readonly amountHint?: string;
   /** A larger amount is queried as an overpayment. */
   readonly maxExpectedAmount?: Money;
@@ -125,5 +125,5 @@ function PaymentForm<Saved>({
 export function PaymentSheet<Saved>(props: PaymentSheetProps<Saved>): ReactNode {
   const { data, failed } = useQuery(lastPaymentMethod, null);
   if (data === undefined && !failed) return null;
-  return <PaymentForm defaultMethod={data ?? props.firstMethod ?? "transfer"} {...props} />;
+  return <PaymentForm defaultMethod={data ?? props.fallbackMethod ?? "transfer"} {...props} />;
 }

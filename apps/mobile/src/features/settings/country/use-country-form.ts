@@ -1,5 +1,6 @@
 import { CountryInput } from "@panetally/contracts/settings/inputs";
 import type { Settings } from "@panetally/contracts/settings/records";
+import { isTaxCharged } from "@panetally/contracts/settings/tax-settings";
 import { createUnnamedTax, sumTaxPercents } from "@panetally/contracts/tax/rates";
 import type { Tax } from "@panetally/contracts/tax/records";
 import type { NumberFields } from "@panetally/i18n/number-fields";
@@ -51,7 +52,7 @@ export function useCountryForm(onSaved: () => void): Form<CountryValues, Setting
   return useForm({
     initial: {
       region: settings.region,
-      chargesTax: settings.defaultTaxPercent > 0,
+      chargesTax: isTaxCharged(settings),
       tax: createTaxValues(getInitialTax(settings), numbers),
     },
     schema: CountryInput,

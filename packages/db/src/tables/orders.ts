@@ -9,7 +9,7 @@ import type {
 import type { OrderProgress } from "@panetally/contracts/orders/progress";
 import type { Delivery, Order } from "@panetally/contracts/orders/records";
 import type { OrderStatus } from "@panetally/contracts/orders/status";
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import { index, integer, snakeCase, text } from "drizzle-orm/sqlite-core";
 
 import { identity } from "../columns";
@@ -30,6 +30,9 @@ export const suppliers = snakeCase.table(
   },
   (supplier) => [index("suppliers_by_name").on(supplier.sortText)],
 );
+
+/** The condition of the partial index `orders_with_materials`. */
+export const HAS_MATERIALS: SQL = sql`material_ids <> '[]'`;
 
 export const orders = snakeCase.table(
   "orders",
@@ -60,10 +63,7 @@ export const orders = snakeCase.table(
     index("orders_by_status").on(order.status, order.expectedDay),
     index("orders_by_job").on(order.jobId, order.status),
     index("orders_by_supplier").on(order.supplierId),
-    index("orders_by_materials").on(order.materialIds),
-    index("orders_with_stock")
-      .on(order.seq)
-      .where(sql`stock <> '[]'`),
+    index("orders_with_materials").on(order.seq, order.materialIds).where(HAS_MATERIALS),
   ],
 );
 

@@ -97,6 +97,7 @@ export const figureRows: PagedQuery<FigureFilter, FigureRow> = {
       filter.figure === "owed"
         ? sql`entry.day, entry.seq`
         : sql`entry.day desc, entry.kind, entry.seq desc`;
+    // A null key spares the seek in each table that cannot hold the row.
     const rows = await db.values<
       [string, FigureRow["kind"], string, Day, Money, string, string | null, string | null]
     >(sql`
@@ -104,12 +105,12 @@ export const figureRows: PagedQuery<FigureFilter, FigureRow> = {
         coalesce(credit_note.number, invoice.number, quote.number, job.title, category.name),
         coalesce(client.name, expense.supplier), expense.note
       from (select * from (${SOURCES[filter.figure](filter)}) as entry order by ${order} limit ${limit} offset ${offset}) as entry
-      left join ${creditNotes} as credit_note on credit_note.id = entry.id
-      left join ${quotes} as quote on quote.id = entry.id
-      left join ${invoices} as invoice on invoice.id = owner_id
-      left join ${jobs} as job on job.id = owner_id
+      left join ${creditNotes} as credit_note on credit_note.id = iif(entry.kind = 'creditNote', entry.id, null)
+      left join ${quotes} as quote on quote.id = iif(entry.kind = 'quote', entry.id, null)
+      left join ${invoices} as invoice on invoice.id = iif(entry.kind in ('quote', 'job', 'expense'), null, owner_id)
+      left join ${jobs} as job on job.id = iif(entry.kind in ('quote', 'job'), owner_id, null)
       left join ${clients} as client on client.id = coalesce(invoice.client_id, job.client_id)
-      left join ${expenses} as expense on expense.id = owner_id
+      left join ${expenses} as expense on expense.id = iif(entry.kind = 'expense', owner_id, null)
       left join ${expenseCategories} as category on category.id = expense.category_id
       order by ${order}`);
     return rows.map(([id, kind, ownerId, day, amount, title, party, note]) => ({

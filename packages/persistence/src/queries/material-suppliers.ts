@@ -1,5 +1,6 @@
 import { localDay } from "@panetally/contracts/days";
 import { getNameKey } from "@panetally/contracts/search";
+import { HAS_MATERIALS } from "@panetally/db/tables/orders";
 import { sql } from "drizzle-orm";
 
 import type { Sql } from "../query";
@@ -10,14 +11,15 @@ export async function findMaterialSuppliers(
   materialIds: ReadonlyArray<string>,
 ): Promise<ReadonlyMap<string, string>> {
   const ids = sql`(select value from json_each(${JSON.stringify(materialIds)}))`;
-  // With `max`, SQLite takes a group's other columns from the row that has the maximum.
+  // For each material, the index is read from the latest order back to the first match.
   const lastOrders = await db.values<[string, string, string, string]>(sql`
-    select item.value ->> 'materialId', suppliers.name, orders.number, orders.date, max(orders.seq)
-    from orders indexed by orders_with_stock
-    cross join suppliers on suppliers.id = orders.supplier_id
-    cross join json_each(orders.stock) as item
-    where orders.stock <> '[]' and item.value ->> 'materialId' in ${ids}
-    group by 1`);
+    select ids.value, suppliers.name, orders.number, orders.date
+    from ${ids} as ids
+    cross join orders on orders.seq = (
+      select seq from orders indexed by orders_with_materials
+      where ${HAS_MATERIALS} and instr(material_ids, ids.value) and instr(stock, ids.value) and supplier_id is not null
+      order by seq desc limit 1)
+    cross join suppliers on suppliers.id = orders.supplier_id`);
   const lastPurchases = await db.values<[string, string, string | null, string]>(sql`
     select material_id, supplier, note, created_at from stock_adjustments where seq in (
       select (select seq from stock_adjustments where material_id = ids.value and supplier is not null order by seq desc limit 1)

@@ -4,7 +4,7 @@ import { invoices } from "@panetally/db/tables/billing";
 import { clients } from "@panetally/db/tables/clients";
 import { expenses } from "@panetally/db/tables/expenses";
 import { jobs } from "@panetally/db/tables/jobs";
-import { orders } from "@panetally/db/tables/orders";
+import { HAS_MATERIALS, orders } from "@panetally/db/tables/orders";
 import { and, eq, exists, gt, inArray, or, sql } from "drizzle-orm";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 import * as Effect from "effect/Effect";
@@ -140,7 +140,7 @@ export const createSqliteOperations = (
       const matched = db
         .select({ seq: orders.seq })
         .from(orders)
-        .where(contains(orders.materialIds, JSON.stringify(materialId)));
+        .where(and(HAS_MATERIALS, contains(orders.materialIds, materialId)));
       return db
         .select(getRecordColumns("order"))
         .from(orders)

@@ -56,7 +56,9 @@ test("finding a material's orders scans only their index", async () => {
   const plan = await connection.planOf(() =>
     Effect.runPromise(repository.transact((records) => records.listOrdersOfMaterial(material.id))),
   );
-  expect(plan.match(/SCAN .*/g)).toEqual(["SCAN orders USING COVERING INDEX orders_by_materials"]);
+  expect(plan.match(/SCAN .*/g)).toEqual([
+    "SCAN orders USING COVERING INDEX orders_with_materials",
+  ]);
 });
 
 test("the list of orders needs no sort", async () => {

@@ -9,6 +9,7 @@ import {
   chooseBackup,
   downloadFile,
   expectSmallBusiness,
+  pauseInvoiceInsert,
   restoreBackup,
   sampleZip,
   SMALL_BUSINESS,
@@ -79,21 +80,6 @@ journey("a corrupted file is refused and the data stays", SMALL_BUSINESS_DAY, as
   await app.restart();
   await expectSmallBusiness(app);
 });
-
-/** Runs in the page. A restore reaches this request after it has staged most records. */
-function pauseInvoiceInsert() {
-  const paused = Promise.withResolvers<void>();
-  const resumed = Promise.withResolvers<void>();
-  const { postMessage } = Worker.prototype;
-  Worker.prototype.postMessage = async function (request) {
-    if (request.data.source?.startsWith('insert into "invoices"')) {
-      paused.resolve();
-      await resumed.promise;
-    }
-    postMessage.call(this, request);
-  };
-  return { paused: paused.promise, resume: resumed.resolve };
-}
 
 journey(
   "a restore can be declined, or cancelled halfway",

@@ -1,24 +1,9 @@
 import { expect } from "vitest";
 
-import type { App } from "../lib/app";
 import { downloadFile } from "../lib/backup";
+import { breakFormatter, BROKEN, takeOtherProblems } from "../lib/crashes";
 import { journey } from "../lib/journey";
 import { seedRecords } from "../lib/seed";
-
-const BROKEN = "This formatter is broken";
-
-function breakFormatter([name, message]: readonly ["DateTimeFormat" | "NumberFormat", string]) {
-  for (const method of ["format", "formatToParts"]) {
-    Object.defineProperty(Intl[name].prototype, method, {
-      get() {
-        throw new Error(message);
-      },
-    });
-  }
-}
-
-const otherProblems = (app: App) =>
-  app.problems.splice(0).filter((problem) => !problem.includes(BROKEN));
 
 journey("a screen that crashes shows a way back", async ({ app }) => {
   const job = await seedRecords(app, async (seed) =>
@@ -32,7 +17,7 @@ journey("a screen that crashes shows a way back", async ({ app }) => {
     await app.tapElement(app.page.getByRole("button", { name: "Go to Dashboard" }));
     await app.expectText("figure-pending", "1");
   }
-  expect(otherProblems(app)).toEqual([]);
+  expect(takeOtherProblems(app)).toEqual([]);
 });
 
 journey("the crash screen shares the error log", async ({ app }) => {
@@ -43,7 +28,7 @@ journey("the crash screen shares the error log", async ({ app }) => {
   await app.open("/jobs");
   const { bytes } = await downloadFile(app, "action-shareLog");
   expect(String(bytes)).toMatch(/\[render\] Error\n +at /);
-  expect(otherProblems(app)).toEqual([]);
+  expect(takeOtherProblems(app)).toEqual([]);
 });
 
 journey("a sheet that crashes shows a way back", async ({ app }) => {
@@ -56,5 +41,5 @@ journey("a sheet that crashes shows a way back", async ({ app }) => {
   await app.fill("field-currencySymbol", "€");
   await app.sees("Something went wrong");
   await expect.poll(() => app.page.getByRole("dialog").count()).toBe(0);
-  expect(otherProblems(app)).toEqual([]);
+  expect(takeOtherProblems(app)).toEqual([]);
 });

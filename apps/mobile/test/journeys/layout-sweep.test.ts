@@ -1,19 +1,8 @@
 import { LANGUAGES } from "@panetally/contracts/languages";
 
-import { journey } from "../lib/journey";
-import { LOCALES } from "../lib/locales";
-import { SMALL_PHONE, sweep } from "../lib/sweep/every-screen";
-import { layoutFaults } from "../lib/sweep/layout-faults";
+import { defineSweepPass } from "../lib/sweep/passes";
 
-for (const language of LANGUAGES) {
-  journey(
-    `every screen fits 320 px in ${language}`,
-    { ...SMALL_PHONE, locale: LOCALES[language] },
-    ({ app }) =>
-      sweep(app, {
-        language,
-        screenshotDirectory: language,
-        findFaults: () => app.page.evaluate(layoutFaults, { enlarged: false }),
-      }),
-  );
+// English and Spanish are in `accessibility-sweep.test.ts`.
+for (const language of LANGUAGES.filter((each) => each !== "en" && each !== "es")) {
+  defineSweepPass(`every screen fits 320 px in ${language}`, { language });
 }

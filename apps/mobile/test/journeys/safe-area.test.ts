@@ -1,12 +1,11 @@
 import type { Locator } from "playwright-core";
 import { expect } from "vitest";
 
-import { setInsets } from "../lib/emulation";
+import { NOTCH, setInsets } from "../lib/emulation";
 import { journey } from "../lib/journey";
 import { firstDatabase } from "../lib/storage";
 
 const HEIGHT = 844;
-const NOTCH = { top: 59, bottom: 34 };
 const SAFE_BOTTOM = HEIGHT - NOTCH.bottom;
 
 const pollEdge = (element: Locator, edge: "top" | "bottom" | "right") =>

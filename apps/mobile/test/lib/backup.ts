@@ -71,3 +71,18 @@ export async function expectSmallBusiness(app: App) {
   await app.expectText("figure-overdueCount", "1");
   await app.expectText("figure-lowStockCount", "2");
 }
+
+/** Runs in the page. A restore reaches this request after it has staged most records. */
+export function pauseInvoiceInsert() {
+  const paused = Promise.withResolvers<void>();
+  const resumed = Promise.withResolvers<void>();
+  const { postMessage } = Worker.prototype;
+  Worker.prototype.postMessage = async function (request) {
+    if (request.data.source?.startsWith('insert into "invoices"')) {
+      paused.resolve();
+      await resumed.promise;
+    }
+    postMessage.call(this, request);
+  };
+  return { paused: paused.promise, resume: resumed.resolve };
+}

@@ -2,6 +2,8 @@ import type { App } from "./app";
 
 type Insets = Partial<Record<"top" | "right" | "bottom" | "left", number>>;
 
+export const NOTCH = { top: 59, bottom: 34 };
+
 export async function setInsets(app: App, insets: Insets) {
   const devTools = await app.context.newCDPSession(app.page);
   await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });

@@ -16,7 +16,6 @@ import ChartHistogramIcon from "@hugeicons/core-free-icons/ChartHistogramIcon";
 import CheckmarkCircle02Icon from "@hugeicons/core-free-icons/CheckmarkCircle02Icon";
 import CheckmarkSquare02Icon from "@hugeicons/core-free-icons/CheckmarkSquare02Icon";
 import Clock01Icon from "@hugeicons/core-free-icons/Clock01Icon";
-import Coins01Icon from "@hugeicons/core-free-icons/Coins01Icon";
 import ContactBookIcon from "@hugeicons/core-free-icons/ContactBookIcon";
 import Copy01Icon from "@hugeicons/core-free-icons/Copy01Icon";
 import DashboardSquare01Icon from "@hugeicons/core-free-icons/DashboardSquare01Icon";
@@ -35,6 +34,7 @@ import Location01Icon from "@hugeicons/core-free-icons/Location01Icon";
 import Mail01Icon from "@hugeicons/core-free-icons/Mail01Icon";
 import Message01Icon from "@hugeicons/core-free-icons/Message01Icon";
 import MinusSignIcon from "@hugeicons/core-free-icons/MinusSignIcon";
+import Money01Icon from "@hugeicons/core-free-icons/Money01Icon";
 import Moon02Icon from "@hugeicons/core-free-icons/Moon02Icon";
 import MoreHorizontalIcon from "@hugeicons/core-free-icons/MoreHorizontalIcon";
 import Navigation03Icon from "@hugeicons/core-free-icons/Navigation03Icon";
@@ -94,7 +94,7 @@ export const ICONS = {
   language: Globe02Icon,
   message: Message01Icon,
   minus: MinusSignIcon,
-  money: Coins01Icon,
+  money: Money01Icon,
   more: MoreHorizontalIcon,
   moveDown: ArrowDown02Icon,
   moveUp: ArrowUp02Icon,

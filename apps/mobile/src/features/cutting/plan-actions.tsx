@@ -100,7 +100,7 @@ export function PlanActions({ detail, controls }: PlanActionsProps): ReactNode {
         <FinishButton detail={detail} variant={isShort || isOutdated ? "outline" : "filled"} />
       )}
       {defect || isOutdated || hasTicks ? null : (
-        <Shares gap={8}>
+        <Shares gap={8} least={160}>
           <Button
             label={t("cutting.search.tryHarder")}
             onPress={tryHarder}

@@ -34,7 +34,13 @@ function DeleteCategory({ category: { id, name, inUse }, onDone }: DeleteCategor
     );
   };
   return (
-    <Button label={t("common.delete")} onPress={ask} testID="action-delete" variant="danger" />
+    <Button
+      icon="delete"
+      label={t("common.delete")}
+      onPress={ask}
+      testID="action-delete"
+      variant="danger"
+    />
   );
 }
 

@@ -76,7 +76,7 @@ export function InventoryScreen(): ReactNode {
           </Loaded>
           {filter === "low" ? null : <LowStockBanner count={lowCount} />}
           {filter === "low" && lowCount > 0 ? (
-            <Shares gap={8}>
+            <Shares gap={8} least={160}>
               <WhatToBuyButton />
               <ReorderButton />
             </Shares>

@@ -57,6 +57,17 @@ function MaterialFigures({ material }: MaterialProps): ReactNode {
             },
           ]}
         />
+        {material.archivedAt === null ? (
+          <AdjustStockButton material={material} variant="filled" />
+        ) : (
+          <Button
+            icon="undo"
+            label={t("inventory.archive.bringBack")}
+            onPress={() => write.run(bringBackMaterial({ id }))}
+            testID="action-bringBack"
+            variant="filled"
+          />
+        )}
         {material.stockSize ? <RackRows material={material} /> : null}
         <Rows>
           {outlook?.neededQuantity ? (
@@ -101,17 +112,6 @@ function MaterialFigures({ material }: MaterialProps): ReactNode {
           <RackRows material={material} />
         ) : null}
       </Column>
-      {material.archivedAt === null ? (
-        <AdjustStockButton material={material} variant="filled" />
-      ) : (
-        <Button
-          icon="undo"
-          label={t("inventory.archive.bringBack")}
-          onPress={() => write.run(bringBackMaterial({ id }))}
-          testID="action-bringBack"
-          variant="filled"
-        />
-      )}
     </Column>
   );
 }

@@ -156,7 +156,7 @@ function OrderPage({ detail }: DetailProps): ReactNode {
         ) : null}
         {hasItems(order) && !needsUpdate ? (
           <Column>
-            <Shares gap={8}>
+            <Shares gap={8} least={160}>
               <Button
                 label={t("billing.sharePdf")}
                 onPress={() => pdf.share(shareRequest)}

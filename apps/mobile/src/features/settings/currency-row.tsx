@@ -64,7 +64,7 @@ function CurrencySheet(sheet: SettingSheetProps): ReactNode {
 
   return (
     <FormSheet form={form} {...sheet}>
-      <Shares>
+      <Shares least={160}>
         <TextField
           autoCapitalize="none"
           content="code"

@@ -72,6 +72,7 @@ export function TaxSheet({ index, onClose }: TaxSheetProps): ReactNode {
       footer={
         stored !== null && index !== null ? (
           <Button
+            icon="delete"
             label={t("common.delete")}
             onPress={() => offerDeletion(stored, index)}
             testID="action-delete"

@@ -2,27 +2,25 @@ import type { Language } from "@panetally/contracts/languages";
 import { expect } from "vitest";
 
 import type { App } from "../app";
-import { chooseBackup, confirmRestore, sampleZip } from "../backup";
+import { chooseBackup } from "../backup";
 import { getRoute, ROUTES } from "../routes";
 import { fillAll } from "../steps";
 import { inspectCutting } from "./cutting-screens";
-import { largeBooks, TODAY } from "./large-books";
+import { largeBooks, TODAY, type Books } from "./large-books";
 import { inspectOrders } from "./order-screens";
 import { inspectProductScreens } from "./product-screens";
+import {
+  inspectBackups,
+  inspectCrash,
+  inspectDamagedDatabase,
+  inspectStartupFailure,
+  installEmptyDatabase,
+} from "./recovery-screens";
+import { captureScreen } from "./screenshots";
 import { inspectSurvey } from "./survey-screens";
 import { createTour, type Tour } from "./tour";
 
-export const SMALL_PHONE = {
-  viewport: { width: 320, height: 720 },
-  clock: `${TODAY}T12:00:00Z`,
-  reducedMotion: "reduce",
-  timeout: 15 * 60_000,
-  concurrent: true,
-} as const;
-
-type Books = ReturnType<typeof largeBooks>;
-
-async function emptyApp({ app, see, visit }: Tour) {
+async function inspectEmptyApp({ app, see, visit }: Tour) {
   await app.open();
   await app.id("figure-owed").waitFor();
   await see("first-run");
@@ -35,22 +33,12 @@ async function emptyApp({ app, see, visit }: Tour) {
   await see("empty-invoices", "back", "open-invoices");
   await see("empty-expenses", "back", "open-expenses");
   await see("empty-reports", "back", "open-reports");
+  await see("empty-products", "back", "open-products");
+  await see("empty-orders", "back", "open-orders");
   await visit("not-found", "/nowhere");
 }
 
-async function restoring({ app, see }: Tour, { business }: Books) {
-  const zip = await sampleZip(business, TODAY);
-  await app.navigate("/more/settings");
-  await chooseBackup(app, zip.subarray(0, 2000));
-  await app.id("error").waitFor();
-  await see("restore-refused");
-  await chooseBackup(app, zip);
-  await app.id("confirm").waitFor();
-  await see("restore-confirmation");
-  await confirmRestore(app);
-}
-
-async function clientsAndJobs({ see, visit, inspectOverlay, dismiss }: Tour, books: Books) {
+async function inspectClientsAndJobs({ see, visit, inspectOverlay, dismiss }: Tour, books: Books) {
   await see("dashboard");
   await see("clients", "tab-clients");
   await see("new-client", "add", "save");
@@ -76,7 +64,7 @@ async function clientsAndJobs({ see, visit, inspectOverlay, dismiss }: Tour, boo
   await see("edit-job", "action-edit");
 }
 
-async function billing({ app, see, visit, inspectOverlay, dismiss }: Tour, books: Books) {
+async function inspectBilling({ app, see, visit, inspectOverlay, dismiss }: Tour, books: Books) {
   await visit("quoted-job", books.quotedJob);
   await inspectOverlay("answer", "action-next");
   await visit("quote", `${books.quotedJob}/quote`);
@@ -90,7 +78,10 @@ async function billing({ app, see, visit, inspectOverlay, dismiss }: Tour, books
   await see("quote-editor", "action-edit", "option-fixed");
   await see("open-line", "folded-line");
   await see("line-menu", "action-more");
-  await see("line-tax", "action-lineTax");
+  await inspectOverlay("line-product-sheet", "action-saveProduct");
+  await see("product-picker", "action-more", "action-pickProduct");
+  await dismiss();
+  await see("line-tax", "action-more", "action-lineTax");
   await inspectOverlay("remove-line", "action-removeLine");
   await see("document-details", "action-moreDetails", "action-addField");
   await fillAll(app, { note: "Frosted" });
@@ -125,6 +116,10 @@ async function inspectPayments(
   await inspectOverlay("cancel-invoice", "action-cancelInvoice");
   await app.tap("action-more");
   await inspectOverlay("refund", "action-refund");
+  await app.tap("action-more");
+  await inspectOverlay("credit-note", "action-creditNote");
+  await app.tap("action-more");
+  await inspectOverlay("write-off", "action-writeOff");
   await see("payment-menu", "payment");
   await inspectOverlay("delete-payment", "action-delete");
   await see("final-invoice-editor", "action-edit");
@@ -138,10 +133,11 @@ async function inspectPayments(
   await app.navigate("/more/settings");
   await see("taxes", "open-taxes");
   await see("tax", "row");
+  await inspectOverlay("delete-tax", "action-delete");
   await dismiss();
 }
 
-async function stock(
+async function inspectStock(
   { app, see, visit, inspectOverlay, dismiss }: Tour,
   { busyJob, glass }: Books,
 ) {
@@ -180,7 +176,7 @@ async function stock(
   await see("sizes");
 }
 
-async function more({ app, see, visit, inspectOverlay }: Tour, books: Books) {
+async function inspectMoreTab({ app, see, visit, inspectOverlay }: Tour, books: Books) {
   await visit("expenses", "/more/expenses");
   await inspectOverlay("month-filter", "filter-month");
   await see("categories", "action-categories");
@@ -220,6 +216,11 @@ async function more({ app, see, visit, inspectOverlay }: Tour, books: Books) {
   await app.waitForToastToClose();
   await app.navigate(books.invoice("draft"));
   await see("business-name", "action-sharePdf");
+  await fillAll(app, { name: "Clear View" });
+  await app.tap("save");
+  await app.id("confirm").waitFor();
+  await see("mark-sent");
+  await app.tap("cancel");
 }
 
 async function inspectDiary(
@@ -233,7 +234,12 @@ async function inspectDiary(
   await visit("visited-job", busyJob);
   await inspectOverlay("message", "action-message");
   await see("visit-menu", "visit");
-  await see("edit-visit", "action-edit");
+  await inspectOverlay("edit-visit", "action-edit");
+  await app.tap("visit");
+  await inspectOverlay("delete-visit", "action-delete");
+  await app.tap("action-signJob");
+  await app.id("signature-pad").waitFor();
+  await see("job-signing");
   await dismiss();
 }
 
@@ -274,26 +280,30 @@ export async function sweep(app: App, { language, screenshotDirectory, findFault
     const screenFaults = await findFaults();
     faults.push(...screenFaults.map((fault) => `${screen}: ${fault}`));
     if (screenFaults.length > 0 || process.env.SWEEP_SCREENSHOTS) {
-      await app.screenshot(`sweep/${screenshotDirectory}/${screen}`);
+      await captureScreen(app, `sweep/${screenshotDirectory}/${screen}`);
     }
   });
   const books = largeBooks(language);
-  for (const part of [
-    emptyApp,
-    restoring,
-    clientsAndJobs,
-    billing,
+  const clientsTableOffset = await installEmptyDatabase(app);
+  await inspectEmptyApp(tour);
+  await inspectDamagedDatabase(tour, clientsTableOffset);
+  for (const inspectPart of [
+    inspectStartupFailure,
+    inspectClientsAndJobs,
+    inspectBilling,
     inspectDiary,
     inspectPayments,
-    stock,
-    more,
+    inspectStock,
+    inspectMoreTab,
+    inspectBackups,
     inspectImport,
     inspectCutting,
     inspectSurvey,
     inspectPriceList,
     inspectGlassOrder,
+    inspectCrash,
   ])
-    await part(tour, books);
+    await inspectPart(tour, books);
   expect(faults).toEqual([]);
   expect(ROUTES.filter((route) => !visitedRoutes.has(route))).toEqual([]);
 }

@@ -19,6 +19,8 @@ const COST_LISTS = [
 ] as const;
 const MONEY_FIELDS = new Set(["unitCost", "unitCostAtUse", "amount", "tax", "actualCost"]);
 
+export type Books = ReturnType<typeof largeBooks>;
+
 /** A sample business with long amounts, and the records that show each state of a screen. */
 export function largeBooks(language: Language) {
   const region = new Intl.Locale(LOCALES[language]).region!;

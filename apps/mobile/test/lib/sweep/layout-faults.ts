@@ -1,5 +1,3 @@
-import type { Text } from "@panetally/contracts/text";
-
 /** Runs in the page. Lists text that is cut, split or off the side, and targets too small to tap. */
 export function layoutFaults({ enlarged }: { enlarged: boolean }) {
   const faults = new Set<string>();
@@ -13,6 +11,8 @@ export function layoutFaults({ enlarged }: { enlarged: boolean }) {
     ? /\d[\d.,\u202f]*\d/g
     : /\d[\d.,\u202f]*\d|(?<!\S)\p{sc=Latin}{2,}(?!\S)/gu;
 
+  const { fontSize } = getComputedStyle(document.documentElement);
+  if (enlarged && fontSize !== "32px") faults.add(`The root font size is ${fontSize}, not 32px`);
   if (document.documentElement.scrollWidth > innerWidth) faults.add("The page scrolls sideways");
 
   const texts = document.createTreeWalker(top, NodeFilter.SHOW_TEXT);
@@ -70,6 +70,33 @@ export function layoutFaults({ enlarged }: { enlarged: boolean }) {
     if (Math.min(target.offsetWidth, target.offsetHeight) < 44) {
       faults.add(`Too small to tap: ${target.ariaLabel ?? target.textContent}`);
     }
+  }
+
+  const FILLED_COLORS = ["rgb(38, 38, 38)", "rgb(245, 245, 245)"];
+  const filledLabels = all<HTMLElement>("[role=button]")
+    .filter((button) => FILLED_COLORS.includes(getComputedStyle(button).backgroundColor))
+    .map((button) => button.ariaLabel ?? button.textContent);
+  if (filledLabels.length > 1) faults.add(`Several filled buttons: ${filledLabels.join(", ")}`);
+
+  for (const label of enlarged ? [] : all<HTMLElement>("[role=button] > [dir=auto]:last-child")) {
+    const { lineHeight, textAlign } = getComputedStyle(label);
+    const isButtonLabel =
+      textAlign === "center" && getComputedStyle(label.parentElement!).flexDirection === "row";
+    if (isButtonLabel && label.offsetHeight > 2 * parseFloat(lineHeight)) {
+      faults.add(`A button's label has more than two lines: ${label.textContent}`);
+    }
+  }
+
+  // A label that wraps moves its input down by one line.
+  const MAX_LABEL_OFFSET = 30;
+  const inputBoxes = all<HTMLInputElement>("input").map((input) => ({
+    label: input.ariaLabel,
+    top: input.getBoundingClientRect().top,
+  }));
+  for (const [index, { label, top }] of enlarged ? [] : inputBoxes.entries()) {
+    const offset = Math.abs(top - (inputBoxes[index - 1]?.top ?? top));
+    if (offset > 4 && offset < MAX_LABEL_OFFSET)
+      faults.add(`Not level with its neighbour: ${label}`);
   }
 
   const tabLines = new Set(all<HTMLElement>("[role=tab]").map((tab) => tab.offsetTop));

@@ -22,7 +22,10 @@ async function inspectSuppliers({ app, see, visit, inspectOverlay }: Tour) {
 async function inspectDeliveries({ app, see, inspectOverlay, dismiss }: Tour) {
   await see("place-order", "action-markOrdered");
   await saveSheet(app);
-  await inspectOverlay("order-menu", "action-more");
+  await see("order-menu", "action-more");
+  await inspectOverlay("reschedule-order", "action-reschedule");
+  await app.tap("action-more");
+  await inspectOverlay("delete-order", "action-delete");
   await see("receive-order", "action-receive");
   await see("receive-part", "action-receivePart");
   await app.tap("field-isIncluded");
@@ -32,6 +35,8 @@ async function inspectDeliveries({ app, see, inspectOverlay, dismiss }: Tour) {
   if ((await app.id("confirm").count()) > 0) await app.tap("confirm");
   await app.id("delivery-row").waitFor();
   await see("part-received-order");
+  await app.tap("action-more");
+  await inspectOverlay("close-order", "action-closeOrder");
   await see("delivery-menu", "delivery-row");
   await see("undo-delivery", "action-undoDelivery");
   await dismiss();

@@ -5,17 +5,15 @@ import { DEFAULT_TIMEOUT_MS, type App } from "../app";
 export type Tour = ReturnType<typeof createTour>;
 
 /** Runs in the page. */
-function getTopLayerText() {
+async function readIdleTopLayer(timeoutMs: number) {
+  await window.waitForIdle(timeoutMs);
   const modals = [...document.querySelectorAll<HTMLElement>('[aria-modal="true"]')];
   return (modals.at(-1) ?? document.body).innerText;
 }
 
 /** The moves of a sweep. `inspect` is called once a move has changed the screen and it is idle. */
 export function createTour(app: App, inspect: (name: string) => Promise<void>) {
-  async function readIdleScreen() {
-    await app.waitForIdle();
-    return app.page.evaluate(getTopLayerText);
-  }
+  const readIdleScreen = () => app.page.evaluate(readIdleTopLayer, DEFAULT_TIMEOUT_MS);
 
   async function inspectAfter(name: string, action: () => Promise<unknown>) {
     const previousText = await readIdleScreen();
@@ -35,6 +33,8 @@ export function createTour(app: App, inspect: (name: string) => Promise<void>) {
   return {
     app,
     dismiss,
+    /** Does not wait for an idle page, so it suits work that is in progress. */
+    inspect,
     /** Inspects the current screen, or the one that the taps lead to. */
     async see(name: string, ...testIds: string[]) {
       const lastTestId = testIds.pop();

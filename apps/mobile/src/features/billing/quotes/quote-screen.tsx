@@ -159,8 +159,10 @@ function QuotePage({ quote, detail }: QuotePageProps): ReactNode {
         ) : null}
         {status === "draft" || status === "declined" ? <Button {...accept} /> : null}
         {status === "accepted" && askDeposit ? <Button {...askDeposit} /> : null}
-        {status === "draft" || status === "sent" ? <Button {...sign} /> : null}
       </Shares>
+      {status === "draft" || status === "sent" ? (
+        <Rows>{renderActionRow(sign, "signature")}</Rows>
+      ) : null}
       {status === "accepted" ? orderButton : null}
       {openSheet === "deposit" ? (
         <DepositSheet invoices={invoices} onClose={closeSheet} quote={quote} />

@@ -7,6 +7,7 @@ import { useDiscard } from "@/components/form/use-discard";
 import { useIsUnsaved } from "@/components/form/use-field";
 import { useBrowserBackGuard } from "@/components/form/use-leave-guard";
 import { Sheet, type SheetProps } from "@/components/ui/sheet";
+import { usePalette } from "@/theme/palette";
 import { GUTTER } from "@/theme/tokens";
 
 type FormSheetProps = FormActionsProps &
@@ -26,6 +27,7 @@ export function FormSheet({
   const discard = useDiscard(actions.form);
   useBrowserBackGuard(actions.form);
   const { bottom } = useSafeAreaInsets();
+  const { hairline } = usePalette();
   const sheet = { onClose: () => discard(onClose), swipeToClose: !isUnsaved, title };
   if (header === undefined) {
     return (
@@ -41,7 +43,7 @@ export function FormSheet({
       <ScrollView contentContainerStyle={styles.fields} keyboardShouldPersistTaps="handled">
         {children}
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom: bottom + 12 }]}>
+      <View style={[styles.footer, { borderColor: hairline, paddingBottom: bottom + 12 }]}>
         <FormActions {...actions} />
       </View>
     </Sheet>
@@ -49,7 +51,7 @@ export function FormSheet({
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: 12, paddingHorizontal: GUTTER },
-  footer: { paddingHorizontal: GUTTER, paddingTop: 8 },
+  fields: { gap: 12, paddingBottom: 12, paddingHorizontal: GUTTER },
+  footer: { borderTopWidth: 1, paddingHorizontal: GUTTER, paddingTop: 12 },
   header: { paddingBottom: 8, paddingHorizontal: GUTTER },
 });

@@ -1,4 +1,4 @@
-import { useSyncExternalStore, type ReactNode } from "react";
+import { useState, useSyncExternalStore, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -55,15 +55,20 @@ export function Dialog({
   children,
 }: DialogProps): ReactNode {
   const { t } = useLocalizer();
-  const { card } = usePalette();
+  const { card, hairline } = usePalette();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = contentHeight > viewportHeight + 1;
   return (
     <Overlay label={title} onDismiss={onClose}>
       <Backdrop onPress={onClose} />
       <DialogArea>
-        <View style={[styles.dialog, { backgroundColor: card }]}>
+        <View style={[styles.dialog, { backgroundColor: card, borderColor: hairline }]}>
           <ScrollView
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}
+            onContentSizeChange={(_, height) => setContentHeight(height)}
+            onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
             tabIndex={0}
           >
             <Column>
@@ -74,7 +79,7 @@ export function Dialog({
             </Column>
             {children}
           </ScrollView>
-          <Column style={styles.answers}>
+          <Column style={[styles.answers, isScrollable && { borderColor: hairline }]}>
             {alternative ? (
               <Button
                 label={alternative.label}
@@ -122,13 +127,19 @@ export function ConfirmationHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  answers: { paddingBottom: 20, paddingHorizontal: 20 },
+  answers: { borderColor: "transparent", borderTopWidth: 1, padding: 20, paddingTop: 12 },
   centre: {
     alignItems: "center",
     flex: 1,
     justifyContent: "center",
     pointerEvents: "box-none",
   },
-  content: { gap: 20, padding: 20 },
-  dialog: { borderRadius: radii.sheet, flexShrink: 1, maxWidth: 400, width: "100%" },
+  content: { gap: 20, padding: 20, paddingBottom: 8 },
+  dialog: {
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    flexShrink: 1,
+    maxWidth: 400,
+    width: "100%",
+  },
 });

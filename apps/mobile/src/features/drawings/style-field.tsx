@@ -6,7 +6,7 @@ import {
 } from "@panetally/contracts/openings/styles";
 import { describeStyle } from "@panetally/i18n/opening-text";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View, type DimensionValue } from "react-native";
 
 import type { Field } from "@/components/form/form-state";
 import { PickerField } from "@/components/form/picker-field";
@@ -18,7 +18,7 @@ import { OpeningDrawing } from "@/features/drawings/opening-drawing";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { textRoom } from "@/theme/fonts";
 import { usePalette } from "@/theme/palette";
-import { radii } from "@/theme/tokens";
+import { COLUMN_WIDTH, GUTTER, radii } from "@/theme/tokens";
 
 const TILE_BOX: Size = { width: 64, height: 44 };
 
@@ -28,6 +28,16 @@ export function getTypicalSize(style: OpeningStyle): Size {
   if (panelCount > 1) return { width: 6 * panelCount, height: 10 };
   if (kind === "door") return { width: 5, height: 10 };
   return { width: kind === "awning" ? 13 : 8, height: 10 };
+}
+
+const MIN_CELL_WIDTH = 96;
+
+/** Three columns, or fewer where large text needs the width. */
+function useCellWidth(): DimensionValue {
+  const gridWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * GUTTER;
+  const columnCount = gridWidth / textRoom(MIN_CELL_WIDTH);
+  if (columnCount >= 3) return "33.33%";
+  return columnCount >= 2 ? "50%" : "100%";
 }
 
 type StylePickerProps = {
@@ -40,11 +50,12 @@ export function StylePicker({ value, onPick, onClose }: StylePickerProps): React
   const localizer = useLocalizer();
   const { quiet, text } = usePalette();
   const title = localizer.t("survey.style");
+  const cellWidth = useCellWidth();
   return (
     <Sheet onClose={onClose} title={title}>
       <View aria-label={title} role="radiogroup" style={styles.grid}>
         {OPENING_STYLES.map((style) => (
-          <View key={style} style={[styles.cell, { minWidth: textRoom(96) }]}>
+          <View key={style} style={[styles.cell, { width: cellWidth }]}>
             <Press
               aria-checked={style === value}
               onPress={() => {
@@ -96,7 +107,7 @@ export function StyleField({ field, hint, isOptional = false }: StyleFieldProps)
 }
 
 const styles = StyleSheet.create({
-  cell: { flexBasis: "33.33%", padding: 3 },
+  cell: { padding: 3 },
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -3 },
   name: { maxWidth: "100%", textAlign: "center" },
   tile: {

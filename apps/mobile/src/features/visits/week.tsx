@@ -51,10 +51,11 @@ function DayCard({ day, visits, onBook, onOpen }: DayCardProps): ReactNode {
   const { t, format } = useLocalizer();
   const today = useToday();
   const title = format.weekday(day);
+  const fullTitle = day === today ? `${title} ${t("dashboard.today")}` : title;
   return (
     <Rows>
       <Row
-        aria-label={t("common.labelled", { label: t("visits.add"), value: title })}
+        aria-label={t("common.labelled", { label: t("visits.add"), value: fullTitle })}
         end={day === today ? <Badge label={t("dashboard.today")} tone="info" /> : undefined}
         mark={<Icon name="add" tone="neutral" />}
         onPress={onBook}

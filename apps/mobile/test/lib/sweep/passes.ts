@@ -25,10 +25,21 @@ type Pass = {
   readonly runsAxe?: boolean;
 };
 
+declare global {
+  interface Window {
+    axe: typeof axe;
+  }
+}
+
+/** Runs in the page. */
+async function runAxeOnTopLayer() {
+  const layer = [...document.querySelectorAll('[aria-modal="true"]')].at(-1) ?? document;
+  const { violations } = await window.axe.run(layer, { resultTypes: ["violations"] });
+  return violations;
+}
+
 async function findAxeFaults(app: App) {
-  const violations = await app.page.evaluate<axe.Result[]>(
-    "axe.run({ resultTypes: ['violations'] }).then((results) => results.violations)",
-  );
+  const violations = await app.page.evaluate(runAxeOnTopLayer);
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .map(({ id, nodes }) => `${id} ${nodes[0]!.failureSummary} ${nodes[0]!.html.slice(0, 200)}`);

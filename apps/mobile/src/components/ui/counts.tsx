@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { textRoom } from "@/theme/fonts";
 
 import { Card } from "./card";
+import { Pairs } from "./layout";
 import { Press } from "./press";
 import { Figure, Text } from "./text";
 import type { Tile } from "./tile";
@@ -18,28 +19,30 @@ export function Counts({
 }): ReactNode {
   return (
     <Card style={styles.card}>
-      {counts.map(({ name, label, value, onPress }) => {
-        const style = [styles.cell, { minWidth: textRoom(MIN_CELL_WIDTH) }];
-        const content = (
-          <>
-            <Figure testID={`figure-${name}`} variant="heading">
-              {value}
-            </Figure>
-            <Text style={styles.label} tone="neutral" variant="caption">
-              {label}
-            </Text>
-          </>
-        );
-        return onPress ? (
-          <Press key={name} onPress={onPress} style={style}>
-            {content}
-          </Press>
-        ) : (
-          <View key={name} style={style}>
-            {content}
-          </View>
-        );
-      })}
+      <Pairs>
+        {counts.map(({ name, label, value, onPress }) => {
+          const style = [styles.cell, { minWidth: textRoom(MIN_CELL_WIDTH) }];
+          const content = (
+            <>
+              <Figure testID={`figure-${name}`} variant="heading">
+                {value}
+              </Figure>
+              <Text style={styles.label} tone="neutral" variant="caption">
+                {label}
+              </Text>
+            </>
+          );
+          return onPress ? (
+            <Press key={name} onPress={onPress} style={style}>
+              {content}
+            </Press>
+          ) : (
+            <View key={name} style={style}>
+              {content}
+            </View>
+          );
+        })}
+      </Pairs>
     </Card>
   );
 }

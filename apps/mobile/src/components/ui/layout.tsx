@@ -37,6 +37,18 @@ export function Shares({
   );
 }
 
+/** For a row that wraps. Four children then break two and two, not three and one. */
+export function Pairs({ children }: { readonly children: ReactNode }): ReactNode {
+  const items = Children.toArray(children);
+  if (items.length !== 4) return items;
+  return (
+    <>
+      <View style={styles.pair}>{items.slice(0, 2)}</View>
+      <View style={styles.pair}>{items.slice(2)}</View>
+    </>
+  );
+}
+
 type SplitProps = Pick<ViewProps, "style"> & {
   readonly children: ReactNode;
   readonly end: ReactNode;
@@ -61,6 +73,7 @@ export function Divider(): ReactNode {
 const styles = StyleSheet.create({
   end: { alignItems: "flex-end", gap: 4, marginStart: "auto", maxWidth: "100%" },
   inline: { alignItems: "center", flexDirection: "row", flexWrap: "wrap" },
+  pair: { flexDirection: "row", flexGrow: 1, flexWrap: "wrap", maxWidth: "100%" },
   share: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   shares: { flexDirection: "row", flexWrap: "wrap" },
   split: { alignItems: "center", columnGap: 12, flexDirection: "row", flexWrap: "wrap" },

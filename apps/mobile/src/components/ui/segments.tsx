@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Choice } from "@/components/ui/choice-sheet";
+import { Pairs } from "@/components/ui/layout";
 import { Press } from "@/components/ui/press";
 import { Text } from "@/components/ui/text";
 import { usePalette } from "@/theme/palette";
@@ -31,24 +32,26 @@ export function Segments<Value extends string | number>({
       style={[styles.track, { backgroundColor: quiet }]}
       testID={testID}
     >
-      {choices.map((choice) => {
-        const chosen = choice.value === value;
-        return (
-          <Press
-            aria-checked={chosen}
-            key={choice.value}
-            onPress={() => onChange(choice.value)}
-            repeatable
-            role="radio"
-            style={[styles.segment, chosen && { backgroundColor: card, borderColor: text }]}
-            testID={`option-${choice.value}`}
-          >
-            <Text style={styles.label} tone={chosen ? "default" : "neutral"} variant="label">
-              {choice.label}
-            </Text>
-          </Press>
-        );
-      })}
+      <Pairs>
+        {choices.map((choice) => {
+          const chosen = choice.value === value;
+          return (
+            <Press
+              aria-checked={chosen}
+              key={choice.value}
+              onPress={() => onChange(choice.value)}
+              repeatable
+              role="radio"
+              style={[styles.segment, chosen && { backgroundColor: card, borderColor: text }]}
+              testID={`option-${choice.value}`}
+            >
+              <Text style={styles.label} tone={chosen ? "default" : "neutral"} variant="label">
+                {choice.label}
+              </Text>
+            </Press>
+          );
+        })}
+      </Pairs>
     </View>
   );
 }

@@ -8,7 +8,7 @@ export async function inspectCutting(
 ) {
   const plan = lists.cutPlan.find(({ finishedAt }) => finishedAt === null)!;
   const { jobId } = lists.cutList.find(({ cutPlanId }) => cutPlanId === plan.id)!;
-  await visit("cut-material", `/inventory/${plan.materialId}`);
+  await app.navigate(`/inventory/${plan.materialId}`);
   await see("stock-size", "action-stockSize");
   await inspectOverlay("remove-stock-size", "action-removeStockSize");
   await dismiss();

@@ -208,6 +208,8 @@ async function inspectMoreTab({ app, see, visit, inspectOverlay, dismiss }: Tour
   await see("tax", "row");
   await inspectOverlay("delete-tax", "action-delete");
   await dismiss();
+  await app.id("row").first().waitFor();
+  await app.tap("close");
   await see("pages", "open-pages");
   await see("business", "back", "open-business");
   await fillAll(app, { name: "" });

@@ -11,7 +11,6 @@ import * as Effect from "effect/Effect";
 import { getRecordOrFail, service, type Service } from "../action";
 import { now } from "../environment";
 import { deleteExpense } from "../expenses/expenses";
-import { forEachPage } from "../pages";
 import { requireOffcutsCovered } from "../stock/offcut-guard";
 
 type UnitCosts = ReadonlyMap<string | null, Money>;
@@ -45,21 +44,19 @@ const removePurchase = Effect.fnUntraced(function* (
 });
 
 /** So that undoing a later delivery does not bring the undone price back. */
-const updatePreviousUnitCosts = (transaction: Transaction, unitCosts: UnitCosts) =>
-  forEachPage(transaction, "delivery", (deliveries) =>
-    transaction.save(
-      "delivery",
-      deliveries
-        .filter(({ stock }) => stock.some(({ purchaseId }) => unitCosts.has(purchaseId)))
-        .map((delivery) => ({
-          ...delivery,
-          stock: delivery.stock.map((item) => ({
-            ...item,
-            previousUnitCost: unitCosts.get(item.purchaseId) ?? item.previousUnitCost,
-          })),
-        })),
-    ),
-  );
+const updatePreviousUnitCosts = (
+  deliveries: ReadonlyArray<Delivery>,
+  unitCosts: UnitCosts,
+): ReadonlyArray<Delivery> =>
+  deliveries
+    .filter(({ stock }) => stock.some(({ purchaseId }) => unitCosts.has(purchaseId)))
+    .map((delivery) => ({
+      ...delivery,
+      stock: delivery.stock.map((item) => ({
+        ...item,
+        previousUnitCost: unitCosts.get(item.purchaseId) ?? item.previousUnitCost,
+      })),
+    }));
 
 const removeStock = Effect.fnUntraced(function* (transaction: Transaction, { stock }: Delivery) {
   const unitCosts = new Map<string | null, Money>();
@@ -69,7 +66,7 @@ const removeStock = Effect.fnUntraced(function* (transaction: Transaction, { sto
     const laterCosts = yield* removePurchase(transaction, purchaseId, previousUnitCost);
     laterCosts.forEach((unitCost, adjustmentId) => unitCosts.set(adjustmentId, unitCost));
   }
-  if (unitCosts.size > 0) yield* updatePreviousUnitCosts(transaction, unitCosts);
+  return unitCosts;
 });
 
 /** Leaves the stock, its unit cost and the expenses as if the delivery had never come. Usages keep their cost. */
@@ -78,8 +75,14 @@ export const undoDelivery: Service<DeliveryRef> = service(
   function* ({ id }, transaction) {
     const delivery = yield* getRecordOrFail(transaction, "delivery", id);
     const order = yield* getRecordOrFail(transaction, "order", delivery.orderId);
+    const laterDeliveries = yield* transaction.list(
+      "delivery",
+      {},
+      { after: id, limit: Number.MAX_SAFE_INTEGER },
+    );
     yield* transaction.delete("delivery", { id });
-    yield* removeStock(transaction, delivery);
+    const unitCosts = yield* removeStock(transaction, delivery);
+    yield* transaction.save("delivery", updatePreviousUnitCosts(laterDeliveries, unitCosts));
     for (const expenseId of [delivery.glassExpenseId, delivery.stockExpenseId]) {
       if (expenseId !== null) yield* deleteExpense({ id: expenseId });
     }

@@ -5,10 +5,10 @@ const SOURCE = "\\.[jt]sx?$";
 /** Compiles as Metro does: React Compiler on the project's own code, and on no library. */
 function project({ watchPlugins: _, ...preset }) {
   const { [SOURCE]: script, ...assets } = preset.transform;
-  const babel = (caller) => [
+  const babel = (caller, { hasLazyImports }) => [
     "<rootDir>/test/lib/jest/transformer.js",
     {
-      presets: ["babel-preset-expo"],
+      hasLazyImports,
       caller: { ...script[1].caller, engine: "hermes", ...caller },
     },
   ];
@@ -20,8 +20,10 @@ function project({ watchPlugins: _, ...preset }) {
     roots: ["<rootDir>/test/phone"],
     setupFiles: [...preset.setupFiles, "react-native-gesture-handler/jestSetup"],
     transform: {
-      [`node_modules/.*${SOURCE}`]: babel({ isNodeModule: true }),
-      [SOURCE]: babel({ supportsReactCompiler: true }),
+      [`node_modules/.*${SOURCE}`]: babel({ isNodeModule: true }, { hasLazyImports: true }),
+      // After a launch has reset the modules, a lazy import would load a second copy of a stand-in.
+      [`/test/phone/.*${SOURCE}`]: babel({}, { hasLazyImports: false }),
+      [SOURCE]: babel({ supportsReactCompiler: true }, { hasLazyImports: true }),
       ...assets,
     },
     transformIgnorePatterns: [
@@ -34,6 +36,6 @@ module.exports = {
   projects: [getIOSPreset(), getAndroidPreset()].map(project),
   // The first launch compiles the whole app.
   testTimeout: 20 * 60_000,
-  // Each launch loads the app afresh, and Jest lets little of it go.
-  workerIdleMemoryLimit: "1GB",
+  // A worker's caches take about 800 MB, and refilling them costs as much as two tests.
+  workerIdleMemoryLimit: "2GB",
 };

@@ -6,6 +6,9 @@ import { Device } from "./device";
 // Said in Expo Go of any app that imports the library, whether or not it uses push.
 const NO_PUSH = /^\[?expo-notifications.*Push notifications/;
 
+// React's development build captures a stack for each element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
+
 /** A test on a phone with nothing on it yet. It also fails on an error or a warning in the console. */
 export function phoneTest(name: string, run: (app: App, device: Device) => Promise<void>) {
   test(name, async () => {

@@ -74,15 +74,17 @@ export async function expectSmallBusiness(app: App) {
 
 /** Runs in the page. A restore reaches this request after it has staged most records. */
 export function pauseInvoiceInsert() {
-  const paused = Promise.withResolvers<void>();
-  const resumed = Promise.withResolvers<void>();
+  let pause!: () => void;
+  let resume!: () => void;
+  const paused = new Promise<void>((resolve) => (pause = resolve));
+  const resumed = new Promise<void>((resolve) => (resume = resolve));
   const { postMessage } = Worker.prototype;
   Worker.prototype.postMessage = async function (request) {
     if (request.data.source?.startsWith('insert into "invoices"')) {
-      paused.resolve();
-      await resumed.promise;
+      pause();
+      await resumed;
     }
     postMessage.call(this, request);
   };
-  return { paused: paused.promise, resume: resumed.resolve };
+  return { paused, resume };
 }

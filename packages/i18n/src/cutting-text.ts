@@ -122,7 +122,9 @@ export function listLegendLines(
     if (group === undefined) groupsByMark.set(placement.mark, [placement]);
     else group.push(placement);
   }
-  return [...groupsByMark.values()].map((group) => {
+  // Z comes before AA.
+  const entries = [...groupsByMark].sort(([left], [right]) => left.length - right.length || (left < right ? -1 : 1));
+  return entries.map(([, group]) => {
     const [placement] = group;
     const pieces = group.flatMap((each) => selectPieces(each, copyIndex));
     const { sides, measure } = pieces[0] ?? {

@@ -123,7 +123,9 @@ export function listLegendLines(
     else group.push(placement);
   }
   // Z comes before AA.
-  const entries = [...groupsByMark].sort(([left], [right]) => left.length - right.length || (left < right ? -1 : 1));
+  const entries = [...groupsByMark].sort(
+    ([left], [right]) => left.length - right.length || (left < right ? -1 : 1),
+  );
   return entries.map(([, group]) => {
     const [placement] = group;
     const pieces = group.flatMap((each) => selectPieces(each, copyIndex));

@@ -31,6 +31,11 @@ export type Margin = {
   readonly isOpeningsCostUsed: boolean;
 };
 
+/** All three are without tax. */
+export const calculateProfit = (
+  amounts: Readonly<Record<"revenue" | "cost" | "expenses", Money>>,
+): Money => amounts.revenue - amounts.cost - amounts.expenses;
+
 /** `openingsCost` is what the glass and the materials of the job's openings are expected to cost, without tax. */
 export function calculateMargin(facts: MarginFacts, openingsCost: Money = 0): Margin {
   const { job, invoices, expensesTotal: expenses, expensesTax: taxPaid } = facts;
@@ -55,7 +60,7 @@ export function calculateMargin(facts: MarginFacts, openingsCost: Money = 0): Ma
     margin: revenue - totalCost,
     taxReceived,
     taxPaid,
-    profit: revenue - totalCost - taxReceived + taxPaid,
+    profit: calculateProfit({ revenue: revenue - taxReceived, cost, expenses: expenses - taxPaid }),
     isFinal,
     expectedProfit:
       isFinal || isCancelled || price.total === 0 ? null : price.taxable - expectedCost,

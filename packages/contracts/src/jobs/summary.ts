@@ -55,11 +55,28 @@ export type JobSummary = {
   readonly stage: JobStage;
   /** The job's price, or what was quoted if the stage is `declined`. */
   readonly price: Money;
+  /** Whether the client has given the go-ahead, even if the quote's status does not say so. */
+  readonly isAgreed: boolean;
   /** The part of an agreed price that no issued invoice bills yet. */
   readonly unbilled: Money;
 };
 
 const hasPayment = ({ paidAmount }: InvoiceSummary): boolean => paidAmount > 0;
+
+const listDeposits = ({ invoices }: JobFacts): JobFacts["invoices"] =>
+  invoices.filter((invoice) => isAdvance(invoice) && isIssued(invoice) && !invoice.isCancelled);
+
+const isWorkBilled = ({ quote, invoices }: JobFacts): boolean =>
+  isWorkInvoiced({ quote, invoices: invoices.filter(isIssued) });
+
+function isJobAgreed(facts: JobFacts): boolean {
+  const { job, quote } = facts;
+  if (job.status === "inProgress" || job.status === "completed") return true;
+  if (quote?.status === "declined") return false;
+  return (
+    quote?.status === "accepted" || listDeposits(facts).some(hasPayment) || isWorkBilled(facts)
+  );
+}
 
 /** Null if no money is outstanding in either direction. */
 function getBalanceStage(invoices: JobFacts["invoices"]): JobStage | null {
@@ -78,28 +95,25 @@ function getCompletedStage({ job, invoices }: JobFacts): JobStage {
   return invoices.some(hasPayment) ? "paid" : "closed";
 }
 
-function getPendingStage({ job, quote, invoices }: JobFacts): JobStage {
+function getPendingStage(facts: JobFacts): JobStage {
+  const { job, quote } = facts;
   if (quote?.status === "declined") return "declined";
-  const deposits = invoices.filter(
-    (invoice) => isAdvance(invoice) && isIssued(invoice) && !invoice.isCancelled,
-  );
-  // A client who pays a deposit has agreed, whatever the quote's status says.
-  const hasPaidDeposit = deposits.some(hasPayment);
-  if (!hasPaidDeposit && quote?.status === "draft") return "quoteDraft";
-  if (!hasPaidDeposit && quote?.status === "sent") return "quoteSent";
+  if (quote !== null && !isJobAgreed(facts))
+    return quote.status === "draft" ? "quoteDraft" : "quoteSent";
+  const deposits = listDeposits(facts);
   if (deposits.some(isUnpaid)) return "depositDue";
-  if (hasPaidDeposit) return "depositPaid";
+  if (deposits.some(hasPayment)) return "depositPaid";
   if (job.scheduledDate !== null) return "scheduled";
   return quote === null ? "notQuoted" : "accepted";
 }
 
 function getJobStage(facts: JobFacts): JobStage {
-  const { job, quote, invoices } = facts;
+  const { job, invoices } = facts;
   if (job.status === "completed") return getCompletedStage(facts);
   const balanceStage = getBalanceStage(invoices);
   if (job.status === "cancelled") return balanceStage ?? "cancelled";
   // Until the work itself is billed, an unpaid deposit or call-out does not hide where the work stands.
-  const isBilled = isWorkInvoiced({ quote, invoices: invoices.filter(isIssued) });
+  const isBilled = isWorkBilled(facts);
   if (isBilled && balanceStage !== null) return balanceStage;
   if (isBilled && invoices.some(hasPayment)) return "paid";
   return job.status === "inProgress" ? "inProgress" : getPendingStage(facts);
@@ -108,21 +122,19 @@ function getJobStage(facts: JobFacts): JobStage {
 const sumAmounts = (invoices: JobFacts["invoices"]): Money =>
   sumOf(invoices.map(({ amount }) => amount));
 
-function isPriceAgreed({ job, quote }: JobFacts, stage: JobStage): boolean {
-  if (!isActiveQuote(quote) || job.status === "cancelled") return false;
-  return stage !== "quoteDraft" && stage !== "quoteSent";
-}
-
 export function calculateJobSummary(facts: JobFacts): JobSummary {
   const stage = getJobStage(facts);
   const priced = selectPricedDocuments(facts);
   const price = (priced.quote?.total ?? 0) + sumAmounts(priced.invoices);
   const invoiced = sumAmounts(facts.invoices.filter(isIssued));
+  const isAgreed = isJobAgreed(facts);
+  const isPriceAgreed = isAgreed && isActiveQuote(facts.quote) && facts.job.status !== "cancelled";
   const isWaiting =
     facts.isAwaitingOrder && OPEN_STATUSES.includes(facts.job.status) && stage !== "declined";
   return {
     stage: isWaiting ? "waitingForGlass" : stage,
     price: stage === "declined" ? (facts.quote?.total ?? 0) : price,
-    unbilled: isPriceAgreed(facts, stage) ? Math.max(0, price - invoiced) : 0,
+    isAgreed,
+    unbilled: isPriceAgreed ? Math.max(0, price - invoiced) : 0,
   };
 }

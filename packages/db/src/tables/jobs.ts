@@ -42,6 +42,7 @@ export const jobs = snakeCase.table(
     signature: text({ mode: "json" }).$type<Job["signature"]>(),
     /** What has been paid, less the cost and the expenses, all without tax. */
     profit: integer().notNull().default(0),
+    isAgreed: createFlagColumn(),
   },
   (job) => [
     // These two hold what a search looks at, so that it reads no row that it does not find.

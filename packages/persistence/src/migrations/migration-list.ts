@@ -2,7 +2,7 @@ import { isTimestamp, localDay } from "@panetally/contracts/days";
 import { MIGRATIONS as SQL_MIGRATIONS } from "@panetally/db/migrations";
 
 import type { Connection } from "../connection";
-import { refreshAllJobSummaries, UPDATE_JOB_PROFITS } from "../sqlite/job-summaries";
+import { refreshAllJobSummaries } from "../sqlite/job-summaries";
 import { fillPaymentGroups } from "../sqlite/payment-groups";
 import { reconcileBilling } from "../sqlite/reconcile-billing";
 import { ADD_MISSING_FITTINGS } from "../sqlite/reconcile-fittings";
@@ -79,8 +79,9 @@ const DATA_STEPS: Readonly<Record<number, Migration>> = {
   // `refillSearchColumns` and `refreshAllJobSummaries` apply today's rules. When one needs a later column, move it to that version.
   5: [ADD_MISSING_FITTINGS, refillSearchColumns],
   6: [upgradeRevisionContents],
-  7: [refreshAllJobSummaries],
-  9: [UPDATE_JOB_PROFITS, FILL_ORDER_MATERIAL_IDS],
+
+  9: [FILL_ORDER_MATERIAL_IDS],
+  10: [refreshAllJobSummaries],
 };
 
 export const MIGRATIONS: ReadonlyArray<Migration> = SQL_MIGRATIONS.map((sql, index) => [

@@ -17,8 +17,8 @@ export function matchFollowUp(followUp: JobFollowUp, today: Day): SQL {
       return sql`${jobs.status} = 'pending' and ${jobs.scheduledDate} < ${today} and not exists (
         select 1 from visits where job_id = jobs.id and kind = 'fitting' and last_day >= ${today})`;
     case "unscheduled":
-      return sql`${jobs.status} = 'pending' and ${jobs.scheduledDate} is null and (+${jobs.stage} in ('depositDue', 'depositPaid')
-        or exists (select 1 from quotes where job_id = jobs.id and +quotes.status = 'accepted'))`;
+      return sql`${jobs.status} = 'pending' and ${jobs.scheduledDate} is null and ${jobs.isAgreed}
+        and exists (select 1 from quotes where job_id = jobs.id)`;
   }
 }
 

@@ -37,10 +37,8 @@ export const IS_COUNTED_JOB: SQL = ne(jobs.status, "cancelled");
 export const matchCountedJobs = (period: Period): SQL | undefined =>
   and(IS_COUNTED_JOB, inPeriod(jobs.reportDay, period));
 
-/** A quote that has been invoiced is won, even if its answer was never recorded. */
+/** The quote of an agreed job is won, even if its answer was never recorded. */
 export const selectQuoteResults = (period: Period): SQL => sql`(
   select id, job_id, seq, issue_date as day, total,
-    iif(status in ('draft', 'sent') and exists (
-      select 1 from ${invoices} where job_id = quotes.job_id and ${IS_ISSUED} and (is_deposit or is_final) and not is_cancelled
-    ), 'accepted', status) as result
+    iif(status in ('draft', 'sent') and (select is_agreed from ${jobs} where jobs.id = quotes.job_id), 'accepted', status) as result
   from ${quotes} where ${inArray(quotes.status, QUOTE_STATUSES)} and ${inPeriod(quotes.issueDate, period)})`;

@@ -14,10 +14,8 @@ import { readJobsNeeds } from "./jobs-needs";
 import { IS_OPEN_ORDER } from "./order-conditions";
 import { planSupplies } from "./plan-supplies";
 
-/** Work that has begun, or a paid deposit, shows agreement as an accepted quote does. */
-const IS_ACCEPTED_JOB: SQL = sql`${inArray(jobs.status, OPEN_STATUSES)} and (${jobs.status} = 'inProgress'
-  or exists (select 1 from quotes where job_id = jobs.id and +quotes.status = 'accepted')
-  or +${jobs.stage} in ('depositPaid', 'waitingForGlass', 'paid', 'partPaid'))`;
+/** Glass on order commits a job's materials too. */
+const IS_ACCEPTED_JOB: SQL = sql`${inArray(jobs.status, OPEN_STATUSES)} and (${jobs.isAgreed} or +${jobs.stage} = 'waitingForGlass')`;
 
 const addQuantity = (quantities: Map<string, Quantity>, materialId: string, quantity: Quantity) =>
   quantities.set(materialId, (quantities.get(materialId) ?? 0) + quantity);

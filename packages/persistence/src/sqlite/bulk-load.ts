@@ -5,7 +5,7 @@ import * as Effect from "effect/Effect";
 import type { Connection } from "../connection";
 import type { Repository } from "../repository";
 import { insertRecords } from "./insert";
-import { refreshAllJobSummaries, UPDATE_JOB_PROFITS } from "./job-summaries";
+import { refreshAllJobSummaries } from "./job-summaries";
 import { reconcileRestoredBilling } from "./reconcile-billing";
 import { reconcileFittings } from "./reconcile-fittings";
 import { reconcileRestoredStock } from "./reconcile-stock";
@@ -53,7 +53,7 @@ export const runBulkLoad = <Value, Failure, Needs>(
         yield* attempt(() => reconcileRestoredStock(connection, schemaVersion));
         yield* attempt(() => reconcileFittings(connection));
         yield* attempt(() => refreshAllJobSummaries(connection));
-        yield* exec(UPDATE_JOB_PROFITS);
+
         return value;
       }),
     );

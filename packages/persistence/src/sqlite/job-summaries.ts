@@ -1,5 +1,6 @@
 import type { InvoiceStatus, QuoteStatus } from "@panetally/contracts/billing/records";
 import type { Day } from "@panetally/contracts/days";
+import { calculateProfit } from "@panetally/contracts/jobs/margin";
 import type { JobStatus } from "@panetally/contracts/jobs/status";
 import {
   calculateJobSummary,
@@ -15,20 +16,16 @@ import { updateRowsBySeq } from "./update-rows";
 
 // A draft's `total` stops at 0, so its `groups` give what its deductions exceed its price by.
 const SELECT_FACTS = `
-  SELECT job.seq, job.stage, job.price, job.unbilled, job.status, job.scheduled_date, job.needs_invoice, job.is_no_charge,
+  SELECT job.seq, job.stage, job.price, job.unbilled, job.is_agreed, job.profit,
+    (SELECT total(paid_amount - tax_received) FROM invoices WHERE job_id = job.id), job.cost,
+    (SELECT total(amount - tax) FROM expenses WHERE job_id = job.id),
+    job.status, job.scheduled_date, job.needs_invoice, job.is_no_charge,
     quote.status, quote.total,
     (SELECT json_group_array(json_array(
       status, is_deposit, is_final, is_cancelled, is_quote_share, paid_amount, total - credited_amount, iif(total = 0, "groups", NULL)
     )) FROM invoices WHERE job_id = job.id),
     EXISTS (SELECT 1 FROM orders WHERE job_id = job.id AND status = 'ordered')
   FROM jobs AS job LEFT JOIN quotes AS quote ON quote.job_id = job.id`;
-
-// The `profit` of `calculateMargin`, from the stored figures.
-const PROFIT = `(SELECT coalesce(sum(paid_amount - tax_received), 0) FROM invoices WHERE job_id = job.id) - cost
-  - (SELECT coalesce(sum(amount - tax), 0) FROM expenses WHERE job_id = job.id)`;
-
-/** Apart from the summary, so that a change to one does not rewrite the other's index. */
-export const UPDATE_JOB_PROFITS: string = `UPDATE jobs AS job SET profit = ${PROFIT} WHERE profit <> ${PROFIT}`;
 
 const IS_AMONG_IDS = "job.id IN (SELECT value FROM json_each(?))";
 
@@ -87,11 +84,32 @@ async function storeChangedSummaries(
   connection: Connection,
   rows: ReadonlyArray<ReadonlyArray<SqlValue>>,
 ): Promise<void> {
-  const changed = rows.flatMap(([seq, stage, price, unbilled, ...values]) => {
-    const summary = calculateJobSummary(parseJobFacts(values));
+  const changed = rows.flatMap((row) => {
+    const [
+      seq,
+      stage,
+      price,
+      unbilled,
+      storedIsAgreed,
+      storedProfit,
+      revenue,
+      cost,
+      expenses,
+      ...values
+    ] = row;
+    const { isAgreed, ...summary } = calculateJobSummary(parseJobFacts(values));
+    const profit = calculateProfit({
+      revenue: Number(revenue),
+      cost: Number(cost),
+      expenses: Number(expenses),
+    });
     const isUnchanged =
-      summary.stage === stage && summary.price === price && summary.unbilled === unbilled;
-    return isUnchanged ? [] : [{ seq, ...summary }];
+      summary.stage === stage &&
+      summary.price === price &&
+      summary.unbilled === unbilled &&
+      Number(isAgreed) === storedIsAgreed &&
+      profit === storedProfit;
+    return isUnchanged ? [] : [{ seq, ...summary, is_agreed: Number(isAgreed), profit }];
   });
   await updateRowsBySeq(connection, "jobs", changed);
 }
@@ -119,7 +137,6 @@ export function createSummaryTracker(connection: Connection): SummaryTracker {
         const values = [JSON.stringify(batch)];
         const rows = await connection.rows(`${SELECT_FACTS} WHERE ${IS_AMONG_IDS}`, values);
         await storeChangedSummaries(connection, rows);
-        await connection.run(`${UPDATE_JOB_PROFITS} AND ${IS_AMONG_IDS}`, values);
       }
     },
   };

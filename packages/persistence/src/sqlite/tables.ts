@@ -75,7 +75,7 @@ type Tables = typeof TABLES;
 type Row<Kind extends Entity> = Tables[Kind]["$inferSelect"];
 
 /** Columns that follow from a record together with others, and are written just before the commit. */
-const SUMMARY_COLUMNS = { job: ["stage", "price", "unbilled", "profit"] } as const;
+const SUMMARY_COLUMNS = { job: ["stage", "price", "unbilled", "profit", "isAgreed"] } as const;
 
 type SummaryColumn<Kind extends Entity> = Kind extends keyof typeof SUMMARY_COLUMNS
   ? (typeof SUMMARY_COLUMNS)[Kind][number]

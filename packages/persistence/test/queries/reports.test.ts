@@ -128,5 +128,5 @@ test.each(REPORT_BASES)("a report by %s scans no table of records", async (basis
     Promise.all([read(periodReport, { ...YEAR_2026, basis }), read(workReport, YEAR_2026)]),
   );
   const steps = plan.match(/^\w+ (payments|jobs|invoices|credit_notes|expenses|quotes)\b.*/gm)!;
-  expect(steps.filter((step) => !/^SEARCH .*(>\? AND \w+<\?|job_id=\?)\)$/.test(step))).toEqual([]);
+  expect(steps.filter((step) => !/^SEARCH .*(>\? AND \w+<\?|id=\?)\)$/.test(step))).toEqual([]);
 });

@@ -1,1 +1,0 @@
-ALTER TABLE `settings` ADD `report_basis` text DEFAULT 'payment' NOT NULL;

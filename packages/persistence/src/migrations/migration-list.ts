@@ -80,8 +80,7 @@ const DATA_STEPS: Readonly<Record<number, Migration>> = {
   5: [ADD_MISSING_FITTINGS, refillSearchColumns],
   6: [upgradeRevisionContents],
 
-  9: [FILL_ORDER_MATERIAL_IDS],
-  10: [refreshAllJobSummaries],
+  9: [FILL_ORDER_MATERIAL_IDS, refreshAllJobSummaries],
 };
 
 export const MIGRATIONS: ReadonlyArray<Migration> = SQL_MIGRATIONS.map((sql, index) => [

@@ -62,7 +62,7 @@ export function Row({
         <Icon name={icon} tone={tone ?? (variant === "action" ? "default" : "neutral")} />
       ) : null}
       {end ? (
-        <Split end={end} style={styles.content}>
+        <Split end={end} least={112} style={styles.content}>
           {labels}
         </Split>
       ) : (

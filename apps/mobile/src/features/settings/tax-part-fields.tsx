@@ -14,7 +14,7 @@ type TaxPartFieldsProps = {
 export function TaxPartFields({ field }: TaxPartFieldsProps): ReactNode {
   const { t } = useLocalizer();
   return (
-    <Shares least={112}>
+    <Shares least={148}>
       <TextField content="code" field={field.at("name")} label={t("settings.business.taxName")} />
       <NumberField
         field={field.at("percent")}

@@ -3,7 +3,7 @@ import { addDays, daysBetween, getWeekStart, type Day } from "@panetally/contrac
 const MONDAY = 1;
 
 /** 0 for Monday and 6 for Sunday. */
-export const getWeekdayIndex = (day: Day): number => daysBetween(getWeekStart(day, MONDAY), day);
+const getWeekdayIndex = (day: Day): number => daysBetween(getWeekStart(day, MONDAY), day);
 
 export const isWeekend = (day: Day): boolean => getWeekdayIndex(day) >= 5;
 

@@ -41,6 +41,7 @@ export const TEST_STEPS = [
   { name: "build", command: "node scripts/build.js --no-install" },
   { name: "format", command: "vp fmt --check" },
   { name: "lint", command: "vp lint --deny-warnings" },
+  { name: "unused", command: "knip --no-progress --no-config-hints" },
   { name: "types", command: "turbo run check --continue --output-logs errors-only" },
   {
     name: "phone",

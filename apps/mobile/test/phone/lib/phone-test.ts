@@ -2,6 +2,7 @@ import { format } from "node:util";
 
 import { App } from "./app";
 import { Device } from "./device";
+import { trackTimers } from "./timers";
 
 // Said in Expo Go of any app that imports the library, whether or not it uses push.
 const NO_PUSH = /^\[?expo-notifications.*Push notifications/;
@@ -19,6 +20,7 @@ export function phoneTest(name: string, run: (app: App, device: Device) => Promi
       jest.spyOn(console, level).mockImplementation((...said) => complaints.push(format(...said)));
     }
 
+    const cancelTimers = trackTimers();
     const device = new Device();
     const app = new App(device);
     try {
@@ -27,6 +29,7 @@ export function phoneTest(name: string, run: (app: App, device: Device) => Promi
       complaints.push((error as Error).stack!);
     } finally {
       await app.kill();
+      await cancelTimers();
       device.sqlite.erase();
     }
     expect(complaints.filter((said) => !(device.inExpoGo && NO_PUSH.test(said)))).toEqual([]);

@@ -40,7 +40,7 @@ export const MAX_ZIP_BYTES: number = 4096 * MIB;
 
 // jszip writes no ZIP64, so the count of entries has 16 bits.
 export const MAX_ENTRIES = 65_000;
-export const MAX_DATA_BYTES: number = 256 * MIB;
+export const MAX_DATA_BYTES: number = 512 * MIB;
 export const MAX_PHOTO_BYTES: number = 50 * MIB;
 
 export type Lists = { readonly [Kind in ListEntity]: ReadonlyArray<Records[Kind]> };

@@ -90,7 +90,7 @@ test.each<[string, () => Uint8Array, string]>([
   [
     "records declared over the limit",
     () => createZip([{ name: "data.json", content: "{}", declaredSize: MAX_DATA_BYTES + 1 }]),
-    "at most 256 MB",
+    "at most 512 MB",
   ],
   [
     "records that outgrow their declared size",

@@ -110,7 +110,7 @@ export const english = {
       newerVersion:
         "A newer version of Panetally made this backup. Update the app, then try again.",
       tooLarge: "This file is too large. A backup holds at most 4 GB and 65,000 files.",
-      dataTooLarge: "The records are too large. A backup holds at most 256 MB of them.",
+      dataTooLarge: "The records are too large. A backup holds at most 512 MB of them.",
       photoTooLarge: "A file in this backup is too large. A photo can be at most 50 MB.",
       noSpace: "There is not enough space on this device. Free some space and try again.",
       notABackup:

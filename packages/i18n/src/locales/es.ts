@@ -117,7 +117,7 @@ export const spanish = (): Catalogue<"es"> => ({
       newerVersion:
         "Esta copia es de una versión más reciente de Panetally. Actualiza la app y vuelve a intentarlo.",
       tooLarge: "El archivo es demasiado grande. Una copia admite hasta 4 GB y 65 000 archivos.",
-      dataTooLarge: "Los datos ocupan demasiado. Una copia admite hasta 256 MB de datos.",
+      dataTooLarge: "Los datos ocupan demasiado. Una copia admite hasta 512 MB de datos.",
       photoTooLarge:
         "Un archivo de esta copia es demasiado grande. Cada foto puede ocupar hasta 50 MB.",
       noSpace:
@@ -293,7 +293,7 @@ export const spanish = (): Catalogue<"es"> => ({
       daysOverdue_other: "{{count}} días de retraso",
       paidNow: "Ya se pagó",
       markedPaid: "Pago registrado",
-      remind: "Recordar pago",
+      remind: "Recordar",
       revert: "Volver a “Enviada”",
       revertTitle: "¿Devolver {{number}} al estado “Enviada”?",
       delete: "Eliminar factura",

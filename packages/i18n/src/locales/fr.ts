@@ -123,7 +123,7 @@ export const french = (): Catalogue<"fr"> => ({
       newerVersion:
         "Cette sauvegarde vient d’une version plus récente de Panetally. Mettez l’appli à jour, puis réessayez.",
       tooLarge: "Fichier trop volumineux. Une sauvegarde est limitée à 4 Go et 65 000 fichiers.",
-      dataTooLarge: "Données trop volumineuses. Une sauvegarde en contient 256 Mo au maximum.",
+      dataTooLarge: "Données trop volumineuses. Une sauvegarde en contient 512 Mo au maximum.",
       photoTooLarge:
         "Un fichier de cette sauvegarde est trop volumineux. Une photo est limitée à 50 Mo.",
       noSpace: "Il n’y a pas assez de place sur cet appareil. Libérez de l’espace, puis réessayez.",

@@ -106,7 +106,7 @@ export const indonesian = (): Catalogue<"id"> => ({
       newerVersion:
         "Cadangan ini dibuat dengan Panetally versi lebih baru. Perbarui aplikasi, lalu coba lagi.",
       tooLarge: "File ini terlalu besar. Satu cadangan maksimal 4 GB dan 65.000 file.",
-      dataTooLarge: "Datanya terlalu besar. Satu cadangan memuat maksimal 256 MB data.",
+      dataTooLarge: "Datanya terlalu besar. Satu cadangan memuat maksimal 512 MB data.",
       photoTooLarge: "Ada file yang terlalu besar di cadangan ini. Satu foto maksimal 50 MB.",
       noSpace: "Penyimpanan perangkat tidak cukup. Kosongkan sebagian, lalu coba lagi.",
       notABackup: "Ini bukan cadangan Panetally. Pilih file yang namanya diawali “panetally”.",

@@ -107,7 +107,7 @@ export const japanese = (): Catalogue<"ja"> => ({
       newerVersion:
         "新しいバージョンのPanetallyで作成されたバックアップです。アプリをアップデートしてからお試しください。",
       tooLarge: "ファイルが大きすぎます。バックアップの上限は4GB、65,000ファイルです。",
-      dataTooLarge: "データが大きすぎます。バックアップできる記録は256MBまでです。",
+      dataTooLarge: "データが大きすぎます。バックアップできる記録は512MBまでです。",
       photoTooLarge: "バックアップ内に大きすぎるファイルがあります。写真は1枚50MBまでです。",
       noSpace: "端末の空き容量が足りません。空きを増やしてからお試しください。",
       notABackup:
@@ -792,7 +792,7 @@ export const japanese = (): Catalogue<"ja"> => ({
     newMaterial: "資材を追加",
     editMaterial: "資材を編集",
     added: "資材を追加しました",
-    name: "資材名",
+    name: "名称",
     nameExample: "例：フロートガラス 透明 6mm",
     unit: "単位",
     noUnit: "なし",

@@ -109,7 +109,7 @@ export const malay = (): Catalogue<"ms"> => ({
       newerVersion:
         "Sandaran ini dibuat dengan Panetally versi lebih baharu. Kemas kini aplikasi, kemudian cuba lagi.",
       tooLarge: "Fail ini terlalu besar. Had satu sandaran ialah 4 GB dan 65,000 fail.",
-      dataTooLarge: "Rekod terlalu besar. Had rekod dalam satu sandaran ialah 256 MB.",
+      dataTooLarge: "Rekod terlalu besar. Had rekod dalam satu sandaran ialah 512 MB.",
       photoTooLarge: "Ada fail yang terlalu besar dalam sandaran ini. Had satu gambar ialah 50 MB.",
       noSpace: "Storan peranti tidak cukup. Kosongkan sedikit ruang dan cuba lagi.",
       notABackup:

@@ -107,7 +107,7 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       newerVersion:
         "Bản sao lưu này do phiên bản Panetally mới hơn tạo. Hãy cập nhật ứng dụng rồi thử lại.",
       tooLarge: "Tệp này quá lớn. Mỗi bản sao lưu chứa tối đa 4 GB và 65.000 tệp.",
-      dataTooLarge: "Dữ liệu quá lớn. Mỗi bản sao lưu chứa tối đa 256 MB dữ liệu.",
+      dataTooLarge: "Dữ liệu quá lớn. Mỗi bản sao lưu chứa tối đa 512 MB dữ liệu.",
       photoTooLarge: "Có tệp quá lớn trong bản sao lưu. Mỗi ảnh tối đa 50 MB.",
       noSpace: "Máy không đủ dung lượng. Hãy dọn bớt rồi thử lại.",
       notABackup:
@@ -274,7 +274,7 @@ export const vietnamese = (): Catalogue<"vi"> => ({
       daysOverdue_other: "Quá hạn {{count}} ngày",
       paidNow: "Thu tiền ngay",
       markedPaid: "Đã ghi nhận thu tiền",
-      remind: "Nhắc nợ",
+      remind: "Nhắc khách",
       revert: "Chuyển về “Đã gửi”",
       revertTitle: "Chuyển {{number}} về “Đã gửi”?",
       delete: "Xóa hóa đơn",
@@ -793,7 +793,7 @@ export const vietnamese = (): Catalogue<"vi"> => ({
     newMaterial: "Thêm vật tư",
     editMaterial: "Sửa vật tư",
     added: "Đã thêm vật tư",
-    name: "Tên vật tư",
+    name: "Tên",
     nameExample: "Kính cường lực 10 mm",
     unit: "Đơn vị",
     noUnit: "Không",

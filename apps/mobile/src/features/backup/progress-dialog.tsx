@@ -1,7 +1,7 @@
 import { THOUSANDTHS } from "@panetally/contracts/numbers";
 import { useKeepAwake } from "expo-keep-awake";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Backdrop } from "@/components/ui/backdrop";
 import { Button } from "@/components/ui/button";
@@ -72,16 +72,22 @@ export function ProgressDialog({ work, percent, onCancel }: Progress): ReactNode
       <Backdrop onPress={ignorePress} />
       <DialogArea>
         <Card style={styles.card}>
-          <Split end={indicator}>
-            <Text aria-level={2} role="heading" variant="heading">
-              {title}
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+            tabIndex={0}
+          >
+            <Split end={indicator}>
+              <Text aria-level={2} role="heading" variant="heading">
+                {title}
+              </Text>
+            </Split>
+            {percent === undefined ? null : <ProgressBar label={title} percent={percent} />}
+            <Text tone="neutral" variant="small">
+              {t("backup.keepOpen")}
             </Text>
-          </Split>
-          {percent === undefined ? null : <ProgressBar label={title} percent={percent} />}
-          <Text tone="neutral" variant="small">
-            {t("backup.keepOpen")}
-          </Text>
-          {onCancel && <Button label={t("common.cancel")} onPress={onCancel} testID="cancel" />}
+            {onCancel && <Button label={t("common.cancel")} onPress={onCancel} testID="cancel" />}
+          </ScrollView>
         </Card>
       </DialogArea>
     </Overlay>
@@ -90,5 +96,6 @@ export function ProgressDialog({ work, percent, onCancel }: Progress): ReactNode
 
 const styles = StyleSheet.create({
   bar: { borderRadius: radii.round, height: 8 },
-  card: { borderRadius: radii.sheet, gap: 16, maxWidth: 400, padding: 20, width: "100%" },
+  card: { borderRadius: radii.sheet, flexShrink: 1, maxWidth: 400, padding: 0, width: "100%" },
+  content: { gap: 16, padding: 20 },
 });

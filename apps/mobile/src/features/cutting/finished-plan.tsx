@@ -78,6 +78,7 @@ export function FinishedPlan({ detail }: FinishedPlanProps): ReactNode {
         title: t("cutting.undo"),
         message: t("cutting.undoMessage"),
         action: t("cutting.undo"),
+        dismiss: t("common.notNow"),
         variant: "danger",
       },
       () => write.run(undoCutPlan(plan)),

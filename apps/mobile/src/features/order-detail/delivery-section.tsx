@@ -38,6 +38,7 @@ function DeliveryItem({
         title: t("orders.delivery.undoTitle", { date: format.day(date) }),
         message: t("orders.delivery.undoMessage"),
         action: t("orders.delivery.undo"),
+        dismiss: t("common.notNow"),
         variant: "danger",
       },
       () => write.run(undoDelivery({ id }), { done: t("orders.delivery.undone") }),

@@ -81,7 +81,7 @@ function SupplierPage({ supplier }: SupplierProps): ReactNode {
 
   const askToDelete = useRecordDeletion({
     id,
-    title: t("clients.deleteTitle", { name }),
+    title: t("inventory.deleteTitle", { name }),
     message: t("orders.suppliers.deleteMessage"),
     action: deleteSupplier({ id }),
     done: t("orders.suppliers.deleted"),

@@ -37,7 +37,10 @@ export function TableRow({ children }: { readonly children: ReactNode }): ReactN
 
 function useColumnLabel(): (name: ColumnName) => string {
   const { t } = useLocalizer();
-  return (name) => (name === "label" ? t("survey.label") : t(`inventory.sizes.${name}`));
+  return (name) => {
+    if (name === "label") return t("survey.label");
+    return name === "pieces" ? t("survey.piecesColumn") : t(`inventory.sizes.${name}`);
+  };
 }
 
 /** At a large text size the cells wrap onto several lines, and one row of headings would not stand above them. */

@@ -103,4 +103,5 @@ export const english = {
   include: "Nothing is ordered or cut for it. Tap to include it again.",
   appended: "The openings are added below your earlier lines. Remove any line that they replace.",
   impossibleMeasure: "Some sizes are impossible in that measure, so nothing was changed.",
+  piecesColumn: "Pieces",
 };

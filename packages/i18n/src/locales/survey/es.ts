@@ -108,4 +108,5 @@ export const spanish = (): Catalogue<"es">["survey"] => ({
   include: "No se pide ni se corta nada para él. Toca para incluirlo de nuevo.",
   appended: "Los huecos van debajo de tus líneas anteriores. Quita las que sustituyan.",
   impossibleMeasure: "Algunas medidas son imposibles en esa unidad, así que no se cambió nada.",
+  piecesColumn: "Piezas",
 });

@@ -112,4 +112,5 @@ export const french = (): Catalogue<"fr">["survey"] => ({
   include: "Rien n’est commandé ni coupé pour elle. Touchez pour la réintégrer.",
   appended: "Les ouvertures sont ajoutées sous vos lignes. Retirez celles qu’elles remplacent.",
   impossibleMeasure: "Certaines cotes sont impossibles dans cette unité : rien n’a changé.",
+  piecesColumn: "Pièces",
 });

@@ -104,4 +104,5 @@ export const indonesian = (): Catalogue<"id">["survey"] => ({
   include: "Tidak ada yang dipesan atau dipotong untuknya. Ketuk untuk memasukkannya lagi.",
   appended: "Bukaan ditambahkan di bawah item Anda. Hapus item yang digantikannya.",
   impossibleMeasure: "Sebagian ukuran mustahil dalam satuan itu, jadi tidak ada yang diubah.",
+  piecesColumn: "Pcs",
 });

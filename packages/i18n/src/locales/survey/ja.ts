@@ -103,4 +103,5 @@ export const japanese = (): Catalogue<"ja">["survey"] => ({
   include: "発注も切断もされません。タップすると対象に戻します。",
   appended: "開口部は既存の明細の下に追加しました。置き換える明細は削除してください。",
   impossibleMeasure: "その単位ではあり得ない寸法があるため、変更していません。",
+  piecesColumn: "個数",
 });

@@ -102,4 +102,5 @@ export const korean = (): Catalogue<"ko">["survey"] => ({
   include: "발주나 재단을 하지 않습니다. 누르면 다시 포함합니다.",
   appended: "개구부를 기존 품목 아래에 추가했습니다. 대체되는 품목은 지우세요.",
   impossibleMeasure: "그 단위로는 불가능한 치수가 있어 바꾸지 않았습니다.",
+  piecesColumn: "개수",
 });

@@ -105,4 +105,5 @@ export const malay = (): Catalogue<"ms">["survey"] => ({
   include: "Tiada apa-apa dipesan atau dipotong untuknya. Ketik untuk memasukkannya semula.",
   appended: "Bukaan ditambah di bawah item anda. Buang item yang digantikannya.",
   impossibleMeasure: "Sebahagian saiz mustahil dalam unit itu, jadi tiada apa-apa diubah.",
+  piecesColumn: "Bilangan",
 });

@@ -106,4 +106,5 @@ export const vietnamese = (): Catalogue<"vi">["survey"] => ({
   include: "Sẽ không đặt hay cắt gì cho ô này. Chạm để đưa vào lại.",
   appended: "Các ô cửa được thêm dưới các mục cũ. Hãy bỏ mục nào bị chúng thay thế.",
   impossibleMeasure: "Có kích thước không thể đúng với đơn vị đó nên chưa đổi gì.",
+  piecesColumn: "Số cái",
 });

@@ -101,4 +101,5 @@ export const chinese = (): Catalogue<"zh">["survey"] => ({
   include: "不会为它订货或下料。点按可重新计入。",
   appended: "洞口已添加在原有明细之后。被它们取代的明细请删除。",
   impossibleMeasure: "有些尺寸在该单位下不可能成立，因此未作更改。",
+  piecesColumn: "件数",
 });

@@ -6,10 +6,12 @@ import { join } from "node:path";
 
 import type { BusinessRecords } from "@panetally/contracts/backup/format";
 
+import type { BrowserContext, BrowserContextOptions } from "playwright-core";
+
 import { App, type Device } from "../../apps/mobile/test/lib/app";
 import { restoreBackup } from "../../apps/mobile/test/lib/backup";
 import { serveBuild } from "../../bin/server.js";
-import { launchChromium } from "../../test/lib/chromium";
+import { launchChromiumProfile } from "../../test/lib/chromium";
 import { writeSampleBackup } from "../sample/write-backup";
 import { createFormat1Zip } from "./format-1-sample";
 
@@ -34,15 +36,20 @@ export const inBrowser = async (work: (install: Install) => Promise<void>): Prom
   if (!isBuilt) buildCheckout(join(import.meta.dirname, "../.."));
   isBuilt = true;
   const servers: Array<Awaited<ReturnType<typeof serveBuild>>> = [];
-  const backupDirectory = mkdtempSync(join(tmpdir(), "panetally-"));
-  const browser = await launchChromium();
+  const contexts: Array<BrowserContext> = [];
+  const directory = mkdtempSync(join(tmpdir(), "panetally-"));
+  async function newContext(options?: BrowserContextOptions): Promise<BrowserContext> {
+    const context = await launchChromiumProfile(join(directory, randomUUID()), options);
+    contexts.push(context);
+    return context;
+  }
   try {
     await work(async (business, { buildDirectory, initScript, ...device } = {}) => {
       const server = await serveBuild(0, buildDirectory);
       servers.push(server);
-      const app = await App.install(browser, server.address, device);
+      const app = await App.install({ newContext }, server.address, device);
       if (initScript !== undefined) await app.context.addInitScript(initScript);
-      const backupPath = join(backupDirectory, `${randomUUID()}.zip`);
+      const backupPath = join(directory, `${randomUUID()}.zip`);
       // Another build may be of release 1, which reads only format 1.
       if (buildDirectory === undefined) await writeSampleBackup(business, backupPath);
       else writeFileSync(backupPath, await createFormat1Zip(business));
@@ -50,8 +57,8 @@ export const inBrowser = async (work: (install: Install) => Promise<void>): Prom
       return app;
     });
   } finally {
-    await browser.close();
-    rmSync(backupDirectory, { recursive: true });
+    await Promise.all(contexts.map((context) => context.close()));
+    rmSync(directory, { recursive: true });
     for (const server of servers) server.close();
   }
 };

@@ -3,11 +3,11 @@ import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
 import { DATA_ENTRY } from "@panetally/contracts/backup/format";
-import { chromium, type Page } from "playwright-core";
+import type { Page } from "playwright-core";
 
 import { serveBuild } from "../../bin/server.js";
 import { unzip } from "../../packages/services/test/lib/zip";
-import { CHROMIUM_ARGUMENTS, requireChromium } from "../../test/lib/chromium";
+import { launchChromiumProfile } from "../../test/lib/chromium";
 import { buildBaseline } from "../bench/baseline-build";
 import { buildCheckout } from "../lib/browser";
 import { openDiskDatabase } from "../lib/disk-database";
@@ -33,9 +33,7 @@ async function runOnProfile<Result>(
   address: string,
   work: (page: Page) => Promise<Result>,
 ): Promise<Result> {
-  const context = await chromium.launchPersistentContext(profileDirectory, {
-    executablePath: requireChromium(),
-    args: CHROMIUM_ARGUMENTS,
+  const context = await launchChromiumProfile(profileDirectory, {
     baseURL: address,
     viewport: { width: 390, height: 844 },
   });

@@ -36,7 +36,8 @@ export function installSqlite() {
   console.log("Building better-sqlite3, once. This can take two minutes.");
   run("npm run install", {
     cwd: join(ROOT, "node_modules/better-sqlite3"),
-    env: { JOBS: "max", ...process.env },
+    // The default of -O3 takes twice as long to compile.
+env: { JOBS: "max", CFLAGS: "-O2", ...process.env },
     stdio: ["ignore", "ignore", "inherit"],
   });
 }

@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
 
-import { type Browser, chromium } from "playwright-core";
+import { type Browser, type BrowserContext, type BrowserContextOptions, chromium } from "playwright-core";
 
 const COMMANDS = ["chromium", "chromium-browser", "google-chrome", "google-chrome-stable"];
 
@@ -21,10 +21,9 @@ export const CHROMIUM_ARGUMENTS = [
   "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost",
 ];
 
-// A journey's page closes before optimized code repays its compilation, and no core is spare for GC.
+// A journey's page closes before the top tier's code repays its compilation, and no core is spare for GC.
 const SHORT_LIVED_PAGE_FLAGS = [
   "--no-opt",
-  "--no-maglev",
   "--no-wasm-dynamic-tiering",
   "--no-wasm-tier-up",
   "--single-threaded-gc",
@@ -56,6 +55,15 @@ export function requireChromium() {
 /** The browser as users run it, for measurements and printing. */
 export function launchChromium(): Promise<Browser> {
   return chromium.launch({
+    executablePath: requireChromium(),
+    args: CHROMIUM_ARGUMENTS,
+  });
+}
+
+/** A browser on a profile in `profileDirectory`. An ordinary context is incognito, and reads each database page through another process. */
+export function launchChromiumProfile(profileDirectory: string, options: BrowserContextOptions = {}): Promise<BrowserContext> {
+  return chromium.launchPersistentContext(profileDirectory, {
+    ...options,
     executablePath: requireChromium(),
     args: CHROMIUM_ARGUMENTS,
   });

@@ -65,7 +65,7 @@ export class App {
     });
   }
 
-  static async install(browser: Browser, address: string, device: Device = {}) {
+  static async install(browser: Pick<Browser, "newContext">, address: string, device: Device = {}) {
     const context = await browser.newContext({
       baseURL: address,
       locale: device.locale ?? "en-US",

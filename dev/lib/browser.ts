@@ -5,7 +5,6 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import type { BusinessRecords } from "@panetally/contracts/backup/format";
-
 import type { BrowserContext, BrowserContextOptions } from "playwright-core";
 
 import { App, type Device } from "../../apps/mobile/test/lib/app";

@@ -37,7 +37,7 @@ export function installSqlite() {
   run("npm run install", {
     cwd: join(ROOT, "node_modules/better-sqlite3"),
     // The default of -O3 takes twice as long to compile.
-env: { JOBS: "max", CFLAGS: "-O2", ...process.env },
+    env: { JOBS: "max", CFLAGS: "-O2", ...process.env },
     stdio: ["ignore", "ignore", "inherit"],
   });
 }

@@ -1,7 +1,12 @@
 import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
 
-import { type Browser, type BrowserContext, type BrowserContextOptions, chromium } from "playwright-core";
+import {
+  type Browser,
+  type BrowserContext,
+  type BrowserContextOptions,
+  chromium,
+} from "playwright-core";
 
 const COMMANDS = ["chromium", "chromium-browser", "google-chrome", "google-chrome-stable"];
 
@@ -61,7 +66,10 @@ export function launchChromium(): Promise<Browser> {
 }
 
 /** A browser on a profile in `profileDirectory`. An ordinary context is incognito, and reads each database page through another process. */
-export function launchChromiumProfile(profileDirectory: string, options: BrowserContextOptions = {}): Promise<BrowserContext> {
+export function launchChromiumProfile(
+  profileDirectory: string,
+  options: BrowserContextOptions = {},
+): Promise<BrowserContext> {
   return chromium.launchPersistentContext(profileDirectory, {
     ...options,
     executablePath: requireChromium(),

@@ -1,4 +1,3 @@
-import type { Day } from "@panetally/contracts/days";
 import type { Entity, Records } from "@panetally/contracts/entities";
 import type {
   ClientInUse,
@@ -8,21 +7,14 @@ import type {
 } from "@panetally/contracts/errors";
 import type { JobId, MaterialId } from "@panetally/contracts/ids";
 import type { BillingState } from "@panetally/contracts/jobs/billing-state";
+import type { FieldMatch } from "@panetally/contracts/match";
 import type { Settings } from "@panetally/contracts/settings/records";
 import * as Context from "effect/Context";
 import type * as Effect from "effect/Effect";
 
 type UnpaidStatus = "sent" | "overdue";
 
-type Scalar = string | number | boolean | null;
-
-/** Fields that must all be equal, or for a day, within a bound. An empty match is every record. */
-export type Match<Kind extends Entity> = {
-  readonly [Field in keyof Records[Kind]]?:
-    | Extract<Records[Kind][Field], Scalar>
-    | { readonly before: Day }
-    | { readonly from: Day };
-};
+export type Match<Kind extends Entity> = FieldMatch<Records[Kind]>;
 
 /** The records that were first written after the one with the id `after`. */
 export type Slice<Kind extends Entity> = {

@@ -1,4 +1,5 @@
 import { addDays, daysBetween, type Day } from "../days";
+import { isMatch, type DayBound } from "../match";
 import type { Invoice, InvoiceStatus } from "./records";
 import { calculateDocumentTotal } from "./totals";
 
@@ -54,9 +55,12 @@ const PRECONDITIONS: Readonly<Record<InvoiceTransition, (invoice: Invoice) => bo
 export const isTransitionAllowed = (invoice: Invoice, transition: InvoiceTransition): boolean =>
   PRECONDITIONS[transition](invoice);
 
-/** The status of an invoice that is sent and not paid. It is not late on its due date. */
+/** The due dates that are past. An invoice is not late on its due date. */
+export const getOverdueBound = (today: Day): DayBound => ({ before: today });
+
+/** The status of an invoice that is sent and not paid. */
 export const unpaidStatus = (dueDate: Day, today: Day): InvoiceStatus =>
-  dueDate < today ? "overdue" : "sent";
+  isMatch({ dueDate }, { dueDate: getOverdueBound(today) }) ? "overdue" : "sent";
 
 /** Zero for an invoice that is not late. */
 export const daysOverdue = (invoice: Pick<Invoice, "status" | "dueDate">, today: Day): number =>

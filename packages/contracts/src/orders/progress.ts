@@ -1,4 +1,5 @@
 import type { Day } from "../days";
+import { isMatch, type FieldMatch } from "../match";
 import type { Quantity } from "../numbers";
 import type { ProvidedPiece } from "../openings/pieces";
 import { convertWholeQuantity } from "../stock/whole-stock";
@@ -35,10 +36,15 @@ export function getOrderProgress(order: OrderItems & Pick<Order, "status">): Ord
   return hasOutstandingItems(order) ? "closed" : "received";
 }
 
-export const isOrderLate = (
-  { status, expectedDay }: Pick<Order, "status" | "expectedDay">,
-  today: Day,
-): boolean => status === "ordered" && expectedDay !== null && expectedDay < today;
+type OrderTiming = Pick<Order, "status" | "expectedDay">;
+
+export const getLateOrderMatch = (today: Day): FieldMatch<OrderTiming> => ({
+  status: "ordered",
+  expectedDay: { before: today },
+});
+
+export const isOrderLate = (order: OrderTiming, today: Day): boolean =>
+  isMatch(order, getLateOrderMatch(today));
 
 /** A draft goes out dated today. */
 export const redateOrder = (order: Order, today: Day): Order =>

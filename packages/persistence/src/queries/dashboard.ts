@@ -1,3 +1,4 @@
+import { getOverdueBound } from "@panetally/contracts/billing/invoice-status";
 import { monthOf, type Day } from "@panetally/contracts/days";
 import type { JobStatus } from "@panetally/contracts/jobs/status";
 import type { Money } from "@panetally/contracts/numbers";
@@ -9,9 +10,10 @@ import { materials } from "@panetally/db/tables/materials";
 import { orders, suppliers } from "@panetally/db/tables/orders";
 import { payments } from "@panetally/db/tables/payments";
 import { products } from "@panetally/db/tables/products";
-import { and, eq, lt, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import type { Query } from "../query";
+import { compileMatch } from "../sqlite/match";
 import { agenda, type Agenda } from "./agenda";
 import { IS_OWED, paidIn } from "./conditions";
 import { exactSumIn, onlyRow } from "./fragments";
@@ -70,7 +72,10 @@ export const dashboardFigures: Query<{ readonly today: Day }, DashboardFigures> 
       revenueThisMonth: exactSumIn(payments, payments.revenue, paidIn(monthOf(today))),
       owed: exactSumIn(invoices, invoices.balance, IS_OWED),
       // By due date, so that the count is correct before `refreshOverdue` has run.
-      overdueCount: db.$count(invoices, and(IS_OWED, lt(invoices.dueDate, today))),
+      overdueCount: db.$count(
+        invoices,
+        and(IS_OWED, compileMatch(invoices, { dueDate: getOverdueBound(today) })),
+      ),
       draftCount: db.$count(invoices, eq(invoices.status, "draft")),
       lowStockCount: db.$count(materials, eq(materials.isLow, true)),
       notInvoicedCount: db.$count(jobs, matchFollowUp("notInvoiced", today)),

@@ -1,4 +1,5 @@
 import type { Day } from "@panetally/contracts/days";
+import { getSiteAddress } from "@panetally/contracts/jobs/site";
 import { clients } from "@panetally/db/tables/clients";
 import { jobs } from "@panetally/db/tables/jobs";
 import { visits } from "@panetally/db/tables/visits";
@@ -22,11 +23,12 @@ export function matchFollowUp(followUp: JobFollowUp, today: Day): SQL {
   }
 }
 
-/** The first line of the site's address, or else of the client's. Requires a join to `clients`. */
+/** The first line of the site's address. Requires a join to `clients`. */
 export const JOB_STREET: SQL<string | null> =
-  sql`coalesce(${jobs.siteAddress}, ${clients.address})`.mapWith(
-    (address) => String(address).split(/[\r\n]/, 1)[0] ?? null,
-  );
+  sql`json_array(${jobs.siteAddress}, ${clients.address})`.mapWith((json) => {
+    const [siteAddress, address]: [string | null, string | null] = JSON.parse(String(json));
+    return getSiteAddress({ siteAddress }, { address })?.split(/[\r\n]/, 1)[0] ?? null;
+  });
 
 /** The last day on which a visit still takes place: a fitting ends when its job is completed. */
 export const EFFECTIVE_LAST_DAY: SQL<Day> = sql`iif(${visits.kind} = 'fitting' and ${jobs.completedDay} < ${visits.lastDay}, ${jobs.completedDay}, ${visits.lastDay})`;

@@ -4,6 +4,7 @@ import { exactly, sumOf, type Money } from "@panetally/contracts/numbers";
 import { shiftPeriod, type Period, type ReportScope } from "@panetally/contracts/reports/periods";
 import { sumByRate, type RateTotal } from "@panetally/contracts/reports/tax-rates";
 import { negateGroup, sumTaxes } from "@panetally/contracts/tax/groups";
+import { MAX_TAX_PARTS } from "@panetally/contracts/tax/rates";
 import type { Tax, TaxGroup } from "@panetally/contracts/tax/records";
 import { expenseCategories, expenses } from "@panetally/db/tables/expenses";
 import { settings } from "@panetally/db/tables/settings";
@@ -33,10 +34,13 @@ export type ProfitReport = {
 /** The business's name for a typed percent. */
 export const TAX_NAME: SQL = sql`(select business ->> 'taxName' from ${settings})`;
 
+const TAX_PART_SUMS = sql.raw(
+  Array.from({ length: MAX_TAX_PARTS }, (_, index) => `sum(value ->> '$.taxes[${index}]')`).join(),
+);
+
 async function readTaxGroups(db: Sql, scope: ReportScope): Promise<ReadonlyArray<TaxGroup>> {
   const rows = await db.values<[string, number, Money, ...Array<Money>]>(sql`
-    select value -> 'parts', kind = 'creditNote', sum(value ->> 'base'),
-      sum(value ->> '$.taxes[0]'), sum(value ->> '$.taxes[1]'), sum(value ->> '$.taxes[2]')
+    select value -> 'parts', kind = 'creditNote', sum(value ->> 'base'), ${TAX_PART_SUMS}
     from ${selectSales(scope)} as sale, json_each(sale."groups") group by 1, 2`);
   return rows.map(([partsJson, isCredit, base, ...taxes]) => {
     const parts: Tax = JSON.parse(partsJson);

@@ -19,6 +19,24 @@ function parseCondition([field, value]: [string, unknown]): Condition {
     : { field, comparison: "gte", value: value.from };
 }
 
+function compileCondition(
+  table: SQLiteTable,
+  { field, comparison }: Condition,
+  operand: unknown,
+): SQL {
+  const column = getColumns(table)[field];
+  if (column === undefined) throw new Error(`No column holds ${field}`);
+  return COMPARISONS[comparison](column, operand);
+}
+
+/** The SQL form of `isMatch`, with the values of `match` as its parameters. */
+export const compileMatch = (table: SQLiteTable, match: object): SQL | undefined =>
+  and(
+    ...Object.entries(match)
+      .map(parseCondition)
+      .map((condition) => compileCondition(table, condition, condition.value)),
+  );
+
 type ParsedMatch = {
   /** Equal for two matches that differ only in their values, and so can share a statement. */
   readonly shape: string;
@@ -33,11 +51,9 @@ export function parseMatch(match: object): ParsedMatch {
     shape: conditions.map(({ field, comparison }) => `${field} ${comparison}`).join(),
     createCondition: (table) =>
       and(
-        ...conditions.map(({ field, comparison }) => {
-          const column = getColumns(table)[field];
-          if (column === undefined) throw new Error(`No column holds ${field}`);
-          return COMPARISONS[comparison](column, sql.placeholder(field));
-        }),
+        ...conditions.map((condition) =>
+          compileCondition(table, condition, sql.placeholder(condition.field)),
+        ),
       ),
     values: Object.fromEntries(conditions.map(({ field, value }) => [field, value])),
   };

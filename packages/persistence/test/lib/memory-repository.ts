@@ -6,6 +6,7 @@ import {
 } from "@panetally/contracts/entities";
 import { ClientInUse, storageFailed } from "@panetally/contracts/errors";
 import { getLeafValues, listReferences } from "@panetally/contracts/field-types";
+import { isMatch } from "@panetally/contracts/match";
 import { listMaterialIds } from "@panetally/contracts/orders/items";
 import * as Effect from "effect/Effect";
 import * as Semaphore from "effect/Semaphore";
@@ -13,13 +14,6 @@ import * as Semaphore from "effect/Semaphore";
 import { filterDocuments, requireStorable, requireUniqueNumbers } from "../../src/constraints";
 import type { RecordOperations } from "../../src/repository";
 import { createRepository } from "../../src/transactions";
-
-const matches = (record: object, match: object) =>
-  Object.entries(match).every(([field, value]) => {
-    const held = Reflect.get(record, field);
-    if (value?.before) return held < value.before;
-    return value?.from ? held >= value.from : held === value;
-  });
 
 const hasNegative = (record: object) =>
   Object.entries(record).some(
@@ -49,7 +43,7 @@ export const memoryRepository = () => {
         const stored = all(entity);
         const start = stored.findIndex(({ id }) => id === slice?.after) + 1;
         if (slice?.after !== undefined && start === 0) return [];
-        const found = stored.slice(start).filter((record) => matches(record, match));
+        const found = stored.slice(start).filter((record) => isMatch(record, match));
         return structuredClone(found.slice(0, slice?.limit));
       }),
     get: (entity, id) => Effect.sync(() => structuredClone(table(entity).get(id))),
@@ -76,7 +70,7 @@ export const memoryRepository = () => {
     delete: (entity, match) =>
       Effect.gen(function* () {
         const before = table(entity);
-        tables.set(entity, new Map([...before].filter(([, record]) => !matches(record, match))));
+        tables.set(entity, new Map([...before].filter(([, record]) => !isMatch(record, match))));
         if (ENTITIES.some((child) => hasBrokenReference(child, all(child)))) {
           tables.set(entity, before);
           yield* entity === "client" ? new ClientInUse() : broken("FOREIGN KEY");
@@ -95,7 +89,7 @@ export const memoryRepository = () => {
 
     setUnpaidStatus: (match, status) =>
       Effect.sync(() => {
-        const matched = all("invoice").filter((invoice) => matches(invoice, match));
+        const matched = all("invoice").filter((invoice) => isMatch(invoice, match));
         const next = new Map(table("invoice"));
         for (const invoice of matched) next.set(invoice.id, { ...invoice, status });
         tables.set("invoice", next);

@@ -1,3 +1,5 @@
+import { getOverdueBound } from "@panetally/contracts/billing/invoice-status";
+import { negateBound } from "@panetally/contracts/match";
 import * as Effect from "effect/Effect";
 
 import { transact, type Action } from "../action";
@@ -7,9 +9,9 @@ import { today } from "../environment";
 export const refreshOverdue = (): Action =>
   transact(
     Effect.fnUntraced(function* ({ setUnpaidStatus }) {
-      const day = yield* today;
-      yield* setUnpaidStatus({ status: "sent", dueDate: { before: day } }, "overdue");
+      const bound = getOverdueBound(yield* today);
+      yield* setUnpaidStatus({ status: "sent", dueDate: bound }, "overdue");
       // The day can go back: a wrong clock is put right, or the phone travels west.
-      yield* setUnpaidStatus({ status: "overdue", dueDate: { from: day } }, "sent");
+      yield* setUnpaidStatus({ status: "overdue", dueDate: negateBound(bound) }, "sent");
     }),
   );

@@ -15,6 +15,23 @@ const BUNDLE_TESTS = "test/release/phone-bundles.test.ts";
 
 const generated = ["**/dist/**", "packages/db/migrations/**", "packages/db/src/migrations.ts"];
 
+const createBrowserProject = (name: string) => ({
+  test: {
+    name,
+    include: [`apps/mobile/test/${name}/**/*.test.ts`],
+    globalSetup: "apps/mobile/test/lib/serve.ts",
+    // A worker keeps one browser for all its files. Each journey has its own profile.
+    isolate: false,
+    // Seeding runs the services in Node, in the time zone that a device has by default.
+    env: { TZ: "UTC" },
+    maxWorkers: availableParallelism(),
+    maxConcurrency: availableParallelism(),
+    testTimeout: 10 * MINUTE,
+    hookTimeout: MINUTE,
+    expect: { poll: { timeout: 20_000 } },
+  },
+});
+
 export default defineConfig({
   fmt: {
     ignorePatterns: [...generated, "**/test/**/cases/**", "**/test/**/fixtures/**"],
@@ -67,22 +84,8 @@ export default defineConfig({
           hookTimeout: MINUTE,
         },
       },
-      {
-        test: {
-          name: "journeys",
-          include: ["apps/mobile/test/journeys/**/*.test.ts"],
-          globalSetup: "apps/mobile/test/lib/serve.ts",
-          // A worker keeps one browser for all its files. Each journey has its own profile.
-          isolate: false,
-          // Seeding runs the services in Node, in the time zone that a device has by default.
-          env: { TZ: "UTC" },
-          maxWorkers: availableParallelism(),
-          maxConcurrency: availableParallelism(),
-          testTimeout: 10 * MINUTE,
-          hookTimeout: MINUTE,
-          expect: { poll: { timeout: 20_000 } },
-        },
-      },
+      createBrowserProject("journeys"),
+      createBrowserProject("sweep"),
       {
         test: {
           name: "bundles",

@@ -7,22 +7,30 @@ import { join } from "node:path";
 import { runTasks } from "./lib/schedule.js";
 import { ROOT } from "./lib/shell.js";
 import { listFailedTests } from "./lib/test-report.js";
-import { getReportPath, OUTPUT_DIRECTORY, SETUP_STEPS, TEST_STEPS } from "./lib/test-steps.js";
+import {
+  getReportPath,
+  OPTIONAL_STEPS,
+  OUTPUT_DIRECTORY,
+  SETUP_STEPS,
+  TEST_STEPS,
+} from "./lib/test-steps.js";
 
 /** @typedef {import("./lib/test-steps.js").Step} Step */
 
 // Each step has workers of its own, so a few steps keep every core busy.
 const MAX_CONCURRENT_STEPS = availableParallelism() < 4 ? 2 : 3;
 
-/** @param {ReadonlyArray<string>} names All steps if empty. */
+/** @param {ReadonlyArray<string>} names All but the optional steps if empty. */
 function selectSteps(names) {
-  const knownNames = TEST_STEPS.map(({ name }) => name);
+  const knownSteps = [...TEST_STEPS, ...OPTIONAL_STEPS];
+  const knownNames = knownSteps.map(({ name }) => name);
   const unknownName = names.find((name) => !knownNames.includes(name));
   if (unknownName) {
     console.error(`There is no step "${unknownName}". The steps are: ${knownNames.join(", ")}.`);
     process.exit(1);
   }
-  const testSteps = TEST_STEPS.filter(({ name }) => names.length === 0 || names.includes(name));
+  const testSteps =
+    names.length === 0 ? TEST_STEPS : knownSteps.filter(({ name }) => names.includes(name));
   const needs = testSteps.flatMap((step) => step.needs ?? []);
   return [...SETUP_STEPS.filter(({ name }) => needs.includes(name)), ...testSteps];
 }

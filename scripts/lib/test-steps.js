@@ -53,3 +53,9 @@ export const TEST_STEPS = [
   createVitestStep("release", ["build", "sqlite"]),
   createVitestStep("journeys", ["build", "sqlite", "browser"]),
 ];
+
+/**
+ * Each runs only when it is named.
+ * @type {ReadonlyArray<Step>}
+ */
+export const OPTIONAL_STEPS = [createVitestStep("sweep", ["build", "sqlite", "browser"])];

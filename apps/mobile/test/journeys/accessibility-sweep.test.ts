@@ -10,14 +10,3 @@ defineSweepPass("every screen fits 320 px in es, and passes axe in the dark them
   colorScheme: "dark",
   runsAxe: true,
 });
-
-defineSweepPass("every screen holds at 200% text size in en, in the dark theme", {
-  language: "en",
-  colorScheme: "dark",
-  hasLargeText: true,
-});
-
-defineSweepPass("every screen holds at 200% text size in fr", {
-  language: "fr",
-  hasLargeText: true,
-});

@@ -1,8 +1,12 @@
-import { LANGUAGES } from "@panetally/contracts/languages";
-
+// The longest texts, the tallest script, and one that wraps between any two characters.
+// `../sweep` has the other languages.
 import { defineSweepPass } from "../lib/sweep/passes";
 
-// English and Spanish are in `accessibility-sweep.test.ts`.
-for (const language of LANGUAGES.filter((each) => each !== "en" && each !== "es")) {
-  defineSweepPass(`every screen fits 320 px in ${language}`, { language });
-}
+defineSweepPass("every screen holds at 200% text size in fr", {
+  language: "fr",
+  hasLargeText: true,
+});
+
+defineSweepPass("every screen fits 320 px in hi", { language: "hi" });
+
+defineSweepPass("every screen fits 320 px in ja", { language: "ja" });

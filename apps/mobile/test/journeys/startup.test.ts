@@ -10,10 +10,15 @@ import {
 import { journey } from "../lib/journey";
 import { startOnJob } from "../lib/seeded-starts";
 import { addClient } from "../lib/steps";
-import { firstDatabase, lockDatabaseFiles } from "../lib/storage";
+import {
+  firstDatabase,
+  lockDatabaseFiles,
+  NEWER_DATABASE_VERSION,
+  setDatabaseVersion,
+} from "../lib/storage";
 
 const UNREADABLE = "Your records could not be opened";
-const USER_VERSION_AT = 60;
+
 const noise = (length: number) => Array<number>(length).fill(0x5a);
 
 journey(
@@ -67,7 +72,7 @@ journey("an emptied database is not taken for a first run", async ({ app }) => {
 
 journey("a newer version's database is left alone", SMALL_BUSINESS_DAY, async ({ app }) => {
   await addClient(app, "Ana Test");
-  const newer = await firstDatabase(app, { at: USER_VERSION_AT, bytes: [0, 0, 3, 0] });
+  const newer = await setDatabaseVersion(app, NEWER_DATABASE_VERSION);
   await app.open();
   await app.sees("Update Panetally");
   await app.screenshot("startup/newer");

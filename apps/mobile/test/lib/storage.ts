@@ -15,6 +15,10 @@ const SPARE_FILE_HEADER = createHeader("", "00000000805fccfe37c0ceac");
 // The library creates its files once, and assigns the spare ones to journals and later databases.
 const SPARE_FILE_COUNT = 5;
 
+// `user_version` is a big-endian integer at offset 60 of an SQLite file.
+const USER_VERSION_LOW_BYTE_OFFSET = 63;
+export const NEWER_DATABASE_VERSION = 255;
+
 type Change = { readonly at: number; readonly bytes: ReadonlyArray<number> } | "empty";
 
 function createHeader(path: string, flagsAndChecksumHex: string) {
@@ -142,3 +146,7 @@ export async function firstDatabase(app: App, change?: Change) {
     ),
   );
 }
+
+/** Closes the app, and writes `version` to the header of its first database. Returns that file's digest. */
+export const setDatabaseVersion = (app: App, version: number) =>
+  firstDatabase(app, { at: USER_VERSION_LOW_BYTE_OFFSET, bytes: [version] });

@@ -11,6 +11,7 @@ import { inspectOrders } from "./order-screens";
 import { inspectProductScreens } from "./product-screens";
 import {
   inspectBackups,
+  inspectBlockedStartup,
   inspectCrash,
   inspectDamagedDatabase,
   inspectStartupFailure,
@@ -285,6 +286,7 @@ export async function sweep(app: App, { language, screenshotDirectory, findFault
   await inspectEmptyApp(tour);
   await inspectDamagedDatabase(tour, clientsTableOffset);
   for (const inspectPart of [
+    inspectBlockedStartup,
     inspectStartupFailure,
     inspectClientsAndJobs,
     inspectBilling,

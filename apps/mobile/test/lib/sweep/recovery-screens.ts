@@ -10,7 +10,7 @@ import {
 } from "../backup";
 import { breakFormatter, BROKEN, takeOtherProblems } from "../crashes";
 import { seedRecords } from "../seed";
-import { firstDatabase } from "../storage";
+import { firstDatabase, NEWER_DATABASE_VERSION, setDatabaseVersion } from "../storage";
 import { TODAY, type Books } from "./large-books";
 import type { Tour } from "./tour";
 
@@ -39,6 +39,35 @@ export async function inspectDamagedDatabase({ app, see }: Tour, tableOffset: nu
   await app.id("confirm").waitFor();
   await see("salvage");
   await app.tap("cancel");
+}
+
+/** Runs in the page. An upgrade begins with this check, so it stops before it has written anything. */
+function blockIntegrityCheck() {
+  const { postMessage } = Worker.prototype;
+  Worker.prototype.postMessage = function (request) {
+    if (!request.data.source?.startsWith("PRAGMA integrity_check")) postMessage.call(this, request);
+  };
+}
+
+/** Leaves the database marked as a newer version's. */
+export async function inspectBlockedStartup({ app, see }: Tour) {
+  await setDatabaseVersion(app, 1);
+  const initScript = await app.page.addInitScript(blockIntegrityCheck);
+  await app.open();
+  await app.page.getByRole("progressbar").waitFor();
+  await see("upgrade");
+  await initScript.dispose();
+
+  await setDatabaseVersion(app, NEWER_DATABASE_VERSION);
+  const otherPage = await app.context.newPage();
+  await otherPage.goto("/");
+  const newerVersionText = await otherPage.getByTestId("error").textContent();
+  await app.open();
+  await see("other-tab");
+  expect(await app.id("error").textContent()).not.toBe(newerVersionText);
+  await otherPage.close();
+  await app.expectText("error", newerVersionText!);
+  await see("newer-version");
 }
 
 /** Ends on the Dashboard, with `business` restored. */

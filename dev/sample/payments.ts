@@ -54,6 +54,7 @@ function createEntries(
     groups: [],
     method: isRepair ? chance.pick(["cash", "card"] as const) : "transfer",
     note: null,
+    receiptSequence: null,
     createdAt: `${paidAt}T${kind === "refund" ? 14 : 12}:00:00.000Z`,
   });
   const createCreditNote = (reason: CreditReason, note: string | null): CreditNote => ({

@@ -140,6 +140,7 @@ describe.each(REPOSITORIES)("the records in the %s repository", (_name, openRepo
         clientId,
         kind: "refund",
         paidAt: "2026-03-10",
+        receiptSequence: 2,
         method: "card",
         groups: [{ parts: createUnnamedTax(20_000), base: -100, taxes: [-20] }],
       },

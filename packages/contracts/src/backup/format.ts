@@ -2,7 +2,7 @@ import type { Day, Timestamp } from "../days";
 import type { ListEntity, Records } from "../entities";
 import type { Settings } from "../settings/records";
 
-export const SCHEMA_VERSION = 9;
+export const SCHEMA_VERSION = 10;
 
 /** Earlier formats have neither payments nor final invoices. */
 export const FIRST_VERSION_WITH_PAYMENTS = 3;

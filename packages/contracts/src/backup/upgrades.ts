@@ -80,6 +80,8 @@ const REQUIRED_LISTS_IN_7 = [
   "deliveries",
 ];
 
+const REQUIRED_LISTS_IN_8 = [...REQUIRED_LISTS_IN_7, "offcuts", "cutPlans", "cutLists"];
+
 /** The item at index `n` upgrades format `n + 1`. */
 const UPGRADES: ReadonlyArray<FormatUpgrade> = [
   {
@@ -147,9 +149,11 @@ const UPGRADES: ReadonlyArray<FormatUpgrade> = [
   // Format 8 adds only lists, and fields that may be null.
   { requiredLists: REQUIRED_LISTS_IN_7, mappers: {} },
   {
-    requiredLists: [...REQUIRED_LISTS_IN_7, "offcuts", "cutPlans", "cutLists"],
+    requiredLists: REQUIRED_LISTS_IN_8,
     mappers: { settings: addDefaults({ reportBasis: "payment" }) },
   },
+  // Format 10 adds only a field that may be null.
+  { requiredLists: REQUIRED_LISTS_IN_8, mappers: {} },
 ];
 
 /** Converts `items`, found under `key` in a file of `schemaVersion`, to the current format. */

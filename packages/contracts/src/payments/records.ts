@@ -3,7 +3,7 @@ import * as Schema from "effect/Schema";
 import { FrozenDetails, Invoice } from "../billing/records";
 import { Day, Timestamp } from "../day-schemas";
 import { ClientId, CreditNoteId, InvoiceId, PaymentId } from "../ids";
-import { PositiveMoney } from "../number-schemas";
+import { PositiveMoney, wholeNumber } from "../number-schemas";
 import { TaxGroup } from "../tax/records";
 import { Note } from "../text";
 import { PAYMENT_METHODS } from "./methods";
@@ -20,6 +20,8 @@ export const Payment = Schema.Struct({
   groups: Schema.Array(TaxGroup),
   method: Schema.Literals(PAYMENT_METHODS),
   note: Note,
+  /** Set when the payment before it is deleted. Null continues from that payment. */
+  receiptSequence: Schema.NullOr(wholeNumber(1, Number.MAX_SAFE_INTEGER)),
   createdAt: Timestamp,
 });
 export type Payment = typeof Payment.Type;

@@ -35,6 +35,7 @@ export const payments = snakeCase.table(
     groups: text({ mode: "json" }).$type<Payment["groups"]>().notNull().default([]),
     /** The tax in `revenue`. */
     tax: integer().notNull().default(0),
+    receiptSequence: integer(),
   },
   (payment) => [
     index("payments_by_invoice").on(payment.invoiceId, payment.seq, payment.revenue),

@@ -40,6 +40,7 @@ export const queryable = async () => {
         groups: calculateNetTotals(invoice).groups,
         method: "cash",
         note: null,
+        receiptSequence: null,
         createdAt: `${paidAt}T12:00:00.000Z`,
       });
     }

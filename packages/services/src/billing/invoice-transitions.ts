@@ -24,6 +24,7 @@ import {
 } from "./invoice-context";
 import { refreshDraftDeductions, requireDepositWithinQuote } from "./job-billing";
 import { requireLines } from "./lines";
+import { removePayment } from "./remove-payment";
 import { settleInvoice } from "./settle-invoice";
 
 const requireIssuable = Effect.fnUntraced(function* (transaction: Transaction, draft: Invoice) {
@@ -90,7 +91,7 @@ export const revertInvoice: Service<InvoiceRef, Invoice> = service(
     const entry = findRevertibleEntry(yield* readLedger(transaction, id));
     if (entry === undefined) return yield* revertToDraft(transaction, invoice);
     if (isCreditNote(entry)) return yield* markCreditNoteVoid(transaction, entry);
-    yield* transaction.delete("payment", { id: entry.id });
+    yield* removePayment(transaction, entry);
     return yield* settleInvoice(transaction, {
       ...invoice,
       lastPaidAt: entry.paidAt,

@@ -22,6 +22,7 @@ import { failValidation, getRecordOrFail, service, type Service } from "../actio
 import { newId, now, today } from "../environment";
 import { getInvoiceForTransition } from "./invoice-context";
 import { issueInvoice } from "./invoice-transitions";
+import { removePayment } from "./remove-payment";
 import { settleInvoice } from "./settle-invoice";
 
 const requireNotInFuture = Effect.fnUntraced(function* (paidAt: Day) {
@@ -50,6 +51,7 @@ const addPayment = Effect.fnUntraced(function* (
     invoiceId: invoice.id,
     clientId: invoice.clientId,
     groups: [],
+    receiptSequence: null,
     createdAt: yield* now,
   };
   yield* transaction.save("payment", [payment]);
@@ -124,11 +126,11 @@ export const updatePayment: Service<PaymentUpdateInput, Invoice> = service(
 export const deletePayment: Service<PaymentRef, Invoice> = service(
   PaymentRef,
   function* ({ id }, transaction) {
-    const { invoiceId } = yield* getRecordOrFail(transaction, "payment", id);
-    yield* transaction.delete("payment", { id });
+    const payment = yield* getRecordOrFail(transaction, "payment", id);
+    yield* removePayment(transaction, payment);
     return yield* settleInvoice(
       transaction,
-      yield* getRecordOrFail(transaction, "invoice", invoiceId),
+      yield* getRecordOrFail(transaction, "invoice", payment.invoiceId),
     );
   },
 );

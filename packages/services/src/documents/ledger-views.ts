@@ -7,6 +7,10 @@ import {
   listEntries,
   type LedgerEntry,
 } from "@panetally/contracts/payments/ledger";
+import {
+  formatReceiptNumber,
+  getReceiptSequence,
+} from "@panetally/contracts/payments/receipt-numbers";
 import { createStatement } from "@panetally/contracts/payments/statement";
 import { negateGroup, summarizeGroups } from "@panetally/contracts/tax/groups";
 import type { Localizer } from "@panetally/i18n/localizer";
@@ -26,9 +30,10 @@ export function createReceiptView(sources: ReceiptSources, localizer: Localizer)
 
   const entries = listEntries(ledger);
   const entriesSoFar = entries.slice(0, entries.findIndex(({ id }) => id === payment.id) + 1);
-  // In the order of recording, so that a back-dated payment renumbers no receipt.
-  const position = ledger.payments.findIndex(({ id }) => id === payment.id) + 1;
-  const number = position === 1 ? invoice.number : `${invoice.number}/${position}`;
+  const number = formatReceiptNumber(
+    invoice.number,
+    getReceiptSequence(ledger.payments, payment.id),
+  );
   const balance = calculateDocumentTotal(invoice) - sumOf(entriesSoFar.map(getSettledAmount));
   const summary = summarizeGroups(isRefund ? payment.groups.map(negateGroup) : payment.groups);
   const taxRows = listInclusiveRows(summary, {

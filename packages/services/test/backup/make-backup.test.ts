@@ -43,7 +43,7 @@ test("another reader finds the format's names and plain numbers", async () => {
     }),
   );
   expect(dataIn((await backUp(device)).zip)).toMatchObject({
-    schemaVersion: 9,
+    schemaVersion: 10,
     exportedAt: device.environment.clock().toISOString(),
     part: { number: 1, count: 1 },
     invoices: [{ discountValue: 12.5 }, { discountValue: 2500, taxPercent: 9.975 }],

@@ -51,7 +51,7 @@ test("no part exceeds the size limit", () => {
 
 test("each part has a data.json whose version release 1 refuses as newer", () => {
   expect(parts.map(dataIn)).toMatchObject(
-    [1, 2, 3].map((number) => ({ schemaVersion: 9, part: { number, count: 3 } })),
+    [1, 2, 3].map((number) => ({ schemaVersion: 10, part: { number, count: 3 } })),
   );
 });
 

@@ -134,6 +134,7 @@ const payment: Payment = {
   amount: 405_00,
   method: "transfer",
   groups: calculatePortion(netTotals, 405_00),
+  receiptSequence: null,
 };
 const creditNote: CreditNote = {
   ...entryFields,

@@ -33,17 +33,18 @@ function rescaleRecords(records: MoneyRecords, change: DecimalsChange): MoneyRec
   };
   if (!payment || !ledger || !rescaled.invoice) return isExact ? rescaled : null;
 
+  const payments = ledger.payments.map((entry) => rescale("payment", { ...entry, groups: [] }));
   // A payment's taxes are shares that are rounded to the minor unit, so they are calculated again.
-  const payments = assignPaymentGroups(
+  const paymentWithGroups = assignPaymentGroups(
     calculateNetTotals(rescaled.invoice),
     rescaled.invoice.creditedGroups,
-    ledger.payments.map((entry) => rescale("payment", { ...entry, groups: [] })),
-  );
+    payments,
+  ).find(({ id }) => id === payment.id);
   const creditNotes = ledger.creditNotes.map((entry) => rescale("creditNote", entry));
   return isExact
     ? {
         ...rescaled,
-        payment: payments.find(({ id }) => id === payment.id),
+        payment: paymentWithGroups,
         ledger: { payments, creditNotes },
       }
     : null;

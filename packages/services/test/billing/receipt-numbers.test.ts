@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { revertInvoice } from "../../src/billing/invoice-transitions";
 import { deletePayment } from "../../src/billing/payments";
 import { loadReceiptPage } from "../../src/documents/load-printable";
+import { updateCurrency } from "../../src/settings/update-settings";
 import { openJobBilling } from "../lib/job-billing";
 import { payAmount } from "../lib/payments";
 
@@ -54,4 +55,14 @@ test("reverting the latest payment keeps the number of a back-dated one", async 
   ]);
   await run(revertInvoice(invoice));
   expect(await listReceiptSuffixes()).toEqual(["", "/3"]);
+});
+
+test("a change of the currency's decimals keeps the number of a back-dated payment", async () => {
+  const { run, listReceiptSuffixes } = await openPaidInvoice([
+    "2027-03-01",
+    "2027-03-09",
+    "2027-03-03",
+  ]);
+  await run(updateCurrency({ currencySymbol: "$", currencyCode: "USD", currencyDecimals: 3 }));
+  expect(await listReceiptSuffixes()).toEqual(["", "/2", "/3"]);
 });

@@ -30,6 +30,9 @@ export type InvoiceRole = Pick<
   "status" | "isDeposit" | "isFinal" | "isCancelled" | "isQuoteShare"
 >;
 
+export const isActiveAdvance = (invoice: InvoiceRole): boolean =>
+  isAdvance(invoice) && isIssued(invoice) && !invoice.isCancelled;
+
 /** After such an invoice, a deposit that is still a draft can only be deleted. */
 export const isFullPriceIssued = (invoice: InvoiceRole): boolean =>
   isActiveFinal(invoice) && isIssued(invoice) && !invoice.isQuoteShare;
@@ -58,9 +61,12 @@ export const isTransitionAllowed = (invoice: Invoice, transition: InvoiceTransit
 /** The due dates that are past. An invoice is not late on its due date. */
 export const getOverdueBound = (today: Day): DayBound => ({ before: today });
 
+export const isPastDue = (dueDate: Day, today: Day): boolean =>
+  isMatch({ dueDate }, { dueDate: getOverdueBound(today) });
+
 /** The status of an invoice that is sent and not paid. */
 export const unpaidStatus = (dueDate: Day, today: Day): InvoiceStatus =>
-  isMatch({ dueDate }, { dueDate: getOverdueBound(today) }) ? "overdue" : "sent";
+  isPastDue(dueDate, today) ? "overdue" : "sent";
 
 /** Zero for an invoice that is not late. */
 export const daysOverdue = (invoice: Pick<Invoice, "status" | "dueDate">, today: Day): number =>

@@ -16,6 +16,13 @@ export const isWorkInvoiced = ({ quote, invoices }: JobDocuments): boolean =>
     ? invoices.some(isActiveFinal)
     : invoices.some(({ isDeposit, isCancelled }) => !isDeposit && !isCancelled);
 
+/** As `isWorkInvoiced`, but a draft does not count. */
+export const isWorkBilled = ({
+  quote,
+  invoices,
+}: Pick<JobDocuments, "quote"> & { readonly invoices: ReadonlyArray<InvoiceRole> }): boolean =>
+  isWorkInvoiced({ quote, invoices: invoices.filter(isIssued) });
+
 export type BillingState = Pick<Job, "isNoCharge" | "needsInvoice">;
 
 /** The state of a job with an active final invoice, whatever its other documents are. */

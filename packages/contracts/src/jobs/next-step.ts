@@ -1,4 +1,4 @@
-import { isUnpaid, omitObsoleteDrafts } from "../billing/invoice-status";
+import { isActiveAdvance, isUnpaid, omitObsoleteDrafts } from "../billing/invoice-status";
 import type { Invoice, Quote, QuoteStatus } from "../billing/records";
 import type { Money } from "../numbers";
 import { isWorkInvoiced, type InvoiceStanding } from "./billing-state";
@@ -55,8 +55,7 @@ function getStepWithoutOrders<Bill extends InvoiceProgress>(
   // From here on, every invoice is paid.
   if (job.status === "completed") return null;
   if (job.status === "inProgress" || isWorkInvoiced(standing)) return { step: "completeJob" };
-  if (invoices.some(({ isDeposit, isCancelled }) => isDeposit && !isCancelled))
-    return { step: "startWork" };
+  if (invoices.some(isActiveAdvance)) return { step: "startWork" };
   return { step: quote === null ? "writeQuote" : AFTER_QUOTE[quote.status] };
 }
 

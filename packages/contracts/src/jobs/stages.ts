@@ -1,5 +1,4 @@
-import { isIssued } from "../billing/invoice-status";
-import { isWorkInvoiced } from "./billing-state";
+import { isWorkBilled } from "./billing-state";
 import { getNextStep, isPaidUp, type JobStanding, type Step } from "./next-step";
 
 const STAGES = ["quote", "work", "invoice", "paid"] as const;
@@ -37,13 +36,11 @@ const doneIf = (done: boolean): StageState => (done ? "done" : "ahead");
 export const stagesOf = (
   standing: JobStanding,
 ): ReadonlyArray<{ readonly stage: Stage; readonly state: StageState }> => {
-  const { job, quote, invoices } = standing;
+  const { job, invoices } = standing;
   const states: Record<Stage, StageState> = {
     quote: quoteState(standing),
     work: doneIf(job.status === "completed"),
-    invoice: job.isNoCharge
-      ? "skipped"
-      : doneIf(isWorkInvoiced({ quote, invoices: invoices.filter(isIssued) })),
+    invoice: job.isNoCharge ? "skipped" : doneIf(isWorkBilled(standing)),
     paid: job.isNoCharge && invoices.length === 0 ? "skipped" : doneIf(isPaidUp(standing)),
   };
   const next = getNextStep(standing);

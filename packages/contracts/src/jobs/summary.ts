@@ -1,5 +1,5 @@
 import {
-  isAdvance,
+  isActiveAdvance,
   isIssued,
   isUnpaid,
   omitObsoleteDrafts,
@@ -8,7 +8,7 @@ import {
 import { isActiveQuote } from "../billing/quote-status";
 import type { Invoice, Quote } from "../billing/records";
 import { sumOf, type Money } from "../numbers";
-import { isWorkInvoiced } from "./billing-state";
+import { isWorkBilled } from "./billing-state";
 import { selectPricedDocuments } from "./priced-documents";
 import type { Job } from "./records";
 import { OPEN_STATUSES } from "./status";
@@ -64,10 +64,7 @@ export type JobSummary = {
 const hasPayment = ({ paidAmount }: InvoiceSummary): boolean => paidAmount > 0;
 
 const listDeposits = ({ invoices }: JobFacts): JobFacts["invoices"] =>
-  invoices.filter((invoice) => isAdvance(invoice) && isIssued(invoice) && !invoice.isCancelled);
-
-const isWorkBilled = ({ quote, invoices }: JobFacts): boolean =>
-  isWorkInvoiced({ quote, invoices: invoices.filter(isIssued) });
+  invoices.filter(isActiveAdvance);
 
 function isJobAgreed(facts: JobFacts): boolean {
   const { job, quote } = facts;

@@ -2,6 +2,7 @@ import { priceOf, sumOf, type Money, type Quantity } from "../numbers";
 import type { Product } from "../products/records";
 import type { Material, MaterialUsage } from "../stock/records";
 import { sumRows } from "../stock/sizes";
+import { isOrderedToSize } from "../stock/value";
 import { sumMaterialRows } from "../stock/whole-stock";
 import {
   listSurveyParts,
@@ -79,10 +80,7 @@ function calculateMaterialNeed(
   const ownUsages = usages.filter((usage) => isOwn(usage) && usage.cutPlanId === null);
   const loggedQuantity = sumOf(ownUsages.map(({ quantity }) => quantity));
   const remainingQuantity = Math.max(0, unplannedQuantity - loggedQuantity);
-  const isMadeToSize =
-    material.isBoughtToOrder &&
-    material.stockSize === null &&
-    ownPieces.some(({ sides }) => sides.length === 2);
+  const isMadeToSize = ownPieces.some(({ sides }) => isOrderedToSize(material, sides.length));
   const checksum = calculateChecksum([
     countedQuantity,
     ...ownPieces.map((piece) => [piece.measure, piece.sides, piece.pieces]),

@@ -1,5 +1,6 @@
-import { percentOf, priceOf, sumOf, type Money } from "../numbers";
+import { priceOf, sumOf, type Money } from "../numbers";
 import { sumRows } from "../stock/sizes";
+import { addPurchaseTax, type ExpenseAmounts } from "../stock/value";
 import type { DeliveryInput } from "./inputs";
 import type { OrderItems } from "./progress";
 import type { DeliveredGlass, GlassItem, StockItem } from "./records";
@@ -32,17 +33,11 @@ export const estimateGlassCost = (
     ),
   );
 
-/** `amount` includes `tax`. */
-export type ExpenseAmounts = { readonly amount: Money; readonly tax: Money };
-
 export function calculateDeliveryExpenses(
   order: OrderItems,
   delivery: Pick<DeliveryInput, "glass" | "glassCost" | "stock" | "taxPercent">,
 ): { readonly glass: ExpenseAmounts; readonly stock: ExpenseAmounts } {
-  const addTax = (cost: Money): ExpenseAmounts => {
-    const tax = percentOf(cost, delivery.taxPercent);
-    return { amount: cost + tax, tax };
-  };
+  const addTax = (cost: Money) => addPurchaseTax(cost, delivery.taxPercent);
   const hasGlass = delivery.glass.some(({ pieces }) => pieces > 0);
   return {
     glass: addTax(

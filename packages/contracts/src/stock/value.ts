@@ -9,6 +9,12 @@ export const calculateUsageCost = (
   usage: Pick<MaterialUsage, "quantity" | "unitCostAtUse">,
 ): Money => priceOf(usage.quantity, usage.unitCostAtUse);
 
+/** Whether a piece of `material` with `sideCount` sides is ordered at its size, and never cut from stock. */
+export const isOrderedToSize = (
+  { isBoughtToOrder, stockSize }: Pick<Material, "isBoughtToOrder" | "stockSize">,
+  sideCount: number,
+): boolean => isBoughtToOrder && stockSize === null && sideCount === 2;
+
 export const isRestocked = ({ archivedAt, isBoughtToOrder }: Material): boolean =>
   archivedAt === null && !isBoughtToOrder;
 
@@ -25,15 +31,19 @@ export const calculateAverageCost = (stock: CostedQuantity, purchase: CostedQuan
     BigInt(stock.quantity + purchase.quantity),
   );
 
-/** The money that goes out for `purchase`, with `taxPercent` on top of its price. */
-export function calculatePurchaseExpense(
-  purchase: CostedQuantity,
-  taxPercent: Percent,
-): Pick<Expense, "amount" | "tax"> {
-  const cost = calculateStockValue(purchase);
+/** `amount` includes `tax`. */
+export type ExpenseAmounts = Pick<Expense, "amount" | "tax">;
+
+export function addPurchaseTax(cost: Money, taxPercent: Percent): ExpenseAmounts {
   const tax = percentOf(cost, taxPercent);
   return { amount: cost + tax, tax };
 }
+
+/** The money that goes out for `purchase`, with `taxPercent` on top of its price. */
+export const calculatePurchaseExpense = (
+  purchase: CostedQuantity,
+  taxPercent: Percent,
+): ExpenseAmounts => addPurchaseTax(calculateStockValue(purchase), taxPercent);
 
 /** Stock that comes in brings an archived material back. Below zero, the move must be refused. */
 export const applyStockDelta = (material: Material, delta: number): Material => ({

@@ -14,6 +14,12 @@ const deposit = (status: InvoiceStatus) => ({
   isFinal: false,
 });
 
+const quoteShare = (status: InvoiceStatus) => ({
+  ...bill(status),
+  isFinal: false,
+  isQuoteShare: true,
+});
+
 test.each([
   ["pending", null, [], "writeQuote", "current ahead ahead ahead"],
   ["pending", "draft", [], "sendQuote", "current ahead ahead ahead"],
@@ -39,6 +45,15 @@ test.each([
   };
   expect(getNextStep(standing)?.step).toBe(step);
   expect(stagesOf(standing).map(({ state }) => state)).toEqual(strip.split(" "));
+});
+
+test("a paid share of the quote starts the work, as a deposit does", () => {
+  const standing = {
+    job: { status: "pending" },
+    quote: { status: "sent" },
+    invoices: [quoteShare("paid")],
+  };
+  expect(getNextStep(standing)).toEqual({ step: "startWork" });
 });
 
 test("a step on an invoice names the first one that needs it", () => {

@@ -50,9 +50,9 @@ export const english = {
     confirm: {
       title: "Restore this backup?",
       replaces:
-        "Made on {{time}}. It replaces everything on this device. You can undo this for 30 days.",
+        "Made on {{time}}. It replaces everything on this device. You can undo this for {{days}} days.",
       rescues:
-        "Made on {{time}}. The records that could not be read are kept on this device for 30 days.",
+        "Made on {{time}}. The records that could not be read are kept on this device for {{days}} days.",
       action: "Restore",
       records: "Records",
       inBackup: "Backup",
@@ -1165,11 +1165,11 @@ export const english = {
     dailyCopy: "Use the daily copy",
     dailyCopyHint: "Made on {{time}}",
     dailyCopyMessage:
-      "Made on {{time}}. It lacks whatever you changed after that. You can undo this for 30 days.",
+      "Made on {{time}}. It lacks whatever you changed after that. You can undo this for {{days}} days.",
     undoHint: "Back to the records of {{time}}",
     undoUntil: "Possible until {{day}}",
     undoMessage:
-      "Your records and photos go back to how they were on {{time}}. What is here now is kept for 30 days.",
+      "Your records and photos go back to how they were on {{time}}. What is here now is kept for {{days}} days.",
     undoAction: "Bring them back",
     discard: "Free the space",
     discardHint: "Deletes those earlier records and photos",
@@ -1179,7 +1179,7 @@ export const english = {
     reset: "Start again",
     resetHint: "Removes all records and photos",
     resetMessage:
-      "All records, photos and business details are removed, and numbering starts from 1. You can undo this for 30 days.",
+      "All records, photos and business details are removed, and numbering starts from 1. You can undo this for {{days}} days.",
     undo: {
       restore: "Undo restore",
       reset: "Undo “Start again”",

@@ -53,9 +53,9 @@ export const spanish = (): Catalogue<"es"> => ({
     confirm: {
       title: "¿Restaurar esta copia?",
       replaces:
-        "Esta copia ({{time}}) reemplaza todos los datos de la app. Podrás deshacerlo durante 30 días.",
+        "Esta copia ({{time}}) reemplaza todos los datos de la app. Podrás deshacerlo durante {{days}} días.",
       rescues:
-        "Al restaurar esta copia ({{time}}), los datos ilegibles se conservan 30 días en este dispositivo.",
+        "Al restaurar esta copia ({{time}}), los datos ilegibles se conservan {{days}} días en este dispositivo.",
       action: "Restaurar",
       records: "Datos",
       inBackup: "Copia",
@@ -1195,11 +1195,11 @@ export const spanish = (): Catalogue<"es"> => ({
     dailyCopy: "Usar la copia diaria",
     dailyCopyHint: "Creada: {{time}}",
     dailyCopyMessage:
-      "Esta copia ({{time}}) no incluye los cambios posteriores. Podrás deshacerlo durante 30 días.",
+      "Esta copia ({{time}}) no incluye los cambios posteriores. Podrás deshacerlo durante {{days}} días.",
     undoHint: "Vuelve a los datos de entonces: {{time}}",
     undoUntil: "Disponible hasta el {{day}}",
     undoMessage:
-      "Tus datos y fotos vuelven a como estaban ({{time}}). Los actuales se conservan 30 días.",
+      "Tus datos y fotos vuelven a como estaban ({{time}}). Los actuales se conservan {{days}} días.",
     undoAction: "Recuperarlos",
     discard: "Liberar el espacio",
     discardHint: "Elimina esos datos y fotos anteriores",
@@ -1209,7 +1209,7 @@ export const spanish = (): Catalogue<"es"> => ({
     reset: "Empezar de nuevo",
     resetHint: "Quita todos los datos y fotos",
     resetMessage:
-      "Se quitan todos los registros, las fotos y los datos del negocio, y la numeración vuelve a 1. Podrás deshacerlo durante 30 días.",
+      "Se quitan todos los registros, las fotos y los datos del negocio, y la numeración vuelve a 1. Podrás deshacerlo durante {{days}} días.",
     undo: {
       restore: "Deshacer la restauración",
       reset: "Deshacer “Empezar de nuevo”",

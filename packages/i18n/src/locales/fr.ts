@@ -55,9 +55,9 @@ export const french = (): Catalogue<"fr"> => ({
     confirm: {
       title: "Restaurer cette sauvegarde ?",
       replaces:
-        "Créée le {{time}}. Elle remplace toutes les données de l’appli. Vous pourrez annuler pendant 30 jours.",
+        "Créée le {{time}}. Elle remplace toutes les données de l’appli. Vous pourrez annuler pendant {{days}} jours.",
       rescues:
-        "Créée le {{time}}. Les données illisibles sont conservées 30 jours sur cet appareil.",
+        "Créée le {{time}}. Les données illisibles sont conservées {{days}} jours sur cet appareil.",
       action: "Restaurer",
       records: "Données",
       inBackup: "Sauvegarde",
@@ -1213,11 +1213,11 @@ export const french = (): Catalogue<"fr"> => ({
     dailyCopy: "Utiliser la copie quotidienne",
     dailyCopyHint: "Créée le {{time}}",
     dailyCopyMessage:
-      "Créée le {{time}}. Vos modifications ultérieures n’y sont pas. Vous pourrez annuler pendant 30 jours.",
+      "Créée le {{time}}. Vos modifications ultérieures n’y sont pas. Vous pourrez annuler pendant {{days}} jours.",
     undoHint: "Retour aux données du {{time}}",
     undoUntil: "Possible jusqu’au {{day}}",
     undoMessage:
-      "Vos données et vos photos reviennent à leur état du {{time}}. Les données actuelles sont conservées 30 jours.",
+      "Vos données et vos photos reviennent à leur état du {{time}}. Les données actuelles sont conservées {{days}} jours.",
     undoAction: "Rétablir",
     discard: "Libérer l’espace",
     discardHint: "Supprime ces anciennes données et photos",
@@ -1227,7 +1227,7 @@ export const french = (): Catalogue<"fr"> => ({
     reset: "Remettre à zéro",
     resetHint: "Retire toutes les données et photos",
     resetMessage:
-      "Les données, les photos et les informations de l’entreprise sont retirées, et la numérotation repart de 1. Vous pourrez annuler pendant 30 jours.",
+      "Les données, les photos et les informations de l’entreprise sont retirées, et la numérotation repart de 1. Vous pourrez annuler pendant {{days}} jours.",
     undo: {
       restore: "Annuler la restauration",
       reset: "Annuler la remise à zéro",

@@ -49,8 +49,9 @@ export const indonesian = (): Catalogue<"id"> => ({
     confirm: {
       title: "Pulihkan cadangan ini?",
       replaces:
-        "Dibuat {{time}}. Semua data di perangkat ini akan diganti. Bisa diurungkan selama 30 hari.",
-      rescues: "Dibuat {{time}}. Data yang tidak terbaca disimpan di perangkat ini selama 30 hari.",
+        "Dibuat {{time}}. Semua data di perangkat ini akan diganti. Bisa diurungkan selama {{days}} hari.",
+      rescues:
+        "Dibuat {{time}}. Data yang tidak terbaca disimpan di perangkat ini selama {{days}} hari.",
       action: "Pulihkan",
       records: "Data",
       inBackup: "Cadangan",
@@ -1162,11 +1163,11 @@ export const indonesian = (): Catalogue<"id"> => ({
     dailyCopy: "Pakai salinan harian",
     dailyCopyHint: "Dibuat {{time}}",
     dailyCopyMessage:
-      "Dibuat {{time}}. Perubahan setelah itu tidak termasuk. Bisa diurungkan selama 30 hari.",
+      "Dibuat {{time}}. Perubahan setelah itu tidak termasuk. Bisa diurungkan selama {{days}} hari.",
     undoHint: "Kembali ke data per {{time}}",
     undoUntil: "Bisa sampai {{day}}",
     undoMessage:
-      "Data dan foto kembali seperti pada {{time}}. Data sekarang disimpan selama 30 hari.",
+      "Data dan foto kembali seperti pada {{time}}. Data sekarang disimpan selama {{days}} hari.",
     undoAction: "Kembalikan",
     discard: "Kosongkan ruang",
     discardHint: "Menghapus data dan foto lama itu",
@@ -1176,7 +1177,7 @@ export const indonesian = (): Catalogue<"id"> => ({
     reset: "Mulai dari awal",
     resetHint: "Menghapus semua data dan foto",
     resetMessage:
-      "Semua data, foto, dan profil usaha dihapus, dan penomoran mulai dari 1. Bisa diurungkan selama 30 hari.",
+      "Semua data, foto, dan profil usaha dihapus, dan penomoran mulai dari 1. Bisa diurungkan selama {{days}} hari.",
     undo: {
       restore: "Urungkan pemulihan",
       reset: "Urungkan “Mulai dari awal”",

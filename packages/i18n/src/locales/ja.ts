@@ -49,8 +49,9 @@ export const japanese = (): Catalogue<"ja"> => ({
     confirm: {
       title: "この内容で復元しますか？",
       replaces:
-        "{{time}}のバックアップです。端末の全データが置き換わります。30日間は元に戻せます。",
-      rescues: "{{time}}のバックアップです。読み込めなかったデータは30日間この端末に残ります。",
+        "{{time}}のバックアップです。端末の全データが置き換わります。{{days}}日間は元に戻せます。",
+      rescues:
+        "{{time}}のバックアップです。読み込めなかったデータは{{days}}日間この端末に残ります。",
       action: "復元",
       records: "データ",
       inBackup: "ファイル",
@@ -1144,10 +1145,11 @@ export const japanese = (): Catalogue<"ja"> => ({
     salvageHint: "そのバックアップを復元すると、最近の作業を残せます",
     dailyCopy: "日次コピーを使う",
     dailyCopyHint: "{{time}}に作成",
-    dailyCopyMessage: "{{time}}のコピーです。それ以降の変更は含まれません。30日間は元に戻せます。",
+    dailyCopyMessage:
+      "{{time}}のコピーです。それ以降の変更は含まれません。{{days}}日間は元に戻せます。",
     undoHint: "{{time}}のデータに戻します",
     undoUntil: "{{day}}まで",
-    undoMessage: "記録と写真を{{time}}の状態に戻します。現在のデータは30日間残ります。",
+    undoMessage: "記録と写真を{{time}}の状態に戻します。現在のデータは{{days}}日間残ります。",
     undoAction: "戻す",
     discard: "空き容量を増やす",
     discardHint: "以前の記録と写真を削除します",
@@ -1156,7 +1158,7 @@ export const japanese = (): Catalogue<"ja"> => ({
     reset: "初期化",
     resetHint: "すべての記録と写真を消去します",
     resetMessage:
-      "すべての記録、写真、自社情報を消去し、番号は1から始まります。30日間は元に戻せます。",
+      "すべての記録、写真、自社情報を消去し、番号は1から始まります。{{days}}日間は元に戻せます。",
     undo: {
       restore: "復元を取り消す",
       reset: "初期化を取り消す",

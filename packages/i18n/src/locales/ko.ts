@@ -48,9 +48,9 @@ export const korean = (): Catalogue<"ko"> => ({
     confirm: {
       title: "이 백업으로 복원할까요?",
       replaces:
-        "{{time}}에 만든 백업입니다. 이 기기의 모든 데이터를 덮어쓰며, 30일 동안 되돌릴 수 있습니다.",
+        "{{time}}에 만든 백업입니다. 이 기기의 모든 데이터를 덮어쓰며, {{days}}일 동안 되돌릴 수 있습니다.",
       rescues:
-        "{{time}}에 만든 백업입니다. 읽지 못한 기존 데이터는 30일 동안 이 기기에 남겨 둡니다.",
+        "{{time}}에 만든 백업입니다. 읽지 못한 기존 데이터는 {{days}}일 동안 이 기기에 남겨 둡니다.",
       action: "복원",
       records: "데이터",
       inBackup: "백업",
@@ -1135,10 +1135,11 @@ export const korean = (): Catalogue<"ko"> => ({
     dailyCopy: "일일 사본 사용",
     dailyCopyHint: "{{time}}에 만듦",
     dailyCopyMessage:
-      "{{time}}에 만든 사본이라 그 뒤에 바꾼 내용은 없습니다. 30일 동안 되돌릴 수 있습니다.",
+      "{{time}}에 만든 사본이라 그 뒤에 바꾼 내용은 없습니다. {{days}}일 동안 되돌릴 수 있습니다.",
     undoHint: "{{time}}의 데이터로 돌아갑니다",
     undoUntil: "{{day}}까지 가능",
-    undoMessage: "기록과 사진이 {{time}} 상태로 돌아갑니다. 지금 데이터는 30일 동안 보관됩니다.",
+    undoMessage:
+      "기록과 사진이 {{time}} 상태로 돌아갑니다. 지금 데이터는 {{days}}일 동안 보관됩니다.",
     undoAction: "되돌리기",
     discard: "공간 확보",
     discardHint: "이전 기록과 사진을 삭제합니다",
@@ -1148,7 +1149,7 @@ export const korean = (): Catalogue<"ko"> => ({
     reset: "초기화",
     resetHint: "모든 기록과 사진을 지웁니다",
     resetMessage:
-      "모든 기록, 사진, 사업자 정보를 지우고 번호는 1부터 시작합니다. 30일 동안 되돌릴 수 있습니다.",
+      "모든 기록, 사진, 사업자 정보를 지우고 번호는 1부터 시작합니다. {{days}}일 동안 되돌릴 수 있습니다.",
     undo: {
       restore: "복원 되돌리기",
       reset: "초기화 되돌리기",

@@ -49,9 +49,9 @@ export const malay = (): Catalogue<"ms"> => ({
     confirm: {
       title: "Pulihkan sandaran ini?",
       replaces:
-        "Dibuat pada {{time}}. Semua rekod dalam peranti ini akan diganti. Boleh dibuat asal dalam 30 hari.",
+        "Dibuat pada {{time}}. Semua rekod dalam peranti ini akan diganti. Boleh dibuat asal dalam {{days}} hari.",
       rescues:
-        "Dibuat pada {{time}}. Rekod yang tidak dapat dibaca kekal dalam peranti ini selama 30 hari.",
+        "Dibuat pada {{time}}. Rekod yang tidak dapat dibaca kekal dalam peranti ini selama {{days}} hari.",
       action: "Pulihkan",
       records: "Rekod",
       inBackup: "Sandaran",
@@ -1170,11 +1170,11 @@ export const malay = (): Catalogue<"ms"> => ({
     dailyCopy: "Guna salinan harian",
     dailyCopyHint: "Dibuat pada {{time}}",
     dailyCopyMessage:
-      "Dibuat pada {{time}}. Perubahan selepas itu tidak termasuk. Boleh dibuat asal dalam 30 hari.",
+      "Dibuat pada {{time}}. Perubahan selepas itu tidak termasuk. Boleh dibuat asal dalam {{days}} hari.",
     undoHint: "Kembali kepada rekod pada {{time}}",
     undoUntil: "Boleh sehingga {{day}}",
     undoMessage:
-      "Rekod dan gambar kembali seperti pada {{time}}. Rekod sekarang disimpan selama 30 hari.",
+      "Rekod dan gambar kembali seperti pada {{time}}. Rekod sekarang disimpan selama {{days}} hari.",
     undoAction: "Kembalikan",
     discard: "Kosongkan ruang",
     discardHint: "Memadam rekod dan gambar terdahulu itu",
@@ -1184,7 +1184,7 @@ export const malay = (): Catalogue<"ms"> => ({
     reset: "Mula semula",
     resetHint: "Membuang semua rekod dan gambar",
     resetMessage:
-      "Semua rekod, gambar dan butiran perniagaan dibuang, dan nombor bermula dari 1. Boleh dibuat asal dalam 30 hari.",
+      "Semua rekod, gambar dan butiran perniagaan dibuang, dan nombor bermula dari 1. Boleh dibuat asal dalam {{days}} hari.",
     undo: {
       restore: "Buat asal pemulihan",
       reset: "Buat asal “Mula semula”",

@@ -49,8 +49,9 @@ export const vietnamese = (): Catalogue<"vi"> => ({
     confirm: {
       title: "Khôi phục bản này?",
       replaces:
-        "Sao lưu lúc {{time}}. Bản này sẽ thay toàn bộ dữ liệu trên máy. Có thể hoàn tác trong 30 ngày.",
-      rescues: "Sao lưu lúc {{time}}. Dữ liệu không đọc được sẽ được giữ trên máy này 30 ngày.",
+        "Sao lưu lúc {{time}}. Bản này sẽ thay toàn bộ dữ liệu trên máy. Có thể hoàn tác trong {{days}} ngày.",
+      rescues:
+        "Sao lưu lúc {{time}}. Dữ liệu không đọc được sẽ được giữ trên máy này {{days}} ngày.",
       action: "Khôi phục",
       records: "Dữ liệu",
       inBackup: "Sao lưu",
@@ -1159,10 +1160,11 @@ export const vietnamese = (): Catalogue<"vi"> => ({
     dailyCopy: "Dùng bản sao hằng ngày",
     dailyCopyHint: "Tạo lúc {{time}}",
     dailyCopyMessage:
-      "Tạo lúc {{time}}. Bản này không có các thay đổi sau đó. Có thể hoàn tác trong 30 ngày.",
+      "Tạo lúc {{time}}. Bản này không có các thay đổi sau đó. Có thể hoàn tác trong {{days}} ngày.",
     undoHint: "Trở về dữ liệu lúc {{time}}",
     undoUntil: "Đến hết ngày {{day}}",
-    undoMessage: "Dữ liệu và ảnh sẽ trở về như lúc {{time}}. Dữ liệu hiện tại được giữ 30 ngày.",
+    undoMessage:
+      "Dữ liệu và ảnh sẽ trở về như lúc {{time}}. Dữ liệu hiện tại được giữ {{days}} ngày.",
     undoAction: "Lấy lại",
     discard: "Giải phóng dung lượng",
     discardHint: "Xóa dữ liệu và ảnh cũ đó",
@@ -1172,7 +1174,7 @@ export const vietnamese = (): Catalogue<"vi"> => ({
     reset: "Làm lại từ đầu",
     resetHint: "Xóa mọi dữ liệu và ảnh",
     resetMessage:
-      "Mọi dữ liệu, ảnh và thông tin cơ sở sẽ bị xóa, số chứng từ bắt đầu lại từ 1. Có thể hoàn tác trong 30 ngày.",
+      "Mọi dữ liệu, ảnh và thông tin cơ sở sẽ bị xóa, số chứng từ bắt đầu lại từ 1. Có thể hoàn tác trong {{days}} ngày.",
     undo: {
       restore: "Hoàn tác khôi phục",
       reset: "Hoàn tác “Làm lại từ đầu”",

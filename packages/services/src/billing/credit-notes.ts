@@ -25,7 +25,8 @@ import * as Effect from "effect/Effect";
 import * as Equal from "effect/Equal";
 
 import { failValidation, getRecordOrFail, service, type Action, type Service } from "../action";
-import { newId, now, today } from "../environment";
+import { newId, now } from "../environment";
+import { requireNotInFuture } from "../validate-day";
 import { freezeDetails } from "./freeze-details";
 import {
   findDeductingInvoice,
@@ -66,8 +67,7 @@ export const addCreditNote = (
 export const issueCreditNote: Service<CreditNoteInput, CreditNote> = service(
   CreditNoteInput,
   function* (input, transaction) {
-    if (input.issueDate > (yield* today))
-      return yield* failValidation({ path: "issueDate", code: "inTheFuture" });
+    yield* requireNotInFuture("issueDate", input.issueDate);
     const invoice = yield* getInvoiceForTransition(transaction, input.invoiceId, "credit");
     const limit = calculateUncreditedAmount(invoice);
     if (input.amount > limit)

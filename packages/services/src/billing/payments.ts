@@ -1,6 +1,5 @@
 import { isIssued, isUnpaid } from "@panetally/contracts/billing/invoice-status";
 import type { Invoice } from "@panetally/contracts/billing/records";
-import type { Day } from "@panetally/contracts/days";
 import { NoOpenInvoicesError } from "@panetally/contracts/errors";
 import type { PaymentId } from "@panetally/contracts/ids";
 import {
@@ -19,15 +18,12 @@ import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
 import { failValidation, getRecordOrFail, service, type Service } from "../action";
-import { newId, now, today } from "../environment";
+import { newId, now } from "../environment";
+import { requireNotInFuture } from "../validate-day";
 import { getInvoiceForTransition } from "./invoice-context";
 import { issueInvoice } from "./invoice-transitions";
 import { removePayment } from "./remove-payment";
 import { settleInvoice } from "./settle-invoice";
-
-const requireNotInFuture = Effect.fnUntraced(function* (paidAt: Day) {
-  if (paidAt > (yield* today)) yield* failValidation({ path: "paidAt", code: "inTheFuture" });
-});
 
 const rememberMethod = Effect.fnUntraced(function* (
   transaction: Transaction,
@@ -66,7 +62,7 @@ const addPayment = Effect.fnUntraced(function* (
 export const recordPayment: Service<NewPaymentInput, Invoice> = service(
   NewPaymentInput,
   function* ({ invoiceId, ...details }, transaction) {
-    yield* requireNotInFuture(details.paidAt);
+    yield* requireNotInFuture("paidAt", details.paidAt);
     const stored = yield* getInvoiceForTransition(transaction, invoiceId, "pay");
     const invoice = isIssued(stored)
       ? stored
@@ -79,7 +75,7 @@ export const recordPayment: Service<NewPaymentInput, Invoice> = service(
 export const recordRefund: Service<NewPaymentInput, Invoice> = service(
   NewPaymentInput,
   function* ({ invoiceId, ...details }, transaction) {
-    yield* requireNotInFuture(details.paidAt);
+    yield* requireNotInFuture("paidAt", details.paidAt);
     const invoice = yield* getInvoiceForTransition(transaction, invoiceId, "refund");
     const limit = invoice.paidAmount;
     if (details.amount > limit)
@@ -92,7 +88,7 @@ export const recordRefund: Service<NewPaymentInput, Invoice> = service(
 export const recordClientPayment: Service<ClientPaymentInput> = service(
   ClientPaymentInput,
   function* ({ clientId, ...details }, transaction) {
-    yield* requireNotInFuture(details.paidAt);
+    yield* requireNotInFuture("paidAt", details.paidAt);
     const unpaid = (yield* transaction.list("invoice", { clientId, paidAt: null })).filter(
       isUnpaid,
     );
@@ -113,7 +109,7 @@ export const recordClientPayment: Service<ClientPaymentInput> = service(
 export const updatePayment: Service<PaymentUpdateInput, Invoice> = service(
   PaymentUpdateInput,
   function* (input, transaction) {
-    yield* requireNotInFuture(input.paidAt);
+    yield* requireNotInFuture("paidAt", input.paidAt);
     const stored = yield* getRecordOrFail(transaction, "payment", input.id);
     yield* transaction.save("payment", [{ ...stored, ...input }]);
     return yield* settleInvoice(

@@ -2,7 +2,7 @@ import { addDays, localDay, type Day } from "@panetally/contracts/days";
 
 import type { RetainedGeneration } from "./manifest";
 
-const RETENTION_DAYS = 30;
+export const RETENTION_DAYS = 30;
 
 // A clock that is wrong for less than this many days deletes nothing.
 const EXPIRED_USE_DAYS = 7;

@@ -14,14 +14,15 @@ import type { Transaction } from "@panetally/persistence/repository";
 import * as Effect from "effect/Effect";
 
 import { failValidation, getRecordOrFail, service, type Action, type Service } from "../action";
-import { newId, today } from "../environment";
+import { newId } from "../environment";
 import { getOrCreateMaterialsCategory } from "../expenses/categories";
 import { answerEstimateQuestion } from "../jobs/job-costs";
 import { moveStock } from "../stock/move-stock";
+import { requireNotInFuture } from "../validate-day";
 import { getOrderWithStatus } from "./order-status";
 
 const validateDelivery = Effect.fnUntraced(function* (order: Order, input: DeliveryInput) {
-  if (input.date > (yield* today)) yield* failValidation({ path: "date", code: "inTheFuture" });
+  yield* requireNotInFuture("date", input.date);
   for (const [index, { itemIndex, sizeIndex, pieces }] of input.glass.entries()) {
     const size = order.glass[itemIndex]?.sizes[sizeIndex];
     const limit = size === undefined ? 0 : getOutstandingPieces(size);

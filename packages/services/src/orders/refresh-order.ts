@@ -5,6 +5,7 @@ import { createGlassItems, mergeGlassItems } from "@panetally/contracts/orders/i
 import { findOutdatedOpeningIds } from "@panetally/contracts/orders/outdated";
 import { listOrderedPieces } from "@panetally/contracts/orders/progress";
 import type { GlassItem, GlassSize } from "@panetally/contracts/orders/records";
+import { isOrderedToSize } from "@panetally/contracts/stock/value";
 
 import { service, type Service } from "../action";
 import { readNeedSources } from "../openings/read-needs";
@@ -40,7 +41,8 @@ export const refreshOrderSizes: Service<OrderRef> = service(
 
     for (const piece of needs.invalidPieces) {
       const material = sources.materials.find((each) => each.id === piece.part?.materialId);
-      if (material?.isBoughtToOrder && outdatedIds.has(piece.opening.id))
+      const isOrdered = material && isOrderedToSize(material, piece.part?.lengths.length ?? 0);
+      if (isOrdered && outdatedIds.has(piece.opening.id))
         yield* new InvalidCutError({ piece, materialName: piece.materialName });
     }
 

@@ -43,6 +43,21 @@ export const createSaveQuestion = (
   dismiss: t("common.keepEditing"),
 });
 
+/** For a payment, a refund or a credit note on `day`. */
+export function listBeforeIssueQuestions(
+  day: Day,
+  issueDate: Day,
+  localizer: Localizer,
+): ReadonlyArray<InputQuestion> {
+  if (day >= issueDate) return [];
+  const { t, format } = localizer;
+  const message = t("payments.beforeIssue", {
+    date: format.day(day),
+    issueDate: format.day(issueDate),
+  });
+  return [createSaveQuestion(t("common.checkDate"), message, localizer)];
+}
+
 export function listDayQuestions(
   day: Day,
   today: Day,

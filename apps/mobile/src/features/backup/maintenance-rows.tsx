@@ -1,5 +1,6 @@
 import { backupState } from "@panetally/persistence/queries/backup";
 import { resetDatabase } from "@panetally/services/databases/recovery";
+import { RETENTION_DAYS } from "@panetally/services/databases/retention";
 import type { ReactNode } from "react";
 
 import { Rows } from "@/components/ui/card";
@@ -26,7 +27,7 @@ export function MaintenanceRows(): ReactNode {
     replacement.start({
       question: {
         title: t("recovery.reset"),
-        message: t("recovery.resetMessage"),
+        message: t("recovery.resetMessage", { days: RETENTION_DAYS }),
         action: t("recovery.reset"),
         variant: "danger",
       },

@@ -1,5 +1,6 @@
 import type { SqliteDatabase } from "@panetally/persistence/sqlite/database";
 import { restoreDailyCopy } from "@panetally/services/databases/recovery";
+import { RETENTION_DAYS } from "@panetally/services/databases/retention";
 import type { ReactNode } from "react";
 
 import { Rows } from "@/components/ui/card";
@@ -49,7 +50,7 @@ export function RecoveryOptions({
     replacement.start({
       question: {
         title: t("recovery.dailyCopy"),
-        message: t("recovery.dailyCopyMessage", { time }),
+        message: t("recovery.dailyCopyMessage", { time, days: RETENTION_DAYS }),
         action: t("backup.confirm.action"),
       },
       action: restoreDailyCopy(database),

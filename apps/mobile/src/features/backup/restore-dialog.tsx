@@ -1,6 +1,7 @@
 import { COUNTED, type RecordCounts } from "@panetally/contracts/backup/format";
 import type { DeviceState } from "@panetally/contracts/settings/records";
 import type { RestorePreview } from "@panetally/services/backup/restore/stage-backup";
+import { RETENTION_DAYS } from "@panetally/services/databases/retention";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -33,7 +34,10 @@ export function RestoreDialog({ preview, device, ...answers }: RestoreDialogProp
   return (
     <Dialog
       action={t("backup.confirm.action")}
-      message={t(onDevice ? "backup.confirm.replaces" : "backup.confirm.rescues", { time })}
+      message={t(onDevice ? "backup.confirm.replaces" : "backup.confirm.rescues", {
+        time,
+        days: RETENTION_DAYS,
+      })}
       title={t("backup.confirm.title")}
       variant={losesRecords ? "danger" : "filled"}
       {...answers}

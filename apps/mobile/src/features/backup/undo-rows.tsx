@@ -2,7 +2,7 @@ import { describeFailure } from "@panetally/i18n/failure-text";
 import type { SqliteDatabase } from "@panetally/persistence/sqlite/database";
 import type { RetainedGeneration } from "@panetally/services/databases/manifest";
 import { discardRetainedDatabases, undoReplacement } from "@panetally/services/databases/recovery";
-import { getLastUndoDay } from "@panetally/services/databases/retention";
+import { getLastUndoDay, RETENTION_DAYS } from "@panetally/services/databases/retention";
 import type { ReactNode } from "react";
 
 import { Rows } from "@/components/ui/card";
@@ -30,7 +30,10 @@ export function UndoRows({ database }: { readonly database: SqliteDatabase | nul
     replacement.start({
       question: {
         title: t(`recovery.undo.${reason}`),
-        message: t("recovery.undoMessage", { time: format.moment(currentAt) }),
+        message: t("recovery.undoMessage", {
+          time: format.moment(currentAt),
+          days: RETENTION_DAYS,
+        }),
         action: t("recovery.undoAction"),
       },
       action: undoReplacement(database, number),

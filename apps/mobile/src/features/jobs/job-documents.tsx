@@ -1,6 +1,6 @@
 import { canTakeDeposit } from "@panetally/contracts/billing/deposits";
-import { isIssued, isFullPriceIssued } from "@panetally/contracts/billing/invoice-status";
-import { canSignWork, isWorkInvoiced } from "@panetally/contracts/jobs/billing-state";
+import { isFullPriceIssued } from "@panetally/contracts/billing/invoice-status";
+import { canSignWork, isWorkBilled } from "@panetally/contracts/jobs/billing-state";
 import { getNextStep } from "@panetally/contracts/jobs/next-step";
 import type { JobDetail } from "@panetally/persistence/queries/job-detail";
 import { formatQuoteNumber } from "@panetally/services/documents/view";
@@ -28,8 +28,7 @@ export function JobDocuments({ detail }: { readonly detail: JobDetail }): ReactN
   const [asking, setAsking] = useState(false);
   const { job, quote, invoices } = detail;
 
-  const isFinished =
-    job.status === "completed" && isWorkInvoiced({ quote, invoices: invoices.filter(isIssued) });
+  const isFinished = job.status === "completed" && isWorkBilled(detail);
   return (
     <Section title={t("jobs.documents")}>
       {invoices.some(isFullPriceIssued) ? <DraftDepositBanners invoices={invoices} /> : null}

@@ -1,6 +1,7 @@
 import { getCutUnit } from "@panetally/contracts/products/defaults";
 import { canCountCuts, type OpeningSize } from "@panetally/contracts/products/recipes";
 import type { Material, Measure } from "@panetally/contracts/stock/records";
+import { isOrderedToSize } from "@panetally/contracts/stock/value";
 import type { Localizer } from "@panetally/i18n/localizer";
 import { use, useRef, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -43,8 +44,11 @@ function getMaterialHint(
   if (material !== undefined && !canCountCuts(material, lengthCount))
     return t("errors.field.notCuttable");
   if (lengthCount < 2) return undefined;
-  return material?.isBoughtToOrder
-    ? t("products.recipe.orderedToSize")
+  if (material !== undefined && isOrderedToSize(material, lengthCount))
+    return t("products.recipe.orderedToSize");
+  // A material with a stock size is cut from it, whatever that setting is.
+  return material?.stockSize
+    ? undefined
     : t("products.recipe.paneHint", { setting: t("inventory.boughtToOrder") });
 }
 

@@ -1,3 +1,4 @@
+import { isPastDue } from "@panetally/contracts/billing/invoice-status";
 import { daysBetween } from "@panetally/contracts/days";
 import { sumOf } from "@panetally/contracts/numbers";
 import type { ReportScope } from "@panetally/contracts/reports/periods";
@@ -56,7 +57,7 @@ export function DebtSections({
             <AmountRow
               amount={amount}
               detail={
-                earliestDueDate < today &&
+                isPastDue(earliestDueDate, today) &&
                 t("billing.invoices.daysOverdue", { count: daysBetween(earliestDueDate, today) })
               }
               key={clientId}

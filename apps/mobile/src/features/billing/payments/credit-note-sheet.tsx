@@ -9,7 +9,7 @@ import type { ReactNode } from "react";
 import { DayField } from "@/components/form/day-field";
 import { FormSheet } from "@/components/form/form-sheet";
 import { NumberField } from "@/components/form/number-field";
-import { createSaveQuestion } from "@/components/form/questions";
+import { listBeforeIssueQuestions } from "@/components/form/questions";
 import { TextField } from "@/components/form/text-field";
 import { useForm } from "@/components/form/use-form";
 import { useTypedNumber } from "@/components/form/use-typed-number";
@@ -59,14 +59,8 @@ export function CreditNoteSheet({ invoice, reason, onClose }: CreditNoteSheetPro
         reason: isPartCancellation ? "correction" : reason,
       };
     },
-    listQuestions: ({ issueDate }) => {
-      if (issueDate >= invoice.issueDate) return [];
-      const message = t("payments.beforeIssue", {
-        date: format.day(issueDate),
-        issueDate: format.day(invoice.issueDate),
-      });
-      return [createSaveQuestion(t("common.checkDate"), message, localizer)];
-    },
+    listQuestions: ({ issueDate }) =>
+      listBeforeIssueQuestions(issueDate, invoice.issueDate, localizer),
     save: issueCreditNote,
     onSaved: () => {
       toast(t("payments.creditNoteMade"));

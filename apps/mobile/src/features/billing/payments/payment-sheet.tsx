@@ -10,7 +10,11 @@ import { ChoiceField } from "@/components/form/choice-field";
 import { DayField } from "@/components/form/day-field";
 import { FormSheet } from "@/components/form/form-sheet";
 import { NumberField } from "@/components/form/number-field";
-import { createSaveQuestion, type InputQuestion } from "@/components/form/questions";
+import {
+  createSaveQuestion,
+  listBeforeIssueQuestions,
+  type InputQuestion,
+} from "@/components/form/questions";
 import { TextField } from "@/components/form/text-field";
 import { useForm } from "@/components/form/use-form";
 import { useTypedNumber } from "@/components/form/use-typed-number";
@@ -64,12 +68,7 @@ function PaymentForm<Saved>({
   const listQuestions = ({ amount, paidAt }: PaymentDetails): ReadonlyArray<InputQuestion> => {
     const issueDate = getIssueDate(amount) ?? paidAt;
     return [
-      paidAt < issueDate &&
-        createSaveQuestion(
-          t("common.checkDate"),
-          t("payments.beforeIssue", { date: format.day(paidAt), issueDate: format.day(issueDate) }),
-          localizer,
-        ),
+      ...listBeforeIssueQuestions(paidAt, issueDate, localizer),
       amount > maxExpectedAmount &&
         createSaveQuestion(
           t("common.checkAmount"),

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useIsFocused } from "expo-router";
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { Freeze } from "react-freeze";
 import { Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -26,6 +26,8 @@ export type PagedListProps<Row> = {
 
 // Room for the floating button under the last row.
 const FOOT = 96;
+// FlashList renders a full screen of rows below the leading ones in any case. More are needed only during a scroll.
+const SCROLLING_DRAW_DISTANCE = 250;
 // A new first row has to show, not be scrolled past.
 export const UNANCHORED = { disabled: true };
 // A phone's keyboard lies over the last rows.
@@ -44,6 +46,7 @@ export function PagedList<Row extends { readonly id: string }>({
   const { bottom } = useSafeAreaInsets();
   const focused = useIsFocused();
   const list = useRef<FlashListRef<Row>>(null);
+  const [hasScrolled, setHasScrolled] = useState(false);
   useEffect(
     () => list.current?.scrollToOffset({ offset: 0, animated: false }),
     [queryResult.loadedArgsKey, queryResult.loadedSearch],
@@ -78,6 +81,7 @@ export function PagedList<Row extends { readonly id: string }>({
           CellRendererComponent={ListCell}
           contentContainerStyle={{ paddingBottom: bottom + FOOT }}
           data={virtualizedRows}
+          drawDistance={hasScrolled ? SCROLLING_DRAW_DISTANCE : 0}
           ItemSeparatorComponent={Divider}
           keyboardDismissMode={UNCOVER_ROWS}
           keyboardShouldPersistTaps="handled"
@@ -91,6 +95,7 @@ export function PagedList<Row extends { readonly id: string }>({
           maintainVisibleContentPosition={UNANCHORED}
           onEndReached={queryResult.loadMore}
           onEndReachedThreshold={1}
+          onScroll={() => setHasScrolled(true)}
           ref={list}
           renderItem={({ item }) => renderRow(item)}
         />

@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { defineConfig } from "vite-plus";
 
 import { IMPORT_LAYER_OVERRIDES } from "./scripts/lib/import-layers.js";
+import { SweepFirstSequencer } from "./test/lib/sweep-first-sequencer";
 
 const MINUTE = 60_000;
 
@@ -63,6 +64,7 @@ export default defineConfig({
     ],
   },
   test: {
+    sequence: { sequencer: SweepFirstSequencer },
     projects: [
       {
         resolve: { alias: { "@": join(import.meta.dirname, "apps/mobile/src") } },

@@ -2,6 +2,9 @@ const { getAndroidPreset, getIOSPreset } = require("jest-expo/config");
 
 const SOURCE = "\\.[jt]sx?$";
 
+// These test business flows and no platform difference. iOS is the stricter run: its engine has fewer Intl functions.
+const IOS_ONLY_TESTS = "/(accounting|cutting|double-tap|payments)\\.test\\.ts$";
+
 /** Compiles as Metro does: React Compiler on the project's own code, and on no library. */
 function project({ watchPlugins: _, ...preset }) {
   const { [SOURCE]: script, ...assets } = preset.transform;
@@ -33,7 +36,10 @@ function project({ watchPlugins: _, ...preset }) {
 }
 
 module.exports = {
-  projects: [getIOSPreset(), getAndroidPreset()].map(project),
+  projects: [
+    project(getIOSPreset()),
+    { ...project(getAndroidPreset()), testPathIgnorePatterns: [IOS_ONLY_TESTS] },
+  ],
   // The first launch compiles the whole app.
   testTimeout: 20 * 60_000,
   // A worker's caches take about 800 MB, and refilling them costs as much as two tests.

@@ -14,8 +14,12 @@ const read = (path: string) => readFileSync(join(output, path));
 const readJson = (path: string) => JSON.parse(read(path).toString());
 
 // As in both release builds, the debug tables go to a source map and not into the bytecode.
+// Other steps fill the remaining cores, and each further worker would warm up Babel again.
 beforeAll(async () => {
-  await outputOf(`expo export -p android -p ios --source-maps --output-dir "${output}"`, MOBILE);
+  await outputOf(
+    `expo export -p android -p ios --source-maps --max-workers 2 --output-dir "${output}"`,
+    MOBILE,
+  );
 });
 
 test("each native module is linked once, at a version that fits", async () => {
